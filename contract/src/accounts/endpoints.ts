@@ -1,0 +1,116 @@
+import { z } from 'zod';
+import { endpoint, id, idParams, instant, pageOf, pageQuery, photo, searchText, typedText } from '../core';
+import { me, memberSummary, profileUpdate } from './profile';
+
+export const city = z.object({
+  id: z.number(),
+  name: z.string(),
+  region: z.string(),
+  country: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+});
+export type City = z.output<typeof city>;
+
+export const device = z.object({
+  id,
+  name: z.string(),
+  current: z.boolean(),
+  createdAt: instant,
+  lastUsedAt: instant,
+});
+export type Device = z.output<typeof device>;
+
+const memberIdParams = z.object({ memberId: id });
+
+export const accountEndpoints = {
+  createNonce: endpoint({
+    method: 'POST',
+    path: '/auth/nonce',
+    summary: 'A single-use value for the Google ID token to carry',
+    access: 'public',
+    response: z.object({ nonce: z.string(), expiresInSeconds: z.number() }),
+  }),
+  signIn: endpoint({
+    method: 'POST',
+    path: '/auth/google',
+    summary: 'Exchange a Google ID token for a session',
+    access: 'public',
+    body: z.object({ idToken: z.string().min(1).max(8192), deviceName: typedText({ max: 60 }).optional() }),
+    response: z.object({ token: z.string(), user: me }),
+  }),
+  signOut: endpoint({ method: 'POST', path: '/auth/sign-out', summary: 'End this session' }),
+  getMe: endpoint({ method: 'GET', path: '/me', summary: 'The signed-in member', response: me }),
+  updateMe: endpoint({
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change profile fields; the first saved name finishes setup',
+    body: profileUpdate,
+    response: me,
+  }),
+  updatePreferences: endpoint({
+    method: 'PATCH',
+    path: '/me/preferences',
+    summary: 'Change the preferences that the server must obey',
+    body: z.strictObject({ personalisedAds: z.boolean() }),
+    response: me,
+  }),
+  copyGooglePhoto: endpoint({
+    method: 'POST',
+    path: '/me/google-photo',
+    summary: "Copy the member's Google picture to this server, as an upload of theirs",
+    response: photo,
+  }),
+  listDevices: endpoint({
+    method: 'GET',
+    path: '/me/devices',
+    summary: 'Where the member is signed in',
+    response: pageOf(device),
+  }),
+  signOutDevice: endpoint({
+    method: 'DELETE',
+    path: '/me/devices/:id',
+    summary: 'End one session and close its socket',
+    params: idParams,
+  }),
+  searchCities: endpoint({
+    method: 'GET',
+    path: '/cities',
+    summary: 'Cities whose name starts with `q` in any script, best first',
+    query: z.object({ q: searchText }),
+    response: pageOf(city),
+  }),
+  findNearestCity: endpoint({
+    method: 'GET',
+    path: '/cities/nearest',
+    summary: 'The city nearest to the X-Near header',
+    response: city,
+  }),
+  suggestTags: endpoint({
+    method: 'GET',
+    path: '/suggestions/:kind',
+    summary: 'Professions or interests, from the starter list and from what several members use',
+    params: z.object({ kind: z.enum(['professions', 'interests']) }),
+    query: z.object({ q: searchText.optional() }),
+    response: pageOf(z.string()),
+  }),
+  listBlocked: endpoint({
+    method: 'GET',
+    path: '/blocks',
+    summary: 'Members whom the signed-in member has blocked',
+    query: pageQuery,
+    response: pageOf(memberSummary),
+  }),
+  blockMember: endpoint({
+    method: 'PUT',
+    path: '/blocks/:memberId',
+    summary: 'Block a member',
+    params: memberIdParams,
+  }),
+  unblockMember: endpoint({
+    method: 'DELETE',
+    path: '/blocks/:memberId',
+    summary: 'Lift a block',
+    params: memberIdParams,
+  }),
+};

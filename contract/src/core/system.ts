@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { endpoint, instant } from './endpoint';
+
+export const serverInfo = z.object({
+  /** In `local`, sign-in has a stand-in, and payment, promotion and push are simulated. */
+  mode: z.enum(['local', 'production']),
+  demoCommunity: z.boolean(),
+  /** The server's clock, which local mode can move. */
+  now: instant,
+  publicUrl: z.string().nullable(),
+  contact: z.string().nullable(),
+  google: z.object({
+    issuer: z.string(),
+    webClientId: z.string().nullable(),
+    iosClientId: z.string().nullable(),
+  }),
+});
+export type ServerInfo = z.output<typeof serverInfo>;
+
+const TEN_YEARS_MS = 10 * 366 * 24 * 60 * 60 * 1000;
+
+export const systemEndpoints = {
+  health: endpoint({
+    method: 'GET',
+    path: '/health',
+    summary: '204 when the database answers',
+    access: 'public',
+  }),
+  getServerInfo: endpoint({
+    method: 'GET',
+    path: '/info',
+    summary: 'What the app must know before sign-in',
+    access: 'public',
+    response: serverInfo,
+  }),
+  advanceClock: endpoint({
+    method: 'POST',
+    path: '/local/clock',
+    summary: 'Move the clock forward and run what falls due',
+    access: 'admin',
+    localOnly: true,
+    body: z.object({ advanceMs: z.number().int().min(0).max(TEN_YEARS_MS) }),
+    response: z.object({ now: instant }),
+  }),
+};

@@ -1,0 +1,108 @@
+import { countGraphemes, graphemeSegments } from 'unicode-segmenter/grapheme';
+import { z } from 'zod';
+import { issue, problems } from './problems';
+import type { Wording } from './wording';
+
+const PLAIN_ASCII = /^[\x20-\x7e]*$/;
+// Controls, halves of surrogate pairs, and the overrides that would turn neighbouring text around.
+// eslint-disable-next-line no-control-regex
+const UNSAFE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u202a-\u202e\u2066-\u2069\ufeff\p{Cs}]/gu;
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
+// Only marks that people leave out when typing: Latin, Greek and Cyrillic accents, Hebrew and Arabic vowels.
+const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]|\p{Default_Ignorable_Code_Point}/gu;
+const UNDECOMPOSED: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  ł: 'l',
+  ı: 'i',
+  þ: 'th',
+  ς: 'σ',
+  '’': "'",
+  '‘': "'",
+};
+const UNDECOMPOSED_LETTER = new RegExp(`[${Object.keys(UNDECOMPOSED).join('')}]`, 'g');
+
+/** Length as a person sees it: a family emoji is one. */
+export const visibleLength = (text: string) => (PLAIN_ASCII.test(text) ? text.length : countGraphemes(text));
+
+export function firstCharacters(text: string, count: number): string {
+  let taken = 0;
+  for (const { index } of graphemeSegments(text)) if (taken++ === count) return text.slice(0, index);
+  return text;
+}
+
+const blankIfInvisible = (text: string) => (VISIBLE.test(text) ? text : '');
+const makeSafe = (text: string) => text.replace(UNSAFE, '').normalize('NFC');
+
+/** One line with single spaces. Text with nothing to see becomes empty. */
+export const cleanLine = (text: string) => blankIfInvisible(makeSafe(text).replace(/\s+/g, ' ').trim());
+
+/** Like `cleanLine`, but keeps line breaks, with at most one empty line in a row. */
+export const cleanParagraphs = (text: string) =>
+  blankIfInvisible(
+    makeSafe(text)
+      .replace(/\r\n?/g, '\n')
+      .replace(/\n{3,}/g, '\n\n')
+      .trim(),
+  );
+
+/** The form in which text is compared and searched: case, accents and spacing make no difference. */
+export const fold = (text: string) =>
+  cleanLine(text)
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(OPTIONAL_MARKS, '')
+    .replace(UNDECOMPOSED_LETTER, (letter) => UNDECOMPOSED[letter] ?? letter)
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** Wraps a member's text so that its direction cannot affect the sentence around it. */
+export const isolate = (text: string) => `\u2068${text}\u2069`;
+
+const MAX_BYTES_PER_UNIT = 3;
+
+function exceedsBytes(text: string, maxBytes: number): boolean {
+  if (text.length * MAX_BYTES_PER_UNIT <= maxBytes) return false;
+  return new TextEncoder().encode(text).length > maxBytes;
+}
+
+interface TextRule {
+  /** Leave out to allow an empty value. */
+  min?: number;
+  max: number;
+  /** Bounds stacked accents, which make one endless character. */
+  maxBytes?: number;
+  multiline?: boolean;
+}
+
+const BYTES_PER_CHARACTER = 32;
+
+/** A field that people type: cleaned first, then measured in visible characters. */
+export function typedText({ min = 0, max, maxBytes = max * BYTES_PER_CHARACTER, multiline }: TextRule) {
+  const clean = multiline ? cleanParagraphs : cleanLine;
+
+  function faultIn(text: string): Wording | undefined {
+    const length = visibleLength(text);
+    if (length < min) return length === 0 ? problems.required : problems.tooShort(min);
+    if (length > max) return problems.tooLong(max);
+    return exceedsBytes(text, maxBytes) ? problems.tooHeavy : undefined;
+  }
+
+  return z
+    .string()
+    .describe(`${min} to ${max} visible characters`)
+    .transform((typed, context) => {
+      const hopeless = typed.length > maxBytes;
+      const text = hopeless ? typed : clean(typed);
+      const fault = hopeless ? problems.tooLong(max) : faultIn(text);
+      if (fault) context.addIssue(issue(fault));
+      return text;
+    });
+}
+
+export const searchText = typedText({ max: 100 });
