@@ -1,0 +1,38 @@
+import { formatMoney, KM_PER_MILE } from '@marketplace/contract';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { currentLanguage, currentLocale, i18n } from './translations';
+
+type Instant = string | number | Date;
+
+const DATE_LOCALES = { en: enUS, es };
+const MINUTE_MS = 60_000;
+
+export const formatPrice = (minorUnits: number, currency: string) =>
+  formatMoney(minorUnits, currency, currentLocale());
+
+export const formatNumber = (value: number, options?: Intl.NumberFormatOptions) =>
+  value.toLocaleString(currentLocale(), options);
+
+const dateFormatter = (options: Intl.DateTimeFormatOptions) => (at: Instant, timeZone?: string) =>
+  new Date(at).toLocaleString(currentLocale(), { ...options, timeZone });
+
+const DATE = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+
+export const formatDate = dateFormatter(DATE);
+export const formatTime = dateFormatter(TIME);
+export const formatDateTime = dateFormatter({ ...DATE, ...TIME });
+
+/** "5 minutes ago" or "in 3 days". */
+export function formatRelative(at: Instant, now: Instant = Date.now()): string {
+  if (Math.abs(+new Date(at) - +new Date(now)) < MINUTE_MS) return i18n.t('justNow');
+  return formatDistanceStrict(at, now, { addSuffix: true, locale: DATE_LOCALES[currentLanguage()] });
+}
+
+/** Whole kilometres or miles, never less than one. */
+export function formatDistance(km: number, unit: 'km' | 'mi'): string {
+  const length = Math.max(1, Math.round(unit === 'mi' ? km / KM_PER_MILE : km));
+  return `${formatNumber(length)}\u00a0${unit}`;
+}

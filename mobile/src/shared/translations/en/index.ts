@@ -1,0 +1,15 @@
+export { adAdmin } from './adAdmin';
+export { admin } from './admin';
+export { ads } from './ads';
+export { chat } from './chat';
+export { common } from './common';
+export { community } from './community';
+export { connection } from './connection';
+export { creators } from './creators';
+export { deletion } from './deletion';
+export { discover } from './discover';
+export { escrow } from './escrow';
+export { market } from './market';
+export { me } from './me';
+export { profile } from './profile';
+export { signIn } from './signIn';

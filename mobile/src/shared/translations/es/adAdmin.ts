@@ -1,0 +1,3 @@
+import type { adAdmin as english } from '../en/adAdmin';
+
+export const adAdmin: typeof english = {};

@@ -1,0 +1,3 @@
+import type { ads as english } from '../en/ads';
+
+export const ads: typeof english = {};

@@ -1,0 +1,80 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: 'Community Marketplace',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  clear: 'Borrar',
+  delete: 'Eliminar',
+  dismiss: 'Descartar',
+  done: 'Listo',
+  edit: 'Editar',
+  more: 'Más',
+  notNow: 'Ahora no',
+  remove: 'Quitar',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  search: 'Buscar',
+  loading: 'Cargando…',
+  demo: 'Demo',
+  deletedMember: 'Miembro eliminado',
+  points_one: '{{count, number}} punto',
+  points_other: '{{count, number}} puntos',
+  clearSearch: 'Borrar la búsqueda',
+  counter: '{{used}} de {{max}} caracteres',
+  loadFailed: 'No se pudo cargar',
+  moreFailed: 'No se pudo cargar el resto de la lista',
+  unexpected: 'Algo salió mal. Inténtalo de nuevo.',
+  justNow: 'ahora mismo',
+  unsaved: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que cambiaste aquí no se ha guardado.',
+    discard: 'Descartar',
+    keep: 'Seguir editando',
+  },
+  permission: {
+    photos: {
+      title: 'Permite el acceso a tus fotos',
+      message: 'Esta app no tiene acceso a tus fotos. Actívalo en Ajustes para elegir una imagen.',
+    },
+    camera: {
+      title: 'Permite el acceso a tu cámara',
+      message: 'Esta app no tiene acceso a tu cámara. Actívalo en Ajustes para hacer una foto.',
+    },
+    location: {
+      title: 'Permite el acceso a tu ubicación',
+      message:
+        'Esta app no tiene acceso a tu ubicación, así que se usa tu ciudad. Puedes activarlo en Ajustes.',
+    },
+    openSettings: 'Abrir Ajustes',
+    inBrowser:
+      'Tu navegador lo está bloqueando. Permítelo en los ajustes del sitio, junto a la barra de direcciones.',
+  },
+  location: {
+    title: '¿Usar tu ubicación?',
+    message:
+      'Se redondea a cerca de 1 km en este dispositivo. Los demás solo ven tu ciudad y una distancia aproximada, nunca dónde estás.',
+    continue: 'Continuar',
+  },
+  dateTime: { choose: 'Elegir…', clear: 'Borrar {{label}}' },
+  photo: {
+    library: 'Elegir de la galería',
+    camera: 'Hacer una foto',
+    add: 'Añadir una foto',
+    pickFailed: 'No se pudo abrir la imagen. Prueba con otra.',
+    uploading: 'Subiendo la foto',
+    crop: {
+      title: 'Encuadra tu foto',
+      hint: 'Arrastra para mover y pellizca para ampliar, o usa los botones.',
+      preview: 'La parte de la foto que se conservará',
+      use: 'Usar foto',
+      zoomIn: 'Ampliar',
+      zoomOut: 'Reducir',
+      left: 'Mover a la izquierda',
+      right: 'Mover a la derecha',
+      up: 'Mover arriba',
+      down: 'Mover abajo',
+    },
+  },
+};

@@ -1,0 +1,3 @@
+import type { creators as english } from '../en/creators';
+
+export const creators: typeof english = {};

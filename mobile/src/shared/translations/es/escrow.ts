@@ -1,0 +1,3 @@
+import type { escrow as english } from '../en/escrow';
+
+export const escrow: typeof english = {};

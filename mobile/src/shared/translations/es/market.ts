@@ -1,0 +1,3 @@
+import type { market as english } from '../en/market';
+
+export const market: typeof english = {};
