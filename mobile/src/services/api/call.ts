@@ -1,0 +1,133 @@
+import {
+  type Endpoint,
+  type EndpointName,
+  type Endpoints,
+  endpoints,
+  fillPath,
+  formatNear,
+  type Geo,
+  IDEMPOTENCY_HEADER,
+  NEAR_HEADER,
+  type Photo,
+  type RequestOf,
+  type ResponseOf,
+} from '@marketplace/contract';
+import type { AxiosRequestConfig } from 'axios';
+import { randomUUID } from 'expo-crypto';
+import { usePreferences } from '@/store/preferences';
+import { endSession, useSession } from '@/store/session';
+import { localError, toApiError } from './ApiError';
+import { http } from './http';
+import { photoForm } from './photoForm';
+import { checkConnection } from './reachability';
+
+export type ApiRequest<Name extends EndpointName> = RequestOf<Endpoints[Name]>;
+export type ApiResponse<Name extends EndpointName> = ResponseOf<Endpoints[Name]>;
+
+export interface CallOptions {
+  signal?: AbortSignal;
+  /** For calls that the member did not ask for: a failure opens neither the recovery screen nor a toast. */
+  quiet?: boolean;
+  /** The device's position, sent rounded. */
+  near?: Geo | null;
+}
+
+/** The request may be left out where the endpoint takes nothing. */
+export type RequestThen<Name extends EndpointName, Options> = keyof ApiRequest<Name> extends never
+  ? [request?: ApiRequest<Name>, options?: Options]
+  : [request: ApiRequest<Name>, options?: Options];
+
+export interface RequestParts {
+  params?: Record<string, string | number>;
+  query?: object;
+  body?: unknown;
+}
+
+async function send<Answer>(endpoint: Endpoint, config: AxiosRequestConfig, options: CallOptions) {
+  const { token } = useSession.getState();
+  const bearer = endpoint.access === 'public' ? null : token;
+  const sessionChanged = () => bearer !== null && bearer !== useSession.getState().token;
+  try {
+    const { data } = await http.request<Answer>({
+      method: endpoint.method,
+      url: endpoint.path,
+      signal: options.signal,
+      ...config,
+      headers: {
+        'accept-language': usePreferences.getState().language,
+        ...(bearer && { authorization: `Bearer ${bearer}` }),
+        ...(options.near && { [NEAR_HEADER]: formatNear(options.near) }),
+        ...config.headers,
+      },
+    });
+    // One account's answer must never reach the next account's screens.
+    if (sessionChanged()) throw localError('cancelled');
+    return data;
+  } catch (cause) {
+    const error = sessionChanged() ? localError('cancelled') : toApiError(cause);
+    if (error.unreachable && !options.quiet) void checkConnection();
+    if (error.status === 401 && bearer) await endSession('expiry');
+    throw error;
+  }
+}
+
+/** Keys of creating calls whose outcome is unknown. Repeating such a call reuses its key. */
+const unsettledKeys = new Map<string, string>();
+
+async function createOnce<Answer>(fingerprint: string, create: (key: string) => Promise<Answer>) {
+  const key = unsettledKeys.get(fingerprint) ?? randomUUID();
+  unsettledKeys.set(fingerprint, key);
+  try {
+    const answer = await create(key);
+    unsettledKeys.delete(fingerprint);
+    return answer;
+  } catch (error) {
+    if (toApiError(error).refused) unsettledKeys.delete(fingerprint);
+    throw error;
+  }
+}
+
+export function callEndpoint<Name extends EndpointName>(
+  name: Name,
+  request: RequestParts = {},
+  options: CallOptions = {},
+): Promise<ApiResponse<Name>> {
+  const endpoint: Endpoint = endpoints[name];
+  const config: AxiosRequestConfig = {
+    url: fillPath(endpoint.path, request.params),
+    params: request.query,
+    data: request.body,
+    responseType: endpoint.produces ? 'text' : 'json',
+  };
+  // Without this, axios gives a call with no body a form's content type, which the server refuses.
+  const headers = request.body === undefined ? { 'content-type': false } : {};
+  if (!endpoint.creates) return send(endpoint, { ...config, headers }, options);
+  return createOnce(JSON.stringify([useSession.getState().me?.id, name, request]), (key) =>
+    send(endpoint, { ...config, headers: { ...headers, [IDEMPOTENCY_HEADER]: key } }, options),
+  );
+}
+
+/** Calls an endpoint of the contract by name. It rejects with an `ApiError`. */
+export const call: <Name extends EndpointName>(
+  name: Name,
+  ...rest: RequestThen<Name, CallOptions>
+) => Promise<ApiResponse<Name>> = (name, ...[request, options]) =>
+  callEndpoint(name, request as RequestParts | undefined, options);
+
+/** A photo on a slow uplink needs longer than any other call. */
+const UPLOAD_TIMEOUT_MS = 90_000;
+
+/** Uploads a picture on the device, reporting progress from 0 to 1. */
+export async function uploadPhoto(
+  file: { uri: string },
+  onProgress?: (fraction: number) => void,
+  options: CallOptions = {},
+): Promise<Photo> {
+  const config: AxiosRequestConfig = {
+    data: await photoForm(file.uri),
+    headers: { 'content-type': 'multipart/form-data' },
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+  };
+  return send(endpoints.uploadPhoto, config, options);
+}

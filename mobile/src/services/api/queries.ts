@@ -1,0 +1,91 @@
+import { type EndpointName, formatNear, type Page } from '@marketplace/contract';
+import {
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { useEffect, useMemo, useRef } from 'react';
+import type { ApiError } from './ApiError';
+import {
+  type ApiResponse,
+  callEndpoint,
+  type CallOptions,
+  type RequestParts,
+  type RequestThen,
+} from './call';
+import { type ApiPages, pagesKey, queryClient, queryKey } from './queryClient';
+
+interface SharedOptions extends Pick<CallOptions, 'quiet' | 'near'> {
+  enabled?: boolean;
+  staleTime?: number;
+  gcTime?: number;
+  /** Keeps the last answer on screen while that of a changed request loads. */
+  keepPrevious?: boolean;
+}
+
+type QueryOptions<Data> = SharedOptions & Omit<UseQueryOptions<Data, ApiError>, 'queryKey' | 'queryFn'>;
+
+/** The position is not part of the key, so that saved answers show before the device has found itself. */
+function useRefetchOnMove(key: QueryKey, near: CallOptions['near']) {
+  const place = near ? formatNear(near) : null;
+  const lastPlace = useRef(place);
+  useEffect(() => {
+    if (lastPlace.current === place) return;
+    lastPlace.current = place;
+    const filter = { queryKey: key, exact: true };
+    void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
+  }, [key, place]);
+}
+
+export function useApiQuery<Name extends EndpointName>(
+  name: Name,
+  ...[request, options]: RequestThen<Name, QueryOptions<ApiResponse<Name>>>
+) {
+  const { quiet, near, keepPrevious, ...rest } = options ?? {};
+  const key = queryKey(name, request);
+  const query = useQuery<ApiResponse<Name>, ApiError>({
+    queryKey: key,
+    queryFn: ({ signal }) => callEndpoint(name, request as RequestParts | undefined, { signal, quiet, near }),
+    ...(keepPrevious && { placeholderData: keepPreviousData }),
+    ...rest,
+  });
+  useRefetchOnMove(key, near);
+  return query;
+}
+
+type PagedName = {
+  [Name in EndpointName]: ApiResponse<Name> extends Page<unknown> ? Name : never;
+}[EndpointName];
+type ItemOf<Name extends PagedName> = ApiResponse<Name> extends Page<infer Item> ? Item : never;
+
+/** A keyset-paged list: TanStack's infinite query, with every page's `items` and a safe `loadMore`. */
+export function useApiPages<Name extends PagedName>(
+  name: Name,
+  ...[request, options]: RequestThen<Name, SharedOptions>
+) {
+  const { quiet, near, keepPrevious, ...rest } = options ?? {};
+  const key = pagesKey(name, request);
+  const parts = request as RequestParts | undefined;
+  const query = useInfiniteQuery<ApiResponse<Name>, ApiError, ApiPages<Name>, QueryKey, string | undefined>({
+    queryKey: key,
+    queryFn: ({ signal, pageParam: cursor }) =>
+      callEndpoint(name, { ...parts, query: { ...parts?.query, cursor } }, { signal, quiet, near }),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+    ...(keepPrevious && { placeholderData: keepPreviousData }),
+    ...rest,
+  });
+  useRefetchOnMove(key, near);
+
+  const pages = query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => (page as Page<ItemOf<Name>>).items) ?? [], [pages]);
+  const loadMore = () => {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  };
+  return { ...query, items, loadMore };
+}
+
+/** What the server says of itself, such as its mode. Undefined until it has answered once. */
+export const useServerInfo = () => useApiQuery('getServerInfo', {}, { quiet: true }).data;

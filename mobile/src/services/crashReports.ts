@@ -1,0 +1,22 @@
+import * as Sentry from '@sentry/react-native';
+
+const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+
+/**
+ * Reports carry a stack and a device model, and nothing about the member. Breadcrumbs are off because they
+ * hold addresses and console output, and on the web the page's address can hold an ID token.
+ */
+export function startCrashReports() {
+  Sentry.init({
+    dsn,
+    enabled: Boolean(dsn),
+    enableNative: Boolean(dsn),
+    sendDefaultPii: false,
+    maxBreadcrumbs: 0,
+    enableAutoSessionTracking: false,
+    enableAutoPerformanceTracing: false,
+    beforeSend: (event) => ({ ...event, user: undefined, request: undefined, breadcrumbs: undefined }),
+  });
+}
+
+export const reportCrash = (error: unknown) => void Sentry.captureException(error);

@@ -1,0 +1,61 @@
+import { type Me, me as meSchema } from '@marketplace/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { reportCrash } from '@/services/crashReports';
+import { tokenVault } from '@/services/tokenVault';
+import { closeAccountStorage, openAccountStorage, wipeAccountStorage } from './accountStorage';
+
+interface Session {
+  token: string | null;
+  me: Me | null;
+  /** How the last session of this run ended, and whose it was. */
+  ended: { by: 'expiry' | 'signOut'; accountId: string } | null;
+}
+
+/**
+ * The member's last known record, which lets the app start offline. It is also the first-run marker:
+ * an uninstall removes it, while the iOS keychain keeps the token.
+ */
+const RECORD_KEY = 'session.me';
+
+export const useSession = create<Session>(() => ({ token: null, me: null, ended: null }));
+
+/** The signed-in member. The session gate keeps every screen but sign-in from rendering without one. */
+export function useMe(): Me {
+  const me = useSession((session) => session.me);
+  if (!me) throw new Error('useMe needs a signed-in member');
+  return me;
+}
+
+export function setMe(me: Me) {
+  if (useSession.getState().me?.id !== me.id) return;
+  useSession.setState({ me });
+  AsyncStorage.setItem(RECORD_KEY, JSON.stringify(me)).catch(reportCrash);
+}
+
+async function enter(token: string, me: Me) {
+  await openAccountStorage(me.id);
+  useSession.setState({ token, me, ended: null });
+}
+
+export async function restoreSession() {
+  const [token, record] = await Promise.all([tokenVault.read(), AsyncStorage.getItem(RECORD_KEY)]);
+  if (!token) return;
+  const me = meSchema.safeParse(JSON.parse(record ?? 'null')).data;
+  await (me ? enter(token, me) : tokenVault.erase());
+}
+
+export async function startSession(token: string, me: Me) {
+  await AsyncStorage.setItem(RECORD_KEY, JSON.stringify(me));
+  await tokenVault.write(token);
+  await enter(token, me);
+}
+
+/** An expiry keeps the account's drafts and outbox for its next sign-in. Sign out leaves nothing behind. */
+export async function endSession(by: 'expiry' | 'signOut') {
+  const { me } = useSession.getState();
+  if (!me) return;
+  useSession.setState({ token: null, me: null, ended: { by, accountId: me.id } });
+  await Promise.all([closeAccountStorage(), tokenVault.erase(), AsyncStorage.removeItem(RECORD_KEY)]);
+  if (by === 'signOut') await wipeAccountStorage(me.id);
+}
