@@ -1,8 +1,9 @@
-import { type Language, languageOf } from '@marketplace/contract';
+import type { Language } from '@marketplace/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { deviceLanguage, setLanguage } from '@/shared/translations';
 
 export interface Preferences {
   notifications: boolean;
@@ -11,12 +12,11 @@ export interface Preferences {
 }
 
 function deviceDefaults(): Preferences {
-  const locales = getLocales();
-  const system = locales[0]?.measurementSystem;
+  const system = getLocales()[0]?.measurementSystem;
   return {
     notifications: true,
     unit: system === 'us' || system === 'uk' ? 'mi' : 'km',
-    language: languageOf(locales.map((locale) => locale.languageTag).join()),
+    language: deviceLanguage,
   };
 }
 
@@ -28,5 +28,9 @@ export const usePreferences = create<Preferences>()(
     skipHydration: true,
   }),
 );
+
+usePreferences.subscribe(({ language }, previous) => {
+  if (language !== previous.language) setLanguage(language);
+});
 
 export const setPreferences = (changes: Partial<Preferences>) => void usePreferences.setState(changes);

@@ -1,16 +1,6 @@
-import { refusalBody, type Wording } from '@marketplace/contract';
+import { refusalBody } from '@marketplace/contract';
 import { isAxiosError, isCancel } from 'axios';
-import { usePreferences } from '@/store/preferences';
-
-/** Faults that the server had no chance to word. */
-const WORDINGS = {
-  unreachable: {
-    en: "Can't reach the server. Check your connection and try again.",
-    es: 'No se puede conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',
-  },
-  unexpected: { en: 'Something went wrong. Try again.', es: 'Algo salió mal. Inténtalo de nuevo.' },
-  cancelled: { en: 'The request was cancelled.', es: 'Se canceló la solicitud.' },
-} satisfies Record<string, Wording>;
+import { i18n } from '@/shared/translations';
 
 /** What a proxy answers for a server that is down. */
 const GATEWAY_STATUSES = [502, 503, 504];
@@ -39,8 +29,13 @@ export class ApiError extends Error {
   }
 }
 
-export const localError = (code: keyof typeof WORDINGS, status = 0) =>
-  new ApiError(status, code, WORDINGS[code][usePreferences.getState().language]);
+/** A fault that the server had no chance to word. */
+export const localError = (code: 'unreachable' | 'unexpected' | 'cancelled', status = 0) =>
+  new ApiError(
+    status,
+    code,
+    code === 'unreachable' ? i18n.t('unreachable', { ns: 'connection' }) : i18n.t('unexpected'),
+  );
 
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;

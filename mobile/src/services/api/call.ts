@@ -13,9 +13,9 @@ import {
   type ResponseOf,
 } from '@marketplace/contract';
 import type { AxiosRequestConfig } from 'axios';
-import { randomUUID } from 'expo-crypto';
 import { usePreferences } from '@/store/preferences';
 import { endSession, useSession } from '@/store/session';
+import { randomId } from '../randomId';
 import { localError, toApiError } from './ApiError';
 import { http } from './http';
 import { photoForm } from './photoForm';
@@ -75,7 +75,7 @@ async function send<Answer>(endpoint: Endpoint, config: AxiosRequestConfig, opti
 const unsettledKeys = new Map<string, string>();
 
 async function createOnce<Answer>(fingerprint: string, create: (key: string) => Promise<Answer>) {
-  const key = unsettledKeys.get(fingerprint) ?? randomUUID();
+  const key = unsettledKeys.get(fingerprint) ?? randomId();
   unsettledKeys.set(fingerprint, key);
   try {
     const answer = await create(key);

@@ -1,13 +1,13 @@
 import type { EndpointName } from '@marketplace/contract';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData, Query } from '@tanstack/react-query';
 import {
-  type PersistedClient,
-  persistQueryClientRestore,
-  persistQueryClientSubscribe,
-} from '@tanstack/react-query-persist-client';
+  dehydrate,
+  type DehydratedState,
+  hydrate,
+  type InfiniteData,
+  type Query,
+} from '@tanstack/react-query';
 import Constants from 'expo-constants';
-import { followAccountStorage } from '@/store/accountStorage';
+import { type AccountStorage, followAccountStorage } from '@/store/accountStorage';
 import { KEEP_MS, queryClient } from './queryClient';
 
 /** What a member can still browse after a cold start offline. Ads and admin data are never saved. */
@@ -16,10 +16,15 @@ const SAVED_ENDPOINTS: readonly EndpointName[] = ['getServerInfo'];
 const MAX_SAVED_PAGES = 2;
 /** Well under the 2 MB that Android can read back from one row. */
 const MAX_SAVED_CHARACTERS = 500_000;
+const SAVE_DELAY_MS = 500;
+const STORAGE_NAME = 'queries';
 
-type SavedQuery = PersistedClient['clientState']['queries'][number];
+type SavedQuery = DehydratedState['queries'][number];
 
-const isSaved = ({ queryKey, state }: Query) =>
+/** Another version of the app may expect answers of another shape. */
+const appVersion = Constants.expoConfig?.version;
+
+const isSaved = ({ queryKey, state }: Pick<Query, 'queryKey'> & { state: { data: unknown } }) =>
   state.data !== undefined && SAVED_ENDPOINTS.some((name) => name === queryKey[0]);
 
 function firstPages(data: unknown) {
@@ -36,32 +41,48 @@ function lastAnswer({ state, ...query }: SavedQuery): SavedQuery {
   };
 }
 
-function serializeNewest(client: PersistedClient): string {
+function save(storage: AccountStorage) {
   let room = MAX_SAVED_CHARACTERS;
-  const queries = client.clientState.queries
-    .map(lastAnswer)
+  const queries = dehydrate(queryClient, { shouldDehydrateQuery: isSaved })
+    .queries.map(lastAnswer)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter((query) => (room -= JSON.stringify(query).length) >= 0);
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+  storage.setItem(STORAGE_NAME, JSON.stringify({ appVersion, queries }));
+}
+
+function restore(storage: AccountStorage) {
+  const saved = JSON.parse(storage.getItem(STORAGE_NAME) ?? '{}') as {
+    appVersion?: string;
+    queries?: SavedQuery[];
+  };
+  if (saved.appVersion !== appVersion) return;
+  const queries = saved.queries?.filter(({ state }) => Date.now() - state.dataUpdatedAt < KEEP_MS);
+  hydrate(queryClient, { queries: queries ?? [], mutations: [] });
+}
+
+function keepSaving(storage: AccountStorage) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if ((event.type !== 'updated' && event.type !== 'removed') || !isSaved(event.query)) return;
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      save(storage);
+    }, SAVE_DELAY_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
 }
 
 /** Gives each account a query cache of its own, restored before its first screen renders. */
 export function saveQueriesPerAccount() {
   let stopSaving: (() => void) | undefined;
-
-  followAccountStorage(async (storage) => {
+  followAccountStorage((storage) => {
     stopSaving?.();
     queryClient.clear();
     if (!storage) return;
-    const options = {
-      queryClient,
-      persister: createAsyncStoragePersister({ storage, key: 'queries', serialize: serializeNewest }),
-      buster: Constants.expoConfig?.version,
-      maxAge: KEEP_MS,
-      dehydrateOptions: { shouldDehydrateQuery: isSaved, shouldDehydrateMutation: () => false },
-    };
-    // An unreadable cache has been removed by the time this rejects, and the app starts without one.
-    await persistQueryClientRestore(options).catch(() => undefined);
-    stopSaving = persistQueryClientSubscribe(options);
+    restore(storage);
+    stopSaving = keepSaving(storage);
   });
 }

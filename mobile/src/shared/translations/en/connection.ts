@@ -1,1 +1,15 @@
-export const connection = {};
+export const connection = {
+  unreachable: "Can't reach the server. Check your connection and try again.",
+  reconnecting: 'Reconnecting…',
+  readOnly: "You're offline. Browse what was last loaded; nothing you typed is lost.",
+  tryNow: 'Try now',
+  notFound: {
+    title: "This page doesn't exist",
+    hint: 'The link may be old or mistyped.',
+    home: 'Go to Discover',
+  },
+  crashed: {
+    title: 'Something went wrong',
+    hint: 'The app hit a fault. Your drafts are saved.',
+  },
+};

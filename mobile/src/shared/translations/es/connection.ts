@@ -1,3 +1,17 @@
 import type { connection as english } from '../en/connection';
 
-export const connection: typeof english = {};
+export const connection: typeof english = {
+  unreachable: 'No se puede conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',
+  reconnecting: 'Reconectando…',
+  readOnly: 'Sin conexión. Puedes ver lo último que se cargó; no se pierde lo que escribiste.',
+  tryNow: 'Probar ahora',
+  notFound: {
+    title: 'Esta página no existe',
+    hint: 'Puede que el enlace sea antiguo o esté mal escrito.',
+    home: 'Ir a Descubrir',
+  },
+  crashed: {
+    title: 'Algo salió mal',
+    hint: 'La aplicación tuvo un fallo. Tus borradores están guardados.',
+  },
+};

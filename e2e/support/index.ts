@@ -1,0 +1,60 @@
+import { test as base, type BrowserContext, expect } from '@playwright/test';
+import { membersOf, type OpenPage } from './members';
+import { type ServerEnv, TestServer } from './server';
+
+export { expect };
+export type { Member } from './members';
+export { expectAccessible, openTab, screenshot } from './page';
+export { picture } from './pictures';
+
+export type App = ReturnType<typeof membersOf> & { server: TestServer };
+
+interface TestFixtures {
+  openPage: OpenPage;
+  /** The app on a server that this worker's tests share. */
+  app: App;
+  /** The app on a server of the test's own: for an empty market, a moved clock or other settings. */
+  freshApp: (env?: ServerEnv) => Promise<App>;
+}
+
+const START_TIMEOUT_MS = 180_000;
+
+export const test = base.extend<TestFixtures, { sharedServer: TestServer }>({
+  sharedServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, provide) => {
+      const server = await TestServer.create();
+      await provide(server);
+      await server.remove();
+    },
+    { scope: 'worker', timeout: START_TIMEOUT_MS },
+  ],
+
+  openPage: async ({ browser }, provide) => {
+    const devices: BrowserContext[] = [];
+    const uncaught: string[] = [];
+    await provide(async (path, options) => {
+      const device = await browser.newContext(options);
+      devices.push(device);
+      device.on('weberror', (fault) => uncaught.push(fault.error().stack ?? fault.error().message));
+      const page = await device.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(devices.map((device) => device.close()));
+    expect(uncaught, 'uncaught errors in the app').toEqual([]);
+  },
+
+  app: ({ sharedServer: server, openPage }, provide) => provide({ server, ...membersOf(server, openPage) }),
+
+  freshApp: async ({ openPage }, provide, testInfo) => {
+    const servers: TestServer[] = [];
+    await provide(async (env) => {
+      testInfo.setTimeout(testInfo.timeout + START_TIMEOUT_MS);
+      const server = await TestServer.create(env);
+      servers.push(server);
+      return { server, ...membersOf(server, openPage) };
+    });
+    await Promise.all(servers.map((server) => server.remove()));
+  },
+});

@@ -1,0 +1,38 @@
+import { join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+export async function expectAccessible(page: Page) {
+  // Tried again for a while, since text that is still fading in has a lower contrast.
+  await expect(async () => {
+    const { violations } = await new AxeBuilder({ page })
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+      .analyze();
+    const faults = violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
+    );
+    expect(faults).toEqual([]);
+  }).toPass({ intervals: [1000], timeout: 30_000 });
+}
+
+export const openTab = (page: Page, name: 'Discover' | 'Market' | 'Chats' | 'Community' | 'Me') =>
+  page.getByRole('tab', { name: new RegExp(`^${name}\\b`) }).click();
+
+const PHONES = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+const SETTLE_MS = 600;
+
+/** With SCREENSHOTS set to a folder, saves the page there as a small and a usual phone shows it. */
+export async function screenshot(page: Page, name: string) {
+  const folder = process.env.SCREENSHOTS;
+  const viewport = page.viewportSize();
+  if (!folder || !viewport) return;
+  for (const phone of PHONES) {
+    await page.setViewportSize(phone);
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({ path: join(folder, `${name}-${phone.width}.png`) });
+  }
+  await page.setViewportSize(viewport);
+}
