@@ -23,6 +23,7 @@ export const common = {
   counter: '{{used}} of {{max}} characters',
   loadFailed: "This didn't load",
   moreFailed: "The rest of the list didn't load",
+  offline: { title: "You're offline", hint: 'This will load when the connection returns.' },
   unexpected: 'Something went wrong. Try again.',
   justNow: 'just now',
   unsaved: {

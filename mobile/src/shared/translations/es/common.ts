@@ -25,6 +25,7 @@ export const common: typeof english = {
   counter: '{{used}} de {{max}} caracteres',
   loadFailed: 'No se pudo cargar',
   moreFailed: 'No se pudo cargar el resto de la lista',
+  offline: { title: 'Sin conexión', hint: 'Se cargará cuando vuelva la conexión.' },
   unexpected: 'Algo salió mal. Inténtalo de nuevo.',
   justNow: 'ahora mismo',
   unsaved: {

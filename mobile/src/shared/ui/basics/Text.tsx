@@ -1,0 +1,46 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { colors, typography } from '../../tokens';
+
+export const TONES = {
+  default: colors.text,
+  secondary: colors.textSecondary,
+  primary: colors.primary,
+  accent: colors.accent,
+  success: colors.success,
+  warning: colors.warning,
+  danger: colors.danger,
+  onFill: colors.onFill,
+};
+export type Tone = keyof typeof TONES;
+export type TextVariant = keyof typeof typography;
+
+const HEADINGS: TextVariant[] = ['title', 'heading', 'subheading'];
+// Large type starts large, so it need not double to stay readable.
+const MAX_HEADING_SCALE = 1.5;
+const MAX_TEXT_SCALE = 2;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  /** A colour from the tokens, where no tone fits. */
+  color?: string;
+  align?: 'left' | 'center' | 'right';
+  /** The heading level. Large variants are level 2; pass `false` for a large figure such as a price. */
+  heading?: 1 | 2 | 3 | false;
+}
+
+export function Text({ variant = 'body', tone = 'default', color, align = 'left', ...props }: TextProps) {
+  const isLarge = HEADINGS.includes(variant);
+  const { heading = isLarge && 2, style, ...rest } = props;
+  return (
+    <NativeText
+      role={heading ? 'heading' : undefined}
+      aria-level={heading || undefined}
+      maxFontSizeMultiplier={isLarge || variant === 'display' ? MAX_HEADING_SCALE : MAX_TEXT_SCALE}
+      {...rest}
+      style={[variants[variant], { color: color ?? TONES[tone], textAlign: align }, style]}
+    />
+  );
+}
+
+const variants = StyleSheet.create({ ...typography });

@@ -1,0 +1,66 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, radii, sizes, space } from '../../tokens';
+import { Icon, type IconName } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { Tappable, type TappableProps } from './Tappable';
+
+const LOOKS = {
+  primary: { fill: colors.primary, border: colors.primary, text: colors.onFill },
+  secondary: { fill: colors.inset, border: colors.borderStrong, text: colors.text },
+  outline: { fill: colors.card, border: colors.accent, text: colors.accent },
+  danger: { fill: colors.card, border: colors.danger, text: colors.danger },
+  link: { fill: colors.transparent, border: colors.transparent, text: colors.accent },
+};
+
+export interface ButtonProps extends Omit<TappableProps, 'children'> {
+  label: string;
+  variant?: keyof typeof LOOKS;
+  size?: 'regular' | 'small';
+  icon?: IconName;
+  /** Shows a spinner and ignores presses, but keeps the focus. */
+  busy?: boolean;
+}
+
+export function Button({ label, variant = 'primary', size = 'regular', icon, busy, ...props }: ButtonProps) {
+  const { fill, border, text } = LOOKS[variant];
+  const small = size === 'small' || variant === 'link';
+  return (
+    <Tappable
+      aria-busy={busy}
+      {...props}
+      onPress={() => !busy && props.onPress()}
+      style={[
+        styles.button,
+        small && styles.small,
+        variant === 'link' && styles.link,
+        { backgroundColor: fill, borderColor: border },
+        props.disabled && styles.disabled,
+        props.style,
+      ]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={text} />}
+      {!busy && icon && <Icon name={icon} color={text} />}
+      <Text variant={small ? 'bodyStrong' : 'strong'} color={text} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radii.lg,
+    borderWidth: sizes.border,
+  },
+  small: { minHeight: sizes.touch, minWidth: sizes.touch, borderRadius: radii.md, gap: 6 },
+  link: { paddingHorizontal: space.xs },
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,73 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { colors, radii, sizes, space } from '../../tokens';
+import { Icon, type IconName } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { Tappable } from './Tappable';
+
+const THUMB = 24;
+const TRAVEL = 20;
+const RIM = 3;
+
+interface SwitchRowProps {
+  label: string;
+  hint?: string;
+  icon?: IconName;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch, so it is one large target and one stop for a screen reader. */
+export function SwitchRow({ label, hint, icon, value, onChange, disabled }: SwitchRowProps) {
+  const hintId = useId();
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? TRAVEL : 0, { duration: 150 }) }],
+  }));
+  return (
+    <Tappable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      aria-describedby={hint ? hintId : undefined}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={[styles.row, disabled && styles.disabled]}
+    >
+      {icon && <Icon name={icon} tone="secondary" />}
+      <View style={styles.words}>
+        <Text variant="bodyStrong">{label}</Text>
+        {hint && (
+          <Text id={hintId} variant="small" tone="secondary">
+            {hint}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.track, value && styles.trackOn]}>
+        <Animated.View style={[styles.thumb, thumbPosition]} />
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xs,
+  },
+  disabled: { opacity: 0.45 },
+  words: { flex: 1, gap: space.xxs },
+  track: {
+    width: THUMB + TRAVEL + 2 * RIM,
+    padding: RIM,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  trackOn: { backgroundColor: colors.accent },
+  thumb: { width: THUMB, height: THUMB, borderRadius: radii.pill, backgroundColor: colors.card },
+});

@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radii, sizes, space } from '../../tokens';
+import { Icon } from '../basics/Icon';
+import { IconButton } from '../controls/IconButton';
+import { inputStyles } from './FieldFrame';
+
+const MAX_SEARCH_LENGTH = 100;
+
+interface SearchFieldProps {
+  /** Also the placeholder. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  autoFocus?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SearchField({ label, style, ...input }: SearchFieldProps) {
+  const { t } = useTranslation();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[inputStyles.box, styles.box, focused && inputStyles.focused, style]}>
+      <Icon name="search" tone="secondary" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.textSecondary}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={2}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[inputStyles.input, styles.input]}
+        {...input}
+      />
+      {input.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          variant="muted"
+          label={t('clearSearch')}
+          onPress={() => input.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+/** The value once it has stopped changing, so that a search is not sent for every key. */
+export function useDebounced<Value>(value: Value, delayMs = 250): Value {
+  const [settled, setSettled] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return settled;
+}
+
+const styles = StyleSheet.create({
+  box: { minHeight: sizes.touch + 2 * sizes.border, borderRadius: radii.xl },
+  input: { paddingVertical: space.sm },
+});

@@ -1,0 +1,49 @@
+export { announce } from './announce';
+export { errorMessage } from './errorMessage';
+export { haptic } from './haptics';
+
+export { Avatar, colorsOfMember } from './basics/Avatar';
+export { Badge, CountBadge } from './basics/Badge';
+export { Icon, type IconName } from './basics/Icon';
+export { IconDisc } from './basics/IconDisc';
+export { Picture } from './basics/Picture';
+export { ProgressBar } from './basics/ProgressBar';
+export { Text, type Tone } from './basics/Text';
+export { Wordmark } from './basics/Wordmark';
+
+export { Button } from './controls/Button';
+export { Chip, ChipRow, ChipWrap } from './controls/Chip';
+export { Fab, FAB_CLEARANCE, IconButton } from './controls/IconButton';
+export { SegmentedControl, type Choice } from './controls/SegmentedControl';
+export { SwitchRow } from './controls/SwitchRow';
+export { Tappable } from './controls/Tappable';
+
+export { ChoiceChips } from './forms/ChoiceChips';
+export { FormError, FormField, showRefusal, useContractForm } from './forms/contractForm';
+export { fromWallClock, toWallClock } from './forms/dateTime';
+export { DateTimeField } from './forms/DateTimeField';
+export { Counter, Field } from './forms/Field';
+export { FieldFrame, inputStyles } from './forms/FieldFrame';
+export { SearchField, useDebounced } from './forms/SearchField';
+export { confirmDiscard, useUnsavedGuard } from './forms/useUnsavedGuard';
+
+export { Card, Divider, RowGroup } from './layout/Card';
+export { KeyValueRow, StatTile } from './layout/figures';
+export { goBack } from './layout/Header';
+export { MenuRow } from './layout/MenuRow';
+export { Screen } from './layout/Screen';
+export { Column, Row, Section } from './layout/Section';
+
+export { confirm, Dialog } from './overlays/Dialog';
+export { Overlays, showToast } from './overlays/Overlays';
+export { present } from './overlays/present';
+export { promptSettings } from './overlays/promptSettings';
+export { promptText } from './overlays/promptText';
+export { Sheet } from './overlays/Sheet';
+export { showMenu, type MenuAction } from './overlays/showMenu';
+
+export { EmptyState, ErrorState } from './states/EmptyState';
+export { Notice } from './states/Notice';
+export { PagedList } from './states/PagedList';
+export { QueryFallback, QueryView } from './states/QueryView';
+export { Loading, Skeleton, SkeletonRows } from './states/Skeleton';

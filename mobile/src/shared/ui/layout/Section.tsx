@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space } from '../../tokens';
+import { Text } from '../basics/Text';
+
+interface SectionProps extends ViewProps {
+  title: string;
+  hint?: string;
+  /** A small upper-case title, as over a group of menu rows. */
+  quiet?: boolean;
+  /** A link or badge opposite the title. */
+  action?: ReactNode;
+}
+
+export function Section({ title, hint, quiet, action, style, children, ...props }: SectionProps) {
+  return (
+    <View {...props} style={[styles.section, quiet && styles.quiet, style]}>
+      <Row>
+        <View style={styles.words}>
+          <Text
+            heading={2}
+            variant={quiet ? 'overline' : 'subheading'}
+            tone={quiet ? 'secondary' : 'default'}
+          >
+            {title}
+          </Text>
+          {hint ? (
+            <Text variant="small" tone="secondary">
+              {hint}
+            </Text>
+          ) : null}
+        </View>
+        {action}
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof space;
+}
+
+/** Children one below the other. */
+export function Column({ gap = 'md', style, ...props }: StackProps) {
+  return <View {...props} style={[{ gap: space[gap] }, style]} />;
+}
+
+/** Children side by side, centred on one line, or on several with `wrap`. */
+export function Row({ gap = 'sm', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
+  return <View {...props} style={[styles.row, wrap && styles.wrap, { gap: space[gap] }, style]} />;
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.md, marginTop: space.sm },
+  quiet: { gap: space.sm },
+  words: { flex: 1, gap: space.xxs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../tokens';
+import { Icon, type IconName } from '../basics/Icon';
+import { Text, type Tone } from '../basics/Text';
+import { Card } from './Card';
+import { Row } from './Section';
+
+interface FigureProps {
+  label: string;
+  value: string;
+  tone?: Tone;
+}
+
+/** A line of a receipt. `strong` marks the total. */
+export function KeyValueRow({ label, value, tone, strong }: FigureProps & { strong?: boolean }) {
+  return (
+    <View accessible style={styles.line}>
+      <Text
+        variant={strong ? 'strong' : 'body'}
+        tone={strong ? 'default' : 'secondary'}
+        style={styles.shrink}
+      >
+        {label}
+      </Text>
+      <Text variant={strong ? 'price' : 'bodyStrong'} tone={tone} align="right" style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** One figure on a card. Tiles share a line inside `<Row wrap>`. */
+export function StatTile({
+  label,
+  value,
+  tone,
+  icon,
+  hint,
+}: FigureProps & { icon?: IconName; hint?: string }) {
+  return (
+    <Card accessible style={styles.tile}>
+      <Row gap="xs">
+        {icon && <Icon name={icon} size="sm" tone="secondary" />}
+        <Text variant="label" tone="secondary" style={styles.shrink}>
+          {label}
+        </Text>
+      </Row>
+      <Text variant="heading" heading={false} tone={tone}>
+        {value}
+      </Text>
+      {hint ? (
+        <Text variant="caption" tone="secondary">
+          {hint}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
+  shrink: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
+  tile: { flexGrow: 1, flexBasis: 130, alignSelf: 'stretch', gap: space.xs, padding: space.md },
+});

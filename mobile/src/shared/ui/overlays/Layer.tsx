@@ -1,0 +1,81 @@
+import { useEffect, type ReactNode } from 'react';
+import {
+  Keyboard,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { colors, space } from '../../tokens';
+
+const ARRIVAL = { duration: 220, easing: Easing.out(Easing.cubic) };
+
+interface LayerProps {
+  label: string;
+  onClose: () => void;
+  placement: 'bottom' | 'center';
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A panel over a scrim, above everything else. The scrim, Escape and Android's back button close it. */
+export function Layer({ label, onClose, placement, style, children }: LayerProps) {
+  const insets = useSafeAreaInsets();
+  const arrived = useSharedValue(0);
+  useEffect(() => arrived.set(withTiming(1, ARRIVAL)), [arrived]);
+  const rise = placement === 'bottom' ? space.xxxl * 2 : space.lg;
+  const fading = useAnimatedStyle(() => ({ opacity: arrived.get() }));
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - arrived.get()) * rise }] }));
+
+  function leave() {
+    Keyboard.dismiss();
+    onClose();
+  }
+
+  const content = (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
+        <View
+          onAccessibilityEscape={leave}
+          style={[styles.fill, styles[placement], { paddingTop: insets.top + space.xl }]}
+        >
+          <Animated.View style={[styles.panel, style, rising]}>{children}</Animated.View>
+          {/* After the panel, so that the focus starts inside the panel. */}
+          <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, fading]}>
+            <Pressable accessible={false} tabIndex={-1} onPress={leave} style={styles.fill} />
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+
+  // iOS presents one modal at a time, which would lose a dialog over a sheet, or a picker after one.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={leave}
+    >
+      {content}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  center: { alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  panel: { zIndex: 1, flexShrink: 1, width: '100%', backgroundColor: colors.card },
+  scrim: { backgroundColor: colors.scrim },
+});
