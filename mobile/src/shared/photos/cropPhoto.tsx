@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { Button, IconButton, present, Row, Sheet, showToast, Text } from '../ui';
+import { CENTRED, reframe, regionOf } from './cropGeometry';
+import { CropStage } from './CropStage';
+import { cut, type DecodedPhoto, type LocalPhoto } from './localPhoto';
+
+interface CropOptions {
+  /** A circle, or a width divided by a height. */
+  shape: 'circle' | number;
+  /** The longest side of the result, in pixels. */
+  maxSide?: number;
+}
+
+const STEP = 0.1;
+const ZOOM_STEP = 1.25;
+const NUDGES = [
+  { name: 'zoomOut', icon: 'remove', change: { zoom: 1 / ZOOM_STEP } },
+  { name: 'zoomIn', icon: 'add', change: { zoom: ZOOM_STEP } },
+  { name: 'left', icon: 'arrow-back', change: { x: -STEP } },
+  { name: 'right', icon: 'arrow-forward', change: { x: STEP } },
+  { name: 'up', icon: 'arrow-up', change: { y: -STEP } },
+  { name: 'down', icon: 'arrow-down', change: { y: STEP } },
+] as const;
+
+interface CropSheetProps extends CropOptions {
+  photo: DecodedPhoto;
+  finish: (cropped: LocalPhoto | undefined) => void;
+}
+
+function CropSheet({ photo, shape, maxSide, finish }: CropSheetProps) {
+  const { t } = useTranslation();
+  const framing = useSharedValue(CENTRED);
+  const [cutting, setCutting] = useState(false);
+  const aspect = shape === 'circle' ? 1 : shape;
+
+  function keep() {
+    setCutting(true);
+    cut(photo, regionOf(framing.get(), photo.decoded, aspect), maxSide).then(finish, () => {
+      showToast(t('photo.pickFailed'), { tone: 'danger' });
+      finish(undefined);
+    });
+  }
+
+  return (
+    <Sheet
+      title={t('photo.crop.title')}
+      onClose={() => finish(undefined)}
+      footer={<Button label={t('photo.crop.use')} busy={cutting} onPress={keep} />}
+    >
+      <CropStage photo={photo} aspect={aspect} round={shape === 'circle'} framing={framing} />
+      <Row gap="xs" wrap style={styles.nudges}>
+        {NUDGES.map(({ name, icon, change }) => (
+          <IconButton
+            key={name}
+            variant="inset"
+            icon={icon}
+            label={t(`photo.crop.${name}`)}
+            onPress={() => framing.set(reframe(framing.get(), change, photo.decoded, aspect))}
+          />
+        ))}
+      </Row>
+      <Text variant="small" tone="secondary" align="center">
+        {t('photo.crop.hint')}
+      </Text>
+    </Sheet>
+  );
+}
+
+/** Lets the member frame a picture; undefined if they cancel. One that the device cannot show comes back whole. */
+export async function cropPhoto(
+  { uri, decoded }: LocalPhoto,
+  options: CropOptions,
+): Promise<LocalPhoto | undefined> {
+  if (!decoded) return { uri };
+  return present((finish) => <CropSheet photo={{ uri, decoded }} {...options} finish={finish} />);
+}
+
+const styles = StyleSheet.create({ nudges: { justifyContent: 'center' } });
