@@ -1,0 +1,21 @@
+export const EARNING_REASONS = [
+  'profile_complete',
+  'listing_created',
+  'sale_completed',
+  'programme_joined',
+] as const;
+export const POINT_REASONS = [...EARNING_REASONS, 'admin_adjust'] as const;
+export type PointReason = (typeof POINT_REASONS)[number];
+
+/** What each deed earns until an admin changes it. A completed sale rewards its two sides differently. */
+export const DEFAULT_POINT_VALUES = {
+  profileComplete: 20,
+  listingCreated: 5,
+  saleSeller: 50,
+  saleBuyer: 10,
+  programmeJoined: 10,
+};
+export type PointValues = typeof DEFAULT_POINT_VALUES;
+export type Deed = keyof PointValues;
+
+export const REWARDED_LISTINGS_PER_DAY = 5;

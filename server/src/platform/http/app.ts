@@ -1,0 +1,79 @@
+import { readFileSync } from 'node:fs';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import { API_PREFIX, MAX_PHOTO_BYTES } from '@marketplace/contract';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import { MINUTE } from '../clock';
+import type { Context } from '../context';
+import { Refusal, refusals } from '../refusal';
+import type { Viewers } from '../viewers';
+import { tokenOf } from './access';
+import { sendError } from './errors';
+import { registerOpenApi } from './openapi';
+import { registerSecurity } from './security';
+
+const MAX_BODY_BYTES = 256 * 1024;
+/** Long enough for the largest photo on a slow phone connection. */
+const REQUEST_TIMEOUT_MS = 5 * MINUTE;
+const RATE_LIMIT_KEYS = 100_000;
+
+function createFastify({ config, log }: Context): FastifyInstance {
+  const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = config;
+  return Fastify({
+    https: cert && key ? { cert: readFileSync(cert), key: readFileSync(key) } : null,
+    loggerInstance: log as FastifyInstance['log'],
+    // Fastify's own lines hold the address and the query, which may be personal.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
+    trustProxy: config.TRUSTED_PROXIES ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+    return503OnClosing: false,
+  });
+}
+
+/** Everything that a request passes before its route. */
+export async function createApp(ctx: Context, viewers: Viewers): Promise<FastifyInstance> {
+  const app = createFastify(ctx);
+  app.setErrorHandler(sendError);
+  app.setSerializerCompiler(serializerCompiler);
+  // Routes parse their own input, since messages depend on the caller's language.
+  app.setValidatorCompiler(() => () => true);
+
+  // Clients often label an empty body as JSON, which Fastify would refuse.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? void parseJson(request, body, done) : done(null),
+  );
+
+  await registerSecurity(app, ctx.config);
+  app.decorateRequest('viewer');
+  app.addHook('onRequest', async (request) => {
+    request.viewer = await viewers.identify(tokenOf(request));
+  });
+  await app.register(rateLimit, {
+    max: ctx.config.RATE_LIMIT_PER_MINUTE,
+    timeWindow: MINUTE,
+    cache: RATE_LIMIT_KEYS,
+    keyGenerator: (request) => request.viewer?.id ?? request.ip,
+    allowList: (request) => request.routeOptions.url === '/*' || request.url === `${API_PREFIX}/health`,
+    errorResponseBuilder: () => new Refusal(refusals.tooFast),
+  });
+  if (ctx.log.isLevelEnabled('info')) {
+    app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+      ctx.log.info(
+        { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) },
+        'request',
+      );
+      done();
+    });
+  }
+
+  await app.register(multipart, {
+    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 },
+  });
+  await registerOpenApi(app);
+  return app;
+}

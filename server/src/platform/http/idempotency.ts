@@ -1,0 +1,54 @@
+import { hash } from 'node:crypto';
+import { and, eq, lt } from 'drizzle-orm';
+import { DAY, HOUR } from '../clock';
+import type { Context } from '../context';
+import { only } from '../database/queries';
+import { Refusal, refusals } from '../refusal';
+import type { Sweep } from '../sweeps';
+import { idempotencyKeys } from '../tables';
+
+const KEPT_MS = DAY;
+
+interface Attempt {
+  memberId: string;
+  key: string;
+  request: unknown;
+}
+
+/** The key commits with what it made. A twin request waits on its row, then gets the first answer. */
+export function onlyOnce(outer: Context, attempt: Attempt, create: (ctx: Context) => Promise<unknown>) {
+  const { memberId } = attempt;
+  const key = hash('sha256', attempt.key);
+  const requestHash = hash('sha256', JSON.stringify(attempt.request));
+  const thisKey = and(eq(idempotencyKeys.memberId, memberId), eq(idempotencyKeys.key, key));
+
+  return outer.transaction(async (ctx) => {
+    const claimed = await ctx.db
+      .insert(idempotencyKeys)
+      .values({ memberId, key, requestHash, createdAt: ctx.clock.now() })
+      .onConflictDoNothing()
+      .returning({ key: idempotencyKeys.key });
+    if (claimed.length === 0) {
+      const earlier = only(await ctx.db.select().from(idempotencyKeys).where(thisKey));
+      if (earlier.requestHash !== requestHash) throw new Refusal(refusals.keyReused);
+      return earlier.response ?? undefined;
+    }
+    const response = await create(ctx);
+    await ctx.db
+      .update(idempotencyKeys)
+      .set({ response: response ?? null })
+      .where(thisKey);
+    return response;
+  });
+}
+
+export async function forgetKeysOf(ctx: Context, { memberId }: { memberId: string }): Promise<void> {
+  await ctx.db.delete(idempotencyKeys).where(eq(idempotencyKeys.memberId, memberId));
+}
+
+export const expiredKeysSweep: Sweep = {
+  name: 'idempotency keys',
+  everyMs: HOUR,
+  run: (ctx) =>
+    ctx.db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, ctx.clock.after(-KEPT_MS))),
+};

@@ -1,0 +1,31 @@
+import { sep } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import { API_PREFIX } from '@marketplace/contract';
+import type { FastifyInstance } from 'fastify';
+import { WEB_APP_DIR } from '../../paths';
+import { Refusal, refusals } from '../refusal';
+
+export const CACHE_FOREVER = 'max-age=31536000, immutable';
+
+const hasHashInName = (path: string) =>
+  ['_expo', 'assets'].some((folder) => path.startsWith(WEB_APP_DIR + sep + folder));
+
+/** Serves the app's web build. Any other page address belongs to the app's own router. */
+export async function registerWebApp(app: FastifyInstance): Promise<void> {
+  await app.register(fastifyStatic, {
+    root: WEB_APP_DIR,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders: (response, path) =>
+      response.setHeader('cache-control', hasHashInName(path) ? CACHE_FOREVER : 'no-cache'),
+  });
+
+  app.setNotFoundHandler((request, reply) => {
+    const isPage =
+      request.method === 'GET' &&
+      !request.url.startsWith(`${API_PREFIX}/`) &&
+      !/^[^?]*\.\w+(\?|$)/.test(request.url);
+    if (!isPage) throw new Refusal(refusals.notFound);
+    return reply.sendFile('index.html');
+  });
+}

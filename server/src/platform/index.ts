@@ -1,0 +1,33 @@
+export { logAdminAction } from './adminLog';
+export { DAY, HOUR, MINUTE, SECOND } from './clock';
+export { GOOGLE_ISSUER, SetupError, type Config } from './config';
+export type { Context } from './context';
+export { sqlState } from './database/errors';
+export { escapeLike, only, preparedQuery } from './database/queries';
+export type { Database } from './database/types';
+export type { Feature } from './feature';
+export { accessFault } from './http/access';
+export { parseInput } from './http/input';
+export type { Route } from './http/route';
+export { isFromLoopback } from './http/security';
+export { CACHE_FOREVER } from './http/web';
+export { rememberOnce, signingKey } from './installation';
+export { cursorMoment, readCursor, singlePage, toPage } from './paging';
+export {
+  attachPhotos,
+  photoUrl,
+  readPhoto,
+  releasePhotos,
+  savePhoto,
+  toPhoto,
+  type PhotoFacts,
+} from './photos/store';
+export { photos } from './photos/tables';
+export { topic } from './realtime/bus';
+export { sendFrames, type Connection, type Delivery } from './realtime/hub';
+export type { FrameHandler } from './realtime/socket';
+export { found, invalidField, reason, Refusal, refusals } from './refusal';
+export type { Sweep } from './sweeps';
+export { adminLog } from './tables';
+export { accountChanged, clockMoves, type Viewer } from './viewers';
+export { idColumn, momentColumn } from './database/columns';

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { API_PREFIX, type Photo } from '@marketplace/contract';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { invalidField } from '../refusal';
+import { convertPhoto } from './convert';
+import { photos } from './tables';
+
+export type PhotoSize = 'full' | 'thumb';
+export type PhotoFacts = Pick<Photo, 'id' | 'width' | 'height' | 'placeholder'>;
+
+const notYours = { en: 'Upload this photo again', es: 'Vuelve a subir esta foto' };
+
+export const photoUrl = (id: string, size: PhotoSize) => `${API_PREFIX}/photos/${id}/${size}`;
+
+export const toPhoto = ({ id, width, height, placeholder }: PhotoFacts): Photo => ({
+  id,
+  url: photoUrl(id, 'full'),
+  thumbUrl: photoUrl(id, 'thumb'),
+  width,
+  height,
+  placeholder,
+});
+
+const photoPath = (ctx: Context, id: string, size: PhotoSize) =>
+  join(ctx.config.DATA_DIR, 'photos', id.slice(0, 2), `${id}.${size}.webp`);
+
+/** The caller has decided that the reader may see it. */
+export const readPhoto = (ctx: Context, id: string, size: PhotoSize) => readFile(photoPath(ctx, id, size));
+
+export async function savePhoto(ctx: Context, ownerId: string | null, bytes: Buffer): Promise<Photo> {
+  const { full, thumb, ...facts } = await convertPhoto(bytes);
+  const id = randomUUID();
+  await ctx.db.insert(photos).values({ id, ownerId, ...facts, createdAt: ctx.clock.now() });
+  await mkdir(dirname(photoPath(ctx, id, 'full')), { recursive: true });
+  await Promise.all([
+    writeFile(photoPath(ctx, id, 'full'), full),
+    writeFile(photoPath(ctx, id, 'thumb'), thumb),
+  ]);
+  return toPhoto({ id, ...facts });
+}
+
+interface Attachment {
+  ownerId: string;
+  ids: string[];
+  /** The input to blame if one is not the member's own upload. */
+  field: string;
+  private?: boolean;
+}
+
+/** Counts one more use of each photo, which keeps it from being swept. Call inside a transaction. */
+export async function attachPhotos(ctx: Context, attachment: Attachment): Promise<PhotoFacts[]> {
+  const { ownerId, field, private: isPrivate = false } = attachment;
+  const ids = [...new Set(attachment.ids)];
+  if (ids.length === 0) return [];
+  const rows = await ctx.db
+    .update(photos)
+    .set({ uses: sql`${photos.uses} + 1`, private: isPrivate })
+    .where(
+      and(
+        inArray(photos.id, ids),
+        eq(photos.ownerId, ownerId),
+        or(eq(photos.uses, 0), eq(photos.private, isPrivate)),
+      ),
+    )
+    .returning({
+      id: photos.id,
+      width: photos.width,
+      height: photos.height,
+      placeholder: photos.placeholder,
+    });
+  if (rows.length < ids.length) throw invalidField(field, notYours);
+  return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
+
+export async function releasePhotos(ctx: Context, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await ctx.db
+    .update(photos)
+    .set({ uses: sql`greatest(${photos.uses} - 1, 0)` })
+    .where(inArray(photos.id, ids));
+}

@@ -1,0 +1,111 @@
+import { randomBytes } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Engine } from '../database/types';
+import type { Logger } from '../log';
+
+export interface Topic<Payload> {
+  name: string;
+  /** Never set; it only carries the type. */
+  payload?: Payload;
+}
+
+export const topic = <Payload>(name: string): Topic<Payload> => ({ name });
+
+const CHANNEL = 'marketplace';
+/** NOTIFY carries under 8,000 bytes, which leaves room for the header. */
+const CHUNK_BYTES = 7900;
+const ORIGIN_LENGTH = 12;
+const isContinuationByte = (byte = 0) => (byte & 0xc0) === 0x80;
+
+function splitAtCharacters(text: string): string[] {
+  const bytes = Buffer.from(text);
+  const chunks = [];
+  for (let start = 0, end = 0; start < bytes.length; start = end) {
+    end = Math.min(start + CHUNK_BYTES, bytes.length);
+    while (isContinuationByte(bytes[end])) end--;
+    chunks.push(bytes.toString('utf8', start, end));
+  }
+  return chunks;
+}
+
+/** Carries JSON events to every server process that shares the database, this one included. */
+export class Bus {
+  /** False while events from other processes may be going unheard. */
+  connected = true;
+  private shared = false;
+  private readonly origin = randomBytes(ORIGIN_LENGTH / 2).toString('hex');
+  private readonly subscribers = new Map<string, ((payload: unknown) => void)[]>();
+  private readonly gapHandlers: (() => void)[] = [];
+  private sent = 0;
+  private unfinished = '';
+
+  constructor(private readonly log: Logger) {}
+
+  async connect({ listen }: Engine): Promise<void> {
+    if (!listen) return;
+    this.shared = true;
+    await listen(CHANNEL, {
+      onPayload: (chunk) => this.receive(chunk),
+      onLost: () => {
+        this.connected = false;
+        this.unfinished = '';
+      },
+      onRestored: () => {
+        this.connected = true;
+        for (const handler of this.gapHandlers) handler();
+      },
+    });
+  }
+
+  subscribe<Payload>({ name }: Topic<Payload>, subscriber: (payload: Payload) => void): void {
+    this.subscribers.set(name, [
+      ...(this.subscribers.get(name) ?? []),
+      subscriber as (payload: unknown) => void,
+    ]);
+  }
+
+  /** Called when events may have been missed, so that anything remembered is read again. */
+  onGap(handler: () => void): void {
+    this.gapHandlers.push(handler);
+  }
+
+  /** Inside a transaction, the event is delivered when it commits, and not at all if it rolls back. */
+  async publish<Payload>(ctx: Context, { name }: Topic<Payload>, payload: Payload): Promise<void> {
+    if (this.shared) {
+      const chunks = this.encode(name, payload);
+      await ctx.db.execute(
+        sql`select pg_notify(${CHANNEL}, chunk) from unnest(${sql.param(chunks)}::text[]) chunk`,
+      );
+    }
+    ctx.afterCommit(() => this.deliver(name, payload));
+  }
+
+  // One transaction's notifications arrive together and in order. The counter keeps equal ones from being merged.
+  private encode(name: string, payload: unknown): string[] {
+    return splitAtCharacters(JSON.stringify([name, payload])).map(
+      (chunk, index, all) => `${this.origin}${index === all.length - 1 ? '.' : '+'}${this.sent++} ${chunk}`,
+    );
+  }
+
+  private receive(chunk: string): void {
+    if (chunk.startsWith(this.origin)) return;
+    this.unfinished += chunk.slice(chunk.indexOf(' ') + 1);
+    if (chunk[ORIGIN_LENGTH] === '+') return;
+    const whole = this.unfinished;
+    this.unfinished = '';
+    this.guard(() => this.deliver(...(JSON.parse(whole) as [string, unknown])));
+  }
+
+  private deliver(name: string, payload: unknown): void {
+    for (const subscriber of this.subscribers.get(name) ?? []) this.guard(() => subscriber(payload));
+  }
+
+  private guard(step: () => void): void {
+    try {
+      step();
+    } catch (err) {
+      this.log.error({ err }, 'event not delivered');
+    }
+  }
+}

@@ -1,0 +1,130 @@
+import { CLOSE_SIGNED_OUT, type Language } from '@marketplace/contract';
+import type { WebSocket } from 'ws';
+import { SECOND } from '../clock';
+import type { Context } from '../context';
+import { accountChanges, type Viewer, type Viewers } from '../viewers';
+import { topic } from './bus';
+
+export interface Delivery<Frame extends { type: string } = { type: string }> {
+  /** Member ids. */
+  to: string[];
+  frame: Frame;
+}
+
+const deliveries = topic<Delivery[]>('frames');
+
+/** Sends frames to every socket of these members, on any instance, once the transaction commits. */
+export const sendFrames = <Frame extends { type: string }>(ctx: Context, frames: Delivery<Frame>[]) =>
+  ctx.bus.publish(ctx, deliveries, frames);
+
+const MAX_SOCKETS_PER_MEMBER = 20;
+const MAX_UNREAD_BYTES = 2 * 1024 * 1024;
+const HEARTBEAT_MS = 30 * SECOND;
+const CLOSE_TRY_AGAIN = 1013;
+const CLOSE_RESTARTING = 1012;
+const CLOSE_GRACE_MS = 2 * SECOND;
+
+export class Connection {
+  alive = true;
+
+  constructor(
+    readonly socket: WebSocket,
+    readonly token: string,
+    public viewer: Viewer,
+    readonly language: Language,
+  ) {}
+
+  /** Sends to this socket alone. */
+  reply<Frame extends { type: string }>(frame: Frame): void {
+    this.sendText(JSON.stringify(frame));
+  }
+
+  sendText(text: string): void {
+    // A reader this far behind is cut off; it catches up over REST when it reconnects.
+    if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) this.socket.terminate();
+    else this.socket.send(text);
+  }
+
+  close(code: number): void {
+    this.socket.close(code);
+    setTimeout(() => this.socket.terminate(), CLOSE_GRACE_MS).unref();
+  }
+}
+
+/** The sockets that this process holds. */
+export class Hub {
+  private readonly byMember = new Map<string, Set<Connection>>();
+  private readonly heartbeat = setInterval(() => this.dropSilent(), HEARTBEAT_MS).unref();
+
+  constructor(
+    ctx: Context,
+    private readonly viewers: Viewers,
+  ) {
+    ctx.bus.subscribe(deliveries, (frames) => frames.forEach((delivery) => this.deliver(delivery)));
+    ctx.bus.subscribe(accountChanges, (memberId) => {
+      this.byMember.get(memberId)?.forEach((connection) => void this.recheck(connection));
+    });
+    ctx.bus.onGap(() => void this.resync());
+  }
+
+  add(connection: Connection): void {
+    const memberId = connection.viewer.id;
+    const own = this.byMember.get(memberId) ?? new Set();
+    this.byMember.set(memberId, own.add(connection));
+    const [oldest] = own;
+    if (oldest && own.size > MAX_SOCKETS_PER_MEMBER) {
+      own.delete(oldest);
+      oldest.close(CLOSE_TRY_AGAIN);
+    }
+    connection.socket
+      .on('pong', () => (connection.alive = true))
+      .on('close', () => {
+        if (own.delete(connection) && own.size === 0) this.byMember.delete(memberId);
+      });
+    // The session may have ended between the handshake's check and now.
+    void this.recheck(connection);
+  }
+
+  close(): void {
+    clearInterval(this.heartbeat);
+    for (const connection of this.all()) connection.close(CLOSE_RESTARTING);
+  }
+
+  private all(): Connection[] {
+    return [...this.byMember.values()].flatMap((own) => [...own]);
+  }
+
+  private deliver({ to, frame }: Delivery): void {
+    let text: string | undefined;
+    for (const memberId of to) {
+      this.byMember
+        .get(memberId)
+        ?.forEach((connection) => connection.sendText((text ??= JSON.stringify(frame))));
+    }
+  }
+
+  private async recheck(connection: Connection): Promise<void> {
+    try {
+      const viewer = await this.viewers.identify(connection.token);
+      if (viewer) connection.viewer = viewer;
+      else connection.close(CLOSE_SIGNED_OUT);
+    } catch {
+      connection.close(CLOSE_TRY_AGAIN);
+    }
+  }
+
+  private async resync(): Promise<void> {
+    for (const connection of this.all()) {
+      await this.recheck(connection);
+      connection.reply({ type: 'resync' });
+    }
+  }
+
+  private dropSilent(): void {
+    for (const connection of this.all()) {
+      if (!connection.alive) connection.socket.terminate();
+      else connection.socket.ping();
+      connection.alive = false;
+    }
+  }
+}

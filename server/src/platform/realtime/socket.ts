@@ -1,0 +1,102 @@
+import websocket from '@fastify/websocket';
+import {
+  API_PREFIX,
+  BEARER_SUBPROTOCOL,
+  languageOf,
+  MAX_FRAME_BYTES,
+  SOCKET_PATH,
+  type SocketFrame,
+} from '@marketplace/contract';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { MINUTE } from '../clock';
+import type { Context } from '../context';
+import { requireAccess, tokenOf } from '../http/access';
+import { toRefusal } from '../http/errors';
+import { found, Refusal, refusals } from '../refusal';
+import { Connection, type Hub } from './hub';
+
+/** Gets the frame unchecked. A thrown `Refusal` goes back as an `error` frame with the frame's `clientId`. */
+export type FrameHandler = (frame: unknown, connection: Connection) => Promise<void> | void;
+
+const envelope = z.object({ type: z.string(), clientId: z.string().max(100).optional().catch(undefined) });
+
+/** Frames that one socket may have waiting on the database before the server stops reading from it. */
+const MAX_FRAMES_IN_HAND = 64;
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function serve(ctx: Context, connection: Connection, handlers: Map<string, FrameHandler>) {
+  const { socket } = connection;
+  let windowEndsAt = 0;
+  let framesInWindow = 0;
+  let inHand = 0;
+
+  function countFrame() {
+    const now = performance.now();
+    if (now > windowEndsAt) [windowEndsAt, framesInWindow] = [now + MINUTE, 0];
+    if (++framesInWindow > ctx.config.RATE_LIMIT_PER_MINUTE) throw new Refusal(refusals.tooFast);
+  }
+
+  async function handle(text: string) {
+    const frame = parseJson(text);
+    const { type = '', clientId } = envelope.safeParse(frame).data ?? {};
+    if (++inHand === MAX_FRAMES_IN_HAND) socket.pause();
+    try {
+      countFrame();
+      await found(handlers.get(type), refusals.malformed)(frame, connection);
+    } catch (error) {
+      const { code, message } = toRefusal(error, ctx.log).toBody(connection.language).error;
+      connection.reply<SocketFrame>({ type: 'error', clientId, code, message });
+    }
+    if (inHand-- === MAX_FRAMES_IN_HAND) socket.resume();
+  }
+
+  socket.on('message', (data: Buffer) => {
+    if (socket.readyState === socket.OPEN) void handle(data.toString());
+  });
+}
+
+export async function registerSocket(
+  app: FastifyInstance,
+  ctx: Context,
+  hub: Hub,
+  frames: Record<string, FrameHandler>,
+) {
+  const handlers = new Map(Object.entries(frames)).set('ping', (_, connection) =>
+    connection.reply({ type: 'pong' }),
+  );
+
+  await app.register(websocket, {
+    options: {
+      maxPayload: MAX_FRAME_BYTES,
+      handleProtocols: (offered) => (offered.has(BEARER_SUBPROTOCOL) ? BEARER_SUBPROTOCOL : false),
+    },
+    // `ws` has already closed the socket with the right code, such as 1009 for a frame that is too large.
+    errorHandler: () => undefined,
+    preClose(done) {
+      hub.close();
+      this.websocketServer.close(() => done());
+    },
+  });
+
+  app.get(
+    API_PREFIX + SOCKET_PATH,
+    { websocket: true, schema: { hide: true }, preParsing: requireAccess('session') },
+    (socket, request) => {
+      const language = languageOf(
+        z.object({ language: z.string() }).safeParse(request.query).data?.language ??
+          request.headers['accept-language'],
+      );
+      const connection = new Connection(socket, found(tokenOf(request)), found(request.viewer), language);
+      hub.add(connection);
+      serve(ctx, connection, handlers);
+    },
+  );
+}

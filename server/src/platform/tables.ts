@@ -1,0 +1,29 @@
+import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { momentColumn } from './database/columns';
+
+/** Facts about this installation: its mode, its signing keys, the local clock. */
+export const installation = pgTable('installation', {
+  key: text().primaryKey(),
+  value: text().notNull(),
+});
+
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
+  {
+    memberId: uuid().notNull(),
+    key: text().notNull(),
+    requestHash: text().notNull(),
+    response: jsonb(),
+    createdAt: momentColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.memberId, table.key] }), index().on(table.createdAt)],
+);
+
+export const adminLog = pgTable('admin_log', {
+  id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+  /** Null for the command line. */
+  adminId: uuid(),
+  action: text().notNull(),
+  targetId: text(),
+  at: momentColumn().notNull(),
+});
