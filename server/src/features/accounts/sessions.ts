@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import type { Context, Viewer } from '../../platform';
+import { accountChanged, type Context, type Viewer } from '../../platform';
 import { geoOf } from './members';
 import { sessions, users } from './tables';
 
@@ -27,4 +27,10 @@ export async function lookUpSession(ctx: Context, token: string): Promise<Viewer
       geo: geoOf(row.users),
     }
   );
+}
+
+/** Signs a member out everywhere, which closes their sockets. */
+export async function endSessionsOf(ctx: Context, memberId: string): Promise<void> {
+  await ctx.db.delete(sessions).where(eq(sessions.memberId, memberId));
+  await accountChanged(ctx, memberId);
 }

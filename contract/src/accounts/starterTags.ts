@@ -1,0 +1,85 @@
+import { fold, type Wording } from '../core';
+
+/** Offered to every new member. These alone can target an ad, so nothing that a member makes up ever does. */
+export const STARTER_INTERESTS = [
+  { key: 'music', en: 'Music', es: 'Música' },
+  { key: 'cooking', en: 'Cooking', es: 'Cocina' },
+  { key: 'travel', en: 'Travel', es: 'Viajes' },
+  { key: 'photography', en: 'Photography', es: 'Fotografía' },
+  { key: 'technology', en: 'Technology', es: 'Tecnología' },
+  { key: 'fitness', en: 'Fitness', es: 'Ejercicio' },
+  { key: 'books', en: 'Books', es: 'Libros' },
+  { key: 'art', en: 'Art', es: 'Arte' },
+  { key: 'gardening', en: 'Gardening', es: 'Jardinería' },
+  { key: 'fashion', en: 'Fashion', es: 'Moda' },
+  { key: 'cycling', en: 'Cycling', es: 'Ciclismo' },
+  { key: 'pets', en: 'Pets', es: 'Mascotas' },
+  { key: 'baking', en: 'Baking', es: 'Repostería' },
+  { key: 'business', en: 'Business', es: 'Negocios' },
+  { key: 'camping', en: 'Camping', es: 'Acampada' },
+  { key: 'cars', en: 'Cars', es: 'Coches' },
+  { key: 'coffee', en: 'Coffee', es: 'Café' },
+  { key: 'crafts', en: 'Crafts', es: 'Manualidades' },
+  { key: 'dance', en: 'Dance', es: 'Baile' },
+  { key: 'design', en: 'Design', es: 'Diseño' },
+  { key: 'diy', en: 'DIY', es: 'Bricolaje' },
+  { key: 'film', en: 'Film', es: 'Cine' },
+  { key: 'football', en: 'Football', es: 'Fútbol' },
+  { key: 'gaming', en: 'Gaming', es: 'Videojuegos' },
+  { key: 'hiking', en: 'Hiking', es: 'Senderismo' },
+  { key: 'home-decor', en: 'Home decor', es: 'Decoración' },
+  { key: 'languages', en: 'Languages', es: 'Idiomas' },
+  { key: 'running', en: 'Running', es: 'Correr' },
+  { key: 'sustainability', en: 'Sustainability', es: 'Sostenibilidad' },
+  { key: 'vintage', en: 'Vintage', es: 'Vintage' },
+  { key: 'volunteering', en: 'Volunteering', es: 'Voluntariado' },
+  { key: 'yoga', en: 'Yoga', es: 'Yoga' },
+] as const satisfies (Wording & { key: string })[];
+export type StarterInterestKey = (typeof STARTER_INTERESTS)[number]['key'];
+
+const KEY_BY_NAME = new Map(
+  STARTER_INTERESTS.flatMap(({ key, en, es }) => [en, es].map((name) => [fold(name), key] as const)),
+);
+
+/** The starter interests among a member's tags, in whichever language they were chosen. */
+export const starterInterestKeys = (tags: readonly string[]): StarterInterestKey[] => [
+  ...new Set(tags.flatMap((tag) => KEY_BY_NAME.get(fold(tag)) ?? [])),
+];
+
+export const STARTER_PROFESSIONS: readonly Wording[] = [
+  { en: 'Designer', es: 'Diseño gráfico' },
+  { en: 'Teacher', es: 'Docente' },
+  { en: 'Software developer', es: 'Desarrollo de software' },
+  { en: 'Electrician', es: 'Electricista' },
+  { en: 'Photographer', es: 'Fotografía' },
+  { en: 'Shop owner', es: 'Comerciante' },
+  { en: 'Student', es: 'Estudiante' },
+  { en: 'Chef', es: 'Chef' },
+  { en: 'Accountant', es: 'Contable' },
+  { en: 'Architect', es: 'Arquitectura' },
+  { en: 'Artist', es: 'Artista' },
+  { en: 'Baker', es: 'Panadería' },
+  { en: 'Builder', es: 'Albañil' },
+  { en: 'Carpenter', es: 'Carpintería' },
+  { en: 'Childminder', es: 'Cuidado infantil' },
+  { en: 'Cleaner', es: 'Limpieza' },
+  { en: 'Content creator', es: 'Creación de contenido' },
+  { en: 'Dentist', es: 'Dentista' },
+  { en: 'Driver', es: 'Transportista' },
+  { en: 'Engineer', es: 'Ingeniería' },
+  { en: 'Farmer', es: 'Agricultura' },
+  { en: 'Florist', es: 'Florista' },
+  { en: 'Gardener', es: 'Jardinería' },
+  { en: 'Hairdresser', es: 'Peluquería' },
+  { en: 'Lawyer', es: 'Abogacía' },
+  { en: 'Mechanic', es: 'Mecánica' },
+  { en: 'Musician', es: 'Música' },
+  { en: 'Nurse', es: 'Enfermería' },
+  { en: 'Painter', es: 'Pintura' },
+  { en: 'Personal trainer', es: 'Entrenamiento personal' },
+  { en: 'Plumber', es: 'Fontanería' },
+  { en: 'Tailor', es: 'Costura' },
+  { en: 'Translator', es: 'Traducción' },
+  { en: 'Tutor', es: 'Clases particulares' },
+  { en: 'Writer', es: 'Redacción' },
+];
