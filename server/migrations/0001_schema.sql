@@ -57,6 +57,26 @@ CREATE TABLE "point_values" (
 	"points" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "participations" (
+	"member_id" uuid NOT NULL,
+	"programme_id" uuid NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"metrics" jsonb,
+	"earnings" integer,
+	"currency" text,
+	CONSTRAINT "participations_member_id_programme_id_pk" PRIMARY KEY("member_id","programme_id")
+);
+--> statement-breakpoint
+CREATE TABLE "programmes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"rules" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid,
@@ -94,10 +114,14 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_events" ADD CONSTRAINT "point_events_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participations" ADD CONSTRAINT "participations_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participations" ADD CONSTRAINT "participations_programme_id_programmes_id_fk" FOREIGN KEY ("programme_id") REFERENCES "public"."programmes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "point_events_member_id_reason_subject_id_index" ON "point_events" USING btree ("member_id","reason","subject_id");--> statement-breakpoint
 CREATE INDEX "point_events_member_id_id_index" ON "point_events" USING btree ("member_id","id");--> statement-breakpoint
+CREATE INDEX "participations_programme_id_joined_at_member_id_index" ON "participations" USING btree ("programme_id","joined_at","member_id");--> statement-breakpoint
+CREATE INDEX "programmes_ends_at_id_index" ON "programmes" USING btree ("ends_at","id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_unused" ON "photos" USING btree ("created_at") WHERE "photos"."uses" = 0;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");

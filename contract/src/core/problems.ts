@@ -7,6 +7,7 @@ export const problems = {
   invalid: { en: "This value isn't valid", es: 'Este valor no es válido' },
   wholeNumber: { en: 'Use a whole number', es: 'Usa un número entero' },
   notWritable: { en: "This field can't be set", es: 'Este campo no se puede modificar' },
+  endsTooEarly: { en: 'Choose an end after the start', es: 'Elige un final posterior al inicio' },
   tooHeavy: { en: 'This text is too long', es: 'Este texto es demasiado largo' },
   tooShort: (min: number) => ({ en: `Use at least ${min} characters`, es: `Usa al menos ${min} caracteres` }),
   tooLong: (max: number) => ({

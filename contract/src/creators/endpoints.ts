@@ -1,1 +1,91 @@
-export const creatorEndpoints = {};
+import { z } from 'zod';
+import { endpoint, id, idParams, pageOf, pageQuery } from '../core';
+import {
+  creatorRecordInput,
+  memberProgramme,
+  programme,
+  programmeInput,
+  programmeParticipant,
+} from './programme';
+
+export const creatorEndpoints = {
+  listProgrammes: endpoint({
+    method: 'GET',
+    path: '/programmes',
+    summary: 'Published creator programmes, latest end first',
+    query: pageQuery,
+    response: pageOf(memberProgramme),
+  }),
+  getProgramme: endpoint({
+    method: 'GET',
+    path: '/programmes/:id',
+    summary: 'One published programme',
+    params: idParams,
+    response: memberProgramme,
+  }),
+  joinProgramme: endpoint({
+    method: 'POST',
+    path: '/programmes/:id/join',
+    summary: 'Join an open programme. Joining again changes nothing',
+    access: 'member',
+    params: idParams,
+    response: memberProgramme,
+  }),
+  getCreatorEarnings: endpoint({
+    method: 'GET',
+    path: '/me/earnings',
+    summary: "An eligible creator's earnings, one total for each currency",
+    response: z.object({ totals: z.array(z.object({ currency: z.string(), amount: z.number() })) }),
+  }),
+  listAdminProgrammes: endpoint({
+    method: 'GET',
+    path: '/admin/programmes',
+    summary: 'Every programme, drafts included',
+    access: 'admin',
+    query: pageQuery,
+    response: pageOf(programme),
+  }),
+  getAdminProgramme: endpoint({
+    method: 'GET',
+    path: '/admin/programmes/:id',
+    summary: 'One programme, even a draft',
+    access: 'admin',
+    params: idParams,
+    response: programme,
+  }),
+  createProgramme: endpoint({
+    method: 'POST',
+    path: '/admin/programmes',
+    summary: 'Create a programme',
+    access: 'admin',
+    creates: true,
+    body: programmeInput,
+    response: programme,
+  }),
+  updateProgramme: endpoint({
+    method: 'PUT',
+    path: '/admin/programmes/:id',
+    summary: 'Edit a programme',
+    access: 'admin',
+    params: idParams,
+    body: programmeInput,
+    response: programme,
+  }),
+  listProgrammeParticipants: endpoint({
+    method: 'GET',
+    path: '/admin/programmes/:id/participants',
+    summary: 'Who joined a programme, first to join first',
+    access: 'admin',
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(programmeParticipant),
+  }),
+  setCreatorRecord: endpoint({
+    method: 'PUT',
+    path: '/admin/programmes/:id/participants/:memberId',
+    summary: "Enter a participant's metrics and earnings",
+    access: 'admin',
+    params: idParams.extend({ memberId: id }),
+    body: creatorRecordInput,
+  }),
+};

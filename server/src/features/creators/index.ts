@@ -1,3 +1,9 @@
 import type { Feature } from '../../platform';
+import { forgetParticipant } from './participations';
+import { routes } from './routes';
 
-export const creators: Feature = () => ({});
+export { joinProgramme, setCreatorRecord } from './participations';
+export { createProgramme } from './programmes';
+export { programmes } from './tables';
+
+export const creators: Feature = () => ({ routes, on: { memberPurged: forgetParticipant } });

@@ -1,0 +1,98 @@
+import { id, programmePhase, type CreatorRecord, type PageQuery } from '@marketplace/contract';
+import { and, eq, isNotNull, ne, sql, sum } from 'drizzle-orm';
+import { z } from 'zod';
+import { cursorMoment, found, readCursor, Refusal, toPage, type Context } from '../../platform';
+import { summaryColumns, toSummary, users } from '../accounts';
+import { awardPoints } from '../community';
+import { notEligible, notOpen } from './refusals';
+import { participations, programmes, type ParticipationRow } from './tables';
+
+export const recordOf = ({ metrics, earnings, currency }: ParticipationRow): CreatorRecord | null =>
+  metrics && earnings !== null && currency ? { metrics, earnings, currency } : null;
+
+export const isEligible = async (ctx: Context, memberId: string) =>
+  (await ctx.db.$count(users, and(eq(users.id, memberId), users.creatorEligible))) > 0;
+
+export function joinProgramme(outer: Context, memberId: string, programmeId: string): Promise<void> {
+  return outer.transaction(async (ctx) => {
+    const [programme] = await ctx.db
+      .select()
+      .from(programmes)
+      .where(and(eq(programmes.id, programmeId), ne(programmes.status, 'draft')))
+      .for('share');
+    const joinedAt = ctx.clock.now();
+    const phase = programmePhase(found(programme), joinedAt);
+    const [joined] = await ctx.db
+      .insert(participations)
+      .values({ memberId, programmeId, joinedAt })
+      .onConflictDoNothing()
+      .returning();
+    if (!joined) return;
+    if (phase !== 'open') throw new Refusal(notOpen);
+    await awardPoints(ctx, memberId, 'programmeJoined', programmeId);
+  });
+}
+
+export async function setCreatorRecord(
+  ctx: Context,
+  memberId: string,
+  programmeId: string,
+  record: CreatorRecord,
+) {
+  const [row] = await ctx.db
+    .update(participations)
+    .set(record)
+    .where(and(eq(participations.memberId, memberId), eq(participations.programmeId, programmeId)))
+    .returning();
+  found(row);
+}
+
+export async function readEarnings(ctx: Context, memberId: string) {
+  if (!(await isEligible(ctx, memberId))) throw new Refusal(notEligible);
+  const totals = await ctx.db
+    .select({
+      currency: sql<string>`${participations.currency}`,
+      amount: sum(participations.earnings).mapWith(Number),
+    })
+    .from(participations)
+    .where(and(eq(participations.memberId, memberId), isNotNull(participations.currency)))
+    .groupBy(participations.currency)
+    .orderBy(participations.currency);
+  return { totals };
+}
+
+export async function listParticipants(ctx: Context, programmeId: string, { cursor, limit }: PageQuery) {
+  const last = readCursor(cursor, z.tuple([cursorMoment, id]));
+  const rows = await ctx.db
+    .select({
+      participation: participations,
+      member: summaryColumns(users),
+      creatorEligible: users.creatorEligible,
+    })
+    .from(participations)
+    .innerJoin(users, eq(users.id, participations.memberId))
+    .where(
+      and(
+        eq(participations.programmeId, programmeId),
+        last &&
+          sql`(${participations.joinedAt}, ${participations.memberId}) > (${last[0].toISOString()}, ${last[1]})`,
+      ),
+    )
+    .orderBy(participations.joinedAt, participations.memberId)
+    .limit(limit + 1);
+  return toPage(
+    rows,
+    limit,
+    ({ participation }) => [participation.joinedAt.getTime(), participation.memberId],
+    ({ participation, member, creatorEligible }) => ({
+      member: toSummary(member),
+      creatorEligible,
+      joinedAt: participation.joinedAt.toISOString(),
+      record: recordOf(participation),
+    }),
+  );
+}
+
+export async function forgetParticipant(ctx: Context, { memberId }: { memberId: string }) {
+  await ctx.db.delete(participations).where(eq(participations.memberId, memberId));
+}
