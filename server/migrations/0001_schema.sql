@@ -43,6 +43,97 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_googleSub_unique" UNIQUE("google_sub")
 );
 --> statement-breakpoint
+CREATE TABLE "ad_campaigns" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"advertiser" text NOT NULL,
+	"advertiser_key" text NOT NULL,
+	"text" text NOT NULL,
+	"alt_text" text NOT NULL,
+	"photo_id" uuid NOT NULL,
+	"link" text NOT NULL,
+	"target_kind" text,
+	"target_id" uuid,
+	"state" text NOT NULL,
+	"stopped_at" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	"starts_at" timestamp (3) with time zone,
+	"ends_at" timestamp (3) with time zone,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"weekdays" integer[] DEFAULT '{1,2,3,4,5,6,7}' NOT NULL,
+	"from_minute" integer DEFAULT 0 NOT NULL,
+	"to_minute" integer DEFAULT 1440 NOT NULL,
+	"weight" integer DEFAULT 1 NOT NULL,
+	"total_cap" integer,
+	"daily_cap" integer,
+	"member_daily_cap" integer,
+	"paced" boolean DEFAULT false NOT NULL,
+	"categories" text[] DEFAULT '{}' NOT NULL,
+	"listing_types" text[] DEFAULT '{}' NOT NULL,
+	"interests" text[] DEFAULT '{}' NOT NULL,
+	"city_id" integer,
+	"city_name" text,
+	"lat" double precision,
+	"lng" double precision,
+	"radius_km" integer,
+	"total_views" integer DEFAULT 0 NOT NULL,
+	"demo" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ad_days" (
+	"ad_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"served" integer DEFAULT 0 NOT NULL,
+	"views" integer DEFAULT 0 NOT NULL,
+	"clicks" integer DEFAULT 0 NOT NULL,
+	"hides" integer DEFAULT 0 NOT NULL,
+	"reports" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "ad_days_ad_id_day_pk" PRIMARY KEY("ad_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "ad_hides" (
+	"member_id" uuid NOT NULL,
+	"ad_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	CONSTRAINT "ad_hides_member_id_ad_id_pk" PRIMARY KEY("member_id","ad_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ad_reach" (
+	"scope" text NOT NULL,
+	"day" date NOT NULL,
+	"previous_day" date NOT NULL,
+	"members" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "ad_reach_scope_day_previous_day_pk" PRIMARY KEY("scope","day","previous_day")
+);
+--> statement-breakpoint
+CREATE TABLE "ad_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ad_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"handled_at" timestamp (3) with time zone,
+	CONSTRAINT "ad_reports_memberId_adId_unique" UNIQUE("member_id","ad_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ad_spent_tokens" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ad_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"clicked" boolean NOT NULL,
+	"viewed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ad_viewers" (
+	"member_id" uuid NOT NULL,
+	"scope" text NOT NULL,
+	"days" text[] NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ad_viewers_member_id_scope_pk" PRIMARY KEY("member_id","scope")
+);
+--> statement-breakpoint
 CREATE TABLE "point_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "point_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"member_id" uuid NOT NULL,
@@ -113,11 +204,27 @@ CREATE TABLE "installation" (
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ad_days" ADD CONSTRAINT "ad_days_ad_id_ad_campaigns_id_fk" FOREIGN KEY ("ad_id") REFERENCES "public"."ad_campaigns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ad_hides" ADD CONSTRAINT "ad_hides_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ad_hides" ADD CONSTRAINT "ad_hides_ad_id_ad_campaigns_id_fk" FOREIGN KEY ("ad_id") REFERENCES "public"."ad_campaigns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ad_reports" ADD CONSTRAINT "ad_reports_ad_id_ad_campaigns_id_fk" FOREIGN KEY ("ad_id") REFERENCES "public"."ad_campaigns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ad_reports" ADD CONSTRAINT "ad_reports_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ad_spent_tokens" ADD CONSTRAINT "ad_spent_tokens_ad_id_ad_campaigns_id_fk" FOREIGN KEY ("ad_id") REFERENCES "public"."ad_campaigns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ad_spent_tokens" ADD CONSTRAINT "ad_spent_tokens_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ad_viewers" ADD CONSTRAINT "ad_viewers_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_events" ADD CONSTRAINT "point_events_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participations" ADD CONSTRAINT "participations_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participations" ADD CONSTRAINT "participations_programme_id_programmes_id_fk" FOREIGN KEY ("programme_id") REFERENCES "public"."programmes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "ad_campaigns_created_at_id_index" ON "ad_campaigns" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "ad_campaigns_state_created_at_id_index" ON "ad_campaigns" USING btree ("state","created_at","id");--> statement-breakpoint
+CREATE INDEX "ad_campaigns_advertiser_key_index" ON "ad_campaigns" USING btree ("advertiser_key");--> statement-breakpoint
+CREATE INDEX "ad_days_day_index" ON "ad_days" USING btree ("day");--> statement-breakpoint
+CREATE INDEX "ad_reports_open" ON "ad_reports" USING btree ("ad_id","created_at") WHERE "ad_reports"."handled_at" is null;--> statement-breakpoint
+CREATE INDEX "ad_spent_tokens_member_id_index" ON "ad_spent_tokens" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "ad_spent_tokens_viewed_at_index" ON "ad_spent_tokens" USING btree ("viewed_at");--> statement-breakpoint
+CREATE INDEX "ad_viewers_seen_at_index" ON "ad_viewers" USING btree ("seen_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "point_events_member_id_reason_subject_id_index" ON "point_events" USING btree ("member_id","reason","subject_id");--> statement-breakpoint
 CREATE INDEX "point_events_member_id_id_index" ON "point_events" USING btree ("member_id","id");--> statement-breakpoint
 CREATE INDEX "participations_programme_id_joined_at_member_id_index" ON "participations" USING btree ("programme_id","joined_at","member_id");--> statement-breakpoint

@@ -1,1 +1,46 @@
-export const adEndpoints = {};
+import { z } from 'zod';
+import { endpoint, id, idParams, pageOf } from '../core';
+import { AD_REPORT_REASONS, adEvent, MAX_AD_EVENTS_PER_CALL, MAX_ADS_PER_CALL, servedAd } from './serving';
+
+const filter = z.string().max(40).optional();
+
+export const adEndpoints = {
+  listAds: endpoint({
+    method: 'GET',
+    path: '/ads',
+    summary: 'Banners for the next slots in Market, one per slot. `after` is the ad in the slot before',
+    query: z.object({
+      count: z.coerce.number<number>().int().min(1).max(MAX_ADS_PER_CALL).default(1),
+      category: filter,
+      type: filter,
+      after: id.optional(),
+    }),
+    response: pageOf(servedAd),
+  }),
+  sendAdEvents: endpoint({
+    method: 'POST',
+    path: '/ads/events',
+    summary: 'Count views and clicks. An event that cannot count is ignored',
+    body: z.object({ events: z.array(adEvent).max(MAX_AD_EVENTS_PER_CALL) }),
+  }),
+  hideAd: endpoint({
+    method: 'PUT',
+    path: '/ads/:id/hidden',
+    summary: 'Stop showing an ad to the caller',
+    params: idParams,
+  }),
+  unhideAd: endpoint({
+    method: 'DELETE',
+    path: '/ads/:id/hidden',
+    summary: 'Undo hiding an ad',
+    params: idParams,
+  }),
+  reportAd: endpoint({
+    method: 'POST',
+    path: '/ads/:id/reports',
+    summary: 'Report an ad to the admins, which also stops showing it to the caller',
+    access: 'member',
+    params: idParams,
+    body: z.object({ reason: z.enum(AD_REPORT_REASONS) }),
+  }),
+};

@@ -1,0 +1,150 @@
+import { TZDate, tzOffset } from '@date-fns/tz';
+
+export const AD_STATES = ['draft', 'live', 'paused', 'archived'] as const;
+export type AdState = (typeof AD_STATES)[number];
+
+/** Numbered as in ISO 8601: Monday is 1 and Sunday is 7. */
+export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
+export const MINUTES_PER_DAY = 1440;
+
+const MINUTE_MS = 60_000;
+const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
+/** A paced ad may run this far ahead, so that a small budget is not served one view at a time. */
+const PACING_LEAD_MINUTES = 60;
+
+export interface AdSchedule {
+  startsAt: Date | null;
+  endsAt: Date | null;
+  timeZone: string;
+  weekdays: number[];
+  /** Minutes after local midnight. With `toMinute` below `fromMinute`, the hours run into the next day. */
+  fromMinute: number;
+  toMinute: number;
+}
+
+export interface AdPlan extends AdSchedule {
+  state: AdState;
+  totalCap: number | null;
+  dailyCap: number | null;
+  /** Spreads the total cap over the days up to `endsAt`, and each day's share or cap over its hours. */
+  paced: boolean;
+}
+
+export interface AdDelivery {
+  totalViews: number;
+  viewsToday: number;
+}
+
+export type AdScheduleGap = 'notStarted' | 'ended' | 'offDay' | 'offHours';
+export const AD_STATUSES = [
+  'running',
+  'draft',
+  'paused',
+  'archived',
+  'notStarted',
+  'ended',
+  'offDay',
+  'offHours',
+  'totalCapReached',
+  'dailyCapReached',
+  'aheadOfPace',
+  'targetGone',
+] as const;
+export type AdStatus = (typeof AD_STATUSES)[number];
+
+/** What a clock in that zone shows: days since 1970, and minutes after midnight. */
+function wallClock(moment: Date, timeZone: string) {
+  const shown = moment.getTime() + tzOffset(timeZone, moment) * MINUTE_MS;
+  return { day: Math.floor(shown / DAY_MS), minute: (shown % DAY_MS) / MINUTE_MS };
+}
+
+/** The campaign's own date, as `YYYY-MM-DD`. */
+export const adDay = (moment: Date, timeZone: string) =>
+  new Date(wallClock(moment, timeZone).day * DAY_MS).toISOString().slice(0, 10);
+
+// 1 January 1970 was a Thursday.
+const runsOn = ({ weekdays }: AdSchedule, day: number) => weekdays.includes(((day + 3) % 7) + 1);
+
+type Span = [from: number, to: number];
+
+/** Hours that run past midnight belong to the weekday on which they began. */
+function hoursOn(schedule: AdSchedule, day: number): Span[] {
+  const { fromMinute, toMinute } = schedule;
+  if (fromMinute < toMinute) return runsOn(schedule, day) ? [[fromMinute, toMinute]] : [];
+  const spans: Span[] = [];
+  if (toMinute > 0 && runsOn(schedule, day - 1)) spans.push([0, toMinute]);
+  if (runsOn(schedule, day)) spans.push([fromMinute, MINUTES_PER_DAY]);
+  return spans;
+}
+
+const spanAt = (spans: Span[], minute: number) => spans.find(([from, to]) => from <= minute && minute < to);
+
+/** Why the dates, days and hours rule this moment out, if they do. */
+export function adScheduleGap(schedule: AdSchedule, moment: Date): AdScheduleGap | undefined {
+  if (schedule.endsAt && moment >= schedule.endsAt) return 'ended';
+  if (schedule.startsAt && moment < schedule.startsAt) return 'notStarted';
+  const { day, minute } = wallClock(moment, schedule.timeZone);
+  const spans = hoursOn(schedule, day);
+  if (spanAt(spans, minute)) return undefined;
+  return spans.length === 0 ? 'offDay' : 'offHours';
+}
+
+/** When the stretch that a running ad is in ends, or `latest` if that comes first. */
+export function adRunsUntil(schedule: AdSchedule, now: Date, latest: Date): Date {
+  const { endsAt, timeZone } = schedule;
+  const limit = endsAt && endsAt < latest ? endsAt : latest;
+  const lastDay = wallClock(limit, timeZone).day;
+  for (let { day, minute } = wallClock(now, timeZone); day <= lastDay; day++, minute = 0) {
+    const to = spanAt(hoursOn(schedule, day), minute)?.[1] ?? minute;
+    if (to === MINUTES_PER_DAY) continue;
+    const end = new TZDate(1970, 0, 1 + day, 0, Math.ceil(to), timeZone);
+    return new Date(Math.min(end.getTime(), limit.getTime()));
+  }
+  return limit;
+}
+
+const minutesWithin = (spans: Span[], from = 0, to = MINUTES_PER_DAY) =>
+  spans.reduce((sum, span) => sum + Math.max(0, Math.min(to, span[1]) - Math.max(from, span[0])), 0);
+
+function minutesOfDays(schedule: AdSchedule, firstDay: number, days: number): number {
+  const weeks = Math.floor(days / 7);
+  return EVERY_WEEKDAY.reduce(
+    (sum, _, index) =>
+      sum + minutesWithin(hoursOn(schedule, firstDay + index)) * (weeks + Number(index < days % 7)),
+    0,
+  );
+}
+
+/** The views that a paced ad may have had today. What earlier days fell short by is spread over those left. */
+function pacedViewsToday(plan: AdPlan, { totalViews, viewsToday }: AdDelivery, now: Date): number {
+  const { day, minute } = wallClock(now, plan.timeZone);
+  const start = plan.startsAt && wallClock(plan.startsAt, plan.timeZone);
+  const end = plan.endsAt && wallClock(plan.endsAt, plan.timeZone);
+  const from = start?.day === day ? start.minute : 0;
+  const to = end?.day === day ? end.minute : MINUTES_PER_DAY;
+  const spans = hoursOn(plan, day);
+  const today = minutesWithin(spans, from, to);
+
+  let budget = plan.dailyCap ?? Infinity;
+  if (end && plan.totalCap !== null) {
+    const later =
+      end.day === day
+        ? 0
+        : minutesOfDays(plan, day + 1, end.day - day - 1) +
+          minutesWithin(hoursOn(plan, end.day), 0, end.minute);
+    budget = Math.min(budget, ((plan.totalCap - totalViews + viewsToday) * today) / (today + later));
+  }
+  return Math.ceil(budget * Math.min(1, (minutesWithin(spans, from, minute) + PACING_LEAD_MINUTES) / today));
+}
+
+/** Whether an ad is running now, and if not, the reason that lasts longest. */
+export function adStatus(plan: AdPlan, facts: AdDelivery & { targetGone: boolean }, now: Date): AdStatus {
+  if (plan.state !== 'live') return plan.state;
+  const gap = adScheduleGap(plan, now);
+  if (gap === 'ended') return gap;
+  if (facts.totalViews >= (plan.totalCap ?? Infinity)) return 'totalCapReached';
+  if (facts.targetGone) return 'targetGone';
+  if (gap) return gap;
+  if (facts.viewsToday >= (plan.dailyCap ?? Infinity)) return 'dailyCapReached';
+  return plan.paced && facts.viewsToday >= pacedViewsToday(plan, facts, now) ? 'aheadOfPace' : 'running';
+}

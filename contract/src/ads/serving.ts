@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { id, instant } from '../core';
+
+/** A banner follows every tenth listing. */
+export const LISTINGS_PER_AD = 10;
+/** The width of a banner's picture over its height. */
+export const AD_IMAGE_ASPECT = 3;
+export const MAX_ADS_PER_CALL = 20;
+export const MAX_AD_EVENTS_PER_CALL = 100;
+/** How long after serving a slot's view and click can still be delivered. */
+export const AD_TOKEN_LIFE_MS = 24 * 60 * 60 * 1000;
+
+export const AD_REPORT_REASONS = ['misleading', 'offensive', 'scam', 'broken', 'other'] as const;
+export type AdReportReason = (typeof AD_REPORT_REASONS)[number];
+
+/** What made this member fit the ad. An ad with no reasons is shown to everyone. */
+export const adReason = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('category'), category: z.string() }),
+  z.object({ kind: z.literal('listingType'), listingType: z.string() }),
+  z.object({ kind: z.literal('place'), city: z.string(), km: z.number() }),
+  z.object({ kind: z.literal('interests'), interests: z.array(z.string()) }),
+]);
+export type AdReason = z.output<typeof adReason>;
+
+export const servedAd = z.object({
+  id,
+  imageUrl: z.string(),
+  /** An https address, or a path in the app. */
+  link: z.string(),
+  text: z.string(),
+  advertiser: z.string(),
+  altText: z.string(),
+  token: z.string(),
+  reasons: z.array(adReason),
+  /** The banner must not be shown after this. */
+  showUntil: instant,
+  /** The same as a duration from the answer, for a device whose clock is wrong. */
+  showForMs: z.number(),
+});
+export type ServedAd = z.output<typeof servedAd>;
+
+export const adEvent = z.object({
+  token: z.string().max(2000),
+  kind: z.enum(['view', 'click']),
+  /** How long ago it happened, for an event that waited on the device. */
+  ageMs: z.int().min(0).optional(),
+});
+export type AdEvent = z.output<typeof adEvent>;
