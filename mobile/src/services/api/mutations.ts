@@ -1,6 +1,6 @@
 import type { EndpointName } from '@marketplace/contract';
 import { useMutation } from '@tanstack/react-query';
-import Toast from 'react-native-toast-message';
+import { showToast } from '@/shared/ui';
 import { endSession } from '@/store/session';
 import type { ApiError } from './ApiError';
 import { type ApiRequest, type ApiResponse, call, callEndpoint, type RequestParts } from './call';
@@ -18,7 +18,7 @@ interface MutationOptions<Name extends EndpointName> {
 /** Shows why a call failed. An ended session has its own notice on the sign-in screen. */
 export function toastError(error: ApiError) {
   if (error.status === 401 || error.code === 'cancelled') return;
-  Toast.show({ type: 'error', text1: error.message });
+  showToast(error.message, { tone: 'danger' });
 }
 
 export function useApiMutation<Name extends EndpointName>(

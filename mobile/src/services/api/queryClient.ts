@@ -19,6 +19,7 @@ export const queryClient = new QueryClient({
     queries: {
       staleTime: FRESH_MS,
       gcTime: KEEP_MS,
+      refetchOnWindowFocus: false,
       retry: (failures, error) => !error.refused && failures < MAX_RETRIES,
     },
     // An action happens now or fails now. Above all, money never waits in a queue.

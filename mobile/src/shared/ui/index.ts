@@ -1,6 +1,7 @@
 export { announce } from './announce';
 export { errorMessage } from './errorMessage';
 export { haptic } from './haptics';
+export { ReadOnly } from './readOnly';
 
 export { Avatar, colorsOfMember } from './basics/Avatar';
 export { Badge, CountBadge } from './basics/Badge';

@@ -2,6 +2,8 @@ export const connection = {
   unreachable: "Can't reach the server. Check your connection and try again.",
   reconnecting: 'Reconnecting…',
   readOnly: "You're offline. Browse what was last loaded; nothing you typed is lost.",
+  title: 'Connection recovery',
+  spoken: 'The connection is lost. Trying to get it back.',
   tryNow: 'Try now',
   notFound: {
     title: "This page doesn't exist",

@@ -1,1 +1,42 @@
-export const signIn = {};
+export const signIn = {
+  tagline: 'Buy, sell and hire, close to home.',
+  promises: {
+    people: 'Find people by trade, interest or distance',
+    chat: 'Talk to sellers before you decide',
+    escrow: 'Pay through escrow, release on delivery',
+  },
+  google: 'Continue with Google',
+  waiting: 'Signing in…',
+  newHere: 'New here? The same button makes your account. We never ask Google for your email.',
+  legal: 'By continuing you accept the terms and the privacy policy.',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  otherLanguage: 'Español',
+  expired: 'Your session has ended. Sign in again; your drafts are kept.',
+  linkWaits: "Sign in and we'll take you to that page.",
+  failure: {
+    title: "Couldn't sign you in",
+    denied: "Google didn't allow this sign-in. Try again, or choose another account.",
+    refused: 'Google refused this sign-in ({{code}}). Try again, or choose another account.',
+    blocked: "Your browser blocked Google's window. Allow pop-ups for this site and try again.",
+    unfinished: "Signing in with Google didn't finish. Check your connection and try again.",
+    notSetUp: "Google sign-in isn't set up on this server yet. Tell the people who run it.",
+  },
+  demo: {
+    title: 'Look around as',
+    standIn: 'This server runs in local mode, so the Google button is simulated too.',
+    newMember: 'New member',
+    buyer: 'Buyer',
+    seller: 'Seller',
+    admin: 'Admin',
+  },
+  return: {
+    title: 'Almost there',
+    closing: 'Signing you in. You can close this window.',
+    openAppHint: 'Go back to the app to finish signing in.',
+    openApp: 'Open the app',
+    staleTitle: 'This sign-in has ended',
+    staleHint: 'Start again from the sign-in screen.',
+    startAgain: 'Back to sign-in',
+  },
+};

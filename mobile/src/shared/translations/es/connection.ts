@@ -4,6 +4,8 @@ export const connection: typeof english = {
   unreachable: 'No se puede conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',
   reconnecting: 'Reconectando…',
   readOnly: 'Sin conexión. Puedes ver lo último que se cargó; no se pierde lo que escribiste.',
+  title: 'Recuperación de la conexión',
+  spoken: 'Se perdió la conexión. Intentando recuperarla.',
   tryNow: 'Probar ahora',
   notFound: {
     title: 'Esta página no existe',

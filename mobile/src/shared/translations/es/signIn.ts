@@ -1,3 +1,45 @@
 import type { signIn as english } from '../en/signIn';
 
-export const signIn: typeof english = {};
+export const signIn: typeof english = {
+  tagline: 'Compra, vende y contrata cerca de casa.',
+  promises: {
+    people: 'Encuentra gente por oficio, interés o distancia',
+    chat: 'Habla con quien vende antes de decidir',
+    escrow: 'Paga en garantía y libera al recibir',
+  },
+  google: 'Continuar con Google',
+  waiting: 'Iniciando sesión…',
+  newHere: '¿Primera vez? El mismo botón crea tu cuenta. Nunca le pedimos tu correo a Google.',
+  legal: 'Al continuar aceptas los términos y la política de privacidad.',
+  terms: 'Términos',
+  privacy: 'Privacidad',
+  otherLanguage: 'English',
+  expired: 'Tu sesión terminó. Vuelve a entrar; tus borradores siguen guardados.',
+  linkWaits: 'Inicia sesión y te llevamos a esa página.',
+  failure: {
+    title: 'No se pudo iniciar sesión',
+    denied: 'Google no permitió este inicio de sesión. Inténtalo de nuevo o elige otra cuenta.',
+    refused: 'Google rechazó este inicio de sesión ({{code}}). Inténtalo de nuevo o elige otra cuenta.',
+    blocked:
+      'Tu navegador bloqueó la ventana de Google. Permite las ventanas emergentes e inténtalo de nuevo.',
+    unfinished: 'El inicio de sesión con Google no terminó. Revisa tu conexión e inténtalo de nuevo.',
+    notSetUp: 'Este servidor aún no tiene configurado el acceso con Google. Avisa a quien lo administra.',
+  },
+  demo: {
+    title: 'Explora como',
+    standIn: 'Este servidor está en modo local, así que el botón de Google también es simulado.',
+    newMember: 'Miembro nuevo',
+    buyer: 'Comprador',
+    seller: 'Vendedor',
+    admin: 'Administrador',
+  },
+  return: {
+    title: 'Ya casi está',
+    closing: 'Iniciando sesión. Puedes cerrar esta ventana.',
+    openAppHint: 'Vuelve a la aplicación para terminar de iniciar sesión.',
+    openApp: 'Abrir la aplicación',
+    staleTitle: 'Este inicio de sesión terminó',
+    staleHint: 'Empieza de nuevo desde la pantalla de acceso.',
+    startAgain: 'Volver al acceso',
+  },
+};

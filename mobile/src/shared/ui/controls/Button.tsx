@@ -1,7 +1,9 @@
+import { use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radii, sizes, space } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { ReadOnly } from '../readOnly';
 import { Tappable, type TappableProps } from './Tappable';
 
 const LOOKS = {
@@ -24,17 +26,20 @@ export interface ButtonProps extends Omit<TappableProps, 'children'> {
 export function Button({ label, variant = 'primary', size = 'regular', icon, busy, ...props }: ButtonProps) {
   const { fill, border, text } = LOOKS[variant];
   const small = size === 'small' || variant === 'link';
+  const readOnly = use(ReadOnly) && (variant === 'primary' || variant === 'danger');
+  const disabled = readOnly || props.disabled;
   return (
     <Tappable
       aria-busy={busy}
       {...props}
+      disabled={disabled}
       onPress={() => !busy && props.onPress()}
       style={[
         styles.button,
         small && styles.small,
         variant === 'link' && styles.link,
         { backgroundColor: fill, borderColor: border },
-        props.disabled && styles.disabled,
+        disabled && styles.disabled,
         props.style,
       ]}
     >

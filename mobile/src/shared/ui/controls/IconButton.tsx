@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, shadows, sizes, space } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
+import { ReadOnly } from '../readOnly';
 import { Tappable, type TappableProps } from './Tappable';
 
 const LOOKS = {
@@ -41,6 +43,7 @@ export function IconButton({ icon, label, variant = 'plain', style, ...props }: 
 
 /** Floats at the bottom right of its parent. Lists beneath it leave `FAB_CLEARANCE` free at their end. */
 export function Fab({ icon, label, onPress }: Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>) {
+  if (use(ReadOnly)) return null;
   return (
     <Tappable aria-label={label} feedback="create" onPress={onPress} style={[styles.button, styles.fab]}>
       <Icon name={icon} size={sizes.fab / 2} tone="onFill" />

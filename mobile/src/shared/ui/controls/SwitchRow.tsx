@@ -1,9 +1,10 @@
-import { useId } from 'react';
+import { use, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors, radii, sizes, space } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { ReadOnly } from '../readOnly';
 import { Tappable } from './Tappable';
 
 const THUMB = 24;
@@ -20,7 +21,8 @@ interface SwitchRowProps {
 }
 
 /** The whole row is the switch, so it is one large target and one stop for a screen reader. */
-export function SwitchRow({ label, hint, icon, value, onChange, disabled }: SwitchRowProps) {
+export function SwitchRow({ label, hint, icon, value, onChange, ...props }: SwitchRowProps) {
+  const disabled = use(ReadOnly) || props.disabled;
   const hintId = useId();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? TRAVEL : 0, { duration: 150 }) }],

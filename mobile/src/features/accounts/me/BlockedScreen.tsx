@@ -1,0 +1,54 @@
+import { isolate, type MemberSummary } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { queryClient, useApiMutation, useApiPages } from '@/services/api';
+import { Avatar, Button, Card, EmptyState, PagedList, Screen, showToast, Text } from '@/shared/ui';
+
+function BlockedMember({ member }: { member: MemberSummary }) {
+  const { t } = useTranslation(['me', 'common']);
+  const name = member.displayName || t('common:deletedMember');
+  const unblock = useApiMutation('unblockMember', {
+    onSuccess: () => {
+      showToast(t('blocked.done', { name: isolate(name) }));
+      // A block hides a member from nearly every list.
+      void queryClient.invalidateQueries();
+    },
+  });
+
+  return (
+    <Card style={styles.row}>
+      <Avatar member={member} />
+      <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        {name}
+      </Text>
+      <Button
+        label={t('blocked.unblock')}
+        aria-label={t('blocked.unblockNamed', { name: isolate(name) })}
+        variant="outline"
+        size="small"
+        busy={unblock.isPending}
+        onPress={() => unblock.mutate({ params: { memberId: member.id } })}
+      />
+    </Card>
+  );
+}
+
+export function BlockedScreen() {
+  const { t } = useTranslation('me', { keyPrefix: 'blocked' });
+  const blocked = useApiPages('listBlocked', { query: {} }, { staleTime: 0 });
+  return (
+    <Screen title={t('title')}>
+      <PagedList
+        query={blocked}
+        keyExtractor={(member) => member.id}
+        renderItem={({ item }) => <BlockedMember key={item.id} member={item} />}
+        empty={<EmptyState icon="ban-outline" tone="neutral" title={t('emptyTitle')} hint={t('emptyHint')} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
+});

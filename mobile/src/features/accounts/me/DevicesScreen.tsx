@@ -1,0 +1,83 @@
+import { type Device, isolate } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useApiMutation, useApiQuery } from '@/services/api';
+import { formatDate, formatRelative } from '@/shared/format';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  confirm,
+  IconDisc,
+  QueryView,
+  Row,
+  Screen,
+  showToast,
+  Text,
+} from '@/shared/ui';
+
+function DeviceCard({ device }: { device: Device }) {
+  const { t } = useTranslation('me');
+  const name = isolate(device.name);
+  const signOut = useApiMutation('signOutDevice', {
+    invalidates: ['listDevices'],
+    onSuccess: () => showToast(t('devices.done')),
+  });
+
+  async function ask() {
+    const agreed = await confirm({
+      title: t('devices.confirm', { name }),
+      message: t('devices.confirmMessage'),
+      confirmLabel: t('signOut.action'),
+      destructive: true,
+    });
+    if (agreed) signOut.mutate({ params: { id: device.id } });
+  }
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconDisc icon="phone-portrait-outline" tone={device.current ? 'success' : 'neutral'} />
+        <Column gap="xxs" style={styles.words}>
+          <Text variant="strong">{device.name}</Text>
+          <Text variant="small" tone="secondary">
+            {t('devices.signedIn', { date: formatDate(device.createdAt) })}
+          </Text>
+          {device.current ? (
+            <Badge tone="success" label={t('devices.current')} />
+          ) : (
+            <Text variant="small" tone="secondary">
+              {t('devices.lastUsed', { when: formatRelative(device.lastUsedAt) })}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      {!device.current && (
+        <Button
+          label={t('signOut.action')}
+          aria-label={t('devices.signOut', { name })}
+          variant="danger"
+          size="small"
+          busy={signOut.isPending}
+          onPress={() => void ask()}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function DevicesScreen() {
+  const { t } = useTranslation('me');
+  const devices = useApiQuery('listDevices', {}, { staleTime: 0 });
+  return (
+    <Screen scroll title={t('devices.title')} onRefresh={devices.refetch}>
+      <Text tone="secondary">{t('devices.hint')}</Text>
+      <QueryView query={devices}>
+        {({ items }) => items.map((device) => <DeviceCard key={device.id} device={device} />)}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1 } });

@@ -1,0 +1,58 @@
+import { isolate } from '@marketplace/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '@/shared/tokens';
+import { Avatar, Badge, Button, Card, Column, Row, Text } from '@/shared/ui';
+import { useMe } from '@/store/session';
+
+export function MeHeader() {
+  const { t } = useTranslation(['me', 'common']);
+  const me = useMe();
+  const subline = [me.profession, me.city].filter(Boolean).map(isolate).join(' · ');
+
+  return (
+    <Card style={styles.card}>
+      <Avatar member={me} size="lg" />
+      <Column gap="xxs">
+        <Text variant="heading" align="center">
+          {me.displayName}
+        </Text>
+        {subline ? (
+          <Text tone="secondary" align="center">
+            {subline}
+          </Text>
+        ) : null}
+      </Column>
+      <Row wrap style={styles.centred}>
+        <Badge tone="warning" icon="trophy" label={t('common:points', { count: me.points })} />
+        {me.role === 'admin' && <Badge tone="info" icon="shield-checkmark" label={t('adminRole')} />}
+        {me.creatorEligible && <Badge tone="success" icon="sparkles" label={t('creatorRole')} />}
+        {me.demo && <Badge label={t('common:demo')} />}
+      </Row>
+      <Row wrap style={styles.actions}>
+        <Button
+          label={t('editProfile')}
+          variant="outline"
+          size="small"
+          onPress={() => router.push('/profile/edit')}
+          style={styles.action}
+        />
+        <Button
+          label={t('publicProfile')}
+          variant="secondary"
+          size="small"
+          onPress={() => router.push(`/people/${me.id}`)}
+          style={styles.action}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', paddingTop: space.xl },
+  centred: { justifyContent: 'center' },
+  actions: { alignSelf: 'stretch', marginTop: space.xs },
+  action: { flexGrow: 1 },
+});

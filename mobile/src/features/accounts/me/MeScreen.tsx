@@ -1,0 +1,74 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { invalidate, signOut } from '@/services/api';
+import { Button, confirm, type IconName, MenuRow, RowGroup, Screen, Section } from '@/shared/ui';
+import { useMe } from '@/store/session';
+import { openLegalPage } from '../openLegalPage';
+import { MeHeader } from './MeHeader';
+
+/** Other members' actions earn points too, so the record is fetched again on every visit. */
+const refreshMe = () => void invalidate('getMe');
+
+const rowTo = (href: string, icon: IconName, label: string) => (
+  <MenuRow icon={icon} label={label} onPress={() => router.push(href)} />
+);
+
+function SignOutButton() {
+  const { t } = useTranslation('me', { keyPrefix: 'signOut' });
+  const [busy, setBusy] = useState(false);
+
+  async function ask() {
+    const question = { title: t('title'), message: t('message'), confirmLabel: t('action') };
+    if (!(await confirm({ ...question, icon: 'log-out-outline', destructive: true }))) return;
+    setBusy(true);
+    await signOut();
+  }
+
+  return (
+    <Button
+      label={t('action')}
+      variant="danger"
+      icon="log-out-outline"
+      busy={busy}
+      onPress={() => void ask()}
+    />
+  );
+}
+
+export function MeScreen() {
+  const { t } = useTranslation('me');
+  const me = useMe();
+  useFocusEffect(refreshMe);
+
+  return (
+    <Screen large scroll title={t('tabs.me')} onRefresh={() => invalidate('getMe')}>
+      <MeHeader />
+      {me.role === 'admin' && (
+        <RowGroup>{rowTo('/admin', 'shield-checkmark-outline', t('admin.title'))}</RowGroup>
+      )}
+      <Section quiet title={t('sections.activity')}>
+        <RowGroup>
+          {rowTo('/my-listings', 'pricetags-outline', t('myListings'))}
+          {rowTo('/transactions', 'receipt-outline', t('myTransactions'))}
+          {rowTo('/creators', 'sparkles-outline', t('creatorHub'))}
+        </RowGroup>
+      </Section>
+      <Section quiet title={t('sections.account')}>
+        <RowGroup>
+          {rowTo('/preferences', 'options-outline', t('preferences.title'))}
+          {rowTo('/devices', 'phone-portrait-outline', t('devices.title'))}
+          {rowTo('/blocked', 'ban-outline', t('blocked.title'))}
+          {rowTo('/delete-account', 'trash-outline', t('requestDeletion'))}
+        </RowGroup>
+      </Section>
+      <Section quiet title={t('sections.about')}>
+        <RowGroup>
+          <MenuRow icon="document-text-outline" label={t('terms')} onPress={() => openLegalPage('terms')} />
+          <MenuRow icon="lock-closed-outline" label={t('privacy')} onPress={() => openLegalPage('privacy')} />
+        </RowGroup>
+      </Section>
+      <SignOutButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { serverUrl } from '@/services/serverUrl';
+import { errorMessage, showToast } from '@/shared/ui';
+
+/** The operator writes these pages, so the server has them and the app does not. */
+export function openLegalPage(page: 'terms' | 'privacy') {
+  openBrowserAsync(serverUrl(`/${page}`)).catch((error: unknown) =>
+    showToast(errorMessage(error), { tone: 'danger' }),
+  );
+}

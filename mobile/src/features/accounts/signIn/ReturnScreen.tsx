@@ -1,0 +1,1 @@
+export { Screen as ReturnScreen } from '@/shared/ui';

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useServerInfo } from '@/services/api';
+import { sizes, space } from '@/shared/tokens';
+import { Button, Column, Notice, Row, Screen, Text, Wordmark } from '@/shared/ui';
+import { setPreferences, usePreferences } from '@/store/preferences';
+import { useSession } from '@/store/session';
+import { openLegalPage } from '../openLegalPage';
+import { clientIdFor } from './attempt';
+import { DemoEntries } from './DemoEntries';
+import { GoogleButton } from './GoogleButton';
+import { Promises } from './Promises';
+import { useSignIn } from './useSignIn';
+
+/** Under this height in lines of ordinary text, the promises would push the button out of sight. */
+const ROOMY_HEIGHT = 700;
+
+export function SignInScreen() {
+  const { t } = useTranslation(['signIn', 'common']);
+  const info = useServerInfo();
+  const { signIn, busyWith, failure } = useSignIn();
+  const expired = useSession((session) => session.ended?.by === 'expiry');
+  const language = usePreferences((preferences) => preferences.language);
+  const { height, fontScale } = useWindowDimensions();
+  const roomy = height / fontScale >= ROOMY_HEIGHT;
+
+  return (
+    <Screen scroll contentStyle={styles.content}>
+      <Column gap="sm" style={styles.brand}>
+        <Wordmark />
+        <Text tone="secondary" align="center">
+          {t('tagline')}
+        </Text>
+      </Column>
+
+      {roomy && <Promises />}
+      {expired && !failure && <Notice icon="time" message={t('expired')} />}
+      {failure && (
+        <Notice
+          tone="danger"
+          title={t('failure.title')}
+          message={failure.cause}
+          action={{ label: t('common:retry'), onPress: failure.retry }}
+        />
+      )}
+
+      <Column gap="sm">
+        <GoogleButton busy={busyWith === 'google'} onPress={() => signIn('google')} />
+        <Text variant="small" tone="secondary" align="center">
+          {t('newHere')}
+        </Text>
+      </Column>
+
+      {info?.mode === 'local' && (
+        <DemoEntries googleIsSimulated={!clientIdFor(info)} busyWith={busyWith} onEnter={signIn} />
+      )}
+
+      <Column gap="xxs" style={styles.footer}>
+        <Text variant="caption" tone="secondary" align="center">
+          {t('legal')}
+        </Text>
+        <Row wrap gap="lg" style={styles.links}>
+          <Button variant="link" role="link" label={t('terms')} onPress={() => openLegalPage('terms')} />
+          <Button variant="link" role="link" label={t('privacy')} onPress={() => openLegalPage('privacy')} />
+          <Button
+            variant="link"
+            icon="language"
+            label={t('otherLanguage')}
+            onPress={() => setPreferences({ language: language === 'en' ? 'es' : 'en' })}
+          />
+        </Row>
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { maxWidth: sizes.dialog + 2 * space.xl, paddingHorizontal: space.xl, paddingBottom: space.sm },
+  brand: { marginTop: 'auto', paddingTop: space.lg, paddingBottom: space.sm },
+  footer: { marginTop: 'auto' },
+  links: { justifyContent: 'center' },
+});

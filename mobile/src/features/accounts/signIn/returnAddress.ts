@@ -1,0 +1,14 @@
+export const RETURN_PATH = '/oauthredirect';
+
+/** Google's answer arrives as an https link, or under one of the app's own schemes. */
+export const isReturnAddress = (url: string) =>
+  /^(https?:\/\/[^/]+|[\w.+-]+:\/?)?\/oauthredirect([?#]|$)/.test(url);
+
+/**
+ * Hands Google's answer from the return page to the Android app. Any app can claim a scheme, so the
+ * link names the package, and Android gives the token to no other.
+ */
+export function androidReturnLink(answer: string, androidPackage: string): string {
+  const query = new URLSearchParams(answer).toString();
+  return `intent:/${RETURN_PATH}?${query}#Intent;scheme=communitymarketplace;package=${androidPackage};end`;
+}

@@ -1,0 +1,88 @@
+import type { ServerInfo } from '@marketplace/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { ApiError, call, useServerInfo } from '@/services/api';
+import { i18n } from '@/shared/translations';
+import { startSession } from '@/store/session';
+import { deviceName } from './deviceName';
+import { type Attempt, clientIdFor, GoogleRefusal, prepareAttempt } from './attempt';
+
+/** Local mode takes any token as its one fixed member. */
+const STAND_IN_TOKEN = 'stand-in';
+
+class NotSetUp extends Error {}
+
+function causeOf(error: unknown): string {
+  const t = i18n.getFixedT(null, 'signIn', 'failure');
+  if (error instanceof ApiError) return error.message;
+  if (error instanceof NotSetUp) return t('notSetUp');
+  if (error instanceof GoogleRefusal) {
+    return error.code === 'access_denied' ? t('denied') : t('refused', { code: error.code });
+  }
+  const blocked = error instanceof Error && 'code' in error && error.code === 'ERR_WEB_BROWSER_BLOCKED';
+  return t(blocked ? 'blocked' : 'unfinished');
+}
+
+/** Keeps one attempt ready, and gives each out once. */
+function useReadyAttempt(info: ServerInfo | undefined) {
+  const clientId = info && clientIdFor(info);
+  const used = useRef<Attempt>(null);
+  const ready = useQuery({
+    queryKey: ['googleAttempt', clientId],
+    queryFn: () => (info && clientId ? prepareAttempt(info, clientId) : null),
+    gcTime: 0,
+    retry: false,
+    structuralSharing: false,
+    refetchOnWindowFocus: true,
+    refetchInterval: ({ state }) => (state.data ? state.data.freshUntil - state.dataUpdatedAt : false),
+  });
+
+  return function takeAttempt() {
+    const attempt = ready.data;
+    if (!attempt || attempt === used.current || attempt.freshUntil < Date.now()) return undefined;
+    used.current = attempt;
+    void ready.refetch();
+    return attempt;
+  };
+}
+
+interface Failure {
+  cause: string;
+  retry: () => void;
+}
+
+export function useSignIn() {
+  const knownInfo = useServerInfo();
+  const takeAttempt = useReadyAttempt(knownInfo);
+  /** `google`, or the handle of a demo entry. */
+  const [busyWith, setBusyWith] = useState<string | null>(null);
+  const [failed, setFailed] = useState<{ way: string; cause: string } | null>(null);
+
+  async function googleToken() {
+    const info = knownInfo ?? (await call('getServerInfo'));
+    const clientId = clientIdFor(info);
+    if (clientId) return (takeAttempt() ?? (await prepareAttempt(info, clientId))).askGoogle();
+    if (info.mode === 'local') return STAND_IN_TOKEN;
+    throw new NotSetUp();
+  }
+
+  async function run(way: string) {
+    if (busyWith) return;
+    setBusyWith(way);
+    setFailed(null);
+    try {
+      const idToken = way === 'google' ? await googleToken() : `local:${way}`;
+      if (!idToken) return;
+      const { token, user } = await call('signIn', { body: { idToken, deviceName: deviceName() } });
+      await startSession(token, user);
+    } catch (error) {
+      setFailed({ way, cause: causeOf(error) });
+    } finally {
+      setBusyWith(null);
+    }
+  }
+
+  const signIn = (way: string) => void run(way);
+  const failure: Failure | null = failed && { cause: failed.cause, retry: () => signIn(failed.way) };
+  return { signIn, busyWith, failure };
+}

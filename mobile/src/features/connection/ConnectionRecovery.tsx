@@ -1,0 +1,94 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { checkConnection } from '@/services/api';
+import { colors, radii, sizes, space } from '@/shared/tokens';
+import { announce, Button, IconDisc, ReadOnly, Row, Text } from '@/shared/ui';
+import { useOnline } from '@/store/connection';
+import { useSession } from '@/store/session';
+
+/** The cached screen needs most of the height, however large the text. */
+const MAX_TEXT_SCALE = 1.3;
+
+function Reconnecting() {
+  const { t } = useTranslation('connection');
+  const [trying, setTrying] = useState(false);
+  const spoken = t('spoken');
+  useEffect(() => announce(spoken), [spoken]);
+
+  function tryNow() {
+    setTrying(true);
+    void checkConnection().then(() => setTrying(false));
+  }
+
+  return (
+    <View role="region" aria-label={t('title')} style={styles.panel}>
+      <Row gap="md">
+        <IconDisc icon="cloud-offline-outline" tone="gold" />
+        <View style={styles.fill}>
+          <Row>
+            <Text variant="subheading" tone="onFill" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+              {t('reconnecting')}
+            </Text>
+            <ActivityIndicator aria-hidden color={colors.onFill} />
+          </Row>
+          <Text variant="small" tone="onFill" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {t('readOnly')}
+          </Text>
+        </View>
+      </Row>
+      <Button
+        label={t('tryNow')}
+        variant="secondary"
+        size="small"
+        icon="refresh"
+        busy={trying}
+        onPress={tryNow}
+      />
+    </View>
+  );
+}
+
+/**
+ * The recovery screen takes the whole display and holds the current screen inside it, read-only. That
+ * screen is never unmounted, so its cached content, scroll position and typed text all stay.
+ */
+export function ConnectionRecovery({ children }: { children: ReactNode }) {
+  const signedIn = useSession((session) => session.me !== null);
+  const recovering = !useOnline() && signedIn;
+  const insets = useSafeAreaInsets();
+  const innerInsets = useMemo(
+    () => (recovering ? { ...insets, top: 0, bottom: 0 } : insets),
+    [insets, recovering],
+  );
+  const frame = { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, space.sm) };
+
+  return (
+    <View collapsable={false} style={[styles.fill, recovering && [styles.screen, frame]]}>
+      <StatusBar style={recovering ? 'light' : 'dark'} />
+      {recovering && <Reconnecting />}
+      {/* Never collapsed: a change of style would otherwise move the native screens to a new parent. */}
+      <View collapsable={false} style={[styles.fill, recovering && styles.cached]}>
+        <SafeAreaInsetsContext value={innerInsets}>
+          <ReadOnly value={recovering}>{children}</ReadOnly>
+        </SafeAreaInsetsContext>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  screen: { paddingHorizontal: space.sm, backgroundColor: colors.navy },
+  panel: {
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    gap: space.md,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.lg,
+  },
+  cached: { borderRadius: radii.xl, overflow: 'hidden' },
+});

@@ -1,0 +1,2 @@
+export { ConnectionRecovery } from './ConnectionRecovery';
+export { watchConnection } from './watchConnection';

@@ -1,0 +1,8 @@
+import { Stack } from 'expo-router';
+import { useMe } from '@/store/session';
+import { NotFoundScreen } from './NotFoundScreen';
+
+/** The server refuses other members too; this only spares them a screen of refusals. */
+export function AdminLayout() {
+  return useMe().role === 'admin' ? <Stack screenOptions={{ headerShown: false }} /> : <NotFoundScreen />;
+}

@@ -1,0 +1,4 @@
+/** Features' background parts. They draw nothing, and run only while a set-up member is signed in. */
+export function MemberServices() {
+  return <></>;
+}

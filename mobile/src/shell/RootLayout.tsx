@@ -1,0 +1,51 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useFreshMe } from '@/features/accounts';
+import { ConnectionRecovery } from '@/features/connection';
+import { queryClient } from '@/services/api';
+import { colors } from '@/shared/tokens';
+import { Overlays } from '@/shared/ui';
+import { usePreferences } from '@/store/preferences';
+import { SessionGate } from './SessionGate';
+import { startApp } from './startApp';
+
+void preventAutoHideAsync();
+const started = startApp();
+
+function App() {
+  const language = usePreferences((preferences) => preferences.language);
+  useFreshMe();
+  useEffect(() => void hideAsync(), []);
+  useEffect(() => {
+    // A browser's screen reader takes its voice from the page.
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+
+  return (
+    <>
+      <ConnectionRecovery>
+        <SessionGate />
+      </ConnectionRecovery>
+      <Overlays />
+    </>
+  );
+}
+
+export function RootLayout() {
+  const [ready, setReady] = useState(false);
+  useEffect(() => void started.then(() => setReady(true)), []);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>{ready && <App />}</QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.canvas } });

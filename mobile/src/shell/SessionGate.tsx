@@ -1,0 +1,61 @@
+import { router, Stack, useSegments, useUnstableGlobalHref } from 'expo-router';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { colors } from '@/shared/tokens';
+import { useSession } from '@/store/session';
+import { rememberDestination, takeDestination } from './destination';
+import { MemberServices } from './MemberServices';
+import { HOME_OF, mayOpen, stageOf, stageOfRoute } from './stages';
+
+const useStage = () => useSession((session) => stageOf(session.me));
+
+function Guarded({ route, children }: { route: string; children: ReactNode }) {
+  return mayOpen(route, useStage()) ? children : null;
+}
+
+/** Moves the member on whenever the screen that is open is not one for their stage. */
+function useDetour() {
+  const stage = useStage();
+  const route = useSegments().join('/');
+  const href = useUnstableGlobalHref();
+  const allowed = mayOpen(route, stage);
+  const lastStage = useRef(stage);
+
+  const detour = useEffectEvent(() => {
+    const { me, ended } = useSession.getState();
+    if (stageOfRoute(route) === 'member' && href !== HOME_OF.member) {
+      const followedLink = lastStage.current === stage;
+      if (followedLink) rememberDestination(href, me?.id);
+      else if (ended?.by === 'expiry') rememberDestination(href, ended.accountId);
+    }
+    if (router.canDismiss()) router.dismissAll();
+    router.replace(HOME_OF[stage]);
+    const destination = stage === 'member' && me && takeDestination(me.id);
+    if (destination) router.navigate(destination);
+  });
+
+  useEffect(() => {
+    if (!allowed) detour();
+    lastStage.current = stage;
+  }, [allowed, stage]);
+}
+
+function Detours() {
+  useDetour();
+  return null;
+}
+
+export function SessionGate() {
+  const stage = useStage();
+  const animation = useReducedMotion() || stage !== 'member' ? 'fade' : 'slide_from_right';
+  return (
+    <>
+      <Stack
+        screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.canvas } }}
+        screenLayout={({ route, children }) => <Guarded route={route.name}>{children}</Guarded>}
+      />
+      <Detours />
+      {stage === 'member' && <MemberServices />}
+    </>
+  );
+}

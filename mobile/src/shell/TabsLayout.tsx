@@ -1,0 +1,78 @@
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, space } from '@/shared/tokens';
+import { CountBadge, Icon, Tappable, Text } from '@/shared/ui';
+
+const TABS = [
+  { name: 'index', icon: 'compass' },
+  { name: 'market', icon: 'storefront' },
+  { name: 'chats', icon: 'chatbubbles' },
+  { name: 'community', icon: 'trophy' },
+  { name: 'me', icon: 'person' },
+] as const;
+
+/** Five labels must share the narrowest phone's width. */
+const MAX_LABEL_SCALE = 1.2;
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation('me');
+  const unreadChats = 0;
+
+  function open(name: string) {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ name, icon }) => {
+          const selected = state.routes[state.index]?.name === name;
+          const color = selected ? colors.tabActive : colors.tabInactive;
+          const label = t(`tabs.${name}`);
+          const unread = name === 'chats' ? unreadChats : 0;
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              aria-label={unread ? t('unread', { tab: label, unread }) : label}
+              onPress={() => open(name)}
+              style={styles.tab}
+            >
+              <Icon name={selected ? icon : `${icon}-outline`} size={22} color={color} />
+              <Text
+                variant="captionStrong"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
+                {label}
+              </Text>
+              <CountBadge count={unread} style={styles.badge} />
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function TabsLayout() {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.tabBar },
+  tabs: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', flexDirection: 'row' },
+  tab: { flex: 1, minHeight: sizes.tabBar, alignItems: 'center', justifyContent: 'center', gap: space.xxs },
+  badge: { position: 'absolute', top: space.xxs, left: '54%' },
+});
