@@ -1,1 +1,63 @@
-export const marketEndpoints = {};
+import { z } from 'zod';
+import { endpoint, idParams, pageOf, pageQuery } from '../core';
+import { listingQuery } from './filters';
+import { listingCard, listingDetail, listingUpdate, newListing } from './listing';
+
+const MAX_RECEIPT_LENGTH = 32_768;
+
+export const marketEndpoints = {
+  listListings: endpoint({
+    method: 'GET',
+    path: '/listings',
+    summary: 'Active listings: promoted ones first, then the newest',
+    query: listingQuery,
+    response: pageOf(listingCard),
+  }),
+  listMyListings: endpoint({
+    method: 'GET',
+    path: '/me/listings',
+    summary: 'Your own listings, paused and sold ones included',
+    query: pageQuery,
+    response: pageOf(listingCard),
+  }),
+  getListing: endpoint({
+    method: 'GET',
+    path: '/listings/:id',
+    summary: 'A listing with its photos and its seller',
+    params: idParams,
+    response: listingDetail,
+  }),
+  createListing: endpoint({
+    method: 'POST',
+    path: '/listings',
+    summary: 'List a product or a service',
+    access: 'member',
+    creates: true,
+    body: newListing,
+    response: listingDetail,
+  }),
+  updateListing: endpoint({
+    method: 'PATCH',
+    path: '/listings/:id',
+    summary: 'Edit, pause, mark sold or relist your listing',
+    access: 'member',
+    params: idParams,
+    body: listingUpdate,
+    response: listingDetail,
+  }),
+  deleteListing: endpoint({
+    method: 'DELETE',
+    path: '/listings/:id',
+    summary: 'Delete your listing',
+    params: idParams,
+  }),
+  promoteListing: endpoint({
+    method: 'POST',
+    path: '/listings/:id/promote',
+    summary: 'Spend a store receipt on 7 more days of promotion',
+    access: 'member',
+    params: idParams,
+    body: z.strictObject({ receipt: z.string().trim().min(1).max(MAX_RECEIPT_LENGTH) }),
+    response: listingDetail,
+  }),
+};

@@ -1,0 +1,111 @@
+import { fold, type ListingDetail, type ListingUpdate, type NewListing } from '@marketplace/contract';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { attachPhotos, found, only, releasePhotos, type Context } from '../../platform';
+import { users } from '../accounts';
+import { awardPoints } from '../community';
+import { marketRefusals } from './refusals';
+import { listings, type Listing } from './tables';
+import { readListing } from './views';
+
+/** Starts with a space, so that a space marks the start of every word. */
+const searchTextOf = ({ title, description = '' }: Pick<NewListing, 'title' | 'description'>) =>
+  ` ${fold(`${title} ${description}`)}`;
+
+const photoIdsOf = ({ photos }: Pick<Listing, 'photos'>) => photos.map(({ id }) => id);
+
+async function photoColumns(ctx: Context, ownerId: string, ids: string[]) {
+  const photos = await attachPhotos(ctx, { ownerId, ids, field: 'photoIds' });
+  return { photos, coverId: photos[0]?.id ?? null, coverPlaceholder: photos[0]?.placeholder ?? null };
+}
+
+export async function lockOwnListing(ctx: Context, ownerId: string, id: string): Promise<Listing> {
+  const [listing] = await ctx.db
+    .select()
+    .from(listings)
+    .where(and(eq(listings.id, id), eq(listings.ownerId, ownerId), ne(listings.status, 'deleted')))
+    .for('no key update');
+  return found(listing, marketRefusals.gone);
+}
+
+export function createListing(outer: Context, ownerId: string, input: NewListing): Promise<ListingDetail> {
+  const { photoIds = [], ...fields } = input;
+  return outer.transaction(async (ctx) => {
+    // Locked, so that a move at the same moment cannot leave the listing at the old place.
+    const place = only(
+      await ctx.db
+        .select({ lat: users.lat, lng: users.lng })
+        .from(users)
+        .where(eq(users.id, ownerId))
+        .for('no key update'),
+    );
+    const { id } = only(
+      await ctx.db
+        .insert(listings)
+        .values({
+          ...fields,
+          ...place,
+          ...(await photoColumns(ctx, ownerId, photoIds)),
+          ownerId,
+          searchText: searchTextOf(fields),
+          createdAt: ctx.clock.now(),
+        })
+        .returning({ id: listings.id }),
+    );
+    await awardPoints(ctx, ownerId, 'listingCreated', id);
+    return readListing(ctx, ownerId, id);
+  });
+}
+
+export function updateListing(
+  outer: Context,
+  ownerId: string,
+  id: string,
+  { photoIds, ...fields }: ListingUpdate,
+): Promise<ListingDetail> {
+  return outer.transaction(async (ctx) => {
+    const before = await lockOwnListing(ctx, ownerId, id);
+    const photos = photoIds && (await photoColumns(ctx, ownerId, photoIds));
+    if (photos) await releasePhotos(ctx, photoIdsOf(before));
+    await ctx.db
+      .update(listings)
+      .set({ ...fields, ...photos, searchText: searchTextOf({ ...before, ...fields }) })
+      .where(eq(listings.id, id));
+    return readListing(ctx, ownerId, id);
+  });
+}
+
+const EMPTIED = {
+  status: 'deleted',
+  title: '',
+  description: '',
+  searchText: '',
+  photos: [],
+  coverId: null,
+  coverPlaceholder: null,
+  lat: null,
+  lng: null,
+  promotedUntil: null,
+} satisfies Partial<Listing>;
+
+export function eraseListings(outer: Context, which: SQL): Promise<void> {
+  const remaining = and(which, ne(listings.status, 'deleted'));
+  return outer.transaction(async (ctx) => {
+    const rows = await ctx.db
+      .select({ photos: listings.photos })
+      .from(listings)
+      .where(remaining)
+      .for('no key update');
+    // One listing at a time, since a photo that two of them show is counted twice.
+    for (const row of rows) await releasePhotos(ctx, photoIdsOf(row));
+    await ctx.db.update(listings).set(EMPTIED).where(remaining);
+  });
+}
+
+/** Deletes a listing, whoever owns it. Does nothing if it is already gone. */
+export const removeListing = (ctx: Context, id: string) => eraseListings(ctx, eq(listings.id, id));
+
+export const deleteOwnListing = (outer: Context, ownerId: string, id: string) =>
+  outer.transaction(async (ctx) => {
+    await lockOwnListing(ctx, ownerId, id);
+    await removeListing(ctx, id);
+  });

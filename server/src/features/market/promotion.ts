@@ -1,0 +1,57 @@
+import { PROMOTION_DAYS, type ListingDetail } from '@marketplace/contract';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import { DAY, HOUR, Refusal, type Context, type Sweep } from '../../platform';
+import { lockOwnListing } from './editing';
+import { marketRefusals } from './refusals';
+import { listings, promotionPurchases } from './tables';
+import { readListing } from './views';
+
+/** Adds a period of promotion, from now or from the end of the one that is running. */
+export async function extendPromotion(ctx: Context, listingId: string): Promise<void> {
+  const now = sql`${ctx.clock.now().toISOString()}::timestamptz`;
+  const { promotedUntil, promotionGaps } = listings;
+  await ctx.db
+    .update(listings)
+    .set({
+      promotedUntil: sql`greatest(${promotedUntil}, ${now}) + make_interval(hours => ${PROMOTION_DAYS * 24})`,
+      promotionGaps: sql`case when ${promotedUntil} > ${now} then ${promotionGaps}
+        else ${promotionGaps} + tstzmultirange(tstzrange(${promotedUntil}, ${now})) end`,
+    })
+    .where(eq(listings.id, listingId));
+}
+
+export function spendPurchase(
+  outer: Context,
+  ownerId: string,
+  listingId: string,
+  purchaseId: string,
+): Promise<ListingDetail> {
+  return outer.transaction(async (ctx) => {
+    const { status } = await lockOwnListing(ctx, ownerId, listingId);
+    const [unspent] = await ctx.db
+      .insert(promotionPurchases)
+      .values({ id: purchaseId, listingId, at: ctx.clock.now() })
+      .onConflictDoNothing()
+      .returning();
+    if (!unspent) throw new Refusal(marketRefusals.receiptSpent);
+    if (status !== 'active') throw new Refusal(marketRefusals.notActive);
+    await extendPromotion(ctx, listingId);
+    return readListing(ctx, ownerId, listingId);
+  });
+}
+
+/** A promotion ends by the clock alone. This keeps its index small, once nobody can still be paging through it. */
+export const forgetEndedPromotions: Sweep = {
+  name: 'ended promotions',
+  everyMs: HOUR,
+  run: (ctx) =>
+    ctx.db
+      .update(listings)
+      .set({ promotedUntil: null, promotionGaps: '{}' })
+      .where(
+        and(
+          eq(listings.status, 'active'),
+          lt(listings.promotedUntil, new Date(ctx.clock.now().getTime() - DAY)),
+        ),
+      ),
+};

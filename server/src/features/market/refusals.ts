@@ -1,0 +1,20 @@
+import { reason } from '../../platform';
+
+export const marketRefusals = {
+  gone: reason(404, 'listing_gone', {
+    en: 'This listing is no longer available',
+    es: 'Este anuncio ya no está disponible',
+  }),
+  billingOff: reason(409, 'billing_not_set_up', {
+    en: "Promotion isn't set up on this server yet",
+    es: 'La promoción aún no está configurada en este servidor',
+  }),
+  receiptSpent: reason(409, 'receipt_spent', {
+    en: 'This purchase has already been used',
+    es: 'Esta compra ya se ha utilizado',
+  }),
+  notActive: reason(409, 'listing_not_active', {
+    en: 'Relist this listing before you promote it',
+    es: 'Vuelve a publicar este anuncio antes de promocionarlo',
+  }),
+};

@@ -1,0 +1,53 @@
+import { CATEGORIES, LISTING_STATUSES, LISTING_TYPES } from '@marketplace/contract';
+import { sql } from 'drizzle-orm';
+import { bigint, customType, doublePrecision, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { idColumn, momentColumn, type PhotoFacts } from '../../platform';
+import { memberColumn } from '../accounts';
+
+const periods = customType<{ data: string }>({ dataType: () => 'tstzmultirange' });
+const active = sql`status = 'active'`;
+
+/** A deleted listing keeps an emptied row, which chats and escrows still point to. */
+export const listings = pgTable(
+  'listings',
+  {
+    id: idColumn(),
+    /** The order of creation, which lists are sorted and paged by. */
+    seq: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity(),
+    ownerId: memberColumn(),
+    type: text({ enum: LISTING_TYPES }).notNull(),
+    category: text({ enum: CATEGORIES }).notNull(),
+    status: text({ enum: LISTING_STATUSES }).notNull().default('active'),
+    price: bigint({ mode: 'number' }).notNull(),
+    currency: text().notNull(),
+    /** The seller's rounded place. */
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    promotedUntil: momentColumn(),
+    /** The times before `promotedUntil` when it was not promoted, so that a list can be paged as it first stood. */
+    promotionGaps: periods().notNull().default('{}'),
+    createdAt: momentColumn().notNull(),
+    title: text().notNull(),
+    /** The first of `photos`, apart so that a card reads nothing else. */
+    coverId: uuid(),
+    coverPlaceholder: text(),
+    /** The folded title and description. */
+    searchText: text().notNull().default(''),
+    description: text().notNull().default(''),
+    photos: jsonb().$type<PhotoFacts[]>().notNull().default([]),
+  },
+  (table) => [
+    index('listings_newest').on(table.seq).where(active),
+    index('listings_by_owner').on(table.ownerId, table.seq),
+  ],
+);
+export type Listing = typeof listings.$inferSelect;
+
+/** Each store purchase that has been spent. */
+export const promotionPurchases = pgTable('promotion_purchases', {
+  id: text().primaryKey(),
+  listingId: uuid()
+    .notNull()
+    .references(() => listings.id),
+  at: momentColumn().notNull(),
+});

@@ -1,0 +1,109 @@
+import {
+  shownDistanceKm,
+  type Geo,
+  type ListingCard,
+  type ListingDetail,
+  type ListingSummary,
+} from '@marketplace/contract';
+import { and, eq, inArray, ne, or } from 'drizzle-orm';
+import { found, photoUrl, toPhoto, type Context } from '../../platform';
+import { geoOf, notBlocked, summaryColumns, toSummary, users } from '../accounts';
+import { marketRefusals } from './refusals';
+import { listings, type Listing } from './tables';
+
+/** The columns that `toListingSummary` needs. */
+export const listingSummaryColumns = {
+  id: listings.id,
+  title: listings.title,
+  price: listings.price,
+  currency: listings.currency,
+  coverId: listings.coverId,
+  status: listings.status,
+  ownerId: listings.ownerId,
+};
+
+export const cardColumns = {
+  ...listingSummaryColumns,
+  seq: listings.seq,
+  type: listings.type,
+  category: listings.category,
+  coverPlaceholder: listings.coverPlaceholder,
+  promotedUntil: listings.promotedUntil,
+  lat: listings.lat,
+  lng: listings.lng,
+  city: users.city,
+};
+
+type SummaryRow = Pick<Listing, keyof typeof listingSummaryColumns>;
+type CardRow = Pick<Listing & { city: string }, keyof typeof cardColumns>;
+
+export const toListingSummary = (row: SummaryRow): ListingSummary => ({
+  id: row.id,
+  title: row.title,
+  price: row.price,
+  currency: row.currency,
+  thumbUrl: row.coverId && photoUrl(row.coverId, 'thumb'),
+  status: row.status,
+  ownerId: row.ownerId,
+});
+
+export const toCard = (row: CardRow, now: Date, near: Geo | null): ListingCard =>
+  Object.assign(toListingSummary(row), {
+    type: row.type,
+    category: row.category,
+    placeholder: row.coverPlaceholder,
+    promotedUntil: row.promotedUntil && row.promotedUntil > now ? row.promotedUntil.toISOString() : null,
+    city: row.city,
+    distanceKm: shownDistanceKm(near, geoOf(row)),
+  });
+
+/** By id, whatever their status. The caller has decided that the reader may see them. */
+export async function readListingSummaries(
+  ctx: Context,
+  ids: string[],
+): Promise<Map<string, ListingSummary>> {
+  if (ids.length === 0) return new Map();
+  const rows = await ctx.db.select(listingSummaryColumns).from(listings).where(inArray(listings.id, ids));
+  return new Map(rows.map((row) => [row.id, toListingSummary(row)]));
+}
+
+/** Others see an active or sold listing, unless its seller is hidden or a block stands between them. */
+export async function readListing(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+  near: Geo | null = null,
+): Promise<ListingDetail> {
+  const openToViewer = and(
+    ne(listings.status, 'paused'),
+    eq(users.visible, true),
+    notBlocked(viewerId, listings.ownerId),
+  );
+  const [row] = await ctx.db
+    .select({
+      ...cardColumns,
+      description: listings.description,
+      photos: listings.photos,
+      createdAt: listings.createdAt,
+      seller: { ...summaryColumns(users), profession: users.profession, points: users.points },
+    })
+    .from(listings)
+    .innerJoin(users, eq(users.id, listings.ownerId))
+    .where(
+      and(
+        eq(listings.id, id),
+        ne(listings.status, 'deleted'),
+        or(eq(listings.ownerId, viewerId), openToViewer),
+      ),
+    );
+  const { description, photos, createdAt, seller, ...card } = found(row, marketRefusals.gone);
+  const gallery = photos.map(toPhoto);
+  return {
+    ...toCard(card, ctx.clock.now(), near),
+    description,
+    photos: gallery.map(({ url }) => url),
+    gallery,
+    seller: { ...toSummary(seller), profession: seller.profession, points: seller.points },
+    createdAt: createdAt.toISOString(),
+  };
+}
