@@ -1,1 +1,3 @@
 export * from './endpoints';
+export * from './members';
+export * from './reports';

@@ -1,1 +1,73 @@
-export const admin = {};
+export const admin = {
+  report: {
+    title: { member: 'Report this member', listing: 'Report this listing' },
+    privacy: 'Only admins read reports. The member is not told who sent it.',
+    reason: "What's wrong?",
+    send: 'Send report',
+    sent: 'Thanks. An admin will look at it.',
+  },
+  reports: {
+    title: 'Reports',
+    empty: 'No open reports',
+    emptyHint: 'Reports of members and listings arrive here.',
+    kind: { member: 'Member', listing: 'Listing' },
+    from: 'Reported by {{name}}, {{when}}',
+    view: { member: 'View profile', listing: 'View listing' },
+    dismiss: 'Dismiss',
+    removeListing: 'Remove listing',
+    suspendMember: 'Suspend member',
+    confirm: {
+      removeListing: {
+        title: 'Remove this listing?',
+        message: "It leaves Market, and its owner can't relist it.",
+      },
+      suspendMember: {
+        title: 'Suspend {{name}}?',
+        message: 'They are signed out and hidden, with their listings, until an admin reinstates them.',
+      },
+    },
+  },
+  members: {
+    title: 'Members',
+    search: 'Search members',
+    filter: { all: 'All', creators: 'Creators', suspended: 'Suspended' },
+    show: 'Show',
+    empty: 'No members match',
+    emptyHint: 'Try another name or filter.',
+    joined: 'Joined {{date}}',
+    admin: 'Admin',
+    suspended: 'Suspended',
+    leaving: 'Being deleted',
+    eligible: 'Eligible creator',
+    actions: 'Actions for {{name}}',
+    reinstate: 'Reinstate',
+    adjustPoints: 'Adjust points',
+    pointsLabel: 'Points to add',
+    pointsHint: 'Use a minus sign to take points away.',
+    adjusted: 'Points adjusted',
+    requestDeletion: 'Delete their data',
+    confirmDeletion: {
+      title: 'Delete the data of {{name}}?',
+      message:
+        'Do this only when they have asked. The account is hidden now and purged within {{days}} days.',
+    },
+  },
+  deletions: {
+    title: 'Deletion requests',
+    empty: 'No deletion requests',
+    emptyHint: 'An account waits here until it is purged or restored.',
+    unnamed: 'Unfinished account',
+    dates: 'Asked on {{asked}}. Purged automatically on {{due}}.',
+    purge: 'Purge now',
+    confirm: {
+      title: 'Purge this account now?',
+      message: "The member can no longer restore it. This can't be undone.",
+    },
+  },
+  log: {
+    title: 'Admin log',
+    empty: 'Nothing yet',
+    emptyHint: 'Every change that an admin makes is listed here.',
+    commandLine: 'Command line',
+  },
+};

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { memberSummary } from '../accounts';
+import { instant } from '../core';
+
+export const DELETION_DAYS = 30;
+const HOUR_MS = 60 * 60 * 1000;
+
+/** An hour short of the promise, so that the purge is over by day 30 and not merely due. */
+export const PURGE_DELAY_MS = (DELETION_DAYS * 24 - 1) * HOUR_MS;
+
+export const purgeDate = (requestedAt: string) => new Date(Date.parse(requestedAt) + PURGE_DELAY_MS);
+
+/** A member as admins see them. */
+export const managedMember = memberSummary.extend({
+  city: z.string(),
+  role: z.enum(['member', 'admin']),
+  points: z.number(),
+  creatorEligible: z.boolean(),
+  suspended: z.boolean(),
+  createdAt: instant,
+  deletionRequestedAt: instant.nullable(),
+});
+export type ManagedMember = z.output<typeof managedMember>;
+
+export const memberStanding = z
+  .strictObject({ creatorEligible: z.boolean(), suspended: z.boolean() })
+  .partial();
+export type MemberStanding = z.output<typeof memberStanding>;
+
+export const adminLogEntry = z.object({
+  id: z.number(),
+  /** Null for the command line. */
+  admin: memberSummary.nullable(),
+  /** The name of the endpoint or command. */
+  action: z.string(),
+  targetId: z.string().nullable(),
+  at: instant,
+});
+export type AdminLogEntry = z.output<typeof adminLogEntry>;
