@@ -1,11 +1,5 @@
-import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
-
-const chromium =
-  process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser || command -v google-chrome || true')
-    .toString()
-    .trim();
+import { findChromium } from './scripts/programs';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,8 +9,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
-    // With none on PATH, Playwright uses the browser from `npx playwright install chromium`.
-    launchOptions: { executablePath: chromium || undefined },
+    launchOptions: { executablePath: findChromium() },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'UTC',

@@ -1,22 +1,9 @@
 import { execFileSync } from 'node:child_process';
-import { chmodSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chmodSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
 import { freePort } from './freePort';
-
-const DEBIAN_VERSIONS = '/usr/lib/postgresql';
-
-/** Debian keeps the server's programs off the PATH. */
-function programsFolder(): string {
-  const debian = existsSync(DEBIAN_VERSIONS)
-    ? readdirSync(DEBIAN_VERSIONS).map((version) => join(DEBIAN_VERSIONS, version, 'bin'))
-    : [];
-  const folder = [...(process.env.PATH ?? '').split(delimiter), ...debian].find((dir) =>
-    existsSync(join(dir, 'initdb')),
-  );
-  if (!folder) throw new Error("PostgreSQL's initdb was not found. Install PostgreSQL 15 or later.");
-  return folder;
-}
+import { findPostgresPrograms } from './programs';
 
 // PostgreSQL refuses to run as root.
 const NOBODY = 65534;
@@ -32,7 +19,8 @@ export interface Cluster {
 
 /** A throwaway PostgreSQL on loopback, for tests, the fault run and the benchmark. */
 export async function startCluster(settings: Record<string, string | number> = {}): Promise<Cluster> {
-  const programs = programsFolder();
+  const programs = findPostgresPrograms();
+  if (!programs) throw new Error("PostgreSQL's initdb was not found. Install PostgreSQL 15 or later.");
   const folder = mkdtempSync(join(tmpdir(), 'marketplace-postgres-'));
   chmodSync(folder, 0o777);
   const data = join(folder, 'data');

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { features } from './features';
 import { lookUpSession } from './features/accounts';
 import { Clock } from './platform/clock';
-import type { Config } from './platform/config';
+import { readConfig, requireSettings, type Config } from './platform/config';
 import { Context, type Services } from './platform/context';
 import type { Engine } from './platform/database/types';
 import type { FeatureParts } from './platform/feature';
@@ -81,4 +81,23 @@ export async function createServer(config: Config, { clock = new Clock(), log = 
       throw error;
     },
   );
+}
+
+/** For the command line: a context on the PostgreSQL of either mode, whose events reach the running servers. */
+export async function withDatabase<T>(
+  environment: NodeJS.ProcessEnv,
+  work: (ctx: Context) => Promise<T>,
+): Promise<T> {
+  const config = readConfig('local', requireSettings(environment, 'DATABASE_URL'));
+  const log = createLog(config);
+  const engine = await openEngine(config, log);
+  try {
+    const bus = new Bus(log);
+    await bus.connect(engine);
+    return await work(
+      new Context({ engine, config, clock: new Clock(), log, bus, listeners: [] }, engine.db),
+    );
+  } finally {
+    await engine.close();
+  }
 }

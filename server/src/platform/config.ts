@@ -96,6 +96,19 @@ function encryptionFaults(
   return ['TLS_CERT_FILE and TLS_KEY_FILE are required, or TRUSTED_PROXIES if a proxy ends https'];
 }
 
+const settingsFault = (faults: string[]) =>
+  new SetupError(['Some settings are missing or wrong:', ...faults].join('\n  '));
+
+/** For commands that work on an installation and must not fall back to a default. */
+export function requireSettings<Name extends string>(
+  environment: Environment,
+  ...names: Name[]
+): Record<Name, string> {
+  const missing = names.filter((name) => !environment[name]?.trim());
+  if (missing.length > 0) throw settingsFault(missing.map((name) => `${name} is required`));
+  return Object.fromEntries(names.map((name) => [name, environment[name]?.trim()])) as Record<Name, string>;
+}
+
 /** Reads the settings, and names every missing or wrong one at once. */
 export function readConfig(mode: Mode, environment: Environment): Config {
   const given = Object.fromEntries(
@@ -106,8 +119,6 @@ export function readConfig(mode: Mode, environment: Environment): Config {
     ...(parsed.error?.issues.map(({ path, message }) => `${path.join('.')} ${message}`) ?? []),
     ...encryptionFaults(given, mode),
   ];
-  if (!parsed.success || faults.length > 0) {
-    throw new SetupError(['Some settings are missing or wrong:', ...faults].join('\n  '));
-  }
+  if (!parsed.success || faults.length > 0) throw settingsFault(faults);
   return { ...parsed.data, DATA_DIR: resolve(parsed.data.DATA_DIR), mode };
 }

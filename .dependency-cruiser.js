@@ -1,0 +1,34 @@
+const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
+
+const FEATURE = '^(server|mobile)/src/features';
+
+export default {
+  forbidden: [
+    forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    forbid('contract-imports-neither-side', { path: '^contract' }, { path: '^(server|mobile)/(src|app)' }),
+    forbid('server-never-imports-the-app', { path: '^server' }, { path: '^mobile/(src|app)' }),
+    forbid('app-never-imports-the-server', { path: '^mobile' }, { path: '^server/src' }),
+    forbid(
+      'features-meet-at-their-entry-files',
+      { path: `${FEATURE}/([^/]+)/` },
+      { path: `${FEATURE}/[^/]+/(?!index\\.ts$)`, pathNot: '^$1/src/features/$2/' },
+    ),
+    forbid(
+      'a-feature-is-entered-through-its-entry-file',
+      { pathNot: FEATURE },
+      { path: `${FEATURE}/[^/]+/(?!index\\.ts$)` },
+    ),
+    forbid(
+      'foundations-know-no-feature',
+      { path: '^(server/src/platform|mobile/src/(shared|services|store))/' },
+      { path: FEATURE },
+    ),
+    forbid('every-import-resolves', {}, { couldNotResolve: true, path: '^(\\.|@/)' }),
+  ],
+  options: {
+    exclude: { path: '\\.test\\.tsx?$' },
+    doNotFollow: { path: 'node_modules' },
+    tsConfig: { fileName: 'mobile/tsconfig.json' },
+    tsPreCompilationDeps: true,
+  },
+};

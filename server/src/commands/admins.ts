@@ -1,0 +1,51 @@
+import { fold, id } from '@marketplace/contract';
+import { and, eq, isNull, like, type SQL } from 'drizzle-orm';
+import { users } from '../features/accounts';
+import { accountChanged, escapeLike, logAdminAction, SetupError, type Context } from '../platform';
+import { withDatabase } from '../server';
+
+const MAX_LISTED = 50;
+
+function printMembers(matching: SQL): Promise<void> {
+  return withDatabase(process.env, async (ctx) => {
+    const members = await ctx.db
+      .select()
+      .from(users)
+      .where(matching)
+      .orderBy(users.createdAt)
+      .limit(MAX_LISTED);
+    for (const { id, displayName, city, role, createdAt } of members) {
+      console.log(
+        [id, displayName, city, role, `joined ${createdAt.toISOString()}`].filter(Boolean).join('  '),
+      );
+    }
+    if (members.length === 0) console.log('Nobody found.');
+  });
+}
+
+export const findMembers = (name: string) =>
+  printMembers(like(users.searchText, `%${escapeLike(fold(name))}%`));
+
+export const listAdmins = () => printMembers(eq(users.role, 'admin'));
+
+async function setRole(ctx: Context, memberId: string, isAdmin: boolean) {
+  const [member] = await ctx.db
+    .update(users)
+    .set({ role: isAdmin ? 'admin' : 'member' })
+    .where(and(eq(users.id, memberId), isNull(users.purgedAt)))
+    .returning();
+  if (!member) throw new SetupError(`No member has the id ${memberId}.`);
+  await logAdminAction(ctx, null, isAdmin ? 'grantAdmin' : 'revokeAdmin', memberId);
+  await accountChanged(ctx, memberId);
+  return member;
+}
+
+/** Takes an id and not a name, since anyone can sign up under any name. */
+export async function setAdmin(typedId: string, isAdmin: boolean): Promise<void> {
+  const memberId = id.safeParse(typedId.trim()).data;
+  if (!memberId) throw new SetupError(`"${typedId}" is not a member id. Look it up with: admin find <name>`);
+  const member = await withDatabase(process.env, (outer) =>
+    outer.transaction((ctx) => setRole(ctx, memberId, isAdmin)),
+  );
+  console.log(`${member.displayName || member.id} is ${isAdmin ? 'now' : 'no longer'} an admin.`);
+}
