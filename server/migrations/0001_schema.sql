@@ -134,6 +134,33 @@ CREATE TABLE "ad_viewers" (
 	CONSTRAINT "ad_viewers_member_id_scope_pk" PRIMARY KEY("member_id","scope")
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"low_id" uuid NOT NULL,
+	"high_id" uuid NOT NULL,
+	"low_unread" integer DEFAULT 0 NOT NULL,
+	"high_unread" integer DEFAULT 0 NOT NULL,
+	"listing_id" uuid,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	CONSTRAINT "conversations_pair_order" CHECK ("conversations"."low_id" < "conversations"."high_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"seq" integer NOT NULL,
+	"client_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"body" text NOT NULL,
+	"photo_id" uuid,
+	"listing_id" uuid,
+	"escrow_id" uuid,
+	CONSTRAINT "messages_conversation_id_seq_pk" PRIMARY KEY("conversation_id","seq")
+);
+--> statement-breakpoint
 CREATE TABLE "point_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "point_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"member_id" uuid NOT NULL,
@@ -240,6 +267,8 @@ ALTER TABLE "ad_reports" ADD CONSTRAINT "ad_reports_member_id_users_id_fk" FOREI
 ALTER TABLE "ad_spent_tokens" ADD CONSTRAINT "ad_spent_tokens_ad_id_ad_campaigns_id_fk" FOREIGN KEY ("ad_id") REFERENCES "public"."ad_campaigns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ad_spent_tokens" ADD CONSTRAINT "ad_spent_tokens_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ad_viewers" ADD CONSTRAINT "ad_viewers_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_low_id_users_id_fk" FOREIGN KEY ("low_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_high_id_users_id_fk" FOREIGN KEY ("high_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_events" ADD CONSTRAINT "point_events_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participations" ADD CONSTRAINT "participations_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participations" ADD CONSTRAINT "participations_programme_id_programmes_id_fk" FOREIGN KEY ("programme_id") REFERENCES "public"."programmes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -255,6 +284,9 @@ CREATE INDEX "ad_reports_open" ON "ad_reports" USING btree ("ad_id","created_at"
 CREATE INDEX "ad_spent_tokens_member_id_index" ON "ad_spent_tokens" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "ad_spent_tokens_viewed_at_index" ON "ad_spent_tokens" USING btree ("viewed_at");--> statement-breakpoint
 CREATE INDEX "ad_viewers_seen_at_index" ON "ad_viewers" USING btree ("seen_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_low_id_high_id_index" ON "conversations" USING btree ("low_id","high_id");--> statement-breakpoint
+CREATE INDEX "conversations_high_id_index" ON "conversations" USING btree ("high_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_sender_id_conversation_id_client_id_index" ON "messages" USING btree ("sender_id","conversation_id","client_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "point_events_member_id_reason_subject_id_index" ON "point_events" USING btree ("member_id","reason","subject_id");--> statement-breakpoint
 CREATE INDEX "point_events_member_id_id_index" ON "point_events" USING btree ("member_id","id");--> statement-breakpoint
 CREATE INDEX "participations_programme_id_joined_at_member_id_index" ON "participations" USING btree ("programme_id","joined_at","member_id");--> statement-breakpoint

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { memberSummary } from '../accounts';
+import { id, instant, photo, typedText } from '../core';
+
+export const MAX_MESSAGE_LENGTH = 4000;
+export const MESSAGE_KINDS = ['text', 'image', 'paymentRequest'] as const;
+
+export const messageText = typedText({ min: 1, max: MAX_MESSAGE_LENGTH, maxBytes: 32_000, multiline: true });
+
+export const chatMessage = z.object({
+  id,
+  conversationId: id,
+  /** Rises with each message of a conversation, in the order they were committed. Numbers may be skipped. */
+  seq: z.number(),
+  senderId: id,
+  clientId: z.string(),
+  kind: z.enum(MESSAGE_KINDS),
+  /** The text, an image's photo id, or a payment request's description. */
+  body: z.string(),
+  /** Its addresses need the session of one of the two members. */
+  photo: photo.optional(),
+  listingId: id.optional(),
+  escrowId: id.optional(),
+  sentAt: instant,
+});
+export type ChatMessage = z.output<typeof chatMessage>;
+
+export const conversation = z.object({
+  id,
+  participantIds: z.array(id),
+  /** Has no name or photo while the account is deleted or hidden. */
+  partner: memberSummary,
+  canMessage: z.boolean(),
+  /** The listing attached last. */
+  listingId: id.nullable(),
+  lastMessage: chatMessage.pick({ senderId: true, kind: true, body: true }).nullable(),
+  lastMessageAt: instant.nullable(),
+  /** By member id. */
+  unread: z.record(z.string(), z.number()),
+});
+export type Conversation = z.output<typeof conversation>;
+
+const sendBasics = z.object({
+  type: z.literal('send'),
+  conversationId: id,
+  /** Chosen by the sender and kept on every retry, so that a repeat is stored once. */
+  clientId: z.string().regex(/^[\x20-\x7e]{1,100}$/),
+  listingId: id.optional(),
+});
+
+export const sendFrame = z.discriminatedUnion('kind', [
+  sendBasics.extend({ kind: z.literal('text'), body: messageText }),
+  sendBasics.extend({ kind: z.literal('image'), body: id }),
+]);
+export type SendFrame = z.output<typeof sendFrame>;
+
+export type ChatFrame =
+  /** Goes to both members after the commit, so for the sender it is the acknowledgement. */
+  | { type: 'message'; clientId: string; message: ChatMessage }
+  | { type: 'unread'; conversationId: string; count: number };

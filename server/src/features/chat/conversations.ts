@@ -1,0 +1,119 @@
+import type { Conversation, Page, PageQuery } from '@marketplace/contract';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { cursorMoment, found, only, readCursor, Refusal, toPage, type Context } from '../../platform';
+import { notBlocked, summaryColumns, toSummary, users } from '../accounts';
+import { mayTalk, partnerIdFor, requireReader, takesPart } from './access';
+import { cannotMessage, ownChat } from './refusals';
+import { conversations, messages } from './tables';
+
+interface Selection {
+  where: ReturnType<typeof and>;
+  limit: number;
+}
+
+/** Chooses the page first, so that the partner and the last message are read only for its rows. */
+function selectConversations(ctx: Context, memberId: string, { where, limit }: Selection) {
+  const page = ctx.db
+    .select()
+    .from(conversations)
+    .where(and(takesPart(memberId), where))
+    .orderBy(desc(conversations.lastMessageAt), desc(conversations.id))
+    .limit(limit)
+    .as('page');
+  const latest = ctx.db
+    .select({ senderId: messages.senderId, kind: messages.kind, body: messages.body })
+    .from(messages)
+    .where(eq(messages.conversationId, page.id))
+    .orderBy(desc(messages.seq))
+    .limit(1)
+    .as('latest');
+  return ctx.db
+    .select({
+      id: page.id,
+      lowId: page.lowId,
+      highId: page.highId,
+      lowUnread: page.lowUnread,
+      highUnread: page.highUnread,
+      listingId: page.listingId,
+      lastMessageAt: page.lastMessageAt,
+      partner: summaryColumns(users),
+      canMessage: users.visible,
+      senderId: latest.senderId,
+      kind: latest.kind,
+      body: latest.body,
+    })
+    .from(page)
+    .innerJoin(
+      users,
+      eq(users.id, sql`case when ${page.lowId} = ${memberId} then ${page.highId} else ${page.lowId} end`),
+    )
+    .leftJoinLateral(latest, sql`true`)
+    .orderBy(desc(page.lastMessageAt), desc(page.id));
+}
+
+type Row = Awaited<ReturnType<typeof selectConversations>>[number];
+
+const toConversation = ({ partner, canMessage, senderId, kind, body, ...row }: Row): Conversation => ({
+  id: row.id,
+  participantIds: [row.lowId, row.highId],
+  partner: toSummary(canMessage ? partner : { ...partner, displayName: '', photoId: null }),
+  canMessage,
+  listingId: row.listingId,
+  lastMessage: senderId && kind ? { senderId, kind, body: body ?? '' } : null,
+  lastMessageAt: row.lastMessageAt?.toISOString() ?? null,
+  unread: { [row.lowId]: row.lowUnread, [row.highId]: row.highUnread },
+});
+
+export async function readConversation(ctx: Context, id: string, memberId: string): Promise<Conversation> {
+  await requireReader(ctx, id, memberId);
+  const rows = await selectConversations(ctx, memberId, { where: eq(conversations.id, id), limit: 1 });
+  return toConversation(only(rows));
+}
+
+const listKey = z.tuple([cursorMoment, z.guid()]);
+
+export async function listConversations(
+  ctx: Context,
+  memberId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Conversation>> {
+  const before = readCursor(cursor, listKey);
+  const where = and(
+    isNotNull(conversations.lastMessageAt),
+    notBlocked(memberId, partnerIdFor(memberId)),
+    before &&
+      sql`(${conversations.lastMessageAt}, ${conversations.id}) < (${before[0].toISOString()}, ${before[1]})`,
+  );
+  const rows = await selectConversations(ctx, memberId, { where, limit: limit + 1 });
+  return toPage(rows, limit, (row) => [row.lastMessageAt?.getTime(), row.id], toConversation);
+}
+
+interface Opening {
+  memberId: string;
+  partnerId: string;
+  listingId?: string | null;
+}
+
+export async function openConversation(
+  ctx: Context,
+  { memberId, partnerId, listingId }: Opening,
+): Promise<Conversation> {
+  if (memberId === partnerId) throw new Refusal(ownChat);
+  const [partner] = await ctx.db
+    .select({ open: mayTalk(memberId, partnerId) })
+    .from(users)
+    .where(eq(users.id, partnerId));
+  if (!found(partner).open) throw new Refusal(cannotMessage);
+
+  const [lowId, highId] = memberId < partnerId ? [memberId, partnerId] : [partnerId, memberId];
+  const rows = await ctx.db
+    .insert(conversations)
+    .values({ lowId, highId, listingId })
+    .onConflictDoUpdate({
+      target: [conversations.lowId, conversations.highId],
+      set: { listingId: listingId ?? sql`${conversations.listingId}` },
+    })
+    .returning({ id: conversations.id });
+  return readConversation(ctx, only(rows).id, memberId);
+}

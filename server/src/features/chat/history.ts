@@ -1,0 +1,84 @@
+import {
+  API_PREFIX,
+  endpoints,
+  fillPath,
+  type ChatMessage,
+  type Page,
+  type PageQuery,
+  type Photo,
+} from '@marketplace/contract';
+import { and, desc, eq, gt, lt } from 'drizzle-orm';
+import { z } from 'zod';
+import { found, photos, readCursor, toPage, toPhoto, type Context, type PhotoFacts } from '../../platform';
+import { requireReader, takesPart } from './access';
+import { conversations, messages } from './tables';
+
+export function toPrivatePhoto(conversationId: string, seq: number, facts: PhotoFacts): Photo {
+  const address = (size: string) =>
+    API_PREFIX + fillPath(endpoints.getMessagePhoto.path, { id: conversationId, seq, size });
+  return { ...toPhoto(facts), url: address('full'), thumbUrl: address('thumb') };
+}
+
+const selectMessages = (ctx: Context) =>
+  ctx.db.select().from(messages).leftJoin(photos, eq(photos.id, messages.photoId));
+
+type Row = Awaited<ReturnType<typeof selectMessages>>[number];
+
+const toMessage = ({ messages: row, photos: facts }: Row): ChatMessage => ({
+  id: row.id,
+  conversationId: row.conversationId,
+  seq: row.seq,
+  senderId: row.senderId,
+  clientId: row.clientId,
+  kind: row.kind,
+  body: row.body,
+  photo: facts ? toPrivatePhoto(row.conversationId, row.seq, facts) : undefined,
+  listingId: row.listingId ?? undefined,
+  escrowId: row.escrowId ?? undefined,
+  sentAt: row.sentAt.toISOString(),
+});
+
+export async function listMessages(
+  ctx: Context,
+  conversationId: string,
+  memberId: string,
+  { cursor, limit, after }: PageQuery & { after?: number },
+): Promise<Page<ChatMessage>> {
+  const before = readCursor(cursor, z.int32());
+  await requireReader(ctx, conversationId, memberId);
+  const rows = await selectMessages(ctx)
+    .where(
+      and(
+        eq(messages.conversationId, conversationId),
+        before === undefined ? undefined : lt(messages.seq, before),
+        after === undefined ? undefined : gt(messages.seq, after),
+      ),
+    )
+    .orderBy(desc(messages.seq))
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => row.messages.seq, toMessage);
+}
+
+/** What an earlier attempt with the same `clientId` stored, if anything. */
+export async function findSent(
+  ctx: Context,
+  { senderId, conversationId, clientId }: Pick<ChatMessage, 'senderId' | 'conversationId' | 'clientId'>,
+): Promise<ChatMessage | undefined> {
+  const [row] = await selectMessages(ctx).where(
+    and(
+      eq(messages.senderId, senderId),
+      eq(messages.conversationId, conversationId),
+      eq(messages.clientId, clientId),
+    ),
+  );
+  return row && toMessage(row);
+}
+
+export async function photoIdIn(ctx: Context, conversationId: string, seq: number, memberId: string) {
+  const [message] = await ctx.db
+    .select({ photoId: messages.photoId })
+    .from(messages)
+    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
+    .where(and(eq(messages.conversationId, conversationId), eq(messages.seq, seq), takesPart(memberId)));
+  return found(message?.photoId);
+}
