@@ -175,6 +175,30 @@ CREATE TABLE "point_values" (
 	"points" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "standings" (
+	"board" integer NOT NULL,
+	"member_id" uuid NOT NULL,
+	"points" integer NOT NULL,
+	"reached_by" bigint NOT NULL,
+	"ranked" boolean NOT NULL,
+	CONSTRAINT "standings_member_id_board_pk" PRIMARY KEY("member_id","board")
+);
+--> statement-breakpoint
+CREATE TABLE "tallies" (
+	"board" integer NOT NULL,
+	"points" integer NOT NULL,
+	"span" integer NOT NULL,
+	"members" integer NOT NULL,
+	CONSTRAINT "tallies_board_points_span_pk" PRIMARY KEY("board","points","span")
+);
+--> statement-breakpoint
+CREATE TABLE "tally_changes" (
+	"board" integer NOT NULL,
+	"points" integer NOT NULL,
+	"span" integer NOT NULL,
+	"members" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "participations" (
 	"member_id" uuid NOT NULL,
 	"programme_id" uuid NOT NULL,
@@ -270,6 +294,7 @@ ALTER TABLE "ad_viewers" ADD CONSTRAINT "ad_viewers_member_id_users_id_fk" FOREI
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_low_id_users_id_fk" FOREIGN KEY ("low_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_high_id_users_id_fk" FOREIGN KEY ("high_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_events" ADD CONSTRAINT "point_events_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "standings" ADD CONSTRAINT "standings_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participations" ADD CONSTRAINT "participations_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participations" ADD CONSTRAINT "participations_programme_id_programmes_id_fk" FOREIGN KEY ("programme_id") REFERENCES "public"."programmes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -289,6 +314,9 @@ CREATE INDEX "conversations_high_id_index" ON "conversations" USING btree ("high
 CREATE UNIQUE INDEX "messages_sender_id_conversation_id_client_id_index" ON "messages" USING btree ("sender_id","conversation_id","client_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "point_events_member_id_reason_subject_id_index" ON "point_events" USING btree ("member_id","reason","subject_id");--> statement-breakpoint
 CREATE INDEX "point_events_member_id_id_index" ON "point_events" USING btree ("member_id","id");--> statement-breakpoint
+CREATE INDEX "standings_board_points_reached_by_index" ON "standings" USING btree ("board","points" DESC NULLS FIRST,"reached_by") WHERE ranked;--> statement-breakpoint
+CREATE INDEX "tallies_of_whole_totals" ON "tallies" USING btree ("board","points") WHERE span < 0;--> statement-breakpoint
+CREATE INDEX "tallies_emptied" ON "tallies" USING btree ("board") WHERE members = 0;--> statement-breakpoint
 CREATE INDEX "participations_programme_id_joined_at_member_id_index" ON "participations" USING btree ("programme_id","joined_at","member_id");--> statement-breakpoint
 CREATE INDEX "programmes_ends_at_id_index" ON "programmes" USING btree ("ends_at","id");--> statement-breakpoint
 CREATE INDEX "listings_newest" ON "listings" USING btree ("seq") WHERE status = 'active';--> statement-breakpoint

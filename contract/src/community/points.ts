@@ -19,3 +19,9 @@ export type PointValues = typeof DEFAULT_POINT_VALUES;
 export type Deed = keyof PointValues;
 
 export const REWARDED_LISTINGS_PER_DAY = 5;
+export const MAX_POINT_VALUE = 10_000;
+export const MAX_POINT_ADJUSTMENT = 100_000;
+
+export const LEADERBOARD_SIZE = 100;
+export const LEADERBOARD_PERIODS = ['week', 'all'] as const;
+export type LeaderboardPeriod = (typeof LEADERBOARD_PERIODS)[number];

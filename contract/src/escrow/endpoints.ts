@@ -1,1 +1,132 @@
-export const escrowEndpoints = {};
+import { z } from 'zod';
+import { memberSummary } from '../accounts';
+import { endpoint, id, idParams, instant, pageOf, pageQuery, typedText } from '../core';
+import { ESCROW_ACTORS, ESCROW_STATES, type EscrowState } from './process';
+
+export const ESCROW_DESCRIPTION = { max: 500, multiline: true };
+export const DISPUTE_TEXT = { min: 1, max: 1000, multiline: true };
+
+export const escrowEvent = z.object({ state: z.enum(ESCROW_STATES), at: instant, by: z.enum(ESCROW_ACTORS) });
+export type EscrowEvent = z.output<typeof escrowEvent>;
+
+/** Amounts are in minor units of `currency`. Typed text is empty once its author is deleted. */
+export const escrow = z.object({
+  id,
+  conversationId: id,
+  listingId: id,
+  buyerId: id,
+  sellerId: id,
+  buyer: memberSummary,
+  seller: memberSummary,
+  title: z.string(),
+  description: z.string(),
+  amount: z.number(),
+  fee: z.number(),
+  payout: z.number(),
+  currency: z.string(),
+  state: z.enum(ESCROW_STATES),
+  providerRef: z.string().nullable(),
+  /** Payments that came too late or a second time, which go back to the buyer. */
+  refundOwed: z.number(),
+  /** When the state changes by itself if nobody acts. */
+  deadline: instant.nullable(),
+  deliveredAt: instant.nullable(),
+  disputeReason: z.string(),
+  resolutionNote: z.string(),
+  events: z.array(escrowEvent),
+  createdAt: instant,
+});
+export type Escrow = z.output<typeof escrow>;
+
+export const paymentRequest = z.object({
+  conversationId: id,
+  listingId: id,
+  amount: z.int().describe("100 to 10,000,000 minor units of the listing's currency"),
+  description: typedText(ESCROW_DESCRIPTION).default(''),
+});
+export type PaymentRequest = z.output<typeof paymentRequest>;
+
+export const paymentResult = z.enum(['paid', 'abandoned', 'refused']);
+export type PaymentResult = z.output<typeof paymentResult>;
+
+export const disputeResolution = z.object({
+  outcome: z.enum(['released', 'refunded']),
+  note: typedText(DISPUTE_TEXT),
+});
+export type DisputeResolution = z.output<typeof disputeResolution>;
+
+/** Sent to both parties whenever an escrow changes. */
+export interface EscrowStateFrame {
+  type: 'escrowState';
+  escrowId: string;
+  conversationId: string;
+  state: EscrowState;
+}
+
+const action = { method: 'POST', params: idParams, response: escrow } as const;
+
+export const escrowEndpoints = {
+  requestPayment: endpoint({
+    method: 'POST',
+    path: '/escrows',
+    summary: "Ask the other member of a conversation to pay for one of the caller's listings",
+    access: 'member',
+    creates: true,
+    body: paymentRequest,
+    response: escrow,
+  }),
+  listEscrows: endpoint({
+    method: 'GET',
+    path: '/escrows',
+    summary: "The caller's purchases and sales, newest first",
+    query: pageQuery,
+    response: pageOf(escrow),
+  }),
+  getEscrow: endpoint({
+    method: 'GET',
+    path: '/escrows/:id',
+    summary: "One of the caller's escrows",
+    params: idParams,
+    response: escrow,
+  }),
+  payEscrow: endpoint({
+    ...action,
+    path: '/escrows/:id/pay',
+    summary: 'Start a payment; the escrow stays requested until the provider confirms it',
+    access: 'member',
+    body: z.object({ simulate: paymentResult.optional().describe('How a payment in local mode ends') }),
+    response: escrow.extend({ result: paymentResult }),
+  }),
+  deliverEscrow: endpoint({ ...action, path: '/escrows/:id/deliver', summary: 'Mark delivered' }),
+  releaseEscrow: endpoint({
+    ...action,
+    path: '/escrows/:id/release',
+    summary: 'Confirm receipt and release the money to the seller',
+  }),
+  disputeEscrow: endpoint({
+    ...action,
+    path: '/escrows/:id/dispute',
+    summary: 'Hold the money until an admin decides',
+    body: z.object({ reason: typedText(DISPUTE_TEXT) }),
+  }),
+  cancelEscrow: endpoint({
+    ...action,
+    path: '/escrows/:id/cancel',
+    summary: 'Cancel a request or, as the seller, refund a funded escrow',
+  }),
+  listDisputes: endpoint({
+    method: 'GET',
+    path: '/admin/disputes',
+    summary: 'Open disputes, longest waiting first',
+    access: 'admin',
+    query: pageQuery,
+    response: pageOf(escrow),
+  }),
+  resolveDispute: endpoint({
+    ...action,
+    path: '/admin/escrows/:id/resolve',
+    summary: 'Decide a dispute between other members',
+    access: 'admin',
+    body: disputeResolution,
+  }),
+};

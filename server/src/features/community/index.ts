@@ -1,12 +1,40 @@
-import type { Feature } from '../../platform';
-import { awardPoints } from './points';
+import { HOUR, type Feature } from '../../platform';
+import { readLeaderboard } from './leaderboard';
+import {
+  adjustPoints,
+  awardPoints,
+  listPointHistory,
+  lockEarner,
+  readPointValues,
+  savePointValues,
+} from './points';
+import { forgetPastWeeks, showInStandings } from './standings';
+import { foldTallyChanges } from './tallies';
 
-export { awardPoints };
+export { adjustPoints, awardPoints };
+export { rebuildStandings } from './standings';
 
 export const community: Feature = () => ({
+  routes(route) {
+    route('getLeaderboard', ({ ctx, viewer, query }) => readLeaderboard(ctx, viewer.id, query.period));
+    route('listPointHistory', ({ ctx, viewer, query }) => listPointHistory(ctx, viewer.id, query));
+    route('getPointValues', ({ ctx }) => readPointValues(ctx));
+    route('updatePointValues', ({ ctx, body }) => savePointValues(ctx, body));
+    route('adjustPoints', async ({ ctx, params, body }) => ({
+      points: await adjustPoints(ctx, params.id, body.points),
+    }));
+  },
+  sweeps: [
+    { name: 'rank tallies', run: foldTallyChanges },
+    { name: 'past weeks', everyMs: 6 * HOUR, run: forgetPastWeeks },
+  ],
   on: {
     async profileSaved(ctx, { memberId, complete }) {
+      // The first saved name makes a member visible, and an admin may have given points before it.
+      const { points, visible } = await lockEarner(ctx, memberId);
+      if (points > 0) await showInStandings(ctx, memberId, visible);
       if (complete) await awardPoints(ctx, memberId, 'profileComplete', memberId);
     },
+    visibilityChanged: (ctx, { memberId, visible }) => showInStandings(ctx, memberId, visible),
   },
 });

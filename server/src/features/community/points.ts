@@ -1,13 +1,19 @@
 import {
   DEFAULT_POINT_VALUES,
+  problems,
   REWARDED_LISTINGS_PER_DAY,
   type Deed,
+  type Page,
+  type PageQuery,
+  type PointEvent,
   type PointReason,
   type PointValues,
 } from '@marketplace/contract';
-import { and, eq, gte, sql } from 'drizzle-orm';
-import { DAY, type Context } from '../../platform';
+import { and, desc, eq, gte, lt, ne, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { DAY, found, invalidField, readCursor, toPage, type Context } from '../../platform';
 import { users } from '../accounts';
+import { addToStandings } from './standings';
 import { pointEvents, pointValues } from './tables';
 
 const REASON_OF: Record<Deed, PointReason> = {
@@ -18,6 +24,14 @@ const REASON_OF: Record<Deed, PointReason> = {
   programmeJoined: 'programme_joined',
 };
 
+/** Leaves room under the column's limit for what is earned afterwards. */
+const MAX_ADJUSTED_TOTAL = 1_000_000_000;
+
+const belowZero = (points: number) => ({
+  en: `You can take away at most ${points}`,
+  es: `Puedes quitar como máximo ${points}`,
+});
+
 export async function readPointValues(ctx: Context): Promise<PointValues> {
   const changed = await ctx.db.select().from(pointValues);
   return {
@@ -26,38 +40,101 @@ export async function readPointValues(ctx: Context): Promise<PointValues> {
   };
 }
 
-async function listingsRewardedToday(ctx: Context, memberId: string): Promise<number> {
+export async function savePointValues(ctx: Context, values: Partial<PointValues>): Promise<PointValues> {
+  const rows = Object.entries(values).map(([deed, points]) => ({ deed, points }));
+  if (rows.length > 0) {
+    await ctx.db
+      .insert(pointValues)
+      .values(rows)
+      .onConflictDoUpdate({ target: pointValues.deed, set: { points: sql`excluded.points` } });
+  }
+  return readPointValues(ctx);
+}
+
+/** The lock makes one member's points count one after the other. */
+export async function lockEarner(ctx: Context, memberId: string) {
+  const [earner] = await ctx.db
+    .select({ id: users.id, points: users.points, visible: users.visible, purgedAt: users.purgedAt })
+    .from(users)
+    .where(eq(users.id, memberId))
+    .for('no key update');
+  return found(earner);
+}
+
+async function record(
+  ctx: Context,
+  earner: { id: string; points: number; visible: boolean },
+  earned: { reason: PointReason; points: number; subjectId?: string },
+): Promise<void> {
+  const [event] = await ctx.db
+    .insert(pointEvents)
+    .values({ ...earned, memberId: earner.id, at: ctx.clock.now() })
+    .onConflictDoNothing()
+    .returning();
+  if (!event || event.points === 0) return;
+  await ctx.db
+    .update(users)
+    .set({ points: earner.points + event.points })
+    .where(eq(users.id, earner.id));
+  await addToStandings(ctx, event, earner.visible);
+}
+
+async function reachedDailyLimit(ctx: Context, memberId: string): Promise<boolean> {
   const midnightUtc = new Date(Math.floor(ctx.clock.now().getTime() / DAY) * DAY);
-  // The lock makes listings created at the same instant count one after the other.
-  await ctx.db.select({ id: users.id }).from(users).where(eq(users.id, memberId)).for('no key update');
-  return ctx.db.$count(
-    pointEvents,
-    and(
-      eq(pointEvents.memberId, memberId),
-      eq(pointEvents.reason, 'listing_created'),
-      gte(pointEvents.at, midnightUtc),
-    ),
+  const today = and(
+    eq(pointEvents.memberId, memberId),
+    eq(pointEvents.reason, 'listing_created'),
+    gte(pointEvents.at, midnightUtc),
   );
+  return (await ctx.db.$count(pointEvents, today)) >= REWARDED_LISTINGS_PER_DAY;
 }
 
 /** Rewards a deed once for each `subjectId` (the listing, escrow or programme), in the caller's transaction. */
 export function awardPoints(outer: Context, memberId: string, deed: Deed, subjectId: string): Promise<void> {
   return outer.transaction(async (ctx) => {
-    if (
-      deed === 'listingCreated' &&
-      (await listingsRewardedToday(ctx, memberId)) >= REWARDED_LISTINGS_PER_DAY
-    )
-      return;
+    const earner = await lockEarner(ctx, memberId);
+    if (deed === 'listingCreated' && (await reachedDailyLimit(ctx, memberId))) return;
     const points = (await readPointValues(ctx))[deed];
-    const [event] = await ctx.db
-      .insert(pointEvents)
-      .values({ memberId, reason: REASON_OF[deed], subjectId, points, at: ctx.clock.now() })
-      .onConflictDoNothing()
-      .returning();
-    if (event)
-      await ctx.db
-        .update(users)
-        .set({ points: sql`${users.points} + ${points}` })
-        .where(eq(users.id, memberId));
+    await record(ctx, earner, { reason: REASON_OF[deed], points, subjectId });
   });
+}
+
+/** Gives the new total. */
+export function adjustPoints(outer: Context, memberId: string, points: number): Promise<number> {
+  return outer.transaction(async (ctx) => {
+    const locked = await lockEarner(ctx, memberId);
+    const earner = found(locked.purgedAt ? null : locked);
+    const total = earner.points + points;
+    if (total < 0) throw invalidField('points', belowZero(earner.points));
+    if (points > 0 && total > MAX_ADJUSTED_TOTAL)
+      throw invalidField('points', problems.tooBig(MAX_ADJUSTED_TOTAL - earner.points));
+    await record(ctx, earner, { reason: 'admin_adjust', points });
+    return total;
+  });
+}
+
+export async function listPointHistory(
+  ctx: Context,
+  memberId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<PointEvent>> {
+  const before = readCursor(cursor, z.int());
+  const rows = await ctx.db
+    .select()
+    .from(pointEvents)
+    .where(
+      and(
+        eq(pointEvents.memberId, memberId),
+        ne(pointEvents.points, 0),
+        before === undefined ? undefined : lt(pointEvents.id, before),
+      ),
+    )
+    .orderBy(desc(pointEvents.id))
+    .limit(limit + 1);
+  return toPage(
+    rows,
+    limit,
+    ({ id }) => id,
+    ({ id, reason, points, at }) => ({ id, reason, points, at: at.toISOString() }),
+  );
 }
