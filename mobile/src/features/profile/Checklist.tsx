@@ -1,0 +1,111 @@
+import {
+  DEFAULT_POINT_VALUES,
+  missingProfileSteps,
+  PROFILE_STEPS,
+  type ProfileStep,
+} from '@marketplace/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, space } from '@/shared/tokens';
+import { Button, Card, Icon, IconButton, ProgressBar, Row, Text } from '@/shared/ui';
+import { createAccountStore } from '@/store/accountStore';
+import { useMe } from '@/store/session';
+
+interface ChecklistProps {
+  missing: ProfileStep[];
+  onDismiss?: () => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** What still stands between the member and the points for a complete profile. */
+export function Checklist({ missing, onDismiss, style, children }: ChecklistProps) {
+  const { t } = useTranslation('profile');
+  const total = PROFILE_STEPS.length;
+  const done = total - missing.length;
+  const complete = missing.length === 0;
+  return (
+    <Card style={[styles.card, style]}>
+      <Row>
+        <Icon name="trophy" tone={complete ? 'success' : 'warning'} />
+        <Text variant="bodyStrong" aria-live="polite" style={styles.title}>
+          {t(complete ? 'checklist.ready' : 'checklist.title', {
+            points: DEFAULT_POINT_VALUES.profileComplete,
+          })}
+        </Text>
+        {onDismiss && (
+          <IconButton
+            icon="close"
+            variant="muted"
+            label={t('checklist.dismiss')}
+            onPress={onDismiss}
+            style={styles.dismiss}
+          />
+        )}
+      </Row>
+      <ProgressBar
+        value={done / total}
+        label={t('checklist.progress', { done, total })}
+        color={complete ? colors.success : colors.gold}
+      />
+      <View role="list" style={styles.steps}>
+        {PROFILE_STEPS.map((name) => {
+          const step = t(`checklist.steps.${name}`);
+          const isMissing = missing.includes(name);
+          return (
+            <Row
+              key={name}
+              accessible
+              role="listitem"
+              aria-label={t(isMissing ? 'checklist.missing' : 'checklist.done', { step })}
+              gap="xs"
+            >
+              <Icon
+                name={isMissing ? 'ellipse-outline' : 'checkmark-circle'}
+                size="sm"
+                tone={isMissing ? 'secondary' : 'success'}
+              />
+              <Text variant="small" tone={isMissing ? 'secondary' : 'success'}>
+                {step}
+              </Text>
+            </Row>
+          );
+        })}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const useChecklist = createAccountStore('profileChecklist', () => ({ dismissed: false }));
+
+/** The checklist as a reminder on other screens, until it is finished or dismissed. */
+export function ProfileChecklistCard({ style }: Pick<ChecklistProps, 'style'>) {
+  const { t } = useTranslation('profile');
+  const missing = missingProfileSteps(useMe());
+  const { dismissed } = useChecklist();
+  if (dismissed || missing.length === 0) return null;
+  return (
+    <Checklist
+      missing={missing}
+      onDismiss={() => void useChecklist.setState({ dismissed: true })}
+      style={style}
+    >
+      <Button
+        variant="outline"
+        size="small"
+        label={t('checklist.finish')}
+        onPress={() => router.push('/profile/edit')}
+      />
+    </Checklist>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  title: { flex: 1 },
+  dismiss: { margin: -space.md, marginLeft: 0 },
+  steps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
+});

@@ -1,0 +1,88 @@
+import { cleanLine, firstCharacters, PROFILE_LIMITS, type City } from '@marketplace/contract';
+import { useEffect, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/services/api';
+import { announce, Column, Field, IconButton, MenuRow, RowGroup, useDebounced } from '@/shared/ui';
+
+const SHOWN_CITIES = 5;
+
+/** What tells a city from its namesakes. */
+export const regionOf = ({ name, region, country }: City) =>
+  [region !== name && region, country].filter(Boolean).join(', ');
+
+interface CityPickerProps extends Omit<ComponentProps<typeof Field>, 'label' | 'onChangeText'> {
+  label?: string;
+  onChangeText: (text: string) => void;
+  onPick: (city: City) => void;
+  /** True while the text is a picked city's name, which needs no suggestions. */
+  settled?: boolean;
+  /** Shown when no city matches. */
+  unknownHint?: string;
+}
+
+/** A type-ahead over the server's gazetteer. Enter takes the first suggestion. */
+export function CityPicker({ onPick, settled, unknownHint, hint, ...field }: CityPickerProps) {
+  const { t } = useTranslation('profile');
+  const typed = settled ? '' : firstCharacters(cleanLine(field.value), PROFILE_LIMITS.city.max);
+  const q = useDebounced(typed, 150);
+  const searching = typed !== '' && q !== '';
+  const search = useApiQuery(
+    'searchCities',
+    { query: { q } },
+    { enabled: searching, quiet: true, keepPrevious: true },
+  );
+  const cities = (searching && search.data?.items.slice(0, SHOWN_CITIES)) || [];
+  const answered = searching && q === typed && search.isSuccess && !search.isPlaceholderData;
+
+  const count = answered ? cities.length : undefined;
+  useEffect(() => {
+    if (count !== undefined) announce(t('city.found', { count }));
+  }, [count, t]);
+
+  function note() {
+    if (searching && search.isError) return t('city.searchFailed');
+    return count === 0 ? (unknownHint ?? t('city.noMatch')) : hint;
+  }
+
+  return (
+    <Column gap="sm">
+      <Field
+        label={t('city.label')}
+        placeholder={t('city.placeholder')}
+        icon="location-outline"
+        autoCorrect={false}
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="done"
+        hint={note()}
+        onSubmitEditing={() => answered && cities[0] && onPick(cities[0])}
+        trailing={
+          field.value !== '' && (
+            <IconButton
+              icon="close-circle"
+              variant="muted"
+              label={t('city.clear')}
+              onPress={() => field.onChangeText('')}
+            />
+          )
+        }
+        {...field}
+      />
+      {cities.length > 0 && (
+        <Column role="group" aria-label={t('city.suggestions')}>
+          <RowGroup>
+            {cities.map((city) => (
+              <MenuRow
+                key={city.id}
+                label={city.name}
+                hint={regionOf(city)}
+                chevron={false}
+                onPress={() => onPick(city)}
+              />
+            ))}
+          </RowGroup>
+        </Column>
+      )}
+    </Column>
+  );
+}

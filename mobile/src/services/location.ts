@@ -1,0 +1,89 @@
+import { roundGeo, type Geo } from '@marketplace/contract';
+import * as Location from 'expo-location';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { i18n } from '@/shared/translations';
+import { confirm, promptSettings } from '@/shared/ui';
+
+/** Why there is no position: never asked or "Not now", refused, switched off, or no fix in time. */
+export type LocationFailure = 'unasked' | 'denied' | 'off' | 'noFix';
+export type Located = { position: Geo; failure?: undefined } | { position: null; failure: LocationFailure };
+
+const FIX_TIMEOUT_MS = 8000;
+/** A browser's prompt answers only once it also has a fix, which may be never. */
+const PROMPT_TIMEOUT_MS = 60_000;
+const MAX_FIX_AGE_MS = 10 * 60_000;
+
+const failed = (failure: LocationFailure): Located => ({ position: null, failure });
+
+/** Undefined until the first attempt has ended. */
+const useLocated = create<{ located?: Located }>(() => ({}));
+
+/** The library has no timeout of its own, and a request can hang indoors. */
+function within<Value>(timeoutMs: number, request: Promise<Value>): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('Timed out')), timeoutMs);
+    void request.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+async function fix(): Promise<Located> {
+  if (!(await Location.hasServicesEnabledAsync())) return failed('off');
+  const { coords } =
+    (await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS })) ??
+    (await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Low,
+      mayShowUserSettingsDialog: false,
+    }));
+  return { position: roundGeo({ lat: coords.latitude, lng: coords.longitude }) };
+}
+
+async function fixIfAllowed({ status }: Location.PermissionResponse): Promise<Located> {
+  if (status === Location.PermissionStatus.GRANTED) return within(FIX_TIMEOUT_MS, fix());
+  return failed(status === Location.PermissionStatus.DENIED ? 'denied' : 'unasked');
+}
+
+async function askThenFix(): Promise<Located> {
+  const permission = await Location.getForegroundPermissionsAsync();
+  if (permission.granted) return fixIfAllowed(permission);
+  if (!permission.canAskAgain) {
+    await promptSettings('location');
+    return failed('denied');
+  }
+  const agreed = await confirm({
+    icon: 'location-outline',
+    title: i18n.t('location.title'),
+    message: i18n.t('location.message'),
+    confirmLabel: i18n.t('location.continue'),
+    cancelLabel: i18n.t('notNow'),
+  });
+  if (!agreed) return failed('unasked');
+  return fixIfAllowed(await within(PROMPT_TIMEOUT_MS, Location.requestForegroundPermissionsAsync()));
+}
+
+async function remember(attempt: Promise<Located>): Promise<Located> {
+  const located = await attempt.catch(() => failed('noFix'));
+  useLocated.setState({ located });
+  return located;
+}
+
+/** For a tap on "Use my location": explains itself before the system's prompt. It never rejects. */
+export const requestLocation = () => remember(askThenFix());
+
+const locateQuietly = () => void remember(Location.getForegroundPermissionsAsync().then(fixIfAllowed));
+
+/**
+ * The device's rounded position if the member has allowed it, for a call's `near`. It never prompts.
+ * While `near` is null the server measures from the profile's city.
+ */
+export function useDeviceLocation(): { near: Geo | null; failure?: LocationFailure } {
+  const located = useLocated((state) => state.located);
+  useEffect(() => {
+    locateQuietly();
+    // The member may have moved, or come back from Settings.
+    const watch = AppState.addEventListener('change', (state) => state === 'active' && locateQuietly());
+    return () => watch.remove();
+  }, []);
+  return { near: located?.position ?? null, failure: located?.failure };
+}
