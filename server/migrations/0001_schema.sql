@@ -319,8 +319,14 @@ CREATE INDEX "tallies_of_whole_totals" ON "tallies" USING btree ("board","points
 CREATE INDEX "tallies_emptied" ON "tallies" USING btree ("board") WHERE members = 0;--> statement-breakpoint
 CREATE INDEX "participations_programme_id_joined_at_member_id_index" ON "participations" USING btree ("programme_id","joined_at","member_id");--> statement-breakpoint
 CREATE INDEX "programmes_ends_at_id_index" ON "programmes" USING btree ("ends_at","id");--> statement-breakpoint
-CREATE INDEX "listings_newest" ON "listings" USING btree ("seq") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_newest" ON "listings" USING btree ("seq","type","currency","price","lat","lng") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_by_category" ON "listings" USING btree ("category","seq","type","currency","price","lat","lng") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_promoted" ON "listings" USING btree ("seq","promoted_until","category","type","currency","price","lat","lng") WHERE status = 'active' and promoted_until is not null;--> statement-breakpoint
+CREATE INDEX "listings_promoted_by_text" ON "listings" USING gin ("search_text" gin_trgm_ops) WHERE status = 'active' and promoted_until is not null;--> statement-breakpoint
 CREATE INDEX "listings_by_owner" ON "listings" USING btree ("owner_id","seq");--> statement-breakpoint
+CREATE INDEX "listings_by_place" ON "listings" USING btree ("lat","lng","category","type","currency","price") WHERE status = 'active' and title <> '';--> statement-breakpoint
+CREATE INDEX "listings_by_price" ON "listings" USING btree ("currency","price","category","type") WHERE status = 'active' and title <> '';--> statement-breakpoint
+CREATE INDEX "listings_by_text" ON "listings" USING gin ("search_text" gin_trgm_ops) WHERE status = 'active' and title <> '';--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_unused" ON "photos" USING btree ("created_at") WHERE "photos"."uses" = 0;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");

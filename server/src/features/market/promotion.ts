@@ -40,7 +40,7 @@ export function spendPurchase(
   });
 }
 
-/** A promotion ends by the clock alone. This keeps its index small, once nobody can still be paging through it. */
+/** A promotion ends by the clock alone. This keeps its index small, a week later, when nobody is still paging through it. */
 export const forgetEndedPromotions: Sweep = {
   name: 'ended promotions',
   everyMs: HOUR,
@@ -51,7 +51,7 @@ export const forgetEndedPromotions: Sweep = {
       .where(
         and(
           eq(listings.status, 'active'),
-          lt(listings.promotedUntil, new Date(ctx.clock.now().getTime() - DAY)),
+          lt(listings.promotedUntil, new Date(ctx.clock.now().getTime() - PROMOTION_DAYS * DAY)),
         ),
       ),
 };

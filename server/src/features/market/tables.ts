@@ -5,7 +5,11 @@ import { idColumn, momentColumn, type PhotoFacts } from '../../platform';
 import { memberColumn } from '../accounts';
 
 const periods = customType<{ data: string }>({ dataType: () => 'tstzmultirange' });
-const active = sql`status = 'active'`;
+
+export const isActive = sql`status = 'active'`;
+/** True of every listing on offer. Only a query that says so can use the indexes that ignore order (see marketQuery.ts). */
+export const isFindable = sql`status = 'active' and title <> ''`;
+const hasPromotion = sql`status = 'active' and promoted_until is not null`;
 
 /** A deleted listing keeps an emptied row, which chats and escrows still point to. */
 export const listings = pgTable(
@@ -36,9 +40,16 @@ export const listings = pgTable(
     description: text().notNull().default(''),
     photos: jsonb().$type<PhotoFacts[]>().notNull().default([]),
   },
-  (table) => [
-    index('listings_newest').on(table.seq).where(active),
-    index('listings_by_owner').on(table.ownerId, table.seq),
+  ({ seq, ownerId, category, type, currency, price, lat, lng, promotedUntil, searchText }) => [
+    // The trailing columns let a scan pass over rows that fail a filter without reading them.
+    index('listings_newest').on(seq, type, currency, price, lat, lng).where(isActive),
+    index('listings_by_category').on(category, seq, type, currency, price, lat, lng).where(isActive),
+    index('listings_promoted').on(seq, promotedUntil, category, type, currency, price, lat, lng).where(hasPromotion),
+    index('listings_promoted_by_text').using('gin', searchText.op('gin_trgm_ops')).where(hasPromotion),
+    index('listings_by_owner').on(ownerId, seq),
+    index('listings_by_place').on(lat, lng, category, type, currency, price).where(isFindable),
+    index('listings_by_price').on(currency, price, category, type).where(isFindable),
+    index('listings_by_text').using('gin', searchText.op('gin_trgm_ops')).where(isFindable),
   ],
 );
 export type Listing = typeof listings.$inferSelect;

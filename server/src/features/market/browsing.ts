@@ -1,0 +1,107 @@
+import {
+  DEFAULT_PAGE_SIZE,
+  fold,
+  LISTING_LIMITS,
+  MAX_PAGE_SIZE,
+  type Geo,
+  type ListingCard,
+  type ListingQuery,
+  type Page,
+  type PageQuery,
+} from '@marketplace/contract';
+import { and, desc, eq, lt, ne } from 'drizzle-orm';
+import { z } from 'zod';
+import { areaAround, cursorMoment, escapeLike, readCursor, Refusal, toPage, type Context } from '../../platform';
+import { users } from '../accounts';
+import { lookUp, mayGiveUp, walk, type Shape } from './marketQuery';
+import { marketRefusals } from './refusals';
+import { listings } from './tables';
+import { cardColumns, toCard } from './views';
+
+const NEWEST = Number.MAX_SAFE_INTEGER;
+const MAX_SEARCH_WORDS = 6;
+/** Few, since each is a prepared statement of its own. */
+const FETCH_SIZES = [DEFAULT_PAGE_SIZE, 50];
+const SHORT_WORD = /^[a-z0-9]{1,2}$/;
+
+const seqKey = z.int().min(0);
+/** When the first page was read, and the last card's section and place in it. */
+const marketKey = z.tuple([cursorMoment, z.boolean(), seqKey]);
+
+/** Each word may stand anywhere, but one of a letter or two must start a word, or it would match nearly all. */
+const searchPatterns = (typed: string) =>
+  [...new Set(fold(typed).split(' '))]
+    .filter(Boolean)
+    .sort((a, b) => b.length - a.length)
+    .slice(0, MAX_SEARCH_WORDS)
+    .map((word) => `%${SHORT_WORD.test(word) ? ' ' : ''}${escapeLike(word)}%`);
+
+function areaOf(near: Geo | null, km: number) {
+  if (!near) throw new Refusal(marketRefusals.noPlace, 'km');
+  return areaAround(near, km);
+}
+
+export async function browseListings(
+  ctx: Context,
+  viewerId: string,
+  { cursor, limit, q, km, ...filters }: ListingQuery,
+  near: Geo | null,
+): Promise<Page<ListingCard>> {
+  const now = ctx.clock.now();
+  const [asOf, amongPromoted, seq] = readCursor(cursor, marketKey) ?? [now, true, NEWEST];
+  const patterns = q ? searchPatterns(q) : [];
+  const shape: Shape = {
+    ownerId: Boolean(filters.ownerId),
+    category: Boolean(filters.category),
+    type: Boolean(filters.type),
+    currency: Boolean(filters.currency),
+    km: Boolean(km),
+    words: patterns.length,
+  };
+  const values = {
+    minPrice: 0,
+    maxPrice: LISTING_LIMITS.price,
+    ...filters,
+    ...(km && areaOf(near, km)),
+    ...Object.fromEntries(patterns.map((pattern, n) => [`word${n}`, pattern])),
+    viewerId,
+    asOf: asOf.toISOString(),
+    promotedBefore: amongPromoted ? seq : 0,
+    before: amongPromoted ? NEWEST : seq,
+  };
+
+  const fetchSize = FETCH_SIZES.find((size) => size >= limit) ?? MAX_PAGE_SIZE;
+  let rows = await walk(ctx.db, { ...shape, rows: fetchSize + 1 }).execute(values);
+  if (rows.length <= limit && mayGiveUp(shape)) {
+    const others = await lookUp(ctx.db, shape, limit + 1).execute(values);
+    rows = [...rows.filter(({ promoted }) => promoted), ...others];
+  }
+  return toPage(
+    rows,
+    limit,
+    (row) => [asOf.getTime(), row.promoted, row.seq],
+    (row) => toCard(row, now, near),
+  );
+}
+
+export async function listOwnListings(
+  ctx: Context,
+  ownerId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<ListingCard>> {
+  const before = readCursor(cursor, seqKey) ?? NEWEST;
+  const rows = await ctx.db
+    .select(cardColumns)
+    .from(listings)
+    .innerJoin(users, eq(users.id, listings.ownerId))
+    .where(and(eq(listings.ownerId, ownerId), ne(listings.status, 'deleted'), lt(listings.seq, before)))
+    .orderBy(desc(listings.seq))
+    .limit(limit + 1);
+  const now = ctx.clock.now();
+  return toPage(
+    rows,
+    limit,
+    (row) => row.seq,
+    (row) => toCard(row, now, null),
+  );
+}

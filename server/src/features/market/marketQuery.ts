@@ -1,0 +1,83 @@
+/*
+ * A page of Market is promoted listings, newest first, and then the others. Two ways to find the others:
+ *
+ * - Walk back from the newest until the page is full. This is fastest unless matches are rare, so a
+ *   filtered walk gives up after a fixed stretch.
+ * - Look up every match in the indexes on place, price and text, and sort them. This is fast exactly
+ *   when the walk gives up.
+ *
+ * The planner cannot choose between them: it has no idea how many listings lie near a given place.
+ */
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
+import { areaPlaceholders, preparedQuery, withinKm, type Database } from '../../platform';
+import { notBlocked, users } from '../accounts';
+import { isActive, isFindable, listings } from './tables';
+import { cardColumns } from './views';
+
+/** Which filters are in use. Their values come later, by name. */
+export interface Shape {
+  ownerId: boolean;
+  category: boolean;
+  type: boolean;
+  currency: boolean;
+  km: boolean;
+  words: number;
+}
+
+// A word is tested on the row itself, and every other filter inside the index.
+const STRETCH_WITH_WORDS = 8_000;
+const STRETCH = 50_000;
+
+const value = sql.placeholder;
+
+const promotedThen = sql`(${listings.promotedUntil} > ${value('asOf')}
+  and not ${listings.promotionGaps} @> ${value('asOf')}::timestamptz)`;
+const notPromotedThen = sql`${promotedThen} is not true`;
+const isOlder = (than: string) => sql`${listings.seq} < ${value(than)}`;
+
+function matches(shape: Shape) {
+  const exact = ['ownerId', 'category', 'type', 'currency'] as const;
+  return and(
+    ...exact.filter((name) => shape[name]).map((name) => eq(listings[name], value(name))),
+    ...Array.from({ length: shape.words }, (_, n) => sql`${listings.searchText} like ${value(`word${n}`)}`),
+    shape.currency ? sql`${listings.price} between ${value('minPrice')} and ${value('maxPrice')}` : undefined,
+    shape.km ? withinKm(listings, areaPlaceholders) : undefined,
+    sql`${users.visible}`,
+    notBlocked(value('viewerId'), listings.ownerId),
+  );
+}
+
+const cards = (db: Database, promoted: boolean, ...conditions: (SQL | undefined)[]) =>
+  db
+    .select({ ...cardColumns, promoted: sql<boolean>`${sql.raw(String(promoted))}` })
+    .from(listings)
+    .innerJoin(users, eq(users.id, listings.ownerId))
+    .where(and(...conditions));
+
+/** One member's listings are few, and with no filter every listing is a match. */
+export const mayGiveUp = ({ ownerId, ...filters }: Shape) => !ownerId && Object.values(filters).some(Boolean);
+
+const withinStretch = ({ words }: Shape) =>
+  sql`${listings.seq} > (select max(seq) from listings where ${isActive} and seq < ${value('before')})
+    - ${sql.raw(String(words ? STRETCH_WITH_WORDS : STRETCH))}`;
+
+// Drizzle would bind a number, and PostgreSQL plans a statement anew each time when its limit is unknown.
+const literal = (rows: number) => sql.raw(String(rows)) as SQL & number;
+
+export const walk = preparedQuery('market_walk', (db, { rows, ...shape }: Shape & { rows: number }) => {
+  const newest = (promoted: boolean, ...conditions: (SQL | undefined)[]) =>
+    cards(db, promoted, isActive, matches(shape), ...conditions)
+      .orderBy(desc(listings.seq))
+      .limit(literal(rows));
+  return unionAll(
+    newest(true, promotedThen, isOlder('promotedBefore')),
+    newest(false, notPromotedThen, isOlder('before'), mayGiveUp(shape) ? withinStretch(shape) : undefined),
+  ).limit(literal(rows));
+});
+
+/** Unnamed, so that it is planned for the values at hand. `+ 0` keeps the planner from walking again. */
+export const lookUp = (db: Database, shape: Shape, rows: number) =>
+  cards(db, false, isFindable, matches(shape), notPromotedThen, isOlder('before'))
+    .orderBy(sql`${listings.seq} + 0 desc`)
+    .limit(rows);
