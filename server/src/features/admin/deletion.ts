@@ -1,0 +1,73 @@
+import { PURGE_DELAY_MS, type PageQuery } from '@marketplace/contract';
+import { and, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import { accountChanged, readCursor, Refusal, toPage, type Context, type Sweep } from '../../platform';
+import { users } from '../accounts';
+import { changeMember, lockMember, momentAndId, toManagedMember } from './members';
+import { adminRefusals } from './refusals';
+
+const awaitingPurge = and(isNotNull(users.deletionRequestedAt), isNull(users.purgedAt));
+
+export function requestDeletion(outer: Context, memberId: string): Promise<void> {
+  return outer.transaction(async (ctx) => {
+    const member = await lockMember(ctx, memberId);
+    if (member.deletionRequestedAt) return;
+    await ctx.announce('deletionRequested', { memberId });
+    await changeMember(ctx, member, { deletionRequestedAt: ctx.clock.now() });
+  });
+}
+
+export function withdrawDeletion(outer: Context, memberId: string): Promise<void> {
+  return outer.transaction(async (ctx) => {
+    await changeMember(ctx, await lockMember(ctx, memberId), { deletionRequestedAt: null });
+  });
+}
+
+/** False if the member was restored or purged meanwhile, or asked later than `askedBy`. */
+function purge(outer: Context, memberId: string, askedBy: Date): Promise<boolean> {
+  return outer.transaction(async (ctx) => {
+    const [claimed] = await ctx.db
+      .update(users)
+      .set({ purgedAt: ctx.clock.now() })
+      .where(and(eq(users.id, memberId), awaitingPurge, lte(users.deletionRequestedAt, askedBy)))
+      .returning({ id: users.id });
+    if (!claimed) return false;
+    await ctx.announce('memberPurged', { memberId });
+    await accountChanged(ctx, memberId);
+    return true;
+  });
+}
+
+export async function purgeNow(ctx: Context, memberId: string): Promise<void> {
+  if (!(await purge(ctx, memberId, ctx.clock.now()))) throw new Refusal(adminRefusals.noDeletionRequest);
+}
+
+export const purgeSweep: Sweep = {
+  name: 'purge deleted members',
+  async run(ctx) {
+    const askedBy = ctx.clock.after(-PURGE_DELAY_MS);
+    const due = await ctx.db
+      .select({ id: users.id })
+      .from(users)
+      .where(and(awaitingPurge, lte(users.deletionRequestedAt, askedBy)));
+    for (const { id } of due) {
+      // One member's failure must not keep the others' data.
+      await purge(ctx, id, askedBy).catch((err: unknown) => ctx.log.error({ err }, 'purge failed'));
+    }
+  },
+};
+
+export async function listDeletionRequests(ctx: Context, { cursor, limit }: PageQuery) {
+  const after = readCursor(cursor, momentAndId);
+  const rows = await ctx.db
+    .select()
+    .from(users)
+    .where(
+      and(
+        awaitingPurge,
+        after && sql`(${users.deletionRequestedAt}, ${users.id}) > (${after[0].toISOString()}, ${after[1]})`,
+      ),
+    )
+    .orderBy(users.deletionRequestedAt, users.id)
+    .limit(limit + 1);
+  return toPage(rows, limit, (user) => [user.deletionRequestedAt?.getTime(), user.id], toManagedMember);
+}

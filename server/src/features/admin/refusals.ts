@@ -1,0 +1,24 @@
+import { reason } from '../../platform';
+
+export const adminRefusals = {
+  ownReport: reason(400, 'own_report', {
+    en: "You can't report yourself or your own listing",
+    es: 'No puedes denunciarte a ti ni a tu propia publicación',
+  }),
+  reportDecided: reason(404, 'not_found', {
+    en: 'This report has already been decided',
+    es: 'Esta denuncia ya está resuelta',
+  }),
+  noListing: reason(409, 'no_listing', {
+    en: 'This report is not about a listing',
+    es: 'Esta denuncia no es sobre una publicación',
+  }),
+  adminNotSuspended: reason(409, 'admin_not_suspended', {
+    en: "An admin can't be suspended. The operator must revoke the role first",
+    es: 'No se puede suspender a un administrador. El operador debe retirarle antes el rol',
+  }),
+  noDeletionRequest: reason(409, 'no_deletion_request', {
+    en: 'This member has no open deletion request',
+    es: 'Este miembro no tiene ninguna solicitud de eliminación abierta',
+  }),
+};
