@@ -6,7 +6,8 @@ export function serve(answer) {
   const requests = [];
   http.defaults.adapter = async (config) => {
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-    const request = { line: `${config.method.toUpperCase()} ${config.url}`, headers: config.headers, body };
+    const line = `${config.method.toUpperCase()} ${config.url}`;
+    const request = { line, query: config.params, headers: config.headers, body };
     requests.push(request);
     const [status, data] = (await answer(request)) ?? [];
     if (!status) throw new AxiosError('Network Error', 'ERR_NETWORK', config);

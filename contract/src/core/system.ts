@@ -9,6 +9,8 @@ export const serverInfo = z.object({
   now: instant,
   publicUrl: z.string().nullable(),
   contact: z.string().nullable(),
+  /** The phone app's Android package and iOS bundle. */
+  appId: z.string(),
   google: z.object({
     issuer: z.string(),
     webClientId: z.string().nullable(),

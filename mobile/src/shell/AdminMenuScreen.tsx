@@ -6,7 +6,7 @@ const MENU = [
   {
     title: 'queues',
     rows: [
-      ['disputes', 'scale-outline'],
+      ['disputes', 'alert-circle-outline'],
       ['reports', 'flag-outline'],
       ['deletions', 'trash-outline'],
     ],

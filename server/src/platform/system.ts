@@ -49,6 +49,7 @@ export async function system(root: Context, sweeper: Sweeper): Promise<FeaturePa
         now: ctx.clock.now().toISOString(),
         publicUrl: config.PUBLIC_URL ?? null,
         contact: config.CONTACT_EMAIL ?? null,
+        appId: config.APP_ID,
         google: {
           issuer: config.GOOGLE_ISSUER,
           webClientId: config.GOOGLE_WEB_CLIENT_ID ?? null,

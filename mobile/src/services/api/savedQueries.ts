@@ -11,7 +11,18 @@ import { type AccountStorage, followAccountStorage } from '@/store/accountStorag
 import { KEEP_MS, queryClient } from './queryClient';
 
 /** What a member can still browse after a cold start offline. Ads and admin data are never saved. */
-const SAVED_ENDPOINTS: readonly EndpointName[] = ['getServerInfo'];
+const SAVED_ENDPOINTS: readonly EndpointName[] = [
+  'getServerInfo',
+  'listListings',
+  'listMyListings',
+  'getListing',
+  'listConversations',
+  'countUnread',
+  'getConversation',
+  'listMessages',
+  'listProgrammes',
+  'getProgramme',
+];
 
 const MAX_SAVED_PAGES = 2;
 /** Well under the 2 MB that Android can read back from one row. */
@@ -46,7 +57,12 @@ function save(storage: AccountStorage) {
   const queries = dehydrate(queryClient, { shouldDehydrateQuery: isSaved })
     .queries.map(lastAnswer)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((query) => (room -= JSON.stringify(query).length) >= 0);
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
   storage.setItem(STORAGE_NAME, JSON.stringify({ appVersion, queries }));
 }
 

@@ -12,9 +12,10 @@ import Constants from 'expo-constants';
 import { addEventListener } from 'expo-linking';
 import { Platform } from 'react-native';
 import { call } from '@/services/api';
+import { randomId } from '@/services/randomId';
 import { serverUrl } from '@/services/serverUrl';
 import { usePreferences } from '@/store/preferences';
-import { isReturnAddress, RETURN_PATH } from './returnAddress';
+import { ANDROID_STATE, isReturnAddress, RETURN_PATH } from './returnAddress';
 
 const GOOGLE_ISSUER = 'https://accounts.google.com';
 const GOOGLE_ENDPOINTS: DiscoveryDocument = {
@@ -87,6 +88,7 @@ export async function prepareAttempt(info: ServerInfo, clientId: string): Promis
       ? `${Constants.expoConfig?.ios?.bundleIdentifier}:${RETURN_PATH}`
       : serverUrl(RETURN_PATH),
     responseType: onIos ? ResponseType.Code : ResponseType.IdToken,
+    state: (Platform.OS === 'android' ? ANDROID_STATE : '') + randomId(),
     usePKCE: onIos,
     // The name and picture start the profile. The email address is never asked for.
     scopes: ['openid', 'profile'],

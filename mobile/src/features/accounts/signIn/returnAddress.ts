@@ -1,5 +1,8 @@
 export const RETURN_PATH = '/oauthredirect';
 
+/** Starts the `state` of the Android app's attempts, which share a return page with the web's. */
+export const ANDROID_STATE = 'android.';
+
 /** Google's answer arrives as an https link, or under one of the app's own schemes. */
 export const isReturnAddress = (url: string) =>
   /^(https?:\/\/[^/]+|[\w.+-]+:\/?)?\/oauthredirect([?#]|$)/.test(url);

@@ -105,6 +105,7 @@ if (Platform.OS === 'ios') {
     expect(asked()).toMatchObject({
       client_id: 'web-client',
       response_type: 'id_token',
+      state: expect.stringMatching(/^android\./),
       redirect_uri: 'https://market.example/oauthredirect',
       nonce: expect.stringMatching(/^nonce-/),
     });
