@@ -1,6 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ProfileChecklistCard } from '@/features/profile';
 import { invalidate, signOut } from '@/services/api';
 import { Button, confirm, type IconName, MenuRow, RowGroup, Screen, Section } from '@/shared/ui';
 import { useMe } from '@/store/session';
@@ -44,6 +45,7 @@ export function MeScreen() {
   return (
     <Screen large scroll title={t('tabs.me')} onRefresh={() => invalidate('getMe')}>
       <MeHeader />
+      <ProfileChecklistCard />
       {me.role === 'admin' && (
         <RowGroup>{rowTo('/admin', 'shield-checkmark-outline', t('admin.title'))}</RowGroup>
       )}
