@@ -11,7 +11,15 @@ import {
 } from '@marketplace/contract';
 import { and, desc, eq, lt, ne } from 'drizzle-orm';
 import { z } from 'zod';
-import { areaAround, cursorMoment, escapeLike, readCursor, Refusal, toPage, type Context } from '../../platform';
+import {
+  areaAround,
+  cursorMoment,
+  escapeLike,
+  readCursor,
+  Refusal,
+  toPage,
+  type Context,
+} from '../../platform';
 import { users } from '../accounts';
 import { lookUp, mayGiveUp, walk, type Shape } from './marketQuery';
 import { marketRefusals } from './refusals';

@@ -44,7 +44,9 @@ export const listings = pgTable(
     // The trailing columns let a scan pass over rows that fail a filter without reading them.
     index('listings_newest').on(seq, type, currency, price, lat, lng).where(isActive),
     index('listings_by_category').on(category, seq, type, currency, price, lat, lng).where(isActive),
-    index('listings_promoted').on(seq, promotedUntil, category, type, currency, price, lat, lng).where(hasPromotion),
+    index('listings_promoted')
+      .on(seq, promotedUntil, category, type, currency, price, lat, lng)
+      .where(hasPromotion),
     index('listings_promoted_by_text').using('gin', searchText.op('gin_trgm_ops')).where(hasPromotion),
     index('listings_by_owner').on(ownerId, seq),
     index('listings_by_place').on(lat, lng, category, type, currency, price).where(isFindable),

@@ -1,0 +1,76 @@
+import { describe, expect, it } from 'vitest';
+import { receiptVerifier } from '../../src/features/market/billing';
+import { DAY } from '../../src/platform';
+import { useServer } from '../support';
+import { edit, list, promote, titles } from './support';
+
+const server = useServer();
+const daysLeft = ({ promotedUntil }) => Math.round((new Date(promotedUntil) - server.ctx.clock.now()) / DAY);
+
+async function shop(...names) {
+  const ana = await server.member();
+  const made = {};
+  for (const title of names) made[title] = await list(ana, { title });
+  return { ana, ...made, shown: (between) => titles(ana, { ownerId: ana.id, limit: 1 }, between) };
+}
+
+describe('a promotion', () => {
+  it('puts a listing first for 7 days and ends by itself', async () => {
+    const { ana, a, shown } = await shop('a', 'b');
+    expect(daysLeft((await promote(ana, a)).body)).toBe(7);
+    await server.advance(6.9 * DAY);
+    expect(await shown()).toEqual(['a', 'b']);
+    await server.advance(0.2 * DAY);
+    expect(await shown()).toEqual(['b', 'a']);
+    expect((await ana.call('getListing', { params: a })).promotedUntil).toBeNull();
+  });
+
+  it('is extended by another purchase, and starts afresh once it has ended', async () => {
+    const { ana, a, shown } = await shop('a', 'b');
+    await promote(ana, a);
+    expect(daysLeft((await promote(ana, a)).body)).toBe(14);
+    await server.advance(30 * DAY);
+    expect(daysLeft((await promote(ana, a)).body)).toBe(7);
+    expect(await shown()).toEqual(['a', 'b']);
+  });
+
+  it('takes each receipt once, even when it arrives several times together', async () => {
+    const { ana, a, b } = await shop('a', 'b');
+    const answers = await Promise.all([a, a, b, b].map((listing) => promote(ana, listing, 'one receipt')));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409]);
+  });
+
+  it('leaves the receipt unspent when the listing is paused', async () => {
+    const { ana, a, b } = await shop('a', 'b');
+    await edit(ana, a, { status: 'paused' });
+    expect(await promote(ana, a, 'kept')).toBeRefused(409, 'listing_not_active');
+    expect((await promote(ana, b, 'kept')).status).toBe(200);
+  });
+
+  it('is refused in production until billing is set up', async () => {
+    await expect(receiptVerifier({ mode: 'production' }).verify('paid')).rejects.toThrow(
+      'billing_not_set_up',
+    );
+  });
+});
+
+describe('paging neither repeats nor skips', () => {
+  it('when promotions start and listings arrive between pages', async () => {
+    const { ana, a, c, shown } = await shop('a', 'b', 'c');
+    const changes = async () => Promise.all([promote(ana, a), promote(ana, c), list(ana)]);
+    expect(await shown(changes)).toEqual(['c', 'b', 'a']);
+  });
+
+  it('when promotions end between pages', async () => {
+    const { ana, a, b, shown } = await shop('a', 'b', 'c');
+    await Promise.all([promote(ana, a), promote(ana, b)]);
+    await server.advance(6 * DAY);
+    expect(await shown(() => server.advance(2 * DAY))).toEqual(['b', 'a', 'c']);
+  });
+
+  it('when a promotion ends and is bought again between pages', async () => {
+    const { ana, a, shown } = await shop('a', 'b');
+    await promote(ana, a);
+    expect(await shown(() => server.advance(8 * DAY).then(() => promote(ana, a)))).toEqual(['a', 'b']);
+  });
+});
