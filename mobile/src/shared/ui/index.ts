@@ -25,6 +25,7 @@ export { fromWallClock, toWallClock } from './forms/dateTime';
 export { DateTimeField } from './forms/DateTimeField';
 export { Counter, Field } from './forms/Field';
 export { FieldFrame, inputStyles } from './forms/FieldFrame';
+export { MoneyField, readMoney, typedMoney } from './forms/MoneyField';
 export { SearchField, useDebounced } from './forms/SearchField';
 export { confirmDiscard, useUnsavedGuard } from './forms/useUnsavedGuard';
 
