@@ -62,6 +62,12 @@ export const communityEndpoints = {
     summary: 'What each deed earns',
     response: pointValues,
   }),
+  getProfileReward: endpoint({
+    method: 'GET',
+    path: '/me/profile-reward',
+    summary: 'What a complete profile would still earn the caller: nothing once it has',
+    response: z.object({ points: z.number() }),
+  }),
   updatePointValues: endpoint({
     method: 'PATCH',
     path: '/admin/point-values',

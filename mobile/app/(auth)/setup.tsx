@@ -1,1 +1,1 @@
-export { Screen as default } from '@/shared/ui';
+export { SetupScreen as default } from '@/features/profile';

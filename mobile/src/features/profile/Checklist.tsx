@@ -8,6 +8,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useApiQuery } from '@/services/api';
 import { colors, space } from '@/shared/tokens';
 import { Button, Card, Icon, IconButton, ProgressBar, Row, Text } from '@/shared/ui';
 import { createAccountStore } from '@/store/accountStore';
@@ -26,14 +27,16 @@ export function Checklist({ missing, onDismiss, style, children }: ChecklistProp
   const total = PROFILE_STEPS.length;
   const done = total - missing.length;
   const complete = missing.length === 0;
+  const reward = useApiQuery('getProfileReward', {}, { quiet: true }).data;
+  const points = reward?.points ?? DEFAULT_POINT_VALUES.profileComplete;
   return (
     <Card style={[styles.card, style]}>
       <Row>
         <Icon name="trophy" tone={complete ? 'success' : 'warning'} />
         <Text variant="bodyStrong" aria-live="polite" style={styles.title}>
-          {t(complete ? 'checklist.ready' : 'checklist.title', {
-            points: DEFAULT_POINT_VALUES.profileComplete,
-          })}
+          {points > 0
+            ? t(complete ? 'checklist.ready' : 'checklist.title', { points })
+            : t('checklist.titleAfterReward')}
         </Text>
         {onDismiss && (
           <IconButton

@@ -1,5 +1,5 @@
 import type { Photo } from '@marketplace/contract';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { toApiError, uploadPhoto, type ApiError } from '@/services/api';
 
 interface Report {
@@ -18,6 +18,7 @@ export function usePhotoUpload(file: { uri: string } | null | undefined, onUploa
   const uri = file?.uri;
   const [attempt, setAttempt] = useState(0);
   const [report, setReport] = useState<Report>();
+  const running = useRef(Promise.resolve());
   const deliver = useEffectEvent(onUploaded);
 
   useEffect(() => {
@@ -27,7 +28,7 @@ export function usePhotoUpload(file: { uri: string } | null | undefined, onUploa
     const tell = (news: Partial<Report>) => {
       if (!signal.aborted) setReport({ uri, attempt, progress: 0, ...news });
     };
-    uploadPhoto({ uri }, (progress) => tell({ progress }), { signal, quiet: true }).then(
+    running.current = uploadPhoto({ uri }, (progress) => tell({ progress }), { signal, quiet: true }).then(
       (photo) => {
         tell({ progress: 1, done: true });
         if (!signal.aborted) deliver(photo);
@@ -45,5 +46,7 @@ export function usePhotoUpload(file: { uri: string } | null | undefined, onUploa
     /** Its `message` is the server's reason. If it is `refused`, a retry will not help. */
     error: current?.error,
     retry: () => setAttempt((count) => count + 1),
+    /** Resolves when the upload now running has ended, well or badly. */
+    settled: () => running.current,
   };
 }

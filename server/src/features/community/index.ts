@@ -6,6 +6,7 @@ import {
   listPointHistory,
   lockEarner,
   readPointValues,
+  readProfileReward,
   savePointValues,
 } from './points';
 import { forgetPastWeeks, showInStandings } from './standings';
@@ -19,6 +20,7 @@ export const community: Feature = () => ({
     route('getLeaderboard', ({ ctx, viewer, query }) => readLeaderboard(ctx, viewer.id, query.period));
     route('listPointHistory', ({ ctx, viewer, query }) => listPointHistory(ctx, viewer.id, query));
     route('getPointValues', ({ ctx }) => readPointValues(ctx));
+    route('getProfileReward', ({ ctx, viewer }) => readProfileReward(ctx, viewer.id));
     route('updatePointValues', ({ ctx, body }) => savePointValues(ctx, body));
     route('adjustPoints', async ({ ctx, params, body }) => ({
       points: await adjustPoints(ctx, params.id, body.points),

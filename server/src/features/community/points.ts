@@ -138,3 +138,11 @@ export async function listPointHistory(
     ({ id, reason, points, at }) => ({ id, reason, points, at: at.toISOString() }),
   );
 }
+
+export async function readProfileReward(ctx: Context, memberId: string) {
+  const earned = await ctx.db.$count(
+    pointEvents,
+    and(eq(pointEvents.memberId, memberId), eq(pointEvents.reason, 'profile_complete')),
+  );
+  return { points: earned ? 0 : (await readPointValues(ctx)).profileComplete };
+}

@@ -23,7 +23,6 @@ export const profile = {
     google: 'Use my Google photo',
     added: 'Photo added',
     failed: "The photo wasn't added",
-    canSave: '{{reason}} You can save without it.',
     chooseAnother: 'Choose another',
     expired: 'Your photo had waited too long, so it is being sent again. Press Save once more.',
   },

@@ -26,7 +26,6 @@ export const profile: typeof english = {
     google: 'Usar mi foto de Google',
     added: 'Foto añadida',
     failed: 'No se añadió la foto',
-    canSave: '{{reason}} Puedes guardar sin ella.',
     chooseAnother: 'Elegir otra',
     expired:
       'Tu foto llevaba demasiado tiempo esperando y se está enviando de nuevo. Pulsa Guardar otra vez.',

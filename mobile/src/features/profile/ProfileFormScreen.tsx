@@ -1,0 +1,77 @@
+import { PROFILE_LIMITS } from '@marketplace/contract';
+import type { ComponentProps } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, FormError, FormField, Screen, SwitchRow } from '@/shared/ui';
+import { InterestsField } from './fields/InterestsField';
+import { PlaceField } from './fields/PlaceField';
+import { ProfessionField } from './fields/ProfessionField';
+import { ProfilePreview } from './ProfilePreview';
+import type { ProfileEditor } from './useProfileEditor';
+import { useSaveProfile } from './useSaveProfile';
+
+interface ProfileFormScreenProps extends ComponentProps<typeof Screen> {
+  editor: ProfileEditor;
+  onSaved?: () => void;
+}
+
+/** Every field of a profile over a pinned Save. `children` come before them. */
+export function ProfileFormScreen({ editor, onSaved, children, ...screen }: ProfileFormScreenProps) {
+  const { t } = useTranslation(['profile', 'common']);
+  const { form } = editor;
+  const { save, saving } = useSaveProfile({ ...editor, onSaved });
+  return (
+    <Screen
+      {...screen}
+      scroll
+      footer={
+        <>
+          <FormError form={form} />
+          <Button label={t('common:save')} busy={saving} onPress={save} />
+        </>
+      }
+    >
+      {children}
+      <ProfilePreview {...editor} />
+      <FormField
+        form={form}
+        name="displayName"
+        label={t('name.label')}
+        placeholder={t('name.placeholder')}
+        max={PROFILE_LIMITS.name.max}
+        aria-required
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('profession')}
+      />
+      <ProfessionField form={form} />
+      <PlaceField form={form} />
+      <InterestsField form={form} />
+      <FormField
+        form={form}
+        name="bio"
+        label={t('bio.label')}
+        placeholder={t('bio.placeholder')}
+        max={PROFILE_LIMITS.bio.max}
+        multiline
+      />
+      <Card>
+        <Controller
+          control={form.control}
+          name="discoverable"
+          render={({ field: { value, onChange } }) => (
+            <SwitchRow
+              label={t('discoverable.label')}
+              hint={t('discoverable.hint')}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+      </Card>
+    </Screen>
+  );
+}

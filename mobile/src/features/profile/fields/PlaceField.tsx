@@ -1,0 +1,105 @@
+import { PROFILE_LIMITS, type City } from '@marketplace/contract';
+import { useRef, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { call } from '@/services/api';
+import { requestLocation, type LocationFailure } from '@/services/location';
+import { announce, Button, Column, errorMessage, Notice, promptSettings } from '@/shared/ui';
+import { placeOf, type Place, type ProfileForm } from '../profileForm';
+import { CityPicker, regionOf } from './CityPicker';
+
+type Locating =
+  | { step: 'waiting' }
+  | { step: 'found'; before: Place }
+  | { step: 'failed'; message: string; failure?: LocationFailure };
+
+export function PlaceField({ form }: { form: ProfileForm }) {
+  const { t } = useTranslation('profile');
+  const { field, fieldState, formState } = useController({ control: form.control, name: 'city' });
+  const { ref, value, onBlur } = field;
+  const cityId = useWatch({ control: form.control, name: 'cityId' });
+  const [region, setRegion] = useState<string>();
+  const [locating, setLocating] = useState<Locating>();
+  // Counts changes of place, so that a late fix never overwrites what was typed while waiting for it.
+  const changes = useRef(0);
+
+  function setPlace(place: Place, city?: City) {
+    changes.current += 1;
+    setLocating(undefined);
+    setRegion(city && regionOf(city));
+    form.clearErrors(['cityId', 'geo']);
+    form.setValue('cityId', place.cityId);
+    form.setValue('geo', place.geo);
+    form.setValue('city', place.city, { shouldValidate: true });
+  }
+
+  async function locate() {
+    const started = changes.current;
+    const overtaken = () => changes.current !== started;
+    setLocating({ step: 'waiting' });
+    try {
+      const { position, failure } = await requestLocation();
+      if (overtaken()) return;
+      if (failure)
+        return setLocating(
+          failure === 'unasked' ? undefined : { step: 'failed', failure, message: t(`location.${failure}`) },
+        );
+
+      const city = await call('findNearestCity', {}, { near: position, quiet: true });
+      if (overtaken()) return;
+      const before = placeOf(form.getValues());
+      setPlace({ city: city.name, cityId: city.id, geo: position }, city);
+      setLocating({ step: 'found', before });
+      announce(`${city.name}. ${t('location.used')}`);
+    } catch (error) {
+      if (!overtaken()) setLocating({ step: 'failed', message: errorMessage(error) });
+    }
+  }
+
+  return (
+    <Column gap="xs">
+      <CityPicker
+        ref={ref}
+        value={value}
+        max={PROFILE_LIMITS.city.max}
+        settled={cityId !== null}
+        hint={region}
+        unknownHint={t('city.unknown')}
+        error={fieldState.error?.message ?? formState.errors.cityId?.message}
+        onBlur={onBlur}
+        onChangeText={(city) => setPlace({ city, cityId: null, geo: null })}
+        onPick={(city) => setPlace({ city: city.name, cityId: city.id, geo: null }, city)}
+      />
+      {locating?.step === 'failed' && (
+        <Notice
+          tone="warning"
+          message={locating.message}
+          action={
+            locating.failure === 'denied'
+              ? { label: t('location.howToAllow'), onPress: () => void promptSettings('location') }
+              : undefined
+          }
+        />
+      )}
+      {locating?.step === 'found' ? (
+        <Notice
+          icon="navigate"
+          message={t('location.used')}
+          action={{ label: t('location.undo'), onPress: () => setPlace(locating.before) }}
+        />
+      ) : (
+        <Button
+          variant="link"
+          icon="navigate-outline"
+          label={t('location.use')}
+          busy={locating?.step === 'waiting'}
+          onPress={() => void locate()}
+          style={styles.locate}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ locate: { alignSelf: 'flex-start' } });

@@ -1,0 +1,114 @@
+import type { Me, Photo } from '@marketplace/contract';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/services/api';
+import {
+  choosePhotos,
+  cropPhoto,
+  recoverPickedPhotos,
+  usePhotoUpload,
+  type LocalPhoto,
+} from '@/shared/photos';
+import { announce } from '@/shared/ui';
+import { useOnline } from '@/store/connection';
+import { updatePhotoDraft, usePhotoDraft } from '../draft';
+import { lasting } from './lasting';
+
+/** Sharp at the largest size that a portrait is shown. */
+const PORTRAIT_SIDE = 640;
+
+async function frame(picked: LocalPhoto) {
+  updatePhotoDraft({ picking: false, uncropped: await lasting(picked) });
+  const cropped = await cropPhoto(picked, { shape: 'circle', maxSide: PORTRAIT_SIDE });
+  updatePhotoDraft({ uncropped: undefined, ...(cropped && { unsent: await lasting(cropped) }) });
+}
+
+async function resume() {
+  const { picking, uncropped } = usePhotoDraft.getState();
+  updatePhotoDraft({ picking: false, uncropped: undefined });
+  const interrupted = picking ? (await recoverPickedPhotos())[0] : uncropped;
+  if (interrupted) await frame(interrupted);
+}
+
+/** Takes a profile photo from the picker, or from Google, to the server. */
+export function useProfilePhoto(me: Me) {
+  const { t } = useTranslation('profile');
+  const { unsent, chosen } = usePhotoDraft();
+  const online = useOnline();
+  const copying = useRef<Promise<unknown>>(undefined);
+
+  function keep(photo: Photo, source?: LocalPhoto) {
+    updatePhotoDraft({ unsent: undefined, chosen: { photo, source } });
+    announce(t('photo.added'));
+  }
+  const upload = usePhotoUpload(unsent, (photo) => keep(photo, unsent));
+  const google = useApiMutation('copyGooglePhoto', { quiet: true, onSuccess: (photo) => keep(photo) });
+
+  // A picture that can no longer be read is dropped from the draft; the text stays.
+  useEffect(() => void resume().catch(() => updatePhotoDraft({ uncropped: undefined })), []);
+
+  const retryIfUnreachable = useEffectEvent(() => upload.error?.unreachable && upload.retry());
+  useEffect(() => {
+    if (online) retryIfUnreachable();
+  }, [online]);
+
+  const sentUrl =
+    chosen === undefined
+      ? me.photoUrl
+      : chosen && (chosen.source?.decoded ? chosen.source.uri : chosen.photo.thumbUrl);
+  const url = unsent?.decoded && !upload.error?.refused ? unsent.uri : sentUrl;
+
+  function dropUnsent() {
+    google.reset();
+    updatePhotoDraft({ unsent: undefined });
+  }
+
+  function copyFromGoogle() {
+    dropUnsent();
+    // The mutation's own state shows a failure.
+    copying.current = google.mutateAsync({}).catch(() => undefined);
+  }
+
+  function remove() {
+    dropUnsent();
+    updatePhotoDraft({ chosen: me.photoUrl ? null : undefined });
+  }
+
+  function choose() {
+    updatePhotoDraft({ picking: true });
+    google.reset();
+    choosePhotos({
+      title: t('photo.title'),
+      onPicked: ([picked]) => void frame(picked),
+      moreActions: [
+        Boolean(url && me.suggestedPhotoUrl) && {
+          label: t('photo.google'),
+          icon: 'person-circle-outline',
+          onPress: copyFromGoogle,
+        },
+        Boolean(url) && {
+          label: t('photo.remove'),
+          icon: 'trash-outline',
+          destructive: true,
+          onPress: remove,
+        },
+      ],
+    });
+  }
+
+  return {
+    url,
+    changed: unsent !== undefined || chosen !== undefined,
+    /** From 0 to 1 while a picture is being sent. */
+    progress: upload.busy ? upload.progress : undefined,
+    copyingFromGoogle: google.isPending,
+    error: upload.error ?? google.error,
+    retry: upload.error ? upload.retry : copyFromGoogle,
+    settled: () => Promise.all([upload.settled(), copying.current]),
+    choose,
+    copyFromGoogle,
+    dropUnsent,
+  };
+}
+
+export type ProfilePhoto = ReturnType<typeof useProfilePhoto>;
