@@ -1,0 +1,90 @@
+import { starterInterestKeys, type Geo, type ServedAd } from '@marketplace/contract';
+import { photoUrl, type Context, type Viewer } from '../../../platform';
+import { servedTally } from '../counting/served';
+import type { SlotTokens } from '../counting/tokens';
+import { readAllowance } from './history';
+import { AdPool, type PooledAd } from './pool';
+import { evenSequence, pickAd } from './rotation';
+import { fits, reasonsFor, type Audience } from './targeting';
+import { closedTo } from './targets';
+
+interface SlotRequest {
+  count: number;
+  category?: string;
+  type?: string;
+  after?: string;
+}
+
+/** After this many rounds that drew a closed target, all targets are checked in one query. */
+const NARROW_CHECKS = 2;
+
+export class AdServer {
+  private readonly pool: AdPool;
+  private readonly nextFirstSlot: () => number;
+
+  constructor(
+    private readonly ctx: Context,
+    private readonly tokens: SlotTokens,
+    private readonly random = Math.random,
+  ) {
+    this.pool = new AdPool(ctx);
+    this.nextFirstSlot = evenSequence(random());
+  }
+
+  async serve(viewer: Viewer, near: Geo | null, request: SlotRequest): Promise<ServedAd[]> {
+    const audience: Audience = {
+      category: request.category,
+      listingType: request.type,
+      interests: viewer.personalisedAds ? starterInterestKeys(viewer.interests) : [],
+      place: viewer.personalisedAds ? near : null,
+    };
+    const fitting = (await this.pool.running()).filter((ad) => fits(ad, audience));
+    if (fitting.length === 0) return [];
+    const slots = await this.fillSlots(viewer.id, fitting, request);
+
+    const now = this.ctx.clock.now();
+    servedTally(this.ctx).add(slots);
+    return slots.map((ad) => ({
+      id: ad.id,
+      imageUrl: photoUrl(ad.photoId, 'full'),
+      link: ad.link,
+      text: ad.text,
+      advertiser: ad.advertiser,
+      altText: ad.altText,
+      token: this.tokens.issue(viewer.id, ad.id, now),
+      reasons: reasonsFor(ad, audience),
+      showUntil: ad.showUntil.toISOString(),
+      showForMs: Math.max(0, ad.showUntil.getTime() - now.getTime()),
+    }));
+  }
+
+  private async fillSlots(memberId: string, fitting: PooledAd[], { count, after }: SlotRequest) {
+    const allowance = await readAllowance(this.ctx, memberId);
+    let open = fitting.filter((ad) => allowance(ad) > 0);
+    const slots: PooledAd[] = [];
+    const checked = new Set<string>();
+
+    for (let round = 0; ; round++) {
+      while (slots.length < count) {
+        const previousId = slots.at(-1)?.id ?? after;
+        const usedUp = slots.filter((ad) => slots.filter((other) => other === ad).length >= allowance(ad));
+        const choices = usedUp.length > 0 ? open.filter((ad) => !usedUp.includes(ad)) : open;
+        const ad = pickAd(choices, previousId, previousId || round > 0 ? this.random() : this.nextFirstSlot());
+        if (!ad) break;
+        slots.push(ad);
+      }
+
+      const unchecked = (round < NARROW_CHECKS ? slots : open)
+        .filter((ad) => ad.targetKind !== null && !checked.has(ad.id))
+        .map((ad) => ad.id);
+      if (unchecked.length === 0) return slots;
+      const closed = await closedTo(this.ctx, memberId, unchecked);
+      if (closed.size === 0) return slots;
+      for (const id of unchecked) checked.add(id);
+      open = open.filter((ad) => !closed.has(ad.id));
+      // Slots before the first closed one stay, or the redraw would skew the shares.
+      const firstClosed = slots.findIndex((ad) => closed.has(ad.id));
+      if (firstClosed >= 0) slots.length = firstClosed;
+    }
+  }
+}

@@ -1,0 +1,91 @@
+import { adDay, adRunsUntil, adStatus, AD_TOKEN_LIFE_MS } from '@marketplace/contract';
+import { and, eq, gt, gte, isNull, or } from 'drizzle-orm';
+import { DAY, MINUTE, SECOND, type Context } from '../../../platform';
+import { adCampaigns, adDays, type AdCampaignRow } from '../tables';
+import { campaignChanges, campaignProgress, type Progress } from './changes';
+
+export interface PooledAd extends AdCampaignRow {
+  today: string;
+  viewsToday: number;
+  showUntil: Date;
+}
+
+interface Snapshot {
+  running: PooledAd[];
+  readAt: number;
+  /** The first moment at which the clock alone could start or stop an ad. */
+  goodUntil: number;
+}
+
+/** Leaves a view made at the last moment as long again to be delivered. */
+const LONGEST_SHOWING_MS = AD_TOKEN_LIFE_MS / 2;
+
+// Targets are checked for each member as an ad is chosen.
+const isRunning = (ad: PooledAd, now: Date) =>
+  adStatus(ad, { totalViews: ad.totalViews, viewsToday: ad.viewsToday, targetGone: false }, now) === 'running';
+
+async function readSnapshot(ctx: Context): Promise<Snapshot> {
+  const now = ctx.clock.now();
+  const readAt = now.getTime();
+  const live = and(eq(adCampaigns.state, 'live'), or(isNull(adCampaigns.endsAt), gt(adCampaigns.endsAt, now)));
+  const [campaigns, days] = await Promise.all([
+    ctx.db.select().from(adCampaigns).where(live).orderBy(adCampaigns.createdAt, adCampaigns.id),
+    ctx.db
+      .select({ adId: adDays.adId, day: adDays.day, views: adDays.views })
+      .from(adDays)
+      .where(gte(adDays.day, adDay(new Date(readAt - DAY), 'UTC'))),
+  ]);
+  const views = new Map(days.map((row) => [row.adId + row.day, row.views]));
+  const latest = new Date(readAt + LONGEST_SHOWING_MS);
+  const running = campaigns
+    .map((ad) => {
+      const today = adDay(now, ad.timeZone);
+      const viewsToday = views.get(ad.id + today) ?? 0;
+      return { ...ad, today, viewsToday, showUntil: adRunsUntil(ad, now, latest) };
+    })
+    .filter((ad) => isRunning(ad, now));
+
+  const goodUntil = campaigns
+    .flatMap((ad) => [ad.startsAt?.getTime() ?? 0, ad.endsAt?.getTime() ?? 0])
+    .filter((moment) => moment > readAt)
+    .reduce((first, moment) => Math.min(first, moment), readAt - (readAt % MINUTE) + MINUTE);
+  return { running, readAt, goodUntil };
+}
+
+function applyProgress(snapshot: Snapshot, news: Progress[], now: Date): void {
+  for (const { adId, totalViews, day, viewsThatDay } of news) {
+    const ad = snapshot.running.find(({ id }) => id === adId);
+    if (!ad) continue;
+    ad.totalViews = Math.max(ad.totalViews, totalViews);
+    if (day === ad.today) ad.viewsToday = Math.max(ad.viewsToday, viewsThatDay);
+    if (!isRunning(ad, now)) snapshot.running = snapshot.running.filter((other) => other !== ad);
+  }
+}
+
+/** The ads running now. It only decides what is offered: the database decides what counts. */
+export class AdPool {
+  private snapshot?: Promise<Snapshot>;
+
+  constructor(private readonly ctx: Context) {
+    const forget = () => (this.snapshot = undefined);
+    ctx.bus.subscribe(campaignChanges, forget);
+    ctx.bus.onGap(forget);
+    ctx.bus.subscribe(campaignProgress, (news) => {
+      this.snapshot?.then((snapshot) => applyProgress(snapshot, news, ctx.clock.now())).catch(forget);
+    });
+  }
+
+  async running(): Promise<PooledAd[]> {
+    const known = this.snapshot;
+    const snapshot = await known?.catch(() => undefined);
+    if (snapshot && this.holds(snapshot)) return snapshot.running;
+    // Calls that find it outdated together share one read.
+    if (this.snapshot === known) this.snapshot = undefined;
+    return (await (this.snapshot ??= readSnapshot(this.ctx))).running;
+  }
+
+  private holds({ readAt, goodUntil }: Snapshot): boolean {
+    const now = this.ctx.clock.now().getTime();
+    return now < goodUntil && (this.ctx.bus.connected || now < readAt + SECOND);
+  }
+}

@@ -1,0 +1,13 @@
+import { singlePage, type Route } from '../../../platform';
+import { countEvents } from '../counting/events';
+import type { SlotTokens } from '../counting/tokens';
+import type { AdServer } from './AdServer';
+import { hideAd, reportAd, unhideAd } from './feedback';
+
+export function servingRoutes(route: Route, server: AdServer, tokens: SlotTokens): void {
+  route('listAds', async ({ viewer, near, query }) => singlePage(await server.serve(viewer, near, query)));
+  route('sendAdEvents', ({ ctx, viewer, body }) => countEvents(ctx, tokens, viewer.id, body.events));
+  route('hideAd', ({ ctx, viewer, params }) => hideAd(ctx, viewer.id, params.id));
+  route('unhideAd', ({ ctx, viewer, params }) => unhideAd(ctx, viewer.id, params.id));
+  route('reportAd', ({ ctx, viewer, params, body }) => reportAd(ctx, viewer.id, params.id, body.reason));
+}

@@ -1,0 +1,35 @@
+import { haversineKm, type AdReason, type Geo } from '@marketplace/contract';
+import type { AdCampaignRow } from '../tables';
+
+/** What an ad may be chosen by. Interests and place are empty for a member who has turned their use off. */
+export interface Audience {
+  category?: string;
+  listingType?: string;
+  interests: string[];
+  place: Geo | null;
+}
+
+const allows = (wanted: string[], value?: string) =>
+  wanted.length === 0 || (value !== undefined && wanted.includes(value));
+
+function isNear({ lat, lng, radiusKm }: AdCampaignRow, place: Geo | null): boolean {
+  if (lat === null || lng === null || radiusKm === null) return true;
+  return place !== null && haversineKm({ lat, lng }, place) <= radiusKm;
+}
+
+export const fits = (ad: AdCampaignRow, audience: Audience) =>
+  allows(ad.categories, audience.category) &&
+  allows(ad.listingTypes, audience.listingType) &&
+  (ad.interests.length === 0 || ad.interests.some((key) => audience.interests.includes(key))) &&
+  isNear(ad, audience.place);
+
+/** For an ad that fits: each condition that it sets, as this member met it. */
+export function reasonsFor(ad: AdCampaignRow, { category, listingType, interests }: Audience): AdReason[] {
+  const reasons: AdReason[] = [];
+  const shared = ad.interests.filter((key) => interests.includes(key));
+  if (category && ad.categories.length > 0) reasons.push({ kind: 'category', category });
+  if (listingType && ad.listingTypes.length > 0) reasons.push({ kind: 'listingType', listingType });
+  if (ad.radiusKm !== null) reasons.push({ kind: 'place', city: ad.cityName ?? '', km: ad.radiusKm });
+  if (shared.length > 0) reasons.push({ kind: 'interests', interests: shared });
+  return reasons;
+}
