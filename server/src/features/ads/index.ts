@@ -1,3 +1,19 @@
-import type { Feature } from '../../platform';
+import { signingKey, type Feature } from '../../platform';
+import { forgetMember, forgetOldViews } from './counting/retention';
+import { flushServed } from './counting/served';
+import { SlotTokens } from './counting/tokens';
+import { AdServer } from './serving/AdServer';
+import { servingRoutes } from './serving/routes';
 
-export const ads: Feature = () => ({});
+export const ads: Feature = async (ctx) => {
+  const tokens = new SlotTokens(await signingKey(ctx, 'ads'));
+  const server = new AdServer(ctx, tokens);
+  return {
+    routes(route) {
+      servingRoutes(route, server, tokens);
+    },
+    sweeps: [forgetOldViews],
+    on: { memberPurged: forgetMember },
+    close: () => flushServed(ctx),
+  };
+};

@@ -54,7 +54,9 @@ export async function countEvents(outer: Context, tokens: SlotTokens, memberId: 
   const now = outer.clock.now();
   const events = sent.flatMap(({ token, kind, ageMs = 0 }): SlotEvent[] => {
     const slot = tokens.read(memberId, token, now);
-    return slot ? [{ slot, kind, at: new Date(Math.max(slot.servedAt.getTime(), now.getTime() - ageMs)) }] : [];
+    return slot
+      ? [{ slot, kind, at: new Date(Math.max(slot.servedAt.getTime(), now.getTime() - ageMs)) }]
+      : [];
   });
   if (events.length === 0) return;
 

@@ -26,7 +26,11 @@ function stepsFor(scope: string, days: string[], day: string): Step[] {
 }
 
 /** The caller holds the member's lock. */
-export async function recordReach(ctx: Context, memberId: string, views: { ad: AdCampaignRow; day: string }[]) {
+export async function recordReach(
+  ctx: Context,
+  memberId: string,
+  views: { ad: AdCampaignRow; day: string }[],
+) {
   const sightings = views.flatMap(({ ad, day }) =>
     [adScope(ad.id), advertiserScope(ad.advertiserKey)].map((scope) => ({ scope, day })),
   );

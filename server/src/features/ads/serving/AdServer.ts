@@ -69,7 +69,11 @@ export class AdServer {
         const previousId = slots.at(-1)?.id ?? after;
         const usedUp = slots.filter((ad) => slots.filter((other) => other === ad).length >= allowance(ad));
         const choices = usedUp.length > 0 ? open.filter((ad) => !usedUp.includes(ad)) : open;
-        const ad = pickAd(choices, previousId, previousId || round > 0 ? this.random() : this.nextFirstSlot());
+        const ad = pickAd(
+          choices,
+          previousId,
+          previousId || round > 0 ? this.random() : this.nextFirstSlot(),
+        );
         if (!ad) break;
         slots.push(ad);
       }

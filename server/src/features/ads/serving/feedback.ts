@@ -15,7 +15,11 @@ async function todayOf(ctx: Context, adId: string): Promise<string> {
 export const hideAd = (outer: Context, memberId: string, adId: string) =>
   outer.transaction(async (ctx) => {
     const day = await todayOf(ctx, adId);
-    const added = await ctx.db.insert(adHides).values({ memberId, adId, day }).onConflictDoNothing().returning();
+    const added = await ctx.db
+      .insert(adHides)
+      .values({ memberId, adId, day })
+      .onConflictDoNothing()
+      .returning();
     if (added.length > 0) await addFigures(ctx, [{ adId, day, hides: 1 }]);
   });
 

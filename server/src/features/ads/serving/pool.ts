@@ -22,12 +22,16 @@ const LONGEST_SHOWING_MS = AD_TOKEN_LIFE_MS / 2;
 
 // Targets are checked for each member as an ad is chosen.
 const isRunning = (ad: PooledAd, now: Date) =>
-  adStatus(ad, { totalViews: ad.totalViews, viewsToday: ad.viewsToday, targetGone: false }, now) === 'running';
+  adStatus(ad, { totalViews: ad.totalViews, viewsToday: ad.viewsToday, targetGone: false }, now) ===
+  'running';
 
 async function readSnapshot(ctx: Context): Promise<Snapshot> {
   const now = ctx.clock.now();
   const readAt = now.getTime();
-  const live = and(eq(adCampaigns.state, 'live'), or(isNull(adCampaigns.endsAt), gt(adCampaigns.endsAt, now)));
+  const live = and(
+    eq(adCampaigns.state, 'live'),
+    or(isNull(adCampaigns.endsAt), gt(adCampaigns.endsAt, now)),
+  );
   const [campaigns, days] = await Promise.all([
     ctx.db.select().from(adCampaigns).where(live).orderBy(adCampaigns.createdAt, adCampaigns.id),
     ctx.db
