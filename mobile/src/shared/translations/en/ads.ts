@@ -1,1 +1,39 @@
-export const ads = {};
+export const ads = {
+  label: 'Ad',
+  from: 'Ad from {{advertiser}}',
+  spoken: 'Ad from {{advertiser}}. {{text}}. {{altText}}',
+  options: 'Options for this ad',
+  hide: 'Hide this ad',
+  undo: 'Undo',
+  linkFailed: "The link couldn't be opened.",
+  notice: {
+    hidden: { title: 'Ad hidden', hint: "You won't see it again." },
+    reported: {
+      title: 'Thanks for your report',
+      hint: "An admin will review this ad. You won't see it again.",
+    },
+    gone: { title: 'This ad is no longer available', hint: 'More listings are below.' },
+  },
+  why: {
+    title: 'Why this ad',
+    intro: '{{advertiser}} advertises in this marketplace. You see this ad because:',
+    everyone: "It's shown to everyone in Market. Your interests and place played no part.",
+    category: "You're browsing {{category}}.",
+    product: "You're browsing products.",
+    service: "You're browsing services.",
+    place: "You're within {{distance}} of {{city}}.",
+    interests: 'Your interests include {{interests}}.',
+    privacy: 'Advertisers get totals only, never who saw or tapped an ad.',
+    preference: 'Use my interests and place',
+    preferenceHint: "When this is off you still see ads, chosen only by what you're browsing.",
+  },
+  report: {
+    action: 'Report this ad',
+    title: "What's wrong with this ad?",
+    misleading: "It's misleading",
+    offensive: "It's offensive",
+    scam: 'It looks like a scam',
+    broken: "Its link doesn't work",
+    other: 'Something else',
+  },
+};
