@@ -1,5 +1,3 @@
-/* global jest */
-
 // Node has these and Hermes does not, so code that leans on them would pass here and crash on a phone.
 for (const part of ['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames']) {
   delete Intl[part];

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-const DEVELOPMENT_PORT = 8080;
+const DEVELOPMENT_PORT = 3000;
 
 function findServer(): string {
   const configured = process.env.EXPO_PUBLIC_API_URL;

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { exchangeCodeAsync } from 'expo-auth-session';
 import { addEventListener } from 'expo-linking';
@@ -62,6 +62,8 @@ const googleAnswers = (answer) =>
     url: `${back}${Platform.OS === 'ios' ? '?' : '#'}${new URLSearchParams({ state: stateOf(url), ...answer })}`,
   }));
 const APPROVAL = Platform.OS === 'ios' ? { code: 'code' } : { id_token: 'id-token' };
+
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 beforeEach(() => {
   jest.clearAllMocks();
