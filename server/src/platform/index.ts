@@ -25,6 +25,7 @@ export {
   toPhoto,
   type PhotoFacts,
 } from './photos/store';
+export { receivePhoto } from './photos/receive';
 export { photos } from './photos/tables';
 export { topic } from './realtime/bus';
 export { sendFrames, type Connection, type Delivery } from './realtime/hub';

@@ -1,32 +1,72 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, lt, not, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { DAY, MINUTE } from '../clock';
+import type { Context } from '../context';
+import { preparedQuery } from '../database/queries';
 import type { Feature } from '../feature';
 import { CACHE_FOREVER } from '../http/web';
-import { found, refusals } from '../refusal';
-import { readPhoto, savePhoto } from './store';
+import { found, Refusal, refusals } from '../refusal';
+import { receivePhoto } from './receive';
+import { refusePhoto } from './refusals';
+import { readPhoto, removePhotos } from './store';
 import { photos } from './tables';
+
+/** Long enough to come back to an unfinished form the next day. */
+const UNUSED_KEPT_MS = 2 * DAY;
+const SWEEP_BATCH = 200;
+
+const findPublic = preparedQuery('find_public_photo', (db) =>
+  db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(and(eq(photos.id, sql.placeholder('id')), not(photos.private))),
+);
+
+async function receiveUpload(ctx: Context, ownerId: string, request: FastifyRequest) {
+  try {
+    const part = await request.file().catch(() => {
+      throw new Refusal(refusals.malformed);
+    });
+    if (part?.fieldname !== 'file') throw refusePhoto('missing');
+    return await receivePhoto(ctx, ownerId, part.file, refusals.malformed);
+  } finally {
+    // A client reads no answer until it has sent everything, so what is left of a refused upload is let through.
+    request.raw.unpipe().resume();
+  }
+}
+
+async function sweepUnused(ctx: Context) {
+  const isDue = and(sql`${photos.uses} = 0`, lt(photos.createdAt, ctx.clock.after(-UNUSED_KEPT_MS)));
+  const batch = ctx.db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(isDue)
+    .limit(SWEEP_BATCH)
+    .for('update', { skipLocked: true });
+  let removed;
+  do removed = await removePhotos(ctx, inArray(photos.id, batch));
+  while (removed >= SWEEP_BATCH);
+}
 
 export const photoFeature: Feature = () => ({
   routes(route) {
-    route(
-      'uploadPhoto',
-      async ({ ctx, viewer, request }) => {
-        const file = found(await request.file(), refusals.malformed);
-        return savePhoto(ctx, viewer.id, await file.toBuffer());
-      },
-      { perMinute: 120 },
-    );
-
+    route('uploadPhoto', ({ ctx, viewer, request }) => receiveUpload(ctx, viewer.id, request), {
+      perMinute: 120,
+    });
     route(
       'getPhoto',
       async ({ ctx, params, reply }) => {
-        const [photo] = await ctx.db
-          .select({ id: photos.id })
-          .from(photos)
-          .where(and(eq(photos.id, params.id), eq(photos.private, false)));
+        const [photo] = await findPublic(ctx.db, {}).execute({ id: params.id });
         void reply.header('cache-control', CACHE_FOREVER);
         return readPhoto(ctx, found(photo).id, params.size);
       },
       { perMinute: 60_000 },
     );
+  },
+  sweeps: [{ name: 'unused photos', everyMs: 10 * MINUTE, run: sweepUnused }],
+  on: {
+    async memberPurged(ctx, { memberId }) {
+      await removePhotos(ctx, eq(photos.ownerId, memberId));
+    },
   },
 });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { API_PREFIX, type Photo } from '@marketplace/contract';
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import { invalidField } from '../refusal';
+import { invalidField, Refusal, refusals } from '../refusal';
 import { convertPhoto } from './convert';
 import { photos } from './tables';
 
@@ -28,16 +28,20 @@ const photoPath = (ctx: Context, id: string, size: PhotoSize) =>
   join(ctx.config.DATA_DIR, 'photos', id.slice(0, 2), `${id}.${size}.webp`);
 
 /** The caller has decided that the reader may see it. */
-export const readPhoto = (ctx: Context, id: string, size: PhotoSize) => readFile(photoPath(ctx, id, size));
+export const readPhoto = (ctx: Context, id: string, size: PhotoSize) =>
+  readFile(photoPath(ctx, id, size)).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'ENOENT' ? new Refusal(refusals.notFound) : error;
+  });
 
 export async function savePhoto(ctx: Context, ownerId: string | null, bytes: Buffer): Promise<Photo> {
   const { full, thumb, ...facts } = await convertPhoto(bytes);
   const id = randomUUID();
+  // The row comes first, so that the sweep finds whatever a crash leaves on disk.
   await ctx.db.insert(photos).values({ id, ownerId, ...facts, createdAt: ctx.clock.now() });
   await mkdir(dirname(photoPath(ctx, id, 'full')), { recursive: true });
   await Promise.all([
-    writeFile(photoPath(ctx, id, 'full'), full),
-    writeFile(photoPath(ctx, id, 'thumb'), thumb),
+    writeFile(photoPath(ctx, id, 'full'), full, { flush: true }),
+    writeFile(photoPath(ctx, id, 'thumb'), thumb, { flush: true }),
   ]);
   return toPhoto({ id, ...facts });
 }
@@ -82,3 +86,14 @@ export async function releasePhotos(ctx: Context, ids: string[]): Promise<void> 
     .set({ uses: sql`greatest(${photos.uses} - 1, 0)` })
     .where(inArray(photos.id, ids));
 }
+
+/** Files go before the commit, so that a crash leaves rows to try again and never files that nothing names. */
+export const removePhotos = (outer: Context, which: SQL | undefined) =>
+  outer.transaction(async (ctx) => {
+    const removed = await ctx.db.delete(photos).where(which).returning({ id: photos.id });
+    for (const { id } of removed) {
+      await rm(photoPath(ctx, id, 'full'), { force: true });
+      await rm(photoPath(ctx, id, 'thumb'), { force: true });
+    }
+    return removed.length;
+  });

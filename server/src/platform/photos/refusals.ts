@@ -1,0 +1,27 @@
+import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from '@marketplace/contract';
+import { reason, Refusal } from '../refusal';
+
+const MEGABYTES = MAX_PHOTO_BYTES / 1024 / 1024;
+const MEGAPIXELS = MAX_PHOTO_PIXELS / 1_000_000;
+
+const reasons = {
+  missing: reason(400, 'photo_missing', { en: 'Choose a photo', es: 'Elige una foto' }),
+  damaged: reason(400, 'photo_damaged', {
+    en: 'This photo is damaged or incomplete. Choose another',
+    es: 'Esta foto está dañada o incompleta. Elige otra',
+  }),
+  tooHeavy: reason(413, 'photo_too_large', {
+    en: `This photo is over ${MEGABYTES} MB. Choose a smaller one`,
+    es: `Esta foto supera los ${MEGABYTES} MB. Elige una más pequeña`,
+  }),
+  tooManyPixels: reason(413, 'photo_too_large', {
+    en: `This photo is over ${MEGAPIXELS} megapixels. Choose a smaller one`,
+    es: `Esta foto supera los ${MEGAPIXELS} megapíxeles. Elige una más pequeña`,
+  }),
+  otherFormat: reason(415, 'photo_format', {
+    en: 'Use a JPEG, PNG, WebP, AVIF or HEIC photo',
+    es: 'Usa una foto JPEG, PNG, WebP, AVIF o HEIC',
+  }),
+};
+
+export const refusePhoto = (cause: keyof typeof reasons) => new Refusal(reasons[cause], 'file');
