@@ -4,7 +4,7 @@ const serverTestsOn = (engine: string) => ({
   test: {
     name: engine,
     include: ['server/test/**/*.test.ts'],
-    globalSetup: `server/test/support/${engine}.ts`,
+    globalSetup: ['server/test/support/cities.ts', `server/test/support/${engine}.ts`],
     setupFiles: 'server/test/support/matchers.ts',
     testTimeout: 120_000,
     hookTimeout: 120_000,

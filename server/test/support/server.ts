@@ -47,6 +47,7 @@ export async function startServer({ env, mode = 'local', storage, time } = {}) {
 
   const server = {
     url,
+    app: running.app,
     ctx: running.ctx,
     storage: ownStorage,
     logLines,

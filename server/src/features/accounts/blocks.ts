@@ -1,6 +1,12 @@
-import { and, eq, or, sql, type SQLWrapper } from 'drizzle-orm';
-import { Refusal, refusals, type Context } from '../../platform';
-import { blocks } from './tables';
+import { id, type PageQuery } from '@marketplace/contract';
+import { and, eq, gt, inArray, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
+import { readCursor, Refusal, refusals, toPage, type Context } from '../../platform';
+import { summaryColumns, toSummary } from './members';
+import { accountRefusals } from './refusals';
+import { blocks, users } from './tables';
+
+/** Every list reads its viewer's blocks, so their number is bounded. */
+const MAX_BLOCKS = 1000;
 
 /** True where neither has blocked the other. The viewer's blocks are read once, however many rows are tested. */
 export const notBlocked = (viewerId: string | SQLWrapper, memberId: string | SQLWrapper) =>
@@ -16,9 +22,41 @@ export const isBlocked = async (ctx: Context, a: string, b: string) =>
   (await ctx.db.$count(blocks, or(blockOf(a, b), blockOf(b, a)))) > 0;
 
 export async function blockMember(outer: Context, blockerId: string, blockedId: string): Promise<void> {
-  if (blockerId === blockedId) throw new Refusal(refusals.notFound);
+  if (blockerId === blockedId) throw new Refusal(accountRefusals.selfBlock);
   await outer.transaction(async (ctx) => {
-    await ctx.db.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
+    // Whatever the two are doing together, or a purge of either, finishes first or sees the block.
+    const pair = await ctx.db
+      .select({ id: users.id })
+      .from(users)
+      .where(and(inArray(users.id, [blockerId, blockedId]), isNull(users.purgedAt)))
+      .orderBy(users.id)
+      .for('no key update');
+    if (pair.length < 2) throw new Refusal(refusals.notFound);
+
+    const added = await ctx.db
+      .insert(blocks)
+      .values({ blockerId, blockedId })
+      .onConflictDoNothing()
+      .returning();
+    if (added.length === 0) return;
+    if ((await ctx.db.$count(blocks, eq(blocks.blockerId, blockerId))) > MAX_BLOCKS)
+      throw new Refusal(accountRefusals.tooManyBlocks);
     await ctx.announce('memberBlocked', { blockerId, blockedId });
   });
+}
+
+export async function unblockMember(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
+  await ctx.db.delete(blocks).where(blockOf(blockerId, blockedId));
+}
+
+export async function listBlocked(ctx: Context, blockerId: string, { cursor, limit }: PageQuery) {
+  const after = readCursor(cursor, id);
+  const rows = await ctx.db
+    .select(summaryColumns(users))
+    .from(blocks)
+    .innerJoin(users, and(eq(users.id, blocks.blockedId), users.visible))
+    .where(and(eq(blocks.blockerId, blockerId), after ? gt(blocks.blockedId, after) : undefined))
+    .orderBy(blocks.blockedId)
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => row.id, toSummary);
 }

@@ -1,10 +1,33 @@
 import type { Feature } from '../../platform';
-import { routes } from './routes';
+import { gazetteer } from './cities/gazetteer';
+import { appLinkFiles, legalPages } from './pages';
+import { purgeAccount } from './profile';
+import { profileRoutes } from './routes';
+import { expiredSessionsSweep } from './sessions';
+import { expiredNoncesSweep } from './signIn/nonces';
+import { signInRoutes } from './signIn/routes';
 
 export { isBlocked, notBlocked } from './blocks';
+export { findCity, searchCities } from './cities/gazetteer';
 export { geoOf, readMe, summaryColumns, toSummary } from './members';
 export { saveProfile } from './profile';
+export { matchesMember, searchTextOf } from './search';
 export { endSessionsOf, lookUpSession } from './sessions';
 export { blocks, memberColumn, users, type User } from './tables';
 
-export const accounts: Feature = () => ({ routes });
+export const accounts: Feature = (ctx) => {
+  // Read now, so that a missing file stops the start and not a member's first search.
+  gazetteer();
+  return {
+    routes(route) {
+      signInRoutes(route, ctx);
+      profileRoutes(route);
+    },
+    plugin(app) {
+      legalPages(app, ctx.config);
+      appLinkFiles(app, ctx.config);
+    },
+    sweeps: [expiredSessionsSweep, expiredNoncesSweep],
+    on: { memberPurged: purgeAccount },
+  };
+};

@@ -1,6 +1,14 @@
 import type { Me, MemberSummary } from '@marketplace/contract';
-import { eq, type AnyColumn } from 'drizzle-orm';
-import { found, photos, photoUrl, toPhoto, type Context } from '../../platform';
+import { eq, sql, type AnyColumn } from 'drizzle-orm';
+import {
+  found,
+  photos,
+  photoUrl,
+  preparedQuery,
+  toPhoto,
+  type Context,
+  type PhotoFacts,
+} from '../../platform';
 import { users, type User } from './tables';
 
 type SummaryField = 'id' | 'displayName' | 'photoId' | 'demo';
@@ -25,20 +33,55 @@ export const toSummary = ({ id, displayName, photoId, demo }: Pick<User, Summary
 export const geoOf = ({ lat, lng }: { lat: number | null; lng: number | null }) =>
   lat === null || lng === null ? null : { lat, lng };
 
-export async function readMe(ctx: Context, memberId: string): Promise<Me> {
-  const [row] = await ctx.db
-    .select()
+/** What `toMe` needs, from `users` left-joined to its photo. */
+export const meColumns = {
+  user: {
+    ...summaryColumns(users),
+    bio: users.bio,
+    profession: users.profession,
+    interests: users.interests,
+    city: users.city,
+    cityId: users.cityId,
+    lat: users.lat,
+    lng: users.lng,
+    geoFromDevice: users.geoFromDevice,
+    role: users.role,
+    creatorEligible: users.creatorEligible,
+    discoverable: users.discoverable,
+    personalisedAds: users.personalisedAds,
+    points: users.points,
+    suggestedName: users.suggestedName,
+    suggestedPhotoUrl: users.suggestedPhotoUrl,
+    createdAt: users.createdAt,
+    deletionRequestedAt: users.deletionRequestedAt,
+  },
+  photo: { id: photos.id, width: photos.width, height: photos.height, placeholder: photos.placeholder },
+};
+
+interface MeRow {
+  user: Pick<User, keyof typeof meColumns.user>;
+  photo: PhotoFacts | null;
+}
+
+export const toMe = ({ user, photo }: MeRow): Me => ({
+  ...user,
+  ...toSummary(user),
+  photo: photo && toPhoto(photo),
+  geo: geoOf(user),
+  setupDone: user.displayName !== '',
+  createdAt: user.createdAt.toISOString(),
+  deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,
+});
+
+const selectMe = preparedQuery('read_me', (db) =>
+  db
+    .select(meColumns)
     .from(users)
     .leftJoin(photos, eq(photos.id, users.photoId))
-    .where(eq(users.id, memberId));
-  const { users: user, photos: photo } = found(row);
-  return {
-    ...user,
-    ...toSummary(user),
-    photo: photo && toPhoto(photo),
-    geo: geoOf(user),
-    setupDone: user.displayName !== '',
-    createdAt: user.createdAt.toISOString(),
-    deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,
-  };
+    .where(eq(users.id, sql.placeholder('memberId'))),
+);
+
+export async function readMe(ctx: Context, memberId: string): Promise<Me> {
+  const [row] = await selectMe(ctx.db, {}).execute({ memberId });
+  return toMe(found(row));
 }

@@ -1,27 +1,104 @@
 import { missingProfileSteps, type Me, type ProfileUpdate } from '@marketplace/contract';
-import { eq } from 'drizzle-orm';
-import { accountChanged, attachPhotos, only, type Context } from '../../platform';
+import { eq, or } from 'drizzle-orm';
+import {
+  accountChanged,
+  attachPhotos,
+  found,
+  Refusal,
+  refusals,
+  releasePhotos,
+  type Context,
+} from '../../platform';
 import { geoOf, readMe } from './members';
-import { users } from './tables';
+import { resolvePlace } from './place';
+import { searchTextOf } from './search';
+import { endSessionsOf } from './sessions';
+import { blocks, users, type User } from './tables';
+import { recountTags } from './tags';
 
-export function saveProfile(
+const EMPTIED = {
+  googleSub: null,
+  displayName: '',
+  photoId: null,
+  bio: '',
+  profession: '',
+  interests: [],
+  city: '',
+  cityId: null,
+  lat: null,
+  lng: null,
+  geoFromDevice: false,
+  role: 'member',
+  creatorEligible: false,
+  searchText: '',
+  suggestedName: null,
+  suggestedPhotoUrl: null,
+} satisfies Partial<User>;
+
+const lockMember = async (ctx: Context, memberId: string) =>
+  found((await ctx.db.select().from(users).where(eq(users.id, memberId)).for('no key update'))[0]);
+
+async function swapPhoto(ctx: Context, member: User, photoId: string | null) {
+  if (photoId === member.photoId) return;
+  if (photoId) await attachPhotos(ctx, { ownerId: member.id, ids: [photoId], field: 'photoId' });
+  if (member.photoId) await releasePhotos(ctx, [member.photoId]);
+}
+
+/** Changes the given fields and leaves the others. */
+export function saveProfile(outer: Context, memberId: string, update: ProfileUpdate): Promise<Me> {
+  return outer.transaction(async (ctx) => {
+    const before = await lockMember(ctx, memberId);
+    if (before.purgedAt) throw new Refusal(refusals.signedOut);
+    const {
+      displayName = before.displayName,
+      profession = before.profession,
+      interests = before.interests,
+      bio = before.bio,
+      photoId = before.photoId,
+      discoverable = before.discoverable,
+    } = update;
+    const place = resolvePlace(before, update);
+    const after = { displayName, profession, interests, bio, photoId, discoverable, ...place };
+
+    await swapPhoto(ctx, before, photoId);
+    await ctx.db
+      .update(users)
+      .set({ ...after, searchText: searchTextOf(after) })
+      .where(eq(users.id, memberId));
+    await ctx.announce('profileSaved', {
+      memberId,
+      complete: missingProfileSteps(after).length === 0,
+      geo: geoOf(after),
+      moved: after.lat !== before.lat || after.lng !== before.lng,
+    });
+    await accountChanged(ctx, memberId);
+    const me = await readMe(ctx, memberId);
+    // Last, since everyone who saves a popular tag waits on its row until this commits.
+    await recountTags(ctx, before, after);
+    return me;
+  });
+}
+
+export function savePreferences(
   outer: Context,
   memberId: string,
-  { geo, ...fields }: ProfileUpdate,
+  preferences: Pick<User, 'personalisedAds'>,
 ): Promise<Me> {
   return outer.transaction(async (ctx) => {
-    if (fields.photoId)
-      await attachPhotos(ctx, { ownerId: memberId, ids: [fields.photoId], field: 'photoId' });
-    const saved = only(
-      await ctx.db
-        .update(users)
-        .set({ id: memberId, ...fields, ...geo })
-        .where(eq(users.id, memberId))
-        .returning(),
-    );
-    const complete = missingProfileSteps(saved).length === 0;
-    await ctx.announce('profileSaved', { memberId, complete, geo: geoOf(saved), moved: geo !== undefined });
+    await ctx.db.update(users).set(preferences).where(eq(users.id, memberId));
     await accountChanged(ctx, memberId);
     return readMe(ctx, memberId);
   });
+}
+
+/** Leaves an empty row that nobody can sign in to. */
+export async function purgeAccount(ctx: Context, { memberId }: { memberId: string }): Promise<void> {
+  const before = await lockMember(ctx, memberId);
+  await ctx.db
+    .update(users)
+    .set({ ...EMPTIED, purgedAt: before.purgedAt ?? ctx.clock.now() })
+    .where(eq(users.id, memberId));
+  await ctx.db.delete(blocks).where(or(eq(blocks.blockerId, memberId), eq(blocks.blockedId, memberId)));
+  await endSessionsOf(ctx, memberId);
+  await recountTags(ctx, before, EMPTIED);
 }

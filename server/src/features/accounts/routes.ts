@@ -1,33 +1,27 @@
-import { eq } from 'drizzle-orm';
-import { accountChanged, only, Refusal, refusals, type Route } from '../../platform';
-import { blockMember } from './blocks';
+import { found, singlePage, type Route } from '../../platform';
+import { blockMember, listBlocked, unblockMember } from './blocks';
+import { nearestCity, searchCities } from './cities/gazetteer';
+import { copyGooglePhoto } from './googlePhoto';
 import { readMe } from './members';
-import { saveProfile } from './profile';
-import { openSession } from './sessions';
-import { sessions, users } from './tables';
+import { savePreferences, saveProfile } from './profile';
+import { accountRefusals } from './refusals';
+import { suggestTags } from './tags';
 
-export function routes(route: Route): void {
-  route('signIn', async ({ ctx, body }) => {
-    if (ctx.config.mode !== 'local') throw new Refusal(refusals.signedOut);
-    const googleSub = body.idToken.startsWith('local:') ? body.idToken : 'local:member';
-    const role = googleSub === 'local:admin' ? 'admin' : 'member';
-    const user = only(
-      await ctx.db
-        .insert(users)
-        .values({ googleSub, role, createdAt: ctx.clock.now() })
-        .onConflictDoUpdate({ target: users.googleSub, set: { googleSub } })
-        .returning(),
-    );
-    return {
-      token: await openSession(ctx, user.id, body.deviceName ?? ''),
-      user: await readMe(ctx, user.id),
-    };
-  });
-  route('signOut', async ({ ctx, viewer }) => {
-    await ctx.db.delete(sessions).where(eq(sessions.id, viewer.sessionId));
-    await accountChanged(ctx, viewer.id);
-  });
+export function profileRoutes(route: Route): void {
   route('getMe', ({ ctx, viewer }) => readMe(ctx, viewer.id));
   route('updateMe', ({ ctx, viewer, body }) => saveProfile(ctx, viewer.id, body));
+  route('updatePreferences', ({ ctx, viewer, body }) => savePreferences(ctx, viewer.id, body));
+  route('copyGooglePhoto', ({ ctx, viewer }) => copyGooglePhoto(ctx, viewer.id), { perMinute: 10 });
+
+  route('searchCities', ({ query, language }) => singlePage(searchCities(query.q, language)));
+  route('findNearestCity', ({ near, language }) =>
+    found(nearestCity(found(near, accountRefusals.positionMissing), language), accountRefusals.noCityNearby),
+  );
+  route('suggestTags', async ({ ctx, params, query, language }) =>
+    singlePage(await suggestTags(ctx, params.kind, query.q ?? '', language)),
+  );
+
+  route('listBlocked', ({ ctx, viewer, query }) => listBlocked(ctx, viewer.id, query));
   route('blockMember', ({ ctx, viewer, params }) => blockMember(ctx, viewer.id, params.memberId));
+  route('unblockMember', ({ ctx, viewer, params }) => unblockMember(ctx, viewer.id, params.memberId));
 }

@@ -1,36 +1,105 @@
-import { hash, randomBytes } from 'node:crypto';
-import { eq } from 'drizzle-orm';
-import { accountChanged, type Context, type Viewer } from '../../platform';
+import { hash } from 'node:crypto';
+import type { Device } from '@marketplace/contract';
+import { and, desc, eq, gt, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import {
+  accountChanged,
+  DAY,
+  found,
+  HOUR,
+  MINUTE,
+  preparedQuery,
+  type Context,
+  type Sweep,
+  type Viewer,
+} from '../../platform';
 import { geoOf } from './members';
 import { sessions, users } from './tables';
 
-export async function openSession(ctx: Context, memberId: string, deviceName: string): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
-  const now = ctx.clock.now();
-  await ctx.db
-    .insert(sessions)
-    .values({ tokenHash: hash('sha256', token), memberId, deviceName, createdAt: now, lastUsedAt: now });
-  return token;
-}
+export const MAX_SESSIONS = 100;
+const SESSION_LIFE_MS = 90 * DAY;
+/** A use is written down at most this often, so that reading stays a read. */
+const TOUCH_EVERY_MS = 10 * MINUTE;
 
-export async function lookUpSession(ctx: Context, token: string): Promise<Viewer | undefined> {
-  const [row] = await ctx.db
-    .select()
+export const hashToken = (token: string) => hash('sha256', token);
+
+const findAndTouch = preparedQuery('look_up_session', (db) => {
+  const isLive = and(
+    eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+    gt(sessions.lastUsedAt, sql.placeholder('expiredAt')),
+  );
+  const touched = db.$with('touched').as(
+    db
+      .update(sessions)
+      .set({ lastUsedAt: sql`${sql.placeholder('now')}` })
+      .where(and(isLive, lt(sessions.lastUsedAt, sql.placeholder('touchedAt')))),
+  );
+  return db
+    .with(touched)
+    .select({
+      id: users.id,
+      sessionId: sessions.id,
+      role: users.role,
+      setupDone: sql<boolean>`${users.displayName} <> ''`,
+      visible: users.visible,
+      creatorEligible: users.creatorEligible,
+      personalisedAds: users.personalisedAds,
+      interests: users.interests,
+      lat: users.lat,
+      lng: users.lng,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.memberId))
-    .where(eq(sessions.tokenHash, hash('sha256', token)));
-  return (
-    row && {
-      ...row.users,
-      sessionId: row.sessions.id,
-      setupDone: row.users.displayName !== '',
-      geo: geoOf(row.users),
-    }
-  );
+    .where(and(isLive, isNull(users.suspendedAt), isNull(users.purgedAt)));
+});
+
+/** Who holds this token, if anyone. Using a session extends it. */
+export async function lookUpSession(ctx: Context, token: string): Promise<Viewer | undefined> {
+  const [row] = await findAndTouch(ctx.db, {}).execute({
+    tokenHash: hashToken(token),
+    now: ctx.clock.now().toISOString(),
+    expiredAt: ctx.clock.after(-SESSION_LIFE_MS).toISOString(),
+    touchedAt: ctx.clock.after(-TOUCH_EVERY_MS).toISOString(),
+  });
+  if (!row) return undefined;
+  const { lat, lng, ...viewer } = row;
+  return { ...viewer, geo: geoOf({ lat, lng }) };
 }
 
-/** Signs a member out everywhere, which closes their sockets. */
-export async function endSessionsOf(ctx: Context, memberId: string): Promise<void> {
-  await ctx.db.delete(sessions).where(eq(sessions.memberId, memberId));
-  await accountChanged(ctx, memberId);
+export async function listDevices(ctx: Context, viewer: Viewer): Promise<Device[]> {
+  const rows = await ctx.db
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.memberId, viewer.id), gt(sessions.lastUsedAt, ctx.clock.after(-SESSION_LIFE_MS))))
+    .orderBy(desc(eq(sessions.id, viewer.sessionId)), desc(sessions.lastUsedAt));
+  return rows.map(({ id, deviceName, createdAt, lastUsedAt }) => ({
+    id,
+    name: deviceName,
+    current: id === viewer.sessionId,
+    createdAt: createdAt.toISOString(),
+    lastUsedAt: lastUsedAt.toISOString(),
+  }));
 }
+
+/** Every process hears of it in the same commit, forgets the sessions and closes their sockets. */
+const endSessions = (outer: Context, which: SQL | undefined) =>
+  outer.transaction(async (ctx) => {
+    const ended = await ctx.db.delete(sessions).where(which).returning({ memberId: sessions.memberId });
+    for (const memberId of new Set(ended.map((session) => session.memberId)))
+      await accountChanged(ctx, memberId);
+    return ended;
+  });
+
+export async function endSession(ctx: Context, memberId: string, sessionId: string): Promise<void> {
+  found((await endSessions(ctx, and(eq(sessions.memberId, memberId), eq(sessions.id, sessionId))))[0]);
+}
+
+/** Signs a member out everywhere. */
+export async function endSessionsOf(ctx: Context, memberId: string): Promise<void> {
+  await endSessions(ctx, eq(sessions.memberId, memberId));
+}
+
+export const expiredSessionsSweep: Sweep = {
+  name: 'sessions',
+  everyMs: HOUR,
+  run: (ctx) => endSessions(ctx, lte(sessions.lastUsedAt, ctx.clock.after(-SESSION_LIFE_MS))),
+};

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  customType,
   doublePrecision,
   index,
   integer,
@@ -11,39 +12,56 @@ import {
 } from 'drizzle-orm/pg-core';
 import { idColumn, momentColumn } from '../../platform';
 
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
 /** A purged member keeps an emptied row, which the other side of their trades still points to. */
-export const users = pgTable('users', {
-  id: idColumn(),
-  googleSub: text().unique(),
-  displayName: text().notNull().default(''),
-  photoId: uuid(),
-  bio: text().notNull().default(''),
-  profession: text().notNull().default(''),
-  interests: text().array().notNull().default([]),
-  city: text().notNull().default(''),
-  cityId: integer(),
-  lat: doublePrecision(),
-  lng: doublePrecision(),
-  role: text({ enum: ['member', 'admin'] })
-    .notNull()
-    .default('member'),
-  creatorEligible: boolean().notNull().default(false),
-  discoverable: boolean().notNull().default(true),
-  personalisedAds: boolean().notNull().default(true),
-  points: integer().notNull().default(0),
-  demo: boolean().notNull().default(false),
-  /** The folded name, profession, interests and city. */
-  searchText: text().notNull().default(''),
-  suggestedName: text(),
-  suggestedPhotoUrl: text(),
-  createdAt: momentColumn().notNull(),
-  deletionRequestedAt: momentColumn(),
-  suspendedAt: momentColumn(),
-  purgedAt: momentColumn(),
-  visible: boolean()
-    .notNull()
-    .generatedAlwaysAs(sql`display_name <> '' and deletion_requested_at is null and suspended_at is null`),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: idColumn(),
+    googleSub: text().unique(),
+    displayName: text().notNull().default(''),
+    photoId: uuid(),
+    bio: text().notNull().default(''),
+    profession: text().notNull().default(''),
+    interests: text().array().notNull().default([]),
+    city: text().notNull().default(''),
+    cityId: integer(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    geoFromDevice: boolean().notNull().default(false),
+    role: text({ enum: ['member', 'admin'] })
+      .notNull()
+      .default('member'),
+    creatorEligible: boolean().notNull().default(false),
+    discoverable: boolean().notNull().default(true),
+    personalisedAds: boolean().notNull().default(true),
+    points: integer().notNull().default(0),
+    demo: boolean().notNull().default(false),
+    /** The folded words of the name, profession, interests and city, as `searchTextOf` writes them. */
+    searchText: text().notNull().default(''),
+    searchTerms: tsvector()
+      .notNull()
+      .generatedAlwaysAs(sql`array_to_tsvector(string_to_array(search_text, ' '))`),
+    suggestedName: text(),
+    suggestedPhotoUrl: text(),
+    createdAt: momentColumn().notNull(),
+    deletionRequestedAt: momentColumn(),
+    suspendedAt: momentColumn(),
+    purgedAt: momentColumn(),
+    visible: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`display_name <> '' and deletion_requested_at is null and suspended_at is null`),
+  },
+  (table) => {
+    const inDiscover = sql`${table.visible} and ${table.discoverable}`;
+    return [
+      index('users_by_term').using('gin', table.searchTerms).with({ fastupdate: false }),
+      index('users_newest').on(table.createdAt, table.id, table.lat, table.lng).where(inDiscover),
+      index('users_by_place').on(table.lat, table.lng, table.createdAt, table.id).where(inDiscover),
+    ];
+  },
+);
 export type User = typeof users.$inferSelect;
 
 export const memberColumn = () =>
@@ -68,3 +86,24 @@ export const blocks = pgTable('blocks', { blockerId: memberColumn(), blockedId: 
   primaryKey({ columns: [table.blockerId, table.blockedId] }),
   index().on(table.blockedId, table.blockerId),
 ]);
+
+export const nonces = pgTable('nonces', { nonce: text().primaryKey(), expiresAt: momentColumn().notNull() });
+
+/** A member's own tag is suggested to others once this many use it. */
+export const isSharedTag = sql`members >= 3`;
+
+/** How many members use each profession and interest. */
+export const tags = pgTable(
+  'tags',
+  {
+    kind: text({ enum: ['professions', 'interests'] }).notNull(),
+    /** Folded, so that variants count as one. */
+    key: text().notNull(),
+    label: text().notNull(),
+    members: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.kind, table.key] }),
+    index('tags_shared').on(table.kind, table.members).where(isSharedTag),
+  ],
+);
