@@ -26,7 +26,8 @@ export function Dialog({ title, message, icon, destructive, onClose, children }:
   return (
     <Layer label={title} onClose={onClose} placement="center" style={styles.dialog}>
       <ScrollView style={styles.body} contentContainerStyle={styles.content}>
-        <View style={styles.words}>
+        {/* Takes the first focus, so that a stray Enter confirms nothing. */}
+        <View tabIndex={-1} style={styles.words}>
           {icon && <IconDisc icon={icon} tone={destructive ? 'danger' : 'info'} size="md" />}
           <Text variant="subheading" align="center">
             {title}
@@ -72,5 +73,11 @@ const styles = StyleSheet.create({
   dialog: { maxWidth: sizes.dialog, borderRadius: radii.sheet },
   body: { flexGrow: 0 },
   content: { gap: space.sm, padding: space.xl },
-  words: { alignItems: 'center', gap: space.sm, marginBottom: space.md },
+  words: {
+    alignItems: 'center',
+    gap: space.sm,
+    marginBottom: space.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

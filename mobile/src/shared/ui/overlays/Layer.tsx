@@ -17,6 +17,8 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { colors, space } from '../../tokens';
 
 const ARRIVAL = { duration: 220, easing: Easing.out(Easing.cubic) };
+// react-native-web takes the role off a modal that another one covers, which leaves invalid ARIA behind.
+const ALWAYS_A_DIALOG: object = Platform.OS === 'web' ? { accessibilityRole: 'dialog' } : {};
 
 interface LayerProps {
   label: string;
@@ -66,6 +68,7 @@ export function Layer({ label, onClose, placement, style, children }: LayerProps
       navigationBarTranslucent
       aria-label={label}
       onRequestClose={leave}
+      {...ALWAYS_A_DIALOG}
     >
       {content}
     </Modal>
