@@ -3,7 +3,7 @@ export { DAY, HOUR, MINUTE, SECOND } from './clock';
 export { GOOGLE_ISSUER, SetupError, type Config } from './config';
 export type { Context } from './context';
 export { areaAround, areaPlaceholders, withinKm } from './database/distance';
-export { sqlState } from './database/errors';
+export { isOutage, sqlState } from './database/errors';
 export { escapeLike, only, preparedQuery } from './database/queries';
 export type { Database } from './database/types';
 export type { Feature } from './feature';

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { cursorMoment, found, only, readCursor, Refusal, toPage, type Context } from '../../platform';
 import { notBlocked, summaryColumns, toSummary, users } from '../accounts';
 import { mayTalk, partnerIdFor, requireReader, takesPart } from './access';
+import { requireAttachable } from './attachments';
 import { cannotMessage, ownChat } from './refusals';
 import { conversations, messages } from './tables';
 
@@ -105,6 +106,7 @@ export async function openConversation(
     .from(users)
     .where(eq(users.id, partnerId));
   if (!found(partner).open) throw new Refusal(cannotMessage);
+  if (listingId) await requireAttachable(ctx, listingId, [memberId, partnerId]);
 
   const [lowId, highId] = memberId < partnerId ? [memberId, partnerId] : [partnerId, memberId];
   const rows = await ctx.db

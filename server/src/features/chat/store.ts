@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { ChatFrame, ChatMessage } from '@marketplace/contract';
 import { sql } from 'drizzle-orm';
 import {
@@ -14,7 +13,7 @@ import { toPrivatePhoto } from './history';
 
 export type Draft = Omit<ChatMessage, 'id' | 'seq' | 'sentAt' | 'photo'> & { photo?: PhotoFacts };
 
-type Stored = [position: number, seq: number, recipientId: string, recipientUnread: number];
+type Outcome = [id: string, seq: number, recipientId: string, recipientUnread: number];
 
 /**
  * Checks, numbers, stores and counts any number of messages at once. Conversations are locked in id order, so
@@ -25,8 +24,8 @@ const storeStatement = preparedQuery('store_messages', (db) => {
   const now = sql`${sql.placeholder('now')}::timestamptz`;
   const drafts = step(
     'drafts',
-    sql`select * from jsonb_to_recordset(${sql.placeholder('drafts')}::text::jsonb) as draft(
-      n int, id uuid, conversation_id uuid, sender_id uuid, client_id text, kind text, body text,
+    sql`select gen_random_uuid() as id, * from jsonb_to_recordset(${sql.placeholder('drafts')}::text::jsonb) as draft(
+      n int, conversation_id uuid, sender_id uuid, client_id text, kind text, body text,
       photo_id uuid, listing_id uuid, escrow_id uuid)`,
   );
   const locked = step(
@@ -63,9 +62,9 @@ const storeStatement = preparedQuery('store_messages', (db) => {
   return db
     .with(drafts, locked, added, counted)
     .select({
-      stored: sql<Stored[] | null>`json_agg(case when a.sender_id = low_id
-        then json_build_array(n, seq, high_id, high_unread)
-        else json_build_array(n, seq, low_id, low_unread) end order by n)`,
+      outcomes: sql<Partial<Record<number, Outcome>> | null>`json_object_agg(n, case when a.sender_id = low_id
+        then json_build_array(a.id, seq, high_id, high_unread)
+        else json_build_array(a.id, seq, low_id, low_unread) end)`,
     })
     .from(sql`added a join drafts d on d.id = a.id join counted c on c.id = a.conversation_id`);
 });
@@ -78,7 +77,6 @@ export async function storeMessages(ctx: Context, drafts: Draft[]): Promise<(Cha
   const sentAt = ctx.clock.now().toISOString();
   const rows = drafts.map((draft, n) => ({
     n,
-    id: randomUUID(),
     conversation_id: draft.conversationId,
     sender_id: draft.senderId,
     client_id: draft.clientId,
@@ -88,32 +86,36 @@ export async function storeMessages(ctx: Context, drafts: Draft[]): Promise<(Cha
     listing_id: draft.listingId,
     escrow_id: draft.escrowId,
   }));
-  const { stored } = only(
+  const { outcomes } = only(
     await storeStatement(ctx.db, {}).execute({ drafts: JSON.stringify(rows), now: sentAt }),
   );
 
-  const results = new Array<ChatMessage | undefined>(drafts.length);
   const deliveries: Delivery<ChatFrame>[] = [];
-  for (const [n, seq, recipientId, count] of stored ?? []) {
-    const { conversationId, senderId, clientId, kind, body, photo, listingId, escrowId } = drafts[n]!;
-    const message = (results[n] = {
-      id: rows[n]!.id,
+  const stored = drafts.map((draft, n) => {
+    const outcome = outcomes?.[n];
+    if (!outcome) return undefined;
+    const [id, seq, recipientId, count] = outcome;
+    const { conversationId, senderId, clientId, kind, body, listingId, escrowId } = draft;
+    const photo = draft.photo && toPrivatePhoto(conversationId, seq, draft.photo);
+    const message = {
+      id,
       conversationId,
       seq,
       senderId,
       clientId,
       kind,
       body,
-      photo: photo && toPrivatePhoto(conversationId, seq, photo),
+      photo,
       listingId,
       escrowId,
       sentAt,
-    });
+    };
     deliveries.push(
       { to: [senderId, recipientId], frame: { type: 'message', clientId, message } },
       { to: [recipientId], frame: { type: 'unread', conversationId, count } },
     );
-  }
+    return message;
+  });
   if (deliveries.length > 0) await sendFrames(ctx, deliveries);
-  return results;
+  return stored;
 }
