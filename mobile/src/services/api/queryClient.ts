@@ -1,5 +1,5 @@
 import type { EndpointName } from '@marketplace/contract';
-import { type InfiniteData, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { ApiError } from './ApiError';
 import type { ApiRequest, ApiResponse } from './call';
 
@@ -40,4 +40,10 @@ export const pagesKey = <Name extends EndpointName>(name: Name, request?: Partia
 /** Marks every answer of these endpoints as stale, and fetches again those that a screen holds. */
 export async function invalidate(...names: EndpointName[]) {
   await Promise.all(names.map((name) => queryClient.invalidateQueries({ queryKey: [name] })));
+}
+
+/** Also drops a fetch under way, whose answer may be older than the change. `invalidate` keeps a first one. */
+export async function fetchAfresh(queryKey: QueryKey) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
 }

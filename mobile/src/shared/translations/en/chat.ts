@@ -1,1 +1,37 @@
-export const chat = {};
+export const chat = {
+  title: 'Chats',
+  conversation: 'Chat',
+  empty: {
+    title: 'No chats yet',
+    hint: 'Message a member from their profile or one of their listings.',
+    action: 'Browse the market',
+  },
+  unread_one: '{{count}} unread message',
+  unread_other: '{{count}} unread messages',
+  fromYou: 'You: {{text}}',
+  fromPartner: '{{name}}: {{text}}',
+  photo: 'Photo',
+  viewPhoto: 'View photo',
+  photoFailed: "The photo didn't load",
+  paymentRequest: 'Payment request',
+  messages: 'Messages',
+  noMessages: { title: 'No messages yet', hint: 'Say hello to start the conversation.' },
+  closed: "This account is no longer active, so you can't send messages here.",
+  viewProfile: 'View profile',
+  requestPayment: 'Request payment',
+  toBuy: "I'd like to buy this",
+  listing: { gone: 'This listing is no longer available', sold: 'Sold', detach: 'Remove listing' },
+  composer: {
+    label: 'Message',
+    placeholder: 'Write a message…',
+    send: 'Send',
+    addPhoto: 'Send a photo',
+  },
+  sending: 'Sending…',
+  notSent: 'Message not sent',
+  discard: 'Discard',
+  push: {
+    title: 'Simulated notification',
+    body: 'This is a test from local mode. You can turn notifications off in Preferences.',
+  },
+};

@@ -1,0 +1,3 @@
+export { sendOverSocket } from './client';
+export { onSocketFrame, useSocketFrame } from './frames';
+export { LiveUpdates } from './LiveUpdates';
