@@ -56,7 +56,10 @@ export const timedEscrowStep = (state: EscrowState) =>
 export const partyActions = (state: EscrowState, party: EscrowParty): PartyAction[] =>
   ESCROW_PROCESS.flatMap((step) => (step.state === state && step.actor === party ? step.action : []));
 
-export function partyOf(escrow: { buyerId: string; sellerId: string }, memberId: string) {
+export function partyOf(
+  escrow: { buyerId: string; sellerId: string },
+  memberId: string,
+): EscrowParty | undefined {
   if (escrow.buyerId === memberId) return 'buyer';
   return escrow.sellerId === memberId ? 'seller' : undefined;
 }

@@ -1,0 +1,102 @@
+import {
+  findEscrowStep,
+  timedEscrowStep,
+  type EscrowAction,
+  type EscrowActor,
+  type EscrowEvent,
+  type EscrowState,
+  type EscrowStateFrame,
+} from '@marketplace/contract';
+import { eq, inArray, lte } from 'drizzle-orm';
+import { found, HOUR, only, Refusal, sendFrames, type Context } from '../../platform';
+import { users } from '../accounts';
+import { awardPoints } from '../community';
+import { recordSettlement } from './ledger';
+import { wrongState } from './refusals';
+import { escrows, type EscrowRow } from './tables';
+
+export type Details = Partial<
+  Pick<EscrowRow, 'providerRef' | 'disputeReason' | 'resolutionNote' | 'resolvedBy'>
+>;
+
+/** The columns that follow from entering a state now. */
+export function entering(ctx: Context, state: EscrowState, by: EscrowActor, earlier: EscrowEvent[] = []) {
+  const changedAt = ctx.clock.now();
+  const timed = timedEscrowStep(state);
+  return {
+    state,
+    changedAt,
+    deadline: timed ? new Date(changedAt.getTime() + timed.afterHours * HOUR) : null,
+    events: [...earlier, { state, at: changedAt.toISOString(), by }],
+  };
+}
+
+export const tellParties = (ctx: Context, { id, conversationId, state, buyerId, sellerId }: EscrowRow) =>
+  sendFrames<EscrowStateFrame>(ctx, [
+    { to: [buyerId, sellerId], frame: { type: 'escrowState', escrowId: id, conversationId, state } },
+  ]);
+
+/** Takes one step of the process on a locked escrow, with its ledger entries, points and frames. */
+export async function takeStep(
+  ctx: Context,
+  before: EscrowRow,
+  action: EscrowAction,
+  actor: EscrowActor,
+  details: Details = {},
+): Promise<EscrowRow> {
+  const step = findEscrowStep(before.state, action, actor);
+  if (!step) throw new Refusal(wrongState);
+  const escrow = only(
+    await ctx.db
+      .update(escrows)
+      .set({ ...details, ...entering(ctx, step.next, actor, before.events) })
+      .where(eq(escrows.id, before.id))
+      .returning(),
+  );
+  await recordSettlement(ctx, escrow);
+  if (escrow.state === 'released') {
+    await awardPoints(ctx, escrow.sellerId, 'saleSeller', escrow.id);
+    await awardPoints(ctx, escrow.buyerId, 'saleBuyer', escrow.id);
+  }
+  await tellParties(ctx, escrow);
+  return escrow;
+}
+
+/** Members are locked before their escrows. A deletion request takes the same lock, so it never overlaps a step. */
+export async function lockMembers(ctx: Context, memberIds: string[]): Promise<void> {
+  await ctx.db
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, memberIds))
+    .orderBy(users.id)
+    .for('no key update');
+}
+
+const selectEscrow = (ctx: Context, id: string) => ctx.db.select().from(escrows).where(eq(escrows.id, id));
+
+export const findEscrow = async (ctx: Context, id: string) => found((await selectEscrow(ctx, id))[0]);
+
+/** Locks an escrow and its parties, and first lets a deadline that has passed take effect. */
+export async function lockEscrow(
+  ctx: Context,
+  { id, buyerId, sellerId }: Pick<EscrowRow, 'id' | 'buyerId' | 'sellerId'>,
+) {
+  await lockMembers(ctx, [buyerId, sellerId]);
+  const escrow = only(await selectEscrow(ctx, id).for('no key update'));
+  const timed = timedEscrowStep(escrow.state);
+  const due = timed && escrow.deadline && escrow.deadline <= ctx.clock.now();
+  return due ? takeStep(ctx, escrow, timed.action, 'clock') : escrow;
+}
+
+export async function enforceDeadlines(outer: Context): Promise<void> {
+  const due = await outer.db
+    .select({ id: escrows.id, buyerId: escrows.buyerId, sellerId: escrows.sellerId })
+    .from(escrows)
+    .where(lte(escrows.deadline, outer.clock.now()))
+    .orderBy(escrows.deadline);
+  for (const escrow of due) {
+    await outer
+      .transaction((ctx) => lockEscrow(ctx, escrow))
+      .catch((err: unknown) => outer.log.error({ err, escrowId: escrow.id }, 'deadline not enforced'));
+  }
+}

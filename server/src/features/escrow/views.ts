@@ -1,0 +1,85 @@
+import type { Escrow, Page, PageQuery } from '@marketplace/contract';
+import { and, desc, eq, inArray, sql, type AnyColumn } from 'drizzle-orm';
+import { alias, unionAll } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import { cursorMoment, found, readCursor, toPage, type Context } from '../../platform';
+import { summaryColumns, toSummary, users, type User } from '../accounts';
+import { escrows, ledgerEntries } from './tables';
+
+const buyers = alias(users, 'buyers');
+const sellers = alias(users, 'sellers');
+
+const selectEscrows = (ctx: Context) =>
+  ctx.db
+    .select({
+      row: escrows,
+      buyer: { ...summaryColumns(buyers), deletionRequestedAt: buyers.deletionRequestedAt },
+      seller: { ...summaryColumns(sellers), deletionRequestedAt: sellers.deletionRequestedAt },
+      refundOwed: sql`(select coalesce(sum(${ledgerEntries.amount}), 0) from ${ledgerEntries}
+        where ${ledgerEntries.escrowId} = ${escrows.id} and ${ledgerEntries.kind} = 'refund_owed')`.mapWith(
+        Number,
+      ),
+    })
+    .from(escrows)
+    .innerJoin(buyers, eq(buyers.id, escrows.buyerId))
+    .innerJoin(sellers, eq(sellers.id, escrows.sellerId));
+
+type Selected = Awaited<ReturnType<typeof selectEscrows>>[number];
+
+/** A suspended member keeps their name here, since money may still be held with them. */
+const toParty = (party: Parameters<typeof toSummary>[0] & Pick<User, 'deletionRequestedAt'>) =>
+  toSummary(party.deletionRequestedAt ? { ...party, displayName: '', photoId: null } : party);
+
+function toEscrow({ row: { resolvedBy, changedAt, ...row }, buyer, seller, refundOwed }: Selected): Escrow {
+  return {
+    ...row,
+    buyer: toParty(buyer),
+    seller: toParty(seller),
+    payout: row.amount - row.fee,
+    refundOwed,
+    deadline: row.deadline?.toISOString() ?? null,
+    deliveredAt: row.events.find(({ state }) => state === 'delivered')?.at ?? null,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function readEscrow(ctx: Context, id: string): Promise<Escrow> {
+  const [selected] = await selectEscrows(ctx).where(eq(escrows.id, id));
+  return toEscrow(found(selected));
+}
+
+const listKey = z.tuple([cursorMoment, z.guid()]);
+
+function beyond(cursor: string | undefined, moment: AnyColumn, comparison: '<' | '>') {
+  const key = readCursor(cursor, listKey);
+  return key && sql`(${moment}, ${escrows.id}) ${sql.raw(comparison)} (${key[0].toISOString()}, ${key[1]})`;
+}
+
+export async function listEscrows(
+  ctx: Context,
+  memberId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Escrow>> {
+  const newestFirst = () => [desc(escrows.createdAt), desc(escrows.id)];
+  // One page from each role's index, so that a busy trader's list costs no more than a newcomer's.
+  const pageAs = (party: AnyColumn) =>
+    ctx.db
+      .select({ id: escrows.id })
+      .from(escrows)
+      .where(and(eq(party, memberId), beyond(cursor, escrows.createdAt, '<')))
+      .orderBy(...newestFirst())
+      .limit(limit + 1);
+  const rows = await selectEscrows(ctx)
+    .where(inArray(escrows.id, unionAll(pageAs(escrows.buyerId), pageAs(escrows.sellerId))))
+    .orderBy(...newestFirst())
+    .limit(limit + 1);
+  return toPage(rows, limit, ({ row }) => [row.createdAt.getTime(), row.id], toEscrow);
+}
+
+export async function listDisputes(ctx: Context, { cursor, limit }: PageQuery): Promise<Page<Escrow>> {
+  const rows = await selectEscrows(ctx)
+    .where(and(sql`${escrows.state} = 'disputed'`, beyond(cursor, escrows.changedAt, '>')))
+    .orderBy(escrows.changedAt, escrows.id)
+    .limit(limit + 1);
+  return toPage(rows, limit, ({ row }) => [row.changedAt.getTime(), row.id], toEscrow);
+}
