@@ -39,7 +39,6 @@ CREATE TABLE "users" (
 	"city_id" integer,
 	"lat" double precision,
 	"lng" double precision,
-	"geo_from_device" boolean DEFAULT false NOT NULL,
 	"role" text DEFAULT 'member' NOT NULL,
 	"creator_eligible" boolean DEFAULT false NOT NULL,
 	"discoverable" boolean DEFAULT true NOT NULL,

@@ -71,8 +71,6 @@ export const me = memberSummary.extend({
   cityId: z.number().nullable(),
   /** The rounded place that distances are measured from: the device's if shared, else the city's. */
   geo: z.object({ lat: z.number(), lng: z.number() }).nullable(),
-  /** Whether `geo` is the device's. It then stays through a change of city, until `geo: null` is saved. */
-  geoFromDevice: z.boolean().optional(),
   role: z.enum(['member', 'admin']),
   creatorEligible: z.boolean(),
   discoverable: z.boolean(),

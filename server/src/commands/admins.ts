@@ -1,12 +1,12 @@
-import { fold, id } from '@marketplace/contract';
-import { and, eq, isNull, like, type SQL } from 'drizzle-orm';
-import { users } from '../features/accounts';
-import { accountChanged, escapeLike, logAdminAction, SetupError, type Context } from '../platform';
+import { id } from '@marketplace/contract';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { matchesMember, users } from '../features/accounts';
+import { accountChanged, logAdminAction, SetupError, type Context } from '../platform';
 import { withDatabase } from '../server';
 
 const MAX_LISTED = 50;
 
-function printMembers(matching: SQL): Promise<void> {
+function printMembers(matching: SQL | undefined): Promise<void> {
   return withDatabase(process.env, async (ctx) => {
     const members = await ctx.db
       .select()
@@ -23,8 +23,7 @@ function printMembers(matching: SQL): Promise<void> {
   });
 }
 
-export const findMembers = (name: string) =>
-  printMembers(like(users.searchText, `%${escapeLike(fold(name))}%`));
+export const findMembers = (name: string) => printMembers(matchesMember({ q: name }));
 
 export const listAdmins = () => printMembers(eq(users.role, 'admin'));
 

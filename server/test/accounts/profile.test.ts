@@ -111,9 +111,8 @@ describe('place', () => {
     const member = await server.member('Ana', { city: 'Madrid', geo: { lat: 48.20123, lng: 11.49876 } });
     expect(await save(member, { city: 'Munich' })).toMatchObject({
       geo: { lat: 48.2, lng: 11.5 },
-      geoFromDevice: true,
     });
-    expect(await save(member, { geo: null })).toMatchObject({ ...MUNICH, geoFromDevice: false });
+    expect(await save(member, { geo: null })).toMatchObject(MUNICH);
     expect(await save(member, { city: '' })).toMatchObject({ city: '', cityId: null, geo: null });
   });
 });

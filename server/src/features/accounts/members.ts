@@ -44,7 +44,6 @@ export const meColumns = {
     cityId: users.cityId,
     lat: users.lat,
     lng: users.lng,
-    geoFromDevice: users.geoFromDevice,
     role: users.role,
     creatorEligible: users.creatorEligible,
     discoverable: users.discoverable,

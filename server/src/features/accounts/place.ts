@@ -4,7 +4,7 @@ import { cityNamed, findCity } from './cities/gazetteer';
 import { geoOf } from './members';
 import type { User } from './tables';
 
-type Place = Pick<User, 'city' | 'cityId' | 'lat' | 'lng' | 'geoFromDevice'>;
+type Place = Pick<User, 'city' | 'cityId' | 'lat' | 'lng'>;
 type PlaceUpdate = Pick<ProfileUpdate, 'city' | 'cityId' | 'geo'>;
 
 const unknownCity = { en: 'Choose the city again', es: 'Vuelve a elegir la ciudad' };
@@ -21,17 +21,20 @@ function knownCity(saved: Place, { city, cityId }: PlaceUpdate): City | undefine
   return city ? cityNamed(city) : undefined;
 }
 
+/** A saved place that is not the city's own came from the device. */
+function deviceGeoOf(saved: Place) {
+  const city = saved.cityId ? findCity(saved.cityId) : undefined;
+  return city?.lat === saved.lat && city.lng === saved.lng ? null : geoOf(saved);
+}
+
 /** A chosen city wins over a typed name, and the device's position over the city's. */
 export function resolvePlace(saved: Place, update: PlaceUpdate): Place {
   const known = knownCity(saved, update);
-  const savedDeviceGeo = saved.geoFromDevice ? geoOf(saved) : null;
-  const deviceGeo = update.geo === undefined ? savedDeviceGeo : update.geo;
-  const geo = deviceGeo ?? known;
+  const geo = (update.geo === undefined ? deviceGeoOf(saved) : update.geo) ?? known;
   return {
     city: known?.name ?? update.city ?? saved.city,
     cityId: known?.id ?? null,
     lat: geo?.lat ?? null,
     lng: geo?.lng ?? null,
-    geoFromDevice: deviceGeo !== null,
   };
 }

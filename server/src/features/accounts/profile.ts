@@ -27,7 +27,6 @@ const EMPTIED = {
   cityId: null,
   lat: null,
   lng: null,
-  geoFromDevice: false,
   role: 'member',
   creatorEligible: false,
   searchText: '',

@@ -29,7 +29,6 @@ export const users = pgTable(
     cityId: integer(),
     lat: doublePrecision(),
     lng: doublePrecision(),
-    geoFromDevice: boolean().notNull().default(false),
     role: text({ enum: ['member', 'admin'] })
       .notNull()
       .default('member'),

@@ -1,10 +1,9 @@
-import { fold, id, type ManagedMember, type MemberStanding, type PageQuery } from '@marketplace/contract';
-import { and, desc, eq, isNotNull, isNull, like, ne, sql } from 'drizzle-orm';
+import { id, type ManagedMember, type MemberStanding, type PageQuery } from '@marketplace/contract';
+import { and, desc, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import {
   accountChanged,
   cursorMoment,
-  escapeLike,
   found,
   only,
   readCursor,
@@ -12,7 +11,7 @@ import {
   toPage,
   type Context,
 } from '../../platform';
-import { endSessionsOf, toSummary, users, type User } from '../accounts';
+import { endSessionsOf, matchesMember, toSummary, users, type User } from '../accounts';
 import { adminRefusals } from './refusals';
 
 export const momentAndId = z.tuple([cursorMoment, id]);
@@ -32,9 +31,6 @@ export async function listMembers(
   query: PageQuery & { q?: string; only?: keyof typeof FILTERS },
 ) {
   const after = readCursor(query.cursor, momentAndId);
-  const words = fold(query.q ?? '')
-    .split(' ')
-    .filter(Boolean);
   const rows = await ctx.db
     .select()
     .from(users)
@@ -42,7 +38,7 @@ export async function listMembers(
       and(
         ne(users.displayName, ''),
         query.only && FILTERS[query.only],
-        ...words.map((word) => like(users.searchText, `%${escapeLike(word)}%`)),
+        matchesMember({ q: query.q }),
         after && sql`(${users.createdAt}, ${users.id}) < (${after[0].toISOString()}, ${after[1]})`,
       ),
     )
