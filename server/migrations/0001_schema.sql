@@ -72,6 +72,7 @@ CREATE TABLE "ad_campaigns" (
 	"advertiser" text NOT NULL,
 	"advertiser_key" text NOT NULL,
 	"text" text NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
 	"alt_text" text NOT NULL,
 	"photo_id" uuid NOT NULL,
 	"link" text NOT NULL,

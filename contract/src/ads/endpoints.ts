@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { endpoint, id, idParams, pageOf } from '../core';
+import { adAdminEndpoints } from './adminEndpoints';
 import { AD_REPORT_REASONS, adEvent, MAX_AD_EVENTS_PER_CALL, MAX_ADS_PER_CALL, servedAd } from './serving';
 
 const filter = z.string().max(40).optional();
 
 export const adEndpoints = {
+  ...adAdminEndpoints,
   listAds: endpoint({
     method: 'GET',
     path: '/ads',

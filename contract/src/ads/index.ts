@@ -1,3 +1,6 @@
+export * from './campaign';
 export * from './endpoints';
+export * from './link';
+export * from './reports';
 export * from './schedule';
 export * from './serving';

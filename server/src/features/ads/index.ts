@@ -2,8 +2,11 @@ import { signingKey, type Feature } from '../../platform';
 import { forgetMember, forgetOldViews } from './counting/retention';
 import { flushServed } from './counting/served';
 import { SlotTokens } from './counting/tokens';
+import { manageRoutes } from './manage/routes';
 import { AdServer } from './serving/AdServer';
 import { servingRoutes } from './serving/routes';
+
+export { createAd } from './manage/editing';
 
 export const ads: Feature = async (ctx) => {
   const tokens = new SlotTokens(await signingKey(ctx, 'ads'));
@@ -11,6 +14,7 @@ export const ads: Feature = async (ctx) => {
   return {
     routes(route) {
       servingRoutes(route, server, tokens);
+      manageRoutes(route);
     },
     sweeps: [forgetOldViews],
     on: { memberPurged: forgetMember },

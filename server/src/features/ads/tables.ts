@@ -26,6 +26,8 @@ export const adCampaigns = pgTable(
     /** The folded name, which groups ads into one advertiser's report. */
     advertiserKey: text().notNull(),
     text: text().notNull(),
+    /** The folded advertiser and text, for the admins' search. */
+    searchText: text().notNull().default(''),
     altText: text().notNull(),
     photoId: uuid().notNull(),
     /** An https address, or the app's own path of the target. */

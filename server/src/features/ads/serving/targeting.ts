@@ -9,15 +9,20 @@ export interface Audience {
   place: Geo | null;
 }
 
+type Targeting = Pick<
+  AdCampaignRow,
+  'categories' | 'listingTypes' | 'interests' | 'lat' | 'lng' | 'radiusKm'
+>;
+
 const allows = (wanted: string[], value?: string) =>
   wanted.length === 0 || (value !== undefined && wanted.includes(value));
 
-function isNear({ lat, lng, radiusKm }: AdCampaignRow, place: Geo | null): boolean {
+function isNear({ lat, lng, radiusKm }: Targeting, place: Geo | null): boolean {
   if (lat === null || lng === null || radiusKm === null) return true;
   return place !== null && haversineKm({ lat, lng }, place) <= radiusKm;
 }
 
-export const fits = (ad: AdCampaignRow, audience: Audience) =>
+export const fits = (ad: Targeting, audience: Audience) =>
   allows(ad.categories, audience.category) &&
   allows(ad.listingTypes, audience.listingType) &&
   (ad.interests.length === 0 || ad.interests.some((key) => audience.interests.includes(key))) &&

@@ -1,0 +1,139 @@
+import { z } from 'zod';
+import { endpoint, idParams, pageOf, pageQuery, searchText } from '../core';
+import { adAudienceFields, adminAd, adUpdate, newAd } from './campaign';
+import { adRange, adReport, advertiserRange, advertiserSummary, reportedAd } from './reports';
+import { AD_STATES } from './schedule';
+
+const CSV = 'text/csv; charset=utf-8';
+const searchQuery = pageQuery.extend({ q: searchText.optional() });
+
+export const adAdminEndpoints = {
+  listAdminAds: endpoint({
+    method: 'GET',
+    path: '/admin/ads',
+    summary: 'Ads with their status, newest first. Archived ones appear only when asked for',
+    access: 'admin',
+    query: searchQuery.extend({ state: z.enum(AD_STATES).optional() }),
+    response: pageOf(adminAd),
+  }),
+  getAdminAd: endpoint({
+    method: 'GET',
+    path: '/admin/ads/:id',
+    summary: 'One ad with its settings and status',
+    access: 'admin',
+    params: idParams,
+    response: adminAd,
+  }),
+  createAd: endpoint({
+    method: 'POST',
+    path: '/admin/ads',
+    summary: 'Create an ad. By default it is live at once, unpaced and uncapped',
+    access: 'admin',
+    creates: true,
+    body: newAd,
+    response: adminAd,
+  }),
+  updateAd: endpoint({
+    method: 'PATCH',
+    path: '/admin/ads/:id',
+    summary: 'Edit an ad. Refused with 409 if it was saved since `version`',
+    access: 'admin',
+    params: idParams,
+    body: adUpdate,
+    response: adminAd,
+  }),
+  setAdState: endpoint({
+    method: 'PUT',
+    path: '/admin/ads/:id/state',
+    summary: 'Publish, pause, resume or archive an ad',
+    access: 'admin',
+    params: idParams,
+    body: z.strictObject({ state: z.enum(AD_STATES) }),
+    response: adminAd,
+  }),
+  duplicateAd: endpoint({
+    method: 'POST',
+    path: '/admin/ads/:id/duplicate',
+    summary: 'Copy an ad into a new draft with no figures',
+    access: 'admin',
+    creates: true,
+    params: idParams,
+    response: adminAd,
+  }),
+  estimateAdAudience: endpoint({
+    method: 'GET',
+    path: '/admin/ad-audience',
+    summary:
+      'How many members a place and interests would fit. `interests` are starter keys joined by commas',
+    access: 'admin',
+    query: z.object({
+      interests: z
+        .string()
+        .max(1000)
+        .transform((keys) => keys.split(',').filter(Boolean))
+        .pipe(adAudienceFields.shape.interests)
+        .optional(),
+      cityId: z.coerce.number<number>().pipe(adAudienceFields.shape.cityId.unwrap()).optional(),
+      radiusKm: z.coerce.number<number>().pipe(adAudienceFields.shape.radiusKm.unwrap()).optional(),
+    }),
+    response: z.object({ members: z.number(), allMembers: z.number(), exact: z.boolean() }),
+  }),
+  getAdReport: endpoint({
+    method: 'GET',
+    path: '/admin/ads/:id/report',
+    summary: "An ad's figures, in total and by day",
+    access: 'admin',
+    params: idParams,
+    query: adRange,
+    response: adReport,
+  }),
+  getAdReportCsv: endpoint({
+    method: 'GET',
+    path: '/admin/ads/:id/report.csv',
+    summary: "An ad's report as a spreadsheet",
+    access: 'admin',
+    params: idParams,
+    query: adRange,
+    produces: CSV,
+  }),
+  listAdvertisers: endpoint({
+    method: 'GET',
+    path: '/admin/advertisers',
+    summary: 'Advertisers by name. Names that differ only in case or accents are one',
+    access: 'admin',
+    query: searchQuery,
+    response: pageOf(advertiserSummary),
+  }),
+  getAdvertiserReport: endpoint({
+    method: 'GET',
+    path: '/admin/advertisers/report',
+    summary: "The figures of all of an advertiser's ads, in total, by day and by ad",
+    access: 'admin',
+    query: advertiserRange,
+    response: adReport,
+  }),
+  getAdvertiserReportCsv: endpoint({
+    method: 'GET',
+    path: '/admin/advertisers/report.csv',
+    summary: "An advertiser's report as a spreadsheet",
+    access: 'admin',
+    query: advertiserRange,
+    produces: CSV,
+  }),
+  listReportedAds: endpoint({
+    method: 'GET',
+    path: '/admin/reported-ads',
+    summary: 'Ads with open reports from members, longest waiting first',
+    access: 'admin',
+    query: pageQuery,
+    response: pageOf(reportedAd),
+  }),
+  settleReportedAd: endpoint({
+    method: 'POST',
+    path: '/admin/reported-ads/:id/settle',
+    summary: "Close an ad's open reports, and with `pause` stop it too",
+    access: 'admin',
+    params: idParams,
+    body: z.strictObject({ pause: z.boolean() }),
+  }),
+};

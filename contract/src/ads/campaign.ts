@@ -1,0 +1,167 @@
+import { z } from 'zod';
+import { STARTER_INTERESTS } from '../accounts';
+import { id, instant, instantInput, problem, problems, typedText, type Wording } from '../core';
+import { CATEGORIES, LISTING_TYPES } from '../market';
+import { AD_TARGET_KINDS, MAX_AD_LINK_LENGTH } from './link';
+import { AD_STATES, AD_STATUSES, EVERY_WEEKDAY, MINUTES_PER_DAY, type AdState } from './schedule';
+
+export const AD_LIMITS = {
+  advertiser: { min: 1, max: 60 },
+  text: { min: 1, max: 90 },
+  altText: { min: 1, max: 150 },
+  weight: 1000,
+  cap: 1_000_000_000,
+  radiusKm: 2000,
+} as const;
+
+const campaignProblems = {
+  timeZone: {
+    en: 'Choose a time zone, such as Europe/Vienna',
+    es: 'Elige una zona horaria, como Europe/Madrid',
+  },
+  noWeekday: { en: 'Choose at least one day', es: 'Elige al menos un día' },
+  noHours: {
+    en: 'Choose an hour other than the first',
+    es: 'Elige una hora distinta de la inicial',
+  },
+  nothingToPace: {
+    en: 'Even pacing needs a daily cap, or a total cap and an end',
+    es: 'El ritmo uniforme necesita un límite diario, o un límite total y un final',
+  },
+  noCity: { en: 'Choose a city from the list', es: 'Elige una ciudad de la lista' },
+  noRadius: { en: 'Choose a distance from the city', es: 'Elige una distancia desde la ciudad' },
+};
+
+export function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: name });
+    return /^[a-z]/i.test(name);
+  } catch {
+    return false;
+  }
+}
+
+/** Some of `all`, each once and in that order. */
+const someOf = <const Value extends string | number>(all: readonly Value[]) =>
+  z
+    .array(z.literal(all))
+    .max(100)
+    .transform((chosen) => all.filter((value) => chosen.includes(value)));
+
+const cap = z.int().min(1).max(AD_LIMITS.cap).nullable();
+
+export const adAudienceFields = z.strictObject({
+  interests: someOf(STARTER_INTERESTS.map(({ key }) => key)),
+  cityId: z.int32().positive().nullable(),
+  radiusKm: z.int().min(1).max(AD_LIMITS.radiusKm).nullable(),
+});
+
+export const adFields = z.strictObject({
+  advertiser: typedText(AD_LIMITS.advertiser),
+  text: typedText(AD_LIMITS.text),
+  altText: typedText(AD_LIMITS.altText),
+  /** Read by `readAdLink`, which needs to know the server's own address. */
+  link: z.string().max(MAX_AD_LINK_LENGTH),
+  photoId: id,
+
+  startsAt: instantInput.nullable(),
+  endsAt: instantInput.nullable(),
+  timeZone: z.string().trim().max(64).refine(isTimeZone, problem(campaignProblems.timeZone)),
+  weekdays: someOf(EVERY_WEEKDAY).refine((days) => days.length > 0, problem(campaignProblems.noWeekday)),
+  fromMinute: z
+    .int()
+    .min(0)
+    .max(MINUTES_PER_DAY - 1),
+  toMinute: z.int().min(1).max(MINUTES_PER_DAY),
+
+  weight: z.int().min(1).max(AD_LIMITS.weight),
+  totalCap: cap,
+  dailyCap: cap,
+  memberDailyCap: cap,
+  paced: z.boolean(),
+
+  categories: someOf(CATEGORIES),
+  listingTypes: someOf(LISTING_TYPES),
+  ...adAudienceFields.shape,
+});
+export type AdFields = z.output<typeof adFields>;
+
+/** What is left out runs all day for everyone, unpaced and uncapped, and is live at once. */
+export const newAd = adFields
+  .partial()
+  .required({ advertiser: true, text: true, altText: true, link: true, photoId: true })
+  .extend({ state: z.enum(['live', 'draft']).optional() });
+export type NewAd = z.output<typeof newAd>;
+
+/** `version` is the one that the editor loaded. */
+export const adUpdate = adFields.partial().extend({ version: z.int32().positive() });
+export type AdUpdate = z.output<typeof adUpdate>;
+
+type Terms = Partial<Omit<AdFields, 'categories' | 'listingTypes' | 'interests'>>;
+
+/** Faults that lie between fields, each with the field to blame. */
+export function adConflicts(terms: Terms): [field: keyof AdFields, wording: Wording][] {
+  const { startsAt, endsAt, fromMinute = 0, toMinute = MINUTES_PER_DAY, cityId, radiusKm } = terms;
+  const canBePaced = terms.dailyCap || (terms.totalCap && endsAt);
+  const checks: [boolean, keyof AdFields, Wording][] = [
+    [Boolean(startsAt && endsAt && endsAt <= startsAt), 'endsAt', problems.endsTooEarly],
+    [fromMinute === toMinute, 'toMinute', campaignProblems.noHours],
+    [Boolean(terms.paced && !canBePaced), 'paced', campaignProblems.nothingToPace],
+    [Boolean(radiusKm && !cityId), 'cityId', campaignProblems.noCity],
+    [Boolean(cityId && !radiusKm), 'radiusKm', campaignProblems.noRadius],
+  ];
+  return checks.filter(([broken]) => broken).map(([, field, wording]) => [field, wording]);
+}
+
+/** The states that an admin can move an ad to. An archived ad keeps its reports and can only be duplicated. */
+export const AD_NEXT_STATES: Record<AdState, AdState[]> = {
+  draft: ['live', 'archived'],
+  live: ['paused', 'archived'],
+  paused: ['live', 'archived'],
+  archived: [],
+};
+
+export const adminAd = z.object({
+  id,
+  version: z.number(),
+  state: z.enum(AD_STATES),
+  /** `running`, or why not. */
+  status: z.enum(AD_STATUSES),
+  demo: z.boolean(),
+
+  advertiser: z.string(),
+  text: z.string(),
+  altText: z.string(),
+  photoId: id,
+  imageUrl: z.string(),
+  link: z.string(),
+  /** What a link inside the app leads to. */
+  target: z.object({ kind: z.enum(AD_TARGET_KINDS), id, title: z.string() }).nullable(),
+
+  startsAt: instant.nullable(),
+  endsAt: instant.nullable(),
+  timeZone: z.string(),
+  weekdays: z.array(z.number()),
+  fromMinute: z.number(),
+  toMinute: z.number(),
+
+  weight: z.number(),
+  totalCap: z.number().nullable(),
+  dailyCap: z.number().nullable(),
+  memberDailyCap: z.number().nullable(),
+  paced: z.boolean(),
+
+  categories: z.array(z.string()),
+  listingTypes: z.array(z.string()),
+  interests: z.array(z.string()),
+  cityId: z.number().nullable(),
+  cityName: z.string().nullable(),
+  radiusKm: z.number().nullable(),
+
+  totalViews: z.number(),
+  totalClicks: z.number(),
+  viewsToday: z.number(),
+  /** Members' reports that no admin has dealt with. */
+  openReports: z.number(),
+});
+export type AdminAd = z.output<typeof adminAd>;

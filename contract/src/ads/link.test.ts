@@ -1,0 +1,63 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { readAdLink } from './link';
+
+const ID = '6f1d2c3b-4a59-4e6f-8a7b-9c0d1e2f3a4b';
+const OURS = ['https://market.example.org', 'http://127.0.0.1:8080'];
+
+describe('readAdLink', () => {
+  it.each([
+    ['https://example.com/sale?a=1&b=2#c', 'https://example.com/sale?a=1&b=2#c'],
+    ['https://example.com?q=%7Bx%7D&b={y}', 'https://example.com?q=%7Bx%7D&b={y}'],
+    ['example.com/sale', 'https://example.com/sale'],
+    ['  Https://example.com/Sale\u200b\n', 'https://example.com/Sale'],
+    ['example.com:8443/sale', 'https://example.com:8443/sale'],
+    ['//example.com', 'https://example.com'],
+    ['bäckerei.example/süß', 'https://xn--bckerei-5wa.example/s%C3%BC%C3%9F'],
+    [`https://other.example/listing/${ID}`, `https://other.example/listing/${ID}`],
+    ['https://market.example.org/terms', 'https://market.example.org/terms'],
+  ])('reads %j as a web address', (typed, link) => {
+    expect(readAdLink(typed, OURS)).toEqual({ link, target: null });
+  });
+
+  it.each([
+    [`/listing/${ID}`, 'listing', `/listing/${ID}`],
+    [`https://market.example.org/people/${ID.toUpperCase()}/?ref=x`, 'profile', `/people/${ID}`],
+    [`MARKET.example.org/programme/${ID}`, 'programme', `/programme/${ID}`],
+    [`http://127.0.0.1:8080/listing/${ID}`, 'listing', `/listing/${ID}`],
+  ])('reads %j as a link inside the app', (typed, kind, link) => {
+    expect(readAdLink(typed, OURS)).toEqual({ link, target: { kind, id: ID } });
+  });
+
+  it.each([
+    ['javascript:alert(1)', /^javascript: links aren't allowed/],
+    [' JaVaScRiPt:alert(1)', /^javascript:/],
+    ['data:text/html,hello', /^data:/],
+    ['http://example.com', /^http: links aren't encrypted/],
+    ['https://bank.example@example.com', /user name or password/],
+    ['summer sale', /Type a web address/],
+    ['https://localhost/sale', /Type a web address/],
+    ['https://192.0.2.10/sale', /Type a web address/],
+    ['/admin/ads', /a listing, a profile or a programme/],
+    [' ', /where the ad leads/],
+  ])('refuses %j with the cause', (typed, cause) => {
+    expect(readAdLink(typed, OURS).problem?.en).toMatch(cause);
+  });
+
+  it('accepts only https, and changes nothing on a second reading', () => {
+    const typed = fc.oneof(
+      fc.webUrl({ withQueryParameters: true, withFragments: true }),
+      fc.string({ unit: 'binary' }).map((tail) => `example.com/${tail}`),
+      fc.string(),
+    );
+    fc.assert(
+      fc.property(typed, (text) => {
+        const { link } = readAdLink(text);
+        if (link === undefined) return;
+        expect(new URL(link).protocol).toBe('https:');
+        expect(readAdLink(link).link).toBe(link);
+      }),
+      { seed: 4, numRuns: 500 },
+    );
+  });
+});

@@ -1,0 +1,178 @@
+import {
+  AD_NEXT_STATES,
+  adConflicts,
+  fold,
+  readAdLink,
+  type AdState,
+  type AdUpdate,
+  type NewAd,
+} from '@marketplace/contract';
+import { and, eq, inArray, ne } from 'drizzle-orm';
+import { found, invalidField, only, Refusal, releasePhotos, type Context } from '../../../platform';
+import { findCity } from '../../accounts';
+import { renameAdvertiserReach } from '../counting/reach';
+import { adsChanged } from '../serving/changes';
+import { targetGone } from '../serving/targets';
+import { adCampaigns, type AdCampaignRow } from '../tables';
+import { holdAdPhoto } from './adPhoto';
+import { archivedAd, fieldFaults, staleAd, wrongState } from './refusals';
+import { readAd } from './views';
+
+export interface Editor {
+  /** Without one, only a photo that already belongs to the operator can be used. */
+  adminId?: string;
+  /** The address at which the admin reached this server. */
+  origin?: string;
+  demo?: boolean;
+}
+
+const withId = (id: string) => eq(adCampaigns.id, id);
+
+function checkTerms(terms: Parameters<typeof adConflicts>[0]): void {
+  const [conflict] = adConflicts(terms);
+  if (conflict) throw invalidField(...conflict);
+}
+
+const wordColumns = ({ advertiser, text }: { advertiser: string; text: string }) => ({
+  advertiserKey: fold(advertiser),
+  searchText: fold(`${advertiser} ${text}`),
+});
+
+function linkColumns(ctx: Context, typed: string, { origin }: Editor) {
+  const { link, target, problem } = readAdLink(typed, [ctx.config.PUBLIC_URL, origin]);
+  if (problem) throw invalidField('link', problem);
+  return { link, targetKind: target?.kind ?? null, targetId: target?.id ?? null };
+}
+
+export function placeColumns(cityId: number | null | undefined) {
+  if (!cityId) return { cityName: null, lat: null, lng: null };
+  const city = findCity(cityId);
+  if (!city) throw invalidField('cityId', fieldFaults.unknownCity);
+  return { cityName: city.name, lat: city.lat, lng: city.lng };
+}
+
+async function checkTarget(ctx: Context, id: string): Promise<void> {
+  if (await ctx.db.$count(adCampaigns, and(withId(id), targetGone))) {
+    throw invalidField('link', fieldFaults.targetGone);
+  }
+}
+
+async function lockAd(ctx: Context, id: string): Promise<AdCampaignRow> {
+  const [ad] = await ctx.db.select().from(adCampaigns).where(withId(id)).for('no key update');
+  return found(ad);
+}
+
+export function createAd(outer: Context, input: NewAd, editor: Editor = {}) {
+  checkTerms(input);
+  return outer.transaction(async (ctx) => {
+    const now = ctx.clock.now();
+    const { id } = only(
+      await ctx.db
+        .insert(adCampaigns)
+        .values({
+          ...input,
+          ...wordColumns(input),
+          ...linkColumns(ctx, input.link, editor),
+          ...placeColumns(input.cityId),
+          photoId: await holdAdPhoto(ctx, input.photoId, editor.adminId),
+          state: input.state ?? 'live',
+          demo: editor.demo,
+          createdAt: now,
+          updatedAt: now,
+        })
+        .returning(),
+    );
+    await checkTarget(ctx, id);
+    await adsChanged(ctx);
+    return readAd(ctx, id);
+  });
+}
+
+/** An advertiser's reach can follow a corrected name, but cannot be split or merged. */
+async function moveViewsTo(ctx: Context, ad: AdCampaignRow, advertiserKey: string): Promise<void> {
+  const othersInvolved = await ctx.db.$count(
+    adCampaigns,
+    and(
+      inArray(adCampaigns.advertiserKey, [ad.advertiserKey, advertiserKey]),
+      ne(adCampaigns.totalViews, 0),
+      ne(adCampaigns.id, ad.id),
+    ),
+  );
+  if (othersInvolved) throw invalidField('advertiser', fieldFaults.advertiserFixed);
+  await renameAdvertiserReach(ctx, ad.advertiserKey, advertiserKey);
+}
+
+export function updateAd(outer: Context, id: string, { version, ...changes }: AdUpdate, editor: Editor) {
+  return outer.transaction(async (ctx) => {
+    const before = await lockAd(ctx, id);
+    if (before.state === 'archived') throw new Refusal(archivedAd);
+    if (before.version !== version) throw new Refusal(staleAd);
+
+    const after = { ...before, ...changes };
+    checkTerms(after);
+    const words = wordColumns(after);
+    const link = linkColumns(ctx, after.link, editor);
+    if (before.totalViews > 0) {
+      if (after.timeZone !== before.timeZone) throw invalidField('timeZone', fieldFaults.timeZoneFixed);
+      if (words.advertiserKey !== before.advertiserKey) await moveViewsTo(ctx, before, words.advertiserKey);
+    }
+    const photoId = await holdAdPhoto(ctx, after.photoId, editor.adminId);
+    await releasePhotos(ctx, [before.photoId]);
+
+    await ctx.db
+      .update(adCampaigns)
+      .set({
+        ...changes,
+        ...words,
+        ...link,
+        ...(after.cityId !== before.cityId && placeColumns(after.cityId)),
+        photoId,
+        version: version + 1,
+        updatedAt: ctx.clock.now(),
+      })
+      .where(withId(id));
+    if (link.link !== before.link) await checkTarget(ctx, id);
+    await adsChanged(ctx);
+    return readAd(ctx, id);
+  });
+}
+
+/** Leaves `version` alone: an edit never writes the state, so neither can undo the other. */
+async function moveAd(ctx: Context, ad: AdCampaignRow, state: AdState): Promise<void> {
+  const now = ctx.clock.now();
+  await ctx.db
+    .update(adCampaigns)
+    .set({ state, stoppedAt: ad.state === 'live' ? now : ad.stoppedAt, updatedAt: now })
+    .where(withId(ad.id));
+  await adsChanged(ctx);
+}
+
+export function setAdState(outer: Context, id: string, state: AdState) {
+  return outer.transaction(async (ctx) => {
+    const ad = await lockAd(ctx, id);
+    if (AD_NEXT_STATES[ad.state].includes(state)) await moveAd(ctx, ad, state);
+    else if (ad.state !== state) throw new Refusal(ad.state === 'archived' ? archivedAd : wrongState);
+    return readAd(ctx, id);
+  });
+}
+
+/** Call inside a transaction. */
+export async function pauseIfLive(ctx: Context, id: string): Promise<void> {
+  const ad = await lockAd(ctx, id);
+  if (ad.state === 'live') await moveAd(ctx, ad, 'paused');
+}
+
+export function duplicateAd(outer: Context, originalId: string) {
+  return outer.transaction(async (ctx) => {
+    const { id, version, totalViews, stoppedAt, ...settings } = await lockAd(ctx, originalId);
+    const now = ctx.clock.now();
+    await holdAdPhoto(ctx, settings.photoId, undefined);
+    const copy = only(
+      await ctx.db
+        .insert(adCampaigns)
+        .values({ ...settings, state: 'draft', createdAt: now, updatedAt: now })
+        .returning(),
+    );
+    return readAd(ctx, copy.id);
+  });
+}

@@ -1,0 +1,52 @@
+import { id, type PageQuery, type ReportedAd } from '@marketplace/contract';
+import { and, count, desc, eq, inArray, isNull, min, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { cursorMoment, found, readCursor, toPage, type Context } from '../../../platform';
+import { adCampaigns, adReports } from '../tables';
+import { pauseIfLive } from './editing';
+import { readAd, selectAds, toAdminAd } from './views';
+
+const isOpen = isNull(adReports.handledAt);
+
+export async function listReportedAds(ctx: Context, { cursor, limit }: PageQuery) {
+  const last = readCursor(cursor, z.tuple([cursorMoment, id]));
+  const since = min(adReports.createdAt);
+  const waiting = await ctx.db
+    .select({ adId: adReports.adId, since })
+    .from(adReports)
+    .where(isOpen)
+    .groupBy(adReports.adId)
+    .having(last && sql`(${since}, ${adReports.adId}) > (${last[0].toISOString()}, ${last[1]})`)
+    .orderBy(since, adReports.adId)
+    .limit(limit + 1);
+
+  const ids = waiting.map(({ adId }) => adId);
+  const ads = await selectAds(ctx, inArray(adCampaigns.id, ids));
+  const reasons = await ctx.db
+    .select({ adId: adReports.adId, reason: adReports.reason, count: count() })
+    .from(adReports)
+    .where(and(isOpen, inArray(adReports.adId, ids)))
+    .groupBy(adReports.adId, adReports.reason)
+    .orderBy(({ count, reason }) => [desc(count), reason]);
+
+  return toPage(
+    waiting,
+    limit,
+    (row) => [row.since?.getTime(), row.adId],
+    (row): ReportedAd => ({
+      ad: toAdminAd(ctx, found(ads.find(({ ad }) => ad.id === row.adId))),
+      firstReportedAt: found(row.since).toISOString(),
+      reasons: reasons.filter(({ adId }) => adId === row.adId),
+    }),
+  );
+}
+
+/** Call inside a transaction. */
+export async function settleReportedAd(ctx: Context, adId: string, pause: boolean): Promise<void> {
+  if (pause) await pauseIfLive(ctx, adId);
+  else await readAd(ctx, adId);
+  await ctx.db
+    .update(adReports)
+    .set({ handledAt: ctx.clock.now() })
+    .where(and(eq(adReports.adId, adId), isOpen));
+}

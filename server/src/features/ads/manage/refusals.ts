@@ -1,0 +1,34 @@
+import { reason } from '../../../platform';
+
+export const staleAd = reason(409, 'stale_ad', {
+  en: 'Another admin saved this ad while you were editing it',
+  es: 'Otro administrador guardó este anuncio mientras lo editabas',
+});
+
+export const archivedAd = reason(409, 'ad_archived', {
+  en: 'This ad is archived. Duplicate it to run it again',
+  es: 'Este anuncio está archivado. Duplícalo para volver a mostrarlo',
+});
+
+export const wrongState = reason(409, 'ad_state', {
+  en: "A draft can't be paused, and a published ad can't become a draft",
+  es: 'Un borrador no se puede pausar y un anuncio publicado no puede volver a ser un borrador',
+});
+
+export const fieldFaults = {
+  unknownPhoto: { en: 'Upload this picture again', es: 'Vuelve a subir esta imagen' },
+  unknownCity: { en: 'Choose a city from the list', es: 'Elige una ciudad de la lista' },
+  targetGone: {
+    en: "Members can't see what this link leads to",
+    es: 'Los miembros no pueden ver el destino de este enlace',
+  },
+  advertiserFixed: {
+    en: 'This ad has views. Duplicate it to run it for another advertiser',
+    es: 'Este anuncio ya tiene vistas. Duplícalo para usarlo con otro anunciante',
+  },
+  timeZoneFixed: {
+    en: 'Its views are counted in days of the present time zone. Duplicate the ad to use another',
+    es: 'Sus vistas se cuentan en días de la zona horaria actual. Duplica el anuncio para usar otra',
+  },
+  rangeTooLong: { en: 'Choose at most ten years', es: 'Elige diez años como máximo' },
+};

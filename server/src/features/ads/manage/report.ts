@@ -1,0 +1,98 @@
+import {
+  adClickRate,
+  adDay,
+  fold,
+  MAX_AD_REPORT_DAYS,
+  type AdFigures,
+  type AdRange,
+  type AdReport,
+} from '@marketplace/contract';
+import { and, between, eq, sql, sum, type AnyColumn, type SQL } from 'drizzle-orm';
+import { DAY, found, invalidField, type Context } from '../../../platform';
+import { adScope, advertiserScope, readDailyReach, readReach, readReachOf } from '../counting/reach';
+import { flushServed } from '../counting/served';
+import { adCampaigns, adDays } from '../tables';
+import { fieldFaults } from './refusals';
+
+const NO_COUNTS = { served: 0, views: 0, clicks: 0, hides: 0, reports: 0 };
+
+const addDays = (day: string, days: number) =>
+  new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
+const earlier = (one: string, other: string) => (one < other ? one : other);
+const later = (one: string, other: string) => (one > other ? one : other);
+
+/** Open ends reach from the first ad's creation to today, wherever it is latest. */
+function resolveRange(asked: AdRange, ads: { createdAt: Date; timeZone: string }[], now: Date) {
+  const today = ads.map(({ timeZone }) => adDay(now, timeZone)).reduce(later);
+  const firstDay = ads.map(({ createdAt, timeZone }) => adDay(createdAt, timeZone)).reduce(earlier);
+  const to = asked.to ?? later(today, asked.from ?? today);
+  const furthestBack = addDays(to, 1 - MAX_AD_REPORT_DAYS);
+  const from =
+    asked.from ??
+    (asked.lastDays ? addDays(to, 1 - asked.lastDays) : later(furthestBack, earlier(firstDay, to)));
+  if (from < furthestBack) throw invalidField('from', fieldFaults.rangeTooLong);
+  return { from, to };
+}
+
+/** Sums by day, by ad and in all, in one statement, so that the three always agree. */
+function readCounts(ctx: Context, which: SQL, { from, to }: { from: string; to: string }) {
+  const total = (column: AnyColumn) => sql`coalesce(${sum(column)}, 0)`.mapWith(Number);
+  return ctx.db
+    .select({
+      key: sql<string>`coalesce(${adDays.day}::text, ${adDays.adId}::text, 'all')`,
+      served: total(adDays.served),
+      views: total(adDays.views),
+      clicks: total(adDays.clicks),
+      hides: total(adDays.hides),
+      reports: total(adDays.reports),
+    })
+    .from(adDays)
+    .innerJoin(adCampaigns, eq(adCampaigns.id, adDays.adId))
+    .where(and(which, between(adDays.day, from, to)))
+    .groupBy(sql`grouping sets (${adDays.day}, ${adDays.adId}, ())`);
+}
+
+async function buildReport(ctx: Context, which: SQL, scope: string, asked: AdRange): Promise<AdReport> {
+  const { id, text, advertiser, timeZone, createdAt } = adCampaigns;
+  const ads = await ctx.db
+    .select({ id, text, advertiser, timeZone, createdAt })
+    .from(adCampaigns)
+    .where(which)
+    .orderBy(createdAt, id);
+  const first = found(ads[0]);
+  const range = resolveRange(asked, ads, ctx.clock.now());
+
+  await flushServed(ctx);
+  const [rows, reach, reachByAd, dailyReach] = await Promise.all([
+    readCounts(ctx, which, range),
+    readReach(ctx, scope, range),
+    readReachOf(
+      ctx,
+      ads.map((ad) => adScope(ad.id)),
+      range,
+    ),
+    readDailyReach(ctx, scope, range),
+  ]);
+  const counts = new Map(rows.map(({ key, ...row }) => [key, row]));
+  function figures(key: string, members = 0): AdFigures {
+    const row = counts.get(key) ?? NO_COUNTS;
+    return { ...row, clickRate: adClickRate(row.clicks, row.views), reach: members };
+  }
+
+  const length = (Date.parse(range.to) - Date.parse(range.from)) / DAY + 1;
+  const days = Array.from({ length }, (_, index) => addDays(range.from, index));
+  return {
+    ...range,
+    advertiser: first.advertiser,
+    timeZones: [...new Set(ads.map((ad) => ad.timeZone))],
+    totals: figures('all', reach),
+    days: days.map((day) => ({ day, ...figures(day, dailyReach.get(day)) })),
+    ads: ads.map((ad) => ({ id: ad.id, text: ad.text, ...figures(ad.id, reachByAd.get(adScope(ad.id))) })),
+  };
+}
+
+export const readAdReport = (ctx: Context, adId: string, range: AdRange) =>
+  buildReport(ctx, eq(adCampaigns.id, adId), adScope(adId), range);
+
+export const readAdvertiserReport = (ctx: Context, { name, ...range }: AdRange & { name: string }) =>
+  buildReport(ctx, eq(adCampaigns.advertiserKey, fold(name)), advertiserScope(fold(name)), range);

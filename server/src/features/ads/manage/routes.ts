@@ -1,0 +1,43 @@
+import { adReportFileName, type AdReport, type Language } from '@marketplace/contract';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Route, Viewer } from '../../../platform';
+import { listAdvertisers } from './advertisers';
+import { estimateAudience } from './audience';
+import { createAd, duplicateAd, setAdState, updateAd, type Editor } from './editing';
+import { listReportedAds, settleReportedAd } from './queue';
+import { readAdReport, readAdvertiserReport } from './report';
+import { reportCsv } from './reportCsv';
+import { listAds, readAd } from './views';
+
+const editorOf = ({ viewer, request }: { viewer: Viewer; request: FastifyRequest }): Editor => ({
+  adminId: viewer.id,
+  origin: `${request.protocol}://${request.host}`,
+});
+
+function download({ reply, language }: { reply: FastifyReply; language: Language }, report: AdReport) {
+  void reply.header('content-disposition', `attachment; filename="${adReportFileName(report)}"`);
+  return reportCsv(report, language);
+}
+
+export function manageRoutes(route: Route) {
+  route('listAdminAds', ({ ctx, query }) => listAds(ctx, query));
+  route('getAdminAd', ({ ctx, params }) => readAd(ctx, params.id));
+  route('createAd', (call) => createAd(call.ctx, call.body, editorOf(call)));
+  route('updateAd', (call) => updateAd(call.ctx, call.params.id, call.body, editorOf(call)));
+  route('setAdState', ({ ctx, params, body }) => setAdState(ctx, params.id, body.state));
+  route('duplicateAd', ({ ctx, params }) => duplicateAd(ctx, params.id));
+  route('estimateAdAudience', ({ ctx, query }) => estimateAudience(ctx, query));
+
+  route('getAdReport', ({ ctx, params, query }) => readAdReport(ctx, params.id, query));
+  route('getAdReportCsv', async (call) =>
+    download(call, await readAdReport(call.ctx, call.params.id, call.query)),
+  );
+  route('listAdvertisers', ({ ctx, query }) => listAdvertisers(ctx, query));
+  route('getAdvertiserReport', ({ ctx, query }) => readAdvertiserReport(ctx, query));
+  route('getAdvertiserReportCsv', async (call) =>
+    download(call, await readAdvertiserReport(call.ctx, call.query)),
+  );
+
+  route('listReportedAds', ({ ctx, query }) => listReportedAds(ctx, query));
+  route('settleReportedAd', ({ ctx, params, body }) => settleReportedAd(ctx, params.id, body.pause));
+}

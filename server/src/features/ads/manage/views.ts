@@ -1,0 +1,98 @@
+import { adDay, adStatus, fold, id, type AdminAd, type AdState, type PageQuery } from '@marketplace/contract';
+import { and, desc, eq, gte, isNull, like, ne, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import {
+  cursorMoment,
+  DAY,
+  escapeLike,
+  found,
+  photoUrl,
+  readCursor,
+  toPage,
+  type Context,
+} from '../../../platform';
+import { users } from '../../accounts';
+import { programmes } from '../../creators';
+import { listings } from '../../market';
+import { targetGone } from '../serving/targets';
+import { adCampaigns, adDays, adReports } from '../tables';
+
+/** Ads with everything that their status and progress are worked out from. */
+export function selectAds(ctx: Context, where: SQL | undefined) {
+  const ofThisAd = eq(adDays.adId, adCampaigns.id);
+  // No time zone's date is further behind UTC's than this.
+  const recent = gte(adDays.day, adDay(ctx.clock.after(-DAY), 'UTC'));
+  return ctx.db
+    .select({
+      ad: adCampaigns,
+      gone: sql<boolean>`${targetGone}`,
+      targetTitle: sql<string>`coalesce(${listings.title}, ${users.displayName}, ${programmes.title}, '')`,
+      recentViews: sql<Record<
+        string,
+        number
+      > | null>`(select json_object_agg(${adDays.day}, ${adDays.views}) from ${adDays} where ${ofThisAd} and ${recent})`,
+      totalClicks: sql`(select coalesce(sum(${adDays.clicks}), 0) from ${adDays} where ${ofThisAd})`.mapWith(
+        Number,
+      ),
+      openReports: ctx.db.$count(
+        adReports,
+        and(eq(adReports.adId, adCampaigns.id), isNull(adReports.handledAt)),
+      ),
+    })
+    .from(adCampaigns)
+    .leftJoin(listings, eq(listings.id, adCampaigns.targetId))
+    .leftJoin(users, eq(users.id, adCampaigns.targetId))
+    .leftJoin(programmes, eq(programmes.id, adCampaigns.targetId))
+    .where(where);
+}
+
+type Selected = Awaited<ReturnType<typeof selectAds>>[number];
+
+export function toAdminAd(
+  ctx: Context,
+  { ad, gone, targetTitle, recentViews, ...counts }: Selected,
+): AdminAd {
+  const now = ctx.clock.now();
+  const viewsToday = recentViews?.[adDay(now, ad.timeZone)] ?? 0;
+  return {
+    ...ad,
+    ...counts,
+    viewsToday,
+    status: adStatus(ad, { totalViews: ad.totalViews, viewsToday, targetGone: gone }, now),
+    imageUrl: photoUrl(ad.photoId, 'full'),
+    target:
+      ad.targetKind && ad.targetId ? { kind: ad.targetKind, id: ad.targetId, title: targetTitle } : null,
+    startsAt: ad.startsAt?.toISOString() ?? null,
+    endsAt: ad.endsAt?.toISOString() ?? null,
+  };
+}
+
+export async function readAd(ctx: Context, adId: string): Promise<AdminAd> {
+  const [row] = await selectAds(ctx, eq(adCampaigns.id, adId));
+  return toAdminAd(ctx, found(row));
+}
+
+export const containing = (q: string) => `%${escapeLike(fold(q))}%`;
+
+export async function listAds(
+  ctx: Context,
+  { state, q, cursor, limit }: PageQuery & { state?: AdState; q?: string },
+) {
+  const last = readCursor(cursor, z.tuple([cursorMoment, id]));
+  const rows = await selectAds(
+    ctx,
+    and(
+      state ? eq(adCampaigns.state, state) : ne(adCampaigns.state, 'archived'),
+      q ? like(adCampaigns.searchText, containing(q)) : undefined,
+      last && sql`(${adCampaigns.createdAt}, ${adCampaigns.id}) < (${last[0].toISOString()}, ${last[1]})`,
+    ),
+  )
+    .orderBy(desc(adCampaigns.createdAt), desc(adCampaigns.id))
+    .limit(limit + 1);
+  return toPage(
+    rows,
+    limit,
+    ({ ad }) => [ad.createdAt.getTime(), ad.id],
+    (row) => toAdminAd(ctx, row),
+  );
+}
