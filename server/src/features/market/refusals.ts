@@ -3,7 +3,7 @@ import { reason } from '../../platform';
 export const marketRefusals = {
   gone: reason(404, 'listing_gone', {
     en: 'This listing is no longer available',
-    es: 'Este anuncio ya no está disponible',
+    es: 'Esta publicación ya no está disponible',
   }),
   noPlace: reason(400, 'no_place', {
     en: 'To filter by distance, share your location or choose a city in your profile',
@@ -19,6 +19,6 @@ export const marketRefusals = {
   }),
   notActive: reason(409, 'listing_not_active', {
     en: 'Relist this listing before you promote it',
-    es: 'Vuelve a publicar este anuncio antes de promocionarlo',
+    es: 'Reactiva esta publicación antes de promocionarla',
   }),
 };

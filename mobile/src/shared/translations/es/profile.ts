@@ -72,7 +72,7 @@ export const profile: typeof english = {
   bio: { label: 'Biografía', placeholder: 'Qué ofreces y qué buscas' },
   discoverable: {
     label: 'Mostrarme en Descubrir',
-    hint: 'Los miembros pueden encontrarte por nombre, profesión, intereses y distancia. Si lo desactivas, solo llegan a ti por tus anuncios.',
+    hint: 'Los miembros pueden encontrarte por nombre, profesión, intereses y distancia. Si lo desactivas, solo llegan a ti por tus publicaciones.',
   },
   checklist: {
     title: 'Completa tu perfil y gana {{points}} puntos',

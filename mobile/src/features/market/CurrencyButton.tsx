@@ -1,0 +1,67 @@
+import { CURRENCIES, currencyCode, fold } from '@marketplace/contract';
+import countryToCurrency from 'country-to-currency';
+import { getLocales } from 'expo-localization';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, Column, Icon, MenuRow, SearchField, Sheet, Text } from '@/shared/ui';
+
+const CURRENCY_OF_REGION: Record<string, string> = countryToCurrency;
+const COMMON = ['EUR', 'USD', 'GBP', 'MXN', 'CAD', 'BRL', 'INR', 'JPY'];
+
+/** Phones name their currency; browsers only their region. */
+export function deviceCurrency(): string {
+  const [locale] = getLocales();
+  const code = locale?.currencyCode ?? CURRENCY_OF_REGION[locale?.regionCode ?? ''];
+  return currencyCode.safeParse(code).data ?? 'USD';
+}
+
+function currenciesFor(search: string, chosen: string) {
+  const wanted = fold(search);
+  if (wanted) return CURRENCIES.filter(({ code, name }) => fold(`${code} ${name}`).includes(wanted));
+  const suggested = new Set([chosen, deviceCurrency(), ...COMMON]);
+  return [...suggested].flatMap((first) => CURRENCIES.filter(({ code }) => code === first));
+}
+
+interface CurrencyButtonProps {
+  value: string;
+  onChange: (currency: string) => void;
+}
+
+export function CurrencyButton({ value, onChange }: CurrencyButtonProps) {
+  const { t } = useTranslation('market');
+  /** Null while the picker is closed. */
+  const [search, setSearch] = useState<string | null>(null);
+  const shown = search === null ? [] : currenciesFor(search, value);
+
+  function choose(code: string) {
+    setSearch(null);
+    onChange(code);
+  }
+
+  return (
+    <>
+      <Chip
+        label={value}
+        aria-label={t('currency.change', { currency: value })}
+        trailingIcon="chevron-down"
+        onPress={() => setSearch('')}
+      />
+      <Sheet visible={search !== null} title={t('currency.title')} onClose={() => setSearch(null)}>
+        <SearchField label={t('currency.search')} value={search ?? ''} onChangeText={setSearch} />
+        <Column gap="xs">
+          {shown.map(({ code, name }) => (
+            <MenuRow
+              key={code}
+              label={code}
+              hint={name}
+              chevron={false}
+              trailing={code === value && <Icon name="checkmark" tone="accent" />}
+              onPress={() => choose(code)}
+            />
+          ))}
+          {shown.length === 0 && <Text tone="secondary">{t('currency.none')}</Text>}
+        </Column>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import { DISTANCE_CHOICES_KM } from '@marketplace/contract';
+import { Controller, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { requestLocation } from '@/services/location';
+import { formatDistance } from '@/shared/format';
+import {
+  Button,
+  ChoiceChips,
+  Column,
+  MoneyField,
+  Notice,
+  Row,
+  Sheet,
+  Text,
+  useContractForm,
+} from '@/shared/ui';
+import { usePreferences } from '@/store/preferences';
+import { CurrencyButton } from '../CurrencyButton';
+import { typeChoices } from '../labels';
+import { refinementsForm, typedRefinements, type Refinements } from './refinements';
+
+interface FilterSheetProps {
+  applied: Refinements;
+  usualCurrency: string;
+  /** Whether there is a place to measure distances from. */
+  hasPlace: boolean;
+  onApply: (refinements: Refinements) => void;
+  onClose: () => void;
+}
+
+export function FilterSheet({ applied, usualCurrency, hasPlace, onApply, onClose }: FilterSheetProps) {
+  const { t } = useTranslation('market');
+  const unit = usePreferences((preferences) => preferences.unit);
+  const form = useContractForm(refinementsForm, { defaultValues: typedRefinements(applied, usualCurrency) });
+  const { control } = form;
+  const { field: type } = useController({ control, name: 'type' });
+  const { field: currency } = useController({ control, name: 'currency' });
+  const { field: km } = useController({ control, name: 'km' });
+  const apply = () => void form.handleSubmit(onApply)();
+
+  return (
+    <Sheet
+      title={t('filters.title')}
+      onClose={onClose}
+      action={{ label: t('filters.reset'), onPress: () => form.reset(typedRefinements({}, usualCurrency)) }}
+      footer={<Button label={t('filters.apply')} onPress={apply} />}
+    >
+      <ChoiceChips
+        label={t('fields.type')}
+        options={[{ value: null, label: t('all') }, ...typeChoices()]}
+        value={type.value}
+        onChange={type.onChange}
+      />
+      <Column gap="xs">
+        <Row wrap gap="md" style={styles.range}>
+          {(['minPrice', 'maxPrice'] as const).map((name) => (
+            <Controller
+              key={name}
+              control={control}
+              name={name}
+              render={({ field, fieldState }) => (
+                <MoneyField
+                  label={t(`filters.${name}`)}
+                  currency={currency.value}
+                  value={field.value}
+                  onChangeText={field.onChange}
+                  onSubmitEditing={apply}
+                  error={fieldState.error?.message}
+                  style={styles.bound}
+                />
+              )}
+            />
+          ))}
+        </Row>
+        <Row>
+          <Text variant="small" tone="secondary" style={styles.note}>
+            {t('filters.oneCurrency', { currency: currency.value })}
+          </Text>
+          <CurrencyButton value={currency.value} onChange={currency.onChange} />
+        </Row>
+      </Column>
+      {hasPlace ? (
+        <ChoiceChips
+          label={t('filters.distance')}
+          options={[
+            { value: null, label: t('filters.anyDistance') },
+            ...DISTANCE_CHOICES_KM.map((value) => ({ value, label: formatDistance(value, unit) })),
+          ]}
+          value={km.value}
+          onChange={km.onChange}
+        />
+      ) : (
+        <Notice
+          icon="location-outline"
+          message={t('filters.noPlace')}
+          action={{ label: t('filters.useLocation'), onPress: () => void requestLocation() }}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  range: { alignItems: 'flex-start' },
+  bound: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  note: { flex: 1 },
+});

@@ -1,0 +1,97 @@
+import { cleanLine, type Category } from '@marketplace/contract';
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/shared/tokens';
+import { Chip, ChipRow, EmptyState, Fab, IconButton, Screen, SearchField, useDebounced } from '@/shared/ui';
+import { deviceCurrency } from '../CurrencyButton';
+import { categoryChoices } from '../labels';
+import { AppliedFilters, countApplied } from './AppliedFilters';
+import { FilterSheet } from './FilterSheet';
+import { MarketGrid } from './MarketGrid';
+import type { Refinements } from './refinements';
+import { useMarketListings } from './useMarketListings';
+
+const openEditor = () => router.push('/listing/new');
+
+export function MarketScreen() {
+  const { t } = useTranslation('market');
+  const [search, setSearch] = useState('');
+  const [category, setCategory] = useState<Category>();
+  const [applied, setApplied] = useState<Refinements>({});
+  const [filtering, setFiltering] = useState(false);
+
+  const q = useDebounced(cleanLine(search)) || undefined;
+  const filters = useMemo(() => ({ q, category, ...applied }), [q, category, applied]);
+  const { listings, hasPlace } = useMarketListings(filters);
+  const count = countApplied(applied);
+
+  function clearAll() {
+    setSearch('');
+    setCategory(undefined);
+    setApplied({});
+  }
+
+  const empty =
+    q || category || count > 0 ? (
+      <EmptyState
+        icon="search-outline"
+        title={t('noMatch.title')}
+        hint={t('noMatch.hint')}
+        action={{ label: t('noMatch.clear'), onPress: clearAll }}
+      />
+    ) : (
+      <EmptyState icon="storefront-outline" title={t('empty.title')} hint={t('empty.hint')} />
+    );
+
+  return (
+    <Screen
+      large
+      title={t('title')}
+      actions={
+        <IconButton
+          icon="options-outline"
+          variant={count > 0 ? 'selected' : 'inset'}
+          label={count > 0 ? t('filters.inUse', { count }) : t('filters.title')}
+          onPress={() => setFiltering(true)}
+        />
+      }
+    >
+      <View style={styles.controls}>
+        <SearchField label={t('search')} value={search} onChangeText={setSearch} style={styles.search} />
+        <ChipRow label={t('fields.category')}>
+          <Chip label={t('all')} icon="grid" selected={!category} onPress={() => setCategory(undefined)} />
+          {categoryChoices().map(({ value, ...chip }) => (
+            <Chip
+              key={value}
+              {...chip}
+              selected={value === category}
+              onPress={() => setCategory(value === category ? undefined : value)}
+            />
+          ))}
+        </ChipRow>
+        {count > 0 && <AppliedFilters applied={applied} onChange={setApplied} />}
+      </View>
+      <MarketGrid listings={listings} filters={filters} empty={empty} />
+      <Fab icon="add" label={t('create')} onPress={openEditor} />
+      {filtering && (
+        <FilterSheet
+          applied={applied}
+          usualCurrency={listings.items[0]?.currency ?? deviceCurrency()}
+          hasPlace={hasPlace}
+          onApply={(refinements) => {
+            setApplied(refinements);
+            setFiltering(false);
+          }}
+          onClose={() => setFiltering(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingBottom: space.xs },
+  search: { marginHorizontal: space.lg, marginBottom: space.sm },
+});

@@ -1,0 +1,3 @@
+export { MarketScreen } from './browse/MarketScreen';
+export { ListingCard } from './ListingCard';
+export { MemberListings } from './MemberListings';
