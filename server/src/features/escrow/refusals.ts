@@ -32,7 +32,7 @@ export const paymentsNotSetUp = reason(409, 'not_set_up', {
 
 export const moneyHeld = reason(409, 'escrow_open', {
   en: "Your data can't be deleted while money is held in escrow. Finish your funded, delivered or disputed transactions first",
-  es: 'No se pueden eliminar tus datos mientras haya dinero en custodia. Termina antes tus transacciones pagadas, entregadas o en disputa',
+  es: 'No se pueden eliminar tus datos mientras haya dinero en garantía. Termina antes tus transacciones pagadas, entregadas o en disputa',
 });
 
 export const badSignature = reason(401, 'bad_signature', {
@@ -42,5 +42,5 @@ export const badSignature = reason(401, 'bad_signature', {
 
 export const wrongAmount = reason(422, 'wrong_amount', {
   en: "The amount or currency differs from the escrow's",
-  es: 'El importe o la moneda no coinciden con los de la custodia',
+  es: 'El importe o la moneda no coinciden con los de la transacción',
 });
