@@ -100,7 +100,6 @@ export const market = {
     descriptionExample: 'Condition, size, when and where you can meet…',
     priceHint: 'Type 0 to offer it for free.',
     outsideEscrow: 'Escrow takes payments from {{min}} to {{max}}.',
-    chooseCategory: 'Choose a category',
     draftKept: 'We kept your draft.',
     startOver: 'Start over',
   },
@@ -112,7 +111,6 @@ export const market = {
     makeCover: 'Make photo {{number}} the cover',
     remove: 'Remove photo {{number}}',
     retry: 'Upload photo {{number}} again',
-    unfinished: 'Wait for the photos to upload, or remove any that failed',
   },
   promotion: {
     buy: 'Promote for {{days}} days',

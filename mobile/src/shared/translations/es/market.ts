@@ -103,7 +103,6 @@ export const market: typeof english = {
     descriptionExample: 'Estado, tamaño, cuándo y dónde puedes quedar…',
     priceHint: 'Escribe 0 para ofrecerlo gratis.',
     outsideEscrow: 'El pago en garantía admite importes entre {{min}} y {{max}}.',
-    chooseCategory: 'Elige una categoría',
     draftKept: 'Hemos guardado tu borrador.',
     startOver: 'Empezar de nuevo',
   },
@@ -115,7 +114,6 @@ export const market: typeof english = {
     makeCover: 'Usar la foto {{number}} como portada',
     remove: 'Quitar la foto {{number}}',
     retry: 'Volver a subir la foto {{number}}',
-    unfinished: 'Espera a que se suban las fotos o quita las que hayan fallado',
   },
   promotion: {
     buy: 'Promocionar {{days}} días',

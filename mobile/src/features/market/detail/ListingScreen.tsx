@@ -1,0 +1,108 @@
+import type { ListingDetail } from '@marketplace/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ReportSheet } from '@/features/reports';
+import { formatRelative } from '@/shared/format';
+import { space } from '@/shared/tokens';
+import { Badge, Card, Column, IconButton, Notice, Row, Screen, Section, Text } from '@/shared/ui';
+import { usePreferences } from '@/store/preferences';
+import { useMe } from '@/store/session';
+import { CATEGORY_ICONS, placeLabel, priceLabel } from '../labels';
+import { PromotedBadge } from '../ListingCover';
+import { PromotionCard } from '../owner/PromotionCard';
+import { WithListing } from '../WithListing';
+import { BuyerBar, OwnerBar } from './ActionBars';
+import { PhotoPager } from './PhotoPager';
+import { SellerCard } from './SellerCard';
+import { shareListing } from './shareListing';
+
+function Headline({ listing, own }: { listing: ListingDetail; own: boolean }) {
+  const { t } = useTranslation('market');
+  const unit = usePreferences((preferences) => preferences.unit);
+  const place = own ? listing.city : placeLabel(listing, unit);
+  return (
+    <Column gap="xs">
+      <Row wrap gap="xs" style={styles.badges}>
+        {listing.promotedUntil && listing.status === 'active' && <PromotedBadge />}
+        <Badge tone="info" label={t(`types.${listing.type}`)} />
+        <Badge
+          tone="info"
+          icon={CATEGORY_ICONS[listing.category]}
+          label={t(`categories.${listing.category}`)}
+        />
+      </Row>
+      <Text variant="heading" selectable>
+        {listing.title}
+      </Text>
+      <Text variant="title" tone="primary" heading={false}>
+        {priceLabel(listing)}
+      </Text>
+      <Text variant="small" tone="secondary">
+        {[place, t('detail.listed', { when: formatRelative(listing.createdAt) })].filter(Boolean).join(' · ')}
+      </Text>
+    </Column>
+  );
+}
+
+function Listing({ listing, onRefresh }: { listing: ListingDetail; onRefresh: () => Promise<unknown> }) {
+  const { t } = useTranslation('market');
+  const own = useMe().id === listing.ownerId;
+  const [reporting, setReporting] = useState(false);
+  const { id, status, gallery, description } = listing;
+
+  return (
+    <Screen
+      scroll
+      title={t('detail.title')}
+      onRefresh={onRefresh}
+      actions={
+        <>
+          {status !== 'paused' && (
+            <IconButton icon="share-outline" label={t('share.title')} onPress={() => shareListing(listing)} />
+          )}
+          {!own && (
+            <IconButton icon="flag-outline" label={t('detail.report')} onPress={() => setReporting(true)} />
+          )}
+        </>
+      }
+      footer={own ? <OwnerBar listing={listing} /> : <BuyerBar listing={listing} />}
+    >
+      {gallery.length > 0 && (
+        <View style={styles.toEdges}>
+          <PhotoPager key={listing.photos.join()} photos={gallery} />
+        </View>
+      )}
+      {(status === 'paused' || status === 'sold') && (
+        <Notice tone="warning" message={t(`detail.${status}`)} />
+      )}
+      <Headline listing={listing} own={own} />
+      {own && <PromotionCard listing={listing} />}
+      {description !== '' && (
+        <Section quiet title={t('fields.description')}>
+          <Card>
+            <Text selectable>{description}</Text>
+          </Card>
+        </Section>
+      )}
+      <Section quiet title={t('detail.seller')}>
+        <SellerCard seller={listing.seller} />
+      </Section>
+      <ReportSheet target={{ type: 'listing', id }} visible={reporting} onClose={() => setReporting(false)} />
+    </Screen>
+  );
+}
+
+export function ListingScreen() {
+  const { t } = useTranslation('market');
+  return (
+    <WithListing title={t('detail.title')}>
+      {(listing, refresh) => <Listing listing={listing} onRefresh={refresh} />}
+    </WithListing>
+  );
+}
+
+const styles = StyleSheet.create({
+  toEdges: { margin: -space.lg, marginBottom: 0 },
+  badges: { marginBottom: space.xs },
+});

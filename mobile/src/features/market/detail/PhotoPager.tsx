@@ -1,0 +1,79 @@
+import type { Photo } from '@marketplace/contract';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, space } from '@/shared/tokens';
+import { IconButton, Picture } from '@/shared/ui';
+import { Pager, type PagerHandle } from './Pager';
+
+const DOT = 6;
+const MAX_HEIGHT = 420;
+const WIDEST = 4 / 3;
+
+/** Shows each photo whole, over its own blur where the shapes differ. */
+export function PhotoPager({ photos }: { photos: Photo[] }) {
+  const { t } = useTranslation('market');
+  const pager = useRef<PagerHandle>(null);
+  const [page, setPage] = useState(0);
+  const total = photos.length;
+  const aspectRatio = Math.max(1, Math.min(WIDEST, ...photos.map(({ width, height }) => width / height)));
+
+  const arrow = (step: 1 | -1) => (
+    <IconButton
+      icon={step > 0 ? 'chevron-forward' : 'chevron-back'}
+      variant="overlay"
+      label={t(step > 0 ? 'detail.next' : 'detail.previous')}
+      onPress={() => pager.current?.setPage((page + step + total) % total)}
+      style={[styles.arrow, step > 0 ? styles.next : styles.previous]}
+    />
+  );
+
+  return (
+    <View style={[styles.frame, { aspectRatio }]}>
+      <Pager ref={pager} label={t('fields.photos')} onPage={setPage}>
+        {photos.map(({ id, url, thumbUrl }, index) => (
+          <View key={id} collapsable={false} style={styles.page}>
+            <Picture uri={thumbUrl} blurRadius={space.xl} style={StyleSheet.absoluteFill} />
+            <Picture
+              uri={url}
+              contentFit="contain"
+              label={t('detail.photo', { number: index + 1, total })}
+              style={[StyleSheet.absoluteFill, styles.photo]}
+            />
+          </View>
+        ))}
+      </Pager>
+      {total > 1 && (
+        <>
+          {arrow(-1)}
+          {arrow(1)}
+          <View aria-hidden style={styles.dots}>
+            {photos.map(({ id }, index) => (
+              <View key={id} style={[styles.dot, index === page && styles.current]} />
+            ))}
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', maxHeight: MAX_HEIGHT, justifyContent: 'flex-end', backgroundColor: colors.inset },
+  page: { width: '100%', height: '100%', overflow: 'hidden' },
+  photo: { backgroundColor: colors.transparent },
+  arrow: { position: 'absolute', top: '50%', marginTop: -sizes.touch / 2 },
+  previous: { left: space.sm },
+  next: { right: space.sm },
+  dots: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: space.xs,
+    marginBottom: space.md,
+    padding: DOT,
+    borderRadius: radii.pill,
+    backgroundColor: colors.scrim,
+  },
+  dot: { width: DOT, height: DOT, borderRadius: radii.pill, backgroundColor: colors.shimmer },
+  current: { width: space.lg, backgroundColor: colors.onFill },
+});

@@ -1,0 +1,73 @@
+import type { Photo } from '@marketplace/contract';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePhotoUpload } from '@/shared/photos';
+import { colors, radii, sizes, space } from '@/shared/tokens';
+import { Badge, Icon, Picture, ProgressBar, showToast, Tappable } from '@/shared/ui';
+import type { DraftPhoto } from './listingForm';
+
+interface PhotoTileProps {
+  photo: DraftPhoto;
+  /** From 1, which is the cover. */
+  number: number;
+  onUploaded: (photo: Photo) => void;
+  onMakeCover: () => void;
+  onRemove: () => void;
+}
+
+export function PhotoTile({ photo, number, onUploaded, onMakeCover, onRemove }: PhotoTileProps) {
+  const { t } = useTranslation(['market', 'common']);
+  const { busy, progress, error, retry } = usePhotoUpload(photo.id ? null : photo, onUploaded);
+  useEffect(() => error && showToast(error.message, { tone: 'danger' }), [error]);
+  const picture = <Picture uri={photo.uri} recyclingKey={photo.key} style={StyleSheet.absoluteFill} />;
+
+  return (
+    <View style={styles.tile}>
+      {error || number > 1 ? (
+        <Tappable
+          aria-label={t(error ? 'photos.retry' : 'photos.makeCover', { number })}
+          onPress={error ? retry : onMakeCover}
+          style={StyleSheet.absoluteFill}
+        >
+          {picture}
+          {error && (
+            <View style={[StyleSheet.absoluteFill, styles.failed]}>
+              <Badge tone="danger" icon="refresh" label={t('common:retry')} />
+            </View>
+          )}
+        </Tappable>
+      ) : (
+        picture
+      )}
+      <View style={styles.foot}>
+        {busy && <ProgressBar value={progress} label={t('common:photo.uploading')} />}
+        {photo.id && number === 1 && <Badge label={t('photos.cover')} />}
+      </View>
+      <Tappable aria-label={t('photos.remove', { number })} onPress={onRemove} style={styles.remove}>
+        <View style={styles.cross}>
+          <Icon name="close" size="sm" tone="onFill" />
+        </View>
+      </Tappable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, borderRadius: radii.lg, overflow: 'hidden' },
+  failed: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: space.sm,
+    backgroundColor: colors.scrim,
+  },
+  foot: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.sm, pointerEvents: 'none' },
+  remove: {
+    alignSelf: 'flex-end',
+    alignItems: 'flex-end',
+    width: sizes.touch,
+    height: sizes.touch,
+    padding: space.xs,
+  },
+  cross: { padding: space.xs, borderRadius: radii.pill, backgroundColor: colors.scrim },
+});

@@ -1,0 +1,66 @@
+import { issue, listingPrice, newListing, problem, type ListingDetail } from '@marketplace/contract';
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import { readMoney, typedMoney } from '@/shared/ui';
+
+const formProblems = {
+  noCategory: { en: 'Choose a category', es: 'Elige una categoría' },
+  unfinishedPhotos: {
+    en: 'Wait for the photos to upload, or remove any that failed',
+    es: 'Espera a que se suban las fotos o quita las que hayan fallado',
+  },
+};
+
+/** A file on the device until it has an `id`, and from then on a thumbnail on the server. */
+const draftPhoto = z.object({ key: z.string(), uri: z.string(), id: z.string().optional() });
+export type DraftPhoto = z.output<typeof draftPhoto>;
+
+const { title, type, category, description } = newListing.shape;
+
+const details = z.object({
+  title,
+  type,
+  category: category
+    .nullable()
+    .refine((chosen) => chosen !== null, problem(formProblems.noCategory))
+    .pipe(category),
+  description,
+  photoIds: z
+    .array(draftPhoto)
+    .refine((photos) => photos.every(({ id }) => id), problem(formProblems.unfinishedPhotos))
+    .transform((photos) => photos.flatMap(({ id }) => id ?? [])),
+});
+
+// Apart from the details, so that a fault in one of them does not hide a fault in the price.
+const money = z
+  .object({ price: z.string(), currency: z.string() })
+  .transform(({ price, currency }, context) => {
+    const { amount = 0, problem: unreadable } = readMoney(price, currency);
+    if (unreadable) context.addIssue(issue(unreadable, ['price']));
+    return { price: amount, currency };
+  })
+  .pipe(z.object({ price: listingPrice, currency: z.string() }));
+
+export const listingForm = z.intersection(details, money);
+export type ListingDraft = z.input<typeof listingForm>;
+export type ListingForm = UseFormReturn<ListingDraft, unknown, z.output<typeof listingForm>>;
+
+export const blankDraft = (currency: string): ListingDraft => ({
+  title: '',
+  type: 'product',
+  category: null,
+  price: '',
+  currency,
+  description: '',
+  photoIds: [],
+});
+
+export const draftOf = (listing: ListingDetail): ListingDraft => ({
+  title: listing.title,
+  type: listing.type,
+  category: listing.category,
+  price: typedMoney(listing.price, listing.currency),
+  currency: listing.currency,
+  description: listing.description,
+  photoIds: listing.gallery.map(({ id, thumbUrl }) => ({ key: id, id, uri: thumbUrl })),
+});

@@ -1,0 +1,77 @@
+import { isolate, type ListingCard } from '@marketplace/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useApiPages } from '@/services/api';
+import { radii, sizes, space } from '@/shared/tokens';
+import { Badge, Card, Column, EmptyState, Fab, FAB_CLEARANCE, IconButton, PagedList } from '@/shared/ui';
+import { Row, Screen, Tappable, Text } from '@/shared/ui';
+import { priceLabel } from '../labels';
+import { ListingCover, PromotedBadge } from '../ListingCover';
+import { useOwnerActions } from './useOwnerActions';
+
+const STATUS_TONES = { active: 'success', paused: 'warning', sold: 'neutral', deleted: 'danger' } as const;
+
+function OwnListing({ listing, onManage }: { listing: ListingCard; onManage: () => void }) {
+  const { t } = useTranslation('market');
+  const { id, title, status, promotedUntil } = listing;
+  return (
+    <Card flush style={styles.card}>
+      <Tappable role="link" onPress={() => router.push(`/listing/${id}`)} style={styles.link}>
+        <ListingCover listing={listing} style={styles.cover} />
+        <Column gap="xs" style={styles.words}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="price" tone="primary">
+            {priceLabel(listing)}
+          </Text>
+          <Row wrap gap="xs">
+            <Badge tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />
+            {promotedUntil && status === 'active' && <PromotedBadge />}
+          </Row>
+        </Column>
+      </Tappable>
+      <IconButton
+        icon="ellipsis-vertical"
+        variant="muted"
+        label={t('manage.of', { title: isolate(title) })}
+        onPress={onManage}
+      />
+    </Card>
+  );
+}
+
+export function MyListingsScreen() {
+  const { t } = useTranslation('market');
+  const listings = useApiPages('listMyListings', { query: {} });
+  const { manage } = useOwnerActions();
+
+  return (
+    <Screen title={t('mine.title')}>
+      <PagedList
+        query={listings}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <OwnListing listing={item} onManage={() => manage(item)} />}
+        empty={<EmptyState icon="pricetags-outline" title={t('mine.empty')} hint={t('mine.hint')} />}
+        contentContainerStyle={styles.list}
+      />
+      <Fab icon="add" label={t('create')} onPress={() => router.push('/listing/new')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: FAB_CLEARANCE },
+  card: { flexDirection: 'row', alignItems: 'center' },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingRight: 0,
+  },
+  cover: { width: sizes.avatar.lg, height: sizes.avatar.lg, borderRadius: radii.md },
+  words: { flex: 1 },
+});
