@@ -1,4 +1,10 @@
+import { PurchaseDelivery } from '@/features/market';
+
 /** Features' background parts. They draw nothing, and run only while a set-up member is signed in. */
 export function MemberServices() {
-  return <></>;
+  return (
+    <>
+      <PurchaseDelivery />
+    </>
+  );
 }
