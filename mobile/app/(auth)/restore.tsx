@@ -1,1 +1,1 @@
-export { Screen as default } from '@/shared/ui';
+export { RestoreScreen as default } from '@/features/deletion';

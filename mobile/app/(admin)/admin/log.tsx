@@ -1,0 +1,1 @@
+export { AdminLogScreen as default } from '@/features/admin';

@@ -1,0 +1,52 @@
+import { purgeDate, type ManagedMember } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation, useApiPages } from '@/services/api';
+import { formatDate } from '@/shared/format';
+import { Button, Card, confirm, EmptyState, PagedList, Screen } from '@/shared/ui';
+import { MemberHeading } from './MemberHeading';
+
+function DeletionCard({ member }: { member: ManagedMember }) {
+  const { t } = useTranslation('admin', { keyPrefix: 'deletions' });
+  const purge = useApiMutation('purgeMemberNow', {
+    invalidates: ['listDeletionRequests', 'listManagedMembers'],
+  });
+  const asked = member.deletionRequestedAt;
+  if (!asked) return null;
+
+  async function purgeNow() {
+    const words = { title: t('confirm.title'), message: t('confirm.message'), confirmLabel: t('purge') };
+    if (await confirm({ ...words, destructive: true })) purge.mutate({ params: { id: member.id } });
+  }
+
+  return (
+    <Card>
+      <MemberHeading
+        member={member}
+        name={member.displayName || t('unnamed')}
+        detail={t('dates', { asked: formatDate(asked), due: formatDate(purgeDate(asked)) })}
+      />
+      <Button
+        label={t('purge')}
+        variant="outline"
+        size="small"
+        busy={purge.isPending}
+        onPress={() => void purgeNow()}
+      />
+    </Card>
+  );
+}
+
+export function DeletionsScreen() {
+  const { t } = useTranslation('admin', { keyPrefix: 'deletions' });
+  const requests = useApiPages('listDeletionRequests', { query: {} }, { staleTime: 0 });
+  return (
+    <Screen title={t('title')}>
+      <PagedList
+        query={requests}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <DeletionCard member={item} />}
+        empty={<EmptyState icon="trash-outline" tone="success" title={t('empty')} hint={t('emptyHint')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { DELETION_DAYS, isolate, type ManagedMember, type MemberStanding } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/services/api';
+import { formatDate } from '@/shared/format';
+import { Badge, Card, confirm, IconButton, Row, showMenu, SwitchRow } from '@/shared/ui';
+import { adjustPointsOf } from './adjustPoints';
+import { MemberHeading } from './MemberHeading';
+
+export function ManagedMemberCard({ member }: { member: ManagedMember }) {
+  const { t } = useTranslation(['admin', 'common']);
+  const params = { id: member.id };
+  const name = isolate(member.displayName);
+  const standing = useApiMutation('updateMemberStanding', { invalidates: ['listManagedMembers', 'getMe'] });
+  const deletion = useApiMutation('requestDeletionFor', { invalidates: ['listManagedMembers'] });
+  const change = (body: MemberStanding) => standing.mutate({ params, body });
+
+  async function suspend() {
+    const agreed = await confirm({
+      title: t('reports.confirm.suspendMember.title', { name }),
+      message: t('reports.confirm.suspendMember.message'),
+      confirmLabel: t('reports.suspendMember'),
+      destructive: true,
+    });
+    if (agreed) change({ suspended: true });
+  }
+
+  async function requestDeletion() {
+    const agreed = await confirm({
+      title: t('members.confirmDeletion.title', { name }),
+      message: t('members.confirmDeletion.message', { days: DELETION_DAYS }),
+      confirmLabel: t('members.requestDeletion'),
+      destructive: true,
+    });
+    if (agreed) deletion.mutate({ params });
+  }
+
+  const openMenu = () =>
+    showMenu({
+      title: member.displayName,
+      actions: [
+        {
+          label: t('members.adjustPoints'),
+          icon: 'trophy-outline',
+          onPress: () => void adjustPointsOf(member),
+        },
+        member.suspended
+          ? {
+              label: t('members.reinstate'),
+              icon: 'refresh-outline',
+              onPress: () => change({ suspended: false }),
+            }
+          : member.role !== 'admin' && {
+              label: t('reports.suspendMember'),
+              icon: 'ban-outline',
+              destructive: true,
+              onPress: () => void suspend(),
+            },
+        !member.deletionRequestedAt && {
+          label: t('members.requestDeletion'),
+          icon: 'trash-outline',
+          destructive: true,
+          onPress: () => void requestDeletion(),
+        },
+      ],
+    });
+
+  return (
+    <Card role="group" aria-label={member.displayName}>
+      <MemberHeading
+        member={member}
+        detail={[isolate(member.city), t('members.joined', { date: formatDate(member.createdAt) })]
+          .slice(member.city ? 0 : 1)
+          .join(' · ')}
+        trailing={
+          <IconButton icon="ellipsis-horizontal" label={t('members.actions', { name })} onPress={openMenu} />
+        }
+      />
+      <Row wrap>
+        <Badge label={t('common:points', { count: member.points })} icon="trophy" tone="warning" />
+        {member.role === 'admin' && <Badge label={t('members.admin')} tone="info" />}
+        {member.suspended && <Badge label={t('members.suspended')} tone="danger" />}
+        {member.deletionRequestedAt && <Badge label={t('members.leaving')} tone="danger" />}
+      </Row>
+      <SwitchRow
+        label={t('members.eligible')}
+        value={member.creatorEligible}
+        disabled={standing.isPending}
+        onChange={(creatorEligible) => change({ creatorEligible })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useApiPages } from '@/services/api';
+import { space } from '@/shared/tokens';
+import {
+  Column,
+  EmptyState,
+  PagedList,
+  Screen,
+  SearchField,
+  SegmentedControl,
+  useDebounced,
+} from '@/shared/ui';
+import { ManagedMemberCard } from './ManagedMemberCard';
+
+const FILTERS = ['all', 'creators', 'suspended'] as const;
+
+export function MembersScreen() {
+  const { t } = useTranslation('admin', { keyPrefix: 'members' });
+  const [typed, setTyped] = useState('');
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const query = { q: useDebounced(typed) || undefined, only: filter === 'all' ? undefined : filter };
+  const members = useApiPages('listManagedMembers', { query }, { keepPrevious: true, staleTime: 0 });
+
+  return (
+    <Screen title={t('title')}>
+      <Column style={styles.filters}>
+        <SearchField label={t('search')} value={typed} onChangeText={setTyped} />
+        <SegmentedControl
+          label={t('show')}
+          options={FILTERS.map((value) => ({ value, label: t(`filter.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      </Column>
+      <PagedList
+        query={members}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ManagedMemberCard member={item} />}
+        empty={<EmptyState icon="people-outline" title={t('empty')} hint={t('emptyHint')} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingHorizontal: space.lg, paddingVertical: space.sm } });

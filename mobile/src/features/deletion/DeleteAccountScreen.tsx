@@ -1,0 +1,68 @@
+import { DELETION_DAYS } from '@marketplace/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useApiMutation } from '@/services/api';
+import { Button, Card, Column, confirm, IconDisc, Notice, Row, Screen, Text } from '@/shared/ui';
+import { setMe } from '@/store/session';
+
+const CONSEQUENCES = [
+  ['now', 'eye-off-outline'],
+  ['later', 'trash-outline'],
+  ['kept', 'receipt-outline'],
+] as const;
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation('deletion');
+  const request = useApiMutation('requestDeletion', { onSuccess: setMe, onError: () => undefined });
+  const seeTransactions = { label: t('seeTransactions'), onPress: () => router.push('/transactions') };
+
+  async function ask() {
+    const agreed = await confirm({
+      title: t('confirm.title'),
+      message: t('confirm.message', { days: DELETION_DAYS }),
+      confirmLabel: t('confirm.yes'),
+      icon: 'trash-outline',
+      destructive: true,
+    });
+    if (agreed) request.mutate({});
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      scroll
+      footer={
+        <>
+          {request.error && (
+            <Notice
+              tone="danger"
+              message={request.error.message}
+              action={request.error.status === 409 ? seeTransactions : undefined}
+            />
+          )}
+          <Button label={t('request')} variant="danger" busy={request.isPending} onPress={() => void ask()} />
+        </>
+      }
+    >
+      <Column>
+        {CONSEQUENCES.map(([when, icon]) => (
+          <Card key={when}>
+            <Row gap="md" style={styles.row}>
+              <IconDisc icon={icon} tone="neutral" />
+              <Column gap="xxs" style={styles.words}>
+                <Text variant="bodyStrong">{t(`${when}.title`, { days: DELETION_DAYS })}</Text>
+                <Text tone="secondary">{t(`${when}.text`)}</Text>
+              </Column>
+            </Row>
+          </Card>
+        ))}
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  words: { flex: 1 },
+});
