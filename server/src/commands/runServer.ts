@@ -6,7 +6,12 @@ const SHUTDOWN_LIMIT_MS = 20_000;
 /** Room for every socket to come back at once after a restart. */
 const BACKLOG = 8192;
 
-async function listen({ app, ctx: { config } }: Server): Promise<string> {
+async function listen({ app, ctx }: Server): Promise<string> {
+  const { config } = ctx;
+  if (config.DEMO_DATA) {
+    const { seedDemoCommunity } = await import('../demo/seed');
+    await seedDemoCommunity(ctx, () => console.log('Making the demo community. This happens once.'));
+  }
   return app
     .listen({ host: config.HOST, port: config.PORT, backlog: BACKLOG })
     .catch((error: NodeJS.ErrnoException) => {
