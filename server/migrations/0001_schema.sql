@@ -375,6 +375,10 @@ CREATE INDEX "tags_shared" ON "tags" USING btree ("kind","members") WHERE member
 CREATE INDEX "users_by_term" ON "users" USING gin ("search_terms") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "users_newest" ON "users" USING btree ("created_at","id","lat","lng") WHERE "users"."visible" and "users"."discoverable";--> statement-breakpoint
 CREATE INDEX "users_by_place" ON "users" USING btree ("lat","lng","created_at","id") WHERE "users"."visible" and "users"."discoverable";--> statement-breakpoint
+CREATE INDEX "users_joined" ON "users" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "users_creators" ON "users" USING btree ("created_at","id") WHERE "users"."creator_eligible";--> statement-breakpoint
+CREATE INDEX "users_suspended" ON "users" USING btree ("created_at","id") WHERE "users"."suspended_at" is not null;--> statement-breakpoint
+CREATE INDEX "users_awaiting_purge" ON "users" USING btree ("deletion_requested_at","id") WHERE "users"."deletion_requested_at" is not null and "users"."purged_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_reporter_id_target_id_index" ON "reports" USING btree ("reporter_id","target_id");--> statement-breakpoint
 CREATE INDEX "reports_at_id_index" ON "reports" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "reports_subject_id_index" ON "reports" USING btree ("subject_id");--> statement-breakpoint

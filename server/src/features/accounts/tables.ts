@@ -58,6 +58,16 @@ export const users = pgTable(
       index('users_by_term').using('gin', table.searchTerms).with({ fastupdate: false }),
       index('users_newest').on(table.createdAt, table.id, table.lat, table.lng).where(inDiscover),
       index('users_by_place').on(table.lat, table.lng, table.createdAt, table.id).where(inDiscover),
+      index('users_joined').on(table.createdAt, table.id),
+      index('users_creators')
+        .on(table.createdAt, table.id)
+        .where(sql`${table.creatorEligible}`),
+      index('users_suspended')
+        .on(table.createdAt, table.id)
+        .where(sql`${table.suspendedAt} is not null`),
+      index('users_awaiting_purge')
+        .on(table.deletionRequestedAt, table.id)
+        .where(sql`${table.deletionRequestedAt} is not null and ${table.purgedAt} is null`),
     ];
   },
 );
