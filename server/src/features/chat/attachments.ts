@@ -4,7 +4,7 @@ import { listings } from '../market';
 
 const notAttachable = reason(404, 'not_found', {
   en: 'This listing is no longer available',
-  es: 'Este anuncio ya no está disponible',
+  es: 'Esta publicación ya no está disponible',
 });
 
 /** Two members talk only about a listing that one of them owns. */

@@ -1,5 +1,5 @@
-import { and, eq, inArray, isNotNull, ne } from 'drizzle-orm';
-import { photos, type Context } from '../../platform';
+import { and, eq, inArray, ne } from 'drizzle-orm';
+import type { Context } from '../../platform';
 import { takesPart } from './access';
 import { conversations, messages } from './tables';
 
@@ -17,12 +17,6 @@ export async function eraseMessagesOf(ctx: Context, memberId: string): Promise<v
     .where(inArray(conversations.id, theirs));
 
   const sent = eq(messages.senderId, memberId);
-  // A private picture is used only by its owner's messages, so none of its uses is left.
-  const pictures = ctx.db
-    .select({ id: messages.photoId })
-    .from(messages)
-    .where(and(sent, isNotNull(messages.photoId)));
-  await ctx.db.update(photos).set({ uses: 0 }).where(inArray(photos.id, pictures));
   await ctx.db.delete(messages).where(and(sent, ne(messages.kind, 'paymentRequest')));
   await ctx.db.update(messages).set({ body: '' }).where(sent);
 }
