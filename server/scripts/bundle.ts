@@ -5,7 +5,7 @@ import { build } from 'esbuild';
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as { dependencies: object };
 
 await build({
-  entryPoints: ['server/src/cli.ts'],
+  entryPoints: { cli: 'server/src/cli.ts', heicWorker: 'server/src/platform/photos/heicWorker.js' },
   outdir: 'server/dist',
   bundle: true,
   splitting: true,

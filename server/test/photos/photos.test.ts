@@ -137,6 +137,13 @@ describe('refusing', () => {
     await expectUprightCorner(await member.upload(HEIC));
   });
 
+  test('a HEIC that lacks data which its decoder would not miss', async () => {
+    const cut = Buffer.from(HEIC);
+    const sizeAt = cut.indexOf('mdat') - 4;
+    cut.writeUInt32BE(cut.readUInt32BE(sizeAt) * 2, sizeAt);
+    await expectRefusal(cut, 400, /incomplete/);
+  });
+
   test('too many bytes, too many pixels, or none', async () => {
     await expectRefusal(Buffer.alloc(MAX_PHOTO_BYTES + 1), 413, /25 MB/);
     await expectRefusal(Buffer.alloc(MAX_PHOTO_BYTES * 1.5), 413, /25 MB/);
