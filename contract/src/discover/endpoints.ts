@@ -1,1 +1,41 @@
-export const discoverEndpoints = {};
+import { z } from 'zod';
+import { memberSummary } from '../accounts';
+import { endpoint, idParams, pageOf, pageQuery, photo, radiusKm, searchText } from '../core';
+
+/** A member as Discover lists them. Of their place, others learn only the city and a rounded distance. */
+const personCard = memberSummary.extend({
+  profession: z.string(),
+  interests: z.array(z.string()),
+  city: z.string(),
+  points: z.number(),
+  distanceKm: z.number().nullable(),
+});
+export type PersonCard = z.output<typeof personCard>;
+
+const person = personCard.extend({ bio: z.string(), photo: photo.nullable() });
+export type Person = z.output<typeof person>;
+
+const peopleQuery = pageQuery.extend({
+  q: searchText.optional(),
+  profession: searchText.optional(),
+  interest: searchText.optional(),
+  km: radiusKm.optional(),
+});
+export type PeopleQuery = z.output<typeof peopleQuery>;
+
+export const discoverEndpoints = {
+  listPeople: endpoint({
+    method: 'GET',
+    path: '/people',
+    summary: 'Other members who are in Discover, newest first',
+    query: peopleQuery,
+    response: pageOf(personCard),
+  }),
+  getPerson: endpoint({
+    method: 'GET',
+    path: '/people/:id',
+    summary: "A member's public profile, whether or not they are in Discover",
+    params: idParams,
+    response: person,
+  }),
+};

@@ -48,6 +48,10 @@ export const refusals = {
     en: "The request couldn't be read",
     es: 'No se pudo leer la solicitud',
   }),
+  noPlace: reason(400, 'no_place', {
+    en: 'To filter by distance, share your location or choose a city in your profile',
+    es: 'Para filtrar por distancia, comparte tu ubicación o elige una ciudad en tu perfil',
+  }),
   signedOut: reason(401, 'signed_out', { en: 'Sign in to continue', es: 'Inicia sesión para continuar' }),
   adminsOnly: reason(403, 'admins_only', {
     en: 'Only admins can do this',

@@ -17,12 +17,12 @@ import {
   escapeLike,
   readCursor,
   Refusal,
+  refusals,
   toPage,
   type Context,
 } from '../../platform';
 import { users } from '../accounts';
 import { lookUp, mayGiveUp, walk, type Shape } from './marketQuery';
-import { marketRefusals } from './refusals';
 import { listings } from './tables';
 import { cardColumns, toCard } from './views';
 
@@ -45,7 +45,7 @@ const searchPatterns = (typed: string) =>
     .map((word) => `%${SHORT_WORD.test(word) ? ' ' : ''}${escapeLike(word)}%`);
 
 function areaOf(near: Geo | null, km: number) {
-  if (!near) throw new Refusal(marketRefusals.noPlace, 'km');
+  if (!near) throw new Refusal(refusals.noPlace, 'km');
   return areaAround(near, km);
 }
 

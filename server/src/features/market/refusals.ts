@@ -5,10 +5,6 @@ export const marketRefusals = {
     en: 'This listing is no longer available',
     es: 'Esta publicación ya no está disponible',
   }),
-  noPlace: reason(400, 'no_place', {
-    en: 'To filter by distance, share your location or choose a city in your profile',
-    es: 'Para filtrar por distancia, comparte tu ubicación o elige una ciudad en tu perfil',
-  }),
   billingOff: reason(409, 'billing_not_set_up', {
     en: "Promotion isn't set up on this server yet",
     es: 'La promoción aún no está configurada en este servidor',

@@ -1,0 +1,127 @@
+import {
+  cleanTag,
+  id,
+  shownDistanceKm,
+  type Geo,
+  type Page,
+  type PeopleQuery,
+  type Person,
+  type PersonCard,
+} from '@marketplace/contract';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import {
+  areaAround,
+  cursorMoment,
+  found,
+  photos,
+  readCursor,
+  reason,
+  Refusal,
+  refusals,
+  toPage,
+  toPhoto,
+  withinKm,
+  type Context,
+} from '../../platform';
+import { geoOf, matchesMember, notBlocked, summaryColumns, toSummary, users, type User } from '../accounts';
+
+// One answer for hidden, deleted and blocked, so that it does not tell which.
+const unavailable = reason(404, 'not_found', {
+  en: "This profile isn't available",
+  es: 'Este perfil no está disponible',
+});
+
+const cardColumns = {
+  ...summaryColumns(users),
+  profession: users.profession,
+  interests: users.interests,
+  city: users.city,
+  points: users.points,
+  lat: users.lat,
+  lng: users.lng,
+};
+
+const toCard = (row: Pick<User, keyof typeof cardColumns>, near: Geo | null): PersonCard => ({
+  ...toSummary(row),
+  profession: row.profession,
+  interests: row.interests,
+  city: row.city,
+  points: row.points,
+  distanceKm: shownDistanceKm(near, geoOf(row)),
+});
+
+const peopleKey = z.tuple([cursorMoment, id]);
+
+const NEWEST_FIRST = sql`created_at desc, id desc`;
+const RECENT_MEMBERS = 1000;
+
+const readCards = (ctx: Context, members: SQL, count: number) =>
+  ctx.db
+    .select({ ...cardColumns, createdAt: users.createdAt })
+    .from(users)
+    .where(sql`id = any (array(select id from ${members} order by ${NEWEST_FIRST} limit ${count}))`)
+    .orderBy(NEWEST_FIRST);
+
+/**
+ * A common filter fills its page from the most recent members. A rare one does not, and then the indexes on
+ * words and place have few matches to sort. The planner cannot tell which a word's start or an area will be.
+ */
+async function findCards(ctx: Context, listed: SQL | undefined, matches: SQL | undefined, count: number) {
+  const recent = sql`(select * from users where ${listed} order by ${NEWEST_FIRST} limit ${RECENT_MEMBERS}) users`;
+  const cards = await readCards(ctx, sql`${recent} where ${matches}`, count);
+  if (cards.length === count) return cards;
+  // `offset 0` keeps the planner from walking every member by age instead.
+  return readCards(
+    ctx,
+    sql`(select id, created_at from users where ${listed} and ${matches} offset 0) users`,
+    count,
+  );
+}
+
+export async function listPeople(
+  ctx: Context,
+  viewerId: string,
+  { cursor, limit, km, q, profession, interest = '' }: PeopleQuery,
+  near: Geo | null,
+): Promise<Page<PersonCard>> {
+  if (km && !near) throw new Refusal(refusals.noPlace, 'km');
+  const after = readCursor(cursor, peopleKey);
+  const listed = and(
+    users.visible,
+    users.discoverable,
+    after && sql`(created_at, id) < (${after[0].toISOString()}, ${after[1]})`,
+  );
+  const matches = and(
+    ne(users.id, viewerId),
+    notBlocked(viewerId, users.id),
+    matchesMember({ q, profession, interest: cleanTag(interest) }),
+    km && near ? withinKm(users, areaAround(near, km)) : undefined,
+  );
+  const rows = await findCards(ctx, listed, matches, limit + 1);
+  return toPage(
+    rows,
+    limit,
+    (row) => [row.createdAt.getTime(), row.id],
+    (row) => toCard(row, near),
+  );
+}
+
+export async function readPerson(
+  ctx: Context,
+  viewerId: string,
+  memberId: string,
+  near: Geo | null,
+): Promise<Person> {
+  const [row] = await ctx.db
+    .select({ ...cardColumns, bio: users.bio, photo: photos })
+    .from(users)
+    .leftJoin(photos, eq(photos.id, users.photoId))
+    .where(and(eq(users.id, memberId), users.visible, notBlocked(viewerId, users.id)));
+  const member = found(row, unavailable);
+  return {
+    ...toCard(member, memberId === viewerId ? null : near),
+    bio: member.bio,
+    photo: member.photo && toPhoto(member.photo),
+  };
+}
