@@ -1,9 +1,7 @@
 import { z } from 'zod';
-import { endpoint, id, idParams, pageOf } from '../core';
+import { endpoint, idParams, pageOf } from '../core';
 import { adAdminEndpoints } from './adminEndpoints';
-import { AD_REPORT_REASONS, adEvent, MAX_AD_EVENTS_PER_CALL, MAX_ADS_PER_CALL, servedAd } from './serving';
-
-const filter = z.string().max(40).optional();
+import { AD_REPORT_REASONS, adEvent, adSlotQuery, MAX_AD_EVENTS_PER_CALL, servedAd } from './serving';
 
 export const adEndpoints = {
   ...adAdminEndpoints,
@@ -11,12 +9,7 @@ export const adEndpoints = {
     method: 'GET',
     path: '/ads',
     summary: 'Banners for the next slots in Market, one per slot. `after` is the ad in the slot before',
-    query: z.object({
-      count: z.coerce.number<number>().int().min(1).max(MAX_ADS_PER_CALL).default(1),
-      category: filter,
-      type: filter,
-      after: id.optional(),
-    }),
+    query: adSlotQuery,
     response: pageOf(servedAd),
   }),
   sendAdEvents: endpoint({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, instant } from '../core';
+import { CATEGORIES, LISTING_TYPES } from '../market';
 
 /** A banner follows every tenth listing. */
 export const LISTINGS_PER_AD = 10;
@@ -13,10 +14,25 @@ export const AD_TOKEN_LIFE_MS = 24 * 60 * 60 * 1000;
 export const AD_REPORT_REASONS = ['misleading', 'offensive', 'scam', 'broken', 'other'] as const;
 export type AdReportReason = (typeof AD_REPORT_REASONS)[number];
 
+export const adSlotQuery = z.object({
+  count: z.coerce.number<number>().int().min(1).max(MAX_ADS_PER_CALL).default(1),
+  category: z.enum(CATEGORIES).optional(),
+  type: z.enum(LISTING_TYPES).optional(),
+  after: id.optional(),
+  held: z
+    .string()
+    .max(1000)
+    .transform((ids) => ids.split(','))
+    .pipe(z.array(id).max(MAX_ADS_PER_CALL))
+    .describe("Ads in the caller's other slots whose views are still to be sent, joined by commas")
+    .optional(),
+});
+export type AdSlotQuery = z.output<typeof adSlotQuery>;
+
 /** What made this member fit the ad. An ad with no reasons is shown to everyone. */
 export const adReason = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('category'), category: z.string() }),
-  z.object({ kind: z.literal('listingType'), listingType: z.string() }),
+  z.object({ kind: z.literal('category'), category: z.enum(CATEGORIES) }),
+  z.object({ kind: z.literal('listingType'), listingType: z.enum(LISTING_TYPES) }),
   z.object({ kind: z.literal('place'), city: z.string(), km: z.number() }),
   z.object({ kind: z.literal('interests'), interests: z.array(z.string()) }),
 ]);

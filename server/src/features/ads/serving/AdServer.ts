@@ -1,4 +1,4 @@
-import { starterInterestKeys, type Geo, type ServedAd } from '@marketplace/contract';
+import { starterInterestKeys, type AdSlotQuery, type Geo, type ServedAd } from '@marketplace/contract';
 import { photoUrl, type Context, type Viewer } from '../../../platform';
 import { servedTally } from '../counting/served';
 import type { SlotTokens } from '../counting/tokens';
@@ -7,13 +7,6 @@ import { AdPool, type PooledAd } from './pool';
 import { evenSequence, pickAd } from './rotation';
 import { fits, reasonsFor, type Audience } from './targeting';
 import { closedTo } from './targets';
-
-interface SlotRequest {
-  count: number;
-  category?: string;
-  type?: string;
-  after?: string;
-}
 
 /** After this many rounds that drew a closed target, all targets are checked in one query. */
 const NARROW_CHECKS = 2;
@@ -31,7 +24,7 @@ export class AdServer {
     this.nextFirstSlot = evenSequence(random());
   }
 
-  async serve(viewer: Viewer, near: Geo | null, request: SlotRequest): Promise<ServedAd[]> {
+  async serve(viewer: Viewer, near: Geo | null, request: AdSlotQuery): Promise<ServedAd[]> {
     const audience: Audience = {
       category: request.category,
       listingType: request.type,
@@ -58,8 +51,8 @@ export class AdServer {
     }));
   }
 
-  private async fillSlots(memberId: string, fitting: PooledAd[], { count, after }: SlotRequest) {
-    const allowance = await readAllowance(this.ctx, memberId);
+  private async fillSlots(memberId: string, fitting: PooledAd[], { count, after, held }: AdSlotQuery) {
+    const allowance = await readAllowance(this.ctx, memberId, held);
     let open = fitting.filter((ad) => allowance(ad) > 0);
     const slots: PooledAd[] = [];
     const checked = new Set<string>();

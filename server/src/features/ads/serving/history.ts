@@ -19,16 +19,17 @@ const history = preparedQuery('ad_history', (db) => {
 });
 
 /** Gives how many more times today an ad may be shown to the member: none once hidden or reported. */
-export async function readAllowance(ctx: Context, memberId: string): Promise<(ad: PooledAd) => number> {
+export async function readAllowance(ctx: Context, memberId: string, held: string[] = []) {
   const turnedDown = new Set<string>();
   const viewedOn = new Map<string, string[]>();
   for (const row of await history(ctx.db, {}).execute({ memberId })) {
     if (row.viewedOn === null) turnedDown.add(row.adId);
     else viewedOn.set(row.adId, [...(viewedOn.get(row.adId) ?? []), row.viewedOn]);
   }
-  return ({ id, today, memberDailyCap }) => {
+  return ({ id, today, memberDailyCap }: PooledAd) => {
     if (turnedDown.has(id)) return 0;
     if (memberDailyCap === null) return Infinity;
-    return memberDailyCap - (viewedOn.get(id)?.filter((day) => day === today).length ?? 0);
+    const views = viewedOn.get(id)?.filter((day) => day === today).length ?? 0;
+    return memberDailyCap - views - held.filter((other) => other === id).length;
   };
 }

@@ -1,10 +1,10 @@
-import { haversineKm, type AdReason, type Geo } from '@marketplace/contract';
+import { haversineKm, type AdReason, type Category, type Geo, type ListingType } from '@marketplace/contract';
 import type { AdCampaignRow } from '../tables';
 
 /** What an ad may be chosen by. Interests and place are empty for a member who has turned their use off. */
 export interface Audience {
-  category?: string;
-  listingType?: string;
+  category?: Category;
+  listingType?: ListingType;
   interests: string[];
   place: Geo | null;
 }
