@@ -37,6 +37,7 @@ export { Screen } from './layout/Screen';
 export { Column, Row, Section } from './layout/Section';
 
 export { confirm, Dialog } from './overlays/Dialog';
+export { useCovered } from './overlays/Layer';
 export { Overlays, showToast } from './overlays/Overlays';
 export { present } from './overlays/present';
 export { promptSettings } from './overlays/promptSettings';

@@ -1,5 +1,4 @@
-import type { ServedAd } from '@marketplace/contract';
-import { AD_IMAGE_ASPECT } from '@marketplace/contract';
+import { AD_IMAGE_ASPECT, type ServedAd } from '@marketplace/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,14 +11,16 @@ interface AdBannerProps {
   onError?: () => void;
 }
 
-const TEXT_LINES = 2;
+/** Longer words are set smaller, so that the longest allowed fit the narrowest phone. */
+const SHORT = { upTo: 44, variant: 'strong', lines: 2 } as const;
+const LONG = { variant: 'label', lines: 3 } as const;
 const MAX_TEXT_SCALE = 2;
 const SHADE = [colors.navy, colors.tabBar] as const;
 
 /** Depends on the text size and never on the words, so every banner has one shape. */
 export function useCaptionHeight(): number {
   const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
-  const lines = typography.label.lineHeight + TEXT_LINES * typography.bodyStrong.lineHeight;
+  const lines = typography.label.lineHeight + LONG.lines * typography[LONG.variant].lineHeight;
   return Math.ceil(lines * scale) + space.xs + 2 * space.sm;
 }
 
@@ -27,6 +28,7 @@ export function useCaptionHeight(): number {
 export function AdBanner({ ad, onLoad, onError }: AdBannerProps) {
   const { t } = useTranslation('ads');
   const height = useCaptionHeight();
+  const { variant, lines } = ad.text.length <= SHORT.upTo ? SHORT : LONG;
   return (
     <View style={styles.banner}>
       {ad.imageUrl ? (
@@ -51,7 +53,7 @@ export function AdBanner({ ad, onLoad, onError }: AdBannerProps) {
             {ad.advertiser}
           </Text>
         </View>
-        <Text variant="bodyStrong" tone="onFill" numberOfLines={TEXT_LINES}>
+        <Text variant={variant} tone="onFill" numberOfLines={lines}>
           {ad.text}
         </Text>
       </LinearGradient>

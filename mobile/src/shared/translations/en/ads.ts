@@ -24,8 +24,7 @@ export const ads = {
     place: "You're within {{distance}} of {{city}}.",
     interests: 'Your interests include {{interests}}.',
     privacy: 'Advertisers get totals only, never who saw or tapped an ad.',
-    preference: 'Use my interests and place',
-    preferenceHint: "When this is off you still see ads, chosen only by what you're browsing.",
+    preferences: 'Change ad preferences',
   },
   report: {
     action: 'Report this ad',

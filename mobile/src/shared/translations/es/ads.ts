@@ -23,8 +23,7 @@ export const ads: typeof english = {
     place: 'Estás a {{distance}} o menos de {{city}}.',
     interests: 'Entre tus intereses: {{interests}}.',
     privacy: 'Los anunciantes solo reciben totales, nunca quién vio o tocó un anuncio.',
-    preference: 'Usar mis intereses y mi ubicación',
-    preferenceHint: 'Si lo desactivas, seguirás viendo anuncios, elegidos solo por lo que estés viendo.',
+    preferences: 'Cambiar preferencias de anuncios',
   },
   report: {
     action: 'Denunciar este anuncio',

@@ -14,11 +14,17 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
+import { create } from 'zustand';
 import { colors, space } from '../../tokens';
 
 const ARRIVAL = { duration: 220, easing: Easing.out(Easing.cubic) };
 // react-native-web takes the role off a modal that another one covers, which leaves invalid ARIA behind.
 const ALWAYS_A_DIALOG: object = Platform.OS === 'web' ? { accessibilityRole: 'dialog' } : {};
+
+const useOpenLayers = create(() => 0);
+
+/** Whether a sheet or a dialog lies over the screen. */
+export const useCovered = () => useOpenLayers((count) => count > 0);
 
 interface LayerProps {
   label: string;
@@ -33,6 +39,10 @@ export function Layer({ label, onClose, placement, style, children }: LayerProps
   const insets = useSafeAreaInsets();
   const arrived = useSharedValue(0);
   useEffect(() => arrived.set(withTiming(1, ARRIVAL)), [arrived]);
+  useEffect(() => {
+    useOpenLayers.setState((count) => count + 1);
+    return () => useOpenLayers.setState((count) => count - 1);
+  }, []);
   const rise = placement === 'bottom' ? space.xxxl * 2 : space.lg;
   const fading = useAnimatedStyle(() => ({ opacity: arrived.get() }));
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - arrived.get()) * rise }] }));

@@ -1,0 +1,44 @@
+import { AD_IMAGE_ASPECT } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, space } from '@/shared/tokens';
+import { Button, Icon, Text } from '@/shared/ui';
+import { useCaptionHeight } from './AdBanner';
+
+const ICONS = { hidden: 'eye-off-outline', reported: 'flag-outline', gone: 'time-outline' } as const;
+/** Larger words would not fit the banner's shape. */
+const MAX_TEXT_SCALE = 1.5;
+
+/** Stands where a banner stood, at exactly its height. */
+export function AdNotice({ kind, onUndo }: { kind: keyof typeof ICONS; onUndo?: () => void }) {
+  const { t } = useTranslation('ads');
+  return (
+    <View style={{ paddingBottom: useCaptionHeight() }}>
+      <View style={styles.pictureSpace} />
+      <View style={[StyleSheet.absoluteFill, styles.notice]}>
+        <Icon name={ICONS[kind]} size="lg" tone="secondary" />
+        <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {t(`notice.${kind}.title`)}
+        </Text>
+        <Text variant="small" tone="secondary" align="center" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {t(`notice.${kind}.hint`)}
+        </Text>
+        {onUndo && <Button variant="link" label={t('undo')} onPress={onUndo} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pictureSpace: { width: '100%', aspectRatio: AD_IMAGE_ASPECT },
+  notice: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    borderRadius: radii.xl,
+    borderWidth: sizes.border,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.inset,
+  },
+});

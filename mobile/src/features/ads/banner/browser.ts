@@ -1,0 +1,3 @@
+import { openBrowserAsync } from 'expo-web-browser';
+
+export const openInBrowser = (url: string): Promise<unknown> => openBrowserAsync(url);

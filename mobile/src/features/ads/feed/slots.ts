@@ -1,0 +1,42 @@
+import { LISTINGS_PER_AD } from '@marketplace/contract';
+
+/** Slots count from 1. Each has its row whether or not an ad fills it, so that no listing ever changes index. */
+export type FeedRow<Listing> =
+  { kind: 'listing'; key: string; listing: Listing } | { kind: 'slot'; key: string; slot: number };
+
+export function withSlots<Listing extends { id: string }>(listings: readonly Listing[]): FeedRow<Listing>[] {
+  return listings.flatMap((listing, index): FeedRow<Listing>[] => {
+    const row = { kind: 'listing', key: listing.id, listing } as const;
+    const slot = (index + 1) / LISTINGS_PER_AD;
+    return Number.isInteger(slot) ? [row, { kind: 'slot', key: `slot-${slot}`, slot }] : [row];
+  });
+}
+
+export const slotCount = (listings: number) => Math.floor(listings / LISTINGS_PER_AD);
+export const rowOfSlot = (slot: number) => slot * (LISTINGS_PER_AD + 1) - 1;
+
+/** A vertical stretch of the list's content. */
+export interface Span {
+  top: number;
+  bottom: number;
+}
+
+/** Where the slots lie in relation to the screen. */
+export interface Position {
+  /** It and all later slots can change height without moving anything in sight. */
+  firstBelow: number;
+  /** The slots of which at least half is on screen. */
+  inView: number[];
+}
+
+/** A fling covers about this much between a decision and its frame. */
+const SAFETY_MARGIN = 120;
+
+/** `banners` holds each slot's span, in order. An empty slot has no height. */
+export function locateSlots(banners: Span[], screen: Span): Position {
+  const inView = banners.flatMap(({ top, bottom }, index) => {
+    const shown = Math.min(bottom, screen.bottom) - Math.max(top, screen.top);
+    return bottom > top && shown >= (bottom - top) / 2 ? [index + 1] : [];
+  });
+  return { inView, firstBelow: 1 + banners.filter(({ top }) => top < screen.bottom + SAFETY_MARGIN).length };
+}

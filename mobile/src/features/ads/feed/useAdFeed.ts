@@ -1,0 +1,75 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useOnline } from '@/store/connection';
+import { useMe } from '@/store/session';
+import { SLOT_PADDING } from '../banner/AdSlot';
+import { useInFront } from '../counting/useInFront';
+import { AdFeed, type Demand } from './AdFeed';
+import { type FeedRow, locateSlots, rowOfSlot, slotCount, type Span, withSlots } from './slots';
+
+interface FeedSource<Listing> {
+  listings: { items: Listing[]; hasNextPage: boolean; isPlaceholderData: boolean };
+  /** A new object starts the list again from its top. */
+  filters: Pick<Demand, 'category' | 'type'>;
+  near: Demand['near'];
+}
+
+/** Puts slots among a FlashList's listings and follows where they lie. FlashList's own viewability is too coarse. */
+export function useAdFeed<Listing extends { id: string }>({ listings, filters, near }: FeedSource<Listing>) {
+  const [feed] = useState(() => new AdFeed());
+  const list = useRef<FlashListRef<FeedRow<Listing>>>(null);
+  const screen = useRef({ offset: 0, height: 0 });
+  const rows = useMemo(() => withSlots(listings.items), [listings.items]);
+  const focused = useIsFocused();
+  const [inFront, online] = [useInFront(), useOnline()];
+  const { personalisedAds } = useMe();
+
+  const locate = useCallback(() => {
+    const banners: Span[] = [];
+    for (let row; (row = list.current?.getLayout(rowOfSlot(banners.length + 1)));) {
+      banners.push({ top: row.y + SLOT_PADDING, bottom: row.y + row.height - SLOT_PADDING });
+    }
+    const top = screen.current.offset - (list.current?.getFirstItemOffset() ?? 0);
+    return locateSlots(banners, { top, bottom: top + screen.current.height });
+  }, []);
+
+  function follow(change?: Partial<typeof screen.current>) {
+    Object.assign(screen.current, change);
+    // A hidden tab has no true layout.
+    if (focused && screen.current.height > 0) feed.moveTo(locate());
+  }
+
+  const slots = slotCount(listings.items.length) + Number(listings.hasNextPage);
+  const lastSlot = focused && inFront && online && !listings.isPlaceholderData ? slots : 0;
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    screen.current.offset = 0;
+    feed.restart(locate());
+  }, [feed, filters, locate]);
+
+  useEffect(() => feed.chooseAgain(), [feed, personalisedAds]);
+
+  // The clean-up runs before the effects above, so that they never fetch for the filters before.
+  useEffect(() => {
+    feed.want({ category: filters.category, type: filters.type, near, lastSlot });
+    return () => feed.want({ near: null, lastSlot: 0 });
+  }, [feed, filters, near, lastSlot]);
+
+  return {
+    feed,
+    /** Call when the member pulls to refresh. */
+    restart: () => feed.restart(locate()),
+    /** For the view that the list fills. */
+    onLayout: ({ nativeEvent }: LayoutChangeEvent) => follow({ height: nativeEvent.layout.height }),
+    listProps: {
+      ref: list,
+      data: rows,
+      onCommitLayoutEffect: () => follow(),
+      onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+        follow({ offset: nativeEvent.contentOffset.y }),
+    },
+  };
+}
