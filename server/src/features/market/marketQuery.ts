@@ -27,7 +27,7 @@ export interface Shape {
 
 // A word is tested on the row itself, and every other filter inside the index.
 const STRETCH_WITH_WORDS = 8_000;
-const STRETCH = 50_000;
+const STRETCH = 25_000;
 
 const value = sql.placeholder;
 
