@@ -3,7 +3,7 @@ import { memberSummary } from '../accounts';
 import { endpoint, id, idParams, instant, pageOf, pageQuery, typedText } from '../core';
 import { ESCROW_ACTORS, ESCROW_STATES, type EscrowState } from './process';
 
-export const ESCROW_DESCRIPTION = { max: 500, multiline: true };
+export const ESCROW_DESCRIPTION = { max: 500 };
 export const DISPUTE_TEXT = { min: 1, max: 1000, multiline: true };
 
 export const escrowEvent = z.object({ state: z.enum(ESCROW_STATES), at: instant, by: z.enum(ESCROW_ACTORS) });

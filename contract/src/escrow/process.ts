@@ -1,3 +1,5 @@
+import type { ListingStatus } from '../market';
+
 export const ESCROW_STATES = [
   'requested',
   'funded',
@@ -63,6 +65,9 @@ export function partyOf(
   if (escrow.buyerId === memberId) return 'buyer';
   return escrow.sellerId === memberId ? 'seller' : undefined;
 }
+
+/** A paused listing counts, since a seller may pause it to keep it for one buyer. */
+export const isForSale = (status: ListingStatus) => status === 'active' || status === 'paused';
 
 export const FEE_PERCENT = 3;
 

@@ -3,6 +3,7 @@ import {
   ESCROW_PROCESS,
   escrowFee,
   findEscrowStep,
+  isForSale,
   partyOf,
   type DisputeResolution,
   type PartyAction,
@@ -24,12 +25,11 @@ import {
   type Details,
 } from './transitions';
 
-/** A paused listing counts, since a seller may pause it to keep it for this buyer. */
 async function listingForSale(ctx: Context, listingId: string, sellerId: string) {
   const [row] = await ctx.db.select().from(listings).where(eq(listings.id, listingId));
   const listing = found(row?.status === 'deleted' ? null : row);
   if (listing.ownerId !== sellerId) throw new Refusal(notYourListing, 'listingId');
-  if (listing.status === 'sold') throw new Refusal(listingSold, 'listingId');
+  if (!isForSale(listing.status)) throw new Refusal(listingSold, 'listingId');
   return listing;
 }
 

@@ -1,0 +1,101 @@
+import { partyActions, partyOf, type Escrow, type EscrowParty } from '@marketplace/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useApiQuery } from '@/services/api';
+import { formatDateTime, formatPrice } from '@/shared/format';
+import { space } from '@/shared/tokens';
+import { Card, Divider, IconButton, IconDisc, Notice, QueryView, Screen, Text } from '@/shared/ui';
+import { useMe } from '@/store/session';
+import { Breakdown } from './Breakdown';
+import { EscrowActions } from './EscrowActions';
+import { DisputeWords, PartyRow, Subject } from './parts';
+import { STATE_LOOKS } from './StateBadge';
+import { Timeline } from './Timeline';
+
+const REFERENCE_LENGTH = 8;
+
+interface ViewProps {
+  escrow: Escrow;
+  party: EscrowParty;
+}
+
+function StatusCard({ escrow: { state, deadline, amount, currency }, party }: ViewProps) {
+  const { t } = useTranslation('escrow');
+  return (
+    <Card aria-live="polite" style={styles.status}>
+      <IconDisc {...STATE_LOOKS[state]} size="md" />
+      <Text variant="subheading" align="center">
+        {t(`states.${state}`)}
+      </Text>
+      <Text variant="title" heading={false} tone="primary" align="center">
+        {formatPrice(amount, currency)}
+      </Text>
+      <Text tone="secondary" align="center">
+        {t(`status.${party}.${state}`)}
+      </Text>
+      {deadline && (state === 'requested' || state === 'delivered') && (
+        <Text variant="label" tone="warning" align="center">
+          {t(`deadline.${state}`, { when: formatDateTime(deadline) })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function Details({ escrow, party }: ViewProps) {
+  const { t } = useTranslation('escrow');
+  const { refundOwed, currency, disputeReason, resolutionNote } = escrow;
+  return (
+    <>
+      <StatusCard escrow={escrow} party={party} />
+      {refundOwed > 0 && <Notice tone="warning" message={t('refundOwed', { amount: formatPrice(refundOwed, currency) })} />}
+      {disputeReason || resolutionNote ? (
+        <Card>
+          <DisputeWords escrow={escrow} />
+        </Card>
+      ) : null}
+      <Card>
+        <Subject escrow={escrow} />
+        <Breakdown {...escrow} forSeller={party === 'seller'} />
+        <Divider />
+        <PartyRow escrow={escrow} party={party === 'buyer' ? 'seller' : 'buyer'}>
+          <IconButton
+            icon="chatbubble-outline"
+            label={t('openChat')}
+            onPress={() => router.dismissTo(`/chat/${escrow.conversationId}`)}
+          />
+        </PartyRow>
+      </Card>
+      <Card>
+        <Text variant="strong" heading={2}>
+          {t('timeline')}
+        </Text>
+        <Timeline state={escrow.state} events={escrow.events} />
+      </Card>
+    </>
+  );
+}
+
+export function EscrowScreen() {
+  const { t } = useTranslation('escrow');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id: ownId } = useMe();
+  const query = useApiQuery('getEscrow', { params: { id } }, { staleTime: 0 });
+  const escrow = query.data;
+  const party = escrow && partyOf(escrow, ownId);
+
+  return (
+    <Screen
+      scroll
+      title={t('title')}
+      subtitle={escrow && t('reference', { reference: escrow.id.slice(0, REFERENCE_LENGTH).toUpperCase() })}
+      onRefresh={query.refetch}
+      footer={party && partyActions(escrow.state, party).length > 0 && <EscrowActions escrow={escrow} party={party} />}
+    >
+      <QueryView query={query}>{(loaded) => party && <Details escrow={loaded} party={party} />}</QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ status: { alignItems: 'center', gap: space.sm } });

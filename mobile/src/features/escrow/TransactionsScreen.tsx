@@ -1,0 +1,56 @@
+import { isolate, type Escrow } from '@marketplace/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useApiPages } from '@/services/api';
+import { formatDate, formatPrice, memberName } from '@/shared/format';
+import { Avatar, Card, Column, EmptyState, PagedList, Row, Screen, Text } from '@/shared/ui';
+import { useMe } from '@/store/session';
+import { StateBadge } from './StateBadge';
+
+function TransactionRow({ escrow }: { escrow: Escrow }) {
+  const { t } = useTranslation('escrow');
+  const buying = escrow.buyerId === useMe().id;
+  const other = buying ? escrow.seller : escrow.buyer;
+  const who = t(buying ? 'transactions.buying' : 'transactions.selling', { name: isolate(memberName(other)) });
+
+  return (
+    <Card onPress={() => router.push(`/escrow/${escrow.id}`)}>
+      <Row gap="md">
+        <Avatar member={other} />
+        <Column gap="xxs" style={styles.fill}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {escrow.title || t('untitled')}
+          </Text>
+          <Text variant="small" tone="secondary">
+            {who} · {formatDate(escrow.createdAt)}
+          </Text>
+          <Row wrap style={styles.spread}>
+            <Text variant="price" tone="primary">
+              {formatPrice(escrow.amount, escrow.currency)}
+            </Text>
+            <StateBadge state={escrow.state} />
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function TransactionsScreen() {
+  const { t } = useTranslation('escrow', { keyPrefix: 'transactions' });
+  const escrows = useApiPages('listEscrows', { query: {} });
+  const browse = { label: t('browse'), onPress: () => router.dismissTo('/market') };
+  return (
+    <Screen title={t('title')}>
+      <PagedList
+        query={escrows}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <TransactionRow escrow={item} />}
+        empty={<EmptyState icon="receipt-outline" title={t('empty')} hint={t('emptyHint')} action={browse} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, spread: { justifyContent: 'space-between' } });

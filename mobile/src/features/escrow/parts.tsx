@@ -1,0 +1,52 @@
+import type { Escrow, EscrowParty } from '@marketplace/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { memberName } from '@/shared/format';
+import { Avatar, Column, Row, Text } from '@/shared/ui';
+
+export function PartyRow({ escrow, party, children }: { escrow: Escrow; party: EscrowParty; children?: ReactNode }) {
+  const { t } = useTranslation('escrow');
+  return (
+    <Row gap="md">
+      <Avatar member={escrow[party]} />
+      <View accessible style={styles.fill}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {memberName(escrow[party])}
+        </Text>
+        <Text variant="small" tone="secondary">
+          {t(party)}
+        </Text>
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+/** What is being paid for. */
+export function Subject({ escrow }: { escrow: Escrow }) {
+  const { t } = useTranslation('escrow');
+  return (
+    <Column gap="xxs">
+      <Text variant="strong">{escrow.title || t('untitled')}</Text>
+      {escrow.description ? <Text tone="secondary">{escrow.description}</Text> : null}
+    </Column>
+  );
+}
+
+/** The buyer's reason and the admin's note, where there are any. */
+export function DisputeWords({ escrow }: { escrow: Escrow }) {
+  const { t } = useTranslation('escrow');
+  return (['disputeReason', 'resolutionNote'] as const)
+    .filter((name) => escrow[name])
+    .map((name) => (
+      <Column key={name} gap="xxs">
+        <Text variant="label" tone="secondary">
+          {t(name)}
+        </Text>
+        <Text>{escrow[name]}</Text>
+      </Column>
+    ));
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,65 @@
+import { DISPUTE_TEXT, findEscrowStep, type Escrow, type EscrowParty, type PartyAction, type PaymentResult } from '@marketplace/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { call, toastError } from '@/services/api';
+import { startPayment } from '@/services/payment';
+import { formatPrice } from '@/shared/format';
+import { confirm, haptic, promptText } from '@/shared/ui';
+import { refreshEscrow, showEscrow } from './EscrowUpdates';
+
+/** Asks what each action needs to ask, and sends it at once or not at all. */
+export function useEscrowActions(escrow: Escrow, party: EscrowParty) {
+  const { t } = useTranslation(['escrow', 'common']);
+  const [payment, setPayment] = useState<PaymentResult>();
+  const params = { id: escrow.id };
+
+  async function pay() {
+    setPayment(undefined);
+    setPayment(await startPayment(escrow.id));
+  }
+
+  const dispute = () =>
+    promptText({
+      title: t('dispute.title'),
+      message: t('dispute.message'),
+      label: t('dispute.label'),
+      submitLabel: t('dispute.submit'),
+      limits: DISPUTE_TEXT,
+      onSubmit: (reason) => call('disputeEscrow', { params, body: { reason } }).then(showEscrow),
+    });
+
+  async function confirmAndSend(action: 'deliver' | 'release' | 'cancel') {
+    const question = findEscrowStep(escrow.state, action, party)?.next === 'refunded' ? 'refund' : action;
+    const agreed = await confirm({
+      title: t(`questions.${question}.title`, { amount: formatPrice(escrow.amount, escrow.currency) }),
+      message: t(`questions.${question}.message`),
+      confirmLabel: t(`questions.${question}.yes`),
+      cancelLabel: t('common:notNow'),
+      destructive: action === 'cancel',
+    });
+    if (!agreed) return;
+    showEscrow(await call(`${action}Escrow`, { params }));
+    haptic('success');
+  }
+
+  const { mutate, isPending, variables } = useMutation({
+    async mutationFn(action: PartyAction) {
+      if (action === 'pay') await pay();
+      else if (action === 'dispute') await dispute();
+      else await confirmAndSend(action);
+    },
+    onError(error) {
+      toastError(error);
+      // The usual cause is that the escrow has moved on.
+      refreshEscrow(escrow.id);
+    },
+  });
+
+  return {
+    act: mutate,
+    running: isPending ? variables : undefined,
+    /** How the last payment ended, while the escrow is not yet funded. */
+    payment: escrow.state === 'requested' ? payment : undefined,
+  };
+}
