@@ -17,6 +17,7 @@ export const DEFAULT_POINT_VALUES = {
 };
 export type PointValues = typeof DEFAULT_POINT_VALUES;
 export type Deed = keyof PointValues;
+export const DEEDS = Object.keys(DEFAULT_POINT_VALUES) as Deed[];
 
 export const REWARDED_LISTINGS_PER_DAY = 5;
 export const MAX_POINT_VALUE = 10_000;

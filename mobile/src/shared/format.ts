@@ -36,3 +36,7 @@ export function formatDistance(km: number, unit: 'km' | 'mi'): string {
   const length = Math.max(1, Math.round(unit === 'mi' ? km / KM_PER_MILE : km));
   return `${formatNumber(length)}\u00a0${unit}`;
 }
+
+/** A deleted member has no name. */
+export const memberName = ({ displayName }: { displayName: string }) =>
+  displayName || i18n.t('deletedMember');

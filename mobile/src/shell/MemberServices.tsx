@@ -1,3 +1,4 @@
+import { EscrowUpdates } from '@/features/escrow';
 import { PurchaseDelivery } from '@/features/market';
 
 /** Features' background parts. They draw nothing, and run only while a set-up member is signed in. */
@@ -5,6 +6,7 @@ export function MemberServices() {
   return (
     <>
       <PurchaseDelivery />
+      <EscrowUpdates />
     </>
   );
 }

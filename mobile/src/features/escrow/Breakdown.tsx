@@ -14,7 +14,11 @@ export function Breakdown({ amount, fee, currency, forSeller }: BreakdownProps) 
       <KeyValueRow label={t('amount')} value={formatPrice(amount, currency)} />
       <KeyValueRow label={t('fee', { percent: FEE_PERCENT })} value={formatPrice(-fee, currency)} />
       <Divider />
-      <KeyValueRow strong label={t(forSeller ? 'ownPayout' : 'payout')} value={formatPrice(amount - fee, currency)} />
+      <KeyValueRow
+        strong
+        label={t(forSeller ? 'ownPayout' : 'payout')}
+        value={formatPrice(amount - fee, currency)}
+      />
     </Column>
   );
 }

@@ -3,7 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { call, invalidate, useApiPages } from '@/services/api';
 import { formatPrice } from '@/shared/format';
-import { Button, Card, Divider, EmptyState, Notice, PagedList, promptText, Row, Screen, showToast, Text } from '@/shared/ui';
+import {
+  Button,
+  Card,
+  Divider,
+  EmptyState,
+  Notice,
+  PagedList,
+  promptText,
+  Row,
+  Screen,
+  showToast,
+  Text,
+} from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
 import { DisputeWords, PartyRow, Subject } from './parts';

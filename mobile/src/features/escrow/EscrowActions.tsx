@@ -25,7 +25,9 @@ export function EscrowActions({ escrow, party }: { escrow: Escrow; party: Escrow
   return (
     <>
       {!online && <Notice tone="neutral" icon="cloud-offline" message={t('offline')} />}
-      {online && payment && <Notice tone="danger" title={t('payment.notCompleted')} message={t(`payment.${payment}`)} />}
+      {online && payment && (
+        <Notice tone="danger" title={t('payment.notCompleted')} message={t(`payment.${payment}`)} />
+      )}
       <Row wrap>
         {partyActions(escrow.state, party).map((action) => (
           <Button

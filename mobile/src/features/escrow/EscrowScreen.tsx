@@ -49,7 +49,9 @@ function Details({ escrow, party }: ViewProps) {
   return (
     <>
       <StatusCard escrow={escrow} party={party} />
-      {refundOwed > 0 && <Notice tone="warning" message={t('refundOwed', { amount: formatPrice(refundOwed, currency) })} />}
+      {refundOwed > 0 && (
+        <Notice tone="warning" message={t('refundOwed', { amount: formatPrice(refundOwed, currency) })} />
+      )}
       {disputeReason || resolutionNote ? (
         <Card>
           <DisputeWords escrow={escrow} />
@@ -91,7 +93,10 @@ export function EscrowScreen() {
       title={t('title')}
       subtitle={escrow && t('reference', { reference: escrow.id.slice(0, REFERENCE_LENGTH).toUpperCase() })}
       onRefresh={query.refetch}
-      footer={party && partyActions(escrow.state, party).length > 0 && <EscrowActions escrow={escrow} party={party} />}
+      footer={
+        party &&
+        partyActions(escrow.state, party).length > 0 && <EscrowActions escrow={escrow} party={party} />
+      }
     >
       <QueryView query={query}>{(loaded) => party && <Details escrow={loaded} party={party} />}</QueryView>
     </Screen>

@@ -28,7 +28,12 @@ export function ListingChoices({ onChoose }: { onChoose: (listing: ListingSummar
               ))}
             </RowGroup>
             {listings.hasNextPage && (
-              <Button variant="link" label={t('more')} busy={listings.isFetchingNextPage} onPress={listings.loadMore} />
+              <Button
+                variant="link"
+                label={t('more')}
+                busy={listings.isFetchingNextPage}
+                onPress={listings.loadMore}
+              />
             )}
           </Column>
         )

@@ -51,7 +51,11 @@ interface RequestProps {
 
 function useAttachedListing(listingId: RequestProps['listingId']) {
   const { id: ownId } = useMe();
-  const { data, isLoading } = useApiQuery('getListing', { params: { id: listingId ?? '' } }, { enabled: !!listingId });
+  const { data, isLoading } = useApiQuery(
+    'getListing',
+    { params: { id: listingId ?? '' } },
+    { enabled: !!listingId },
+  );
   return { isLoading, attached: data?.ownerId === ownId && isForSale(data.status) ? data : undefined };
 }
 
@@ -64,10 +68,13 @@ function RequestForm({ conversationId, listingId, onClose }: RequestProps) {
   const listing = chosen === undefined ? attached : chosen;
   const currency = listing?.currency ?? '';
 
-  const form = useContractForm(paymentRequest.pick({ description: true }).extend({ amount: typedAmount(currency) }), {
-    values: { amount: listing ? typedMoney(listing.price, currency) : '', description: '' },
-    resetOptions: { keepDirtyValues: true },
-  });
+  const form = useContractForm(
+    paymentRequest.pick({ description: true }).extend({ amount: typedAmount(currency) }),
+    {
+      values: { amount: listing ? typedMoney(listing.price, currency) : '', description: '' },
+      resetOptions: { keepDirtyValues: true },
+    },
+  );
   const { field, fieldState } = useController({ control: form.control, name: 'amount' });
   const { dirtyFields, isSubmitting } = form.formState;
   const { data: amount } = typedAmount(currency).safeParse(field.value);
@@ -89,7 +96,12 @@ function RequestForm({ conversationId, listingId, onClose }: RequestProps) {
   const footer = listing && (
     <>
       <FormError form={form} />
-      <Button label={t('request.submit')} busy={isSubmitting} disabled={!online} onPress={() => void send(listing)} />
+      <Button
+        label={t('request.submit')}
+        busy={isSubmitting}
+        disabled={!online}
+        onPress={() => void send(listing)}
+      />
     </>
   );
 

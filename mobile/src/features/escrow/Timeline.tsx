@@ -23,7 +23,10 @@ function Disc({ state, reached }: { state: EscrowState; reached: boolean }) {
 export function Timeline({ state: current, events }: { state: EscrowState; events: EscrowEvent[] }) {
   const { t } = useTranslation('escrow');
   const position = USUAL_COURSE.indexOf(current);
-  const states = [...events.map(({ state }) => state), ...(position < 0 ? [] : USUAL_COURSE.slice(position + 1))];
+  const states = [
+    ...events.map(({ state }) => state),
+    ...(position < 0 ? [] : USUAL_COURSE.slice(position + 1)),
+  ];
 
   return (
     <View role="list">

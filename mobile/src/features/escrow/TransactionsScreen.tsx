@@ -12,7 +12,9 @@ function TransactionRow({ escrow }: { escrow: Escrow }) {
   const { t } = useTranslation('escrow');
   const buying = escrow.buyerId === useMe().id;
   const other = buying ? escrow.seller : escrow.buyer;
-  const who = t(buying ? 'transactions.buying' : 'transactions.selling', { name: isolate(memberName(other)) });
+  const who = t(buying ? 'transactions.buying' : 'transactions.selling', {
+    name: isolate(memberName(other)),
+  });
 
   return (
     <Card onPress={() => router.push(`/escrow/${escrow.id}`)}>

@@ -5,7 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { memberName } from '@/shared/format';
 import { Avatar, Column, Row, Text } from '@/shared/ui';
 
-export function PartyRow({ escrow, party, children }: { escrow: Escrow; party: EscrowParty; children?: ReactNode }) {
+export function PartyRow({
+  escrow,
+  party,
+  children,
+}: {
+  escrow: Escrow;
+  party: EscrowParty;
+  children?: ReactNode;
+}) {
   const { t } = useTranslation('escrow');
   return (
     <Row gap="md">

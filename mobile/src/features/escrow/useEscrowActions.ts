@@ -1,4 +1,11 @@
-import { DISPUTE_TEXT, findEscrowStep, type Escrow, type EscrowParty, type PartyAction, type PaymentResult } from '@marketplace/contract';
+import {
+  DISPUTE_TEXT,
+  findEscrowStep,
+  type Escrow,
+  type EscrowParty,
+  type PartyAction,
+  type PaymentResult,
+} from '@marketplace/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

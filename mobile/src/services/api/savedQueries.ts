@@ -20,6 +20,10 @@ const SAVED_ENDPOINTS: readonly EndpointName[] = [
   'countUnread',
   'getConversation',
   'listMessages',
+  'getEscrow',
+  'listEscrows',
+  'getLeaderboard',
+  'listPointHistory',
   'listProgrammes',
   'getProgramme',
 ];

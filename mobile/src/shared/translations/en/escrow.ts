@@ -66,7 +66,8 @@ export const escrow = {
   questions: {
     deliver: {
       title: 'Mark as delivered?',
-      message: 'The buyer is asked to confirm. With no answer or dispute, the money is released automatically.',
+      message:
+        'The buyer is asked to confirm. With no answer or dispute, the money is released automatically.',
       yes: 'Yes, delivered',
     },
     release: {

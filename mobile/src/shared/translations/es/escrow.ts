@@ -68,7 +68,8 @@ export const escrow: typeof english = {
   questions: {
     deliver: {
       title: '¿Marcar como entregado?',
-      message: 'Se pedirá al comprador que confirme. Sin respuesta ni disputa, el dinero se libera automáticamente.',
+      message:
+        'Se pedirá al comprador que confirme. Sin respuesta ni disputa, el dinero se libera automáticamente.',
       yes: 'Sí, entregado',
     },
     release: {
@@ -76,7 +77,11 @@ export const escrow: typeof english = {
       message: 'El dinero irá al vendedor. No se puede deshacer.',
       yes: 'Liberar el dinero',
     },
-    cancel: { title: '¿Cancelar esta solicitud?', message: 'Ya no se podrá pagar.', yes: 'Cancelar solicitud' },
+    cancel: {
+      title: '¿Cancelar esta solicitud?',
+      message: 'Ya no se podrá pagar.',
+      yes: 'Cancelar solicitud',
+    },
     refund: {
       title: '¿Cancelar y reembolsar {{amount}}?',
       message: 'Se devolverá todo el importe al comprador. No se puede deshacer.',
@@ -85,7 +90,8 @@ export const escrow: typeof english = {
   },
   dispute: {
     title: 'Abrir una disputa',
-    message: 'El dinero queda retenido hasta que decida un administrador. El vendedor podrá leer lo que escribas.',
+    message:
+      'El dinero queda retenido hasta que decida un administrador. El vendedor podrá leer lo que escribas.',
     label: '¿Qué ha ido mal?',
     submit: 'Enviar disputa',
   },
