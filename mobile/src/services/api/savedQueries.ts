@@ -13,6 +13,8 @@ import { KEEP_MS, queryClient } from './queryClient';
 /** What a member can still browse after a cold start offline. Ads and admin data are never saved. */
 const SAVED_ENDPOINTS: readonly EndpointName[] = [
   'getServerInfo',
+  'listPeople',
+  'getPerson',
   'listListings',
   'listMyListings',
   'getListing',

@@ -1,21 +1,8 @@
-import { DISTANCE_CHOICES_KM } from '@marketplace/contract';
 import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { requestLocation } from '@/services/location';
-import { formatDistance } from '@/shared/format';
-import {
-  Button,
-  ChoiceChips,
-  Column,
-  MoneyField,
-  Notice,
-  Row,
-  Sheet,
-  Text,
-  useContractForm,
-} from '@/shared/ui';
-import { usePreferences } from '@/store/preferences';
+import { DistanceChoice } from '@/shared/DistanceChoice';
+import { Button, ChoiceChips, Column, MoneyField, Row, Sheet, Text, useContractForm } from '@/shared/ui';
 import { CurrencyButton } from '../CurrencyButton';
 import { typeChoices } from '../labels';
 import { refinementsForm, typedRefinements, type Refinements } from './refinements';
@@ -23,15 +10,12 @@ import { refinementsForm, typedRefinements, type Refinements } from './refinemen
 interface FilterSheetProps {
   applied: Refinements;
   usualCurrency: string;
-  /** Whether there is a place to measure distances from. */
-  hasPlace: boolean;
   onApply: (refinements: Refinements) => void;
   onClose: () => void;
 }
 
-export function FilterSheet({ applied, usualCurrency, hasPlace, onApply, onClose }: FilterSheetProps) {
+export function FilterSheet({ applied, usualCurrency, onApply, onClose }: FilterSheetProps) {
   const { t } = useTranslation('market');
-  const unit = usePreferences((preferences) => preferences.unit);
   const form = useContractForm(refinementsForm, { defaultValues: typedRefinements(applied, usualCurrency) });
   const { control } = form;
   const { field: type } = useController({ control, name: 'type' });
@@ -80,23 +64,7 @@ export function FilterSheet({ applied, usualCurrency, hasPlace, onApply, onClose
           <CurrencyButton value={currency.value} onChange={currency.onChange} />
         </Row>
       </Column>
-      {hasPlace ? (
-        <ChoiceChips
-          label={t('filters.distance')}
-          options={[
-            { value: null, label: t('filters.anyDistance') },
-            ...DISTANCE_CHOICES_KM.map((value) => ({ value, label: formatDistance(value, unit) })),
-          ]}
-          value={km.value}
-          onChange={km.onChange}
-        />
-      ) : (
-        <Notice
-          icon="location-outline"
-          message={t('filters.noPlace')}
-          action={{ label: t('filters.useLocation'), onPress: () => void requestLocation() }}
-        />
-      )}
+      <DistanceChoice value={km.value} onChange={km.onChange} />
     </Sheet>
   );
 }

@@ -24,7 +24,7 @@ export function MarketScreen() {
 
   const q = useDebounced(cleanLine(search)) || undefined;
   const filters = useMemo(() => ({ q, category, ...applied }), [q, category, applied]);
-  const { listings, hasPlace } = useMarketListings(filters);
+  const listings = useMarketListings(filters);
   const count = countApplied(applied);
 
   function clearAll() {
@@ -79,7 +79,6 @@ export function MarketScreen() {
         <FilterSheet
           applied={applied}
           usualCurrency={listings.items[0]?.currency ?? deviceCurrency()}
-          hasPlace={hasPlace}
           onApply={(refinements) => {
             setApplied(refinements);
             setFiltering(false);

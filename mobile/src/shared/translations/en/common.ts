@@ -54,6 +54,21 @@ export const common = {
       'It is rounded to about 1 km on this device. Other members see only your city and a rough distance, never where you are.',
     continue: 'Continue',
   },
+  distance: {
+    label: 'Distance',
+    any: 'Any distance',
+    fromDevice: 'Measured from where you are.',
+    fromCity: 'Measured from {{city}}.',
+    fromProfile: 'Measured from the place in your profile.',
+    useLocation: 'Use my location',
+    unknownCity: "We don't know where {{city}} is.",
+    noPlace: 'To filter by distance, share your location or choose a city in your profile.',
+    trouble: {
+      denied: "Location isn't allowed for this app.",
+      off: 'Location is switched off on this device.',
+      noFix: "Your location couldn't be found.",
+    },
+  },
   dateTime: { choose: 'Choose…', clear: 'Clear {{label}}' },
   photo: {
     library: 'Choose from library',

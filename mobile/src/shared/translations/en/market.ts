@@ -47,10 +47,6 @@ export const market = {
     upTo: 'Up to {{price}}',
     within: 'Within {{distance}}',
     remove: 'Remove filter: {{filter}}',
-    distance: 'Distance',
-    anyDistance: 'Any distance',
-    noPlace: 'To filter by distance, share your location or choose a city in your profile.',
-    useLocation: 'Use my location',
   },
   currency: {
     title: 'Currency',

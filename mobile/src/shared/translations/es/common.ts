@@ -58,6 +58,21 @@ export const common: typeof english = {
       'Se redondea a cerca de 1 km en este dispositivo. Los demás solo ven tu ciudad y una distancia aproximada, nunca dónde estás.',
     continue: 'Continuar',
   },
+  distance: {
+    label: 'Distancia',
+    any: 'Cualquier distancia',
+    fromDevice: 'Se mide desde donde estás.',
+    fromCity: 'Se mide desde {{city}}.',
+    fromProfile: 'Se mide desde el lugar de tu perfil.',
+    useLocation: 'Usar mi ubicación',
+    unknownCity: 'No sabemos dónde está {{city}}.',
+    noPlace: 'Para filtrar por distancia, comparte tu ubicación o elige una ciudad en tu perfil.',
+    trouble: {
+      denied: 'Esta app no tiene permiso de ubicación.',
+      off: 'La ubicación está desactivada en este dispositivo.',
+      noFix: 'No se pudo obtener tu ubicación.',
+    },
+  },
   dateTime: { choose: 'Elegir…', clear: 'Borrar {{label}}' },
   photo: {
     library: 'Elegir de la galería',

@@ -49,10 +49,6 @@ export const market: typeof english = {
     upTo: 'Hasta {{price}}',
     within: 'A menos de {{distance}}',
     remove: 'Quitar filtro: {{filter}}',
-    distance: 'Distancia',
-    anyDistance: 'Cualquier distancia',
-    noPlace: 'Para filtrar por distancia, comparte tu ubicación o elige una ciudad en tu perfil.',
-    useLocation: 'Usar mi ubicación',
   },
   currency: {
     title: 'Moneda',

@@ -13,6 +13,7 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onSubmitEditing?: () => void;
   autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }

@@ -1,0 +1,97 @@
+import type { Person } from '@marketplace/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpenChat } from '@/features/chat';
+import { MemberListings } from '@/features/market';
+import { ReportSheet } from '@/features/reports';
+import { invalidate, useApiQuery } from '@/services/api';
+import { useDeviceLocation } from '@/services/location';
+import { Button, EmptyState, IconButton, QueryFallback, Screen, showMenu } from '@/shared/ui';
+import { useOnline } from '@/store/connection';
+import { useMe } from '@/store/session';
+import { PersonDetails, PersonSkeleton } from './PersonDetails';
+import { useBlock } from './useBlock';
+
+function Profile({ person, refetch }: { person: Person; refetch: () => Promise<unknown> }) {
+  const { t } = useTranslation(['discover', 'common']);
+  const isMe = useMe().id === person.id;
+  const online = useOnline();
+  const openChat = useOpenChat();
+  const block = useBlock(person);
+  const [reporting, setReporting] = useState(false);
+
+  const openMenu = () =>
+    showMenu({
+      title: person.displayName,
+      actions: [
+        {
+          label: t('person.report'),
+          icon: 'flag-outline',
+          disabled: !online,
+          onPress: () => setReporting(true),
+        },
+        {
+          label: t('block.action'),
+          icon: 'ban-outline',
+          destructive: true,
+          disabled: !online,
+          onPress: () => void block(),
+        },
+      ],
+    });
+
+  function refresh() {
+    void invalidate('listListings');
+    return refetch();
+  }
+
+  return (
+    <Screen
+      scroll
+      title={t('person.title')}
+      onRefresh={refresh}
+      actions={!isMe && <IconButton icon="ellipsis-horizontal" label={t('common:more')} onPress={openMenu} />}
+      footer={
+        isMe ? (
+          <Button variant="outline" label={t('person.edit')} onPress={() => router.push('/profile/edit')} />
+        ) : (
+          <Button
+            icon="chatbubble-outline"
+            label={t('person.message')}
+            onPress={() => openChat({ memberId: person.id })}
+          />
+        )
+      }
+    >
+      <PersonDetails person={person} />
+      <MemberListings memberId={person.id} />
+      <ReportSheet
+        target={{ type: 'member', id: person.id }}
+        visible={reporting}
+        onClose={() => setReporting(false)}
+      />
+    </Screen>
+  );
+}
+
+/** A member's public profile. One that has gone says so, even if a copy is cached. */
+export function PersonScreen() {
+  const { t } = useTranslation('discover', { keyPrefix: 'person' });
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { near } = useDeviceLocation();
+  const person = useApiQuery('getPerson', { params: { id } }, { near, staleTime: 0 });
+  const gone = person.error?.status === 404;
+  if (person.data && !gone) return <Profile person={person.data} refetch={person.refetch} />;
+
+  const findOthers = { label: t('goneAction'), onPress: () => router.dismissTo('/') };
+  return (
+    <Screen scroll title={t('title')}>
+      {gone ? (
+        <EmptyState icon="person-outline" tone="neutral" title={t('gone')} action={findOthers} />
+      ) : (
+        <QueryFallback query={person} skeleton={<PersonSkeleton />} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { isolate, type MemberSummary } from '@marketplace/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { queryClient, useApiMutation } from '@/services/api';
+import { confirm, showToast } from '@/shared/ui';
+
+/** Asks, blocks, and returns to the tabs, since the screens between may be the blocked member's too. */
+export function useBlock(member: MemberSummary) {
+  const { t } = useTranslation('discover', { keyPrefix: 'block' });
+  const name = isolate(member.displayName);
+  const block = useApiMutation('blockMember', {
+    onSuccess() {
+      showToast(t('done', { name }));
+      if (router.canDismiss()) router.dismissAll();
+      else router.replace('/');
+      void queryClient.invalidateQueries();
+    },
+  });
+
+  return async () => {
+    const agreed = await confirm({
+      icon: 'ban-outline',
+      destructive: true,
+      title: t('title', { name }),
+      message: t('message'),
+      confirmLabel: t('action'),
+    });
+    if (agreed) block.mutate({ params: { memberId: member.id } });
+  };
+}
