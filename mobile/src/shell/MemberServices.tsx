@@ -1,3 +1,4 @@
+import { AdEventSender } from '@/features/ads';
 import { EscrowUpdates } from '@/features/escrow';
 import { PurchaseDelivery } from '@/features/market';
 
@@ -7,6 +8,7 @@ export function MemberServices() {
     <>
       <PurchaseDelivery />
       <EscrowUpdates />
+      <AdEventSender />
     </>
   );
 }

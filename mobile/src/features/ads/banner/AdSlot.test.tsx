@@ -29,7 +29,8 @@ const BAKERY = {
 const appStateListeners = new Set();
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const waiting = () => useAdEvents.getState().waiting.map(({ kind }) => kind);
-const batches = () => call.mock.calls.filter(([name]) => name === 'sendAdEvents').map(([, { body }]) => body.events);
+const batches = () =>
+  call.mock.calls.filter(([name]) => name === 'sendAdEvents').map(([, { body }]) => body.events);
 const loadPicture = () => act(() => screen.UNSAFE_getByType(Image).props.onLoad());
 
 function setAppState(state) {

@@ -4,10 +4,14 @@ import { locateSlots, rowOfSlot, slotCount, withSlots } from './slots';
 
 const ad = (token, showForMs = 1e9) => ({ id: token, token, fetchedAt: 0, showForMs });
 const at = (firstBelow) => ({ firstBelow, inView: [] });
-const tokens = ({ placements }) => Object.fromEntries([...placements].map(([slot, { ad }]) => [slot, ad.token]));
+const tokens = ({ placements }) =>
+  Object.fromEntries([...placements].map(([slot, { ad }]) => [slot, ad.token]));
 
 it('puts a slot after listings 10, 20, 30… for any page sizes and filters, and never moves a row', () => {
-  const market = fc.array(fc.record({ matches: fc.boolean(), promoted: fc.boolean() }), { maxLength: 200, size: 'max' });
+  const market = fc.array(fc.record({ matches: fc.boolean(), promoted: fc.boolean() }), {
+    maxLength: 200,
+    size: 'max',
+  });
   const pageSizes = fc.infiniteStream(fc.integer({ min: 1, max: 37 }));
   fc.assert(
     fc.property(market, pageSizes, (all, sizes) => {
@@ -16,7 +20,7 @@ it('puts a slot after listings 10, 20, 30… for any page sizes and filters, and
         .filter(({ matches }) => matches)
         .sort((a, b) => b.promoted - a.promoted);
       let before = [];
-      for (let loaded = 0; loaded < found.length; ) {
+      for (let loaded = 0; loaded < found.length;) {
         loaded = Math.min(found.length, loaded + sizes.next().value);
         const rows = withSlots(found.slice(0, loaded));
         expect(rows.slice(0, before.length)).toEqual(before);
@@ -37,7 +41,10 @@ it.each([
   [1700, [1]],
   [1702, []],
 ])('with the screen ending at %i, has %j in view', (bottom, inView) => {
-  const slots = [{ top: 1000, bottom: 1200 }, { top: 1500, bottom: 1500 }];
+  const slots = [
+    { top: 1000, bottom: 1200 },
+    { top: 1500, bottom: 1500 },
+  ];
   expect(locateSlots(slots, { top: bottom - 600, bottom }).inView).toEqual(inView);
 });
 

@@ -1,0 +1,130 @@
+import type { Endpoints, RequestOf } from '@marketplace/contract';
+import type { Page } from '@playwright/test';
+import { expect, picture, test as base } from '.';
+import { membersOf } from './members';
+
+type NewAd = Partial<RequestOf<Endpoints['createAd']>['body']>;
+type Desk = Awaited<ReturnType<typeof openDesk>>;
+
+export const LISTINGS = 200;
+
+async function openDesk(admin: Awaited<ReturnType<ReturnType<typeof membersOf>['admin']>>) {
+  const running = new Set<string>();
+  async function stop(id: string) {
+    if (running.delete(id)) await admin.api('setAdState', { params: { id }, body: { state: 'archived' } });
+  }
+  return {
+    async create(advertiser: string, fields: NewAd = {}) {
+      const photo = await admin.upload(await picture({ width: 1200, height: 400, color: '#D98E3D' }));
+      const words = { text: 'Warm bread from seven, every day', altText: 'A loaf on a board' };
+      const body = { advertiser, ...words, link: 'https://shop.example/', photoId: photo.id, ...fields };
+      const { id } = await admin.api('createAd', { body });
+      running.add(id);
+      return id;
+    },
+    totals: async (id: string) => (await admin.api('getAdReport', { params: { id }, query: {} })).totals,
+    stop,
+    stopAll: () => Promise.all([...running].map(stop)),
+  };
+}
+
+/** A worker of its own, whose market holds `Item 1` to `Item 200` in that order and only each test's ads. */
+export const test = base.extend<{ ads: Desk }, { firstListingId: string }>({
+  firstListingId: [
+    async ({ sharedServer }, provide) => {
+      const seller = await membersOf(sharedServer, () => Promise.reject()).member('Seller');
+      let id = '';
+      for (let n = LISTINGS; n > 0; n--) {
+        const body = {
+          type: 'product',
+          category: 'home',
+          title: `Item ${n}`,
+          price: 100 * n,
+          currency: 'USD',
+        } as const;
+        ({ id } = await seller.api('createListing', { body }));
+      }
+      await provide(id);
+    },
+    { scope: 'worker', auto: true, timeout: 180_000 },
+  ],
+  ads: async ({ app }, provide) => {
+    const desk = await openDesk(await app.admin());
+    await provide(desk);
+    await desk.stopAll();
+  },
+});
+
+export const banners = (page: Page) => page.getByRole('link', { name: /^Ad from/ });
+export const card = (page: Page, n: number) => page.getByRole('link', { name: new RegExp(`^Item ${n},`) });
+
+/** Market's scrolling list, once it shows listings. */
+export async function gridOf(page: Page) {
+  const scroller = await card(page, 1).evaluateHandle((element) => {
+    let parent = element as HTMLElement;
+    while (getComputedStyle(parent).overflowY !== 'auto') parent = parent.parentElement!;
+    return parent;
+  });
+
+  /** Resolves once the app has heard of the move. */
+  const scrollTo = (top: number) =>
+    scroller.evaluate(async (list, to) => {
+      const from = list.scrollTop;
+      list.scrollTop = to;
+      if (list.scrollTop !== from)
+        await new Promise((done) => list.addEventListener('scroll', done, { once: true }));
+    }, top);
+
+  /** Where the first slot begins, from the top of the list: after five rows of cards. */
+  const rowHeight = (await card(page, 3).boundingBox())!.y - (await card(page, 1).boundingBox())!.y;
+  const screenHeight = await scroller.evaluate((list) => list.clientHeight);
+  const justBeforeSlot = 5 * rowHeight - screenHeight - 150;
+
+  /** Waits just above the first slot until its banner is in place, and gives the offset that shows a share of it. */
+  async function approachBanner() {
+    await scrollTo(justBeforeSlot);
+    await expect(banners(page)).toHaveCount(1);
+    const [banner, list] = [(await banners(page).boundingBox())!, (await scroller.boundingBox())!];
+    const edge = (await scroller.evaluate(({ scrollTop }) => scrollTop)) + banner.y - list.y - list.height;
+    return (share: number) => Math.round(edge + share * banner.height);
+  }
+
+  async function showBanner() {
+    const offsetFor = await approachBanner();
+    await scrollTo(offsetFor(2));
+  }
+
+  return { scroller, scrollTo, rowHeight, approachBanner, showBanner };
+}
+
+/** Adds up the browser's layout shifts from now on, those after a tap included. */
+export async function watchShifts(page: Page) {
+  const shifts = await page.evaluateHandle(() => {
+    const values: number[] = [];
+    new PerformanceObserver((entries) =>
+      entries.getEntries().forEach((entry) => values.push(entry.toJSON().value)),
+    ).observe({ type: 'layout-shift' });
+    return values;
+  });
+  return () => shifts.evaluate((values) => values.reduce((sum, value) => sum + value, 0));
+}
+
+/** Stops the page's clock, so that a slow machine cannot stretch 0.9 s into a view. */
+export async function stopClock(page: Page) {
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 10_000);
+  return async (ms: number) => {
+    await page.waitForTimeout(300);
+    await page.clock.runFor(ms);
+  };
+}
+
+/** The kinds of the events that the page sends from now on. */
+export function watchEvents(page: Page) {
+  const kinds: string[] = [];
+  page.on('request', (request) => {
+    if (!request.url().endsWith('/ads/events')) return;
+    for (const { kind } of request.postDataJSON().events) kinds.push(kind);
+  });
+  return kinds;
+}
