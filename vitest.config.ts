@@ -4,6 +4,8 @@ const serverTestsOn = (engine: string) => ({
   test: {
     name: engine,
     include: ['server/test/**/*.test.ts'],
+    // Production and its commands exist only on PostgreSQL.
+    exclude: engine === 'pglite' ? ['server/test/operations'] : [],
     globalSetup: ['server/test/support/cities.ts', `server/test/support/${engine}.ts`],
     setupFiles: 'server/test/support/matchers.ts',
     testTimeout: 120_000,

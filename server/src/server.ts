@@ -65,7 +65,10 @@ async function assemble(services: Services): Promise<Server> {
     ctx,
     sweeper,
     async close() {
+      // A kept-alive connection whose request ends after this moment would otherwise hold the server open.
+      const reaper = setInterval(() => app.server.closeIdleConnections(), 100);
       await Promise.all([app.close(), sweeper.stop()]);
+      clearInterval(reaper);
       for (const part of parts) await part.close?.();
       await engine.close();
     },
