@@ -84,7 +84,11 @@ test('with certificate files it serves https and wss', async () => {
     stdio: 'ignore',
   });
   const server = await startProduction({ TLS_CERT_FILE, TLS_KEY_FILE });
-  const { token, user } = await admit(server.ctx, { subject: 'vouched-for-by-google' }, '');
+  const { token, user } = await admit(
+    server.ctx,
+    { googleSub: '1', suggestedName: null, suggestedPhotoUrl: null },
+    '',
+  );
   const options = {
     ca: readFileSync(TLS_CERT_FILE),
     headers: { authorization: `Bearer ${token}` },

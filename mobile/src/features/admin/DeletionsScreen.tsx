@@ -27,7 +27,7 @@ function DeletionCard({ member }: { member: ManagedMember }) {
       />
       <Button
         label={t('purge')}
-        variant="outline"
+        variant="danger"
         size="small"
         busy={purge.isPending}
         onPress={() => void purgeNow()}

@@ -49,7 +49,7 @@ function ReportCard({ report }: { report: OpenReport }) {
           <Button
             key={outcome}
             label={t(outcome)}
-            variant={outcome === 'dismiss' ? 'secondary' : 'outline'}
+            variant={outcome === 'dismiss' ? 'secondary' : 'danger'}
             size="small"
             disabled={resolve.isPending}
             onPress={() => void decide(outcome)}

@@ -1,0 +1,108 @@
+import { expect, expectAccessible, openTab, screenshot, test } from './support';
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const inDialog = (page, name) => button(page.getByRole('dialog').last(), name);
+const LAMP = { type: 'product', category: 'home', price: 5000, currency: 'EUR' } as const;
+
+async function review(page, name) {
+  await expectAccessible(page);
+  await screenshot(page, name);
+}
+
+test('a reported listing reaches the queue, is removed, and the log says so', async ({ app }) => {
+  const [seller, reporter] = [await app.member('Rita Vendor'), await app.member('Ravi Neighbour')];
+  const { id } = await seller.api('createListing', { body: { ...LAMP, title: 'Suspicious chandelier' } });
+  const reporting = await reporter.open(`/listing/${id}`);
+  await reporting.getByRole('button', { name: /^Report/ }).click();
+  await button(reporting, 'Send report').click();
+  await expect(reporting.getByText('Fill in this field')).toBeVisible();
+  await reporting.getByRole('textbox', { name: "What's wrong?" }).fill('It hung in our lobby until Monday');
+  await review(reporting, 'report-sheet');
+  await button(reporting, 'Send report').click();
+  await expect(reporting.getByText('An admin will look at it').first()).toBeVisible();
+
+  const page = await (await app.admin()).open('/admin');
+  await button(page, 'Reports').click();
+  await expect(page.getByText('It hung in our lobby until Monday')).toBeVisible();
+  await review(page, 'admin-reports');
+  await button(page, 'Remove listing').last().click();
+  await inDialog(page, 'Remove listing').click();
+  await expect(page.getByText('It hung in our lobby until Monday')).toBeHidden();
+  await expect(reporter.api('getListing', { params: { id } })).rejects.toThrow();
+
+  await page.goto('/admin/log');
+  await expect(page.getByText('Removed a listing').first()).toBeVisible();
+  await review(page, 'admin-log');
+});
+
+test('an admin adjusts points, suspends and reinstates', async ({ app }) => {
+  const member = await app.member('Quillon Märkt', { city: 'Lisbon' });
+  const page = await (await app.admin()).open('/admin/members');
+  await page.getByRole('searchbox', { name: 'Search members' }).fill('quillon markt');
+  const card = page.getByRole('group', { name: 'Quillon Märkt' });
+  async function choose(action) {
+    await card.getByRole('button', { name: /^Actions for/ }).click();
+    await inDialog(page, action).click();
+  }
+
+  await choose('Adjust points');
+  await page.getByRole('textbox', { name: 'Points to add' }).fill(' +15 ');
+  await review(page, 'admin-adjust');
+  await inDialog(page, 'Adjust points').click();
+  await expect(card).toContainText('15 points');
+
+  await choose('Suspend member');
+  await expect(page.getByText('They are signed out and hidden')).toBeVisible();
+  await inDialog(page, 'Suspend member').click();
+  await expect(card).toContainText('Suspended');
+  await expect(member.api('getMe')).rejects.toThrow();
+  await review(page, 'admin-members');
+  await choose('Reinstate');
+  await expect(card).not.toContainText('Suspended');
+});
+
+async function askForDeletion(page) {
+  await button(page, 'Delete my data').click();
+  await inDialog(page, 'Request deletion').click();
+}
+
+test('acceptance check 11: deletion is refused with a reason while an escrow is funded', async ({ app }) => {
+  const [seller, buyer] = [await app.member('Sol Seller'), await app.member('Bo Buyer')];
+  const listing = await seller.api('createListing', { body: { ...LAMP, title: 'Held lamp' } });
+  const chat = await buyer.api('openConversation', { body: { memberId: seller.id } });
+  const { id } = await seller.api('requestPayment', {
+    body: { conversationId: chat.id, listingId: listing.id, amount: 5000 },
+  });
+  await buyer.api('payEscrow', { params: { id }, body: {} });
+  await expect.poll(async () => (await buyer.api('getEscrow', { params: { id } })).state).toBe('funded');
+
+  const page = await buyer.open();
+  await openTab(page, 'Me');
+  await button(page, 'Request data deletion').click();
+  await askForDeletion(page);
+  await expect(page.getByRole('alert')).toContainText('escrow');
+  await review(page, 'deletion-refused');
+  expect((await buyer.api('getMe')).deletionRequestedAt).toBeNull();
+});
+
+test('the public page leads to a request, which can be withdrawn or purged', async ({ app }) => {
+  const member = await app.member('Lena Leaving');
+  const page = await member.open('/data-deletion');
+  await review(page, 'deletion-page');
+  await page.getByRole('link', { name: 'Sign in and request deletion' }).click();
+  await askForDeletion(page);
+  await expect(page.getByText('Your account is hidden', { exact: true })).toBeVisible();
+  await review(page, 'restore');
+  await button(page, 'Restore my account').click();
+  await expect(page.getByRole('tab', { name: /^Me\b/ })).toBeVisible();
+
+  await member.api('requestDeletion');
+  const queue = await (await app.admin()).open('/admin/deletions');
+  await expect(queue.getByText('Lena Leaving')).toBeVisible();
+  await review(queue, 'admin-deletions');
+  await button(queue, 'Purge now').last().click();
+  await inDialog(queue, 'Purge now').click();
+  await expect(queue.getByText('Lena Leaving')).toBeHidden();
+  await page.reload();
+  await expect(button(page, 'Continue with Google')).toBeVisible();
+});
