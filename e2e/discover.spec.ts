@@ -109,7 +109,7 @@ test('a member is reported and blocked from their profile, and is then gone', as
   await page.getByRole('dialog').getByRole('textbox').fill('Sends the same advert every day');
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  expect(JSON.stringify(await (await app.admin()).api('listReports', { query: {} }))).toContain(pest.id);
+  expect(JSON.stringify(await (await app.admin()).api('listOpenReports', { query: {} }))).toContain(pest.id);
 
   await page.getByRole('button', { name: 'More', exact: true }).click();
   await page.getByRole('button', { name: 'Block', exact: true }).click();

@@ -48,7 +48,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps) {
         })}
       </ChipRow>
       {open === 'km' && (
-        <Sheet title={t('km.title')} onClose={close}>
+        <Sheet title={t('km.question')} onClose={close}>
           <DistanceChoice value={filters.km ?? null} onChange={(km) => apply({ km: km ?? undefined })} />
         </Sheet>
       )}

@@ -61,11 +61,13 @@ export function PersonDetails({ person }: { person: Person }) {
       ) : null}
       {person.interests.length > 0 && (
         <Section title={t('interests')}>
-          <Row wrap>
-            {person.interests.map((interest) => (
-              <Badge key={interest} label={interest} tone="info" />
-            ))}
-          </Row>
+          <Card>
+            <Row wrap>
+              {person.interests.map((interest) => (
+                <Badge key={interest} label={interest} tone="info" />
+              ))}
+            </Row>
+          </Card>
         </Section>
       )}
     </>

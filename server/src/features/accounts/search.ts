@@ -1,4 +1,4 @@
-import { fold, starterInterestKeys } from '@marketplace/contract';
+import { fold, STARTER_PROFESSIONS, starterInterestKeys } from '@marketplace/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import { users, type User } from './tables';
 
@@ -16,12 +16,22 @@ export const tagKey = (tag: string) => [...fold(tag)].slice(0, MAX_KEY_LENGTH).j
 const professionTerms = (profession: string) => wordsOf(profession).map((word) => `@${word}`);
 const interestTerm = (tag: string) => `#${starterInterestKeys([tag])[0] ?? tagKey(tag).replaceAll(' ', '_')}`;
 
+const STARTER_NAMES = new Map(
+  STARTER_PROFESSIONS.map((wording) => Object.values(wording)).flatMap((names) =>
+    names.map((name) => [fold(name), names]),
+  ),
+);
+/** Suggestions are shown in the searcher's language, so a starter profession is found by every name. */
+const namesOf = (profession: string) => STARTER_NAMES.get(fold(profession)) ?? [profession];
+
 type Searchable = Pick<User, 'displayName' | 'profession' | 'interests' | 'city'>;
 
 /** The value of `users.searchText` for a profile. */
 export function searchTextOf({ displayName, profession, interests, city }: Searchable): string {
   const words = wordsOf([displayName, profession, ...interests, city].join(' '));
-  return [...new Set([...words, ...professionTerms(profession), ...interests.map(interestTerm)])].join(' ');
+  return [
+    ...new Set([...words, ...namesOf(profession).flatMap(professionTerms), ...interests.map(interestTerm)]),
+  ].join(' ');
 }
 
 const quote = (term: string) => `'${term.replace(/['\\]/g, '\\$&')}'`;

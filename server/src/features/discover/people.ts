@@ -14,13 +14,11 @@ import {
   areaAround,
   cursorMoment,
   found,
-  photos,
   readCursor,
   reason,
   Refusal,
   refusals,
   toPage,
-  toPhoto,
   withinKm,
   type Context,
 } from '../../platform';
@@ -114,14 +112,12 @@ export async function readPerson(
   near: Geo | null,
 ): Promise<Person> {
   const [row] = await ctx.db
-    .select({ ...cardColumns, bio: users.bio, photo: photos })
+    .select({ ...cardColumns, bio: users.bio })
     .from(users)
-    .leftJoin(photos, eq(photos.id, users.photoId))
     .where(and(eq(users.id, memberId), users.visible, notBlocked(viewerId, users.id)));
   const member = found(row, unavailable);
   return {
     ...toCard(member, memberId === viewerId ? null : near),
     bio: member.bio,
-    photo: member.photo && toPhoto(member.photo),
   };
 }

@@ -8,7 +8,7 @@ export const discover = {
     suggestions: 'Suggestions',
     profession: { title: 'Profession', search: 'Type a profession' },
     interest: { title: 'Interest', search: 'Type an interest' },
-    km: { title: 'Distance' },
+    km: { title: 'Distance', question: 'How far away?' },
   },
   noMatch: { title: 'No members match; widen filters', clear: 'Clear filters' },
   empty: { title: 'Nobody else is here yet', hint: 'Members appear here as they join.' },
