@@ -97,7 +97,11 @@ test('the list is paged, latest first', async () => {
   }
   const first = await ana.call('listConversations', { query: { limit: 2 } });
   const rest = await ana.call('listConversations', { query: { limit: 2, cursor: first.nextCursor } });
-  expect([...first.items, ...rest.items].map(({ partner }) => partner.displayName)).toEqual(['Ben', 'Dee', 'Cai']);
+  expect([...first.items, ...rest.items].map(({ partner }) => partner.displayName)).toEqual([
+    'Ben',
+    'Dee',
+    'Cai',
+  ]);
   expect(rest.nextCursor).toBeNull();
   expect(await ana.attempt('listConversations', { query: { cursor: 'junk' } })).toBeRefused(400, 'cursor');
 });
@@ -107,8 +111,14 @@ test('acceptance check 10: a block refuses sends and hides the chat, both ways, 
   await ben.say('before');
   await ana.call('blockMember', { params: { memberId: ben.id } });
 
-  for (const [member, partner] of [[ben, ana], [ana, ben]]) {
-    expect(await member.say('after')).toMatchObject({ type: 'error', message: "You can't message this member" });
+  for (const [member, partner] of [
+    [ben, ana],
+    [ana, ben],
+  ]) {
+    expect(await member.say('after')).toMatchObject({
+      type: 'error',
+      message: "You can't message this member",
+    });
     expect(await member.attempt('openConversation', { body: { memberId: partner.id } })).toBeRefused(403);
     expect(await member.attempt('listMessages', { params })).toBeRefused(403, 'cannot_message');
     expect([await member.chats(), await member.unread()]).toEqual([[], 0]);
@@ -128,7 +138,9 @@ test('a partner who leaves loses their name at once and their words at the purge
   await appendMessage(server.ctx, { conversationId, senderId: ben.id, ...request });
 
   await ben.call('requestDeletion');
-  expect(await ana.chats()).toMatchObject([{ canMessage: false, partner: { displayName: '', photoUrl: null } }]);
+  expect(await ana.chats()).toMatchObject([
+    { canMessage: false, partner: { displayName: '', photoUrl: null } },
+  ]);
   expect((await ana.say('still there?')).code).toBe('cannot_message');
   expect((await ben.say('wait')).type).toBe('error');
 

@@ -96,7 +96,11 @@ test('a message that the database rejects does not fail those grouped with it', 
 
 /** Bursts from both sides, with repeats, pictures and refusals mixed in. */
 function checkBursts(otherServer) {
-  const step = fc.record({ side: fc.nat(1), id: fc.nat(25), kind: fc.constantFrom('text', 'text', 'image', 'bad') });
+  const step = fc.record({
+    side: fc.nat(1),
+    id: fc.nat(25),
+    kind: fc.constantFrom('text', 'text', 'image', 'bad'),
+  });
   const property = fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 90 }), async (steps) => {
     const { ana, ben } = await pair(server, otherServer);
     const sides = [ana, ben];
@@ -105,7 +109,10 @@ function checkBursts(otherServer) {
       steps.map(({ side, id, kind }) =>
         kind === 'text'
           ? sides[side].say('hi', { clientId: `${side}-${id}` })
-          : sides[side].say(photos[kind === 'bad' ? 1 - side : side].id, { clientId: `${side}-${id}`, kind: 'image' }),
+          : sides[side].say(photos[kind === 'bad' ? 1 - side : side].id, {
+              clientId: `${side}-${id}`,
+              kind: 'image',
+            }),
       ),
     );
     await Promise.all(sides.map((member, side) => member.say('end', { clientId: `${side}-end` })));
@@ -114,9 +121,12 @@ function checkBursts(otherServer) {
     for (const [side, member] of sides.entries()) {
       const accepted = steps.filter((each) => each.side === side && each.kind !== 'bad');
       const expected = [...new Set(accepted.map(({ id }) => `${side}-${id}`)), `${side}-end`];
-      expect(history.filter(({ senderId }) => senderId === member.id).map(({ clientId }) => clientId)).toEqual(expected);
+      expect(
+        history.filter(({ senderId }) => senderId === member.id).map(({ clientId }) => clientId),
+      ).toEqual(expected);
       expect(await sides[1 - side].unread()).toBe(expected.length);
-      for (const clientId of expected) await sides[1 - side].socket.next('message', (frame) => frame.clientId === clientId);
+      for (const clientId of expected)
+        await sides[1 - side].socket.next('message', (frame) => frame.clientId === clientId);
     }
   });
   return fc.assert(property, { seed: 8, numRuns: 5 });

@@ -8,7 +8,7 @@ interface Waiting {
   reject: (error: unknown) => void;
 }
 
-const MAX_BATCH = 500;
+const MAX_BATCH = 200;
 
 /** A picture or a listing needs checks of its own, which a refusal must be able to roll back. */
 const goesAlone = ({ draft }: Waiting) => draft.kind !== 'text' || draft.listingId !== undefined;

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { ChatFrame, ChatMessage } from '@marketplace/contract';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   only,
   preparedQuery,
@@ -13,34 +14,39 @@ import { toPrivatePhoto } from './history';
 
 export type Draft = Omit<ChatMessage, 'id' | 'seq' | 'sentAt' | 'photo'> & { photo?: PhotoFacts };
 
-type Outcome = [id: string, seq: number, recipientId: string, recipientUnread: number];
+type ById<Value> = Partial<Record<string, Value>> | null;
+type Counts = [lowId: string, lowUnread: number, highId: string, highUnread: number];
 
 /**
  * Checks, numbers, stores and counts any number of messages at once. Conversations are locked in id order, so
- * processes cannot deadlock, and a conversation's `seq` follows the order of commits.
+ * processes cannot deadlock, and a conversation's `seq` follows the order of commits. No step joins another,
+ * since the planner cannot know their sizes and would compare every row with every other.
  */
 const storeStatement = preparedQuery('store_messages', (db) => {
-  const step = (name: string, query: ReturnType<typeof sql>) => db.$with(name, {}).as(query);
+  const step = (name: string, query: SQL) => db.$with(name, {}).as(query);
   const now = sql`${sql.placeholder('now')}::timestamptz`;
-  const drafts = step(
-    'drafts',
-    sql`select gen_random_uuid() as id, * from jsonb_to_recordset(${sql.placeholder('drafts')}::text::jsonb) as draft(
-      n int, conversation_id uuid, sender_id uuid, client_id text, kind text, body text,
-      photo_id uuid, listing_id uuid, escrow_id uuid)`,
-  );
-  const locked = step(
-    'locked',
-    sql`select c.id, c.low_id, c.high_id, c.last_seq from conversations c
-      where c.id = any (array(select conversation_id from drafts)) and ${mayTalk(sql`c.low_id`, sql`c.high_id`)}
-      order by c.id for no key update`,
+  const allowed = step(
+    'allowed',
+    sql`select d.*, locked.last_seq
+      from (
+        select * from jsonb_to_recordset(${sql.placeholder('drafts')}::text::jsonb) as draft(
+          n int, id uuid, conversation_id uuid, sender_id uuid, client_id text, kind text, body text,
+          photo_id uuid, listing_id uuid, escrow_id uuid)
+        order by conversation_id, n) d,
+      lateral (
+        select last_seq from conversations c
+        where c.id = d.conversation_id and d.sender_id in (c.low_id, c.high_id)
+          and ${mayTalk(sql`c.low_id`, sql`c.high_id`)}
+        for no key update) locked`,
   );
   const added = step(
     'added',
     sql`insert into messages
         (id, conversation_id, sender_id, sent_at, seq, client_id, kind, body, photo_id, listing_id, escrow_id)
-      select d.id, c.id, sender_id, ${now}, last_seq + row_number() over (partition by c.id order by n),
+      select id, conversation_id, sender_id, ${now},
+        last_seq + row_number() over (partition by conversation_id order by n),
         client_id, kind, body, photo_id, listing_id, escrow_id
-      from drafts d join locked c on c.id = conversation_id and sender_id in (low_id, high_id)
+      from allowed
       on conflict (sender_id, conversation_id, client_id) do nothing
       returning id, conversation_id, sender_id, seq, listing_id`,
   );
@@ -56,17 +62,20 @@ const storeStatement = preparedQuery('store_messages', (db) => {
         select conversation_id, max(seq) as seq, array_agg(sender_id) as senders,
           array_agg(listing_id) filter (where listing_id is not null) as listings
         from added group by conversation_id) news
-      where c.id = news.conversation_id and c.id = any (array(select id from locked))
-      returning c.id, low_id, high_id, low_unread, high_unread`,
+      where c.id = news.conversation_id
+        -- Keeps the planner from reading the whole table.
+        and c.id = any (array(select conversation_id from added))
+      returning c.id, low_id, low_unread, high_id, high_unread`,
   );
   return db
-    .with(drafts, locked, added, counted)
+    .with(allowed, added, counted)
     .select({
-      outcomes: sql<Partial<Record<number, Outcome>> | null>`json_object_agg(n, case when a.sender_id = low_id
-        then json_build_array(a.id, seq, high_id, high_unread)
-        else json_build_array(a.id, seq, low_id, low_unread) end)`,
+      seqs: sql<ById<number>>`(select json_object_agg(id, seq) from added)`,
+      counts: sql<
+        ById<Counts>
+      >`json_object_agg(id, json_build_array(low_id, low_unread, high_id, high_unread))`,
     })
-    .from(sql`added a join drafts d on d.id = a.id join counted c on c.id = a.conversation_id`);
+    .from(counted);
 });
 
 /**
@@ -77,6 +86,7 @@ export async function storeMessages(ctx: Context, drafts: Draft[]): Promise<(Cha
   const sentAt = ctx.clock.now().toISOString();
   const rows = drafts.map((draft, n) => ({
     n,
+    id: randomUUID(),
     conversation_id: draft.conversationId,
     sender_id: draft.senderId,
     client_id: draft.clientId,
@@ -86,16 +96,20 @@ export async function storeMessages(ctx: Context, drafts: Draft[]): Promise<(Cha
     listing_id: draft.listingId,
     escrow_id: draft.escrowId,
   }));
-  const { outcomes } = only(
+  const { seqs, counts } = only(
     await storeStatement(ctx.db, {}).execute({ drafts: JSON.stringify(rows), now: sentAt }),
   );
 
   const deliveries: Delivery<ChatFrame>[] = [];
   const stored = drafts.map((draft, n) => {
-    const outcome = outcomes?.[n];
-    if (!outcome) return undefined;
-    const [id, seq, recipientId, count] = outcome;
     const { conversationId, senderId, clientId, kind, body, listingId, escrowId } = draft;
+    const id = rows[n]?.id;
+    const seq = id && seqs?.[id];
+    const pair = counts?.[conversationId];
+    if (!id || !seq || !pair) return undefined;
+
+    const [lowId, lowUnread, highId, highUnread] = pair;
+    const [recipientId, count] = senderId === lowId ? [highId, highUnread] : [lowId, lowUnread];
     const photo = draft.photo && toPrivatePhoto(conversationId, seq, draft.photo);
     const message = {
       id,

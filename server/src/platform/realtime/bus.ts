@@ -73,9 +73,10 @@ export class Bus {
   /** Inside a transaction, the event is delivered when it commits, and not at all if it rolls back. */
   async publish<Payload>(ctx: Context, { name }: Topic<Payload>, payload: Payload): Promise<void> {
     if (this.shared) {
-      const chunks = this.encode(name, payload);
+      // JSON has no line breaks of its own, and one text costs far less to send than an array.
+      const chunks = this.encode(name, payload).join('\n');
       await ctx.db.execute(
-        sql`select pg_notify(${CHANNEL}, chunk) from unnest(${sql.param(chunks)}::text[]) chunk`,
+        sql`select pg_notify(${CHANNEL}, chunk) from string_to_table(${chunks}, chr(10)) chunk`,
       );
     }
     ctx.afterCommit(() => this.deliver(name, payload));

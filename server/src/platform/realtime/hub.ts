@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import { CLOSE_SIGNED_OUT, type Language } from '@marketplace/contract';
 import type { WebSocket } from 'ws';
 import { SECOND } from '../clock';
@@ -29,6 +30,7 @@ export class Connection {
 
   constructor(
     readonly socket: WebSocket,
+    private readonly wire: Writable,
     readonly token: string,
     public viewer: Viewer,
     readonly language: Language,
@@ -41,8 +43,13 @@ export class Connection {
 
   sendText(text: string): void {
     // A reader this far behind is cut off; it catches up over REST when it reconnects.
-    if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) this.socket.terminate();
-    else this.socket.send(text);
+    if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) return this.socket.terminate();
+    // The frames of one tick leave in one system call, which is most of what a frame costs.
+    if (this.wire.writableCorked === 0) {
+      this.wire.cork();
+      process.nextTick(() => this.wire.uncork());
+    }
+    this.socket.send(text);
   }
 
   close(code: number): void {

@@ -94,7 +94,13 @@ export async function registerSocket(
         z.object({ language: z.string() }).safeParse(request.query).data?.language ??
           request.headers['accept-language'],
       );
-      const connection = new Connection(socket, found(tokenOf(request)), found(request.viewer), language);
+      const connection = new Connection(
+        socket,
+        request.socket,
+        found(tokenOf(request)),
+        found(request.viewer),
+        language,
+      );
       hub.add(connection);
       serve(ctx, connection, handlers);
     },
