@@ -1,7 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/shared/ui';
-
-export default function Tab() {
-  const { t } = useTranslation('me');
-  return <Screen large title={t('tabs.chats')} />;
-}
+export { ChatsScreen as default } from '@/features/chat';

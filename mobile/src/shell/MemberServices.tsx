@@ -1,6 +1,9 @@
 import { AdEventSender } from '@/features/ads';
+import { ChatUpdates } from '@/features/chat';
 import { EscrowUpdates } from '@/features/escrow';
 import { PurchaseDelivery } from '@/features/market';
+import { Notifications } from '@/services/push';
+import { LiveUpdates } from '@/services/socket';
 
 /** Features' background parts. They draw nothing, and run only while a set-up member is signed in. */
 export function MemberServices() {
@@ -9,6 +12,9 @@ export function MemberServices() {
       <PurchaseDelivery />
       <EscrowUpdates />
       <AdEventSender />
+      <LiveUpdates />
+      <ChatUpdates />
+      <Notifications />
     </>
   );
 }

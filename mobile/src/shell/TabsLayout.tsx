@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useUnreadCount } from '@/features/chat';
 import { colors, sizes, space } from '@/shared/tokens';
 import { CountBadge, Icon, Tappable, Text } from '@/shared/ui';
 
@@ -17,7 +18,7 @@ const MAX_LABEL_SCALE = 1.2;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation('me');
-  const unreadChats = 0;
+  const unreadChats = useUnreadCount();
 
   function open(name: string) {
     const target = state.routes.find((route) => route.name === name)?.key;

@@ -47,6 +47,6 @@ export { showMenu, type MenuAction } from './overlays/showMenu';
 
 export { EmptyState, ErrorState } from './states/EmptyState';
 export { Notice } from './states/Notice';
-export { PagedList } from './states/PagedList';
+export { NextPage, PagedList } from './states/PagedList';
 export { QueryFallback, QueryView } from './states/QueryView';
 export { Loading, Skeleton, SkeletonRows } from './states/Skeleton';

@@ -20,7 +20,12 @@ export const chat = {
   viewProfile: 'View profile',
   requestPayment: 'Request payment',
   toBuy: "I'd like to buy this",
-  listing: { gone: 'This listing is no longer available', sold: 'Sold', detach: 'Remove listing' },
+  listing: {
+    gone: 'This listing is no longer available',
+    view: 'View listing',
+    sold: 'Sold',
+    detach: 'Remove listing',
+  },
   composer: {
     label: 'Message',
     placeholder: 'Write a message…',

@@ -5,7 +5,7 @@ export const chat: typeof english = {
   conversation: 'Chat',
   empty: {
     title: 'Aún no tienes chats',
-    hint: 'Escribe a un miembro desde su perfil o desde uno de sus anuncios.',
+    hint: 'Escribe a un miembro desde su perfil o desde una de sus publicaciones.',
     action: 'Explorar el mercado',
   },
   unread_one: '{{count}} mensaje sin leer',
@@ -22,7 +22,12 @@ export const chat: typeof english = {
   viewProfile: 'Ver perfil',
   requestPayment: 'Solicitar pago',
   toBuy: 'Me gustaría comprarlo',
-  listing: { gone: 'Este anuncio ya no está disponible', sold: 'Vendido', detach: 'Quitar anuncio' },
+  listing: {
+    gone: 'Esta publicación ya no está disponible',
+    view: 'Ver publicación',
+    sold: 'Vendido',
+    detach: 'Quitar publicación',
+  },
   composer: {
     label: 'Mensaje',
     placeholder: 'Escribe un mensaje…',

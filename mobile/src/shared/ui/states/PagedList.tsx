@@ -31,7 +31,7 @@ type PagedListProps<Row> = Omit<
 
 const Gap = () => <View style={styles.gap} />;
 
-function NextPage({ query }: { query: PagedQuery<unknown> }) {
+export function NextPage({ query }: { query: PagedQuery<unknown> }) {
   const { t } = useTranslation();
   if (query.isFetchingNextPage) {
     return <ActivityIndicator aria-label={t('loading')} color={colors.accent} style={styles.more} />;

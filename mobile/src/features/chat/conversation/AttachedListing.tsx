@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useApiQuery } from '@/services/api';
+import { formatPrice } from '@/shared/format';
+import { colors, radii, sizes, space } from '@/shared/tokens';
+import { Badge, Card, Icon, Picture, Row, Text } from '@/shared/ui';
+
+/** A listing as it stands now, not as it was when attached. */
+export function AttachedListing({ id, style }: { id: string; style?: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation('chat');
+  const { data, error } = useApiQuery('getListing', { params: { id } }, { quiet: true });
+  const gone = error?.status === 404;
+  const listing = gone ? undefined : data;
+
+  return (
+    <Card onPress={gone ? undefined : () => router.push(`/listing/${id}`)} style={[styles.card, style]}>
+      <View style={styles.cover}>
+        <Icon name="pricetag-outline" tone="secondary" />
+        {listing?.thumbUrl && <Picture uri={listing.thumbUrl} style={StyleSheet.absoluteFill} />}
+      </View>
+      {listing ? (
+        <View style={styles.words}>
+          <Text variant="label" numberOfLines={2}>
+            {listing.title}
+          </Text>
+          <Row wrap>
+            <Text variant="price" tone="primary">
+              {formatPrice(listing.price, listing.currency)}
+            </Text>
+            {listing.status === 'sold' && <Badge label={t('listing.sold')} />}
+          </Row>
+        </View>
+      ) : (
+        <Text variant="small" tone="secondary" style={styles.words}>
+          {t(gone ? 'listing.gone' : 'listing.view')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
+  cover: {
+    width: sizes.control,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+    backgroundColor: colors.inset,
+    overflow: 'hidden',
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,86 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PaymentRequestSheet } from '@/features/escrow';
+import { useApiQuery } from '@/services/api';
+import { Avatar, IconButton, Notice, Screen, showMenu } from '@/shared/ui';
+import { useOnline } from '@/store/connection';
+import { useMe } from '@/store/session';
+import { useHistory } from '../history';
+import { nameOf } from '../words';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { SellerBar } from './SellerBar';
+import { useReading } from './useReading';
+
+/** The listing under discussion, if the member is the one selling it. */
+function useOwnListing(listingId: string | null | undefined) {
+  const me = useMe();
+  const request = { params: { id: listingId ?? '' } };
+  const { data, error } = useApiQuery('getListing', request, { enabled: Boolean(listingId), quiet: true });
+  return !error?.refused && data?.ownerId === me.id && data.status === 'active' ? data : undefined;
+}
+
+function Conversation({ id }: { id: string }) {
+  const { t } = useTranslation(['chat', 'common']);
+  const online = useOnline();
+  const [requesting, setRequesting] = useState(false);
+  const history = useHistory(id);
+  const { data, error } = useApiQuery('getConversation', { params: { id } }, { staleTime: 0 });
+  // After a block, what was loaded before it is not shown either.
+  const barred = error?.status === 403 || error?.status === 404 ? error : undefined;
+  const conversation = barred ? undefined : data;
+  const listing = useOwnListing(conversation?.listingId);
+  const partner = conversation?.partner;
+  const name = partner ? nameOf(partner) : t('conversation');
+  const closed = barred?.message ?? (conversation?.canMessage === false && t('closed'));
+  useReading(id, history.items, name);
+
+  const requestPayment = () => setRequesting(true);
+  const openMenu = (partnerId: string) =>
+    showMenu({
+      title: name,
+      actions: [
+        {
+          label: t('viewProfile'),
+          icon: 'person-outline',
+          onPress: () => router.push(`/people/${partnerId}`),
+        },
+        { label: t('requestPayment'), icon: 'cash-outline', disabled: !online, onPress: requestPayment },
+      ],
+    });
+
+  return (
+    <Screen
+      title={name}
+      leading={partner && <Avatar member={partner} size="xs" />}
+      actions={
+        partner &&
+        !closed && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('common:more')}
+            onPress={() => openMenu(partner.id)}
+          />
+        )
+      }
+      footer={closed ? <Notice tone="neutral" message={closed} /> : <Composer conversationId={id} />}
+    >
+      {listing && !closed && (
+        <SellerBar title={listing.title} onRequest={online ? requestPayment : undefined} />
+      )}
+      <MessageList conversationId={id} history={history} partnerName={name} hidden={Boolean(barred)} />
+      <PaymentRequestSheet
+        conversationId={id}
+        listingId={listing?.id}
+        visible={requesting}
+        onClose={() => setRequesting(false)}
+      />
+    </Screen>
+  );
+}
+
+export function ConversationScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <Conversation key={id} id={id} />;
+}

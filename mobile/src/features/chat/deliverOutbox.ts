@@ -1,0 +1,56 @@
+import { onSocketFrame, sendOverSocket } from '@/services/socket';
+import { dropMessage, type Outgoing, refuseMessage, useOutbox } from '@/store/outbox';
+
+const ANSWER_WITHIN_MS = 15_000;
+const RETRY_AFTER_MS = 3_000;
+/** How often each passing fault is met with a retry before the member is told. Any other code is a refusal. */
+const RETRIES: Partial<Record<string, number>> = {
+  unavailable: Infinity,
+  too_fast: Infinity,
+  server_fault: 3,
+};
+
+/** Sends the outbox one message at a time, which keeps its order through every retry. Returns the way to stop. */
+export function deliverOutbox(onRefused: (message: Outgoing, reason: string) => void): () => void {
+  let inFlight: Outgoing | undefined;
+  let failures = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function resendAfter(delayMs: number) {
+    clearTimeout(timer);
+    timer = setTimeout(send, delayMs);
+  }
+
+  // With the socket closed nothing leaves, and its next `resync` sends again.
+  function send() {
+    if (!inFlight) return;
+    const { photo, refusal, ...frame } = inFlight;
+    if (sendOverSocket({ type: 'send', ...frame })) resendAfter(ANSWER_WITHIN_MS);
+  }
+
+  function advance() {
+    const waiting = useOutbox.getState().messages.filter(({ refusal }) => refusal === undefined);
+    if (waiting.some(({ clientId }) => clientId === inFlight?.clientId)) return;
+    clearTimeout(timer);
+    [inFlight] = waiting;
+    failures = 0;
+    send();
+  }
+
+  const stops = [
+    useOutbox.subscribe(advance),
+    onSocketFrame('resync', send),
+    onSocketFrame('message', ({ clientId }) => {
+      if (useOutbox.getState().messages.some((each) => each.clientId === clientId)) dropMessage(clientId);
+    }),
+    onSocketFrame('error', ({ clientId, code, message: reason }) => {
+      if (!inFlight || clientId !== inFlight.clientId) return;
+      if (failures++ < (RETRIES[code] ?? 0)) return resendAfter(RETRY_AFTER_MS * (1 + Math.random()));
+      onRefused(inFlight, reason);
+      refuseMessage(clientId, reason);
+    }),
+    () => clearTimeout(timer),
+  ];
+  advance();
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,42 @@
+import type { ChatMessage } from '@marketplace/contract';
+import { useEffect } from 'react';
+import { type ApiPages, fetchAfresh, pagesKey, queryClient, useApiPages } from '@/services/api';
+
+type History = ApiPages<'listMessages'>;
+
+const PAGE_SIZE = 30;
+
+const requestFor = (id: string) => ({ params: { id }, query: { limit: PAGE_SIZE } });
+const keyFor = (id: string) => pagesKey('listMessages', requestFor(id));
+
+/** A conversation's messages, newest first. */
+export function useHistory(conversationId: string) {
+  // Catching up fetches every page that is held, so only the newest outlives the screen.
+  useEffect(
+    () => () =>
+      void queryClient.setQueryData<History>(
+        keyFor(conversationId),
+        (held) => held && { pages: held.pages.slice(0, 1), pageParams: held.pageParams.slice(0, 1) },
+      ),
+    [conversationId],
+  );
+  // Frames may have been missed while no screen was there to catch up.
+  return useApiPages('listMessages', requestFor(conversationId), { staleTime: 0 });
+}
+
+/** Frames can repeat, and those from two server processes can overtake each other. */
+function withMessage(history: History, message: ChatMessage): History {
+  const [newest, ...older] = history.pages;
+  if (!newest || history.pages.some(({ items }) => items.some(({ id }) => id === message.id))) return history;
+  const items = [message, ...newest.items].sort((a, b) => b.seq - a.seq);
+  // An old message, acknowledged again, belongs to a page that is not loaded.
+  if (newest.nextCursor && items.at(-1) === message) return history;
+  return { ...history, pages: [{ ...newest, items }, ...older] };
+}
+
+export function addToHistory(message: ChatMessage) {
+  const queryKey = keyFor(message.conversationId);
+  // An answer already on its way may not have the message, and would overwrite it.
+  if (queryClient.isFetching({ queryKey })) void fetchAfresh(queryKey);
+  queryClient.setQueryData<History>(queryKey, (held) => held && withMessage(held, message));
+}

@@ -1,0 +1,32 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { invalidate, useApiPages } from '@/services/api';
+import { EmptyState, PagedList, Screen } from '@/shared/ui';
+import { ChatRow } from './ChatRow';
+
+// No frame tells of a block, a deletion or a changed profile.
+const refresh = () => void invalidate('listConversations', 'countUnread');
+
+export function ChatsScreen() {
+  const { t } = useTranslation('chat');
+  const conversations = useApiPages('listConversations', { query: {} });
+  useFocusEffect(refresh);
+
+  return (
+    <Screen large title={t('title')}>
+      <PagedList
+        query={conversations}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ChatRow conversation={item} />}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('empty.title')}
+            hint={t('empty.hint')}
+            action={{ label: t('empty.action'), onPress: () => router.navigate('/market') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

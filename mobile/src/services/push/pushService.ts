@@ -1,0 +1,12 @@
+export interface PushNotification {
+  title: string;
+  body: string;
+}
+
+/** What an adapter for a push vendor has to offer. */
+export interface PushService {
+  /** Starts notifications for the device that this token stands for. */
+  register(token: string): Promise<void>;
+  /** Returns the way to stop listening. */
+  onNotification(handler: (notification: PushNotification) => void): () => void;
+}
