@@ -1,3 +1,4 @@
+export * from './counts';
 export * from './endpoint';
 export * from './geo';
 export * from './money';

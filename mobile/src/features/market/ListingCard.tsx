@@ -20,8 +20,14 @@ const wordsSize = () => ({
   height: TEXT_HEIGHT * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE) + 2 * (PADDING + space.xxs),
 });
 
+interface ListingCardProps {
+  listing: Listing;
+  /** Only a picture of the card, for a preview. */
+  inert?: boolean;
+}
+
 /** Fills the width that it is given. */
-export const ListingCard = memo(function ListingCard({ listing }: { listing: Listing }) {
+export const ListingCard = memo(function ListingCard({ listing, inert }: ListingCardProps) {
   const { t } = useTranslation('market');
   const place = placeLabel(
     listing,
@@ -34,11 +40,11 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
   return (
     <Card
       flush
-      role="link"
+      role={inert ? 'img' : 'link'}
       aria-label={[listing.title, price, service, place, promoted && t('promoted')]
         .filter(Boolean)
         .join(', ')}
-      onPress={() => router.push(`/listing/${listing.id}`)}
+      onPress={inert ? undefined : () => router.push(`/listing/${listing.id}`)}
       style={promoted && styles.promoted}
     >
       <View>

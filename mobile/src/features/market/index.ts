@@ -1,4 +1,5 @@
 export { MarketScreen } from './browse/MarketScreen';
+export { CurrencyButton, deviceCurrency } from './CurrencyButton';
 export { ListingScreen } from './detail/ListingScreen';
 export { EditListingScreen } from './editor/EditListingScreen';
 export { NewListingScreen } from './editor/NewListingScreen';

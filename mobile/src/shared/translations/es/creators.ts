@@ -1,3 +1,51 @@
 import type { creators as english } from '../en/creators';
 
-export const creators: typeof english = {};
+export const creators: typeof english = {
+  title: 'Centro de creadores',
+  programmes: 'Programas',
+  programme: 'Programa',
+  empty: 'Aún no hay programas',
+  emptyHint: 'Los programas nuevos aparecen aquí cuando se anuncian.',
+  phases: { draft: 'Borrador', upcoming: 'Próximamente', open: 'Abierto', closed: 'Cerrado' },
+  dates: 'Del {{start}} al {{end}}',
+  details: 'Detalles y condiciones',
+  join: 'Unirme',
+  joinNamed: 'Unirme a {{title}}',
+  joined: 'Participas',
+  joinedToast: 'Te has unido a {{title}}',
+  earnings: 'Ingresos',
+  earned: 'Ganado',
+  yourRecord: 'Tu registro',
+  noRecords: 'Aún no hay registros',
+  metrics: { views: 'Vistas', sales: 'Ventas', referrals: 'Recomendaciones' },
+  eligibility: {
+    title: 'Quién es apto',
+    terms:
+      'Cualquiera puede unirse a un programa abierto. Cuando un administrador te apruebe como creador, verás aquí tus resultados y lo que ganas.',
+  },
+  fields: {
+    title: 'Título',
+    description: 'Descripción',
+    rules: 'Condiciones',
+    startsAt: 'Inicio',
+    endsAt: 'Final',
+    status: 'Estado',
+  },
+  admin: {
+    new: 'Nuevo programa',
+    edit: 'Editar programa',
+    saved: 'Programa guardado',
+    emptyHint: 'Crea uno y ábrelo cuando los miembros puedan unirse.',
+    statusHint: 'Un borrador está oculto. Los miembros pueden unirse a un programa abierto entre sus fechas.',
+    participants: 'Participantes',
+    participantsHint: 'Solo los creadores aptos ven sus cifras. La aptitud se cambia en Miembros.',
+    nobody: 'Aún no se ha unido nadie',
+    nobodyHint: 'Los miembros se unen desde el Centro de creadores mientras el programa está abierto.',
+    eligible: 'Apto',
+    notEligible: 'No apto',
+    enter: 'Introducir cifras',
+    enterFor: 'Introducir cifras de {{name}}',
+    totalsHint: 'Introduce los totales de todo el programa. Sustituyen a los anteriores.',
+    recordSaved: 'Cifras guardadas',
+  },
+};

@@ -1,0 +1,1 @@
+export { EditProgrammeScreen as default } from '@/features/creators';

@@ -1,0 +1,1 @@
+export { AdminProgrammesScreen as default } from '@/features/creators';

@@ -1,0 +1,137 @@
+import { PROGRAMME_LIMITS, PROGRAMME_STATUSES, programmeInput, type Programme } from '@marketplace/contract';
+import { addMonths } from 'date-fns/addMonths';
+import { useLocalSearchParams } from 'expo-router';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { invalidate, useApiMutation, useApiQuery } from '@/services/api';
+import {
+  Button,
+  ChoiceChips,
+  DateTimeField,
+  FormError,
+  FormField,
+  fromWallClock,
+  goBack,
+  QueryFallback,
+  Screen,
+  showRefusal,
+  showToast,
+  toWallClock,
+  useContractForm,
+  useUnsavedGuard,
+} from '@/shared/ui';
+
+const moment = z
+  .string()
+  .min(1)
+  .transform((clock) => fromWallClock(clock).toISOString());
+
+const programmeForm = z
+  .object({ ...programmeInput.shape, startsAt: moment, endsAt: moment })
+  .pipe(programmeInput)
+  .transform((input) => ({
+    ...input,
+    startsAt: input.startsAt.toISOString(),
+    endsAt: input.endsAt.toISOString(),
+  }));
+
+function ProgrammeEditor({ programme }: { programme?: Programme }) {
+  const { t } = useTranslation(['creators', 'common']);
+  const form = useContractForm(programmeForm, {
+    defaultValues: {
+      title: programme?.title ?? '',
+      description: programme?.description ?? '',
+      rules: programme?.rules ?? '',
+      startsAt: toWallClock(programme?.startsAt ?? new Date()),
+      endsAt: toWallClock(programme?.endsAt ?? addMonths(new Date(), 1)),
+      status: programme?.status ?? 'draft',
+    },
+  });
+  const allowLeaving = useUnsavedGuard(form.formState.isDirty);
+  const outcome = {
+    onError: (error: unknown) => showRefusal(form, error),
+    onSuccess() {
+      void invalidate('listAdminProgrammes', 'getAdminProgramme', 'listProgrammes', 'getProgramme');
+      showToast(t('admin.saved'));
+      allowLeaving();
+      goBack();
+    },
+  };
+  const create = useApiMutation('createProgramme', outcome);
+  const update = useApiMutation('updateProgramme', outcome);
+  const save = form.handleSubmit((body) =>
+    programme ? update.mutate({ params: { id: programme.id }, body }) : create.mutate({ body }),
+  );
+
+  return (
+    <Screen
+      scroll
+      closes
+      title={t(programme ? 'admin.edit' : 'admin.new')}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button
+            label={t('common:save')}
+            busy={create.isPending || update.isPending}
+            onPress={() => void save()}
+          />
+        </>
+      }
+    >
+      {(['title', 'description', 'rules'] as const).map((name) => (
+        <FormField
+          key={name}
+          form={form}
+          name={name}
+          label={t(`fields.${name}`)}
+          max={PROGRAMME_LIMITS[name].max}
+          multiline={name !== 'title'}
+        />
+      ))}
+      {(['startsAt', 'endsAt'] as const).map((name) => (
+        <Controller
+          key={name}
+          control={form.control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <DateTimeField
+              label={t(`fields.${name}`)}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      ))}
+      <Controller
+        control={form.control}
+        name="status"
+        render={({ field }) => (
+          <ChoiceChips
+            label={t('fields.status')}
+            hint={t('admin.statusHint')}
+            options={PROGRAMME_STATUSES.map((value) => ({ value, label: t(`phases.${value}`) }))}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export const NewProgrammeScreen = () => <ProgrammeEditor />;
+
+export function EditProgrammeScreen() {
+  const { t } = useTranslation('creators');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const programme = useApiQuery('getAdminProgramme', { params: { id } });
+  if (programme.data) return <ProgrammeEditor programme={programme.data} />;
+  return (
+    <Screen scroll closes title={t('admin.edit')}>
+      <QueryFallback query={programme} />
+    </Screen>
+  );
+}
