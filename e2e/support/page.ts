@@ -22,17 +22,18 @@ const PHONES = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
+const DESK = { width: 1280, height: 800 };
 const SETTLE_MS = 600;
 
-/** With SCREENSHOTS set to a folder, saves the page there as a small and a usual phone shows it. */
-export async function screenshot(page: Page, name: string) {
+/** With SCREENSHOTS set to a folder, saves the page there as a small and a usual phone show it, and with `desk` a laptop. */
+export async function screenshot(page: Page, name: string, { desk = false } = {}) {
   const folder = process.env.SCREENSHOTS;
   const viewport = page.viewportSize();
   if (!folder || !viewport) return;
-  for (const phone of PHONES) {
-    await page.setViewportSize(phone);
+  for (const size of desk ? [...PHONES, DESK] : PHONES) {
+    await page.setViewportSize(size);
     await page.waitForTimeout(SETTLE_MS);
-    await page.screenshot({ path: join(folder, `${name}-${phone.width}.png`) });
+    await page.screenshot({ path: join(folder, `${name}-${size.width}.png`) });
   }
   await page.setViewportSize(viewport);
 }

@@ -78,6 +78,13 @@ export const adAdminEndpoints = {
     }),
     response: z.object({ members: z.number(), allMembers: z.number(), exact: z.boolean() }),
   }),
+  listTimeZones: endpoint({
+    method: 'GET',
+    path: '/admin/time-zones',
+    summary: 'The time zones that a campaign can run in',
+    access: 'admin',
+    response: pageOf(z.string()),
+  }),
   getAdReport: endpoint({
     method: 'GET',
     path: '/admin/ads/:id/report',

@@ -48,10 +48,11 @@ const someOf = <const Value extends string | number>(all: readonly Value[]) =>
     .max(100)
     .transform((chosen) => all.filter((value) => chosen.includes(value)));
 
+const INTEREST_KEYS = STARTER_INTERESTS.map(({ key }) => key);
 const cap = z.int().min(1).max(AD_LIMITS.cap).nullable();
 
 export const adAudienceFields = z.strictObject({
-  interests: someOf(STARTER_INTERESTS.map(({ key }) => key)),
+  interests: someOf(INTEREST_KEYS),
   cityId: z.int32().positive().nullable(),
   radiusKm: z.int().min(1).max(AD_LIMITS.radiusKm).nullable(),
 });
@@ -151,9 +152,9 @@ export const adminAd = z.object({
   memberDailyCap: z.number().nullable(),
   paced: z.boolean(),
 
-  categories: z.array(z.string()),
-  listingTypes: z.array(z.string()),
-  interests: z.array(z.string()),
+  categories: z.array(z.enum(CATEGORIES)),
+  listingTypes: z.array(z.enum(LISTING_TYPES)),
+  interests: z.array(z.literal(INTEREST_KEYS)),
   cityId: z.number().nullable(),
   cityName: z.string().nullable(),
   radiusKm: z.number().nullable(),

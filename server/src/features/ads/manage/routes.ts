@@ -1,6 +1,6 @@
 import { adReportFileName, type AdReport, type Language } from '@marketplace/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Route, Viewer } from '../../../platform';
+import { singlePage, type Route, type Viewer } from '../../../platform';
 import { listAdvertisers } from './advertisers';
 import { estimateAudience } from './audience';
 import { createAd, duplicateAd, setAdState, updateAd, type Editor } from './editing';
@@ -27,6 +27,7 @@ export function manageRoutes(route: Route) {
   route('setAdState', ({ ctx, params, body }) => setAdState(ctx, params.id, body.state));
   route('duplicateAd', ({ ctx, params }) => duplicateAd(ctx, params.id));
   route('estimateAdAudience', ({ ctx, query }) => estimateAudience(ctx, query));
+  route('listTimeZones', () => singlePage(['UTC', ...Intl.supportedValuesOf('timeZone')]));
 
   route('getAdReport', ({ ctx, params, query }) => readAdReport(ctx, params.id, query));
   route('getAdReportCsv', async (call) =>

@@ -1,4 +1,13 @@
-import { adDay, adStatus, fold, id, type AdminAd, type AdState, type PageQuery } from '@marketplace/contract';
+import {
+  adDay,
+  adminAd,
+  adStatus,
+  fold,
+  id,
+  type AdminAd,
+  type AdState,
+  type PageQuery,
+} from '@marketplace/contract';
 import { and, desc, eq, gte, isNull, like, ne, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import {
@@ -46,6 +55,8 @@ export function selectAds(ctx: Context, where: SQL | undefined) {
     .where(where);
 }
 
+const targeting = adminAd.pick({ categories: true, listingTypes: true, interests: true });
+
 type Selected = Awaited<ReturnType<typeof selectAds>>[number];
 
 export function toAdminAd(
@@ -57,6 +68,7 @@ export function toAdminAd(
   return {
     ...ad,
     ...counts,
+    ...targeting.parse(ad),
     viewsToday,
     status: adStatus(ad, { totalViews: ad.totalViews, viewsToday, targetGone: gone }, now),
     imageUrl: photoUrl(ad.photoId, 'full'),

@@ -1,0 +1,1 @@
+export { AdScreen as default } from '@/features/adAdmin';

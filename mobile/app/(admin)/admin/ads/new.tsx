@@ -1,0 +1,1 @@
+export { NewAdScreen as default } from '@/features/adAdmin';

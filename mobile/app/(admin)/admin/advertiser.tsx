@@ -1,0 +1,1 @@
+export { AdvertiserScreen as default } from '@/features/adAdmin';

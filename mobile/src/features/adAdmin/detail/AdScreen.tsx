@@ -1,0 +1,78 @@
+import type { AdminAd } from '@marketplace/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AdBanner } from '@/features/ads';
+import { invalidate, useApiQuery } from '@/services/api';
+import { space } from '@/shared/tokens';
+import { Button, Card, Column, IconButton, QueryFallback, Row, Screen, showMenu } from '@/shared/ui';
+import { AdProgress, AdStatus } from '../AdStatus';
+import { SIDE_WIDTH, useIsDesk } from '../desk';
+import { Report } from '../report/Report';
+import { openAdvertiser, useAdActions } from '../useAdActions';
+import { AdSettings } from './AdSettings';
+
+function LoadedAd({ ad }: { ad: AdminAd }) {
+  const { t } = useTranslation(['adAdmin', 'common']);
+  const desk = useIsDesk();
+  const { start, pause, edit, duplicate, archive } = useAdActions(ad);
+  const main = start || pause || duplicate;
+  const advertiserReport = {
+    label: t('actions.advertiserReport'),
+    icon: 'storefront-outline',
+    onPress: () => openAdvertiser(ad.advertiser),
+  } as const;
+
+  return (
+    <Screen
+      wide
+      scroll
+      title={ad.advertiser}
+      onRefresh={() => invalidate('getAdminAd', 'getAdReport')}
+      contentStyle={desk && styles.desk}
+      actions={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('common:more')}
+          onPress={() => showMenu({ title: ad.advertiser, actions: [advertiserReport, duplicate, archive] })}
+        />
+      }
+    >
+      <Column gap="lg" style={desk && styles.side}>
+        <AdBanner ad={ad} />
+        <Card>
+          <AdStatus ad={ad} />
+          <AdProgress ad={ad} />
+          <Row wrap>
+            <Button {...main} size="small" variant={start ? 'primary' : 'secondary'} style={styles.action} />
+            {edit && <Button {...edit} size="small" variant="secondary" style={styles.action} />}
+          </Row>
+        </Card>
+        {desk && <AdSettings ad={ad} />}
+      </Column>
+      <View style={desk && styles.main}>
+        <Report subject={{ id: ad.id }} />
+      </View>
+      {!desk && <AdSettings ad={ad} />}
+    </Screen>
+  );
+}
+
+export function AdScreen() {
+  const { t } = useTranslation('adAdmin');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const ad = useApiQuery('getAdminAd', { params: { id } }, { staleTime: 0 });
+  if (ad.data) return <LoadedAd ad={ad.data} />;
+  return (
+    <Screen wide scroll title={t('ad')}>
+      <QueryFallback query={ad} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  desk: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl },
+  side: { width: SIDE_WIDTH },
+  main: { flex: 1, minWidth: 0 },
+  action: { flexGrow: 1 },
+});

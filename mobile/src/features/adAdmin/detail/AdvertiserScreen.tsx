@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { invalidate } from '@/services/api';
+import { Screen } from '@/shared/ui';
+import { Report } from '../report/Report';
+
+export function AdvertiserScreen() {
+  const { t } = useTranslation('adAdmin');
+  const { name = '' } = useLocalSearchParams<{ name?: string }>();
+  return (
+    <Screen
+      wide
+      scroll
+      title={name}
+      subtitle={t('advertisers.allAds')}
+      onRefresh={() => invalidate('getAdvertiserReport')}
+    >
+      <Report subject={{ name }} />
+    </Screen>
+  );
+}

@@ -1,0 +1,119 @@
+import type { AdminAd } from '@marketplace/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useApiQuery } from '@/services/api';
+import { space } from '@/shared/tokens';
+import { Button, FormError, QueryFallback, Row, Screen, Section, Sheet } from '@/shared/ui';
+import { SIDE_WIDTH, useIsDesk } from '../desk';
+import { AudienceFields } from './AudienceFields';
+import { CreativeFields } from './CreativeFields';
+import { DeliveryFields } from './DeliveryFields';
+import { FaultSummary, MergeNotice } from './notices';
+import { LiveBanner, MarketPreview } from './Preview';
+import { ScheduleFields } from './ScheduleFields';
+import { useAdEditor } from './useAdEditor';
+
+function AdEditor({ ad }: { ad?: AdminAd }) {
+  const { t } = useTranslation(['adAdmin', 'common']);
+  const desk = useIsDesk();
+  const [previewing, setPreviewing] = useState(false);
+  const { form, save, merge, dismissMerge, picture } = useAdEditor(ad);
+  const busy = form.formState.isSubmitting;
+  const banner = <LiveBanner form={form} picture={picture} />;
+  const buttonStyle = desk ? styles.deskButton : styles.grow;
+
+  const fields = (
+    <>
+      <CreativeFields form={form} picture={picture} />
+      <ScheduleFields form={form} />
+      <DeliveryFields form={form} />
+      <AudienceFields form={form} />
+    </>
+  );
+  const footer = (
+    <>
+      {merge && <MergeNotice merge={merge} onDismiss={dismissMerge} />}
+      <FaultSummary form={form} />
+      <FormError form={form} />
+      <Row style={styles.buttons}>
+        {!ad && (
+          <Button
+            variant="secondary"
+            label={t('editor.saveDraft')}
+            disabled={busy}
+            onPress={() => save('draft')}
+            style={buttonStyle}
+          />
+        )}
+        <Button
+          label={t(ad ? 'common:save' : 'actions.publish')}
+          busy={busy}
+          onPress={() => save('live')}
+          style={buttonStyle}
+        />
+      </Row>
+    </>
+  );
+  const screen = { wide: true, closes: true, title: t(ad ? 'editor.edit' : 'new'), footer };
+
+  if (desk) {
+    return (
+      <Screen {...screen} contentStyle={styles.desk}>
+        <ScrollView style={styles.grow} contentContainerStyle={styles.pane}>
+          {fields}
+        </ScrollView>
+        <ScrollView tabIndex={0} style={styles.side} contentContainerStyle={styles.pane}>
+          <Section title={t('preview.title')} hint={t('preview.hint')}>
+            <MarketPreview>{banner}</MarketPreview>
+          </Section>
+        </ScrollView>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      {...screen}
+      scroll
+      actions={
+        <Button
+          variant="link"
+          icon="eye-outline"
+          label={t('preview.title')}
+          onPress={() => setPreviewing(true)}
+        />
+      }
+    >
+      {banner}
+      {fields}
+      <Sheet visible={previewing} title={t('preview.title')} onClose={() => setPreviewing(false)}>
+        <MarketPreview>{banner}</MarketPreview>
+      </Sheet>
+    </Screen>
+  );
+}
+
+export const NewAdScreen = () => <AdEditor />;
+
+export function EditAdScreen() {
+  const { t } = useTranslation('adAdmin');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const ad = useApiQuery('getAdminAd', { params: { id } }, { staleTime: 0 });
+  // Starting from a remembered copy would make the first save stale.
+  if (ad.data && ad.isFetchedAfterMount) return <AdEditor ad={ad.data} />;
+  return (
+    <Screen scroll closes title={t('editor.edit')}>
+      <QueryFallback query={ad} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  desk: { flexDirection: 'row' },
+  grow: { flex: 1 },
+  side: { flexGrow: 0, width: SIDE_WIDTH + 2 * space.lg },
+  pane: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  buttons: { justifyContent: 'flex-end' },
+  deskButton: { minWidth: 176 },
+});

@@ -1,0 +1,38 @@
+import { EVERY_WEEKDAY } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { DateTimeField } from '@/shared/ui';
+import { weekdayText } from '../words';
+import type { AdForm } from './adForm';
+import { FieldGroup, Pair, Several, usePicked } from './controls';
+import { TimeZoneField } from './TimeZoneField';
+
+const MENDS = { startsAt: 'endsAt', endsAt: 'paced', fromMinute: 'toMinute', toMinute: undefined } as const;
+
+function When({ form, name, mode }: { form: AdForm; name: keyof typeof MENDS; mode?: 'time' }) {
+  const { t } = useTranslation('adAdmin');
+  const field = usePicked(form, name, MENDS[name]);
+  return (
+    <DateTimeField optional mode={mode} label={t(`fields.${name}`)} hint={t(`hints.${name}`)} {...field} />
+  );
+}
+
+export function ScheduleFields({ form }: { form: AdForm }) {
+  return (
+    <FieldGroup name="schedule">
+      <TimeZoneField form={form} />
+      <Pair>
+        <When form={form} name="startsAt" />
+        <When form={form} name="endsAt" />
+      </Pair>
+      <Several
+        form={form}
+        name="weekdays"
+        options={EVERY_WEEKDAY.map((value) => ({ value, label: weekdayText(value) }))}
+      />
+      <Pair>
+        <When form={form} name="fromMinute" mode="time" />
+        <When form={form} name="toMinute" mode="time" />
+      </Pair>
+    </FieldGroup>
+  );
+}

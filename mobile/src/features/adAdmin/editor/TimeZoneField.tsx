@@ -1,0 +1,47 @@
+import { fold, isTimeZone } from '@marketplace/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/services/api';
+import { formatTime } from '@/shared/format';
+import { FieldFrame, MenuRow, QueryView, RowGroup, SearchField, Sheet } from '@/shared/ui';
+import { zoneText } from '../words';
+import type { AdForm } from './adForm';
+import { usePicked } from './controls';
+import { PickList } from './PickList';
+
+const SHOWN_ZONES = 20;
+
+export function TimeZoneField({ form }: { form: AdForm }) {
+  const { t } = useTranslation('adAdmin');
+  const { value, onChange, error } = usePicked(form, 'timeZone');
+  /** Undefined while the picker is closed. */
+  const [search, setSearch] = useState<string>();
+  const zones = useApiQuery('listTimeZones', {}, { enabled: search !== undefined, staleTime: Infinity });
+
+  const matching = (names: string[]) =>
+    [...new Set([value, ...names])]
+      .filter((name) => fold(zoneText(name)).includes(fold(zoneText(search ?? ''))))
+      .slice(0, SHOWN_ZONES)
+      // An older phone may not know the server's newest zones.
+      .filter(isTimeZone)
+      .map((id) => ({ id, label: zoneText(id), hint: t('zone.now', { time: formatTime(Date.now(), id) }) }));
+
+  function pick({ id }: { id: string }) {
+    onChange(id);
+    setSearch(undefined);
+  }
+
+  return (
+    <FieldFrame label={t('fields.timeZone')} hint={t('hints.timeZone')} error={error}>
+      <RowGroup>
+        <MenuRow icon="globe-outline" label={zoneText(value)} onPress={() => setSearch('')} />
+      </RowGroup>
+      <Sheet visible={search !== undefined} title={t('fields.timeZone')} onClose={() => setSearch(undefined)}>
+        <SearchField label={t('zone.search')} value={search ?? ''} onChangeText={setSearch} />
+        <QueryView query={zones}>
+          {({ items }) => <PickList options={matching(items)} none={t('zone.none')} onPick={pick} />}
+        </QueryView>
+      </Sheet>
+    </FieldFrame>
+  );
+}

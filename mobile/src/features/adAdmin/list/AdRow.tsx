@@ -1,0 +1,62 @@
+import { AD_IMAGE_ASPECT, isolate, type AdminAd } from '@marketplace/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radii, sizes, space } from '@/shared/tokens';
+import { Card, IconButton, Picture, Row, showMenu, Tappable, Text } from '@/shared/ui';
+import { AdProgress, AdStatus } from '../AdStatus';
+import { useIsDesk } from '../desk';
+import { useAdActions } from '../useAdActions';
+
+export function AdRow({ ad }: { ad: AdminAd }) {
+  const { t } = useTranslation('adAdmin');
+  const desk = useIsDesk();
+  const actions = useAdActions(ad);
+  return (
+    <Card flush>
+      <Tappable
+        role="link"
+        onPress={() => router.push(`/admin/ads/${ad.id}`)}
+        style={[styles.body, desk && styles.line]}
+      >
+        <Row gap="md" style={desk ? styles.subject : styles.clearOfMenu}>
+          <Picture uri={ad.imageUrl} style={[styles.picture, desk && styles.widePicture]} />
+          <View style={styles.part}>
+            <Text variant="strong" numberOfLines={1}>
+              {ad.advertiser}
+            </Text>
+            <Text variant="small" tone="secondary" numberOfLines={2}>
+              {ad.text}
+            </Text>
+          </View>
+        </Row>
+        <View style={desk && styles.part}>
+          <AdStatus ad={ad} />
+        </View>
+        <View style={desk && styles.part}>
+          <AdProgress ad={ad} />
+        </View>
+      </Tappable>
+      <View style={[styles.menu, desk && styles.centred]}>
+        <IconButton
+          icon="ellipsis-horizontal"
+          variant="muted"
+          label={t('actions.for', { advertiser: isolate(ad.advertiser) })}
+          onPress={() => showMenu({ title: ad.advertiser, actions: Object.values(actions) })}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.md, padding: space.lg },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xl, paddingRight: sizes.touch + space.xl },
+  clearOfMenu: { paddingRight: sizes.touch - space.md },
+  subject: { flex: 2 },
+  part: { flex: 1 },
+  picture: { height: sizes.avatar.md, aspectRatio: 1.5, borderRadius: radii.sm },
+  widePicture: { aspectRatio: AD_IMAGE_ASPECT },
+  menu: { position: 'absolute', top: space.sm, right: space.xs },
+  centred: { bottom: space.sm, right: space.sm, justifyContent: 'center' },
+});

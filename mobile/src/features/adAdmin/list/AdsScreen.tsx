@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useApiPages } from '@/services/api';
+import { space } from '@/shared/tokens';
+import { Button, Screen, SegmentedControl } from '@/shared/ui';
+import { AdList } from './AdList';
+import { AdvertiserList } from './AdvertiserList';
+import { ReportedList } from './ReportedList';
+
+export function AdsScreen() {
+  const { t } = useTranslation('adAdmin');
+  const [tab, setTab] = useState<'ads' | 'advertisers' | 'reported'>('ads');
+  const reported = useApiPages('listReportedAds', { query: {} }, { staleTime: 0 });
+  const waiting = `${reported.items.length}${reported.hasNextPage ? '+' : ''}`;
+
+  return (
+    <Screen
+      wide
+      title={t('title')}
+      actions={
+        <Button
+          size="small"
+          icon="add"
+          label={t('new')}
+          onPress={() => router.push('/admin/ads/new')}
+          style={styles.new}
+        />
+      }
+    >
+      <View style={styles.tabs}>
+        <SegmentedControl
+          label={t('tabs.label')}
+          value={tab}
+          onChange={setTab}
+          options={[
+            { value: 'ads', label: t('title') },
+            { value: 'advertisers', label: t('tabs.advertisers') },
+            {
+              value: 'reported',
+              label: reported.items.length > 0 ? t('tabs.reportedCount', { waiting }) : t('tabs.reported'),
+            },
+          ]}
+        />
+      </View>
+      {tab === 'ads' && <AdList />}
+      {tab === 'advertisers' && <AdvertiserList />}
+      {tab === 'reported' && <ReportedList query={reported} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  new: { marginRight: space.sm },
+  tabs: { maxWidth: 480, paddingHorizontal: space.lg, paddingTop: space.md },
+});

@@ -1,0 +1,82 @@
+import type { ReportedAd } from '@marketplace/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AdBanner } from '@/features/ads';
+import { useApiMutation, type useApiPages } from '@/services/api';
+import { formatNumber, formatRelative } from '@/shared/format';
+import { space } from '@/shared/tokens';
+import { Button, Card, Column, EmptyState, KeyValueRow, PagedList, Row, showToast, Text } from '@/shared/ui';
+import { AdStatus } from '../AdStatus';
+import { SIDE_WIDTH, useIsDesk } from '../desk';
+import { AD_ANSWERS } from '../useAdActions';
+
+function ReportedCard({ ad, reasons, firstReportedAt }: ReportedAd) {
+  const { t } = useTranslation(['adAdmin', 'ads']);
+  const desk = useIsDesk();
+  const settle = useApiMutation('settleReportedAd', {
+    invalidates: AD_ANSWERS,
+    onSuccess: (_, { body }) => showToast(t(body.pause ? 'done.paused' : 'done.dismissed')),
+  });
+  const decide = (pause: boolean) => ({
+    size: 'small' as const,
+    busy: settle.isPending && settle.variables.body.pause === pause,
+    onPress: () => settle.mutate({ params: { id: ad.id }, body: { pause } }),
+  });
+
+  return (
+    <Card style={desk && styles.line}>
+      <View style={desk && styles.side}>
+        <AdBanner ad={ad} />
+      </View>
+      <Column style={desk && styles.grow}>
+        <AdStatus ad={ad} />
+        <Column gap="xs">
+          {reasons.map(({ reason, count }) => (
+            <KeyValueRow key={reason} label={t(`ads:report.${reason}`)} value={formatNumber(count)} />
+          ))}
+          <Text variant="small" tone="secondary" selectable>
+            {t('reported.leadsTo', { link: ad.target?.title ?? ad.link })}
+          </Text>
+          <Text variant="small" tone="secondary">
+            {t('reported.since', { when: formatRelative(firstReportedAt) })}
+          </Text>
+        </Column>
+        <Row wrap>
+          {ad.state === 'live' && <Button icon="pause" label={t('reported.pause')} {...decide(true)} />}
+          <Button variant="secondary" label={t('reported.dismiss')} {...decide(false)} />
+          <Button
+            variant="link"
+            label={t('reported.open')}
+            onPress={() => router.push(`/admin/ads/${ad.id}`)}
+          />
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+export function ReportedList({ query }: { query: ReturnType<typeof useApiPages<'listReportedAds'>> }) {
+  const { t } = useTranslation('adAdmin');
+  return (
+    <PagedList
+      query={query}
+      keyExtractor={({ ad }) => ad.id}
+      renderItem={({ item }) => <ReportedCard {...item} />}
+      empty={
+        <EmptyState
+          icon="flag-outline"
+          tone="success"
+          title={t('reported.empty')}
+          hint={t('reported.emptyHint')}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: space.xl },
+  side: { width: SIDE_WIDTH },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,95 @@
+import { AD_FIGURES, type AdRange, type AdReport } from '@marketplace/contract';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Column, QueryView, Row, Section, StatTile, Text } from '@/shared/ui';
+import { dayText, figureText, zoneText } from '../words';
+import { DailyChart } from './DailyChart';
+import { FigureTable } from './FigureTable';
+import { RangePicker } from './RangePicker';
+import { useReport, type ReportSubject } from './useReport';
+
+function Figures({ report, byAd }: { report: AdReport; byAd: boolean }) {
+  const { t } = useTranslation('adAdmin');
+  const { from, to, timeZones, totals, days, ads } = report;
+  return (
+    <>
+      <Text variant="small" tone="secondary">
+        {t('report.period', {
+          from: dayText(from),
+          to: dayText(to),
+          zones: timeZones.map(zoneText).join(', '),
+        })}
+      </Text>
+      <Row wrap>
+        {AD_FIGURES.map((name) => (
+          <StatTile
+            key={name}
+            label={t(`figures.${name}`)}
+            value={figureText(name, totals[name])}
+            hint={t(`meanings.${name}`)}
+          />
+        ))}
+      </Row>
+      <DailyChart days={days} />
+      {byAd && (
+        <FigureTable
+          title={t('report.byAd')}
+          heading={t('ad')}
+          rows={ads}
+          describe={({ id, text }) => ({
+            key: id,
+            label: text,
+            onPress: () => router.push(`/admin/ads/${id}`),
+          })}
+          totals={totals}
+        />
+      )}
+      <FigureTable
+        title={t('report.byDay')}
+        heading={t('report.day')}
+        rows={[...days].reverse()}
+        describe={({ day }) => ({ key: day, label: dayText(day) })}
+        totals={totals}
+      />
+      <Text variant="small" tone="secondary">
+        {t('report.reachNote')}
+      </Text>
+    </>
+  );
+}
+
+export function Report({ subject }: { subject: ReportSubject }) {
+  const { t } = useTranslation('adAdmin');
+  const [range, setRange] = useState<AdRange>({});
+  const { report, download } = useReport(subject, range);
+  const shown = report.isPlaceholderData ? undefined : report.data;
+
+  return (
+    <Section
+      title={t('report.title')}
+      style={styles.report}
+      action={
+        <Button
+          size="small"
+          variant="outline"
+          icon="download-outline"
+          label={t('report.export')}
+          disabled={!shown}
+          busy={download.isPending}
+          onPress={() => shown && download.mutate(shown)}
+        />
+      }
+    >
+      <RangePicker value={range} shown={report.data} onChange={setRange} />
+      <Column aria-busy={report.isPlaceholderData}>
+        <QueryView query={report}>
+          {(data) => <Figures report={data} byAd={subject.name !== undefined} />}
+        </QueryView>
+      </Column>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ report: { marginTop: 0 } });

@@ -1,0 +1,86 @@
+import {
+  AD_NEXT_STATES,
+  isolate,
+  type AdminAd,
+  type AdState,
+  type EndpointName,
+} from '@marketplace/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { invalidate, queryClient, queryKey, toastError, useApiMutation } from '@/services/api';
+import { confirm, showToast, type MenuAction } from '@/shared/ui';
+
+export const AD_ANSWERS: EndpointName[] = [
+  'listAdminAds',
+  'getAdminAd',
+  'listAdvertisers',
+  'listReportedAds',
+  'getAdReport',
+  'getAdvertiserReport',
+];
+
+export const rememberAd = (ad: AdminAd) =>
+  queryClient.setQueryData(queryKey('getAdminAd', { params: { id: ad.id } }), ad);
+
+/** What can be done to an ad in its present state. An action that does not apply is `false`. */
+export function useAdActions(ad: AdminAd) {
+  const { t } = useTranslation('adAdmin');
+  const params = { id: ad.id };
+  const move = useApiMutation('setAdState', {
+    invalidates: AD_ANSWERS,
+    onSuccess(moved) {
+      rememberAd(moved);
+      showToast(t(`done.${moved.state}`));
+    },
+    onError(error) {
+      toastError(error);
+      void invalidate(...AD_ANSWERS);
+    },
+  });
+  const copy = useApiMutation('duplicateAd', {
+    invalidates: AD_ANSWERS,
+    onSuccess(draft) {
+      rememberAd(draft);
+      showToast(t('done.duplicated'));
+      router.push(`/admin/ads/${draft.id}`);
+    },
+  });
+
+  const can = (state: AdState) => AD_NEXT_STATES[ad.state].includes(state);
+  const moveTo = (state: AdState) => () => move.mutate({ params, body: { state } });
+  const askToArchive = () =>
+    confirm({
+      title: t('archive.title'),
+      message: t('archive.message', { advertiser: isolate(ad.advertiser) }),
+      confirmLabel: t('archive.confirm'),
+      destructive: true,
+    });
+
+  return {
+    start: can('live') && {
+      label: t(ad.state === 'draft' ? 'actions.publish' : 'actions.resume'),
+      icon: 'play-outline',
+      onPress: moveTo('live'),
+    },
+    pause: can('paused') && { label: t('actions.pause'), icon: 'pause-outline', onPress: moveTo('paused') },
+    edit: ad.state !== 'archived' && {
+      label: t('actions.edit'),
+      icon: 'create-outline',
+      onPress: () => router.push(`/admin/ads/${ad.id}/edit`),
+    },
+    duplicate: {
+      label: t('actions.duplicate'),
+      icon: 'copy-outline',
+      onPress: () => copy.mutate({ params }),
+    },
+    archive: can('archived') && {
+      label: t('actions.archive'),
+      icon: 'archive-outline',
+      destructive: true,
+      onPress: () => void askToArchive().then((agreed) => agreed && moveTo('archived')()),
+    },
+  } satisfies Record<string, MenuAction | false>;
+}
+
+export const openAdvertiser = (name: string) =>
+  router.push({ pathname: '/admin/advertiser', params: { name } });
