@@ -28,7 +28,7 @@ export default {
   options: {
     exclude: { path: '\\.test\\.tsx?$' },
     doNotFollow: { path: 'node_modules' },
-    tsConfig: { fileName: 'mobile/tsconfig.json' },
+    tsConfig: { fileName: 'tsconfig.json' },
     tsPreCompilationDeps: true,
   },
 };
