@@ -9,11 +9,13 @@ export { appendMessage } from './append';
 export { openConversation } from './conversations';
 
 export const chat: Feature = (root) => {
-  const queue = new SendQueue(root);
+  // With two, the database commits for one while this process delivers for the other.
+  const [even, odd] = [new SendQueue(root), new SendQueue(root)];
+  const queueFor = (conversationId: string) => (conversationId.charCodeAt(0) % 2 === 0 ? even : odd);
   return {
     routes,
-    frames: { send: handleSend(root, queue) },
+    frames: { send: handleSend(root, queueFor) },
     on: { memberPurged: (ctx, { memberId }) => eraseMessagesOf(ctx, memberId) },
-    close: () => queue.idle(),
+    close: async () => void (await Promise.all([even.idle(), odd.idle()])),
   };
 };

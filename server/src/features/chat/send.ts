@@ -7,7 +7,7 @@ import type { SendQueue } from './sendQueue';
 
 /** A stored message is acknowledged by the frame that both members get. Only the rest is answered here. */
 export const handleSend =
-  (ctx: Context, queue: SendQueue): FrameHandler =>
+  (ctx: Context, queueFor: (conversationId: string) => SendQueue): FrameHandler =>
   async (frame, connection) => {
     const { viewer, language } = connection;
     const fault = accessFault('member', viewer);
@@ -17,7 +17,7 @@ export const handleSend =
 
     let refusal: Refusal | undefined;
     try {
-      if (await queue.add(draft)) return;
+      if (await queueFor(conversationId).add(draft)) return;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       refusal = error;

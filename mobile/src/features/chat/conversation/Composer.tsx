@@ -95,7 +95,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
-  bar: { alignItems: 'flex-end', marginHorizontal: -space.sm, marginVertical: -space.xs, gap: space.xs },
+  bar: { alignItems: 'flex-end', marginLeft: -space.sm, marginBottom: -space.xs },
   box: { flex: 1, minHeight: sizes.touch, borderRadius: radii.sheet },
   input: { maxHeight: MAX_INPUT_HEIGHT, paddingTop: 11, paddingBottom: 11 },
 });

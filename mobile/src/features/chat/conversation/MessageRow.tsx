@@ -52,11 +52,7 @@ export const MessageRow = memo(function MessageRow({ message, mine, sender, star
       )}
       <Bubble message={message} mine={mine}>
         {photo && <ChatPhoto photo={photo} />}
-        {escrowId && (
-          <View style={styles.card}>
-            <PaymentCard escrowId={escrowId} />
-          </View>
-        )}
+        {escrowId && <PaymentCard escrowId={escrowId} />}
         <View accessible role="note" aria-label={`${sender}, ${formatTime(sentAt)}`}>
           <Text variant="caption" tone="secondary">
             {formatTime(sentAt)}
@@ -100,7 +96,7 @@ const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', gap: space.xs, paddingVertical: space.xs },
   rowOfMine: { alignItems: 'flex-end' },
   day: { paddingVertical: space.sm },
-  card: { width: 280, maxWidth: '90%' },
+  card: { width: 260, maxWidth: '90%' },
   bubble: {
     maxWidth: '80%',
     paddingHorizontal: space.md,

@@ -53,7 +53,7 @@ function ToastCard({ text1: message, props, isVisible, hide }: ToastConfigParams
     onPress?.();
   }
   return (
-    <Tappable onPress={open} style={styles.toast}>
+    <Tappable aria-label={[title, message].filter(Boolean).join(': ')} onPress={open} style={styles.toast}>
       {words}
     </Tappable>
   );
