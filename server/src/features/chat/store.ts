@@ -75,7 +75,7 @@ const storeStatement = preparedQuery('store_messages', (db) => {
         ById<Counts>
       >`json_object_agg(id, json_build_array(low_id, low_unread, high_id, high_unread))`,
     })
-    .from(counted);
+    .from(sql`counted`);
 });
 
 /**
