@@ -71,6 +71,8 @@ export const me = memberSummary.extend({
   cityId: z.number().nullable(),
   /** The rounded place that distances are measured from: the device's if shared, else the city's. */
   geo: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+  /** Whether `geo` is the device's position and not the city's. */
+  geoFromDevice: z.boolean(),
   role: z.enum(['member', 'admin']),
   creatorEligible: z.boolean(),
   discoverable: z.boolean(),

@@ -41,7 +41,7 @@ export const valuesOf = (me: Me): ProfileValues => ({
   typedInterest: '',
   city: me.city,
   cityId: me.cityId,
-  geo: me.geo,
+  geo: me.geoFromDevice ? me.geo : null,
   bio: me.bio,
   discoverable: me.discoverable,
 });

@@ -3,12 +3,12 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { toApiError, uploadPhoto, type ApiError } from '@/services/api';
 
 interface Report {
-  uri: string;
-  attempt: number;
   progress: number;
   done?: boolean;
   error?: ApiError;
 }
+
+const STARTING: Report = { progress: 0 };
 
 /**
  * Uploads `file` whenever it changes, and stops if it is taken away.
@@ -17,7 +17,7 @@ interface Report {
 export function usePhotoUpload(file: { uri: string } | null | undefined, onUploaded: (photo: Photo) => void) {
   const uri = file?.uri;
   const [attempt, setAttempt] = useState(0);
-  const [report, setReport] = useState<Report>();
+  const [report, setReport] = useState(STARTING);
   const running = useRef(Promise.resolve());
   const deliver = useEffectEvent(onUploaded);
 
@@ -25,26 +25,28 @@ export function usePhotoUpload(file: { uri: string } | null | undefined, onUploa
     if (!uri) return;
     const upload = new AbortController();
     const { signal } = upload;
-    const tell = (news: Partial<Report>) => {
-      if (!signal.aborted) setReport({ uri, attempt, progress: 0, ...news });
+    const tell = (news: Report) => {
+      if (!signal.aborted) setReport(news);
     };
     running.current = uploadPhoto({ uri }, (progress) => tell({ progress }), { signal, quiet: true }).then(
       (photo) => {
         tell({ progress: 1, done: true });
         if (!signal.aborted) deliver(photo);
       },
-      (error: unknown) => tell({ error: toApiError(error) }),
+      (error: unknown) => tell({ progress: 0, error: toApiError(error) }),
     );
-    return () => upload.abort();
+    return () => {
+      upload.abort();
+      setReport(STARTING);
+    };
   }, [uri, attempt]);
 
-  const current = report?.uri === uri && report?.attempt === attempt ? report : undefined;
   return {
-    busy: Boolean(uri) && !current?.error && !current?.done,
+    busy: Boolean(uri) && !report.error && !report.done,
     /** From 0 to 1. */
-    progress: current?.progress ?? 0,
+    progress: report.progress,
     /** Its `message` is the server's reason. If it is `refused`, a retry will not help. */
-    error: current?.error,
+    error: report.error,
     retry: () => setAttempt((count) => count + 1),
     /** Resolves when the upload now running has ended, well or badly. */
     settled: () => running.current,

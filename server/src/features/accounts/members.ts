@@ -9,6 +9,7 @@ import {
   type Context,
   type PhotoFacts,
 } from '../../platform';
+import { findCity } from './cities/gazetteer';
 import { users, type User } from './tables';
 
 type SummaryField = 'id' | 'displayName' | 'photoId' | 'demo';
@@ -32,6 +33,12 @@ export const toSummary = ({ id, displayName, photoId, demo }: Pick<User, Summary
 
 export const geoOf = ({ lat, lng }: { lat: number | null; lng: number | null }) =>
   lat === null || lng === null ? null : { lat, lng };
+
+/** A saved place that is not the city's own came from the device. */
+export function deviceGeoOf(saved: Pick<User, 'cityId' | 'lat' | 'lng'>) {
+  const city = saved.cityId ? findCity(saved.cityId) : undefined;
+  return city?.lat === saved.lat && city.lng === saved.lng ? null : geoOf(saved);
+}
 
 /** What `toMe` needs, from `users` left-joined to its photo. */
 export const meColumns = {
@@ -67,6 +74,7 @@ export const toMe = ({ user, photo }: MeRow): Me => ({
   ...toSummary(user),
   photo: photo && toPhoto(photo),
   geo: geoOf(user),
+  geoFromDevice: deviceGeoOf(user) !== null,
   setupDone: user.displayName !== '',
   createdAt: user.createdAt.toISOString(),
   deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,

@@ -1,7 +1,7 @@
 import { fold, type City, type ProfileUpdate } from '@marketplace/contract';
 import { invalidField } from '../../platform';
 import { cityNamed, findCity } from './cities/gazetteer';
-import { geoOf } from './members';
+import { deviceGeoOf } from './members';
 import type { User } from './tables';
 
 type Place = Pick<User, 'city' | 'cityId' | 'lat' | 'lng'>;
@@ -19,12 +19,6 @@ function knownCity(saved: Place, { city, cityId }: PlaceUpdate): City | undefine
   const unchanged = city === undefined ? cityId === undefined : fold(city) === fold(saved.city);
   if (unchanged && saved.cityId) return findCity(saved.cityId);
   return city ? cityNamed(city) : undefined;
-}
-
-/** A saved place that is not the city's own came from the device. */
-function deviceGeoOf(saved: Place) {
-  const city = saved.cityId ? findCity(saved.cityId) : undefined;
-  return city?.lat === saved.lat && city.lng === saved.lng ? null : geoOf(saved);
 }
 
 /** A chosen city wins over a typed name, and the device's position over the city's. */

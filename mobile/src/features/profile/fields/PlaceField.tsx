@@ -18,7 +18,7 @@ export function PlaceField({ form }: { form: ProfileForm }) {
   const { t } = useTranslation('profile');
   const { field, fieldState, formState } = useController({ control: form.control, name: 'city' });
   const { ref, value, onBlur } = field;
-  const cityId = useWatch({ control: form.control, name: 'cityId' });
+  const [cityId, geo] = useWatch({ control: form.control, name: ['cityId', 'geo'] });
   const [region, setRegion] = useState<string>();
   const [locating, setLocating] = useState<Locating>();
   // Counts changes of place, so that a late fix never overwrites what was typed while waiting for it.
@@ -57,6 +57,11 @@ export function PlaceField({ form }: { form: ProfileForm }) {
     }
   }
 
+  const takeBack =
+    locating?.step === 'found'
+      ? { label: t('location.undo'), onPress: () => setPlace(locating.before) }
+      : { label: t('location.forget'), onPress: () => setPlace({ city: value, cityId, geo: null }) };
+
   return (
     <Column gap="xs">
       <CityPicker
@@ -82,12 +87,8 @@ export function PlaceField({ form }: { form: ProfileForm }) {
           }
         />
       )}
-      {locating?.step === 'found' ? (
-        <Notice
-          icon="navigate"
-          message={t('location.used')}
-          action={{ label: t('location.undo'), onPress: () => setPlace(locating.before) }}
-        />
+      {geo ? (
+        <Notice icon="navigate" message={t('location.used')} action={takeBack} />
       ) : (
         <Button
           variant="link"

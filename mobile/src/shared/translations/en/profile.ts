@@ -59,6 +59,7 @@ export const profile = {
   location: {
     use: 'Use my location',
     used: 'Set from your location, rounded to about 1 km.',
+    forget: 'Use only the city',
     undo: 'Undo',
     denied: 'Location is not allowed for this app. Type your city instead.',
     off: 'Location is switched off on this device. Type your city instead.',

@@ -63,6 +63,7 @@ export const profile: typeof english = {
   location: {
     use: 'Usar mi ubicación',
     used: 'Según tu ubicación, redondeada a cerca de 1 km.',
+    forget: 'Usar solo la ciudad',
     undo: 'Deshacer',
     denied: 'Esta app no tiene permiso de ubicación. Escribe tu ciudad.',
     off: 'La ubicación está desactivada en este dispositivo. Escribe tu ciudad.',
