@@ -1,11 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { checkConnection } from '@/services/api';
 import { colors, radii, sizes, space } from '@/shared/tokens';
-import { announce, Button, IconDisc, ReadOnly, Row, Text } from '@/shared/ui';
+import { announce, IconDisc, ReadOnly, Row, Text } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useSession } from '@/store/session';
 
@@ -14,40 +13,24 @@ const MAX_TEXT_SCALE = 1.3;
 
 function Reconnecting() {
   const { t } = useTranslation('connection');
-  const [trying, setTrying] = useState(false);
   const spoken = t('spoken');
   useEffect(() => announce(spoken), [spoken]);
 
-  function tryNow() {
-    setTrying(true);
-    void checkConnection().then(() => setTrying(false));
-  }
-
   return (
-    <View role="region" aria-label={t('title')} style={styles.panel}>
-      <Row gap="md">
-        <IconDisc icon="cloud-offline-outline" tone="gold" />
-        <View style={styles.fill}>
-          <Row>
-            <Text variant="subheading" tone="onFill" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-              {t('reconnecting')}
-            </Text>
-            <ActivityIndicator aria-hidden color={colors.onFill} />
-          </Row>
-          <Text variant="small" tone="onFill" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-            {t('readOnly')}
+    <Row role="region" aria-label={t('title')} gap="md" style={styles.panel}>
+      <IconDisc icon="cloud-offline-outline" tone="gold" size="md" />
+      <View style={styles.fill}>
+        <Row>
+          <Text variant="subheading" tone="onFill" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {t('reconnecting')}
           </Text>
-        </View>
-      </Row>
-      <Button
-        label={t('tryNow')}
-        variant="secondary"
-        size="small"
-        icon="refresh"
-        busy={trying}
-        onPress={tryNow}
-      />
-    </View>
+          <ActivityIndicator aria-hidden color={colors.onFill} />
+        </Row>
+        <Text variant="small" tone="onFill" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {t('readOnly')}
+        </Text>
+      </View>
+    </Row>
   );
 }
 
@@ -86,7 +69,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.column,
     alignSelf: 'center',
-    gap: space.md,
     paddingHorizontal: space.sm,
     paddingVertical: space.lg,
   },

@@ -70,8 +70,13 @@ function DevicePreferences() {
 function PrivacyPreferences() {
   const { t } = useTranslation('me', { keyPrefix: 'preferences' });
   const me = useMe();
-  const profile = useApiMutation('updateMe', { onSuccess: setMe });
-  const ads = useApiMutation('updatePreferences', { onSuccess: setMe });
+  // Each takes only its own field from the answer, since the two answers can cross.
+  const profile = useApiMutation('updateMe', {
+    onSuccess: ({ discoverable }) => setMe({ ...me, discoverable }),
+  });
+  const ads = useApiMutation('updatePreferences', {
+    onSuccess: ({ personalisedAds }) => setMe({ ...me, personalisedAds }),
+  });
   const discoverable = profile.isPending ? profile.variables.body.discoverable : me.discoverable;
 
   return (

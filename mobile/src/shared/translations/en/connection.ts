@@ -4,7 +4,6 @@ export const connection = {
   readOnly: "You're offline. Browse what was last loaded; nothing you typed is lost.",
   title: 'Connection recovery',
   spoken: 'The connection is lost. Trying to get it back.',
-  tryNow: 'Try now',
   notFound: {
     title: "This page doesn't exist",
     hint: 'The link may be old or mistyped.',

@@ -6,7 +6,6 @@ export const connection: typeof english = {
   readOnly: 'Sin conexión. Puedes ver lo último que se cargó; no se pierde lo que escribiste.',
   title: 'Recuperación de la conexión',
   spoken: 'Se perdió la conexión. Intentando recuperarla.',
-  tryNow: 'Probar ahora',
   notFound: {
     title: 'Esta página no existe',
     hint: 'Puede que el enlace sea antiguo o esté mal escrito.',
