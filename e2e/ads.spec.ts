@@ -99,7 +99,7 @@ test('no view at 49% for 5 s, whole for 0.9 s, on a hidden tab, in the backgroun
 
   await scrollTo(offsetFor(0.49));
   await expectNoView();
-  for (const _ of [1, 2]) {
+  for (let glimpse = 0; glimpse < 2; glimpse++) {
     await scrollTo(offsetFor(1));
     await pass(900);
     await scrollTo(offsetFor(0));

@@ -1,0 +1,52 @@
+import { ApiError, call } from '@/services/api';
+import { billing } from '@/services/billing';
+import { promoteListing, sendPurchases, usePurchases } from './purchases';
+
+jest.mock('@/services/api', () => ({ ...jest.requireActual('@/services/api'), call: jest.fn() }));
+jest.mock('./listingCache');
+
+const buy = jest.spyOn(billing, 'purchasePromotion');
+const unspent = () => usePurchases.getState().unspent;
+const refuseOnce = (status, code) => call.mockRejectedValueOnce(new ApiError(status, code, code));
+const sent = () => call.mock.calls.map(([, { params, body }]) => [params.id, body.receipt]);
+
+beforeEach(() => {
+  usePurchases.setState({ unspent: [] });
+  call.mockReset().mockResolvedValue({ promotedUntil: '2030-01-16T12:00:00Z' });
+  buy.mockReset().mockResolvedValue({ result: 'purchased', receipt: 'paid' });
+});
+
+it.each(['cancelled', 'failed'])('sends nothing for a %s purchase', async (result) => {
+  buy.mockResolvedValue({ result });
+  await promoteListing('bike');
+  expect([sent(), unspent()]).toEqual([[], []]);
+});
+
+it.each([0, 401, 429, 500])('sends the same receipt again after status %i', async (status) => {
+  refuseOnce(status, 'any');
+  await promoteListing('bike');
+  await Promise.all([sendPurchases(), sendPurchases()]);
+  expect(sent()).toEqual([
+    ['bike', 'paid'],
+    ['bike', 'paid'],
+  ]);
+  expect(unspent()).toEqual([]);
+});
+
+it('forgets a receipt that the server already has', async () => {
+  refuseOnce(409, 'receipt_spent');
+  await promoteListing('bike');
+  expect(unspent()).toEqual([]);
+});
+
+it('spends on the next listing a purchase whose own listing has gone', async () => {
+  refuseOnce(404, 'listing_gone');
+  await promoteListing('bike');
+  await sendPurchases();
+  await promoteListing('lamp');
+  expect(sent()).toEqual([
+    ['bike', 'paid'],
+    ['lamp', 'paid'],
+  ]);
+  expect(buy).toHaveBeenCalledTimes(1);
+});
