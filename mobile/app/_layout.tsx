@@ -1,3 +1,4 @@
+import '@/shell/coveredScreens.css';
 export { CrashScreen as ErrorBoundary } from '@/shell/CrashScreen';
 export { RootLayout as default } from '@/shell/RootLayout';
 
