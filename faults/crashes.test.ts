@@ -7,7 +7,7 @@ import { cli } from '../server/test/operations/support';
 import { picture } from '../server/test/support/client';
 import { makeMany, query, useInstallation } from './support/installation';
 import { Phone } from './support/phone';
-import { seeded } from './support/random';
+import { seeded } from '../scripts/random';
 
 const PAIRS = 100;
 const KILLS = 20;

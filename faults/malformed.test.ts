@@ -4,7 +4,7 @@ import { picture } from '../server/test/support/client';
 import { createScene, paramsIn } from '../server/test/support/scene';
 import { useInstallation } from './support/installation';
 import { generator } from './support/malformed';
-import { seeded } from './support/random';
+import { seeded } from '../scripts/random';
 
 const REQUESTS = 10_000;
 const FRAMES = 2000;

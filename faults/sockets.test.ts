@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { makeMany, useInstallation } from './support/installation';
 import { Phone } from './support/phone';
-import { seeded } from './support/random';
+import { seeded } from '../scripts/random';
 
 const SOCKETS = 5000;
 const MAX_MEGABYTES = 400;
