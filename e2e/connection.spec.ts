@@ -25,9 +25,9 @@ test('acceptance check 8: offline in Market shows cached cards, then closes by i
   await screenshot(page, 'recovery');
 
   await page.mouse.move(200, 600);
-  await page.mouse.wheel(0, 500);
+  await page.mouse.wheel(0, 650);
   await expect(card(page, 'Cached lamp 2')).toBeInViewport();
-  await page.mouse.wheel(0, -500);
+  await page.mouse.wheel(0, -650);
 
   await list(seller, 'Listed meanwhile');
   await page.context().setOffline(false);

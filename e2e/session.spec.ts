@@ -57,9 +57,8 @@ test('an ended session asks for sign-in once, and returns only that member to th
     const seller = await app.signIn('seller', { displayName: 'Seller', discoverable: true });
     const page = await seller.open('/me');
     await page.getByRole('button', { name: 'Preferences' }).click();
-    await page.waitForLoadState('networkidle');
+    await expect(page.getByRole('switch', { name: 'Hide me from Discover' })).toBeVisible();
     await seller.api('signOut');
-    await page.getByRole('switch', { name: 'Hide me from Discover' }).click();
 
     await expect(page.getByText('Your session has ended')).toHaveCount(1);
     await expect(page.getByRole('alert')).toHaveCount(0);
