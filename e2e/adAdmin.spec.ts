@@ -78,6 +78,10 @@ test('an admin builds a targeted campaign at a desk', async ({ app }) => {
   await page.getByLabel('End', { exact: true }).fill('2099-07-01T00:00');
   await page.getByLabel('Daily from', { exact: true }).fill('12:00');
   await page.getByRole('checkbox', { name: 'Sun' }).click();
+  await page.getByLabel('Daily until', { exact: true }).pressSequentially('06');
+  await field(page, 'Weight').focus();
+  await expect(page.getByText('Check these fields: Daily until.')).toBeVisible();
+  await press(page, 'Clear Daily until');
   await field(page, 'Near a city').fill('graz');
   await page.getByRole('group', { name: 'Suggested cities' }).getByRole('button').first().click();
   await page.getByRole('checkbox', { name: 'Baking' }).click();
@@ -154,13 +158,14 @@ test("a stale save is refused, and loses neither admin's work", async ({ app }) 
   await admin.api('updateAd', { params: { id }, body: { version, text: 'Their words', weight: 7 } });
 
   await press(page, 'Save');
-  await expect(page.getByText(/their changes to: Weight\. Text: they saved “.Their words.”/)).toBeVisible();
+  await expect(page.getByText(/their changes to: Weight\.\s+Text: they saved “.Their words.”/)).toBeVisible();
   expect(await admin.api('getAdminAd', { params: { id } })).toMatchObject({
     text: 'Their words',
     dailyCap: null,
   });
-  await expect(field(page, 'Weight')).toHaveValue('7');
   await check(page, 'ad-stale');
+  await press(page, 'Review the ad');
+  await expect(field(page, 'Weight')).toHaveValue('7');
 
   await press(page, 'Preview');
   await expect(page.getByRole('dialog').getByText('My words')).toBeVisible();
@@ -235,6 +240,7 @@ test('a report for one ad and one week has a CSV that equals the screen', async 
     ad.text,
     'Cake of the day',
   ]);
+  await page.getByRole('table', { name: 'By ad' }).scrollIntoViewIfNeeded();
   await check(page, 'advertiser-report');
 });
 

@@ -21,7 +21,7 @@ export { Tappable } from './controls/Tappable';
 
 export { ChoiceChips } from './forms/ChoiceChips';
 export { FormError, FormField, showRefusal, useContractForm } from './forms/contractForm';
-export { fromWallClock, toWallClock } from './forms/dateTime';
+export { fromWallClock, toWallClock, UNFINISHED_DATE_TIME } from './forms/dateTime';
 export { DateTimeField } from './forms/DateTimeField';
 export { Counter, Field } from './forms/Field';
 export { FieldFrame, inputStyles } from './forms/FieldFrame';

@@ -10,7 +10,7 @@ import { SIDE_WIDTH, useIsDesk } from '../desk';
 import { AudienceFields } from './AudienceFields';
 import { CreativeFields } from './CreativeFields';
 import { DeliveryFields } from './DeliveryFields';
-import { FaultSummary, MergeNotice } from './notices';
+import { FaultSummary } from './FaultSummary';
 import { LiveBanner, MarketPreview } from './Preview';
 import { ScheduleFields } from './ScheduleFields';
 import { useAdEditor } from './useAdEditor';
@@ -19,7 +19,7 @@ function AdEditor({ ad }: { ad?: AdminAd }) {
   const { t } = useTranslation(['adAdmin', 'common']);
   const desk = useIsDesk();
   const [previewing, setPreviewing] = useState(false);
-  const { form, save, merge, dismissMerge, picture } = useAdEditor(ad);
+  const { form, save, picture } = useAdEditor(ad);
   const busy = form.formState.isSubmitting;
   const banner = <LiveBanner form={form} picture={picture} />;
   const buttonStyle = desk ? styles.deskButton : styles.grow;
@@ -34,7 +34,6 @@ function AdEditor({ ad }: { ad?: AdminAd }) {
   );
   const footer = (
     <>
-      {merge && <MergeNotice merge={merge} onDismiss={dismissMerge} />}
       <FaultSummary form={form} />
       <FormError form={form} />
       <Row style={styles.buttons}>

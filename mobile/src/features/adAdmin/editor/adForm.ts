@@ -16,12 +16,14 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { serverUrl } from '@/services/serverUrl';
 import { currentLanguage, i18n } from '@/shared/translations';
+import { UNFINISHED_DATE_TIME } from '@/shared/ui';
 import { fromZonedClock, toZonedClock } from './zonedTime';
 
 export type AdBody = z.input<typeof adFields>;
 
 const COUNTS = ['weight', 'totalCap', 'dailyCap', 'memberDailyCap'] as const;
-type Typed = (typeof COUNTS)[number] | 'startsAt' | 'endsAt' | 'fromMinute' | 'toMinute';
+const CLOCKS = ['startsAt', 'endsAt', 'fromMinute', 'toMinute'] as const;
+type Typed = (typeof COUNTS)[number] | (typeof CLOCKS)[number];
 
 /** The API's fields as they stand in the inputs, under the same names, and what is shown beside them. */
 export type AdValues = Omit<AdBody, Typed> &
@@ -61,8 +63,10 @@ export const blankValues = (): AdValues => ({
   radiusKm: null,
 });
 
+const isSet = (clock: string) => clock !== '' && clock !== UNFINISHED_DATE_TIME;
 const clockOf = (minute: number) => new Date(minute * 60_000).toISOString().slice(11, 16);
-const minuteOf = (clock: string) => (clock ? Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5)) : 0);
+const minuteOf = (clock: string) =>
+  isSet(clock) ? Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5)) : 0;
 
 export function valuesOf(ad: AdminAd): AdValues {
   const { advertiser, text, altText, photoId, imageUrl, link, timeZone, weekdays, paced, cityId, radiusKm } =
@@ -88,7 +92,7 @@ export function valuesOf(ad: AdminAd): AdValues {
 }
 
 export function bodyOf({ imageUrl, linkKind, targetTitle, cityName, ...values }: AdValues): AdBody {
-  const moment = (clock: string) => (clock ? fromZonedClock(clock, values.timeZone) : null);
+  const moment = (clock: string) => (isSet(clock) ? fromZonedClock(clock, values.timeZone) : null);
   return {
     ...values,
     startsAt: moment(values.startsAt),
@@ -103,7 +107,7 @@ export function bodyOf({ imageUrl, linkKind, targetTitle, cityName, ...values }:
 }
 
 /** Every fault at once, in the server's words where it has them. */
-export function faultsOf(values: AdValues): Record<string, string> {
+function faultsOf(values: AdValues): Record<string, string> {
   const language = currentLanguage();
   const body = bodyOf(values);
   const { error } = adFields.safeParse(body, inLanguage(language));
@@ -117,6 +121,9 @@ export function faultsOf(values: AdValues): Record<string, string> {
   for (const field of COUNTS) {
     if (values[field].trim() && parseCount(values[field]) === undefined)
       faults[field] = problems.wholeNumber[language];
+  }
+  for (const field of CLOCKS) {
+    if (values[field] === UNFINISHED_DATE_TIME) faults[field] = i18n.t('dateTime.unfinished');
   }
   if (!values.photoId) faults.photoId = i18n.t('picture.missing', { ns: 'adAdmin' });
   return faults;

@@ -7,13 +7,13 @@ import { usePhotoUpload, type LocalPhoto } from '@/shared/photos';
 import { haptic, showRefusal, showToast, useContractForm, useUnsavedGuard } from '@/shared/ui';
 import { AD_ANSWERS, rememberAd } from '../useAdActions';
 import { adFormSchema, blankValues, valuesOf, type AdBody } from './adForm';
-import { changesTo, mergeEdits, type Merge } from './merge';
+import { explainMerge } from './explainMerge';
+import { changesTo, mergeEdits } from './merge';
 
 /** The state of an editor, for a new ad or for the one loaded. */
 export function useAdEditor(loaded: AdminAd | undefined) {
   const { t } = useTranslation('adAdmin');
   const [base, setBase] = useState(loaded);
-  const [merge, setMerge] = useState<Merge>();
   const [picked, setPicked] = useState<LocalPhoto>();
   const form = useContractForm(adFormSchema, { defaultValues: loaded ? valuesOf(loaded) : blankValues() });
   const allowLeaving = useUnsavedGuard(form.formState.isDirty || picked !== undefined);
@@ -30,7 +30,7 @@ export function useAdEditor(loaded: AdminAd | undefined) {
     form.reset(merged.values, { keepDefaultValues: true });
     rememberAd(latest);
     setBase(latest);
-    setMerge(merged);
+    explainMerge(merged);
   }
 
   async function update(ad: AdminAd, body: AdBody) {
@@ -44,7 +44,6 @@ export function useAdEditor(loaded: AdminAd | undefined) {
   }
 
   async function send(body: AdBody, state: 'live' | 'draft') {
-    setMerge(undefined);
     const saved = await (base ? update(base, body) : call('createAd', { body: { ...body, state } }));
     if (!saved) return;
     rememberAd(saved);
@@ -64,8 +63,7 @@ export function useAdEditor(loaded: AdminAd | undefined) {
   return {
     form,
     save,
-    merge,
-    dismissMerge: () => setMerge(undefined),
+
     picture: { picked, setPicked, upload },
   };
 }

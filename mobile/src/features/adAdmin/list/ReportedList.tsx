@@ -1,4 +1,4 @@
-import type { ReportedAd } from '@marketplace/contract';
+import { isolate, type ReportedAd } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +6,7 @@ import { AdBanner } from '@/features/ads';
 import { useApiMutation, type useApiPages } from '@/services/api';
 import { formatNumber, formatRelative } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Button, Card, Column, EmptyState, KeyValueRow, PagedList, Row, showToast, Text } from '@/shared/ui';
+import { Button, Card, Column, EmptyState, PagedList, Row, showToast, Text } from '@/shared/ui';
 import { AdStatus } from '../AdStatus';
 import { SIDE_WIDTH, useIsDesk } from '../desk';
 import { AD_ANSWERS } from '../useAdActions';
@@ -33,10 +33,12 @@ function ReportedCard({ ad, reasons, firstReportedAt }: ReportedAd) {
         <AdStatus ad={ad} />
         <Column gap="xs">
           {reasons.map(({ reason, count }) => (
-            <KeyValueRow key={reason} label={t(`ads:report.${reason}`)} value={formatNumber(count)} />
+            <Text key={reason} variant="bodyStrong">
+              {formatNumber(count)} × {t(`ads:report.${reason}`)}
+            </Text>
           ))}
-          <Text variant="small" tone="secondary" selectable>
-            {t('reported.leadsTo', { link: ad.target?.title ?? ad.link })}
+          <Text variant="small" tone="secondary" selectable numberOfLines={3}>
+            {t('reported.leadsTo', { link: isolate(ad.target?.title ?? ad.link) })}
           </Text>
           <Text variant="small" tone="secondary">
             {t('reported.since', { when: formatRelative(firstReportedAt) })}

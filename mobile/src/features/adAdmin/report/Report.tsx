@@ -10,6 +10,8 @@ import { FigureTable } from './FigureTable';
 import { RangePicker } from './RangePicker';
 import { useReport, type ReportSubject } from './useReport';
 
+const TILE_ROWS = [AD_FIGURES.slice(0, 4), AD_FIGURES.slice(4)];
+
 function Figures({ report, byAd }: { report: AdReport; byAd: boolean }) {
   const { t } = useTranslation('adAdmin');
   const { from, to, timeZones, totals, days, ads } = report;
@@ -22,16 +24,20 @@ function Figures({ report, byAd }: { report: AdReport; byAd: boolean }) {
           zones: timeZones.map(zoneText).join(', '),
         })}
       </Text>
-      <Row wrap>
-        {AD_FIGURES.map((name) => (
-          <StatTile
-            key={name}
-            label={t(`figures.${name}`)}
-            value={figureText(name, totals[name])}
-            hint={t(`meanings.${name}`)}
-          />
+      <Column gap="sm">
+        {TILE_ROWS.map((names) => (
+          <Row key={names[0]} wrap>
+            {names.map((name) => (
+              <StatTile
+                key={name}
+                label={t(`figures.${name}`)}
+                value={figureText(name, totals[name])}
+                hint={t(`meanings.${name}`)}
+              />
+            ))}
+          </Row>
         ))}
-      </Row>
+      </Column>
       <DailyChart days={days} />
       {byAd && (
         <FigureTable

@@ -25,6 +25,7 @@ import {
 const moment = z
   .string()
   .min(1)
+  .pipe(z.iso.datetime({ local: true }))
   .transform((clock) => fromWallClock(clock).toISOString());
 
 const programmeForm = z

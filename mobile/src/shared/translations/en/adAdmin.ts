@@ -113,6 +113,7 @@ export const adAdmin = {
     clash: '{{field}}: you both changed it, and the form keeps yours.',
     clashQuoted: '{{field}}: they saved “{{theirs}}”, and the form keeps yours.',
     next: 'Check it, then save again.',
+    review: 'Review the ad',
   },
   groups: {
     creative: { title: 'Banner', hint: 'What members see. This is all that an ad needs.' },

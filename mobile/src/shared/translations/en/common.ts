@@ -69,7 +69,11 @@ export const common = {
       noFix: "Your location couldn't be found.",
     },
   },
-  dateTime: { choose: 'Choose…', clear: 'Clear {{label}}' },
+  dateTime: {
+    unfinished: 'Fill in every part of the date or time',
+    choose: 'Choose…',
+    clear: 'Clear {{label}}',
+  },
   photo: {
     library: 'Choose from library',
     camera: 'Take a photo',

@@ -116,6 +116,7 @@ export const adAdmin: typeof english = {
     clash: '{{field}}: hay dos cambios y el formulario conserva el tuyo.',
     clashQuoted: '{{field}}: guardó «{{theirs}}» y el formulario conserva lo tuyo.',
     next: 'Revísalo y vuelve a guardar.',
+    review: 'Revisar el anuncio',
   },
   groups: {
     creative: { title: 'Banner', hint: 'Lo que ven los miembros. Un anuncio no necesita más.' },

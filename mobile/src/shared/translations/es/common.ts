@@ -73,7 +73,11 @@ export const common: typeof english = {
       noFix: 'No se pudo obtener tu ubicación.',
     },
   },
-  dateTime: { choose: 'Elegir…', clear: 'Borrar {{label}}' },
+  dateTime: {
+    unfinished: 'Completa todas las partes de la fecha o la hora',
+    choose: 'Elegir…',
+    clear: 'Borrar {{label}}',
+  },
   photo: {
     library: 'Elegir de la galería',
     camera: 'Hacer una foto',

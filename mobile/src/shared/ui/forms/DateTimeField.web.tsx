@@ -1,9 +1,9 @@
-import { useId, useState } from 'react';
+import { useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors, sizes, space, typography } from '../../tokens';
 import { IconButton } from '../controls/IconButton';
-import type { DateTimeFieldProps } from './dateTime';
+import { UNFINISHED_DATE_TIME, type DateTimeFieldProps } from './dateTime';
 import { FieldFrame, inputStyles } from './FieldFrame';
 
 const INPUT_STYLE = {
@@ -29,20 +29,37 @@ export function DateTimeField({
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
   const noteId = useId();
+  const input = useRef<HTMLInputElement>(null);
+  const unfinished = value === UNFINISHED_DATE_TIME;
+  const error = unfinished ? t('dateTime.unfinished') : words.error;
+
+  function leave({ target }: { target: HTMLInputElement }) {
+    setFocused(false);
+    const left = target.validity.badInput ? UNFINISHED_DATE_TIME : target.value;
+    if (left !== value) onChange(left);
+  }
+
+  function clear() {
+    // React sees no change when a half-typed value becomes empty.
+    if (input.current) input.current.value = '';
+    onChange('');
+  }
+
   return (
-    <FieldFrame {...words} noteId={noteId}>
-      <View style={[inputStyles.box, focused && inputStyles.focused, !!words.error && inputStyles.invalid]}>
+    <FieldFrame {...words} error={error} noteId={noteId}>
+      <View style={[inputStyles.box, focused && inputStyles.focused, !!error && inputStyles.invalid]}>
         <input
           type={mode === 'datetime' ? 'datetime-local' : mode}
           // Without a limit, browsers accept years of six digits.
           max={{ date: '9999-12-31', datetime: '9999-12-31T23:59', time: undefined }[mode]}
           aria-label={words.label}
-          aria-invalid={Boolean(words.error)}
-          aria-describedby={words.error || words.hint ? noteId : undefined}
-          value={value}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error || words.hint ? noteId : undefined}
+          ref={input}
+          value={unfinished ? '' : value}
           onChange={(event) => onChange(event.target.value)}
           onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          onBlur={leave}
           style={INPUT_STYLE}
         />
         {optional && value !== '' && (
@@ -50,7 +67,7 @@ export function DateTimeField({
             icon="close-circle"
             variant="muted"
             label={t('dateTime.clear', { label: words.label })}
-            onPress={() => onChange('')}
+            onPress={clear}
           />
         )}
       </View>

@@ -12,6 +12,9 @@ export interface DateTimeFieldProps extends FieldWords {
   optional?: boolean;
 }
 
+/** The value of a field that is half typed in, which a browser would report as empty. */
+export const UNFINISHED_DATE_TIME = 'unfinished';
+
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm', datetime: "yyyy-MM-dd'T'HH:mm" };
 
 /** A moment as the device's clock shows it, for a `DateTimeField`. */
