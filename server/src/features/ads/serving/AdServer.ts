@@ -37,7 +37,7 @@ export class AdServer {
 
     const now = this.ctx.clock.now();
     servedTally(this.ctx).add(slots);
-    return slots.map((ad) => ({
+    return slots.map(({ campaign: ad, showUntil }) => ({
       id: ad.id,
       imageUrl: photoUrl(ad.photoId, 'full'),
       link: ad.link,
@@ -46,8 +46,8 @@ export class AdServer {
       altText: ad.altText,
       token: this.tokens.issue(viewer.id, ad.id, now),
       reasons: reasonsFor(ad, audience),
-      showUntil: ad.showUntil.toISOString(),
-      showForMs: Math.max(0, ad.showUntil.getTime() - now.getTime()),
+      showUntil: showUntil.toISOString(),
+      showForMs: Math.max(0, showUntil.getTime() - now.getTime()),
     }));
   }
 
@@ -62,17 +62,14 @@ export class AdServer {
         const previousId = slots.at(-1)?.id ?? after;
         const usedUp = slots.filter((ad) => slots.filter((other) => other === ad).length >= allowance(ad));
         const choices = usedUp.length > 0 ? open.filter((ad) => !usedUp.includes(ad)) : open;
-        const ad = pickAd(
-          choices,
-          previousId,
-          previousId || round > 0 ? this.random() : this.nextFirstSlot(),
-        );
+        const draw = previousId || round > 0 ? this.random() : this.nextFirstSlot();
+        const ad = pickAd(choices, previousId, draw);
         if (!ad) break;
         slots.push(ad);
       }
 
       const unchecked = (round < NARROW_CHECKS ? slots : open)
-        .filter((ad) => ad.targetKind !== null && !checked.has(ad.id))
+        .filter((ad) => ad.campaign.targetKind !== null && !checked.has(ad.id))
         .map((ad) => ad.id);
       if (unchecked.length === 0) return slots;
       const closed = await closedTo(this.ctx, memberId, unchecked);

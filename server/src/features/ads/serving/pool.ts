@@ -4,11 +4,24 @@ import { DAY, MINUTE, SECOND, type Context } from '../../../platform';
 import { adCampaigns, adDays, type AdCampaignRow } from '../tables';
 import { campaignChanges, campaignProgress, type Progress } from './changes';
 
-export interface PooledAd extends AdCampaignRow {
-  today: string;
-  viewsToday: number;
-  showUntil: Date;
-}
+/** Every call scans the fields up to `radiusKm`. A literal gives all ads one shape, which V8 reads far faster than a row. */
+const toPooled = (campaign: AdCampaignRow, today: string, viewsToday: number, showUntil: Date) => ({
+  id: campaign.id,
+  weight: campaign.weight,
+  memberDailyCap: campaign.memberDailyCap,
+  categories: campaign.categories,
+  listingTypes: campaign.listingTypes,
+  interests: campaign.interests,
+  lat: campaign.lat,
+  lng: campaign.lng,
+  radiusKm: campaign.radiusKm,
+  totalViews: campaign.totalViews,
+  viewsToday,
+  today,
+  showUntil,
+  campaign,
+});
+export type PooledAd = ReturnType<typeof toPooled>;
 
 interface Snapshot {
   running: PooledAd[];
@@ -21,9 +34,8 @@ interface Snapshot {
 const LONGEST_SHOWING_MS = AD_TOKEN_LIFE_MS / 2;
 
 // Targets are checked for each member as an ad is chosen.
-const isRunning = (ad: PooledAd, now: Date) =>
-  adStatus(ad, { totalViews: ad.totalViews, viewsToday: ad.viewsToday, targetGone: false }, now) ===
-  'running';
+const isRunning = ({ campaign, totalViews, viewsToday }: PooledAd, now: Date) =>
+  adStatus(campaign, { totalViews, viewsToday, targetGone: false }, now) === 'running';
 
 async function readSnapshot(ctx: Context): Promise<Snapshot> {
   const now = ctx.clock.now();
@@ -44,8 +56,7 @@ async function readSnapshot(ctx: Context): Promise<Snapshot> {
   const running = campaigns
     .map((ad) => {
       const today = adDay(now, ad.timeZone);
-      const viewsToday = views.get(ad.id + today) ?? 0;
-      return { ...ad, today, viewsToday, showUntil: adRunsUntil(ad, now, latest) };
+      return toPooled(ad, today, views.get(ad.id + today) ?? 0, adRunsUntil(ad, now, latest));
     })
     .filter((ad) => isRunning(ad, now));
 

@@ -13,7 +13,10 @@ export function evenSequence(start: number): () => number {
 
 /** The ad at `draw`, from 0 to 1, along the ads' weights. The one before repeats only if it is alone. */
 export function pickAd<Ad extends Weighted>(ads: Ad[], previousId: string | undefined, draw: number) {
-  const weightOf = (ad: Ad) => (ad.id === previousId ? 0 : ad.weight);
-  let left = draw * ads.reduce((sum, ad) => sum + weightOf(ad), 0);
-  return ads.find((ad) => (left -= weightOf(ad)) < 0) ?? ads[0];
+  const previous = previousId && ads.find(({ id }) => id === previousId);
+  let total = 0;
+  for (const ad of ads) if (ad !== previous) total += ad.weight;
+  let left = Math.floor(draw * total);
+  for (const ad of ads) if (ad !== previous && (left -= ad.weight) < 0) return ad;
+  return ads[0];
 }
