@@ -205,9 +205,27 @@ test('a promotion puts a listing first, even if its receipt could not be sent at
   await expect(button(page, 'Add 7 more days')).toBeVisible();
   await page.goto('/market');
   await search(page, 'numbat');
-  await expect(cards(page, 'Numbat kettle')).toContainText('Promoted');
-  const { items } = await ana.api('listListings', { query: { q: 'numbat' } });
-  expect(items.map(({ title }) => title)).toEqual(['Numbat kettle', 'Numbat toaster']);
+  const [kettle, toaster] = [cards(page, 'Numbat kettle'), cards(page, 'Numbat toaster')];
+  await expect(kettle).toContainText('Promoted');
+  await expect(async () => {
+    const [first, second] = [await kettle.boundingBox(), await toaster.boundingBox()];
+    expect(first).toMatchObject({ y: second?.y, height: second?.height });
+    expect(first?.x).toBeLessThan(second?.x ?? 0);
+  }).toPass();
+});
+
+test('a new listing can be promoted as it is published', async ({ app }) => {
+  const page = await (await app.member('Ana')).open('/listing/new', { locale: 'en-GB' });
+  await page.getByRole('radio', { name: 'Service' }).click();
+  await field(page, 'Title').fill('Piano lessons');
+  await field(page, 'Price').fill('30');
+  await page.getByRole('radio', { name: 'Lessons' }).click();
+  await page.getByRole('switch', { name: 'Promote for 7 days' }).click();
+  await button(page, 'Publish').click();
+  await expect(button(page, 'Add 7 more days')).toBeVisible();
+  await expect(shown(page, '£30.00')).toBeVisible();
+  await page.goto('/listing/new');
+  await expect(field(page, 'Title')).toHaveValue('');
 });
 
 test('a buyer opens a link, shares it and asks to buy', async ({ app }) => {

@@ -17,9 +17,13 @@ export function deviceCurrency(): string {
 
 function currenciesFor(search: string, chosen: string) {
   const wanted = fold(search);
-  if (wanted) return CURRENCIES.filter(({ code, name }) => fold(`${code} ${name}`).includes(wanted));
-  const suggested = new Set([chosen, deviceCurrency(), ...COMMON]);
-  return [...suggested].flatMap((first) => CURRENCIES.filter(({ code }) => code === first));
+  const likely = [...new Set([chosen, deviceCurrency(), ...COMMON])].flatMap((first) =>
+    CURRENCIES.filter(({ code }) => code === first),
+  );
+  if (!wanted) return likely;
+  return [...new Set([...likely, ...CURRENCIES])].filter(({ code, name }) =>
+    fold(`${code} ${name}`).includes(wanted),
+  );
 }
 
 interface CurrencyButtonProps {

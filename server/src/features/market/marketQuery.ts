@@ -62,7 +62,7 @@ const withinStretch = ({ words }: Shape) =>
   sql`${listings.seq} > (select max(seq) from listings where ${isActive} and seq < ${value('before')})
     - ${sql.raw(String(words ? STRETCH_WITH_WORDS : STRETCH))}`;
 
-// Drizzle would bind a number, and PostgreSQL plans a statement anew each time when its limit is unknown.
+// PostgreSQL plans anew on every call when the limit is bound. Drizzle inlines SQL, though its types say number.
 const literal = (rows: number) => sql.raw(String(rows)) as SQL & number;
 
 export const walk = preparedQuery('market_walk', (db, { rows, ...shape }: Shape & { rows: number }) => {

@@ -7,6 +7,7 @@ import { IconButton, Picture } from '@/shared/ui';
 import { Pager, type PagerHandle } from './Pager';
 
 const DOT = 6;
+const BLUR = 24;
 const MAX_HEIGHT = 420;
 const WIDEST = 4 / 3;
 
@@ -33,7 +34,7 @@ export function PhotoPager({ photos }: { photos: Photo[] }) {
       <Pager ref={pager} label={t('fields.photos')} onPage={setPage}>
         {photos.map(({ id, url, thumbUrl }, index) => (
           <View key={id} collapsable={false} style={styles.page}>
-            <Picture uri={thumbUrl} blurRadius={space.xl} style={StyleSheet.absoluteFill} />
+            <Picture uri={thumbUrl} blurRadius={BLUR} style={styles.backdrop} />
             <Picture
               uri={url}
               contentFit="contain"
@@ -61,6 +62,8 @@ export function PhotoPager({ photos }: { photos: Photo[] }) {
 const styles = StyleSheet.create({
   frame: { width: '100%', maxHeight: MAX_HEIGHT, justifyContent: 'flex-end', backgroundColor: colors.inset },
   page: { width: '100%', height: '100%', overflow: 'hidden' },
+  // Larger than the page, since a blur fades out at its edges.
+  backdrop: { position: 'absolute', inset: -2 * BLUR },
   photo: { backgroundColor: colors.transparent },
   arrow: { position: 'absolute', top: '50%', marginTop: -sizes.touch / 2 },
   previous: { left: space.sm },

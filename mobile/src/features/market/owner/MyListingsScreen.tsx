@@ -4,8 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiPages } from '@/services/api';
 import { radii, sizes, space } from '@/shared/tokens';
-import { Badge, Card, Column, EmptyState, Fab, FAB_CLEARANCE, IconButton, PagedList } from '@/shared/ui';
-import { Row, Screen, Tappable, Text } from '@/shared/ui';
+import {
+  Badge,
+  Card,
+  Column,
+  EmptyState,
+  Fab,
+  FAB_CLEARANCE,
+  IconButton,
+  PagedList,
+  Row,
+  Screen,
+  Tappable,
+  Text,
+} from '@/shared/ui';
 import { priceLabel } from '../labels';
 import { ListingCover, PromotedBadge } from '../ListingCover';
 import { useOwnerActions } from './useOwnerActions';
