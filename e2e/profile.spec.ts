@@ -5,9 +5,9 @@ const FAMILY = '👨‍👩‍👧‍👦';
 const COMPLETE = { profession: 'Baker', city: 'Lisbon', interests: ['Yoga'] };
 
 test('acceptance check 1: a first sign-in opens setup, a name opens Discover, and a complete profile earns 20 points', async ({
-  app,
+  freshApp,
 }) => {
-  const page = await app.visit('/');
+  const page = await (await freshApp()).visit('/');
   const form = profileForm(page);
   await form.button('Continue with Google').click();
   await expect(page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
@@ -234,7 +234,7 @@ test('at 320×568 less a keyboard, with doubled text and the bio focused, Save w
 
   await expect(form.bio).toBeInViewport();
   await expect(form.save).toBeInViewport({ ratio: 1 });
-  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+  await expect.poll(() => page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
   await form.save.tap();
   await expect(page).toHaveURL('/');
   expect((await member.api('getMe')).bio).toBe('Typed with the keyboard open');

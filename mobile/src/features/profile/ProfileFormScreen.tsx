@@ -6,7 +6,7 @@ import { Button, Card, FormError, FormField, Screen, SwitchRow } from '@/shared/
 import { InterestsField } from './fields/InterestsField';
 import { PlaceField } from './fields/PlaceField';
 import { ProfessionField } from './fields/ProfessionField';
-import { ProfilePreview } from './ProfilePreview';
+import { LiveCard, LiveChecklist } from './ProfilePreview';
 import type { ProfileEditor } from './useProfileEditor';
 import { useSaveProfile } from './useSaveProfile';
 
@@ -32,7 +32,7 @@ export function ProfileFormScreen({ editor, onSaved, children, ...screen }: Prof
       }
     >
       {children}
-      <ProfilePreview {...editor} />
+      <LiveCard {...editor} />
       <FormField
         form={form}
         name="displayName"
@@ -47,6 +47,7 @@ export function ProfileFormScreen({ editor, onSaved, children, ...screen }: Prof
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('profession')}
       />
+      <LiveChecklist {...editor} />
       <ProfessionField form={form} />
       <PlaceField form={form} />
       <InterestsField form={form} />

@@ -45,7 +45,13 @@ const photo = (id) => [
 let answers;
 let requests;
 const sent = (line) => requests.filter((request) => request.line === line);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
+
+async function press(name) {
+  await settle();
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+}
 
 const open = () =>
   render(
@@ -82,7 +88,6 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  screen.unmount();
   queryClient.clear();
   await endSession('signOut');
   await AsyncStorage.clear();

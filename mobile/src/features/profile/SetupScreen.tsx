@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { signOut } from '@/services/api';
 import { Column, confirmDiscard, IconButton, Row, Text } from '@/shared/ui';
-import { StyleSheet } from 'react-native';
 import { useTextDraft } from './draft';
 import { ProfileFormScreen } from './ProfileFormScreen';
 import { useProfileEditor } from './useProfileEditor';

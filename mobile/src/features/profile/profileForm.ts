@@ -2,7 +2,6 @@ import {
   cleanLine,
   cleanTag,
   mergeTags,
-  missingProfileSteps,
   problem,
   problems,
   PROFILE_LIMITS,
@@ -71,12 +70,10 @@ export function updateOf(values: ProfileValues, saved: ProfileValues) {
 }
 
 /** The fields as they will be saved, for the preview and the checklist. */
-export function previewOf(values: ProfileValues) {
-  const shown = {
-    displayName: cleanLine(values.displayName),
-    profession: cleanLine(values.profession),
-    city: cleanLine(values.city),
-    interests: allInterests(values),
-  };
-  return { shown, missing: missingProfileSteps(shown) };
-}
+export const previewOf = (values: ProfileValues) => ({
+  displayName: cleanLine(values.displayName),
+  profession: cleanLine(values.profession),
+  city: cleanLine(values.city),
+  interests: allInterests(values),
+  discoverable: values.discoverable,
+});

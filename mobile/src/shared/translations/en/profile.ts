@@ -1,6 +1,6 @@
 export const profile = {
   setupTitle: 'Set up your profile',
-  setupHint: 'Only your name is required. You can change everything later.',
+  setupHint: 'Only your name is required.',
   editTitle: 'Edit profile',
   switchAccount: 'Use another account',
   saved: 'Profile saved',
@@ -23,7 +23,7 @@ export const profile = {
     google: 'Use my Google photo',
     added: 'Photo added',
     failed: "The photo wasn't added",
-    chooseAnother: 'Choose another',
+    chooseAnother: 'Choose a photo',
     expired: 'Your photo had waited too long, so it is being sent again. Press Save once more.',
   },
   name: { label: 'Display name', placeholder: 'What should people call you?' },

@@ -2,7 +2,7 @@ import type { profile as english } from '../en/profile';
 
 export const profile: typeof english = {
   setupTitle: 'Crea tu perfil',
-  setupHint: 'Solo el nombre es obligatorio. Puedes cambiarlo todo más tarde.',
+  setupHint: 'Solo el nombre es obligatorio.',
   editTitle: 'Editar perfil',
   switchAccount: 'Usar otra cuenta',
   saved: 'Perfil guardado',
@@ -26,7 +26,7 @@ export const profile: typeof english = {
     google: 'Usar mi foto de Google',
     added: 'Foto añadida',
     failed: 'No se añadió la foto',
-    chooseAnother: 'Elegir otra',
+    chooseAnother: 'Elegir una foto',
     expired:
       'Tu foto llevaba demasiado tiempo esperando y se está enviando de nuevo. Pulsa Guardar otra vez.',
   },

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -11,7 +11,8 @@ import { usePullToRefresh } from '../states/usePullToRefresh';
 import { Header, type HeaderProps } from './Header';
 
 // Leaves room under a focused input for its message or first suggestions.
-const ROOM_UNDER_INPUT = 72;
+const ROOM_UNDER_INPUT = 96;
+const ROOM_IN_BROWSER: object = Platform.OS === 'web' ? { scrollPaddingBottom: ROOM_UNDER_INPUT } : {};
 
 /** Without a `title` there is no header. */
 interface ScreenProps extends Partial<HeaderProps> {
@@ -66,7 +67,7 @@ export function Screen({
             bottomOffset={footerHeight + ROOM_UNDER_INPUT}
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...refresh} />}
-            style={styles.fill}
+            style={[styles.fill, ROOM_IN_BROWSER]}
             contentContainerStyle={[styles.grow, { paddingBottom: bottomInset }]}
           >
             <View

@@ -18,7 +18,6 @@ interface ToastOptions {
 /** A brief message at the top of the screen, also read out. */
 export function showToast(message: string, options: ToastOptions = {}): void {
   Toast.show({
-    type: 'message',
     text1: message,
     props: options,
     visibilityTime: options.tone === 'danger' ? 6000 : 4000,
@@ -67,7 +66,8 @@ export function Overlays() {
   return (
     <>
       <PresentedNodes />
-      <Toast config={TOASTS} topOffset={insets.top + space.sm} />
+      {/* Without a type, the library's own toast waits off the screen, wider than a small phone. */}
+      <Toast type="message" config={TOASTS} topOffset={insets.top + space.sm} />
     </>
   );
 }
