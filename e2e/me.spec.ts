@@ -55,6 +55,8 @@ test('a blocked member is listed and can be unblocked', async ({ app }) => {
   await expect(page.getByText(pest.name)).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'blocked');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(page.getByRole('button', { name: /^Unblock/ })).toBeInViewport({ ratio: 1 });
 
   await page.getByRole('button', { name: /^Unblock/ }).click();
   await expect(page.getByText("You haven't blocked anyone")).toBeVisible();

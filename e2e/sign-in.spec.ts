@@ -70,6 +70,8 @@ test('the whole redirect through an OpenID server, and each way it can go wrong'
       const second = await app.visit('/');
       await googleButton(second).click();
       await expect(second.getByRole('tab', { name: 'Discover' })).toHaveAttribute('aria-selected', 'true');
+      await second.goto('/devices');
+      await expect(second.getByText(/^Chrome · /)).toHaveCount(2);
     });
   } finally {
     await google.stop();

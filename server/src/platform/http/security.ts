@@ -56,6 +56,13 @@ export async function registerSecurity(app: FastifyInstance, config: Config): Pr
     },
   });
 
+  // Google's window comes back from a page with no opener policy. Any policy here would then part it from
+  // the window that opened it, which would take the sign-in for closed.
+  app.addHook('onRequest', (request, reply, done) => {
+    if (request.url.startsWith('/oauthredirect')) reply.header('cross-origin-opener-policy', 'unsafe-none');
+    done();
+  });
+
   const faultOf = production ? productionFault : localFault(config);
   app.addHook('onRequest', (request, _reply, done) => {
     const fault = faultOf(request);

@@ -19,7 +19,8 @@ import {
 
 function DeviceCard({ device }: { device: Device }) {
   const { t } = useTranslation('me');
-  const name = isolate(device.name);
+  const title = device.name || t('devices.unnamed');
+  const name = isolate(title);
   const signOut = useApiMutation('signOutDevice', {
     invalidates: ['listDevices'],
     onSuccess: () => showToast(t('devices.done')),
@@ -40,7 +41,7 @@ function DeviceCard({ device }: { device: Device }) {
       <Row gap="md">
         <IconDisc icon="phone-portrait-outline" tone={device.current ? 'success' : 'neutral'} />
         <Column gap="xxs" style={styles.words}>
-          <Text variant="strong">{device.name}</Text>
+          <Text variant="strong">{title}</Text>
           <Text variant="small" tone="secondary">
             {t('devices.signedIn', { date: formatDate(device.createdAt) })}
           </Text>

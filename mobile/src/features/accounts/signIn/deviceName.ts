@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 
 const MAX_LENGTH = 60;
 
-/** The model, never the name that its owner gave it. A browser is named by the server. */
-export function deviceName(): string | undefined {
-  if (Platform.OS === 'ios') return Platform.isPad ? 'iPad' : 'iPhone';
-  return Platform.OS === 'android' ? firstCharacters(Platform.constants.Model, MAX_LENGTH) : undefined;
+/** The model, never the name that its owner gave it. */
+export function deviceName(): string {
+  if (Platform.OS === 'android') return firstCharacters(Platform.constants.Model, MAX_LENGTH);
+  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
 }

@@ -35,6 +35,7 @@ export const me = {
   devices: {
     title: 'Signed-in devices',
     hint: "Sign out any device that you don't recognise. It loses access at once.",
+    unnamed: 'Unknown device',
     current: 'This device',
     signedIn: 'Signed in {{date}}',
     lastUsed: 'Last used {{when}}',

@@ -38,6 +38,7 @@ export const me: typeof english = {
   devices: {
     title: 'Dispositivos conectados',
     hint: 'Cierra la sesión de cualquier dispositivo que no reconozcas. Pierde el acceso al instante.',
+    unnamed: 'Dispositivo desconocido',
     current: 'Este dispositivo',
     signedIn: 'Sesión iniciada el {{date}}',
     lastUsed: 'Último uso: {{when}}',
