@@ -3,7 +3,7 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { API_PREFIX, MAX_PHOTO_BYTES } from '@marketplace/contract';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { MINUTE } from '../clock';
 import type { Context } from '../context';
 import { Refusal, refusals } from '../refusal';
@@ -34,11 +34,17 @@ function createFastify({ config, log }: Context): FastifyInstance {
   });
 }
 
+/** Checks an answer and drops the fields that its schema does not name. Compiled at first use, for a quick start. */
+function compileSerializer({ schema }: { schema: z.ZodType }) {
+  let compiled: z.ZodType | undefined;
+  return (answer: unknown) => JSON.stringify((compiled ??= z.compile(schema)).parse(answer));
+}
+
 /** Everything that a request passes before its route. */
 export async function createApp(ctx: Context, viewers: Viewers): Promise<FastifyInstance> {
   const app = createFastify(ctx);
   app.setErrorHandler(sendError);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   // Routes parse their own input, since messages depend on the caller's language.
   app.setValidatorCompiler(() => () => true);
 
@@ -48,7 +54,7 @@ export async function createApp(ctx: Context, viewers: Viewers): Promise<Fastify
     body ? void parseJson(request, body, done) : done(null),
   );
 
-  await registerSecurity(app, ctx.config);
+  registerSecurity(app, ctx.config);
   app.decorateRequest('viewer');
   app.addHook('onRequest', async (request) => {
     request.viewer = await viewers.identify(tokenOf(request));

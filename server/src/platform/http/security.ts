@@ -1,6 +1,6 @@
-import helmet from '@fastify/helmet';
 import { API_PREFIX } from '@marketplace/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 import { GOOGLE_ISSUER, type Config } from '../config';
 import { Refusal, refusals } from '../refusal';
 
@@ -26,11 +26,12 @@ function localFault(config: Config) {
 const productionFault = ({ protocol, url }: FastifyRequest) =>
   protocol === 'https' || url === `${API_PREFIX}/health` ? undefined : refusals.httpsOnly;
 
-export async function registerSecurity(app: FastifyInstance, config: Config): Promise<void> {
+export function registerSecurity(app: FastifyInstance, config: Config): void {
   const production = config.mode === 'production';
   const otherIssuer = config.GOOGLE_ISSUER === GOOGLE_ISSUER ? [] : [new URL(config.GOOGLE_ISSUER).origin];
 
-  await app.register(helmet, {
+  // Fastify's helmet plugin would build this anew for every request.
+  const setHeaders = helmet({
     strictTransportSecurity: production && { maxAge: TWO_YEARS_S, includeSubDomains: false },
     // Google's sign-in window must be able to report back.
     crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
@@ -64,8 +65,8 @@ export async function registerSecurity(app: FastifyInstance, config: Config): Pr
   });
 
   const faultOf = production ? productionFault : localFault(config);
-  app.addHook('onRequest', (request, _reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     const fault = faultOf(request);
-    done(fault && new Refusal(fault));
+    setHeaders(request.raw, reply.raw, () => done(fault && new Refusal(fault)));
   });
 }
