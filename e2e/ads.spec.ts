@@ -274,8 +274,9 @@ test('Hide keeps the height, can be undone and is remembered', async ({ app, ads
   await choose(page, 'Hide this ad');
   await expect.poll(() => ads.totals(id)).toMatchObject({ hides: 1 });
   await screenshot(page, 'ad-hidden');
+  await page.goto('/me');
   const answer = page.waitForResponse(AD_CALL);
-  await page.goto('/market');
+  await openTab(page, 'Market');
   expect((await (await answer).json()).items).toEqual([]);
 });
 
