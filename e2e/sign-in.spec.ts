@@ -125,3 +125,31 @@ test("the return page hands Android's answer to our package, and explains a stal
   await stale.getByRole('button', { name: 'Back to sign-in' }).click();
   await expect(stale).toHaveURL('/sign-in');
 });
+
+test("after a page of Google's own, the return page can still reach the window that opened it", async ({
+  freshApp,
+}) => {
+  const google = await startGoogle();
+  try {
+    const app = await freshApp(google.env);
+    const page = await app.visit();
+    await page.context().addInitScript(() => {
+      if (location.pathname === '/oauthredirect')
+        localStorage.setItem('hadOpener', String(Boolean(window.opener)));
+    });
+    const opened = page.waitForEvent('popup');
+    await googleButton(page).click();
+    const popup = await opened;
+    await popup.waitForURL('**/jwks');
+
+    google.verdict = { claims: { sub: '1002', name: 'Omar' } };
+    await popup.evaluate(
+      (query) => location.assign(`/authorize?${new URLSearchParams(query)}`),
+      google.asked[0],
+    );
+    await expect.poll(() => page.evaluate(() => localStorage.getItem('hadOpener'))).toBe('true');
+    await expect(page.getByRole('textbox', { name: 'Display name' })).toHaveValue('Omar');
+  } finally {
+    await google.stop();
+  }
+});

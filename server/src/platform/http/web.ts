@@ -1,6 +1,6 @@
 import { sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { API_PREFIX } from '@marketplace/contract';
+import { API_PREFIX, OAUTH_RETURN_PATH } from '@marketplace/contract';
 import type { FastifyInstance } from 'fastify';
 import { WEB_APP_DIR } from '../../paths';
 import { Refusal, refusals } from '../refusal';
@@ -19,6 +19,11 @@ export async function registerWebApp(app: FastifyInstance): Promise<void> {
     setHeaders: (response, path) =>
       response.setHeader('cache-control', hasHashInName(path) ? CACHE_FOREVER : 'no-cache'),
   });
+
+  // Under any other policy, arriving from Google's page would cut this window off from the one that opened it.
+  app.get(OAUTH_RETURN_PATH, (_request, reply) =>
+    reply.header('cross-origin-opener-policy', 'unsafe-none').sendFile('index.html'),
+  );
 
   app.setNotFoundHandler((request, reply) => {
     const isPage =

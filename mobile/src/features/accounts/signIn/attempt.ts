@@ -1,4 +1,4 @@
-import type { ServerInfo } from '@marketplace/contract';
+import { OAUTH_RETURN_PATH, type ServerInfo } from '@marketplace/contract';
 import {
   AuthRequest,
   type AuthSessionResult,
@@ -15,7 +15,7 @@ import { call } from '@/services/api';
 import { randomId } from '@/services/randomId';
 import { serverUrl } from '@/services/serverUrl';
 import { usePreferences } from '@/store/preferences';
-import { ANDROID_STATE, isReturnAddress, RETURN_PATH } from './returnAddress';
+import { ANDROID_STATE, isReturnAddress } from './returnAddress';
 
 const GOOGLE_ISSUER = 'https://accounts.google.com';
 const GOOGLE_ENDPOINTS: DiscoveryDocument = {
@@ -85,8 +85,8 @@ export async function prepareAttempt(info: ServerInfo, clientId: string): Promis
   const request = new AuthRequest({
     clientId,
     redirectUri: onIos
-      ? `${Constants.expoConfig?.ios?.bundleIdentifier}:${RETURN_PATH}`
-      : serverUrl(RETURN_PATH),
+      ? `${Constants.expoConfig?.ios?.bundleIdentifier}:${OAUTH_RETURN_PATH}`
+      : serverUrl(OAUTH_RETURN_PATH),
     responseType: onIos ? ResponseType.Code : ResponseType.IdToken,
     state: (Platform.OS === 'android' ? ANDROID_STATE : '') + randomId(),
     usePKCE: onIos,

@@ -1,5 +1,3 @@
-export const RETURN_PATH = '/oauthredirect';
-
 /** Starts the `state` of the Android app's attempts, which share a return page with the web's. */
 export const ANDROID_STATE = 'android.';
 
