@@ -1,3 +1,5 @@
+import { OAUTH_RETURN_PATH } from '@marketplace/contract';
+
 /** Starts the `state` of the Android app's attempts, which share a return page with the web's. */
 export const ANDROID_STATE = 'android.';
 
@@ -11,5 +13,5 @@ export const isReturnAddress = (url: string) =>
  */
 export function androidReturnLink(answer: string, androidPackage: string): string {
   const query = new URLSearchParams(answer).toString();
-  return `intent:/${RETURN_PATH}?${query}#Intent;scheme=communitymarketplace;package=${androidPackage};end`;
+  return `intent:/${OAUTH_RETURN_PATH}?${query}#Intent;scheme=communitymarketplace;package=${androidPackage};end`;
 }
