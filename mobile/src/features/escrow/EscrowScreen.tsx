@@ -14,6 +14,7 @@ import { STATE_LOOKS } from './StateBadge';
 import { Timeline } from './Timeline';
 
 const REFERENCE_LENGTH = 8;
+const WITHOUT_PAYOUT: Escrow['state'][] = ['refunded', 'cancelled', 'expired'];
 
 interface ViewProps {
   escrow: Escrow;
@@ -59,7 +60,7 @@ function Details({ escrow, party }: ViewProps) {
       ) : null}
       <Card>
         <Subject escrow={escrow} />
-        <Breakdown {...escrow} forSeller={party === 'seller'} />
+        {!WITHOUT_PAYOUT.includes(escrow.state) && <Breakdown {...escrow} forSeller={party === 'seller'} />}
         <Divider />
         <PartyRow escrow={escrow} party={party === 'buyer' ? 'seller' : 'buyer'}>
           <IconButton

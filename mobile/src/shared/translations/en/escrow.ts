@@ -27,7 +27,7 @@ export const escrow = {
   },
   status: {
     buyer: {
-      requested: 'Your payment is held in escrow until the order is delivered.',
+      requested: 'Once you pay, the money is held in escrow until you have your order.',
       funded: 'Your money is held safely while the seller delivers.',
       delivered: 'If you received what you ordered, release the money. If not, open a dispute.',
       released: 'The seller has been paid.',

@@ -29,7 +29,7 @@ export const escrow: typeof english = {
   },
   status: {
     buyer: {
-      requested: 'Tu pago queda en garantía hasta que se entregue el pedido.',
+      requested: 'Cuando pagues, el dinero quedará en garantía hasta que tengas tu pedido.',
       funded: 'Tu dinero está a salvo mientras el vendedor hace la entrega.',
       delivered: 'Si has recibido lo que pediste, libera el dinero. Si no, abre una disputa.',
       released: 'El vendedor ha cobrado.',
