@@ -26,7 +26,7 @@ async function prepare(assets: ImagePicker.ImagePickerAsset[]): Promise<LocalPho
 }
 
 /** Up to `limit` downscaled pictures. None if the member cancels, or has been told why it cannot be done. */
-export async function pickPhotos(source: keyof typeof SOURCES, limit = 1): Promise<LocalPhoto[]> {
+async function pickPhotos(source: keyof typeof SOURCES, limit = 1): Promise<LocalPhoto[]> {
   const { permission, ask, open } = SOURCES[source];
   try {
     if (!(await ask()).granted) {

@@ -1,10 +1,11 @@
 import { use, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { colors, radii, sizes, space } from '../../tokens';
+import { colors, radii } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { ReadOnly } from '../readOnly';
+import { rowStyles } from './rowStyles';
 import { Tappable } from './Tappable';
 
 const THUMB = 24;
@@ -36,10 +37,10 @@ export function SwitchRow({ label, hint, icon, value, onChange, ...props }: Swit
       accessibilityHint={hint}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, disabled && styles.disabled]}
+      style={[rowStyles.row, disabled && rowStyles.disabled]}
     >
       {icon && <Icon name={icon} tone="secondary" />}
-      <View style={styles.words}>
+      <View style={rowStyles.words}>
         <Text variant="bodyStrong">{label}</Text>
         {hint && (
           <Text id={hintId} variant="small" tone="secondary">
@@ -55,15 +56,6 @@ export function SwitchRow({ label, hint, icon, value, onChange, ...props }: Swit
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.xs,
-  },
-  disabled: { opacity: 0.45 },
-  words: { flex: 1, gap: space.xxs },
   track: {
     width: THUMB + TRAVEL + 2 * RIM,
     padding: RIM,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, space } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { rowStyles } from '../controls/rowStyles';
 import { Tappable } from '../controls/Tappable';
 
 interface MenuRowProps {
@@ -32,9 +32,9 @@ export function MenuRow({
   ...press
 }: MenuRowProps) {
   return (
-    <Tappable {...press} style={[styles.row, press.disabled && styles.disabled]}>
+    <Tappable {...press} style={[rowStyles.row, press.disabled && rowStyles.disabled]}>
       {icon && <Icon name={icon} size={22} tone={destructive ? 'danger' : 'secondary'} />}
-      <View style={styles.words}>
+      <View style={rowStyles.words}>
         <Text variant="bodyStrong" tone={destructive ? 'danger' : 'default'}>
           {label}
         </Text>
@@ -56,14 +56,5 @@ export function MenuRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.xs,
-  },
-  disabled: { opacity: 0.45 },
-  words: { flex: 1, gap: space.xxs },
   value: { maxWidth: '45%' },
 });
