@@ -4,7 +4,7 @@ export { GOOGLE_ISSUER, SetupError, type Config } from './config';
 export type { Context } from './context';
 export { areaAround, areaPlaceholders, withinKm } from './database/distance';
 export { isOutage, sqlState } from './database/errors';
-export { escapeLike, only, preparedQuery } from './database/queries';
+export { escapeLike, only, preparedQuery, rowsAsJson } from './database/queries';
 export type { Database } from './database/types';
 export type { Feature } from './feature';
 export { accessFault } from './http/access';

@@ -15,6 +15,7 @@ import {
   areaAround,
   cursorMoment,
   escapeLike,
+  only,
   readCursor,
   Refusal,
   refusals,
@@ -79,9 +80,10 @@ export async function browseListings(
   };
 
   const fetchSize = FETCH_SIZES.find((size) => size >= limit) ?? MAX_PAGE_SIZE;
-  let rows = await walk(ctx.db, { ...shape, rows: fetchSize + 1 }).execute(values);
+  const sized = { ...shape, rows: fetchSize + 1 };
+  let { rows } = only(await walk(ctx.db, sized).execute(values));
   if (rows.length <= limit && mayGiveUp(shape)) {
-    const others = await lookUp(ctx.db, shape, limit + 1).execute(values);
+    const others = only(await lookUp(ctx.db, sized).execute(values)).rows;
     rows = [...rows.filter(({ promoted }) => promoted), ...others];
   }
   return toPage(

@@ -8,9 +8,9 @@
  *
  * The planner cannot choose between them: it has no idea how many listings lie near a given place.
  */
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql, type SQL, type Subquery } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
-import { areaPlaceholders, preparedQuery, withinKm, type Database } from '../../platform';
+import { areaPlaceholders, preparedQuery, rowsAsJson, withinKm, type Database } from '../../platform';
 import { notBlocked, users } from '../accounts';
 import { isActive, isFindable, listings } from './tables';
 import { cardColumns } from './views';
@@ -27,7 +27,7 @@ export interface Shape {
 
 // A word is tested on the row itself, and every other filter inside the index.
 const STRETCH_WITH_WORDS = 8_000;
-const STRETCH = 25_000;
+const STRETCH = 50_000;
 
 const value = sql.placeholder;
 
@@ -43,17 +43,15 @@ function matches(shape: Shape) {
     ...Array.from({ length: shape.words }, (_, n) => sql`${listings.searchText} like ${value(`word${n}`)}`),
     shape.currency ? sql`${listings.price} between ${value('minPrice')} and ${value('maxPrice')}` : undefined,
     shape.km ? withinKm(listings, areaPlaceholders) : undefined,
-    sql`${users.visible}`,
     notBlocked(value('viewerId'), listings.ownerId),
   );
 }
 
-const cards = (db: Database, promoted: boolean, ...conditions: (SQL | undefined)[]) =>
+const cards = (db: Database, source: typeof listings | Subquery, promoted: boolean) =>
   db
     .select({ ...cardColumns, promoted: sql<boolean>`${sql.raw(String(promoted))}` })
-    .from(listings)
-    .innerJoin(users, eq(users.id, listings.ownerId))
-    .where(and(...conditions));
+    .from(source)
+    .innerJoin(users, and(eq(users.id, listings.ownerId), users.visible));
 
 /** One member's listings are few, and with no filter every listing is a match. */
 export const mayGiveUp = ({ ownerId, ...filters }: Shape) => !ownerId && Object.values(filters).some(Boolean);
@@ -65,19 +63,30 @@ const withinStretch = ({ words }: Shape) =>
 // PostgreSQL plans anew on every call when the limit is bound. Drizzle inlines SQL, though its types say number.
 const literal = (rows: number) => sql.raw(String(rows)) as SQL & number;
 
-export const walk = preparedQuery('market_walk', (db, { rows, ...shape }: Shape & { rows: number }) => {
+type Sized = Shape & { rows: number };
+
+export const walk = preparedQuery('market_walk', (db, { rows, ...shape }: Sized) => {
   const newest = (promoted: boolean, ...conditions: (SQL | undefined)[]) =>
-    cards(db, promoted, isActive, matches(shape), ...conditions)
+    cards(db, listings, promoted)
+      .where(and(isActive, matches(shape), ...conditions))
       .orderBy(desc(listings.seq))
       .limit(literal(rows));
-  return unionAll(
+  const sections = unionAll(
     newest(true, promotedThen, isOlder('promotedBefore')),
     newest(false, notPromotedThen, isOlder('before'), mayGiveUp(shape) ? withinStretch(shape) : undefined),
-  ).limit(literal(rows));
+  );
+  return rowsAsJson(db, sections.limit(literal(rows)));
 });
 
-/** Unnamed, so that it is planned for the values at hand. `+ 0` keeps the planner from walking again. */
-export const lookUp = (db: Database, shape: Shape, rows: number) =>
-  cards(db, false, isFindable, matches(shape), notPromotedThen, isOlder('before'))
-    .orderBy(sql`${listings.seq} + 0 desc`)
-    .limit(rows);
+/** Unnamed, so that it is planned for the values at hand. Matches are sorted first, and only a page's sellers read. */
+export const lookUp = preparedQuery(null, (db, { rows, ...shape }: Sized) => {
+  // `+ 0` keeps the planner from walking again.
+  const age = sql`${listings.seq} + 0`.as('age');
+  const sorted = db
+    .select({ ...getTableColumns(listings), age })
+    .from(listings)
+    .where(and(isFindable, matches(shape), notPromotedThen, isOlder('before')))
+    .orderBy(desc(age))
+    .as('listings');
+  return rowsAsJson(db, cards(db, sorted, false).orderBy(desc(age)).limit(rows));
+});

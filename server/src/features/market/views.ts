@@ -35,7 +35,14 @@ export const cardColumns = {
 };
 
 type SummaryRow = Pick<Listing, keyof typeof listingSummaryColumns>;
-type CardRow = Pick<Listing & { city: string }, keyof typeof cardColumns>;
+type CardRow = Pick<Listing & { city: string }, Exclude<keyof typeof cardColumns, 'promotedUntil'>> & {
+  promotedUntil: Date | string | null;
+};
+
+function ifStillAhead(moment: Date | string | null, now: Date): string | null {
+  const date = moment && new Date(moment);
+  return date && date.getTime() > now.getTime() ? date.toISOString() : null;
+}
 
 export const toListingSummary = (row: SummaryRow): ListingSummary => ({
   id: row.id,
@@ -52,7 +59,7 @@ export const toCard = (row: CardRow, now: Date, near: Geo | null): ListingCard =
     type: row.type,
     category: row.category,
     placeholder: row.coverPlaceholder,
-    promotedUntil: row.promotedUntil && row.promotedUntil > now ? row.promotedUntil.toISOString() : null,
+    promotedUntil: ifStillAhead(row.promotedUntil, now),
     city: row.city,
     distanceKm: shownDistanceKm(near, geoOf(row)),
   });
