@@ -2,12 +2,12 @@ import { reason } from '../../platform';
 
 export const notYourListing = reason(403, 'not_your_listing', {
   en: 'You can request payment only for your own listings',
-  es: 'Solo puedes solicitar pagos por tus propios anuncios',
+  es: 'Solo puedes solicitar pagos por tus propias publicaciones',
 });
 
 export const listingSold = reason(409, 'listing_sold', {
   en: 'This listing is marked sold. Relist it to request payment',
-  es: 'Este anuncio está marcado como vendido. Vuelve a publicarlo para solicitar un pago',
+  es: 'Esta publicación está marcada como vendida. Reactívala para solicitar un pago',
 });
 
 export const notYourStep = reason(403, 'not_your_step', {

@@ -4,7 +4,7 @@ export const chat = {
   empty: {
     title: 'No chats yet',
     hint: 'Message a member from their profile or one of their listings.',
-    action: 'Browse the market',
+    action: 'Browse Market',
   },
   unread_one: '{{count}} unread message',
   unread_other: '{{count}} unread messages',

@@ -41,7 +41,7 @@ export const admin: typeof english = {
     admin: 'Admin',
     suspended: 'Suspendido',
     leaving: 'En eliminación',
-    eligible: 'Creador elegible',
+    eligible: 'Creador apto',
     actions: 'Acciones para {{name}}',
     reinstate: 'Readmitir',
     adjustPoints: 'Ajustar puntos',

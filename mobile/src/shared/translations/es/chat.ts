@@ -6,7 +6,7 @@ export const chat: typeof english = {
   empty: {
     title: 'Aún no tienes chats',
     hint: 'Escribe a un miembro desde su perfil o desde una de sus publicaciones.',
-    action: 'Explorar el mercado',
+    action: 'Explorar el Mercado',
   },
   unread_one: '{{count}} mensaje sin leer',
   unread_other: '{{count}} mensajes sin leer',
@@ -25,7 +25,7 @@ export const chat: typeof english = {
   listing: {
     gone: 'Esta publicación ya no está disponible',
     view: 'Ver publicación',
-    sold: 'Vendido',
+    sold: 'Vendida',
     detach: 'Quitar publicación',
   },
   composer: {

@@ -13,6 +13,6 @@ export const connection: typeof english = {
   },
   crashed: {
     title: 'Algo salió mal',
-    hint: 'La aplicación tuvo un fallo. Tus borradores están guardados.',
+    hint: 'La app tuvo un fallo. Tus borradores están guardados.',
   },
 };

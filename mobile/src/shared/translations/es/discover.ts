@@ -17,7 +17,7 @@ export const discover: typeof english = {
   person: {
     title: 'Perfil',
     away: 'a {{distance}}',
-    about: 'Presentación',
+    about: 'Biografía',
     interests: 'Intereses',
     message: 'Enviar mensaje',
     edit: 'Editar perfil',

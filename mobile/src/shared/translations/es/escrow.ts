@@ -3,7 +3,7 @@ import type { escrow as english } from '../en/escrow';
 export const escrow: typeof english = {
   title: 'Pago en garantía',
   reference: 'Referencia {{reference}}',
-  untitled: 'Anuncio eliminado',
+  untitled: 'Publicación eliminada',
   amount: 'Importe',
   fee: 'Comisión ({{percent}} %)',
   payout: 'El vendedor recibe',
@@ -111,10 +111,10 @@ export const escrow: typeof english = {
   request: {
     title: 'Solicitar pago',
     change: 'Cambiar',
-    choose: 'Elige uno de tus anuncios',
+    choose: 'Elige una de tus publicaciones',
     more: 'Mostrar más',
     none: 'No tienes nada a la venta',
-    noneHint: 'Cada solicitud de pago va ligada a uno de tus anuncios. Crea uno primero en Mercado.',
+    noneHint: 'Cada solicitud de pago va ligada a una de tus publicaciones. Crea una primero en el Mercado.',
     description: 'Descripción (opcional)',
     placeholder: 'Qué incluye el pago',
     submit: 'Enviar solicitud',
@@ -125,7 +125,7 @@ export const escrow: typeof english = {
     selling: 'Venta a {{name}}',
     empty: 'Aún no hay transacciones',
     emptyHint: 'Aquí aparecen las solicitudes de pago que envías o recibes en un chat.',
-    browse: 'Ver el Mercado',
+    browse: 'Explorar el Mercado',
   },
   disputes: {
     title: 'Disputas',

@@ -3,7 +3,7 @@ import type { signIn as english } from '../en/signIn';
 export const signIn: typeof english = {
   tagline: 'Compra, vende y contrata cerca de casa.',
   promises: {
-    people: 'Encuentra gente por oficio, interés o distancia',
+    people: 'Encuentra gente por profesión, interés o distancia',
     chat: 'Habla con quien vende antes de decidir',
     escrow: 'Paga en garantía y libera al recibir',
   },
@@ -35,8 +35,8 @@ export const signIn: typeof english = {
   return: {
     title: 'Ya casi está',
     closing: 'Iniciando sesión. Puedes cerrar esta ventana.',
-    openAppHint: 'Vuelve a la aplicación para terminar de iniciar sesión.',
-    openApp: 'Abrir la aplicación',
+    openAppHint: 'Vuelve a la app para terminar de iniciar sesión.',
+    openApp: 'Abrir la app',
     staleTitle: 'Este inicio de sesión terminó',
     staleHint: 'Empieza de nuevo desde la pantalla de acceso.',
     startAgain: 'Volver al acceso',
