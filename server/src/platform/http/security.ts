@@ -57,13 +57,6 @@ export function registerSecurity(app: FastifyInstance, config: Config): void {
     },
   });
 
-  // Google's window comes back from a page with no opener policy. Any policy here would then part it from
-  // the window that opened it, which would take the sign-in for closed.
-  app.addHook('onRequest', (request, reply, done) => {
-    if (request.url.startsWith('/oauthredirect')) reply.header('cross-origin-opener-policy', 'unsafe-none');
-    done();
-  });
-
   const faultOf = production ? productionFault : localFault(config);
   app.addHook('onRequest', (request, reply, done) => {
     const fault = faultOf(request);
