@@ -35,7 +35,7 @@ export const STARTER_INTERESTS = [
   { key: 'volunteering', en: 'Volunteering', es: 'Voluntariado' },
   { key: 'yoga', en: 'Yoga', es: 'Yoga' },
 ] as const satisfies (Wording & { key: string })[];
-export type StarterInterestKey = (typeof STARTER_INTERESTS)[number]['key'];
+type StarterInterestKey = (typeof STARTER_INTERESTS)[number]['key'];
 
 const KEY_BY_NAME = new Map(
   STARTER_INTERESTS.flatMap(({ key, en, es }) => [en, es].map((name) => [fold(name), key] as const)),

@@ -56,7 +56,6 @@ export const adReportFileName = ({ advertiser, from, to }: AdReport) =>
   `${['ads', ...(fold(advertiser).match(/[a-z\d]+/g) ?? []), from, to].join('-')}.csv`;
 
 export const advertiserSummary = z.object({ name: z.string(), ads: z.number(), views: z.number() });
-export type AdvertiserSummary = z.output<typeof advertiserSummary>;
 
 export const reportedAd = z.object({
   ad: adminAd,

@@ -3,7 +3,7 @@ import { memberSummary } from '../accounts';
 import { id, instant, photo, typedText } from '../core';
 
 export const MAX_MESSAGE_LENGTH = 4000;
-export const MESSAGE_KINDS = ['text', 'image', 'paymentRequest'] as const;
+const MESSAGE_KINDS = ['text', 'image', 'paymentRequest'] as const;
 
 export const messageText = typedText({ min: 1, max: MAX_MESSAGE_LENGTH, maxBytes: 32_000, multiline: true });
 

@@ -1,4 +1,4 @@
-export const EARNING_REASONS = [
+const EARNING_REASONS = [
   'profile_complete',
   'listing_created',
   'sale_completed',

@@ -44,7 +44,7 @@ export const currencyCode = z
   .toUpperCase()
   .refine((code) => EXPONENTS.has(code) && isSpendable(code), problem(moneyProblems.unknownCurrency));
 
-export const currencyExponent = (currency: string) => EXPONENTS.get(currency) ?? 2;
+const currencyExponent = (currency: string) => EXPONENTS.get(currency) ?? 2;
 
 /** Why an amount in minor units cannot be paid through escrow, if it cannot. */
 export const amountProblem = (amount: number, currency: string): Wording | undefined =>

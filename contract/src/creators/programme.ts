@@ -3,7 +3,6 @@ import { memberSummary } from '../accounts';
 import { currencyCode, id, instant, instantInput, problem, problems, typedText } from '../core';
 
 export const PROGRAMME_STATUSES = ['draft', 'open', 'closed'] as const;
-export type ProgrammeStatus = (typeof PROGRAMME_STATUSES)[number];
 
 export const PROGRAMME_LIMITS = {
   title: { min: 2, max: 80 },

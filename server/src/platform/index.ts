@@ -3,8 +3,8 @@ export { DAY, HOUR, MINUTE, SECOND } from './clock';
 export { GOOGLE_ISSUER, SetupError, type Config } from './config';
 export type { Context } from './context';
 export { areaAround, areaPlaceholders, withinKm } from './database/distance';
-export { isOutage, sqlState } from './database/errors';
 export { escapeLike, only, preparedQuery, rowsAsJson } from './database/queries';
+export { isOutage } from './database/errors';
 export type { Database } from './database/types';
 export type { Feature } from './feature';
 export { accessFault } from './http/access';
@@ -13,8 +13,7 @@ export { parseInput } from './http/input';
 export { html, sendPage } from './http/page';
 export type { Route } from './http/route';
 export { isFromLoopback } from './http/security';
-export { CACHE_FOREVER } from './http/web';
-export { rememberOnce, signingKey } from './installation';
+export { signingKey } from './installation';
 export { cursorMoment, readCursor, singlePage, toPage } from './paging';
 export {
   attachPhotos,
@@ -28,10 +27,10 @@ export {
 export { receivePhoto } from './photos/receive';
 export { photos } from './photos/tables';
 export { topic } from './realtime/bus';
-export { sendFrames, type Connection, type Delivery } from './realtime/hub';
+export { sendFrames, type Delivery } from './realtime/hub';
 export type { FrameHandler } from './realtime/socket';
 export { found, invalidField, reason, Refusal, refusals } from './refusal';
 export type { Sweep } from './sweeps';
 export { adminLog } from './tables';
-export { accountChanged, clockMoves, type Viewer } from './viewers';
+export { accountChanged, type Viewer } from './viewers';
 export { idColumn, momentColumn } from './database/columns';

@@ -1,4 +1,4 @@
-export { DAY, HOUR, MINUTE, SECOND } from '../../src/platform/clock';
+export { DAY, HOUR, MINUTE } from '../../src/platform/clock';
 export { picture } from './client';
-export { createStorage, onPostgres, START, startServer, useServer } from './server';
+export { createStorage, onPostgres, startServer, useServer } from './server';
 export { createScene, fund, paramsIn } from './scene';

@@ -13,7 +13,7 @@ import { createClient } from './client';
 export const onPostgres = Boolean(inject('postgresUrl'));
 
 /** A Wednesday. The test clock starts here and keeps ticking. */
-export const START = Date.UTC(2030, 0, 9, 12);
+const START = Date.UTC(2030, 0, 9, 12);
 
 export async function createStorage() {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'marketplace-test-'));

@@ -16,7 +16,7 @@ export interface CropRegion extends Size {
 }
 
 export const CENTRED: Framing = { x: 0, y: 0, zoom: 1 };
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
 
 /** The picture's size in frame widths when it just covers a frame of this aspect. */
 export function coverSize(picture: Size, aspect: number): Size {

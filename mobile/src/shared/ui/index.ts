@@ -9,7 +9,7 @@ export { Icon, type IconName } from './basics/Icon';
 export { IconDisc } from './basics/IconDisc';
 export { Picture } from './basics/Picture';
 export { ProgressBar } from './basics/ProgressBar';
-export { Text, type Tone } from './basics/Text';
+export { Text } from './basics/Text';
 export { Wordmark } from './basics/Wordmark';
 
 export { Button } from './controls/Button';
@@ -36,7 +36,7 @@ export { MenuRow } from './layout/MenuRow';
 export { Screen } from './layout/Screen';
 export { Column, Row, Section } from './layout/Section';
 
-export { confirm, Dialog } from './overlays/Dialog';
+export { confirm } from './overlays/Dialog';
 export { useCovered } from './overlays/Layer';
 export { Overlays, showToast } from './overlays/Overlays';
 export { present } from './overlays/present';
@@ -45,8 +45,8 @@ export { promptText } from './overlays/promptText';
 export { Sheet } from './overlays/Sheet';
 export { showMenu, type MenuAction } from './overlays/showMenu';
 
-export { EmptyState, ErrorState } from './states/EmptyState';
+export { EmptyState } from './states/EmptyState';
 export { Notice } from './states/Notice';
 export { NextPage, PagedList } from './states/PagedList';
 export { QueryFallback, QueryView } from './states/QueryView';
-export { Loading, Skeleton, SkeletonRows } from './states/Skeleton';
+export { Loading, Skeleton } from './states/Skeleton';

@@ -1,5 +1,5 @@
 import { id, type PageQuery } from '@marketplace/contract';
-import { and, eq, gt, inArray, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, sql, type SQLWrapper } from 'drizzle-orm';
 import { readCursor, Refusal, refusals, toPage, type Context } from '../../platform';
 import { summaryColumns, toSummary } from './members';
 import { accountRefusals } from './refusals';
@@ -16,10 +16,6 @@ export const notBlocked = (viewerId: string | SQLWrapper, memberId: string | SQL
 
 const blockOf = (blockerId: string, blockedId: string) =>
   and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
-
-/** Whether either has blocked the other. */
-export const isBlocked = async (ctx: Context, a: string, b: string) =>
-  (await ctx.db.$count(blocks, or(blockOf(a, b), blockOf(b, a)))) > 0;
 
 export async function blockMember(outer: Context, blockerId: string, blockedId: string): Promise<void> {
   if (blockerId === blockedId) throw new Refusal(accountRefusals.selfBlock);

@@ -7,13 +7,13 @@ import { expiredSessionsSweep } from './sessions';
 import { expiredNoncesSweep } from './signIn/nonces';
 import { signInRoutes } from './signIn/routes';
 
-export { isBlocked, notBlocked } from './blocks';
+export { notBlocked } from './blocks';
 export { findCity, searchCities } from './cities/gazetteer';
 export { geoOf, readMe, summaryColumns, toSummary } from './members';
 export { saveProfile } from './profile';
 export { matchesMember, searchTextOf } from './search';
 export { endSessionsOf, lookUpSession } from './sessions';
-export { blocks, memberColumn, users, type User } from './tables';
+export { memberColumn, users, type User } from './tables';
 
 export const accounts: Feature = (ctx) => {
   // Read now, so that a missing file stops the start and not a member's first search.

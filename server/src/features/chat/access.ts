@@ -11,7 +11,7 @@ export const takesPart = (memberId: Member) =>
 export const partnerIdFor = (memberId: Member) =>
   sql<string>`case when ${conversations.lowId} = ${memberId} then ${conversations.highId} else ${conversations.lowId} end`;
 
-export const blockedPair = (one: Member, other: Member) =>
+const blockedPair = (one: Member, other: Member) =>
   sql<boolean>`exists (select from blocks
     where (blocker_id = ${one} and blocked_id = ${other}) or (blocker_id = ${other} and blocked_id = ${one}))`;
 

@@ -7,7 +7,7 @@ import { registerWebhook } from './payments/webhook';
 import { registerRoutes } from './routes';
 import { enforceDeadlines } from './transitions';
 
-export { actOnEscrow, requestPayment, resolveDispute } from './actions';
+export { actOnEscrow, requestPayment } from './actions';
 export { confirmPayment } from './payments/confirmation';
 
 /** Production has no provider until an adapter is returned here; see docs/escrow.md. */

@@ -15,18 +15,16 @@ function sharesOn(state: EscrowState, { amount, fee }: EscrowRow): Shares {
 }
 
 const entries = (ctx: Context, { id: escrowId, currency }: EscrowRow, providerRef: string, shares: Shares) =>
-  ctx.db
-    .insert(ledgerEntries)
-    .values(
-      shares.map(([kind, amount]) => ({
-        escrowId,
-        kind,
-        amount,
-        currency,
-        providerRef,
-        at: ctx.clock.now(),
-      })),
-    );
+  ctx.db.insert(ledgerEntries).values(
+    shares.map(([kind, amount]) => ({
+      escrowId,
+      kind,
+      amount,
+      currency,
+      providerRef,
+      at: ctx.clock.now(),
+    })),
+  );
 
 /** False if this payment is in the ledger already. */
 export async function recordPayment(

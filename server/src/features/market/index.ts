@@ -8,7 +8,6 @@ import { listings } from './tables';
 export { createListing, removeListing } from './editing';
 export { extendPromotion } from './promotion';
 export { listings } from './tables';
-export { listingSummaryColumns, readListing, readListingSummaries, toListingSummary } from './views';
 
 export const market: Feature = () => ({
   routes,

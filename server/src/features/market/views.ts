@@ -5,14 +5,14 @@ import {
   type ListingDetail,
   type ListingSummary,
 } from '@marketplace/contract';
-import { and, eq, inArray, ne, or } from 'drizzle-orm';
+import { and, eq, ne, or } from 'drizzle-orm';
 import { found, photoUrl, toPhoto, type Context } from '../../platform';
 import { geoOf, notBlocked, summaryColumns, toSummary, users } from '../accounts';
 import { marketRefusals } from './refusals';
 import { listings, type Listing } from './tables';
 
 /** The columns that `toListingSummary` needs. */
-export const listingSummaryColumns = {
+const listingSummaryColumns = {
   id: listings.id,
   title: listings.title,
   price: listings.price,
@@ -44,7 +44,7 @@ function ifStillAhead(moment: Date | string | null, now: Date): string | null {
   return date && date.getTime() > now.getTime() ? date.toISOString() : null;
 }
 
-export const toListingSummary = (row: SummaryRow): ListingSummary => ({
+const toListingSummary = (row: SummaryRow): ListingSummary => ({
   id: row.id,
   title: row.title,
   price: row.price,
@@ -63,16 +63,6 @@ export const toCard = (row: CardRow, now: Date, near: Geo | null): ListingCard =
     city: row.city,
     distanceKm: shownDistanceKm(near, geoOf(row)),
   });
-
-/** By id, whatever their status. The caller has decided that the reader may see them. */
-export async function readListingSummaries(
-  ctx: Context,
-  ids: string[],
-): Promise<Map<string, ListingSummary>> {
-  if (ids.length === 0) return new Map();
-  const rows = await ctx.db.select(listingSummaryColumns).from(listings).where(inArray(listings.id, ids));
-  return new Map(rows.map((row) => [row.id, toListingSummary(row)]));
-}
 
 /** Others see an active or sold listing, unless its seller is hidden or a block stands between them. */
 export async function readListing(

@@ -2,7 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 
 const causeOf = (error: unknown) => (error instanceof DrizzleQueryError ? error.cause : error);
 
-export function sqlState(error: unknown): string | undefined {
+function sqlState(error: unknown): string | undefined {
   const cause = causeOf(error);
   return cause instanceof Error && 'code' in cause ? String(cause.code) : undefined;
 }

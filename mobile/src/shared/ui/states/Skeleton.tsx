@@ -49,7 +49,7 @@ export function Skeleton({ width, height = 14, radius = 'sm', style }: SkeletonP
 }
 
 /** Cards with a disc and two lines, which suit most lists. */
-export function SkeletonRows({ count = 4 }: { count?: number }) {
+function SkeletonRows({ count = 4 }: { count?: number }) {
   return (
     <View style={styles.rows}>
       {Array.from({ length: count }, (_, index) => (
