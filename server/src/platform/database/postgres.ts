@@ -86,11 +86,14 @@ async function inTransaction<T>(pool: pg.Pool, work: (db: Database) => Promise<T
   }
 }
 
+/** A Memoize step sizes its table for every row that a scan could give, which takes longer than reading a page. */
+const onConnect = (client: pg.ClientBase) => client.query('set enable_memoize = off');
+
 export async function openPostgres(url: string, poolSize: number, log: Logger): Promise<Engine> {
   const settings = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
   await migrateOnce(settings);
 
-  const pool = new pg.Pool({ ...settings, max: poolSize, idleTimeoutMillis: 0 })
+  const pool = new pg.Pool({ ...settings, max: poolSize, idleTimeoutMillis: 0, onConnect })
     .on('error', (err) => log.warn({ err }, 'idle database connection lost'))
     // A connection lost between two statements of a transaction fails the next one; unheard, it would end the process.
     .on('connect', (client) => client.on('error', () => undefined));
