@@ -2,7 +2,7 @@ import { starterInterestKeys, type AdFields } from '@marketplace/contract';
 import { and, between } from 'drizzle-orm';
 import type { Context } from '../../../platform';
 import { geoOf, users } from '../../accounts';
-import { fits } from '../serving/targeting';
+import { fitsMember } from '../serving/targeting';
 import { placeColumns } from './editing';
 
 const SAMPLE_SIZE = 2000;
@@ -33,7 +33,7 @@ export async function estimateAudience(ctx: Context, { interests = [], cityId, r
     .orderBy(users.id)
     .limit(SAMPLE_SIZE);
   const fitting = sample.filter((member) =>
-    fits(targeting, { place: geoOf(member), interests: starterInterestKeys(member.interests) }),
+    fitsMember(targeting, { place: geoOf(member), interests: starterInterestKeys(member.interests) }),
   ).length;
 
   const candidates = sample.length < SAMPLE_SIZE ? sample.length : await ctx.db.$count(users, candidate);

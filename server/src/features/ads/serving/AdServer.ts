@@ -5,7 +5,7 @@ import type { SlotTokens } from '../counting/tokens';
 import { readAllowance } from './history';
 import { AdPool, type PooledAd } from './pool';
 import { evenSequence, pickAd } from './rotation';
-import { fits, reasonsFor, type Audience } from './targeting';
+import { fitsMember, reasonsFor, type Audience } from './targeting';
 import { closedTo } from './targets';
 
 /** After this many rounds that drew a closed target, all targets are checked in one query. */
@@ -31,7 +31,7 @@ export class AdServer {
       interests: viewer.personalisedAds ? starterInterestKeys(viewer.interests) : [],
       place: viewer.personalisedAds ? near : null,
     };
-    const fitting = (await this.pool.running()).filter((ad) => fits(ad, audience));
+    const fitting = (await this.pool.running(audience)).filter((ad) => fitsMember(ad, audience));
     if (fitting.length === 0) return [];
     const slots = await this.fillSlots(viewer.id, fitting, request);
 

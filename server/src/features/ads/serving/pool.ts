@@ -3,6 +3,7 @@ import { and, eq, gt, gte, isNull, or } from 'drizzle-orm';
 import { DAY, MINUTE, SECOND, type Context } from '../../../platform';
 import { adCampaigns, adDays, type AdCampaignRow } from '../tables';
 import { campaignChanges, campaignProgress, type Progress } from './changes';
+import { fitsView, type View } from './targeting';
 
 /** Every call scans the fields up to `radiusKm`. A literal gives all ads one shape, which V8 reads far faster than a row. */
 const toPooled = (campaign: AdCampaignRow, today: string, viewsToday: number, showUntil: Date) => ({
@@ -25,6 +26,8 @@ export type PooledAd = ReturnType<typeof toPooled>;
 
 interface Snapshot {
   running: PooledAd[];
+  /** The running ads that fit each view asked for so far. */
+  byView: Map<string, PooledAd[]>;
   readAt: number;
   /** The first moment at which the clock alone could start or stop an ad. */
   goodUntil: number;
@@ -64,7 +67,7 @@ async function readSnapshot(ctx: Context): Promise<Snapshot> {
     .flatMap((ad) => [ad.startsAt?.getTime() ?? 0, ad.endsAt?.getTime() ?? 0])
     .filter((moment) => moment > readAt)
     .reduce((first, moment) => Math.min(first, moment), readAt - (readAt % MINUTE) + MINUTE);
-  return { running, readAt, goodUntil };
+  return { running, byView: new Map(), readAt, goodUntil };
 }
 
 function applyProgress(snapshot: Snapshot, news: Progress[], now: Date): void {
@@ -73,7 +76,9 @@ function applyProgress(snapshot: Snapshot, news: Progress[], now: Date): void {
     if (!ad) continue;
     ad.totalViews = Math.max(ad.totalViews, totalViews);
     if (day === ad.today) ad.viewsToday = Math.max(ad.viewsToday, viewsThatDay);
-    if (!isRunning(ad, now)) snapshot.running = snapshot.running.filter((other) => other !== ad);
+    if (isRunning(ad, now)) continue;
+    snapshot.running = snapshot.running.filter((other) => other !== ad);
+    snapshot.byView.clear();
   }
 }
 
@@ -90,13 +95,21 @@ export class AdPool {
     });
   }
 
-  async running(): Promise<PooledAd[]> {
+  async running(view: View): Promise<PooledAd[]> {
+    const { running, byView } = await this.current();
+    const key = `${view.category} ${view.listingType}`;
+    const ads = byView.get(key) ?? running.filter((ad) => fitsView(ad, view));
+    byView.set(key, ads);
+    return ads;
+  }
+
+  private async current(): Promise<Snapshot> {
     const known = this.snapshot;
     const snapshot = await known?.catch(() => undefined);
-    if (snapshot && this.holds(snapshot)) return snapshot.running;
+    if (snapshot && this.holds(snapshot)) return snapshot;
     // Calls that find it outdated together share one read.
     if (this.snapshot === known) this.snapshot = undefined;
-    return (await (this.snapshot ??= readSnapshot(this.ctx))).running;
+    return (this.snapshot ??= readSnapshot(this.ctx));
   }
 
   private holds({ readAt, goodUntil }: Snapshot): boolean {

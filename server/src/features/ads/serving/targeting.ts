@@ -1,10 +1,14 @@
 import { haversineKm, type AdReason, type Category, type Geo, type ListingType } from '@marketplace/contract';
 import type { AdCampaignRow } from '../tables';
 
-/** What an ad may be chosen by. Interests and place are empty for a member who has turned their use off. */
-export interface Audience {
+/** The filters that Market is showing. */
+export interface View {
   category?: Category;
   listingType?: ListingType;
+}
+
+/** What an ad may be chosen by. Interests and place are empty for a member who has turned their use off. */
+export interface Audience extends View {
   interests: string[];
   place: Geo | null;
 }
@@ -22,11 +26,11 @@ function isNear({ lat, lng, radiusKm }: Targeting, place: Geo | null): boolean {
   return place !== null && haversineKm({ lat, lng }, place) <= radiusKm;
 }
 
-export const fits = (ad: Targeting, audience: Audience) =>
-  allows(ad.categories, audience.category) &&
-  allows(ad.listingTypes, audience.listingType) &&
-  (ad.interests.length === 0 || ad.interests.some((key) => audience.interests.includes(key))) &&
-  isNear(ad, audience.place);
+export const fitsView = (ad: Targeting, { category, listingType }: View) =>
+  allows(ad.categories, category) && allows(ad.listingTypes, listingType);
+
+export const fitsMember = (ad: Targeting, { interests, place }: Audience) =>
+  (ad.interests.length === 0 || ad.interests.some((key) => interests.includes(key))) && isNear(ad, place);
 
 /** For an ad that fits: each condition that it sets, as this member met it. */
 export function reasonsFor(ad: AdCampaignRow, { category, listingType, interests }: Audience): AdReason[] {
