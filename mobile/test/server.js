@@ -32,6 +32,7 @@ export const member = (number, changes) => ({
   city: '',
   cityId: null,
   geo: null,
+  geoFromDevice: false,
   role: 'member',
   creatorEligible: false,
   discoverable: true,

@@ -24,6 +24,12 @@ test('the token lives in the keychain only, and a launch needs no server', async
   expect(useSession.getState()).toMatchObject({ token: 'secret', me: member(1) });
 });
 
+test('a record saved by an older version of the app keeps the member signed in', async () => {
+  await startSession('secret', member(1, { personalisedAds: undefined }));
+  await relaunch();
+  expect(useSession.getState().token).toBe('secret');
+});
+
 test('a token that outlived an uninstall is erased', async () => {
   await startSession('secret', member(1));
   await AsyncStorage.clear();

@@ -1,4 +1,4 @@
-import { type Me, me as meSchema } from '@marketplace/contract';
+import type { Me } from '@marketplace/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { reportCrash } from '@/services/crashReports';
@@ -41,8 +41,8 @@ async function enter(token: string, me: Me) {
 export async function restoreSession() {
   const [token, record] = await Promise.all([tokenVault.read(), AsyncStorage.getItem(RECORD_KEY)]);
   if (!token) return;
-  const me = meSchema.safeParse(JSON.parse(record ?? 'null')).data;
-  await (me ? enter(token, me) : tokenVault.erase());
+  // Not checked against today's schema: an update that adds a field must sign nobody out.
+  await (record ? enter(token, JSON.parse(record) as Me) : tokenVault.erase());
 }
 
 export async function startSession(token: string, me: Me) {
