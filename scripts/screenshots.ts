@@ -59,7 +59,8 @@ try {
 
   const admin = await enterAs('Admin', DESK);
   await admin.goto('/admin/ads');
-  await admin.getByRole('button', { name: /^Edit/ }).first().click();
+  await admin.getByRole('button', { name: /^Actions for .Demo Bakery/ }).click();
+  await admin.getByRole('button', { name: 'Edit', exact: true }).click();
   await save(admin, 'ad-editor');
 } finally {
   await browser.close();
