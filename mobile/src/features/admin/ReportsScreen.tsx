@@ -1,6 +1,7 @@
 import { isolate, type OpenReport, type ReportOutcome } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useApiMutation, useApiPages } from '@/services/api';
 import { formatRelative } from '@/shared/format';
 import { Badge, Button, Card, confirm, EmptyState, PagedList, Row, Screen, Text } from '@/shared/ui';
@@ -31,11 +32,13 @@ function ReportCard({ report }: { report: OpenReport }) {
 
   return (
     <Card>
+      <Row>
+        <Badge label={t(`kind.${targetType}`)} tone="warning" />
+      </Row>
       <MemberHeading
         member={subject}
         name={report.listingTitle ?? subject.displayName}
         detail={t('from', { name: isolate(reporter.displayName), when: formatRelative(report.at) })}
-        trailing={<Badge label={t(`kind.${targetType}`)} tone="warning" />}
       />
       <Text>{report.reason}</Text>
       <Row wrap>
@@ -44,6 +47,7 @@ function ReportCard({ report }: { report: OpenReport }) {
           variant="secondary"
           size="small"
           onPress={() => router.push(isListing ? `/listing/${targetId}` : `/people/${targetId}`)}
+          style={styles.action}
         />
         {outcomes.map((outcome) => (
           <Button
@@ -53,6 +57,7 @@ function ReportCard({ report }: { report: OpenReport }) {
             size="small"
             disabled={resolve.isPending}
             onPress={() => void decide(outcome)}
+            style={styles.action}
           />
         ))}
       </Row>
@@ -74,3 +79,5 @@ export function ReportsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

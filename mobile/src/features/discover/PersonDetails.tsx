@@ -38,7 +38,7 @@ function Introduction({ person }: { person: Person }) {
           </Text>
         )}
         <Row wrap style={styles.badges}>
-          <Badge icon="star" tone="warning" label={t('common:points', { count: person.points })} />
+          <Badge icon="trophy" tone="warning" label={t('common:points', { count: person.points })} />
           {person.demo && <Badge label={t('common:demo')} />}
         </Row>
       </Column>

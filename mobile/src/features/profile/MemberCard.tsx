@@ -76,7 +76,7 @@ export function MemberCard({ member, onPress, portrait, blanks }: MemberCardProp
       )}
       <Row gap="xs" style={styles.marks}>
         {member.demo && <Badge label={t('common:demo')} />}
-        <Badge icon="star" tone="warning" label={t('common:points', { count: member.points })} />
+        <Badge icon="trophy" tone="warning" label={t('common:points', { count: member.points })} />
       </Row>
     </Card>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
-import { Button, FormError, QueryFallback, Row, Screen, Section, Sheet } from '@/shared/ui';
+import { Button, FormError, IconButton, QueryFallback, Row, Screen, Section, Sheet } from '@/shared/ui';
 import { SIDE_WIDTH, useIsDesk } from '../desk';
 import { AudienceFields } from './AudienceFields';
 import { CreativeFields } from './CreativeFields';
@@ -76,12 +76,7 @@ function AdEditor({ ad }: { ad?: AdminAd }) {
       {...screen}
       scroll
       actions={
-        <Button
-          variant="link"
-          icon="eye-outline"
-          label={t('preview.title')}
-          onPress={() => setPreviewing(true)}
-        />
+        <IconButton icon="eye-outline" label={t('preview.title')} onPress={() => setPreviewing(true)} />
       }
     >
       {banner}

@@ -23,7 +23,7 @@ export function AdsScreen() {
         <Button
           size="small"
           icon="add"
-          label={t('new')}
+          label={t('list.new')}
           onPress={() => router.push('/admin/ads/new')}
           style={styles.new}
         />

@@ -1,7 +1,7 @@
 import type { Photo } from '@marketplace/contract';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, space } from '@/shared/tokens';
 import { IconButton, Picture } from '@/shared/ui';
 import { Pager, type PagerHandle } from './Pager';
@@ -9,6 +9,8 @@ import { Pager, type PagerHandle } from './Pager';
 const DOT = 6;
 const BLUR = 24;
 const MAX_HEIGHT = 420;
+/** Of the window's height, so that a small phone shows the title and the price too. */
+const MAX_SHARE = 0.47;
 const WIDEST = 4 / 3;
 
 /** Shows each photo whole, over its own blur where the shapes differ. */
@@ -17,6 +19,7 @@ export function PhotoPager({ photos }: { photos: Photo[] }) {
   const pager = useRef<PagerHandle>(null);
   const [page, setPage] = useState(0);
   const total = photos.length;
+  const maxHeight = Math.min(MAX_HEIGHT, useWindowDimensions().height * MAX_SHARE);
   const aspectRatio = Math.max(1, Math.min(WIDEST, ...photos.map(({ width, height }) => width / height)));
 
   const arrow = (step: 1 | -1) => (
@@ -30,7 +33,7 @@ export function PhotoPager({ photos }: { photos: Photo[] }) {
   );
 
   return (
-    <View style={[styles.frame, { aspectRatio }]}>
+    <View style={[styles.frame, { aspectRatio, maxHeight }]}>
       <Pager ref={pager} label={t('fields.photos')} onPage={setPage}>
         {photos.map(({ id, url, thumbUrl }, index) => (
           <View key={id} collapsable={false} style={styles.page}>
@@ -60,7 +63,7 @@ export function PhotoPager({ photos }: { photos: Photo[] }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxHeight: MAX_HEIGHT, justifyContent: 'flex-end', backgroundColor: colors.inset },
+  frame: { width: '100%', justifyContent: 'flex-end', backgroundColor: colors.inset },
   page: { width: '100%', height: '100%', overflow: 'hidden' },
   // Larger than the page, since a blur fades out at its edges.
   backdrop: { position: 'absolute', inset: -2 * BLUR },

@@ -17,6 +17,7 @@ export const adAdmin = {
     reportedCount: 'Reported ({{waiting}})',
   },
   list: {
+    new: 'New ad',
     search: 'Search ads',
     show: 'Show',
     filters: {

@@ -47,7 +47,7 @@ export const profile = {
   },
   city: {
     label: 'City',
-    placeholder: 'Start typing your city or town',
+    placeholder: 'Type a city or town',
     clear: 'Clear city',
     suggestions: 'Suggested cities',
     found_one: '{{count}} city suggested',

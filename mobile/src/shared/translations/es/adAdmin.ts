@@ -19,6 +19,7 @@ export const adAdmin: typeof english = {
     reportedCount: 'Denuncias ({{waiting}})',
   },
   list: {
+    new: 'Nuevo',
     search: 'Buscar anuncios',
     show: 'Mostrar',
     filters: {
@@ -242,7 +243,7 @@ export const adAdmin: typeof english = {
   },
   meanings: {
     served: 'Enviados a un dispositivo',
-    views: 'La mitad, un segundo',
+    views: 'Medio banner visible durante un segundo',
     clicks: 'Como máximo uno por vista',
     clickRate: 'Clics por vista',
     reach: 'Miembros con una vista',

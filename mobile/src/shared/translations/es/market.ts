@@ -2,7 +2,7 @@ import type { market as english } from '../en/market';
 
 export const market: typeof english = {
   title: 'Mercado',
-  search: 'Buscar productos y servicios',
+  search: 'Buscar en el Mercado',
   create: 'Crear una publicación',
   all: 'Todo',
   free: 'Gratis',
@@ -79,7 +79,7 @@ export const market: typeof english = {
     failed: 'No se pudo compartir la publicación. Vuelve a intentarlo.',
   },
   manage: {
-    title: 'Gestionar publicación',
+    title: 'Gestionar',
     of: 'Gestionar {{title}}',
     edit: 'Editar publicación',
     to: { active: 'Reactivar', paused: 'Pausar', sold: 'Marcar como vendida' },

@@ -51,7 +51,7 @@ export const profile: typeof english = {
   },
   city: {
     label: 'Ciudad',
-    placeholder: 'Escribe tu ciudad o pueblo',
+    placeholder: 'Ciudad o pueblo',
     clear: 'Borrar la ciudad',
     suggestions: 'Ciudades sugeridas',
     found_one: '{{count}} ciudad sugerida',

@@ -27,7 +27,7 @@ export const signIn: typeof english = {
   demo: {
     title: 'Explora como',
     standIn: 'Este servidor está en modo local, así que el botón de Google también es simulado.',
-    newMember: 'Miembro nuevo',
+    newMember: 'Nuevo',
     buyer: 'Comprador',
     seller: 'Vendedor',
     admin: 'Administrador',

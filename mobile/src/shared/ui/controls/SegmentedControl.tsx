@@ -44,18 +44,20 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: space.xxs,
     borderRadius: radii.lg,
     borderWidth: sizes.border,
     borderColor: colors.borderStrong,
     backgroundColor: colors.inset,
   },
+  // Sized by its label, since equal shares break a long word on a small phone.
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: sizes.touch,
     minHeight: sizes.touch,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
+    padding: space.xs,
     borderRadius: radii.lg - space.xxs - sizes.border,
   },
   selected: { backgroundColor: colors.accent, ...shadows.card },
