@@ -70,6 +70,13 @@ test('a picture is served to the pair and to nobody else', async () => {
   expect((await ben.say(uploaded.id, { kind: 'image' })).message).toBe('Upload this photo again');
 });
 
+test('a block hides pictures with the rest of the chat', async () => {
+  const { ana, ben } = await pair(server);
+  const { photo } = (await ana.say((await ana.upload()).id, { kind: 'image' })).message;
+  await ana.call('blockMember', { params: { memberId: ben.id } });
+  expect(await ben.request(photo.url)).toBeRefused(403, 'cannot_message');
+});
+
 test('a message in a transaction that rolls back is neither stored nor sent', async () => {
   const { id: conversationId, ana, ben } = await pair(server);
   const failing = server.ctx.transaction(async (ctx) => {

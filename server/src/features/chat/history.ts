@@ -10,8 +10,8 @@ import {
 import { and, desc, eq, gt, lt } from 'drizzle-orm';
 import { z } from 'zod';
 import { found, photos, readCursor, toPage, toPhoto, type Context, type PhotoFacts } from '../../platform';
-import { requireReader, takesPart } from './access';
-import { conversations, messages } from './tables';
+import { requireReader } from './access';
+import { messages } from './tables';
 
 export function toPrivatePhoto(conversationId: string, seq: number, facts: PhotoFacts): Photo {
   const address = (size: string) =>
@@ -75,10 +75,10 @@ export async function findSent(
 }
 
 export async function photoIdIn(ctx: Context, conversationId: string, seq: number, memberId: string) {
+  await requireReader(ctx, conversationId, memberId);
   const [message] = await ctx.db
     .select({ photoId: messages.photoId })
     .from(messages)
-    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
-    .where(and(eq(messages.conversationId, conversationId), eq(messages.seq, seq), takesPart(memberId)));
+    .where(and(eq(messages.conversationId, conversationId), eq(messages.seq, seq)));
   return found(message?.photoId);
 }
