@@ -68,6 +68,17 @@ test('behind a declared proxy, only https is served and no stand-in is reachable
   ).toBe(404);
 });
 
+test('the addresses of one IPv6 network share a rate limit', async () => {
+  const server = await startProduction({ TRUSTED_PROXIES: '127.0.0.1', RATE_LIMIT_PER_MINUTE: '10' });
+  const from = (address) =>
+    server
+      .as()
+      .attempt('getServerInfo', { headers: { 'x-forwarded-proto': 'https', 'x-forwarded-for': address } });
+  for (let host = 0; host < 10; host++) await from(`2001:db8:0:1::${host}`);
+  expect(await from('2001:db8:0:1::ff')).toBeRefused(429, 'too_fast');
+  expect((await from('2001:db8:0:2::1')).status).toBe(200);
+});
+
 test('a caller that is not the declared proxy cannot claim https', async () => {
   const server = await startProduction({ TRUSTED_PROXIES: '127.0.0.9' });
   expect(
