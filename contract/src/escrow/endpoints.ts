@@ -5,6 +5,7 @@ import { ESCROW_ACTORS, ESCROW_STATES, type EscrowState } from './process';
 
 export const ESCROW_DESCRIPTION = { max: 500 };
 export const DISPUTE_TEXT = { min: 1, max: 1000, multiline: true };
+export const RESOLUTION_NOTE = { ...DISPUTE_TEXT, min: 0 };
 
 export const escrowEvent = z.object({ state: z.enum(ESCROW_STATES), at: instant, by: z.enum(ESCROW_ACTORS) });
 export type EscrowEvent = z.output<typeof escrowEvent>;
@@ -51,7 +52,7 @@ export type PaymentResult = z.output<typeof paymentResult>;
 
 export const disputeResolution = z.object({
   outcome: z.enum(['released', 'refunded']),
-  note: typedText(DISPUTE_TEXT),
+  note: typedText(RESOLUTION_NOTE).default(''),
 });
 export type DisputeResolution = z.output<typeof disputeResolution>;
 

@@ -161,6 +161,14 @@ describe('a dispute', () => {
     expect(await queue(admin)).not.toContain(params.id);
   });
 
+  it.each([{}, { note: '' }])('is decided without a note, given as %o', async (note) => {
+    const { params } = await tradeIn(server, 'disputed');
+    const admin = await server.admin();
+    expect(
+      await admin.call('resolveDispute', { params, body: { outcome: 'released', ...note } }),
+    ).toMatchObject({ state: 'released', resolutionNote: '' });
+  });
+
   it('is not judged by an admin who takes part in it', async () => {
     const admin = await server.admin();
     await admin.call('updateMe', { body: { displayName: 'Admin' } });

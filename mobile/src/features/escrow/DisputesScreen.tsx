@@ -1,4 +1,4 @@
-import { DISPUTE_TEXT, partyOf, type DisputeResolution, type Escrow } from '@marketplace/contract';
+import { partyOf, RESOLUTION_NOTE, type DisputeResolution, type Escrow } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { call, invalidate, useApiPages } from '@/services/api';
@@ -32,7 +32,7 @@ function Verdicts({ escrow }: { escrow: Escrow }) {
       title: t(`${outcome}.title`, { amount }),
       label: t('note'),
       submitLabel: t(`${outcome}.submit`),
-      limits: DISPUTE_TEXT,
+      limits: RESOLUTION_NOTE,
       onSubmit: (note) => call('resolveDispute', { params: { id: escrow.id }, body: { outcome, note } }),
     });
     if (decided) showToast(t(`${outcome}.done`));

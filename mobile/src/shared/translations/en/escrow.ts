@@ -125,7 +125,7 @@ export const escrow = {
     empty: 'No open disputes',
     emptyHint: 'When a buyer disputes a transaction, it waits here for a decision.',
     own: 'You are part of this transaction, so another admin must decide it.',
-    note: 'Note to both members',
+    note: 'Note to both members (optional)',
     refunded: {
       action: 'Refund',
       title: 'Refund {{amount}} to the buyer?',

@@ -132,7 +132,7 @@ export const escrow: typeof english = {
     empty: 'No hay disputas abiertas',
     emptyHint: 'Cuando un comprador abre una disputa, espera aquí tu decisión.',
     own: 'Formas parte de esta transacción, así que debe decidirla otro administrador.',
-    note: 'Nota para ambos miembros',
+    note: 'Nota para ambos miembros (opcional)',
     refunded: {
       action: 'Reembolsar',
       title: '¿Reembolsar {{amount}} al comprador?',
