@@ -77,7 +77,7 @@ export const accountEndpoints = {
     method: 'GET',
     path: '/cities',
     summary: 'Cities whose name starts with `q` in any script, best first',
-    query: z.object({ q: searchText }),
+    query: z.object({ q: searchText.default('') }),
     response: pageOf(city),
   }),
   findNearestCity: endpoint({

@@ -31,6 +31,13 @@ describe('search', () => {
 });
 
 describe('filters', () => {
+  it('are off when left blank', async () => {
+    await list(ana, { title: 'Lamp', price: 900, currency: 'EUR' });
+    const blanks = { q: '', category: '', type: '', minPrice: '', maxPrice: '', km: '', cursor: '' };
+    const { body } = await ben.request(`/api/listings?currency=EUR&${new URLSearchParams(blanks)}`);
+    expect(body.items).toMatchObject([{ title: 'Lamp' }]);
+  });
+
   it('agree with a plain filter of all listings, for any page size', async () => {
     const sellers = [ana, await server.member('Far', { geo: PORTO })];
     const fields = {

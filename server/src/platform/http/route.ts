@@ -60,11 +60,15 @@ export type Route = <Name extends EndpointName>(
 const nearHeaders = z.object({ [NEAR_HEADER]: nearHeader });
 const withId = z.object({ id: z.string() });
 
+/** A blank parameter is one not given. As a number it would be read as 0. */
+const withoutBlanks = (query: unknown) =>
+  Object.fromEntries(Object.entries(query ?? {}).filter(([, value]) => value !== ''));
+
 function readCall(endpoint: Endpoint, request: FastifyRequest, reply: FastifyReply) {
   const language = requestLanguage(request);
   const { headers, viewer } = request;
   const params = endpoint.params && found(endpoint.params.safeParse(request.params).data);
-  const query = endpoint.query && parseInput(endpoint.query, request.query, language);
+  const query = endpoint.query && parseInput(endpoint.query, withoutBlanks(request.query), language);
   const body = endpoint.body && parseInput(endpoint.body, request.body ?? {}, language);
   const near = headers[NEAR_HEADER]
     ? parseInput(nearHeaders, headers, language)[NEAR_HEADER]
