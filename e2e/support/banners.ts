@@ -2,6 +2,7 @@ import type { Endpoints, RequestOf } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
 import { expect, picture, test as base } from '.';
 import { membersOf } from './members';
+import { scrollerOf } from './page';
 
 type NewAd = Partial<RequestOf<Endpoints['createAd']>['body']>;
 type Desk = Awaited<ReturnType<typeof openDesk>>;
@@ -60,11 +61,7 @@ export const card = (page: Page, n: number) => page.getByRole('link', { name: ne
 
 /** Market's scrolling list, once it shows listings. */
 export async function gridOf(page: Page) {
-  const scroller = await card(page, 1).evaluateHandle((element) => {
-    let parent = element as HTMLElement;
-    while (getComputedStyle(parent).overflowY !== 'auto') parent = parent.parentElement!;
-    return parent;
-  });
+  const scroller = await scrollerOf(card(page, 1));
 
   /** Resolves once the app has heard of the move. */
   const scrollTo = (top: number) =>

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 /** Runs axe's default rules, best practices included, and WCAG 2.2's target size, which is off by default. */
 export async function expectAccessible(page: Page) {
@@ -18,6 +18,14 @@ export async function expectAccessible(page: Page) {
 
 export const openTab = (page: Page, name: 'Discover' | 'Market' | 'Chats' | 'Community' | 'Me') =>
   page.getByRole('tab', { name: new RegExp(`^${name}\\b`) }).click();
+
+/** The scrolling list that holds a row. */
+export const scrollerOf = (row: Locator) =>
+  row.evaluateHandle((element) => {
+    let parent = element as HTMLElement;
+    while (getComputedStyle(parent).overflowY !== 'auto') parent = parent.parentElement!;
+    return parent;
+  });
 
 const PHONES = [
   { width: 320, height: 568 },
