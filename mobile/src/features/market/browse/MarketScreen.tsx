@@ -4,10 +4,10 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/shared/tokens';
-import { Chip, ChipRow, EmptyState, Fab, IconButton, Screen, SearchField, useDebounced } from '@/shared/ui';
+import { EmptyState, Fab, IconButton, Screen, SearchField, useDebounced } from '@/shared/ui';
 import { deviceCurrency } from '../CurrencyButton';
-import { categoryChoices } from '../labels';
 import { AppliedFilters, countApplied } from './AppliedFilters';
+import { CategoryChips } from './CategoryChips';
 import { FilterSheet } from './FilterSheet';
 import { MarketGrid } from './MarketGrid';
 import type { Refinements } from './refinements';
@@ -60,17 +60,7 @@ export function MarketScreen() {
     >
       <View style={styles.controls}>
         <SearchField label={t('search')} value={search} onChangeText={setSearch} style={styles.search} />
-        <ChipRow label={t('fields.category')}>
-          <Chip label={t('all')} icon="grid" selected={!category} onPress={() => setCategory(undefined)} />
-          {categoryChoices().map(({ value, ...chip }) => (
-            <Chip
-              key={value}
-              {...chip}
-              selected={value === category}
-              onPress={() => setCategory(value === category ? undefined : value)}
-            />
-          ))}
-        </ChipRow>
+        <CategoryChips category={category} onChange={setCategory} />
         {count > 0 && <AppliedFilters applied={applied} onChange={setApplied} />}
       </View>
       <MarketGrid listings={listings} filters={filters} empty={empty} />
