@@ -7,10 +7,9 @@ const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
  * hold addresses and console output, and on the web the page's address can hold an ID token.
  */
 export function startCrashReports() {
+  if (!dsn) return;
   Sentry.init({
     dsn,
-    enabled: Boolean(dsn),
-    enableNative: Boolean(dsn),
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
@@ -19,4 +18,6 @@ export function startCrashReports() {
   });
 }
 
-export const reportCrash = (error: unknown) => void Sentry.captureException(error);
+export function reportCrash(error: unknown): void {
+  if (dsn) Sentry.captureException(error);
+}

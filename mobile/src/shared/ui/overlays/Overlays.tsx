@@ -1,3 +1,5 @@
+// Modules run on first use, and the web's live region must exist before its first message.
+import '../announce';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
