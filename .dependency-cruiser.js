@@ -24,6 +24,11 @@ export default {
       { path: FEATURE },
     ),
     forbid('every-import-resolves', {}, { couldNotResolve: true, path: '^(\\.|@/)' }),
+    forbid(
+      'the-root-declares-what-it-imports',
+      { path: '^(bench|e2e|faults|scripts)/' },
+      { dependencyTypes: ['npm-no-pkg'] },
+    ),
   ],
   options: {
     exclude: { path: '\\.test\\.tsx?$' },
