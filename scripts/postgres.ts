@@ -9,7 +9,7 @@ import { findPostgresPrograms } from './programs';
 const NOBODY = 65534;
 const account = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
 
-export interface Cluster {
+interface Cluster {
   url(database?: string): string;
   start(): void;
   /** `immediate` is a crash: the next start recovers from the write-ahead log. */
