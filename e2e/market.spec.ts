@@ -1,5 +1,5 @@
 import type { NewListing } from '@marketplace/contract';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { expect, expectAccessible, openTab, picture, screenshot, test, type Member } from './support';
 
 const LISBON = { lat: 38.72, lng: -9.14 };
@@ -242,4 +242,26 @@ test('a buyer opens a link, shares it and asks to buy', async ({ app }) => {
   await button(page, 'Request to buy').click();
   await expect(page).toHaveURL(/\/chat\//);
   await expect(shown(page, 'Stoneware vase')).toBeVisible();
+});
+
+test('a toast shows over an open sheet, and outlives it', async ({ app }) => {
+  const seller = await app.member('Toast Seller');
+  const { id } = await seller.api('createListing', {
+    body: { title: 'Chrome toaster', type: 'product', category: 'home', price: 1500, currency: 'USD' },
+  });
+  const page = await seller.open(`/listing/${id}`);
+  const manage = page.getByRole('button', { name: 'Manage listing' });
+  await manage.click();
+  const held: Route[] = [];
+  await page.route(`**/api/listings/${id}`, (route) => void held.push(route), { times: 1 });
+  await page.getByRole('button', { name: 'Pause' }).click();
+  await manage.click();
+  await expect.poll(() => held).toHaveLength(1);
+  await held[0]?.continue();
+
+  await expect(page.getByRole('dialog').getByText('Listing paused')).toBeInViewport();
+  await screenshot(page, 'toast-over-sheet');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByText('Listing paused')).toBeInViewport();
 });

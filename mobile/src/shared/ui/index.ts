@@ -38,12 +38,13 @@ export { Column, Row, Section } from './layout/Section';
 
 export { confirm } from './overlays/Dialog';
 export { useCovered } from './overlays/Layer';
-export { Overlays, showToast } from './overlays/Overlays';
+export { Overlays } from './overlays/Overlays';
 export { present } from './overlays/present';
 export { promptSettings } from './overlays/promptSettings';
 export { promptText } from './overlays/promptText';
 export { Sheet } from './overlays/Sheet';
 export { showMenu, type MenuAction } from './overlays/showMenu';
+export { showToast } from './overlays/Toasts';
 
 export { EmptyState } from './states/EmptyState';
 export { Notice } from './states/Notice';

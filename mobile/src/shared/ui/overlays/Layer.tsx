@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import {
   Keyboard,
   Modal,
@@ -16,15 +16,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 import { colors, space } from '../../tokens';
+import { Toasts } from './Toasts';
 
 const ARRIVAL = { duration: 220, easing: Easing.out(Easing.cubic) };
 // react-native-web takes the role off a modal that another one covers, which leaves invalid ARIA behind.
 const ALWAYS_A_DIALOG: object = Platform.OS === 'web' ? { accessibilityRole: 'dialog' } : {};
 
-const useOpenLayers = create(() => 0);
+const useOpenLayers = create<string[]>(() => []);
 
 /** Whether a sheet or a dialog lies over the screen. */
-export const useCovered = () => useOpenLayers((count) => count > 0);
+export const useCovered = () => useOpenLayers((open) => open.length > 0);
 
 interface LayerProps {
   label: string;
@@ -39,10 +40,12 @@ export function Layer({ label, onClose, placement, style, children }: LayerProps
   const insets = useSafeAreaInsets();
   const arrived = useSharedValue(0);
   useEffect(() => arrived.set(withTiming(1, ARRIVAL)), [arrived]);
+  const id = useId();
+  const onTop = useOpenLayers((open) => open.at(-1) === id);
   useEffect(() => {
-    useOpenLayers.setState((count) => count + 1);
-    return () => useOpenLayers.setState((count) => count - 1);
-  }, []);
+    useOpenLayers.setState((open) => [...open, id], true);
+    return () => useOpenLayers.setState((open) => open.filter((other) => other !== id), true);
+  }, [id]);
   const rise = placement === 'bottom' ? space.xxxl * 2 : space.lg;
   const fading = useAnimatedStyle(() => ({ opacity: arrived.get() }));
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - arrived.get()) * rise }] }));
@@ -66,6 +69,7 @@ export function Layer({ label, onClose, placement, style, children }: LayerProps
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
+      {onTop && <Toasts />}
     </GestureHandlerRootView>
   );
 

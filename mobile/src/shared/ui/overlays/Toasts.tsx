@@ -1,0 +1,98 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { colors, radii, shadows, sizes, space, tints } from '../../tokens';
+import { Icon } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { Tappable } from '../controls/Tappable';
+import { TONE_ICONS } from '../states/Notice';
+import { useAlert } from '../useAlert';
+
+interface ToastOptions {
+  tone?: keyof typeof TONE_ICONS;
+  title?: string;
+  onPress?: () => void;
+}
+
+let latest: { message: string; options: ToastOptions; until: number } | undefined;
+
+function showLatest() {
+  if (!latest || latest.until <= Date.now()) return;
+  Toast.show({
+    text1: latest.message,
+    props: latest.options,
+    visibilityTime: latest.until - Date.now(),
+    onHide: () => (latest = undefined),
+  });
+}
+
+/** A brief message at the top of the screen, also read out. */
+export function showToast(message: string, options: ToastOptions = {}): void {
+  latest = { message, options, until: Date.now() + (options.tone === 'danger' ? 6000 : 4000) };
+  showLatest();
+}
+
+function ToastCard({ text1: message, props, isVisible, hide }: ToastConfigParams<ToastOptions>) {
+  const { tone = 'success', title, onPress } = props;
+  useAlert(isVisible ? message : undefined);
+  // The library only moves a hidden toast off the screen, where a screen reader would still find it.
+  if (!isVisible) return null;
+
+  const words = (
+    <View role="alert" style={styles.content}>
+      <Icon name={TONE_ICONS[tone]} color={tints[tone].border} />
+      <View style={styles.words}>
+        {title ? (
+          <Text variant="bodyStrong" tone="onFill" numberOfLines={1}>
+            {title}
+          </Text>
+        ) : null}
+        <Text tone="onFill" numberOfLines={4}>
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+  if (!onPress) return <View style={[styles.toast, styles.passive]}>{words}</View>;
+
+  function open() {
+    hide();
+    onPress?.();
+  }
+  return (
+    <Tappable aria-label={[title, message].filter(Boolean).join(': ')} onPress={open} style={styles.toast}>
+      {words}
+    </Tappable>
+  );
+}
+
+const TOASTS: ToastConfig = { message: (params) => <ToastCard {...params} /> };
+
+/** Nothing can be drawn over a modal from outside it, so whatever is on top renders this and takes the toast over. */
+export function Toasts() {
+  const insets = useSafeAreaInsets();
+  useEffect(showLatest, []);
+  // Without a type, the library's own toast waits off the screen, wider than a small phone.
+  return <Toast type="message" config={TOASTS} topOffset={insets.top + space.sm} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    width: '92%',
+    maxWidth: sizes.dialog,
+    borderRadius: radii.lg,
+    backgroundColor: colors.tabBar,
+    ...shadows.raised,
+  },
+  // Taps reach the header buttons beneath.
+  passive: { pointerEvents: 'none' },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1 },
+});
