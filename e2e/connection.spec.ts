@@ -76,3 +76,13 @@ test('a server that stops and comes back loses no form', async ({ app }) => {
   await save.click();
   await expect.poll(() => member.api('getMe')).toMatchObject({ bio: 'Typed before the outage' });
 });
+
+test('the tab labels stay whole on the narrowest phone while offline', async ({ app }) => {
+  const member = await app.member('Small Phone');
+  const page = await member.open('/', { viewport: { width: 320, height: 568 } });
+  const label = page.getByRole('tab').getByText('Community');
+  await expect(label).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(recovery(page)).toBeVisible();
+  expect(await label.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
+});

@@ -42,14 +42,13 @@ export function ConnectionRecovery({ children }: { children: ReactNode }) {
   const signedIn = useSession((session) => session.me !== null);
   const recovering = !useOnline() && signedIn;
   const insets = useSafeAreaInsets();
-  const innerInsets = useMemo(
-    () => (recovering ? { ...insets, top: 0, bottom: 0 } : insets),
-    [insets, recovering],
-  );
-  const frame = { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, space.sm) };
+  const innerInsets = useMemo(() => (recovering ? { ...insets, top: 0 } : insets), [insets, recovering]);
 
   return (
-    <View collapsable={false} style={[styles.fill, recovering && [styles.screen, frame]]}>
+    <View
+      collapsable={false}
+      style={[styles.fill, recovering && [styles.screen, { paddingTop: insets.top }]]}
+    >
       <StatusBar style={recovering ? 'light' : 'dark'} />
       {recovering && <Reconnecting />}
       {/* Never collapsed: a change of style would otherwise move the native screens to a new parent. */}
@@ -64,13 +63,13 @@ export function ConnectionRecovery({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  screen: { paddingHorizontal: space.sm, backgroundColor: colors.navy },
+  screen: { backgroundColor: colors.navy },
   panel: {
     width: '100%',
     maxWidth: sizes.column,
     alignSelf: 'center',
-    paddingHorizontal: space.sm,
-    paddingVertical: space.lg,
+    padding: space.lg,
   },
-  cached: { borderRadius: radii.xl, overflow: 'hidden' },
+  // As wide as ever, so that nothing in it wraps or is cut differently.
+  cached: { borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl, overflow: 'hidden' },
 });
