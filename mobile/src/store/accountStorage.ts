@@ -10,6 +10,9 @@ export interface AccountStorage {
 
 type Listener = (storage: AccountStorage | null) => void | Promise<void>;
 
+/** The one name that Sign out leaves alone, since it holds what the member has paid for. */
+export const PURCHASES = 'promotionPurchases';
+
 const listeners = new Set<Listener>();
 let opened: AccountStorage | null = null;
 
@@ -44,8 +47,10 @@ export async function openAccountStorage(accountId: string) {
 
 export const closeAccountStorage = () => announce(null);
 
-export const wipeAccountStorage = async (accountId: string) =>
-  AsyncStorage.multiRemove(await keysOf(accountId));
+export async function wipeAccountStorage(accountId: string) {
+  const keys = await keysOf(accountId);
+  await AsyncStorage.multiRemove(keys.filter((key) => key !== prefixOf(accountId) + PURCHASES));
+}
 
 /** Calls the listener with the storage that is open now, if any, and again whenever the account changes. */
 export function followAccountStorage(listener: Listener) {

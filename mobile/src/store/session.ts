@@ -51,7 +51,7 @@ export async function startSession(token: string, me: Me) {
   await enter(token, me);
 }
 
-/** An expiry keeps the account's drafts and outbox for its next sign-in. Sign out leaves nothing behind. */
+/** An expiry keeps the account's drafts and outbox for its next sign-in. Sign out keeps only unspent purchases. */
 export async function endSession(by: 'expiry' | 'signOut') {
   const { me } = useSession.getState();
   if (!me) return;

@@ -1,5 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ApiError, call } from '@/services/api';
 import { billing } from '@/services/billing';
+import { endSession, startSession } from '@/store/session';
+import { member } from '../../../../test/server';
 import { promoteListing, sendPurchases, usePurchases } from './purchases';
 
 jest.mock('@/services/api', () => ({ ...jest.requireActual('@/services/api'), call: jest.fn() }));
@@ -49,4 +52,24 @@ it('spends on the next listing a purchase whose own listing has gone', async () 
     ['lamp', 'paid'],
   ]);
   expect(buy).toHaveBeenCalledTimes(1);
+});
+
+it('keeps an unsent receipt over Sign out, for its own account only and until it is spent', async () => {
+  await startSession('first', member(1));
+  refuseOnce(0, 'unreachable');
+  await promoteListing('bike');
+  await endSession('signOut');
+
+  await startSession('other', member(2));
+  expect(unspent()).toEqual([]);
+  await endSession('signOut');
+
+  await startSession('again', member(1));
+  await sendPurchases();
+  expect(sent()).toEqual([
+    ['bike', 'paid'],
+    ['bike', 'paid'],
+  ]);
+  await endSession('signOut');
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });

@@ -3,6 +3,7 @@ import { billing } from '@/services/billing';
 import { formatDate } from '@/shared/format';
 import { i18n } from '@/shared/translations';
 import { showToast } from '@/shared/ui';
+import { PURCHASES } from '@/store/accountStorage';
 import { createAccountStore } from '@/store/accountStore';
 import { refreshLists, showSaved } from './listingCache';
 
@@ -13,7 +14,7 @@ interface Purchase {
 }
 
 /** Paid for, and not yet accepted by the server. */
-export const usePurchases = createAccountStore<{ unspent: Purchase[] }>('promotionPurchases', () => ({
+export const usePurchases = createAccountStore<{ unspent: Purchase[] }>(PURCHASES, () => ({
   unspent: [],
 }));
 
@@ -26,7 +27,13 @@ const without = (receipt: string) =>
   usePurchases.getState().unspent.filter((kept) => kept.receipt !== receipt);
 const keep = (purchase: Purchase) =>
   usePurchases.setState({ unspent: [...without(purchase.receipt), purchase] });
-const forget = (receipt: string) => usePurchases.setState({ unspent: without(receipt) });
+
+function forget(receipt: string) {
+  const unspent = without(receipt);
+  usePurchases.setState({ unspent });
+  // Even an empty record would outlive Sign out, and show who had used the device.
+  if (unspent.length === 0) usePurchases.persist.clearStorage();
+}
 
 function settleFailure(receipt: string, error: ApiError) {
   if (LISTING_REFUSALS.includes(error.code)) {
