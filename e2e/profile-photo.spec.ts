@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { expect, expectAccessible, openTab, picture, screenshot, test } from './support';
@@ -88,6 +89,24 @@ test('killed in the cropper, during the upload or after it, setup resumes with t
   await form.save.click();
   await expect(page).toHaveURL('/');
   expect((await member.api('getMe')).photo).toMatchObject({ width: 600, height: 600 });
+});
+
+test("a photo too large for the browser's storage is still in the cropper after a reload", async ({
+  app,
+}) => {
+  const { member, page, form } = await openSetup(app);
+  const raw = { width: 1400, height: 1400, channels: 3 } as const;
+  const buffer = await sharp(randomBytes(raw.width * raw.height * raw.channels), { raw })
+    .png()
+    .toBuffer();
+  await form.pickFile({ name: 'grain.png', mimeType: 'image/png', buffer });
+  await expect(form.button('Use photo')).toBeVisible();
+  await page.reload();
+
+  await Promise.all([uploaded(page), form.button('Use photo').click()]);
+  await form.save.click();
+  await expect(page).toHaveURL('/');
+  expect((await member.api('getMe')).photo?.width).toBeGreaterThan(500);
 });
 
 test('half a HEIC file is refused with the cause and the form is kept; the whole file is shown', async ({

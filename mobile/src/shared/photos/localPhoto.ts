@@ -39,3 +39,6 @@ export async function downscale(asset: ImagePickerAsset): Promise<LocalPhoto> {
 
 export const cut = (photo: DecodedPhoto, region: CropRegion, maxSide = PHOTO_SIDE) =>
   save(limitSide(ImageManipulator.manipulate(photo.uri).crop(region), region, maxSide), photo.decoded.format);
+
+export const scale = ({ uri, decoded }: DecodedPhoto, factor: number) =>
+  save(ImageManipulator.manipulate(uri).resize({ width: Math.ceil(decoded.width * factor) }), decoded.format);
