@@ -5,7 +5,17 @@ import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/services/api';
 import { formatDateTime, formatPrice } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Card, Divider, IconButton, IconDisc, Notice, QueryView, Screen, Text } from '@/shared/ui';
+import {
+  Card,
+  Divider,
+  EmptyState,
+  IconButton,
+  IconDisc,
+  Notice,
+  QueryView,
+  Screen,
+  Text,
+} from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { Breakdown } from './Breakdown';
 import { EscrowActions } from './EscrowActions';
@@ -85,8 +95,10 @@ export function EscrowScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { id: ownId } = useMe();
   const query = useApiQuery('getEscrow', { params: { id } }, { staleTime: 0 });
-  const escrow = query.data;
+  const gone = query.error?.status === 404;
+  const escrow = gone ? undefined : query.data;
   const party = escrow && partyOf(escrow, ownId);
+  const seeAll = { label: t('transactions.title'), onPress: () => router.dismissTo('/transactions') };
 
   return (
     <Screen
@@ -99,7 +111,11 @@ export function EscrowScreen() {
         partyActions(escrow.state, party).length > 0 && <EscrowActions escrow={escrow} party={party} />
       }
     >
-      <QueryView query={query}>{(loaded) => party && <Details escrow={loaded} party={party} />}</QueryView>
+      {gone ? (
+        <EmptyState icon="receipt-outline" tone="neutral" title={t('gone')} action={seeAll} />
+      ) : (
+        <QueryView query={query}>{(loaded) => party && <Details escrow={loaded} party={party} />}</QueryView>
+      )}
     </Screen>
   );
 }

@@ -50,6 +50,8 @@ function Conversation({ id }: { id: string }) {
       ],
     });
 
+  const footer = closed ? <Notice tone="neutral" message={closed} /> : <Composer conversationId={id} />;
+
   return (
     <Screen
       title={name}
@@ -64,7 +66,7 @@ function Conversation({ id }: { id: string }) {
           />
         )
       }
-      footer={closed ? <Notice tone="neutral" message={closed} /> : <Composer conversationId={id} />}
+      footer={barred?.status !== 404 && footer}
     >
       {listing && !closed && (
         <SellerBar title={listing.title} onRequest={online ? requestPayment : undefined} />

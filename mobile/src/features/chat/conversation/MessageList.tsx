@@ -1,5 +1,6 @@
 import type { ChatMessage } from '@marketplace/contract';
 import { isSameDay } from 'date-fns/isSameDay';
+import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
@@ -19,6 +20,18 @@ interface MessageListProps {
   partnerName: string;
   /** A block hides the history, but not what the member failed to send. */
   hidden: boolean;
+}
+
+function NoMessages({ history, hidden }: Pick<MessageListProps, 'history' | 'hidden'>) {
+  const { t } = useTranslation('chat');
+  if (hidden) {
+    const leave = { label: t('unavailable.action'), onPress: () => router.dismissTo('/chats') };
+    return (
+      <EmptyState icon="chatbubble-outline" tone="neutral" title={t('unavailable.title')} action={leave} />
+    );
+  }
+  if (!history.data) return <QueryFallback query={history} />;
+  return <EmptyState icon="chatbubble-outline" title={t('noMessages.title')} hint={t('noMessages.hint')} />;
 }
 
 export function MessageList({ conversationId, history, partnerName, hidden }: MessageListProps) {
@@ -45,11 +58,7 @@ export function MessageList({ conversationId, history, partnerName, hidden }: Me
   if (rows.length === 0) {
     return (
       <View style={styles.blank}>
-        {hidden ? null : history.data ? (
-          <EmptyState icon="chatbubble-outline" title={t('noMessages.title')} hint={t('noMessages.hint')} />
-        ) : (
-          <QueryFallback query={history} />
-        )}
+        <NoMessages history={history} hidden={hidden} />
       </View>
     );
   }

@@ -16,6 +16,7 @@ export const chat = {
   paymentRequest: 'Payment request',
   messages: 'Messages',
   noMessages: { title: 'No messages yet', hint: 'Say hello to start the conversation.' },
+  unavailable: { title: "This chat isn't available", action: 'Go to Chats' },
   closed: "This account is no longer active, so you can't send messages here.",
   viewProfile: 'View profile',
   requestPayment: 'Request payment',

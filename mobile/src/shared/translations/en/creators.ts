@@ -4,6 +4,8 @@ export const creators = {
   programme: 'Programme',
   empty: 'No programmes yet',
   emptyHint: 'New programmes appear here when they are announced.',
+  gone: "This programme isn't available",
+  seeAll: 'See all programmes',
   phases: { draft: 'Draft', upcoming: 'Coming soon', open: 'Open', closed: 'Closed' },
   dates: '{{start}} to {{end}}',
   details: 'Details and terms',

@@ -2,6 +2,7 @@ export const escrow = {
   title: 'Escrow',
   reference: 'Reference {{reference}}',
   untitled: 'Deleted listing',
+  gone: "This transaction isn't available",
   amount: 'Amount',
   fee: 'Fee ({{percent}}%)',
   payout: 'Seller receives',

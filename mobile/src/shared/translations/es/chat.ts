@@ -18,6 +18,7 @@ export const chat: typeof english = {
   paymentRequest: 'Solicitud de pago',
   messages: 'Mensajes',
   noMessages: { title: 'Aún no hay mensajes', hint: 'Saluda para empezar la conversación.' },
+  unavailable: { title: 'Este chat no está disponible', action: 'Ir a Chats' },
   closed: 'Esta cuenta ya no está activa, así que no puedes enviar mensajes aquí.',
   viewProfile: 'Ver perfil',
   requestPayment: 'Solicitar pago',

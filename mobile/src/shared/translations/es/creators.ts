@@ -6,6 +6,8 @@ export const creators: typeof english = {
   programme: 'Programa',
   empty: 'Aún no hay programas',
   emptyHint: 'Los programas nuevos aparecen aquí cuando se anuncian.',
+  gone: 'Este programa no está disponible',
+  seeAll: 'Ver todos los programas',
   phases: { draft: 'Borrador', upcoming: 'Próximamente', open: 'Abierto', closed: 'Cerrado' },
   dates: 'Del {{start}} al {{end}}',
   details: 'Detalles y condiciones',

@@ -4,6 +4,7 @@ export const escrow: typeof english = {
   title: 'Pago en garantía',
   reference: 'Referencia {{reference}}',
   untitled: 'Publicación eliminada',
+  gone: 'Esta transacción no está disponible',
   amount: 'Importe',
   fee: 'Comisión ({{percent}} %)',
   payout: 'El vendedor recibe',
