@@ -148,3 +148,11 @@ test('an abandoned or refused payment leaves the request open, and it can be can
   await expectState(page, 'Cancelled');
   await expect(button(page, 'Pay')).toBeHidden();
 });
+
+test('an action does not look under way while its question is still open', async ({ app }) => {
+  const { seller, path } = await funded(app, 'Pine shelf');
+  const page = await seller.open(path);
+  await button(page, 'Mark delivered').click();
+  await expect(page.getByRole('dialog', { name: 'Mark as delivered?' })).toBeVisible();
+  await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
+});

@@ -15,16 +15,30 @@ import { formatPrice } from '@/shared/format';
 import { confirm, haptic, promptText } from '@/shared/ui';
 import { refreshEscrow, showEscrow } from './EscrowUpdates';
 
+type ConfirmedAction = Exclude<PartyAction, 'pay' | 'dispute'>;
+
 /** Asks what each action needs to ask, and sends it at once or not at all. */
 export function useEscrowActions(escrow: Escrow, party: EscrowParty) {
   const { t } = useTranslation(['escrow', 'common']);
   const [payment, setPayment] = useState<PaymentResult>();
   const params = { id: escrow.id };
 
-  async function pay() {
-    setPayment(undefined);
-    setPayment(await startPayment(escrow.id));
-  }
+  const { mutate, isPending, variables } = useMutation({
+    async mutationFn(action: 'pay' | ConfirmedAction) {
+      if (action === 'pay') {
+        setPayment(undefined);
+        setPayment(await startPayment(escrow.id));
+      } else {
+        showEscrow(await call(`${action}Escrow`, { params }));
+        haptic('success');
+      }
+    },
+    onError(error) {
+      toastError(error);
+      // The usual cause is that the escrow has moved on.
+      refreshEscrow(escrow.id);
+    },
+  });
 
   const dispute = () =>
     promptText({
@@ -36,7 +50,7 @@ export function useEscrowActions(escrow: Escrow, party: EscrowParty) {
       onSubmit: (reason) => call('disputeEscrow', { params, body: { reason } }).then(showEscrow),
     });
 
-  async function confirmAndSend(action: 'deliver' | 'release' | 'cancel') {
+  async function confirmAndSend(action: ConfirmedAction) {
     const question = findEscrowStep(escrow.state, action, party)?.next === 'refunded' ? 'refund' : action;
     const agreed = await confirm({
       title: t(`questions.${question}.title`, { amount: formatPrice(escrow.amount, escrow.currency) }),
@@ -45,26 +59,16 @@ export function useEscrowActions(escrow: Escrow, party: EscrowParty) {
       cancelLabel: t('common:notNow'),
       destructive: action === 'cancel',
     });
-    if (!agreed) return;
-    showEscrow(await call(`${action}Escrow`, { params }));
-    haptic('success');
+    if (agreed) mutate(action);
   }
 
-  const { mutate, isPending, variables } = useMutation({
-    async mutationFn(action: PartyAction) {
-      if (action === 'pay') await pay();
-      else if (action === 'dispute') await dispute();
-      else await confirmAndSend(action);
-    },
-    onError(error) {
-      toastError(error);
-      // The usual cause is that the escrow has moved on.
-      refreshEscrow(escrow.id);
-    },
-  });
+  function act(action: PartyAction) {
+    if (action === 'pay') mutate(action);
+    else void (action === 'dispute' ? dispute() : confirmAndSend(action));
+  }
 
   return {
-    act: mutate,
+    act,
     running: isPending ? variables : undefined,
     /** How the last payment ended, while the escrow is not yet funded. */
     payment: escrow.state === 'requested' ? payment : undefined,

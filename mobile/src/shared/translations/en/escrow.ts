@@ -41,7 +41,7 @@ export const escrow = {
       requested: "Waiting for the buyer to pay. Don't deliver yet.",
       funded: 'The buyer has paid and the money is held. You can deliver now.',
       delivered: 'Waiting for the buyer to confirm.',
-      released: 'The money has been released to you.',
+      released: 'The money has been released to you, less the fee.',
       disputed: 'The money stays held until an admin decides.',
       refunded: 'The whole amount goes back to the buyer.',
       cancelled: 'This request can no longer be paid.',

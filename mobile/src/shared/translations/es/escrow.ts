@@ -43,7 +43,7 @@ export const escrow: typeof english = {
       requested: 'Falta que pague el comprador. No entregues todavía.',
       funded: 'El comprador ha pagado y el dinero está en garantía. Ya puedes entregar.',
       delivered: 'Falta que confirme el comprador.',
-      released: 'El dinero se ha liberado a tu favor.',
+      released: 'El dinero se ha liberado a tu favor, menos la comisión.',
       disputed: 'El dinero queda retenido hasta que decida un administrador.',
       refunded: 'Se devuelve todo el importe al comprador.',
       cancelled: 'Esta solicitud ya no se puede pagar.',
