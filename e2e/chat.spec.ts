@@ -237,3 +237,13 @@ test('a queued message refused by a block fails visibly, and the rest of the que
   await expect.poll(stored).toEqual(['For Ben']);
   await expect(field(page)).toBeVisible();
 });
+
+test('a free listing is called free in a chat, as it is in Market', async ({ app }) => {
+  const { ana, ben } = await pair(app);
+  const { id } = await ben.api('createListing', {
+    body: { title: 'Spare jam jars', type: 'product', category: 'home', price: 0, currency: 'USD' },
+  });
+  const page = await ana.open(`/listing/${id}`);
+  await page.getByRole('button', { name: 'Message seller' }).click();
+  await expect(page.getByRole('button', { name: /Spare jam jars/ })).toContainText('Free');
+});

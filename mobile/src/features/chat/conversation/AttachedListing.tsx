@@ -8,7 +8,7 @@ import { Badge, Card, Icon, Picture, Row, Text } from '@/shared/ui';
 
 /** A listing as it stands now, not as it was when attached. */
 export function AttachedListing({ id, style }: { id: string; style?: StyleProp<ViewStyle> }) {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'market']);
   const { data, error } = useApiQuery('getListing', { params: { id } }, { quiet: true });
   const gone = error?.status === 404;
   const listing = gone ? undefined : data;
@@ -26,7 +26,7 @@ export function AttachedListing({ id, style }: { id: string; style?: StyleProp<V
           </Text>
           <Row wrap>
             <Text variant="price" tone="primary">
-              {formatPrice(listing.price, listing.currency)}
+              {listing.price === 0 ? t('market:free') : formatPrice(listing.price, listing.currency)}
             </Text>
             {listing.status === 'sold' && <Badge label={t('listing.sold')} />}
           </Row>
