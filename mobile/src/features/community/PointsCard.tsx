@@ -16,7 +16,7 @@ function Rank({ period, board }: { period: LeaderboardPeriod; board?: Leaderboar
         {t(`views.${period}`)}
       </Text>
       <Text variant="strong" tone="onFill">
-        {board ? place : '…'}
+        {board ? place : '–'}
       </Text>
     </View>
   );

@@ -48,13 +48,13 @@ export function DeleteAccountScreen() {
       <Column>
         {CONSEQUENCES.map(([when, icon]) => (
           <Card key={when}>
-            <Row gap="md" style={styles.row}>
-              <IconDisc icon={icon} tone="neutral" />
-              <Column gap="xxs" style={styles.words}>
-                <Text variant="bodyStrong">{t(`${when}.title`, { days: DELETION_DAYS })}</Text>
-                <Text tone="secondary">{t(`${when}.text`)}</Text>
-              </Column>
+            <Row gap="md">
+              <IconDisc icon={icon} tone="neutral" size="xs" />
+              <Text variant="strong" heading={2} style={styles.title}>
+                {t(`${when}.title`, { days: DELETION_DAYS })}
+              </Text>
             </Row>
+            <Text tone="secondary">{t(`${when}.text`)}</Text>
           </Card>
         ))}
       </Column>
@@ -62,7 +62,4 @@ export function DeleteAccountScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  words: { flex: 1 },
-});
+const styles = StyleSheet.create({ title: { flex: 1 } });

@@ -24,9 +24,14 @@ function TransactionRow({ escrow }: { escrow: Escrow }) {
           <Text variant="bodyStrong" numberOfLines={2}>
             {escrow.title || t('untitled')}
           </Text>
-          <Text variant="small" tone="secondary">
-            {who} · {formatDate(escrow.createdAt)}
-          </Text>
+          <Row wrap gap="xxs" style={styles.spread}>
+            <Text variant="small" tone="secondary" style={styles.shrink}>
+              {who}
+            </Text>
+            <Text variant="small" tone="secondary">
+              {formatDate(escrow.createdAt)}
+            </Text>
+          </Row>
           <Row wrap style={styles.spread}>
             <Text variant="price" tone="primary">
               {formatPrice(escrow.amount, escrow.currency)}
@@ -55,4 +60,8 @@ export function TransactionsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, spread: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  spread: { justifyContent: 'space-between' },
+});

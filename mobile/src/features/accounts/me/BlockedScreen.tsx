@@ -2,7 +2,7 @@ import { isolate, type MemberSummary } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { queryClient, useApiMutation, useApiPages } from '@/services/api';
-import { Avatar, Button, Card, EmptyState, PagedList, Screen, showToast, Text } from '@/shared/ui';
+import { Avatar, Button, Card, EmptyState, PagedList, Row, Screen, showToast, Text } from '@/shared/ui';
 
 function BlockedMember({ member }: { member: MemberSummary }) {
   const { t } = useTranslation(['me', 'common']);
@@ -17,10 +17,12 @@ function BlockedMember({ member }: { member: MemberSummary }) {
 
   return (
     <Card style={styles.row}>
-      <Avatar member={member} />
-      <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
-        {name}
-      </Text>
+      <Row gap="md" style={styles.member}>
+        <Avatar member={member} />
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
+      </Row>
       <Button
         label={t('blocked.unblock')}
         aria-label={t('blocked.unblockNamed', { name: isolate(name) })}
@@ -49,6 +51,8 @@ export function BlockedScreen() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1, minWidth: 0 },
+  // The button moves to a line of its own before it squeezes the name.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  member: { flexGrow: 1, flexShrink: 1 },
+  name: { flexShrink: 1 },
 });

@@ -11,7 +11,7 @@ export const community: typeof english = {
   creatorHub: 'Centro de creadores',
   view: 'Mostrar',
   views: { week: 'Semana', all: 'General', history: 'Historial' },
-  scope: { week: 'Los 100 primeros desde el lunes a las 00:00 UTC', all: 'Los 100 primeros de siempre' },
+  scope: { week: 'Top 100 desde el lunes, 00:00 UTC', all: 'Top 100 de todos los tiempos' },
   you: 'Tú',
   entry: 'Puesto {{rank}}: {{name}}, {{points}}',
   emptyBoard: 'Nadie tiene puntos todavía',

@@ -21,7 +21,7 @@ export const creators: typeof english = {
   noRecords: 'Aún no hay registros',
   metrics: { views: 'Vistas', sales: 'Ventas', referrals: 'Recomendaciones' },
   eligibility: {
-    title: 'Quién es apto',
+    title: 'Requisitos',
     terms:
       'Cualquiera puede unirse a un programa abierto. Cuando un administrador te apruebe como creador, verás aquí tus resultados y lo que ganas.',
   },

@@ -10,7 +10,7 @@ export const discover: typeof english = {
     suggestions: 'Sugerencias',
     profession: { title: 'Profesión', search: 'Escribe una profesión' },
     interest: { title: 'Interés', search: 'Escribe un interés' },
-    km: { title: 'Distancia', question: '¿Cómo de cerca?' },
+    km: { title: 'Distancia', question: '¿A qué distancia?' },
   },
   noMatch: { title: 'Ningún miembro coincide; amplía los filtros', clear: 'Quitar filtros' },
   empty: { title: 'Aún no hay nadie más', hint: 'Los miembros aparecerán aquí a medida que se unan.' },

@@ -53,7 +53,7 @@ export const me: typeof english = {
     emptyHint: 'Bloquea a alguien desde su perfil y no podrán verse ni escribirse.',
     unblock: 'Desbloquear',
     unblockNamed: 'Desbloquear a {{name}}',
-    done: 'Desbloqueaste a {{name}}',
+    done: 'Has desbloqueado a {{name}}',
   },
   admin: {
     title: 'Administración',
