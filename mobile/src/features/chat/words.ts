@@ -1,9 +1,7 @@
-import type { ChatMessage, MemberSummary } from '@marketplace/contract';
+import type { ChatMessage } from '@marketplace/contract';
 import { isToday } from 'date-fns/isToday';
 import { formatDate, formatTime } from '@/shared/format';
 import { i18n } from '@/shared/translations';
-
-export const nameOf = (member: MemberSummary) => member.displayName || i18n.t('deletedMember');
 
 /** A message in a few words, for the list and for screen readers. */
 export const previewOf = ({ kind, body }: Pick<ChatMessage, 'kind' | 'body'>) =>

@@ -2,7 +2,6 @@ import {
   amountProblem,
   ESCROW_DESCRIPTION,
   escrowFee,
-  isForSale,
   issue,
   type ListingSummary,
   paymentRequest,
@@ -11,7 +10,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { call, useApiQuery } from '@/services/api';
+import { call } from '@/services/api';
 import { formatPrice } from '@/shared/format';
 import {
   Button,
@@ -19,7 +18,6 @@ import {
   confirmDiscard,
   FormError,
   FormField,
-  Loading,
   MenuRow,
   MoneyField,
   readMoney,
@@ -30,7 +28,6 @@ import {
   useContractForm,
 } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
-import { useMe } from '@/store/session';
 import { Breakdown } from './Breakdown';
 import { showEscrow } from './EscrowUpdates';
 import { ListingChoices } from './ListingChoices';
@@ -44,25 +41,14 @@ const typedAmount = (currency: string) =>
 
 interface RequestProps {
   conversationId: string;
-  /** Chosen at the start, if it is the member's own and for sale. */
-  listingId?: string | null;
+  /** The member's own listing under discussion, which is chosen at the start. */
+  attached?: ListingSummary;
   onClose: () => void;
 }
 
-function useAttachedListing(listingId: RequestProps['listingId']) {
-  const { id: ownId } = useMe();
-  const { data, isLoading } = useApiQuery(
-    'getListing',
-    { params: { id: listingId ?? '' } },
-    { enabled: !!listingId },
-  );
-  return { isLoading, attached: data?.ownerId === ownId && isForSale(data.status) ? data : undefined };
-}
-
-function RequestForm({ conversationId, listingId, onClose }: RequestProps) {
+export function PaymentRequestSheet({ conversationId, attached, onClose }: RequestProps) {
   const { t } = useTranslation('escrow');
   const online = useOnline();
-  const { attached, isLoading } = useAttachedListing(listingId);
   // Null while the member is choosing another.
   const [chosen, setChosen] = useState<ListingSummary | null>();
   const listing = chosen === undefined ? attached : chosen;
@@ -107,7 +93,7 @@ function RequestForm({ conversationId, listingId, onClose }: RequestProps) {
 
   return (
     <Sheet title={t('request.title')} onClose={() => void close()} footer={footer}>
-      {!listing && (isLoading ? <Loading /> : <ListingChoices onChoose={setChosen} />)}
+      {!listing && <ListingChoices onChoose={setChosen} />}
       {listing && (
         <>
           <RowGroup>
@@ -143,9 +129,4 @@ function RequestForm({ conversationId, listingId, onClose }: RequestProps) {
       )}
     </Sheet>
   );
-}
-
-/** Starts afresh each time that it opens. */
-export function PaymentRequestSheet({ visible, ...props }: RequestProps & { visible: boolean }) {
-  return visible ? <RequestForm {...props} /> : null;
 }

@@ -2,11 +2,12 @@ import { isolate, type MemberSummary } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { queryClient, useApiMutation, useApiPages } from '@/services/api';
+import { memberName } from '@/shared/format';
 import { Avatar, Button, Card, EmptyState, PagedList, Row, Screen, showToast, Text } from '@/shared/ui';
 
 function BlockedMember({ member }: { member: MemberSummary }) {
-  const { t } = useTranslation(['me', 'common']);
-  const name = member.displayName || t('common:deletedMember');
+  const { t } = useTranslation('me');
+  const name = memberName(member);
   const unblock = useApiMutation('unblockMember', {
     onSuccess: () => {
       showToast(t('blocked.done', { name: isolate(name) }));

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PaymentRequestSheet } from '@/features/escrow';
 import { useApiQuery } from '@/services/api';
+import { memberName } from '@/shared/format';
 import { Avatar, IconButton, Notice, Screen, showMenu } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
 import { useHistory } from '../history';
-import { nameOf } from '../words';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { SellerBar } from './SellerBar';
@@ -32,7 +32,7 @@ function Conversation({ id }: { id: string }) {
   const conversation = barred ? undefined : data;
   const listing = useOwnListing(conversation?.listingId);
   const partner = conversation?.partner;
-  const name = partner ? nameOf(partner) : t('conversation');
+  const name = partner ? memberName(partner) : t('conversation');
   const closed = barred?.message ?? (conversation?.canMessage === false && t('closed'));
   useReading(id, history.items, name);
 
@@ -72,12 +72,9 @@ function Conversation({ id }: { id: string }) {
         <SellerBar title={listing.title} onRequest={online ? requestPayment : undefined} />
       )}
       <MessageList conversationId={id} history={history} partnerName={name} hidden={Boolean(barred)} />
-      <PaymentRequestSheet
-        conversationId={id}
-        listingId={listing?.id}
-        visible={requesting}
-        onClose={() => setRequesting(false)}
-      />
+      {requesting && (
+        <PaymentRequestSheet conversationId={id} attached={listing} onClose={() => setRequesting(false)} />
+      )}
     </Screen>
   );
 }

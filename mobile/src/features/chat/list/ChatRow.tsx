@@ -2,11 +2,12 @@ import { type Conversation, isolate } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { memberName } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import { Avatar, Card, Column, CountBadge, Row, Text } from '@/shared/ui';
 import { useOutbox } from '@/store/outbox';
 import { useMe } from '@/store/session';
-import { nameOf, previewOf, timeOrDate } from '../words';
+import { previewOf, timeOrDate } from '../words';
 
 export function ChatRow({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation('chat');
@@ -24,7 +25,7 @@ export function ChatRow({ conversation }: { conversation: Conversation }) {
     return lastMessage.senderId === me.id ? t('fromYou', { text: isolate(text) }) : text;
   }
   const when = lastMessageAt ? timeOrDate(lastMessageAt) : '';
-  const spoken = [nameOf(partner), unread > 0 && t('unread', { count: unread }), preview(), when];
+  const spoken = [memberName(partner), unread > 0 && t('unread', { count: unread }), preview(), when];
 
   return (
     <Card
@@ -36,7 +37,7 @@ export function ChatRow({ conversation }: { conversation: Conversation }) {
       <Column gap="xxs" style={styles.grow}>
         <Row>
           <Text variant="strong" numberOfLines={1} style={styles.grow}>
-            {nameOf(partner)}
+            {memberName(partner)}
           </Text>
           <Text variant="caption" tone="secondary">
             {when}
