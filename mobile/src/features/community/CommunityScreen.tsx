@@ -15,8 +15,9 @@ import {
   SegmentedControl,
   Text,
 } from '@/shared/ui';
+import { HistoryRow } from './HistoryRow';
+import { LeaderRow } from './LeaderRow';
 import { PointsCard } from './PointsCard';
-import { HistoryRow, LeaderRow } from './rows';
 
 const VIEWS = [...LEADERBOARD_PERIODS, 'history'] as const;
 const ONE_PAGE = { loadMore: () => undefined, isFetchingNextPage: false, isFetchNextPageError: false };

@@ -1,10 +1,10 @@
-import { isolate, type LeaderboardEntry, type PointEvent, type PointReason } from '@marketplace/contract';
+import { isolate, type LeaderboardEntry } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatDateTime, formatNumber } from '@/shared/format';
+import { formatNumber } from '@/shared/format';
 import { radii, sizes, space, tints } from '@/shared/tokens';
-import { Avatar, Badge, Card, IconDisc, Row, Text, type IconName } from '@/shared/ui';
+import { Avatar, Badge, Card, Row, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
 
 const PODIUM = [tints.gold, { ...tints.neutral, fill: tints.neutral.border }, tints.warning];
@@ -36,33 +36,6 @@ export function LeaderRow({ entry: { rank, points, member } }: { entry: Leaderbo
         {member.demo && <Badge label={t('common:demo')} />}
       </Row>
       <Text variant="price" tone="warning">
-        {formatNumber(points)}
-      </Text>
-    </Card>
-  );
-}
-
-const REASON_ICONS: Record<PointReason, IconName> = {
-  profile_complete: 'person',
-  listing_created: 'pricetag',
-  sale_completed: 'bag-check',
-  programme_joined: 'sparkles',
-  admin_adjust: 'options',
-};
-
-export function HistoryRow({ event: { reason, points, at } }: { event: PointEvent }) {
-  const { t } = useTranslation('community');
-  return (
-    <Card accessible style={styles.row}>
-      <IconDisc icon={REASON_ICONS[reason]} />
-      <View style={styles.fill}>
-        <Text variant="bodyStrong">{t(`reasons.${reason}`)}</Text>
-        <Text variant="small" tone="secondary">
-          {formatDateTime(at)}
-        </Text>
-      </View>
-      <Text variant="price" tone={points > 0 ? 'success' : 'danger'}>
-        {points > 0 ? '+' : ''}
         {formatNumber(points)}
       </Text>
     </Card>
