@@ -27,7 +27,12 @@ const PrivatePicture = memo(function PrivatePicture({ photo, full, onError }: Pr
   const token = useSession((session) => session.token);
   const window = useWindowDimensions();
   const size: ImageStyle = full
-    ? { width: '100%', aspectRatio: photo.width / photo.height, maxHeight: window.height * VIEWER_SHARE }
+    ? {
+        alignSelf: 'center',
+        width: '100%',
+        aspectRatio: photo.width / photo.height,
+        maxHeight: window.height * VIEWER_SHARE,
+      }
     : { width: WIDTH, ...shapeOf(photo) };
   return (
     <Picture
