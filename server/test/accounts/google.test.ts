@@ -93,6 +93,21 @@ describe('with an OpenID server on loopback', () => {
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 401, 401, 401, 401]);
   });
 
+  test("a returning member's token opens one session, even when sent five times at once", async () => {
+    const member = await memberWith({ sub: '1004' });
+    const token = await mint({ sub: '1004' });
+    const answers = await Promise.all(Array.from({ length: 5 }, () => signIn(token)));
+    expect(answers.filter(({ status }) => status === 200)).toHaveLength(1);
+    expect(await signIn(token)).toBeRefused(401, 'stale_sign_in');
+    expect(await signIn(mint({ sub: '1004', nonce: 'made-up' }))).toBeRefused(401, 'stale_sign_in');
+    expect((await member.call('listDevices')).items).toHaveLength(2);
+  });
+
+  test('a token with a stale nonce makes no member', async () => {
+    expect(await signIn(mint({ sub: '1005', nonce: 'made-up' }))).toBeRefused(401, 'stale_sign_in');
+    expect(await server.sql(`select from users where google_sub = '1005'`)).toEqual([]);
+  });
+
   test('a nonce expires and is swept', async () => {
     const token = await mint();
     await server.advance(HOUR);

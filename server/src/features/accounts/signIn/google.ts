@@ -5,7 +5,6 @@ import { GOOGLE_ISSUER, Refusal, SECOND, type Context } from '../../../platform'
 import { isGooglePicture } from '../googlePhoto';
 import { accountRefusals } from '../refusals';
 import type { Identity } from './admit';
-import { spendNonce } from './nonces';
 
 const GOOGLE_KEYS = 'https://www.googleapis.com/oauth2/v3/certs';
 const TIMEOUT_MS = 5 * SECOND;
@@ -56,7 +55,7 @@ function issuerKeys({ config, log }: Context): JWTVerifyGetKey {
 export const googleClientIds = ({ config }: Context) =>
   [config.GOOGLE_WEB_CLIENT_ID, config.GOOGLE_IOS_CLIENT_ID].filter((id) => id !== undefined);
 
-/** Checks an ID token and spends its nonce. Expiry is judged by real time, since Google's clock cannot be moved. */
+/** Checks an ID token, all but its nonce. Expiry is judged by real time, since Google's clock cannot be moved. */
 export function googleVerifier(ctx: Context): (idToken: string) => Promise<Identity> {
   const keys = issuerKeys(ctx);
   const audience = googleClientIds(ctx);
@@ -79,9 +78,9 @@ export function googleVerifier(ctx: Context): (idToken: string) => Promise<Ident
     const claims = claimsSchema.safeParse(payload).data;
     if (!claims || (claims.azp && !audience.includes(claims.azp)))
       throw new Refusal(accountRefusals.badToken);
-    if (!(await spendNonce(ctx, claims.nonce))) throw new Refusal(accountRefusals.staleSignIn);
     return {
       googleSub: claims.sub,
+      nonce: claims.nonce,
       suggestedName: toSuggestedName(claims.name),
       suggestedPhotoUrl: claims.picture,
     };

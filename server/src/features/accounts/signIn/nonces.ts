@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
-import { HOUR, preparedQuery, SECOND, type Context, type Sweep } from '../../../platform';
+import { and, eq, gt, lte, type Placeholder, type SQL } from 'drizzle-orm';
+import { HOUR, SECOND, type Context, type Database, type Sweep } from '../../../platform';
 import { nonces } from '../tables';
 
 /** The web app asks for one before the button is tapped, so it must outlast a slow reader. */
@@ -12,16 +12,17 @@ export async function issueNonce(ctx: Context) {
   return { nonce, expiresInSeconds: NONCE_LIFE_MS / SECOND };
 }
 
-const spend = preparedQuery('spend_nonce', (db) =>
+/** Deletes a nonce that is still fresh, and so gives a row to exactly one caller. */
+export const spendNonce = (
+  db: Database,
+  nonce: string | Placeholder,
+  now: Date | Placeholder,
+  onlyIf?: SQL,
+) =>
   db
     .delete(nonces)
-    .where(and(eq(nonces.nonce, sql.placeholder('nonce')), gt(nonces.expiresAt, sql.placeholder('now'))))
-    .returning({ nonce: nonces.nonce }),
-);
-
-/** True for exactly one caller, and only while the nonce is fresh. */
-export const spendNonce = async (ctx: Context, nonce: string) =>
-  (await spend(ctx.db, {}).execute({ nonce, now: ctx.clock.now().toISOString() })).length > 0;
+    .where(and(eq(nonces.nonce, nonce), gt(nonces.expiresAt, now), onlyIf))
+    .returning({ nonce: nonces.nonce });
 
 export const expiredNoncesSweep: Sweep = {
   name: 'nonces',
