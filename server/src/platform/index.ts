@@ -26,8 +26,8 @@ export {
 } from './photos/store';
 export { receivePhoto } from './photos/receive';
 export { photos } from './photos/tables';
-export { topic } from './realtime/bus';
-export { sendFrames, type Delivery } from './realtime/hub';
+export { notifyOutcome, topic } from './realtime/bus';
+export { sendFrames, sendFramesHere, type Delivery } from './realtime/hub';
 export type { FrameHandler } from './realtime/socket';
 export { found, invalidField, reason, Refusal, refusals } from './refusal';
 export type { Sweep } from './sweeps';

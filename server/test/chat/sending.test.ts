@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { appendMessage } from '../../src/features/chat';
 import { SendQueue } from '../../src/features/chat/sendQueue';
+import { storeMessages } from '../../src/features/chat/store';
 import { DAY, onPostgres, useServer } from '../support';
 import { join, pair } from './support';
 
@@ -145,4 +146,24 @@ test.runIf(onPostgres)('the same holds with the two members on different process
   const sibling = await server.sibling();
   onTestFinished(() => sibling.close());
   await checkBursts(sibling);
+});
+
+test.runIf(onPostgres)('a commit too large for one notification reaches another process whole', async () => {
+  const sibling = await server.sibling();
+  onTestFinished(() => sibling.close());
+  const { id: conversationId, ana, ben } = await pair(server, sibling);
+  const draft = { conversationId, senderId: ana.id, kind: 'text' };
+  const drafts = Array.from({ length: 400 }, (_, n) => ({
+    ...draft,
+    clientId: `c${n}`,
+    body: n % 100 === 0 ? '100% ñ\n😀'.repeat(1000) : 'hi',
+  }));
+  const stored = await storeMessages(server.ctx, [...drafts, { ...draft, clientId: 'c0', body: 'a repeat' }]);
+  await ana.say('last', { clientId: 'last' });
+  await ben.socket.next('message', ({ clientId }) => clientId === 'last');
+
+  expect(stored.map((message) => message?.body)).toEqual([...drafts.map(({ body }) => body), undefined]);
+  const heard = ben.socket.frames.filter(({ type }) => type === 'message').map(({ message }) => message);
+  expect(heard.slice(0, -1)).toEqual(stored.slice(0, -1));
+  expect(ben.socket.frames.find(({ type }) => type === 'unread').count).toBe(400);
 });

@@ -1,9 +1,12 @@
 import { sendFrame, type ChatFrame } from '@marketplace/contract';
+import { z } from 'zod';
 import { accessFault, parseInput, Refusal, type Context, type FrameHandler } from '../../platform';
 import { chatPartner } from './access';
 import { findSent } from './history';
 import { cannotMessage } from './refusals';
 import type { SendQueue } from './sendQueue';
+
+const compiledFrame = z.compile(sendFrame);
 
 /** A stored message is acknowledged by the frame that both members get. Only the rest is answered here. */
 export const handleSend =
@@ -12,7 +15,7 @@ export const handleSend =
     const { viewer, language } = connection;
     const fault = accessFault('member', viewer);
     if (fault) throw new Refusal(fault);
-    const { conversationId, clientId, kind, body, listingId } = parseInput(sendFrame, frame, language);
+    const { conversationId, clientId, kind, body, listingId } = parseInput(compiledFrame, frame, language);
     const draft = { conversationId, senderId: viewer.id, clientId, kind, body, listingId };
 
     let refusal: Refusal | undefined;

@@ -56,6 +56,6 @@ export class SendQueue {
     const [first] = batch;
     if (first && goesAlone(first)) return [await appendMessage(this.ctx, first.draft)];
     const drafts = batch.map(({ draft }) => draft);
-    return this.ctx.transaction((ctx) => storeMessages(ctx, drafts));
+    return storeMessages(this.ctx, drafts);
   }
 }

@@ -1,24 +1,28 @@
 import { randomUUID } from 'node:crypto';
-import type { ChatFrame, ChatMessage } from '@marketplace/contract';
+import type { ChatMessage } from '@marketplace/contract';
 import { sql, type SQL } from 'drizzle-orm';
-import {
-  only,
-  preparedQuery,
-  sendFrames,
-  type Context,
-  type Delivery,
-  type PhotoFacts,
-} from '../../platform';
+import { notifyOutcome, only, preparedQuery, topic, type Context, type PhotoFacts } from '../../platform';
 import { mayTalk } from './access';
 import { toPrivatePhoto } from './history';
 
 export type Draft = Omit<ChatMessage, 'id' | 'seq' | 'sentAt' | 'photo'> & { photo?: PhotoFacts };
+type NamedDraft = Draft & { id: string };
 
 type ById<Value> = Partial<Record<string, Value>> | null;
 type Counts = [lowId: string, lowUnread: number, highId: string, highUnread: number];
 
+interface Outcome {
+  sentAt: string;
+  /** By message, for those that were stored. */
+  seqs: ById<number>;
+  /** By conversation. */
+  counts: ById<Counts>;
+}
+
+export const messagesStored = topic<[NamedDraft[], Outcome]>('messages');
+
 /**
- * Checks, numbers, stores and counts any number of messages at once. Conversations are locked in id order, so
+ * Checks, numbers, stores, counts and announces any number of messages at once. Conversations are locked in id order, so
  * processes cannot deadlock, and a conversation's `seq` follows the order of commits. No step joins another,
  * since the planner cannot know their sizes and would compare every row with every other.
  */
@@ -29,9 +33,10 @@ const storeStatement = preparedQuery('store_messages', (db) => {
     'allowed',
     sql`select d.*, locked.last_seq
       from (
-        select * from jsonb_to_recordset(${sql.placeholder('drafts')}::text::jsonb) as draft(
-          n int, id uuid, conversation_id uuid, sender_id uuid, client_id text, kind text, body text,
-          photo_id uuid, listing_id uuid, escrow_id uuid)
+        select * from rows from (jsonb_to_recordset(${sql.placeholder('drafts')}::text::jsonb) as (
+            id uuid, "conversationId" uuid, "senderId" uuid, "clientId" text, kind text, body text,
+            photo jsonb, "listingId" uuid, "escrowId" uuid))
+          with ordinality draft (id, conversation_id, sender_id, client_id, kind, body, photo, listing_id, escrow_id, n)
         order by conversation_id, n) d,
       lateral (
         select last_seq from conversations c
@@ -45,7 +50,7 @@ const storeStatement = preparedQuery('store_messages', (db) => {
         (id, conversation_id, sender_id, sent_at, seq, client_id, kind, body, photo_id, listing_id, escrow_id)
       select id, conversation_id, sender_id, ${now},
         last_seq + row_number() over (partition by conversation_id order by n),
-        client_id, kind, body, photo_id, listing_id, escrow_id
+        client_id, kind, body, (photo ->> 'id')::uuid, listing_id, escrow_id
       from allowed
       on conflict (sender_id, conversation_id, client_id) do nothing
       returning id, conversation_id, sender_id, seq, listing_id`,
@@ -67,69 +72,39 @@ const storeStatement = preparedQuery('store_messages', (db) => {
         and c.id = any (array(select conversation_id from added))
       returning c.id, low_id, low_unread, high_id, high_unread`,
   );
+  const summed = step(
+    'summed',
+    sql`select json_build_object(
+        'sentAt', ${sql.placeholder('now')}::text,
+        'seqs', (select json_object_agg(id, seq) from added),
+        'counts', json_object_agg(id, json_build_array(low_id, low_unread, high_id, high_unread))) as outcome
+      from counted`,
+  );
   return db
-    .with(allowed, added, counted)
-    .select({
-      seqs: sql<ById<number>>`(select json_object_agg(id, seq) from added)`,
-      counts: sql<
-        ById<Counts>
-      >`json_object_agg(id, json_build_array(low_id, low_unread, high_id, high_unread))`,
-    })
-    .from(sql`counted`);
+    .with(allowed, added, counted, summed)
+    .select({ outcome: sql<Outcome>`outcome`, notified: notifyOutcome(sql`outcome`) })
+    .from(sql`summed`);
 });
 
-/**
- * Stores drafts in the caller's transaction and sends their frames when it commits. A draft's place in the
- * answer is empty if it repeats a `clientId` or its sender may not write there.
- */
+/** Nothing if the draft repeated a `clientId` or its sender may not write there. */
+export function toStoredMessage(draft: NamedDraft, { sentAt, seqs }: Outcome): ChatMessage | undefined {
+  const { id, conversationId, senderId, clientId, kind, body, listingId, escrowId } = draft;
+  const seq = seqs?.[id];
+  if (!seq) return undefined;
+  const photo = draft.photo && toPrivatePhoto(conversationId, seq, draft.photo);
+  return { id, conversationId, seq, senderId, clientId, kind, body, photo, listingId, escrowId, sentAt };
+}
+
+/** Stores drafts in one statement, within the caller's transaction if any. Every process hears when it commits. */
 export async function storeMessages(ctx: Context, drafts: Draft[]): Promise<(ChatMessage | undefined)[]> {
-  const sentAt = ctx.clock.now().toISOString();
-  const rows = drafts.map((draft, n) => ({
-    n,
-    id: randomUUID(),
-    conversation_id: draft.conversationId,
-    sender_id: draft.senderId,
-    client_id: draft.clientId,
-    kind: draft.kind,
-    body: draft.body,
-    photo_id: draft.photo?.id,
-    listing_id: draft.listingId,
-    escrow_id: draft.escrowId,
-  }));
-  const { seqs, counts } = only(
-    await storeStatement(ctx.db, {}).execute({ drafts: JSON.stringify(rows), now: sentAt }),
+  const named = drafts.map((draft) => ({ id: randomUUID(), ...draft }));
+  const now = ctx.clock.now().toISOString();
+  const outcome = await ctx.bus.publishOutcome(
+    ctx,
+    messagesStored,
+    named,
+    async (json, opening) =>
+      only(await storeStatement(ctx.db, {}).execute({ drafts: json, now, ...opening })).outcome,
   );
-
-  const deliveries: Delivery<ChatFrame>[] = [];
-  const stored = drafts.map((draft, n) => {
-    const { conversationId, senderId, clientId, kind, body, listingId, escrowId } = draft;
-    const id = rows[n]?.id;
-    const seq = id && seqs?.[id];
-    const pair = counts?.[conversationId];
-    if (!id || !seq || !pair) return undefined;
-
-    const [lowId, lowUnread, highId, highUnread] = pair;
-    const [recipientId, count] = senderId === lowId ? [highId, highUnread] : [lowId, lowUnread];
-    const photo = draft.photo && toPrivatePhoto(conversationId, seq, draft.photo);
-    const message = {
-      id,
-      conversationId,
-      seq,
-      senderId,
-      clientId,
-      kind,
-      body,
-      photo,
-      listingId,
-      escrowId,
-      sentAt,
-    };
-    deliveries.push(
-      { to: [senderId, recipientId], frame: { type: 'message', clientId, message } },
-      { to: [recipientId], frame: { type: 'unread', conversationId, count } },
-    );
-    return message;
-  });
-  if (deliveries.length > 0) await sendFrames(ctx, deliveries);
-  return stored;
+  return named.map((draft) => toStoredMessage(draft, outcome));
 }

@@ -19,7 +19,9 @@ import { Connection, type Hub } from './hub';
 /** Gets the frame unchecked. A thrown `Refusal` goes back as an `error` frame with the frame's `clientId`. */
 export type FrameHandler = (frame: unknown, connection: Connection) => Promise<void> | void;
 
-const envelope = z.object({ type: z.string(), clientId: z.string().max(100).optional().catch(undefined) });
+const envelope = z.compile(
+  z.object({ type: z.string(), clientId: z.string().max(100).optional().catch(undefined) }),
+);
 
 /** Frames that one socket may have waiting on the database before the server stops reading from it. */
 const MAX_FRAMES_IN_HAND = 64;
