@@ -12,8 +12,15 @@ const MINUTE_MS = 60_000;
 export const formatPrice = (minorUnits: number, currency: string) =>
   formatMoney(minorUnits, currency, currentLocale());
 
-export const formatNumber = (value: number, options?: Intl.NumberFormatOptions) =>
-  value.toLocaleString(currentLocale(), options);
+// Building a formatter costs far more than using one, and every card shows a distance.
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+export function formatNumber(value: number, options?: Intl.NumberFormatOptions): string {
+  const key = JSON.stringify([currentLocale(), options]);
+  const format = numberFormats.get(key) ?? new Intl.NumberFormat(currentLocale(), options);
+  numberFormats.set(key, format);
+  return format.format(value);
+}
 
 const dateFormatter = (options: Intl.DateTimeFormatOptions) => (at: Instant, timeZone?: string) =>
   new Date(at).toLocaleString(currentLocale(), { ...options, timeZone });

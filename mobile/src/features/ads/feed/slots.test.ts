@@ -23,11 +23,11 @@ it('puts a slot after listings 10, 20, 30… for any page sizes and filters, and
       for (let loaded = 0; loaded < found.length;) {
         loaded = Math.min(found.length, loaded + sizes.next().value);
         const rows = withSlots(found.slice(0, loaded));
-        expect(rows.slice(0, before.length)).toEqual(before);
-        expect(rows.flatMap((row) => row.listing ?? [])).toEqual(found.slice(0, loaded));
-        const shape = rows.map(({ kind }) => (kind === 'slot' ? 'A' : 'l')).join('');
+        expect(before.every((row, index) => row === rows[index])).toBe(true);
+        expect(rows.filter((row) => row.id)).toEqual(found.slice(0, loaded));
+        const shape = rows.map((row) => (row.id ? 'l' : 'A')).join('');
         expect(shape).toMatch(/^(l{10}A)*l{0,9}$/);
-        for (let slot = 1; slot <= slotCount(loaded); slot++) expect(rows[rowOfSlot(slot)].slot).toBe(slot);
+        for (let slot = 1; slot <= slotCount(loaded); slot++) expect(rows[rowOfSlot(slot)]).toBe(slot);
         before = rows;
       }
     }),

@@ -1,14 +1,15 @@
 import { LISTINGS_PER_AD } from '@marketplace/contract';
 
-/** Slots count from 1. Each has its row whether or not an ad fills it, so that no listing ever changes index. */
-export type FeedRow<Listing> =
-  { kind: 'listing'; key: string; listing: Listing } | { kind: 'slot'; key: string; slot: number };
+/**
+ * A listing, or a slot's number from 1. Neither is wrapped, so a new page leaves the rows on screen alone.
+ * Each slot has its row whether or not an ad fills it, so that no listing ever changes index.
+ */
+export type FeedRow<Listing extends object> = Listing | number;
 
-export function withSlots<Listing extends { id: string }>(listings: readonly Listing[]): FeedRow<Listing>[] {
-  return listings.flatMap((listing, index): FeedRow<Listing>[] => {
-    const row = { kind: 'listing', key: listing.id, listing } as const;
+export function withSlots<Listing extends object>(listings: readonly Listing[]): FeedRow<Listing>[] {
+  return listings.flatMap((listing, index) => {
     const slot = (index + 1) / LISTINGS_PER_AD;
-    return Number.isInteger(slot) ? [row, { kind: 'slot', key: `slot-${slot}`, slot }] : [row];
+    return Number.isInteger(slot) ? [listing, slot] : [listing];
   });
 }
 

@@ -17,7 +17,7 @@ interface FeedSource<Listing> {
 }
 
 /** Puts slots among a FlashList's listings and follows where they lie. FlashList's own viewability is too coarse. */
-export function useAdFeed<Listing extends { id: string }>({ listings, filters, near }: FeedSource<Listing>) {
+export function useAdFeed<Listing extends object>({ listings, filters, near }: FeedSource<Listing>) {
   const [feed] = useState(() => new AdFeed());
   const list = useRef<FlashListRef<FeedRow<Listing>>>(null);
   const screen = useRef({ offset: 0, height: 0 });

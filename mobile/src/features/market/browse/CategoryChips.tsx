@@ -9,7 +9,7 @@ interface CategoryChipsProps {
   onChange: (category: Category | undefined) => void;
 }
 
-/** Memoised, since Market renders twice for each page that arrives during a scroll. */
+/** Memoised, since Market renders at every key of a search. */
 export const CategoryChips = memo(function CategoryChips({ category, onChange }: CategoryChipsProps) {
   const { t } = useTranslation('market');
   return (

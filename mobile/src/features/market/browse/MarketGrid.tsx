@@ -6,11 +6,9 @@ import { useDeviceLocation } from '@/services/location';
 import { space } from '@/shared/tokens';
 import { FAB_CLEARANCE, PagedList } from '@/shared/ui';
 import { CELL_PADDING, gridStyles, ListingCard, ListingSkeletons } from '../ListingCard';
-import type { MarketListings } from './useMarketListings';
+import { useMarketListings } from './useMarketListings';
 
 interface MarketGridProps {
-  /** While `isPlaceholderData`, these are still the listings of the filters before. */
-  listings: MarketListings;
   /** A new object only when a filter changes. */
   filters: ListingFilters;
   empty: ReactElement;
@@ -19,14 +17,16 @@ interface MarketGridProps {
 type Row = FeedRow<Listing>;
 
 const COLUMNS = 2;
-const keyOf = ({ key }: Row) => key;
-const kindOf = ({ kind }: Row) => kind;
+const isSlot = (row: Row) => typeof row === 'number';
+const keyOf = (row: Row) => (isSlot(row) ? `slot-${row}` : row.id);
+const kindOf = (row: Row) => (isSlot(row) ? 'slot' : 'listing');
 
-function spanSlots(layout: { span?: number }, { kind }: Row) {
-  layout.span = kind === 'slot' ? COLUMNS : 1;
+function spanSlots(layout: { span?: number }, row: Row) {
+  layout.span = isSlot(row) ? COLUMNS : 1;
 }
 
-export function MarketGrid({ listings, filters, empty }: MarketGridProps) {
+export function MarketGrid({ filters, empty }: MarketGridProps) {
+  const listings = useMarketListings(filters);
   const { near } = useDeviceLocation();
   const { feed, restart, onLayout, listProps } = useAdFeed({ listings, filters, near });
 
@@ -37,11 +37,11 @@ export function MarketGrid({ listings, filters, empty }: MarketGridProps) {
 
   const renderRow = useCallback(
     ({ item }: { item: Row }) =>
-      item.kind === 'slot' ? (
-        <AdSlot feed={feed} slot={item.slot} />
+      isSlot(item) ? (
+        <AdSlot feed={feed} slot={item} />
       ) : (
         <View style={gridStyles.cell}>
-          <ListingCard listing={item.listing} />
+          <ListingCard listing={item} />
         </View>
       ),
     [feed],

@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/shared/tokens';
 import { EmptyState, Fab, IconButton, Screen, SearchField, useDebounced } from '@/shared/ui';
-import { deviceCurrency } from '../CurrencyButton';
 import { AppliedFilters, countApplied } from './AppliedFilters';
 import { CategoryChips } from './CategoryChips';
 import { FilterSheet } from './FilterSheet';
 import { MarketGrid } from './MarketGrid';
 import type { Refinements } from './refinements';
-import { useMarketListings } from './useMarketListings';
+import { usualCurrency } from './useMarketListings';
 
 const openEditor = () => router.push('/listing/new');
 
@@ -24,7 +23,6 @@ export function MarketScreen() {
 
   const q = useDebounced(cleanLine(search)) || undefined;
   const filters = useMemo(() => ({ q, category, ...applied }), [q, category, applied]);
-  const listings = useMarketListings(filters);
   const count = countApplied(applied);
 
   function clearAll() {
@@ -63,12 +61,12 @@ export function MarketScreen() {
         <CategoryChips category={category} onChange={setCategory} />
         {count > 0 && <AppliedFilters applied={applied} onChange={setApplied} />}
       </View>
-      <MarketGrid listings={listings} filters={filters} empty={empty} />
+      <MarketGrid filters={filters} empty={empty} />
       <Fab icon="add" label={t('create')} onPress={openEditor} />
       {filtering && (
         <FilterSheet
           applied={applied}
-          usualCurrency={listings.items[0]?.currency ?? deviceCurrency()}
+          usualCurrency={usualCurrency(filters)}
           onApply={(refinements) => {
             setApplied(refinements);
             setFiltering(false);
