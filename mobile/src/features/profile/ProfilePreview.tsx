@@ -1,4 +1,5 @@
 import { missingProfileSteps } from '@marketplace/contract';
+import { memo, useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/shared/ui';
@@ -6,15 +7,18 @@ import { Checklist } from './Checklist';
 import { MemberCard } from './MemberCard';
 import { PhotoStatus } from './photo/PhotoStatus';
 import { Portrait } from './photo/Portrait';
-import { previewOf, type ProfileForm } from './profileForm';
+import { previewOf, type ProfileValues } from './profileForm';
 import type { ProfileEditor } from './useProfileEditor';
 
-const usePreview = ({ control }: ProfileForm) => useWatch({ control, compute: previewOf });
+const missingSteps = (values: ProfileValues) => missingProfileSteps(previewOf(values));
 
-/** The member's own Discover card, following every key. */
-export function LiveCard({ before, form, photo }: ProfileEditor) {
+interface OwnCardProps extends Pick<ProfileEditor, 'before' | 'photo'> {
+  preview: ReturnType<typeof previewOf>;
+}
+
+const OwnCard = memo(function OwnCard({ before, photo, preview }: OwnCardProps) {
   const { t } = useTranslation('profile');
-  const member = { ...before, ...usePreview(form), photoUrl: photo.url };
+  const member = { ...before, ...preview, photoUrl: photo.url };
   return (
     <Section quiet title={t(member.discoverable ? 'preview.title' : 'preview.hidden')}>
       <MemberCard
@@ -25,10 +29,16 @@ export function LiveCard({ before, form, photo }: ProfileEditor) {
       <PhotoStatus me={before} photo={photo} />
     </Section>
   );
+});
+
+/** The member's own Discover card. It follows every key, once the input itself has been drawn. */
+export function LiveCard({ before, form, photo }: ProfileEditor) {
+  const preview = useDeferredValue(useWatch({ control: form.control, compute: previewOf }));
+  return <OwnCard before={before} photo={photo} preview={preview} />;
 }
 
 /** Only for a profile that was incomplete when the form opened, so it never appears mid-edit. */
 export function LiveChecklist({ before, form }: ProfileEditor) {
-  const missing = missingProfileSteps(usePreview(form));
+  const missing = useWatch({ control: form.control, compute: missingSteps });
   return missingProfileSteps(before).length > 0 && <Checklist missing={missing} />;
 }

@@ -1,76 +1,69 @@
-import {
-  cleanTag,
-  fold,
-  isolate,
-  mergeTags,
-  problems,
-  PROFILE_LIMITS,
-  visibleLength,
-} from '@marketplace/contract';
+import { cleanTag, fold, isolate, PROFILE_LIMITS } from '@marketplace/contract';
+import { memo, useDeferredValue } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { currentLanguage } from '@/shared/translations';
-import { announce, Chip, ChipWrap, Column, Counter, Field, IconButton } from '@/shared/ui';
+import { Chip, ChipWrap, Column, Counter, Field, IconButton } from '@/shared/ui';
 import type { ProfileForm } from '../profileForm';
 import { useTagSuggestions } from '../useTagSuggestions';
+import { addInterests, removeInterest } from './interestEdits';
 import { Suggestions } from './Suggestions';
 
 const MAX_TAGS = PROFILE_LIMITS.interests;
 /** Commas of several scripts, so that a typed or pasted list becomes tags. */
 const SEPARATOR = /[,;\n，、،]/;
 
-function faultOf(tags: string[]) {
-  const { max } = PROFILE_LIMITS.interest;
-  if (tags.length > MAX_TAGS) return problems.tooMany(MAX_TAGS);
-  return tags.some((tag) => visibleLength(tag) > max) ? problems.tooLong(max) : undefined;
+interface InterestChipsProps {
+  form: ProfileForm;
+  tags: string[];
+  suggestions: string[];
 }
+
+/** The chips cost several times what the input does, so they are drawn after it, and only on a change. */
+const InterestChips = memo(function InterestChips({ form, tags, suggestions }: InterestChipsProps) {
+  const { t } = useTranslation('profile');
+  const taken = new Set(tags.map(fold));
+  return (
+    <>
+      <Suggestions
+        label={t('interests.suggestions')}
+        tags={tags.length < MAX_TAGS ? suggestions.filter((tag) => !taken.has(fold(tag))) : []}
+        icon="add"
+        nameOf={(tag) => t('interests.addNamed', { tag })}
+        onPick={(tag) => addInterests(form, [tag])}
+      />
+      {tags.length > 0 && (
+        <ChipWrap label={t('interests.chosen')}>
+          {tags.map((tag) => (
+            <Chip
+              key={tag}
+              role="button"
+              selected
+              label={tag}
+              trailingIcon="close"
+              aria-label={t('interests.removeNamed', { tag })}
+              onPress={() => removeInterest(form, tag)}
+            />
+          ))}
+        </ChipWrap>
+      )}
+    </>
+  );
+});
 
 export function InterestsField({ form }: { form: ProfileForm }) {
   const { t } = useTranslation('profile');
   const { field, fieldState, formState } = useController({ control: form.control, name: 'typedInterest' });
   const { ref, value: typed } = field;
   const tags = useWatch({ control: form.control, name: 'interests' });
-  const taken = new Set(tags.map(fold));
-  const suggestions = useTagSuggestions('interests', typed).filter((tag) => !taken.has(fold(tag)));
-
-  function show(nextTags: string[], text: string) {
-    form.clearErrors(['interests', 'typedInterest']);
-    form.setValue('interests', nextTags);
-    form.setValue('typedInterest', text);
-  }
-
-  /** Adds what fits. The rest stays in the input, with the reason. */
-  function add(candidates: string[], unfinished = '') {
-    let next = tags;
-    const refused: string[] = [];
-    let fault;
-    for (const candidate of candidates) {
-      const grown = mergeTags([...next, candidate]);
-      const wording = faultOf(grown);
-      if (wording) refused.push(candidate.trim());
-      else next = grown;
-      fault ??= wording;
-    }
-    show(next, [...refused, unfinished.trimStart()].filter(Boolean).join(', '));
-    if (fault) form.setError('typedInterest', { message: fault[currentLanguage()] });
-    if (next.length > tags.length)
-      announce(t('interests.added', { tag: next.slice(tags.length).join(', ') }));
-  }
+  const shownTags = useDeferredValue(tags);
+  const suggestions = useTagSuggestions('interests', typed);
 
   function type(text: string) {
     const parts = text.split(SEPARATOR);
-    add(parts.slice(0, -1), parts.at(-1));
+    addInterests(form, parts.slice(0, -1), parts.at(-1));
   }
 
-  function remove(tag: string) {
-    show(
-      tags.filter((kept) => kept !== tag),
-      typed,
-    );
-    announce(t('interests.removed', { tag }));
-  }
-
-  const addTyped = () => add(typed.split(SEPARATOR));
+  const addTyped = () => addInterests(form, typed.split(SEPARATOR));
   const twin = tags.find((tag) => fold(tag) === fold(cleanTag(typed)));
   const count = { used: tags.length, max: MAX_TAGS };
 
@@ -95,28 +88,7 @@ export function InterestsField({ form }: { form: ProfileForm }) {
           typed !== '' && <IconButton icon="add-circle" label={t('interests.add')} onPress={addTyped} />
         }
       />
-      <Suggestions
-        label={t('interests.suggestions')}
-        tags={tags.length < MAX_TAGS ? suggestions : []}
-        icon="add"
-        nameOf={(tag) => t('interests.addNamed', { tag })}
-        onPick={(tag) => add([tag])}
-      />
-      {tags.length > 0 && (
-        <ChipWrap label={t('interests.chosen')}>
-          {tags.map((tag) => (
-            <Chip
-              key={tag}
-              role="button"
-              selected
-              label={tag}
-              trailingIcon="close"
-              aria-label={t('interests.removeNamed', { tag })}
-              onPress={() => remove(tag)}
-            />
-          ))}
-        </ChipWrap>
-      )}
+      <InterestChips form={form} tags={shownTags} suggestions={suggestions} />
     </Column>
   );
 }

@@ -29,8 +29,9 @@ export function PlaceField({ form }: { form: ProfileForm }) {
     setLocating(undefined);
     setRegion(city && regionOf(city));
     form.clearErrors(['cityId', 'geo']);
-    form.setValue('cityId', place.cityId);
-    form.setValue('geo', place.geo);
+    // Every value that is set writes the draft, and typing leaves these two alone.
+    if (place.cityId !== form.getValues('cityId')) form.setValue('cityId', place.cityId);
+    if (place.geo !== form.getValues('geo')) form.setValue('geo', place.geo);
     form.setValue('city', place.city, { shouldValidate: true });
   }
 

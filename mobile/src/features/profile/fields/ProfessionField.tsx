@@ -1,4 +1,5 @@
 import { PROFILE_LIMITS } from '@marketplace/contract';
+import { useCallback } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Column, FormField } from '@/shared/ui';
@@ -10,6 +11,10 @@ export function ProfessionField({ form }: { form: ProfileForm }) {
   const { t } = useTranslation('profile');
   const typed = useWatch({ control: form.control, name: 'profession' });
   const suggestions = useTagSuggestions('professions', typed);
+  const pick = useCallback(
+    (profession: string) => form.setValue('profession', profession, { shouldValidate: true }),
+    [form],
+  );
   return (
     <Column gap="xs">
       <FormField
@@ -26,7 +31,7 @@ export function ProfessionField({ form }: { form: ProfileForm }) {
       <Suggestions
         label={t('profession.suggestions')}
         tags={suggestions.includes(typed) ? [] : suggestions}
-        onPick={(profession) => form.setValue('profession', profession, { shouldValidate: true })}
+        onPick={pick}
       />
     </Column>
   );

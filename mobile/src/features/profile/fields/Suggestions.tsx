@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/shared/tokens';
 import { Chip, ChipRow, type IconName } from '@/shared/ui';
@@ -11,7 +12,13 @@ interface SuggestionsProps {
 }
 
 /** One scrolling line under an input, so the form does not jump as the matches change. */
-export function Suggestions({ label, tags, icon, nameOf, onPick }: SuggestionsProps) {
+export const Suggestions = memo(function Suggestions({
+  label,
+  tags,
+  icon,
+  nameOf,
+  onPick,
+}: SuggestionsProps) {
   if (tags.length === 0) return null;
   return (
     <View style={styles.bleed}>
@@ -22,6 +29,6 @@ export function Suggestions({ label, tags, icon, nameOf, onPick }: SuggestionsPr
       </ChipRow>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ bleed: { marginHorizontal: -space.lg } });

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { sizes } from '../../tokens';
 import { TONES, type Tone } from './Text';
 
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** Always decoration: the text or label beside it carries the meaning. */
-export function Icon({ name, size = 'md', tone = 'default', color }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 'md', tone = 'default', color }: IconProps) {
   const points = typeof size === 'number' ? size : sizes.icon[size];
   return <Ionicons aria-hidden name={name} size={points} color={color ?? TONES[tone]} />;
-}
+});

@@ -38,9 +38,18 @@ export function Text({ variant = 'body', tone = 'default', color, align = 'left'
       aria-level={heading || undefined}
       maxFontSizeMultiplier={isLarge || variant === 'display' ? MAX_HEADING_SCALE : MAX_TEXT_SCALE}
       {...rest}
-      style={[variants[variant], { color: color ?? TONES[tone], textAlign: align }, style]}
+      style={[variants[variant], tones[tone], alignments[align], color ? { color } : null, style]}
     />
   );
 }
 
+// Declared styles become classes on the web, where an inline one is worked out again at every render.
 const variants = StyleSheet.create({ ...typography });
+const tones = StyleSheet.create(
+  Object.fromEntries(Object.entries(TONES).map(([tone, color]) => [tone, { color }])),
+);
+const alignments = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
