@@ -1,13 +1,12 @@
-import * as Sentry from '@sentry/react-native';
-
 const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
 
 /**
  * Reports carry a stack and a device model, and nothing about the member. Breadcrumbs are off because they
  * hold addresses and console output, and on the web the page's address can hold an ID token.
  */
-export function startCrashReports() {
-  if (!dsn) return;
+async function startSentry() {
+  // On the web this is a file of its own, which launch does not wait for.
+  const Sentry = await import('@sentry/react-native');
   Sentry.init({
     dsn,
     sendDefaultPii: false,
@@ -16,8 +15,15 @@ export function startCrashReports() {
     enableAutoPerformanceTracing: false,
     beforeSend: (event) => ({ ...event, user: undefined, request: undefined, breadcrumbs: undefined }),
   });
+  return Sentry;
+}
+
+let started: ReturnType<typeof startSentry> | undefined;
+
+export function startCrashReports() {
+  if (dsn) started = startSentry();
 }
 
 export function reportCrash(error: unknown): void {
-  if (dsn) Sentry.captureException(error);
+  void started?.then((Sentry) => Sentry.captureException(error));
 }

@@ -1,7 +1,7 @@
 import { router, Stack, useSegments, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '@/shared/tokens';
+import { useReducedMotion } from '@/shared/ui';
 import { useSession } from '@/store/session';
 import { rememberDestination, takeDestination } from './destination';
 import { MemberServices } from './MemberServices';

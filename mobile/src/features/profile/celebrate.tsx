@@ -1,68 +1,56 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withSpring,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
 import { colors, memberColors, radii, shadows, space } from '@/shared/tokens';
-import { announce, haptic, IconDisc, present, Text } from '@/shared/ui';
+import { announce, easeOut, haptic, IconDisc, Motion, present, Text, useReducedMotion } from '@/shared/ui';
 
 const SHOWN_MS = 2800;
 const BURST_MS = 1600;
+const POP_MS = 400;
 const PIECES = 32;
 /** Spreads any number of pieces evenly round a circle. */
 const GOLDEN_ANGLE = 2.4;
 
-function Confetto({ index, burst }: { index: number; burst: SharedValue<number> }) {
+function Confetto({ index }: { index: number }) {
   const angle = index * GOLDEN_ANGLE;
   const reach = 130 + (index % 5) * 22;
-  const flight = useAnimatedStyle(() => {
-    const flown = burst.get();
+  const flying = (progress: number) => {
+    'worklet';
+    const flown = 1 - (1 - progress) ** 2;
     return {
       opacity: Math.min(1, (1 - flown) * 8),
-      transform: [
-        { translateX: Math.cos(angle) * reach * flown },
-        { translateY: Math.sin(angle) * reach * flown + 50 * flown ** 3 },
-        { rotate: `${angle + flown * 6}rad` },
-      ],
+      x: Math.cos(angle) * reach * flown,
+      y: Math.sin(angle) * reach * flown + 50 * flown ** 3,
+      radians: angle + flown * 6,
     };
-  });
-  return (
-    <Animated.View
-      style={[styles.confetto, { backgroundColor: memberColors[index % memberColors.length]?.[1] }, flight]}
-    />
-  );
+  };
+  const backgroundColor = memberColors[index % memberColors.length]?.[1];
+  return <Motion pose={flying} ms={BURST_MS} style={[styles.confetto, { backgroundColor }]} />;
+}
+
+/** Grows a little past its size, and settles. */
+function popping(progress: number) {
+  'worklet';
+  return { scale: 0.6 + 0.4 * easeOut(progress) + 0.12 * Math.sin(Math.PI * progress) };
 }
 
 function Celebration({ points, onEnd }: { points: number; onEnd: () => void }) {
   const { t } = useTranslation('profile');
   const still = useReducedMotion();
-  const burst = useSharedValue(0);
-  const scale = useSharedValue(still ? 1 : 0.6);
-  const popping = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const title = t('reward.title');
   const earned = t('reward.points', { points });
 
   useEffect(() => {
     haptic('success');
     announce(`${title}. ${earned}`);
-    burst.set(withTiming(1, { duration: BURST_MS, easing: Easing.out(Easing.quad) }));
-    scale.set(withSpring(1, { damping: 60 }));
     const timer = setTimeout(onEnd, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [burst, scale, title, earned, onEnd]);
+  }, [title, earned, onEnd]);
 
   return (
     <View aria-hidden testID="celebration" style={[StyleSheet.absoluteFill, styles.stage]}>
-      {!still &&
-        Array.from({ length: PIECES }, (_, index) => <Confetto key={index} index={index} burst={burst} />)}
-      <Animated.View style={[styles.medal, popping]}>
+      {!still && Array.from({ length: PIECES }, (_, index) => <Confetto key={index} index={index} />)}
+      <Motion pose={popping} ms={POP_MS} style={styles.medal}>
         <IconDisc icon="trophy" tone="gold" size="md" />
         <Text variant="title" heading={false} tone="onFill" align="center">
           {earned}
@@ -70,7 +58,7 @@ function Celebration({ points, onEnd }: { points: number; onEnd: () => void }) {
         <Text variant="bodyStrong" tone="onFill" align="center">
           {title}
         </Text>
-      </Animated.View>
+      </Motion>
     </View>
   );
 }

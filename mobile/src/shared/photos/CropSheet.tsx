@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { Button, IconButton, present, Row, Sheet, showToast, Text } from '../ui';
+import { Button, IconButton, Row, Sheet, showToast, Text } from '../ui';
 import { CENTRED, reframe, regionOf } from './cropGeometry';
 import { CropStage } from './CropStage';
 import { cut, type DecodedPhoto, type LocalPhoto } from './localPhoto';
 
-interface CropOptions {
+export interface CropOptions {
   /** A circle, or a width divided by a height. */
   shape: 'circle' | number;
   /** The longest side of the result, in pixels. */
@@ -30,7 +30,7 @@ interface CropSheetProps extends CropOptions {
   finish: (cropped: LocalPhoto | undefined) => void;
 }
 
-function CropSheet({ photo, shape, maxSide, finish }: CropSheetProps) {
+export function CropSheet({ photo, shape, maxSide, finish }: CropSheetProps) {
   const { t } = useTranslation();
   const framing = useSharedValue(CENTRED);
   const [cutting, setCutting] = useState(false);
@@ -67,15 +67,6 @@ function CropSheet({ photo, shape, maxSide, finish }: CropSheetProps) {
       </Text>
     </Sheet>
   );
-}
-
-/** Lets the member frame a picture; undefined if they cancel. One that the device cannot show comes back whole. */
-export async function cropPhoto(
-  { uri, decoded }: LocalPhoto,
-  options: CropOptions,
-): Promise<LocalPhoto | undefined> {
-  if (!decoded) return { uri };
-  return present((finish) => <CropSheet photo={{ uri, decoded }} {...options} finish={finish} />);
 }
 
 const styles = StyleSheet.create({ nudges: { justifyContent: 'center' } });

@@ -32,9 +32,13 @@ export { confirmDiscard, useUnsavedGuard } from './forms/useUnsavedGuard';
 export { Card, Divider, RowGroup } from './layout/Card';
 export { KeyValueRow, StatTile } from './layout/figures';
 export { goBack } from './layout/Header';
+export { GestureHandlerRootView, KeyboardProvider } from './layout/inputViews';
 export { MenuRow } from './layout/MenuRow';
 export { Screen } from './layout/Screen';
 export { Column, Row, Section } from './layout/Section';
+
+export { Motion, useReducedMotion } from './motion/Motion';
+export { easeOut } from './motion/pose';
 
 export { confirm } from './overlays/Dialog';
 export { useCovered } from './overlays/Layer';

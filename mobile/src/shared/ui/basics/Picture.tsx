@@ -2,6 +2,7 @@ import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { serverUrl } from '@/services/serverUrl';
 import { colors } from '../../tokens';
+import { whileLoading } from './placeholder';
 
 interface PictureProps extends Omit<ImageProps, 'source' | 'placeholder'> {
   /** A path on our server, or a whole address such as a file on the device. */
@@ -14,16 +15,17 @@ interface PictureProps extends Omit<ImageProps, 'source' | 'placeholder'> {
 }
 
 export function Picture({ uri, placeholder, label = '', headers, style, ...props }: PictureProps) {
+  const loading = placeholder ? whileLoading(placeholder) : {};
   return (
     <Image
       source={{ uri: serverUrl(uri), headers }}
-      placeholder={placeholder ? { thumbhash: placeholder } : undefined}
+      placeholder={loading.placeholder}
       placeholderContentFit={props.contentFit ?? 'cover'}
       accessible={label !== ''}
       accessibilityLabel={label}
       recyclingKey={uri}
       {...props}
-      style={[styles.picture, style]}
+      style={[styles.picture, loading.style, style]}
     />
   );
 }

@@ -1,9 +1,9 @@
 import { use, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors, radii } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { Motion } from '../motion/Motion';
 import { ReadOnly } from '../readOnly';
 import { rowStyles } from './rowStyles';
 import { Tappable } from './Tappable';
@@ -11,6 +11,12 @@ import { Tappable } from './Tappable';
 const THUMB = 24;
 const TRAVEL = 20;
 const RIM = 3;
+const SLIDE_MS = 150;
+
+function sliding(progress: number) {
+  'worklet';
+  return { x: progress * TRAVEL };
+}
 
 interface SwitchRowProps {
   label: string;
@@ -25,9 +31,6 @@ interface SwitchRowProps {
 export function SwitchRow({ label, hint, icon, value, onChange, ...props }: SwitchRowProps) {
   const disabled = use(ReadOnly) || props.disabled;
   const hintId = useId();
-  const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? TRAVEL : 0, { duration: 150 }) }],
-  }));
   return (
     <Tappable
       role="switch"
@@ -49,7 +52,7 @@ export function SwitchRow({ label, hint, icon, value, onChange, ...props }: Swit
         )}
       </View>
       <View style={[styles.track, value && styles.trackOn]}>
-        <Animated.View style={[styles.thumb, thumbPosition]} />
+        <Motion pose={sliding} from={Number(value)} to={Number(value)} ms={SLIDE_MS} style={styles.thumb} />
       </View>
     </Tappable>
   );

@@ -1,14 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, RefreshControl, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../../tokens';
 import { usePullToRefresh } from '../states/usePullToRefresh';
 import { Header, type HeaderProps } from './Header';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './inputViews';
 
 // Leaves room under a focused input for its message or first suggestions.
 const ROOM_UNDER_INPUT = 96;

@@ -9,16 +9,16 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 import { colors, space } from '../../tokens';
+import { GestureHandlerRootView, KeyboardAvoidingView } from '../layout/inputViews';
+import { Motion } from '../motion/Motion';
+import { easeOut } from '../motion/pose';
 import { Toasts } from './Toasts';
 
-const ARRIVAL = { duration: 220, easing: Easing.out(Easing.cubic) };
+const ARRIVAL_MS = 220;
 // react-native-web takes the role off a modal that another one covers, which leaves invalid ARIA behind.
 const ALWAYS_A_DIALOG: object = Platform.OS === 'web' ? { accessibilityRole: 'dialog' } : {};
 
@@ -26,6 +26,11 @@ const useOpenLayers = create<string[]>(() => []);
 
 /** Whether a sheet or a dialog lies over the screen. */
 export const useCovered = () => useOpenLayers((open) => open.length > 0);
+
+function fading(progress: number) {
+  'worklet';
+  return { opacity: easeOut(progress) };
+}
 
 interface LayerProps {
   label: string;
@@ -38,8 +43,6 @@ interface LayerProps {
 /** A panel over a scrim, above everything else. The scrim, Escape and Android's back button close it. */
 export function Layer({ label, onClose, placement, style, children }: LayerProps) {
   const insets = useSafeAreaInsets();
-  const arrived = useSharedValue(0);
-  useEffect(() => arrived.set(withTiming(1, ARRIVAL)), [arrived]);
   const id = useId();
   const onTop = useOpenLayers((open) => open.at(-1) === id);
   useEffect(() => {
@@ -47,8 +50,10 @@ export function Layer({ label, onClose, placement, style, children }: LayerProps
     return () => useOpenLayers.setState((open) => open.filter((other) => other !== id), true);
   }, [id]);
   const rise = placement === 'bottom' ? space.xxxl * 2 : space.lg;
-  const fading = useAnimatedStyle(() => ({ opacity: arrived.get() }));
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - arrived.get()) * rise }] }));
+  const rising = (progress: number) => {
+    'worklet';
+    return { y: (1 - easeOut(progress)) * rise };
+  };
 
   function leave() {
     Keyboard.dismiss();
@@ -62,11 +67,13 @@ export function Layer({ label, onClose, placement, style, children }: LayerProps
           onAccessibilityEscape={leave}
           style={[styles.fill, styles[placement], { paddingTop: insets.top + space.xl }]}
         >
-          <Animated.View style={[styles.panel, style, rising]}>{children}</Animated.View>
+          <Motion pose={rising} ms={ARRIVAL_MS} style={[styles.panel, style]}>
+            {children}
+          </Motion>
           {/* After the panel, so that the focus starts inside the panel. */}
-          <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, fading]}>
+          <Motion aria-hidden pose={fading} ms={ARRIVAL_MS} style={[StyleSheet.absoluteFill, styles.scrim]}>
             <Pressable accessible={false} tabIndex={-1} onPress={leave} style={styles.fill} />
-          </Animated.View>
+          </Motion>
         </View>
       </KeyboardAvoidingView>
       {onTop && <Toasts />}

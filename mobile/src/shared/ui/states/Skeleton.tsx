@@ -1,33 +1,30 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 import { colors, radii, sizes, space } from '../../tokens';
 import { Card } from '../layout/Card';
+import { Motion, useReducedMotion } from '../motion/Motion';
+import type { Pose } from '../motion/pose';
 
 const SWEEP_MS = 1200;
 const SHEEN = [colors.shimmerEdge, colors.shimmer, colors.shimmerEdge] as const;
 
+function sweeping(progress: number): Pose {
+  'worklet';
+  return { x: `${200 * progress - 100}%` };
+}
+
 function Shimmer() {
-  const offset = useSharedValue(-100);
-  useEffect(() => offset.set(withRepeat(withTiming(100, { duration: SWEEP_MS }), -1)), [offset]);
-  const sweep = useAnimatedStyle(() => ({ transform: [{ translateX: `${offset.get()}%` }] }));
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, sweep]}>
+    <Motion loop pose={sweeping} ms={SWEEP_MS} style={StyleSheet.absoluteFill}>
       <LinearGradient
         colors={SHEEN}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 0 }}
         style={StyleSheet.absoluteFill}
       />
-    </Animated.View>
+    </Motion>
   );
 }
 
