@@ -1,9 +1,10 @@
 import { isolate, type Escrow } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useApiPages } from '@/services/api';
 import { formatDate, formatPrice, memberName } from '@/shared/format';
+import { space } from '@/shared/tokens';
 import { Avatar, Card, Column, EmptyState, PagedList, Row, Screen, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { StateBadge } from './StateBadge';
@@ -24,14 +25,14 @@ function TransactionRow({ escrow }: { escrow: Escrow }) {
           <Text variant="bodyStrong" numberOfLines={2}>
             {escrow.title || t('untitled')}
           </Text>
-          <Row wrap gap="xxs" style={styles.spread}>
+          <View style={[styles.facts, styles.spread]}>
             <Text variant="small" tone="secondary" style={styles.shrink}>
               {who}
             </Text>
             <Text variant="small" tone="secondary">
               {formatDate(escrow.createdAt)}
             </Text>
-          </Row>
+          </View>
           <Row wrap style={styles.spread}>
             <Text variant="price" tone="primary">
               {formatPrice(escrow.amount, escrow.currency)}
@@ -62,6 +63,7 @@ export function TransactionsScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   shrink: { flexShrink: 1 },
   spread: { justifyContent: 'space-between' },
 });

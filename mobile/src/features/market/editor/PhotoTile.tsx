@@ -33,7 +33,7 @@ export function PhotoTile({ photo, number, onUploaded, onMakeCover, onRemove }: 
           {picture}
           {error && (
             <View style={[StyleSheet.absoluteFill, styles.failed]}>
-              <Badge tone="danger" icon="refresh" label={t('common:retry')} />
+              <Badge tone="danger" label={t('common:retry')} />
             </View>
           )}
         </Tappable>
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   failed: {
     alignItems: 'center',
     justifyContent: 'flex-end',
-    padding: space.sm,
+    paddingBottom: space.sm,
     backgroundColor: colors.scrim,
   },
   foot: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.sm, pointerEvents: 'none' },
