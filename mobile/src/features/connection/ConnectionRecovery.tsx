@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, sizes, space } from '@/shared/tokens';
+import { colors, sizes, space } from '@/shared/tokens';
 import { announce, IconDisc, ReadOnly, Row, Text } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useSession } from '@/store/session';
@@ -44,6 +44,7 @@ export function ConnectionRecovery({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const innerInsets = useMemo(() => (recovering ? { ...insets, top: 0 } : insets), [insets, recovering]);
 
+  // Never collapsed: a change of style would otherwise move the native screens to a new parent.
   return (
     <View
       collapsable={false}
@@ -51,8 +52,7 @@ export function ConnectionRecovery({ children }: { children: ReactNode }) {
     >
       <StatusBar style={recovering ? 'light' : 'dark'} />
       {recovering && <Reconnecting />}
-      {/* Never collapsed: a change of style would otherwise move the native screens to a new parent. */}
-      <View collapsable={false} style={[styles.fill, recovering && styles.cached]}>
+      <View style={styles.fill}>
         <SafeAreaInsetsContext value={innerInsets}>
           <ReadOnly value={recovering}>{children}</ReadOnly>
         </SafeAreaInsetsContext>
@@ -70,6 +70,4 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     padding: space.lg,
   },
-  // As wide as ever, so that nothing in it wraps or is cut differently.
-  cached: { borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl, overflow: 'hidden' },
 });
