@@ -14,7 +14,7 @@ export { html, sendPage } from './http/page';
 export type { Route } from './http/route';
 export { isFromLoopback } from './http/security';
 export { signingKey } from './installation';
-export { cursorMoment, readCursor, singlePage, toPage } from './paging';
+export { cursorMoment, pastCursor, readCursor, singlePage, toPage } from './paging';
 export {
   attachPhotos,
   photoUrl,

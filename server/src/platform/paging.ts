@@ -1,4 +1,5 @@
-import type { Page } from '@marketplace/contract';
+import { id, type Page } from '@marketplace/contract';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalidField } from './refusal';
 
@@ -26,6 +27,18 @@ export function readCursor<Key extends z.ZodType>(
   } catch {
     throw invalidField('cursor', staleCursor);
   }
+}
+
+const momentAndId = z.tuple([cursorMoment, id]);
+
+/** The rows after a cursor written as `[moment.getTime(), id]`: `<` for newest first, `>` for oldest first. */
+export function pastCursor(
+  cursor: string | undefined,
+  [moment, rowId]: [SQLWrapper, SQLWrapper],
+  comparison: '<' | '>',
+): SQL | undefined {
+  const last = readCursor(cursor, momentAndId);
+  return last && sql`(${moment}, ${rowId}) ${sql.raw(comparison)} (${last[0].toISOString()}, ${last[1]})`;
 }
 
 /** Makes a page of rows that were fetched with `limit + 1`; the extra row shows that more follow. */

@@ -1,8 +1,8 @@
 import { PURGE_DELAY_MS, type PageQuery } from '@marketplace/contract';
-import { and, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
-import { accountChanged, readCursor, Refusal, toPage, type Context, type Sweep } from '../../platform';
+import { and, eq, isNotNull, isNull, lte } from 'drizzle-orm';
+import { accountChanged, pastCursor, Refusal, toPage, type Context, type Sweep } from '../../platform';
 import { users } from '../accounts';
-import { changeMember, lockMember, momentAndId, toManagedMember } from './members';
+import { changeMember, lockMember, toManagedMember } from './members';
 import { adminRefusals } from './refusals';
 
 const awaitingPurge = and(isNotNull(users.deletionRequestedAt), isNull(users.purgedAt));
@@ -57,16 +57,10 @@ export const purgeSweep: Sweep = {
 };
 
 export async function listDeletionRequests(ctx: Context, { cursor, limit }: PageQuery) {
-  const after = readCursor(cursor, momentAndId);
   const rows = await ctx.db
     .select()
     .from(users)
-    .where(
-      and(
-        awaitingPurge,
-        after && sql`(${users.deletionRequestedAt}, ${users.id}) > (${after[0].toISOString()}, ${after[1]})`,
-      ),
-    )
+    .where(and(awaitingPurge, pastCursor(cursor, [users.deletionRequestedAt, users.id], '>')))
     .orderBy(users.deletionRequestedAt, users.id)
     .limit(limit + 1);
   return toPage(rows, limit, (user) => [user.deletionRequestedAt?.getTime(), user.id], toManagedMember);

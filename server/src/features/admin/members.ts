@@ -1,20 +1,8 @@
-import { id, type ManagedMember, type MemberStanding, type PageQuery } from '@marketplace/contract';
+import { type ManagedMember, type MemberStanding, type PageQuery } from '@marketplace/contract';
 import { and, desc, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import {
-  accountChanged,
-  cursorMoment,
-  found,
-  only,
-  readCursor,
-  Refusal,
-  toPage,
-  type Context,
-} from '../../platform';
+import { accountChanged, found, only, pastCursor, Refusal, toPage, type Context } from '../../platform';
 import { endSessionsOf, matchesMember, toSummary, users, type User } from '../accounts';
 import { adminRefusals } from './refusals';
-
-export const momentAndId = z.tuple([cursorMoment, id]);
 
 export const toManagedMember = (user: User): ManagedMember => ({
   ...user,
@@ -30,7 +18,6 @@ export async function listMembers(
   ctx: Context,
   query: PageQuery & { q?: string; only?: keyof typeof FILTERS },
 ) {
-  const after = readCursor(query.cursor, momentAndId);
   const rows = await ctx.db
     .select()
     .from(users)
@@ -39,7 +26,7 @@ export async function listMembers(
         ne(users.displayName, ''),
         query.only && FILTERS[query.only],
         matchesMember({ q: query.q }),
-        after && sql`(${users.createdAt}, ${users.id}) < (${after[0].toISOString()}, ${after[1]})`,
+        pastCursor(query.cursor, [users.createdAt, users.id], '<'),
       ),
     )
     .orderBy(desc(users.createdAt), desc(users.id))

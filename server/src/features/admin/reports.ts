@@ -1,10 +1,10 @@
 import type { NewReport, PageQuery, ReportOutcome } from '@marketplace/contract';
 import { and, eq, ne, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { found, logAdminAction, only, readCursor, Refusal, toPage, type Context } from '../../platform';
+import { found, logAdminAction, only, pastCursor, Refusal, toPage, type Context } from '../../platform';
 import { summaryColumns, toSummary, users } from '../accounts';
 import { listings, removeListing } from '../market';
-import { momentAndId, setStanding } from './members';
+import { setStanding } from './members';
 import { adminRefusals } from './refusals';
 import { reports } from './tables';
 
@@ -38,7 +38,6 @@ export async function createReport(
 }
 
 export async function listOpenReports(ctx: Context, { cursor, limit }: PageQuery) {
-  const after = readCursor(cursor, momentAndId);
   const reporters = alias(users, 'reporters');
   const rows = await ctx.db
     .select({
@@ -51,7 +50,7 @@ export async function listOpenReports(ctx: Context, { cursor, limit }: PageQuery
     .innerJoin(reporters, eq(reporters.id, reports.reporterId))
     .innerJoin(users, eq(users.id, reports.subjectId))
     .leftJoin(listings, eq(listings.id, reports.targetId))
-    .where(after && sql`(${reports.at}, ${reports.id}) > (${after[0].toISOString()}, ${after[1]})`)
+    .where(pastCursor(cursor, [reports.at, reports.id], '>'))
     .orderBy(reports.at, reports.id)
     .limit(limit + 1);
   return toPage(

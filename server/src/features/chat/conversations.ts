@@ -1,7 +1,6 @@
 import type { Conversation, Page, PageQuery } from '@marketplace/contract';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import { cursorMoment, found, only, readCursor, Refusal, toPage, type Context } from '../../platform';
+import { found, only, pastCursor, Refusal, toPage, type Context } from '../../platform';
 import { notBlocked, summaryColumns, toSummary, users } from '../accounts';
 import { mayTalk, partnerIdFor, requireReader, takesPart } from './access';
 import { requireAttachable } from './attachments';
@@ -72,19 +71,15 @@ export async function readConversation(ctx: Context, id: string, memberId: strin
   return toConversation(only(rows));
 }
 
-const listKey = z.tuple([cursorMoment, z.guid()]);
-
 export async function listConversations(
   ctx: Context,
   memberId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Conversation>> {
-  const before = readCursor(cursor, listKey);
   const where = and(
     isNotNull(conversations.lastMessageAt),
     notBlocked(memberId, partnerIdFor(memberId)),
-    before &&
-      sql`(${conversations.lastMessageAt}, ${conversations.id}) < (${before[0].toISOString()}, ${before[1]})`,
+    pastCursor(cursor, [conversations.lastMessageAt, conversations.id], '<'),
   );
   const rows = await selectConversations(ctx, memberId, { where, limit: limit + 1 });
   return toPage(rows, limit, (row) => [row.lastMessageAt?.getTime(), row.id], toConversation);

@@ -1,7 +1,6 @@
-import { id, programmePhase, type CreatorRecord, type PageQuery } from '@marketplace/contract';
+import { programmePhase, type CreatorRecord, type PageQuery } from '@marketplace/contract';
 import { and, eq, isNotNull, ne, sql, sum } from 'drizzle-orm';
-import { z } from 'zod';
-import { cursorMoment, found, readCursor, Refusal, toPage, type Context } from '../../platform';
+import { found, pastCursor, Refusal, toPage, type Context } from '../../platform';
 import { summaryColumns, toSummary, users } from '../accounts';
 import { awardPoints } from '../community';
 import { notEligible, notOpen } from './refusals';
@@ -62,7 +61,6 @@ export async function readEarnings(ctx: Context, memberId: string) {
 }
 
 export async function listParticipants(ctx: Context, programmeId: string, { cursor, limit }: PageQuery) {
-  const last = readCursor(cursor, z.tuple([cursorMoment, id]));
   const rows = await ctx.db
     .select({
       participation: participations,
@@ -74,8 +72,7 @@ export async function listParticipants(ctx: Context, programmeId: string, { curs
     .where(
       and(
         eq(participations.programmeId, programmeId),
-        last &&
-          sql`(${participations.joinedAt}, ${participations.memberId}) > (${last[0].toISOString()}, ${last[1]})`,
+        pastCursor(cursor, [participations.joinedAt, participations.memberId], '>'),
       ),
     )
     .orderBy(participations.joinedAt, participations.memberId)

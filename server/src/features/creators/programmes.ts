@@ -1,23 +1,12 @@
 import {
-  id,
   programmePhase,
   type MemberProgramme,
   type PageQuery,
   type Programme,
   type ProgrammeInput,
 } from '@marketplace/contract';
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import {
-  cursorMoment,
-  found,
-  only,
-  readCursor,
-  Refusal,
-  toPage,
-  type Context,
-  type Viewer,
-} from '../../platform';
+import { and, desc, eq, ne } from 'drizzle-orm';
+import { found, only, pastCursor, Refusal, toPage, type Context, type Viewer } from '../../platform';
 import { isEligible, recordOf } from './participations';
 import { hasParticipants } from './refusals';
 import { participations, programmes, type ParticipationRow, type ProgrammeRow } from './tables';
@@ -26,10 +15,8 @@ const latestEndFirst = [desc(programmes.endsAt), desc(programmes.id)];
 const keyOf = (row: ProgrammeRow) => [row.endsAt.getTime(), row.id];
 const published = ne(programmes.status, 'draft');
 
-function afterCursor(cursor: string | undefined) {
-  const last = readCursor(cursor, z.tuple([cursorMoment, id]));
-  return last && sql`(${programmes.endsAt}, ${programmes.id}) < (${last[0].toISOString()}, ${last[1]})`;
-}
+const afterCursor = (cursor: string | undefined) =>
+  pastCursor(cursor, [programmes.endsAt, programmes.id], '<');
 
 const toProgramme = (ctx: Context, row: ProgrammeRow): Programme => ({
   ...row,

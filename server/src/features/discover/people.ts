@@ -1,6 +1,5 @@
 import {
   cleanTag,
-  id,
   shownDistanceKm,
   type Geo,
   type Page,
@@ -9,12 +8,10 @@ import {
   type PersonCard,
 } from '@marketplace/contract';
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import {
   areaAround,
-  cursorMoment,
   found,
-  readCursor,
+  pastCursor,
   reason,
   Refusal,
   refusals,
@@ -49,8 +46,6 @@ const toCard = (row: Pick<User, keyof typeof cardColumns>, near: Geo | null): Pe
   distanceKm: shownDistanceKm(near, geoOf(row)),
 });
 
-const peopleKey = z.tuple([cursorMoment, id]);
-
 const NEWEST_FIRST = sql`created_at desc, id desc`;
 const RECENT_MEMBERS = 1000;
 
@@ -84,12 +79,7 @@ export async function listPeople(
   near: Geo | null,
 ): Promise<Page<PersonCard>> {
   if (km && !near) throw new Refusal(refusals.noPlace, 'km');
-  const after = readCursor(cursor, peopleKey);
-  const listed = and(
-    users.visible,
-    users.discoverable,
-    after && sql`(created_at, id) < (${after[0].toISOString()}, ${after[1]})`,
-  );
+  const listed = and(users.visible, users.discoverable, pastCursor(cursor, [users.createdAt, users.id], '<'));
   const matches = and(
     ne(users.id, viewerId),
     notBlocked(viewerId, users.id),

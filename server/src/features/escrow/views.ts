@@ -1,8 +1,7 @@
 import type { Escrow, Page, PageQuery } from '@marketplace/contract';
 import { and, desc, eq, inArray, sql, type AnyColumn } from 'drizzle-orm';
 import { alias, unionAll } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
-import { cursorMoment, found, readCursor, toPage, type Context } from '../../platform';
+import { found, pastCursor, toPage, type Context } from '../../platform';
 import { summaryColumns, toSummary, users, type User } from '../accounts';
 import { escrows, ledgerEntries } from './tables';
 
@@ -48,13 +47,6 @@ export async function readEscrow(ctx: Context, id: string): Promise<Escrow> {
   return toEscrow(found(selected));
 }
 
-const listKey = z.tuple([cursorMoment, z.guid()]);
-
-function beyond(cursor: string | undefined, moment: AnyColumn, comparison: '<' | '>') {
-  const key = readCursor(cursor, listKey);
-  return key && sql`(${moment}, ${escrows.id}) ${sql.raw(comparison)} (${key[0].toISOString()}, ${key[1]})`;
-}
-
 export async function listEscrows(
   ctx: Context,
   memberId: string,
@@ -66,7 +58,7 @@ export async function listEscrows(
     ctx.db
       .select({ id: escrows.id })
       .from(escrows)
-      .where(and(eq(party, memberId), beyond(cursor, escrows.createdAt, '<')))
+      .where(and(eq(party, memberId), pastCursor(cursor, [escrows.createdAt, escrows.id], '<')))
       .orderBy(...newestFirst())
       .limit(limit + 1);
   const rows = await selectEscrows(ctx)
@@ -78,7 +70,7 @@ export async function listEscrows(
 
 export async function listDisputes(ctx: Context, { cursor, limit }: PageQuery): Promise<Page<Escrow>> {
   const rows = await selectEscrows(ctx)
-    .where(and(sql`${escrows.state} = 'disputed'`, beyond(cursor, escrows.changedAt, '>')))
+    .where(and(sql`${escrows.state} = 'disputed'`, pastCursor(cursor, [escrows.changedAt, escrows.id], '>')))
     .orderBy(escrows.changedAt, escrows.id)
     .limit(limit + 1);
   return toPage(rows, limit, ({ row }) => [row.changedAt.getTime(), row.id], toEscrow);

@@ -1,7 +1,6 @@
-import { id, type PageQuery, type ReportedAd } from '@marketplace/contract';
-import { and, count, desc, eq, inArray, isNull, min, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import { cursorMoment, found, readCursor, toPage, type Context } from '../../../platform';
+import { type PageQuery, type ReportedAd } from '@marketplace/contract';
+import { and, count, desc, eq, inArray, isNull, min } from 'drizzle-orm';
+import { found, pastCursor, toPage, type Context } from '../../../platform';
 import { adCampaigns, adReports } from '../tables';
 import { pauseIfLive } from './editing';
 import { readAd, selectAds, toAdminAd } from './views';
@@ -9,14 +8,13 @@ import { readAd, selectAds, toAdminAd } from './views';
 const isOpen = isNull(adReports.handledAt);
 
 export async function listReportedAds(ctx: Context, { cursor, limit }: PageQuery) {
-  const last = readCursor(cursor, z.tuple([cursorMoment, id]));
   const since = min(adReports.createdAt);
   const waiting = await ctx.db
     .select({ adId: adReports.adId, since })
     .from(adReports)
     .where(isOpen)
     .groupBy(adReports.adId)
-    .having(last && sql`(${since}, ${adReports.adId}) > (${last[0].toISOString()}, ${last[1]})`)
+    .having(pastCursor(cursor, [since, adReports.adId], '>'))
     .orderBy(since, adReports.adId)
     .limit(limit + 1);
 

@@ -3,23 +3,12 @@ import {
   adminAd,
   adStatus,
   fold,
-  id,
   type AdminAd,
   type AdState,
   type PageQuery,
 } from '@marketplace/contract';
 import { and, desc, eq, gte, isNull, like, ne, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
-import {
-  cursorMoment,
-  DAY,
-  escapeLike,
-  found,
-  photoUrl,
-  readCursor,
-  toPage,
-  type Context,
-} from '../../../platform';
+import { DAY, escapeLike, found, photoUrl, pastCursor, toPage, type Context } from '../../../platform';
 import { users } from '../../accounts';
 import { programmes } from '../../creators';
 import { listings } from '../../market';
@@ -90,13 +79,12 @@ export async function listAds(
   ctx: Context,
   { state, q, cursor, limit }: PageQuery & { state?: AdState; q?: string },
 ) {
-  const last = readCursor(cursor, z.tuple([cursorMoment, id]));
   const rows = await selectAds(
     ctx,
     and(
       state ? eq(adCampaigns.state, state) : ne(adCampaigns.state, 'archived'),
       q ? like(adCampaigns.searchText, containing(q)) : undefined,
-      last && sql`(${adCampaigns.createdAt}, ${adCampaigns.id}) < (${last[0].toISOString()}, ${last[1]})`,
+      pastCursor(cursor, [adCampaigns.createdAt, adCampaigns.id], '<'),
     ),
   )
     .orderBy(desc(adCampaigns.createdAt), desc(adCampaigns.id))
