@@ -1,5 +1,5 @@
 import { CLOSE_SIGNED_OUT } from '@marketplace/contract';
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { endSessionsOf } from '../../src/features/accounts';
 import { DAY, HOUR, onPostgres, useServer } from '../support';
 
@@ -158,5 +158,19 @@ describe('rate limits', () => {
     );
     expect(flood.at(-1).statusCode).toBe(429);
     expect(await signInTo(server, 'local:late')).toBeRefused(429, 'too_fast');
+  });
+});
+
+describe('rate limits with a session sent along', () => {
+  const server = useServer({ env: { RATE_LIMIT_PER_MINUTE: '1000' } });
+  let members;
+  beforeAll(async () => void (members = [await server.signIn(), await server.signIn()]));
+
+  test.each(['/api/auth/google', '/api/auth/nonce'])('%s still counts by address', async (url) => {
+    const post = ({ token }) =>
+      server.app.inject({ method: 'POST', url, headers: { authorization: `Bearer ${token}` } });
+    await Promise.all(Array.from({ length: 300 }, () => post(members[0])));
+    expect((await post(members[1])).statusCode).toBe(429);
+    expect((await members[1].attempt('getMe')).status).toBe(200);
   });
 });

@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { BEARER_SUBPROTOCOL, type Access } from '@marketplace/contract';
 import type { FastifyRequest, preParsingHookHandler } from 'fastify';
 import { Refusal, refusals, type Reason } from '../refusal';
@@ -14,6 +15,12 @@ export function tokenOf({ headers }: FastifyRequest): string | undefined {
   const [scheme, token] = headers['sec-websocket-protocol']?.split(/\s*,\s*/) ?? [];
   return scheme === BEARER_SUBPROTOCOL ? token : undefined;
 }
+
+/** One IPv6 connection holds a whole /64, which counts as one address. */
+export const addressOf = (request: FastifyRequest) => normalizeIP(request.ip);
+
+/** Whom a rate limit counts a request against. */
+export const callerOf = (request: FastifyRequest) => request.viewer?.id ?? addressOf(request);
 
 export function accessFault(access: Access, viewer: Viewer | undefined): Reason | undefined {
   if (access === 'public') return undefined;

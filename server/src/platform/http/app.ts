@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import multipart from '@fastify/multipart';
-import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import rateLimit from '@fastify/rate-limit';
 import { API_PREFIX, MAX_PHOTO_BYTES } from '@marketplace/contract';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { z } from 'zod';
@@ -8,7 +8,7 @@ import { MINUTE } from '../clock';
 import type { Context } from '../context';
 import { Refusal, refusals } from '../refusal';
 import type { Viewers } from '../viewers';
-import { tokenOf } from './access';
+import { callerOf, tokenOf } from './access';
 import { sendError } from './errors';
 import { registerOpenApi } from './openapi';
 import { registerSecurity } from './security';
@@ -63,8 +63,7 @@ export async function createApp(ctx: Context, viewers: Viewers): Promise<Fastify
     max: ctx.config.RATE_LIMIT_PER_MINUTE,
     timeWindow: MINUTE,
     cache: RATE_LIMIT_KEYS,
-    // One IPv6 connection holds a whole /64, which counts as one address.
-    keyGenerator: (request) => request.viewer?.id ?? normalizeIP(request.ip),
+    keyGenerator: callerOf,
     allowList: (request) => request.routeOptions.url === '/*' || request.url === `${API_PREFIX}/health`,
     errorResponseBuilder: () => new Refusal(refusals.tooFast),
   });

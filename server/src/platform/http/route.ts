@@ -20,7 +20,7 @@ import { MINUTE } from '../clock';
 import type { Context } from '../context';
 import { found } from '../refusal';
 import type { Viewer } from '../viewers';
-import { requireAccess } from './access';
+import { addressOf, callerOf, requireAccess } from './access';
 import { requestLanguage } from './errors';
 import { onlyOnce } from './idempotency';
 import { parseInput } from './input';
@@ -48,6 +48,8 @@ type Answer<E extends Endpoint> = E extends { produces: string }
 interface RouteOptions {
   /** A limit of this route's own, per member or else per address, in place of the general one. */
   perMinute?: number;
+  /** Counts `perMinute` by address even for a member, since a call that makes members would otherwise have no bound. */
+  byAddress?: boolean;
 }
 
 /** Serves an endpoint of the contract. Access, input and the answer's shape are checked from its definition. */
@@ -77,7 +79,7 @@ function readCall(endpoint: Endpoint, request: FastifyRequest, reply: FastifyRep
 }
 
 export function createRoute(app: FastifyInstance, root: Context): Route {
-  return (name, typedHandler, { perMinute } = {}) => {
+  return (name, typedHandler, { perMinute, byAddress } = {}) => {
     const endpoint: Endpoint = endpoints[name];
     if (endpoint.localOnly && root.config.mode !== 'local') return;
     const handler = typedHandler as (call: CallBasics) => Promise<unknown>;
@@ -97,7 +99,11 @@ export function createRoute(app: FastifyInstance, root: Context): Route {
       method: endpoint.method,
       url: API_PREFIX + endpoint.path,
       schema: describeEndpoint(name, endpoint),
-      config: perMinute ? { rateLimit: { max: perMinute, timeWindow: MINUTE } } : {},
+      config: perMinute
+        ? {
+            rateLimit: { max: perMinute, keyGenerator: byAddress ? addressOf : callerOf, timeWindow: MINUTE },
+          }
+        : {},
       preParsing: requireAccess(endpoint.access ?? 'session'),
       async handler(request, reply) {
         const call = readCall(endpoint, request, reply);

@@ -15,6 +15,7 @@ export function signInRoutes(route: Route, root: Context): void {
   const hasGoogle = googleClientIds(root).length > 0;
   const isForGoogle = (token: string) => root.config.mode !== 'local' || (hasGoogle && JWT_SHAPE.test(token));
   const limit = {
+    byAddress: true,
     perMinute: Math.max(
       MIN_SIGN_INS_PER_MINUTE,
       Math.floor(root.config.RATE_LIMIT_PER_MINUTE * SHARE_OF_GENERAL_LIMIT),
