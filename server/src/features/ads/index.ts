@@ -6,6 +6,7 @@ import { manageRoutes } from './manage/routes';
 import { AdServer } from './serving/AdServer';
 import { servingRoutes } from './serving/routes';
 
+export { addPastViews, type PastViews } from './counting/pastViews';
 export { createAd } from './manage/editing';
 
 export const ads: Feature = async (ctx) => {

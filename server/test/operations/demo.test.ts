@@ -1,0 +1,22 @@
+import { expect, test } from 'vitest';
+import { seedDemoCommunity } from '../../src/demo/seed';
+import { useServer } from '../support';
+
+const server = useServer();
+
+test("the demo's ads are marked as demo, and their reports open on a week of figures that agree", async () => {
+  await seedDemoCommunity(server.ctx, () => undefined);
+  const admin = await server.admin();
+  const { items } = await admin.call('listAdminAds');
+  expect(items).toHaveLength(5);
+  for (const { id, demo } of items) {
+    expect(demo).toBe(true);
+    const { totals, days } = await admin.call('getAdReport', { params: { id } });
+    expect(days.filter(({ views }) => views > 0)).toHaveLength(7);
+    const { served, views, reach, clicks } = totals;
+    expect([served > views, views > reach, reach > clicks, clicks > 0]).toEqual([true, true, true, true]);
+    expect(await server.sql(`select total_views from ad_campaigns where id = '${id}'`)).toEqual([
+      { total_views: views },
+    ]);
+  }
+}, 180_000);
