@@ -110,6 +110,36 @@ test('an admin enters a request, sees it in the queue and purges early, but neve
   expect(await tablesHolding('leaver')).toEqual([]);
 });
 
+test("an early purge also clears the member from other members' stored answers", async () => {
+  const [admin, seller, leaver] = [await server.admin(), await server.member(), await server.member('Vxqqj')];
+  const once = (name, body) => seller.call(name, { body, headers: { 'idempotency-key': name } });
+  const lamp = { title: 'Lamp', type: 'product', category: 'home', price: 900, currency: 'EUR' };
+  const listing = await once('createListing', lamp);
+  const chat = await once('openConversation', { memberId: leaver.id });
+  await once('requestPayment', { conversationId: chat.id, listingId: listing.id, amount: 900 });
+  expect(await tablesHolding('vxqqj')).toContain('idempotency_keys');
+
+  await leaver.call('requestDeletion');
+  await admin.call('purgeMemberNow', { params: { id: leaver.id } });
+  expect(await tablesHolding('vxqqj')).toEqual([]);
+  expect(await once('createListing', lamp)).toEqual(listing);
+});
+
+test("a request closes the member's photo addresses, and restoring opens them again", async () => {
+  const [leaver, stayer] = [await server.member(), await server.member()];
+  const [own, other] = [await leaver.upload(), await stayer.upload()];
+  await leaver.call('updateMe', { body: { photoId: own.id } });
+  const fetchAll = () =>
+    Promise.all([own.url, own.thumbUrl, other.url].map((url) => server.as().request(url)));
+
+  await leaver.call('requestDeletion');
+  const hidden = await fetchAll();
+  expect(hidden.map(({ status }) => status)).toEqual([404, 404, 200]);
+  expect(hidden[0].headers.get('cache-control')).toBe('no-store');
+  await leaver.call('withdrawDeletion');
+  expect((await fetchAll()).map(({ status }) => status)).toEqual([200, 200, 200]);
+});
+
 test('the public page leads to the request, in both languages', async () => {
   const page = (language) =>
     server.as().request('/data-deletion', { headers: { 'accept-language': language } });

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, lt, or, sql } from 'drizzle-orm';
 import { DAY, HOUR } from '../clock';
 import type { Context } from '../context';
 import { only } from '../database/queries';
@@ -42,8 +42,10 @@ export function onlyOnce(outer: Context, attempt: Attempt, create: (ctx: Context
   });
 }
 
+/** Other members' answers go too if they show this member, as a conversation or an escrow does. */
 export async function forgetKeysOf(ctx: Context, { memberId }: { memberId: string }): Promise<void> {
-  await ctx.db.delete(idempotencyKeys).where(eq(idempotencyKeys.memberId, memberId));
+  const showsMember = sql`strpos(${idempotencyKeys.response}::text, ${JSON.stringify(memberId)}) > 0`;
+  await ctx.db.delete(idempotencyKeys).where(or(eq(idempotencyKeys.memberId, memberId), showsMember));
 }
 
 export const expiredKeysSweep: Sweep = {

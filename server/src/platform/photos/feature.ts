@@ -1,4 +1,4 @@
-import { and, eq, inArray, lt, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, not, sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { DAY, MINUTE } from '../clock';
 import type { Context } from '../context';
@@ -15,12 +15,16 @@ import { photos } from './tables';
 const UNUSED_KEPT_MS = 2 * DAY;
 const SWEEP_BATCH = 200;
 
-const findPublic = preparedQuery('find_public_photo', (db) =>
-  db
-    .select({ id: photos.id })
-    .from(photos)
-    .where(and(eq(photos.id, sql.placeholder('id')), not(photos.private))),
-);
+/** Says in SQL whether a member's photos are withheld. */
+type OwnerCheck = (ownerId: AnyColumn) => SQL;
+
+const publicPhotoQuery = (isWithheld: OwnerCheck) =>
+  preparedQuery('find_public_photo', (db) =>
+    db
+      .select({ id: photos.id })
+      .from(photos)
+      .where(and(eq(photos.id, sql.placeholder('id')), not(photos.private), not(isWithheld(photos.ownerId)))),
+  );
 
 async function receiveUpload(ctx: Context, ownerId: string, request: FastifyRequest) {
   try {
@@ -48,25 +52,29 @@ async function sweepUnused(ctx: Context) {
   while (removed >= SWEEP_BATCH);
 }
 
-export const photoFeature: Feature = () => ({
-  routes(route) {
-    route('uploadPhoto', ({ ctx, viewer, request }) => receiveUpload(ctx, viewer.id, request), {
-      perMinute: 120,
-    });
-    route(
-      'getPhoto',
-      async ({ ctx, params, reply }) => {
-        const [photo] = await findPublic(ctx.db, {}).execute({ id: params.id });
-        void reply.header('cache-control', CACHE_FOREVER);
-        return readPhoto(ctx, found(photo).id, params.size);
-      },
-      { perMinute: 60_000 },
-    );
-  },
-  sweeps: [{ name: 'unused photos', everyMs: 10 * MINUTE, run: sweepUnused }],
-  on: {
-    async memberPurged(ctx, { memberId }) {
-      await removePhotos(ctx, eq(photos.ownerId, memberId));
+export const photoFeature =
+  (isWithheld: OwnerCheck): Feature =>
+  () => ({
+    routes(route) {
+      const findPublic = publicPhotoQuery(isWithheld);
+      route('uploadPhoto', ({ ctx, viewer, request }) => receiveUpload(ctx, viewer.id, request), {
+        perMinute: 120,
+      });
+      route(
+        'getPhoto',
+        async ({ ctx, params, reply }) => {
+          const [photo] = await findPublic(ctx.db, {}).execute({ id: params.id });
+          const bytes = await readPhoto(ctx, found(photo).id, params.size);
+          void reply.header('cache-control', CACHE_FOREVER);
+          return bytes;
+        },
+        { perMinute: 60_000 },
+      );
     },
-  },
-});
+    sweeps: [{ name: 'unused photos', everyMs: 10 * MINUTE, run: sweepUnused }],
+    on: {
+      async memberPurged(ctx, { memberId }) {
+        await removePhotos(ctx, eq(photos.ownerId, memberId));
+      },
+    },
+  });
