@@ -157,6 +157,24 @@ describe('who is shown', () => {
     expect(await namesSeenBy(viewer, { q: 'old' })).toEqual(['Old hand']);
   });
 
+  test('a filter that matches one in sixty, then none for a long stretch, pages through every match', async () => {
+    const viewer = await server.member();
+    const isMatch = '(n % 60 = 0 and n <= 3000) or n > 89990';
+    await server.sql(`insert into users (display_name, search_text, created_at)
+      select n, case when ${isMatch} then 'sparse' else 'other' end, timestamptz '2040-01-01' - n * interval '1 second'
+      from generate_series(1, 90000) n`);
+    await server.sql('analyze users');
+    const names = [];
+    let cursor;
+    do {
+      const page = await viewer.call('listPeople', { query: { q: 'sparse', cursor } });
+      names.push(...page.items.map(({ displayName }) => displayName));
+      cursor = page.nextCursor;
+    } while (cursor);
+    const expected = await server.sql(`select n::text from generate_series(1, 90000) n where ${isMatch}`);
+    expect(names).toEqual(expected.map(({ n }) => n));
+  });
+
   test('nobody is shown without a sign-in', async () => {
     expect(await server.as().attempt('listPeople')).toBeRefused(401);
     expect(await profileOf(server.as(), await server.member())).toBeRefused(401);
