@@ -165,12 +165,13 @@ test('going offline keeps the form, and the photo goes up when the connection re
 
 test('a cropper that cannot be fetched says so, and opens at the next try', async ({ app }) => {
   const { page, form } = await openSetup(app);
-  await page.route('**/CropSheet-*.js', (route) => route.abort(), { times: 1 });
+  await page.route('**/CropSheet-*.js', (route) => route.abort());
   await form.pickFile(await picture());
   await expect(
     page.getByRole('alert').filter({ hasText: "can't be framed without a connection" }),
   ).toBeVisible();
 
+  await page.unrouteAll();
   await form.pickFile(await picture());
   await expect(page.getByRole('dialog', { name: 'Position your photo' })).toBeVisible();
 });

@@ -12,6 +12,8 @@ export interface CropOptions {
   shape: 'circle' | number;
   /** The longest side of the result, in pixels. */
   maxSide?: number;
+  /** Stores the result while the sheet still covers the form, which could otherwise be saved without it. */
+  keep?: (cropped: LocalPhoto) => Promise<LocalPhoto>;
 }
 
 const STEP = 0.1;
@@ -30,25 +32,27 @@ interface CropSheetProps extends CropOptions {
   finish: (cropped: LocalPhoto | undefined) => void;
 }
 
-export function CropSheet({ photo, shape, maxSide, finish }: CropSheetProps) {
+export function CropSheet({ photo, shape, maxSide, keep, finish }: CropSheetProps) {
   const { t } = useTranslation();
   const framing = useSharedValue(CENTRED);
   const [cutting, setCutting] = useState(false);
   const aspect = shape === 'circle' ? 1 : shape;
 
-  function keep() {
+  function accept() {
     setCutting(true);
-    cut(photo, regionOf(framing.get(), photo.decoded, aspect), maxSide).then(finish, () => {
-      showToast(t('photo.pickFailed'), { tone: 'danger' });
-      finish(undefined);
-    });
+    cut(photo, regionOf(framing.get(), photo.decoded, aspect), maxSide)
+      .then(keep)
+      .then(finish, () => {
+        showToast(t('photo.pickFailed'), { tone: 'danger' });
+        finish(undefined);
+      });
   }
 
   return (
     <Sheet
       title={t('photo.crop.title')}
       onClose={() => finish(undefined)}
-      footer={<Button label={t('photo.crop.use')} busy={cutting} onPress={keep} />}
+      footer={<Button label={t('photo.crop.use')} busy={cutting} onPress={accept} />}
     >
       <CropStage photo={photo} aspect={aspect} round={shape === 'circle'} framing={framing} />
       <Row gap="xs" wrap style={styles.nudges}>

@@ -1,4 +1,4 @@
-export { cropPhoto } from './cropPhoto';
+export { cropPhoto, prepareCropper } from './cropPhoto';
 export { type LocalPhoto, scale } from './localPhoto';
 export { choosePhotos, recoverPickedPhotos } from './pickPhotos';
 export { usePhotoUpload } from './usePhotoUpload';

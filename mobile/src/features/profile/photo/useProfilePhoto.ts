@@ -5,6 +5,7 @@ import { useApiMutation } from '@/services/api';
 import {
   choosePhotos,
   cropPhoto,
+  prepareCropper,
   recoverPickedPhotos,
   usePhotoUpload,
   type LocalPhoto,
@@ -19,8 +20,8 @@ const PORTRAIT_SIDE = 640;
 
 async function frame(picked: LocalPhoto) {
   updatePhotoDraft({ picking: false, uncropped: await lasting(picked) });
-  const cropped = await cropPhoto(picked, { shape: 'circle', maxSide: PORTRAIT_SIDE });
-  updatePhotoDraft({ uncropped: undefined, ...(cropped && { unsent: await lasting(cropped) }) });
+  const cropped = await cropPhoto(picked, { shape: 'circle', maxSide: PORTRAIT_SIDE, keep: lasting });
+  updatePhotoDraft({ uncropped: undefined, ...(cropped && { unsent: cropped }) });
 }
 
 async function resume() {
@@ -77,6 +78,7 @@ export function useProfilePhoto(me: Me) {
   function choose() {
     updatePhotoDraft({ picking: true });
     google.reset();
+    prepareCropper();
     choosePhotos({
       title: t('photo.title'),
       onPicked: ([picked]) => void frame(picked),
