@@ -265,3 +265,13 @@ test('a toast shows over an open sheet, and outlives it', async ({ app }) => {
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByText('Listing paused')).toBeInViewport();
 });
+
+test('currencies are named and found in Spanish', async ({ app }) => {
+  const seller = await app.member('Vendedora');
+  const page = await seller.open('/listing/new', { locale: 'es-ES' });
+  await button(page, /EUR$/).click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('dolares estado');
+  await expect(page.getByRole('dialog').getByRole('button', { name: /^USD/ })).toContainText(
+    'dólares estadounidenses',
+  );
+});

@@ -3,6 +3,7 @@ import countryToCurrency from 'country-to-currency';
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatNumber } from '@/shared/format';
 import { Chip, Column, Icon, MenuRow, SearchField, Sheet, Text } from '@/shared/ui';
 
 const CURRENCY_OF_REGION: Record<string, string> = countryToCurrency;
@@ -15,6 +16,16 @@ export function deviceCurrency(): string {
   return currencyCode.safeParse(code).data ?? 'USD';
 }
 
+/** "euros" or "dólares estadounidenses". Hermes has no Intl.DisplayNames, so the name is cut from an amount. */
+const currencyName = (currency: string) =>
+  formatNumber(2, {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'name',
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  }).replace(/^2\s*/, '');
+
 function currenciesFor(search: string, chosen: string) {
   const wanted = fold(search);
   const likely = [...new Set([chosen, deviceCurrency(), ...COMMON])].flatMap((first) =>
@@ -22,7 +33,7 @@ function currenciesFor(search: string, chosen: string) {
   );
   if (!wanted) return likely;
   return [...new Set([...likely, ...CURRENCIES])].filter(({ code, name }) =>
-    fold(`${code} ${name}`).includes(wanted),
+    fold(`${code} ${name} ${currencyName(code)}`).includes(wanted),
   );
 }
 
@@ -53,11 +64,11 @@ export function CurrencyButton({ value, onChange }: CurrencyButtonProps) {
       <Sheet visible={search !== null} title={t('currency.title')} onClose={() => setSearch(null)}>
         <SearchField label={t('currency.search')} value={search ?? ''} onChangeText={setSearch} />
         <Column gap="xs">
-          {shown.map(({ code, name }) => (
+          {shown.map(({ code }) => (
             <MenuRow
               key={code}
               label={code}
-              hint={name}
+              hint={currencyName(code)}
               chevron={false}
               trailing={code === value && <Icon name="checkmark" tone="accent" />}
               onPress={() => choose(code)}
