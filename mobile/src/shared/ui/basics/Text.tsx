@@ -15,8 +15,13 @@ export type Tone = keyof typeof TONES;
 export type TextVariant = keyof typeof typography;
 
 const HEADINGS: TextVariant[] = ['title', 'heading', 'subheading'];
-// Large type starts large, so it need not double to stay readable.
-const MAX_HEADING_SCALE = 1.5;
+// Large type starts large, so it need not double. Each size still stays above the next.
+const MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  title: 1.5,
+  heading: 1.6,
+  subheading: 1.8,
+};
 const MAX_TEXT_SCALE = 2;
 
 export interface TextProps extends NativeTextProps {
@@ -30,13 +35,12 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone = 'default', color, align = 'left', ...props }: TextProps) {
-  const isLarge = HEADINGS.includes(variant);
-  const { heading = isLarge && 2, style, ...rest } = props;
+  const { heading = HEADINGS.includes(variant) && 2, style, ...rest } = props;
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
       aria-level={heading || undefined}
-      maxFontSizeMultiplier={isLarge || variant === 'display' ? MAX_HEADING_SCALE : MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_SCALES[variant] ?? MAX_TEXT_SCALE}
       {...rest}
       style={[variants[variant], tones[tone], alignments[align], color ? { color } : null, style]}
     />
