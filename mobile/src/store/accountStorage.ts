@@ -47,6 +47,10 @@ export async function openAccountStorage(accountId: string) {
 
 export const closeAccountStorage = () => announce(null);
 
+/** For what must be kept although its account is no longer the open one. */
+export const leaveForAccount = (accountId: string, name: string, value: string) =>
+  AsyncStorage.setItem(prefixOf(accountId) + name, value);
+
 export async function wipeAccountStorage(accountId: string) {
   const keys = await keysOf(accountId);
   await AsyncStorage.multiRemove(keys.filter((key) => key !== prefixOf(accountId) + PURCHASES));

@@ -73,3 +73,17 @@ it('keeps an unsent receipt over Sign out, for its own account only and until it
   await endSession('signOut');
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
+
+it('keeps a purchase that the store completes after the session has expired', async () => {
+  await startSession('first', member(1));
+  buy.mockImplementation(async () => {
+    await endSession('expiry');
+    return { result: 'purchased', receipt: 'late' };
+  });
+  await promoteListing('bike');
+  expect([sent(), unspent()]).toEqual([[], []]);
+
+  await startSession('again', member(1));
+  await sendPurchases();
+  expect(sent()).toEqual([['bike', 'late']]);
+});

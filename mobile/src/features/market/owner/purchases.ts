@@ -3,8 +3,9 @@ import { billing } from '@/services/billing';
 import { formatDate } from '@/shared/format';
 import { i18n } from '@/shared/translations';
 import { showToast } from '@/shared/ui';
-import { PURCHASES } from '@/store/accountStorage';
+import { leaveForAccount, PURCHASES } from '@/store/accountStorage';
 import { createAccountStore } from '@/store/accountStore';
+import { useSession } from '@/store/session';
 import { refreshLists, showSaved } from './listingCache';
 
 interface Purchase {
@@ -75,8 +76,15 @@ async function receiptFor(listingId: string): Promise<string | undefined> {
 
 /** The receipt is saved on the device before it is sent, so that no failure can lose it. */
 export async function promoteListing(listingId: string): Promise<void> {
+  const buyer = useSession.getState().me;
+  const earlier = usePurchases.getState().unspent;
   const receipt = await receiptFor(listingId);
   if (!receipt) return;
+  // The session can end while the store's own sheet is open.
+  if (buyer && buyer.id !== useSession.getState().me?.id) {
+    const state = { unspent: [...earlier, { receipt, listingId }] };
+    return leaveForAccount(buyer.id, PURCHASES, JSON.stringify({ state }));
+  }
   keep({ receipt, listingId });
   await send({ receipt, listingId });
 }
