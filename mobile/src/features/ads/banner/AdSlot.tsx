@@ -23,17 +23,12 @@ interface AdSlotProps {
   slot: number;
 }
 
-/** Apart from the banner, which need not be drawn again whenever it enters or leaves the screen. */
-function ViewCounter({ feed, slot, token, loaded }: AdSlotProps & { token: string; loaded: boolean }) {
-  useViewRule(feed, slot, token, loaded);
-  return null;
-}
-
 function LiveBanner({ feed, slot, ad }: AdSlotProps & { ad: ReadyAd }) {
   const { t } = useTranslation('ads');
   const [loaded, setLoaded] = useState(false);
   const openedAt = useRef(0);
   const height = useCaptionHeight();
+  useViewRule(feed, slot, ad.token, loaded);
 
   function open() {
     if (Math.abs(Date.now() - openedAt.current) < DOUBLE_TAP_MS) return;
@@ -46,7 +41,6 @@ function LiveBanner({ feed, slot, ad }: AdSlotProps & { ad: ReadyAd }) {
   const spoken = { advertiser: isolate(ad.advertiser), text: isolate(ad.text), altText: isolate(ad.altText) };
   return (
     <View>
-      <ViewCounter feed={feed} slot={slot} token={ad.token} loaded={loaded} />
       <Tappable role="link" aria-label={t('spoken', spoken)} onPress={open} style={styles.link}>
         <AdBanner ad={ad} onLoad={() => setLoaded(true)} onError={() => feed.withdraw(ad.token)} />
       </Tappable>
