@@ -2,12 +2,6 @@ import { create, type StateCreator } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { type AccountStorage, followAccountStorage } from './accountStorage';
 
-interface Options<State> {
-  /** Raise it when the saved shape changes: what older versions saved is then dropped. */
-  version?: number;
-  partialize?: (state: State) => Partial<State>;
-}
-
 /**
  * A zustand store that is saved for the signed-in account alone. It outlives a restart and an expired
  * session, is wiped by Sign out, and already holds its saved state when a screen first renders.
@@ -15,21 +9,18 @@ interface Options<State> {
 export function createAccountStore<State extends object>(
   name: string,
   initial: StateCreator<State, [['zustand/persist', unknown]]>,
-  options: Options<State> = {},
 ) {
   let storage: AccountStorage | null = null;
 
   const store = create<State>()(
-    persist<State, [], [], Partial<State>>(initial, {
+    persist(initial, {
       name,
       skipHydration: true,
-      migrate: () => ({}),
       storage: createJSONStorage(() => ({
         getItem: (key) => storage?.getItem(key) ?? null,
         setItem: (key, value) => storage?.setItem(key, value),
         removeItem: (key) => storage?.removeItem(key),
       })),
-      ...options,
     }),
   );
 
