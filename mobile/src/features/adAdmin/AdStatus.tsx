@@ -2,7 +2,7 @@ import type { AdminAd, AdStatus as Status } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { formatDateTime } from '@/shared/format';
 import type { Tint } from '@/shared/tokens';
-import { Badge, Column, ProgressBar, Row, Text } from '@/shared/ui';
+import { Badge, Column, Row, Text } from '@/shared/ui';
 import { hoursText, weekdayText, zoneText } from './words';
 
 const TONES = {
@@ -52,24 +52,6 @@ export function AdStatus({ ad }: { ad: AdminAd }) {
       </Row>
       <Text variant="small" tone="secondary">
         {reason}
-      </Text>
-    </Column>
-  );
-}
-
-export function AdProgress({ ad }: { ad: AdminAd }) {
-  const { t } = useTranslation('adAdmin');
-  const { totalViews, totalCap, viewsToday, dailyCap } = ad;
-  const total = totalCap
-    ? t('progress.ofCap', { views: totalViews, count: totalCap })
-    : t('views', { count: totalViews });
-  const today = t(dailyCap ? 'progress.todayOfCap' : 'progress.today', { views: viewsToday, cap: dailyCap });
-  return (
-    <Column gap="xs">
-      <Text variant="label">{total}</Text>
-      {totalCap !== null && <ProgressBar value={totalViews / totalCap} label={total} />}
-      <Text variant="small" tone="secondary">
-        {today} · {t('clicks', { count: ad.totalClicks })}
       </Text>
     </Column>
   );

@@ -1,26 +1,10 @@
-import {
-  AD_NEXT_STATES,
-  isolate,
-  type AdminAd,
-  type AdState,
-  type EndpointName,
-} from '@marketplace/contract';
+import { AD_NEXT_STATES, isolate, type AdminAd, type AdState } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { invalidate, queryClient, queryKey, toastError, useApiMutation } from '@/services/api';
+import { invalidate, toastError, useApiMutation } from '@/services/api';
 import { confirm, showToast, type MenuAction } from '@/shared/ui';
-
-export const AD_ANSWERS: EndpointName[] = [
-  'listAdminAds',
-  'getAdminAd',
-  'listAdvertisers',
-  'listReportedAds',
-  'getAdReport',
-  'getAdvertiserReport',
-];
-
-export const rememberAd = (ad: AdminAd) =>
-  queryClient.setQueryData(queryKey('getAdminAd', { params: { id: ad.id } }), ad);
+import { AD_ANSWERS, rememberAd } from './adCache';
+import { openAd } from './links';
 
 /** What can be done to an ad in its present state. An action that does not apply is `false`. */
 export function useAdActions(ad: AdminAd) {
@@ -42,7 +26,7 @@ export function useAdActions(ad: AdminAd) {
     onSuccess(draft) {
       rememberAd(draft);
       showToast(t('done.duplicated'));
-      router.push(`/admin/ads/${draft.id}`);
+      openAd(draft.id);
     },
   });
 
@@ -81,6 +65,3 @@ export function useAdActions(ad: AdminAd) {
     },
   } satisfies Record<string, MenuAction | false>;
 }
-
-export const openAdvertiser = (name: string) =>
-  router.push({ pathname: '/admin/advertiser', params: { name } });

@@ -4,24 +4,20 @@ import { useApiMutation } from '@/services/api';
 import { formatDate } from '@/shared/format';
 import { Badge, Card, confirm, IconButton, Row, showMenu, SwitchRow } from '@/shared/ui';
 import { adjustPointsOf } from './adjustPoints';
+import { confirmSanction } from './confirmSanction';
 import { MemberHeading } from './MemberHeading';
 
 export function ManagedMemberCard({ member }: { member: ManagedMember }) {
   const { t } = useTranslation(['admin', 'common']);
   const params = { id: member.id };
   const name = isolate(member.displayName);
+  const joined = t('members.joined', { date: formatDate(member.createdAt) });
   const standing = useApiMutation('updateMemberStanding', { invalidates: ['listManagedMembers', 'getMe'] });
   const deletion = useApiMutation('requestDeletionFor', { invalidates: ['listManagedMembers'] });
   const change = (body: MemberStanding) => standing.mutate({ params, body });
 
   async function suspend() {
-    const agreed = await confirm({
-      title: t('reports.confirm.suspendMember.title', { name }),
-      message: t('reports.confirm.suspendMember.message'),
-      confirmLabel: t('reports.suspendMember'),
-      destructive: true,
-    });
-    if (agreed) change({ suspended: true });
+    if (await confirmSanction('suspendMember', member)) change({ suspended: true });
   }
 
   async function requestDeletion() {
@@ -68,9 +64,7 @@ export function ManagedMemberCard({ member }: { member: ManagedMember }) {
     <Card role="group" aria-label={member.displayName}>
       <MemberHeading
         member={member}
-        detail={[isolate(member.city), t('members.joined', { date: formatDate(member.createdAt) })]
-          .slice(member.city ? 0 : 1)
-          .join(' · ')}
+        detail={member.city ? `${isolate(member.city)} · ${joined}` : joined}
         trailing={
           <IconButton icon="ellipsis-horizontal" label={t('members.actions', { name })} onPress={openMenu} />
         }

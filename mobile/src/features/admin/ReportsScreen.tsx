@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiMutation, useApiPages } from '@/services/api';
 import { formatRelative } from '@/shared/format';
-import { Badge, Button, Card, confirm, EmptyState, PagedList, Row, Screen, Text } from '@/shared/ui';
+import { Badge, Button, Card, EmptyState, PagedList, Row, Screen, Text } from '@/shared/ui';
+import { confirmSanction } from './confirmSanction';
 import { MemberHeading } from './MemberHeading';
 
 function ReportCard({ report }: { report: OpenReport }) {
@@ -19,14 +20,7 @@ function ReportCard({ report }: { report: OpenReport }) {
     : ['dismiss', 'suspendMember'];
 
   async function decide(outcome: ReportOutcome) {
-    const agreed =
-      outcome === 'dismiss' ||
-      (await confirm({
-        title: t(`confirm.${outcome}.title`, { name: isolate(subject.displayName) }),
-        message: t(`confirm.${outcome}.message`),
-        confirmLabel: t(outcome),
-        destructive: true,
-      }));
+    const agreed = outcome === 'dismiss' || (await confirmSanction(outcome, subject));
     if (agreed) resolve.mutate({ params: { id }, body: { outcome } });
   }
 

@@ -6,10 +6,12 @@ import { AdBanner } from '@/features/ads';
 import { invalidate, useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
 import { Button, Card, Column, IconButton, QueryFallback, Row, Screen, showMenu } from '@/shared/ui';
-import { AdProgress, AdStatus } from '../AdStatus';
+import { AdProgress } from '../AdProgress';
+import { AdStatus } from '../AdStatus';
 import { SIDE_WIDTH, useIsDesk } from '../desk';
+import { openAdvertiser } from '../links';
 import { Report } from '../report/Report';
-import { openAdvertiser, useAdActions } from '../useAdActions';
+import { useAdActions } from '../useAdActions';
 import { AdSettings } from './AdSettings';
 
 function LoadedAd({ ad }: { ad: AdminAd }) {

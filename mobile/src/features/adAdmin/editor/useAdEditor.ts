@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { call, invalidate, toApiError } from '@/services/api';
 import { usePhotoUpload, type LocalPhoto } from '@/shared/photos';
 import { haptic, showRefusal, showToast, useContractForm, useUnsavedGuard } from '@/shared/ui';
-import { AD_ANSWERS, rememberAd } from '../useAdActions';
+import { AD_ANSWERS, rememberAd } from '../adCache';
 import { adFormSchema, blankValues, valuesOf, type AdBody } from './adForm';
 import { explainMerge } from './explainMerge';
 import { changesTo, mergeEdits } from './merge';
@@ -60,12 +60,7 @@ export function useAdEditor(loaded: AdminAd | undefined) {
     void form.handleSubmit((body) => send(body, state).catch((error: unknown) => showRefusal(form, error)))();
   }
 
-  return {
-    form,
-    save,
-
-    picture: { picked, setPicked, upload },
-  };
+  return { form, save, picture: { picked, setPicked, upload } };
 }
 
 export type AdPicture = ReturnType<typeof useAdEditor>['picture'];

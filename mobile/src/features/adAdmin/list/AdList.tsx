@@ -1,5 +1,4 @@
 import type { AdState } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { useApiPages } from '@/services/api';
 import { space } from '@/shared/tokens';
 import { Chip, ChipRow, EmptyState, PagedList, SearchField, useDebounced } from '@/shared/ui';
 import { useIsDesk } from '../desk';
+import { openNewAd } from '../links';
 import { AdRow } from './AdRow';
 
 const FILTERS = [undefined, 'live', 'paused', 'draft', 'archived'] as const;
@@ -52,7 +52,7 @@ export function AdList() {
               icon="megaphone-outline"
               title={t('list.empty')}
               hint={t('list.emptyHint')}
-              action={{ label: t('list.first'), onPress: () => router.push('/admin/ads/new') }}
+              action={{ label: t('list.first'), onPress: openNewAd }}
             />
           )
         }

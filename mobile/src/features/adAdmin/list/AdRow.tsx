@@ -1,11 +1,12 @@
 import { AD_IMAGE_ASPECT, isolate, type AdminAd } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, space } from '@/shared/tokens';
 import { Card, IconButton, Picture, Row, showMenu, Tappable, Text } from '@/shared/ui';
-import { AdProgress, AdStatus } from '../AdStatus';
+import { AdProgress } from '../AdProgress';
+import { AdStatus } from '../AdStatus';
 import { useIsDesk } from '../desk';
+import { openAd } from '../links';
 import { useAdActions } from '../useAdActions';
 
 export function AdRow({ ad }: { ad: AdminAd }) {
@@ -14,11 +15,7 @@ export function AdRow({ ad }: { ad: AdminAd }) {
   const actions = useAdActions(ad);
   return (
     <Card flush>
-      <Tappable
-        role="link"
-        onPress={() => router.push(`/admin/ads/${ad.id}`)}
-        style={[styles.body, desk && styles.line]}
-      >
+      <Tappable role="link" onPress={() => openAd(ad.id)} style={[styles.body, desk && styles.line]}>
         <Row gap="md" style={desk ? styles.subject : styles.clearOfMenu}>
           <Picture uri={ad.imageUrl} style={[styles.picture, desk && styles.widePicture]} />
           <View style={styles.part}>

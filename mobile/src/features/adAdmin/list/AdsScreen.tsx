@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useApiPages } from '@/services/api';
 import { space } from '@/shared/tokens';
 import { Button, Screen, SegmentedControl } from '@/shared/ui';
+import { openNewAd } from '../links';
 import { AdList } from './AdList';
 import { AdvertiserList } from './AdvertiserList';
 import { ReportedList } from './ReportedList';
@@ -20,13 +20,7 @@ export function AdsScreen() {
       wide
       title={t('title')}
       actions={
-        <Button
-          size="small"
-          icon="add"
-          label={t('list.new')}
-          onPress={() => router.push('/admin/ads/new')}
-          style={styles.new}
-        />
+        <Button size="small" icon="add" label={t('list.new')} onPress={openNewAd} style={styles.new} />
       }
     >
       <View style={styles.tabs}>

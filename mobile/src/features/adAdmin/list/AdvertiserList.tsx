@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useApiPages } from '@/services/api';
 import { space } from '@/shared/tokens';
 import { EmptyState, MenuRow, PagedList, RowGroup, SearchField, useDebounced } from '@/shared/ui';
-import { openAdvertiser } from '../useAdActions';
+import { openAdvertiser } from '../links';
 
 export function AdvertiserList() {
   const { t } = useTranslation('adAdmin');

@@ -1,5 +1,4 @@
 import { isolate, type ReportedAd } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AdBanner } from '@/features/ads';
@@ -7,9 +6,10 @@ import { useApiMutation, type useApiPages } from '@/services/api';
 import { formatNumber, formatRelative } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import { Button, Card, Column, EmptyState, PagedList, Row, showToast, Text } from '@/shared/ui';
+import { AD_ANSWERS } from '../adCache';
 import { AdStatus } from '../AdStatus';
 import { SIDE_WIDTH, useIsDesk } from '../desk';
-import { AD_ANSWERS } from '../useAdActions';
+import { openAd } from '../links';
 
 function ReportedCard({ ad, reasons, firstReportedAt }: ReportedAd) {
   const { t } = useTranslation(['adAdmin', 'ads']);
@@ -47,11 +47,7 @@ function ReportedCard({ ad, reasons, firstReportedAt }: ReportedAd) {
         <Row wrap>
           {ad.state === 'live' && <Button icon="pause" label={t('reported.pause')} {...decide(true)} />}
           <Button variant="secondary" label={t('reported.dismiss')} {...decide(false)} />
-          <Button
-            variant="link"
-            label={t('reported.open')}
-            onPress={() => router.push(`/admin/ads/${ad.id}`)}
-          />
+          <Button variant="link" label={t('reported.open')} onPress={() => openAd(ad.id)} />
         </Row>
       </Column>
     </Card>

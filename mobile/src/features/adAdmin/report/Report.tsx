@@ -1,9 +1,9 @@
 import { AD_FIGURES, type AdRange, type AdReport } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, QueryView, Row, Section, StatTile, Text } from '@/shared/ui';
+import { openAd } from '../links';
 import { dayText, figureText, zoneText } from '../words';
 import { DailyChart } from './DailyChart';
 import { FigureTable } from './FigureTable';
@@ -47,7 +47,7 @@ function Figures({ report, byAd }: { report: AdReport; byAd: boolean }) {
           describe={({ id, text }) => ({
             key: id,
             label: text,
-            onPress: () => router.push(`/admin/ads/${id}`),
+            onPress: () => openAd(id),
           })}
           totals={totals}
         />

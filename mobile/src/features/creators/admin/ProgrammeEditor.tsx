@@ -1,9 +1,7 @@
-import { PROGRAMME_LIMITS, PROGRAMME_STATUSES, programmeInput, type Programme } from '@marketplace/contract';
-import { addMonths } from 'date-fns/addMonths';
+import { PROGRAMME_LIMITS, PROGRAMME_STATUSES, type Programme } from '@marketplace/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { invalidate, useApiMutation, useApiQuery } from '@/services/api';
 import {
   Button,
@@ -11,44 +9,19 @@ import {
   DateTimeField,
   FormError,
   FormField,
-  fromWallClock,
   goBack,
   QueryFallback,
   Screen,
   showRefusal,
   showToast,
-  toWallClock,
   useContractForm,
   useUnsavedGuard,
 } from '@/shared/ui';
-
-const moment = z
-  .string()
-  .min(1)
-  .pipe(z.iso.datetime({ local: true }))
-  .transform((clock) => fromWallClock(clock).toISOString());
-
-const programmeForm = z
-  .object({ ...programmeInput.shape, startsAt: moment, endsAt: moment })
-  .pipe(programmeInput)
-  .transform((input) => ({
-    ...input,
-    startsAt: input.startsAt.toISOString(),
-    endsAt: input.endsAt.toISOString(),
-  }));
+import { programmeForm, valuesOf } from './programmeForm';
 
 function ProgrammeEditor({ programme }: { programme?: Programme }) {
   const { t } = useTranslation(['creators', 'common']);
-  const form = useContractForm(programmeForm, {
-    defaultValues: {
-      title: programme?.title ?? '',
-      description: programme?.description ?? '',
-      rules: programme?.rules ?? '',
-      startsAt: toWallClock(programme?.startsAt ?? new Date()),
-      endsAt: toWallClock(programme?.endsAt ?? addMonths(new Date(), 1)),
-      status: programme?.status ?? 'draft',
-    },
-  });
+  const form = useContractForm(programmeForm, { defaultValues: valuesOf(programme) });
   const allowLeaving = useUnsavedGuard(form.formState.isDirty);
   const outcome = {
     onError: (error: unknown) => showRefusal(form, error),

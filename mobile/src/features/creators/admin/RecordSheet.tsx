@@ -1,15 +1,7 @@
-import {
-  CREATOR_METRICS,
-  creatorRecordInput,
-  issue,
-  parseCount,
-  problems,
-  type ProgrammeParticipant,
-} from '@marketplace/contract';
+import { CREATOR_METRICS, type ProgrammeParticipant } from '@marketplace/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { CurrencyButton, deviceCurrency } from '@/features/market';
+import { CurrencyButton } from '@/features/market';
 import { useApiMutation } from '@/services/api';
 import {
   Button,
@@ -17,32 +9,12 @@ import {
   FormError,
   FormField,
   MoneyField,
-  readMoney,
   Sheet,
   showRefusal,
   showToast,
-  typedMoney,
   useContractForm,
 } from '@/shared/ui';
-
-const count = z.string().transform((typed, context) => {
-  const value = typed.trim() === '' ? 0 : parseCount(typed);
-  if (value === undefined) context.addIssue(issue(problems.wholeNumber));
-  return value ?? z.NEVER;
-});
-
-const recordForm = z
-  .object({
-    metrics: z.object({ views: count, sales: count, referrals: count }),
-    earnings: z.string(),
-    currency: z.string(),
-  })
-  .transform((values, context) => {
-    const { amount, problem } = readMoney(values.earnings.trim() || '0', values.currency);
-    if (problem) context.addIssue(issue(problem, ['earnings']));
-    return { ...values, earnings: amount ?? 0 };
-  })
-  .pipe(creatorRecordInput);
+import { recordForm, valuesOf } from './recordForm';
 
 interface RecordSheetProps {
   programmeId: string;
@@ -52,15 +24,7 @@ interface RecordSheetProps {
 
 export function RecordSheet({ programmeId, participant: { member, record }, onClose }: RecordSheetProps) {
   const { t } = useTranslation(['creators', 'common']);
-  const form = useContractForm(recordForm, {
-    defaultValues: {
-      metrics: Object.fromEntries(
-        CREATOR_METRICS.map((metric) => [metric, String(record?.metrics[metric] ?? '')]),
-      ),
-      earnings: record ? typedMoney(record.earnings, record.currency) : '',
-      currency: record?.currency ?? deviceCurrency(),
-    },
-  });
+  const form = useContractForm(recordForm, { defaultValues: valuesOf(record) });
   const { isDirty } = form.formState;
   const earnings = useController({ control: form.control, name: 'earnings' });
   const currency = useController({ control: form.control, name: 'currency' }).field;
