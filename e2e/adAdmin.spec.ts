@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, expectAccessible, picture, screenshot, test, type Member } from './support';
 
 const DESK = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
+const SMALL_PHONE = { width: 320, height: 568 };
 const DAY_MS = 86_400_000;
 
 async function createAd(admin: Member, advertiser: string, more = {}) {
@@ -220,6 +221,21 @@ test('a report for one ad and one week has a CSV that equals the screen', async 
   expect(lines[0]).toMatch(/^\ufeffAdvertiser,/);
   expect(lines[1]).toMatch(/^'=1\+1 Café,/);
   expect(csv).not.toMatch(/Wilhelmina|Bartholomew/);
+
+  await page.setViewportSize(SMALL_PHONE);
+  const totals = rows.nth(1).getByRole('cell');
+  for (const [columns, figures] of [
+    ['Results', ['34', '6', '17.65%']],
+    ['Delivery', ['48', '2']],
+    ['Feedback', ['0', '0']],
+  ] as const) {
+    await page.getByRole('radio', { name: columns }).click();
+    await expect(totals).toHaveText(figures);
+    await rows.nth(1).scrollIntoViewIfNeeded();
+    await expect(totals.last()).toBeInViewport({ ratio: 1 });
+  }
+  await expectAccessible(page);
+  await page.setViewportSize(DESK.viewport);
 
   const { to } = await admin.api('getAdReport', { params: { id: ad.id }, query: {} });
   await page.getByRole('radio', { name: 'Dates' }).click();

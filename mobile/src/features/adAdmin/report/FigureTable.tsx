@@ -1,55 +1,22 @@
 import { AD_FIGURES, type AdFigures } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, sizes, space } from '@/shared/tokens';
-import { Button, Card, Tappable, Text } from '@/shared/ui';
-import { figureText } from '../words';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space } from '@/shared/tokens';
+import { Button, Card, Column, SegmentedControl, Text } from '@/shared/ui';
+import { FigureRow, HeadingRow, type RowName } from './FigureRow';
 
 const FIRST_ROWS = 14;
 const MORE_ROWS = 90;
-const TABLE_WIDTH = 680;
+const WIDTH_FOR_ALL_COLUMNS = 680;
 
-interface RowName {
-  label: string;
-  onPress?: () => void;
-}
-
-function FigureRow({ label, onPress, figures, strong }: RowName & { figures: AdFigures; strong?: boolean }) {
-  const { t } = useTranslation('adAdmin');
-  const variant = strong ? 'label' : 'small';
-  const name = (
-    <Text variant={onPress ? 'label' : variant} tone={onPress ? 'accent' : 'default'} numberOfLines={2}>
-      {label}
-    </Text>
-  );
-  return (
-    <View role="row" style={[styles.row, strong && styles.shaded]}>
-      <View role="rowheader" style={styles.name}>
-        {onPress ? (
-          <Tappable role="link" onPress={onPress} style={styles.link}>
-            {name}
-          </Tappable>
-        ) : (
-          name
-        )}
-      </View>
-      {AD_FIGURES.map((figure) => (
-        // A phone's screen reader does not link a cell to its column.
-        <Text
-          key={figure}
-          role="cell"
-          accessibilityHint={t(`figures.${figure}`)}
-          variant={variant}
-          align="right"
-          style={styles.cell}
-        >
-          {figureText(figure, figures[figure])}
-        </Text>
-      ))}
-    </View>
-  );
-}
+/** A narrower table shows one of these at a time, so that each row keeps its name in view. */
+const COLUMN_SETS = {
+  results: ['views', 'clicks', 'clickRate'],
+  delivery: ['served', 'reach'],
+  feedback: ['hides', 'reports'],
+} as const;
+const SET_NAMES = ['results', 'delivery', 'feedback'] as const;
 
 interface FigureTableProps<Row> {
   title: string;
@@ -68,39 +35,36 @@ export function FigureTable<Row extends AdFigures>({
   totals,
 }: FigureTableProps<Row>) {
   const { t } = useTranslation('adAdmin');
+  const screen = useWindowDimensions();
+  const [width, setWidth] = useState(screen.width);
   const [shown, setShown] = useState(FIRST_ROWS);
-  const width = TABLE_WIDTH * useWindowDimensions().fontScale;
+  const [set, setSet] = useState<keyof typeof COLUMN_SETS>('results');
+  const fitsAll = width >= WIDTH_FOR_ALL_COLUMNS * screen.fontScale;
+  const columns = fitsAll ? AD_FIGURES : COLUMN_SETS[set];
+
   return (
-    <Card flush>
-      <Text variant="strong" heading={3} style={styles.title}>
-        {title}
-      </Text>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.grow}>
-        <View role="table" aria-label={title} style={[styles.grow, { width }]}>
-          <View role="row" style={styles.row}>
-            <Text role="columnheader" variant="captionStrong" tone="secondary" style={styles.name}>
-              {heading}
-            </Text>
-            {AD_FIGURES.map((name) => (
-              <Text
-                key={name}
-                role="columnheader"
-                variant="captionStrong"
-                tone="secondary"
-                align="right"
-                style={styles.cell}
-              >
-                {t(`figures.${name}`)}
-              </Text>
-            ))}
-          </View>
-          <FigureRow strong label={t('report.total')} figures={totals} />
-          {rows.slice(0, shown).map((row) => {
-            const { key, ...name } = describe(row);
-            return <FigureRow key={key} {...name} figures={row} />;
-          })}
-        </View>
-      </ScrollView>
+    <Card flush onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
+      <Column style={styles.top}>
+        <Text variant="strong" heading={3}>
+          {title}
+        </Text>
+        {!fitsAll && (
+          <SegmentedControl
+            label={t('columns.choose', { table: title })}
+            value={set}
+            onChange={setSet}
+            options={SET_NAMES.map((value) => ({ value, label: t(`columns.${value}`) }))}
+          />
+        )}
+      </Column>
+      <View role="table" aria-label={title}>
+        <HeadingRow label={heading} columns={columns} />
+        <FigureRow strong label={t('report.total')} columns={columns} figures={totals} />
+        {rows.slice(0, shown).map((row) => {
+          const { key, ...name } = describe(row);
+          return <FigureRow key={key} {...name} columns={columns} figures={row} />;
+        })}
+      </View>
       {rows.length > shown && (
         <Button
           variant="link"
@@ -112,19 +76,4 @@ export function FigureTable<Row extends AdFigures>({
   );
 }
 
-const styles = StyleSheet.create({
-  title: { padding: space.lg, paddingBottom: space.xs },
-  grow: { flexGrow: 1 },
-  row: {
-    minHeight: 36,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.lg,
-    borderBottomWidth: sizes.border,
-    borderColor: colors.border,
-  },
-  shaded: { backgroundColor: colors.canvas },
-  name: { flex: 1.6 },
-  link: { minHeight: sizes.touch, justifyContent: 'center' },
-  cell: { flex: 1, fontVariant: ['tabular-nums'] },
-});
+const styles = StyleSheet.create({ top: { padding: space.lg, paddingBottom: space.xs } });

@@ -225,6 +225,7 @@ export const adAdmin = {
     more: 'Show {{count}} more',
     reachNote: 'Total reach counts each member once, so it can be lower than the sum of the rows.',
   },
+  columns: { choose: '{{table}}: columns', results: 'Results', delivery: 'Delivery', feedback: 'Feedback' },
   figures: {
     served: 'Served',
     views: 'Views',

@@ -232,6 +232,7 @@ export const adAdmin: typeof english = {
     reachNote:
       'El alcance total cuenta una vez a cada miembro, así que puede ser menor que la suma de las filas.',
   },
+  columns: { choose: '{{table}}: columnas', results: 'Resultados', delivery: 'Entrega', feedback: 'Rechazo' },
   figures: {
     served: 'Servidos',
     views: 'Vistas',

@@ -1,0 +1,86 @@
+import type { AdFigure, AdFigures } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, space } from '@/shared/tokens';
+import { Tappable, Text } from '@/shared/ui';
+import { figureText } from '../words';
+
+export interface RowName {
+  label: string;
+  onPress?: () => void;
+}
+
+interface FigureRowProps extends RowName {
+  columns: readonly AdFigure[];
+  figures: AdFigures;
+  strong?: boolean;
+}
+
+export function HeadingRow({ label, columns }: Pick<FigureRowProps, 'label' | 'columns'>) {
+  const { t } = useTranslation('adAdmin');
+  const heading = { role: 'columnheader', variant: 'captionStrong', tone: 'secondary' } as const;
+  return (
+    <View role="row" style={styles.row}>
+      <Text {...heading} style={styles.name}>
+        {label}
+      </Text>
+      {columns.map((figure) => (
+        <Text key={figure} {...heading} align="right" style={styles.cell}>
+          {t(`figures.${figure}`)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export function FigureRow({ label, onPress, columns, figures, strong }: FigureRowProps) {
+  const { t } = useTranslation('adAdmin');
+  const variant = strong ? 'label' : 'small';
+  const name = (
+    <Text variant={onPress ? 'label' : variant} tone={onPress ? 'accent' : 'default'} numberOfLines={3}>
+      {label}
+    </Text>
+  );
+  return (
+    <View role="row" style={[styles.row, strong && styles.shaded]}>
+      <View role="rowheader" style={styles.name}>
+        {onPress ? (
+          <Tappable role="link" onPress={onPress} style={styles.link}>
+            {name}
+          </Tappable>
+        ) : (
+          name
+        )}
+      </View>
+      {columns.map((figure) => (
+        // A phone's screen reader does not link a cell to its column.
+        <Text
+          key={figure}
+          role="cell"
+          accessibilityHint={t(`figures.${figure}`)}
+          variant={variant}
+          align="right"
+          style={styles.cell}
+        >
+          {figureText(figure, figures[figure])}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderBottomWidth: sizes.border,
+    borderColor: colors.border,
+  },
+  shaded: { backgroundColor: colors.canvas },
+  name: { flex: 1.4 },
+  link: { minHeight: sizes.touch, justifyContent: 'center' },
+  cell: { flex: 1, fontVariant: ['tabular-nums'] },
+});
