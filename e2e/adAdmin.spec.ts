@@ -51,7 +51,7 @@ test('an admin builds a targeted campaign at a desk', async ({ app }) => {
   await press(page, 'Publish');
   await expect(page.getByText("javascript: links aren't allowed")).toBeVisible();
   await expect(
-    page.getByText('Check these fields: Picture description, Link, Picture, Even pacing.'),
+    page.getByText('Check these fields: Picture, Picture description, Link, Even pacing.'),
   ).toBeVisible();
   await field(page, 'Web address').fill('http://example.com');
   await expect(page.getByText("http: links aren't encrypted")).toBeVisible();
@@ -128,7 +128,8 @@ test('the list says why ads are not running, and pauses, duplicates and archives
 
   const page = await admin.open('/admin/ads');
   const row = (name: string) => page.getByRole('link', { name: new RegExp(name) });
-  await expect(row('Harbour Cycles')).toContainText('0 of 5,000 views');
+  await expect(row('Harbour Cycles')).toContainText('0 of 5,000 views · 0 clicks');
+  await expect(row('Harbour Cycles')).toContainText('Today: 0 of 200 views');
   await expect(row('Winter Fair')).toContainText('Ended Jan 2, 2026');
   await expect(row('Quiet Books')).toContainText('Not published yet');
   await check(page, 'ads');
@@ -137,6 +138,7 @@ test('the list says why ads are not running, and pauses, duplicates and archives
   await press(page, /Pause/);
   await expect(row('Harbour Cycles')).toContainText('An admin paused it');
   await row('Harbour Cycles').click();
+  await expect(page.getByText('Nothing was served in this period')).toBeVisible();
   await press(page, /Resume/);
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
 

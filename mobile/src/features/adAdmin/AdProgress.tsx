@@ -5,16 +5,17 @@ import { Column, ProgressBar, Text } from '@/shared/ui';
 export function AdProgress({ ad }: { ad: AdminAd }) {
   const { t } = useTranslation('adAdmin');
   const { totalViews, totalCap, viewsToday, dailyCap } = ad;
-  const total = totalCap
-    ? t('progress.ofCap', { views: totalViews, count: totalCap })
-    : t('views', { count: totalViews });
-  const today = t(dailyCap ? 'progress.todayOfCap' : 'progress.today', { views: viewsToday, cap: dailyCap });
+  const viewsText = (views: number, cap: number | null) =>
+    cap ? t('progress.ofCap', { views, count: cap }) : t('views', { count: views });
+  const total = viewsText(totalViews, totalCap);
   return (
     <Column gap="xs">
-      <Text variant="label">{total}</Text>
+      <Text variant="label">
+        {total} · {t('clicks', { count: ad.totalClicks })}
+      </Text>
       {totalCap !== null && <ProgressBar value={totalViews / totalCap} label={total} />}
       <Text variant="small" tone="secondary">
-        {today} · {t('clicks', { count: ad.totalClicks })}
+        {t('progress.today', { views: viewsText(viewsToday, dailyCap) })}
       </Text>
     </Column>
   );

@@ -22,7 +22,7 @@ function AdEditor({ ad }: { ad?: AdminAd }) {
   const { form, save, picture } = useAdEditor(ad);
   const busy = form.formState.isSubmitting;
   const banner = <LiveBanner form={form} picture={picture} />;
-  const buttonStyle = desk ? styles.deskButton : styles.grow;
+  const buttonStyle = desk ? styles.deskButton : styles.phoneButton;
 
   const fields = (
     <>
@@ -109,5 +109,6 @@ const styles = StyleSheet.create({
   side: { flexGrow: 0, width: SIDE_WIDTH + 2 * space.lg },
   pane: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
   buttons: { justifyContent: 'flex-end' },
+  phoneButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md },
   deskButton: { minWidth: 176 },
 });

@@ -1,14 +1,20 @@
-import { adFields } from '@marketplace/contract';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/shared/ui';
-import type { AdForm } from './adForm';
+import type { AdBody, AdForm } from './adForm';
 
-/** Names the refused fields beside the Save button, since they may have scrolled out of sight. */
+const FIELDS_BY_GROUP: (keyof AdBody)[][] = [
+  ['photoId', 'advertiser', 'text', 'altText', 'link'],
+  ['timeZone', 'startsAt', 'endsAt', 'weekdays', 'fromMinute', 'toMinute'],
+  ['totalCap', 'dailyCap', 'memberDailyCap', 'weight', 'paced'],
+  ['cityId', 'radiusKm', 'interests', 'categories', 'listingTypes'],
+];
+
+/** Names the refused fields in the form's order beside the Save button, since they may have scrolled out of sight. */
 export function FaultSummary({ form }: { form: AdForm }) {
   const { t } = useTranslation('adAdmin');
   const { errors, submitCount } = useFormState({ control: form.control });
-  const names = adFields.keyof().options.flatMap((field) => (errors[field] ? t(`fields.${field}`) : []));
+  const names = FIELDS_BY_GROUP.flat().flatMap((field) => (errors[field] ? t(`fields.${field}`) : []));
   if (submitCount === 0 || names.length === 0) return null;
   return <Notice tone="danger" message={t('editor.check', { fields: names.join(', ') })} />;
 }

@@ -19,7 +19,7 @@ export function AdRow({ ad }: { ad: AdminAd }) {
         <Row gap="md" style={desk ? styles.subject : styles.clearOfMenu}>
           <Picture uri={ad.imageUrl} style={[styles.picture, desk && styles.widePicture]} />
           <View style={styles.part}>
-            <Text variant="strong" numberOfLines={1}>
+            <Text variant="strong" numberOfLines={2}>
               {ad.advertiser}
             </Text>
             <Text variant="small" tone="secondary" numberOfLines={2}>

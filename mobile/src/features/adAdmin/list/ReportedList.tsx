@@ -20,6 +20,7 @@ function ReportedCard({ ad, reasons, firstReportedAt }: ReportedAd) {
   });
   const decide = (pause: boolean) => ({
     size: 'small' as const,
+    style: !desk && styles.fill,
     busy: settle.isPending && settle.variables.body.pause === pause,
     onPress: () => settle.mutate({ params: { id: ad.id }, body: { pause } }),
   });
@@ -47,7 +48,12 @@ function ReportedCard({ ad, reasons, firstReportedAt }: ReportedAd) {
         <Row wrap>
           {ad.state === 'live' && <Button icon="pause" label={t('reported.pause')} {...decide(true)} />}
           <Button variant="secondary" label={t('reported.dismiss')} {...decide(false)} />
-          <Button variant="link" label={t('reported.open')} onPress={() => openAd(ad.id)} />
+          <Button
+            variant="link"
+            label={t('reported.open')}
+            onPress={() => openAd(ad.id)}
+            style={!desk && styles.fill}
+          />
         </Row>
       </Column>
     </Card>
@@ -77,4 +83,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.xl },
   side: { width: SIDE_WIDTH },
   grow: { flex: 1 },
+  fill: { flexGrow: 1 },
 });

@@ -2,7 +2,7 @@ import { AD_FIGURES, type AdRange, type AdReport } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Column, QueryView, Row, Section, StatTile, Text } from '@/shared/ui';
+import { Button, Column, Notice, QueryView, Row, Section, StatTile, Text } from '@/shared/ui';
 import { openAd } from '../links';
 import { dayText, figureText, zoneText } from '../words';
 import { DailyChart } from './DailyChart';
@@ -18,7 +18,7 @@ function Figures({ report, byAd }: { report: AdReport; byAd: boolean }) {
   return (
     <>
       <Text variant="small" tone="secondary">
-        {t('report.period', {
+        {t(from === to ? 'report.oneDay' : 'report.period', {
           from: dayText(from),
           to: dayText(to),
           zones: timeZones.map(zoneText).join(', '),
@@ -38,7 +38,11 @@ function Figures({ report, byAd }: { report: AdReport; byAd: boolean }) {
           </Row>
         ))}
       </Column>
-      <DailyChart days={days} />
+      {totals.served + totals.views > 0 ? (
+        <DailyChart days={days} />
+      ) : (
+        <Notice message={t('report.notShown')} />
+      )}
       {byAd && (
         <FigureTable
           title={t('report.byAd')}

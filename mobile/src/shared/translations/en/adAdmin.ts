@@ -74,8 +74,7 @@ export const adAdmin = {
   progress: {
     ofCap_one: '{{views, number}} of {{count, number}} view',
     ofCap_other: '{{views, number}} of {{count, number}} views',
-    today: '{{views, number}} today',
-    todayOfCap: '{{views, number}} of {{cap, number}} today',
+    today: 'Today: {{views}}',
   },
   actions: {
     for: 'Actions for {{advertiser}}',
@@ -217,7 +216,9 @@ export const adAdmin = {
   report: {
     title: 'Report',
     export: 'Export CSV',
-    period: '{{from}} to {{to}}, in days of {{zones}}',
+    period: '{{from}} to {{to}} ({{zones}})',
+    oneDay: '{{from}} ({{zones}})',
+    notShown: 'Nothing was served in this period. Figures arrive as members scroll through Market.',
     byDay: 'By day',
     byAd: 'By ad',
     day: 'Day',
@@ -237,7 +238,7 @@ export const adAdmin = {
   },
   meanings: {
     served: 'Sent to a device',
-    views: 'Half seen for a second',
+    views: 'Half on screen for a second',
     clicks: 'At most one per view',
     clickRate: 'Clicks per view',
     reach: 'Members with a view',

@@ -76,8 +76,7 @@ export const adAdmin: typeof english = {
   progress: {
     ofCap_one: '{{views, number}} de {{count, number}} vista',
     ofCap_other: '{{views, number}} de {{count, number}} vistas',
-    today: '{{views, number}} hoy',
-    todayOfCap: '{{views, number}} de {{cap, number}} hoy',
+    today: 'Hoy: {{views}}',
   },
   actions: {
     for: 'Acciones para {{advertiser}}',
@@ -223,7 +222,9 @@ export const adAdmin: typeof english = {
   report: {
     title: 'Informe',
     export: 'Exportar CSV',
-    period: 'Del {{from}} al {{to}}, en días de {{zones}}',
+    period: 'Del {{from}} al {{to}} ({{zones}})',
+    oneDay: '{{from}} ({{zones}})',
+    notShown: 'No se sirvió nada en este periodo. Las cifras llegan cuando los miembros recorren el Mercado.',
     byDay: 'Por día',
     byAd: 'Por anuncio',
     day: 'Día',
