@@ -46,8 +46,16 @@ test('an admin adjusts points, suspends and reinstates', async ({ app }) => {
   }
 
   await choose('Adjust points');
-  await page.getByRole('textbox', { name: 'Points to add' }).fill(' +15 ');
+  const points = page.getByRole('textbox', { name: 'Points to add' });
+  await points.fill('1e3');
+  await inDialog(page, 'Adjust points').click();
+  await expect(page.getByText('Use a whole number')).toBeVisible();
+  await points.fill(' +1.000 ');
   await review(page, 'admin-adjust');
+  await inDialog(page, 'Adjust points').click();
+  await expect(card).toContainText('1,000 points');
+  await choose('Adjust points');
+  await points.fill('−985');
   await inDialog(page, 'Adjust points').click();
   await expect(card).toContainText('15 points');
 

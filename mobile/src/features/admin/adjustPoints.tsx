@@ -1,4 +1,4 @@
-import { pointAdjustment, type ManagedMember } from '@marketplace/contract';
+import { issue, parseCount, pointAdjustment, problems, type ManagedMember } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useApiMutation } from '@/services/api';
@@ -14,12 +14,15 @@ import {
   useContractForm,
 } from '@/shared/ui';
 
-const typedAdjustment = z.object({
-  points: z
-    .string()
-    .transform((typed) => Number(typed.replace(/\s/g, '').replace(/^[−–]/, '-')))
-    .pipe(pointAdjustment.shape.points),
+const signedCount = z.string().transform((typed, context) => {
+  const size = parseCount(typed.replace(/^\s*[-+−–]/, ''));
+  if (size === undefined) {
+    context.addIssue(issue(problems.wholeNumber));
+    return z.NEVER;
+  }
+  return /^\s*[-−–]/.test(typed) ? -size : size;
 });
+const typedAdjustment = z.object({ points: signedCount.pipe(pointAdjustment.shape.points) });
 
 function AdjustPointsSheet({ member, onClose }: { member: ManagedMember; onClose: () => void }) {
   const { t } = useTranslation('admin', { keyPrefix: 'members' });
