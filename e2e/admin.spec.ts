@@ -24,9 +24,11 @@ test('a reported listing reaches the queue, is removed, and the log says so', as
   const page = await (await app.admin()).open('/admin');
   await button(page, 'Reports').click();
   await expect(page.getByText('It hung in our lobby until Monday')).toBeVisible();
+  await expect(page.getByText(/^Listed by .Rita Vendor/)).toBeVisible();
   await review(page, 'admin-reports');
   await button(page, 'Remove listing').last().click();
   await inDialog(page, 'Remove listing').click();
+  await expect(page.getByText('Listing removed').first()).toBeVisible();
   await expect(page.getByText('It hung in our lobby until Monday')).toBeHidden();
   await expect(reporter.api('getListing', { params: { id } })).rejects.toThrow();
 
@@ -67,6 +69,11 @@ test('an admin adjusts points, suspends and reinstates', async ({ app }) => {
   await review(page, 'admin-members');
   await choose('Reinstate');
   await expect(card).not.toContainText('Suspended');
+
+  await page.goto('/admin/log');
+  await button(page, 'View profile').first().click();
+  await expect(page).toHaveURL(`/people/${member.id}`);
+  await expect(page.getByText('Quillon Märkt').filter({ visible: true }).first()).toBeVisible();
 });
 
 async function askForDeletion(page) {
@@ -109,8 +116,9 @@ test('the public page leads to a request, which can be withdrawn or purged', asy
   await expect(queue.getByText('Lena Leaving')).toBeVisible();
   await review(queue, 'admin-deletions');
   await button(queue, 'Purge now').last().click();
+  await expect(queue.getByText(/^Purge .Lena Leaving. now/)).toBeVisible();
   await inDialog(queue, 'Purge now').click();
-  await expect(queue.getByText('Lena Leaving')).toBeHidden();
+  await expect(queue.getByText('Lena Leaving')).toHaveCount(0);
   await page.reload();
   await expect(button(page, 'Continue with Google')).toBeVisible();
 });

@@ -1,10 +1,16 @@
 import { isolate, type AdminLogEntry } from '@marketplace/contract';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useApiPages } from '@/services/api';
 import { formatDateTime } from '@/shared/format';
-import { Card, Column, EmptyState, PagedList, Screen, Text } from '@/shared/ui';
+import { space } from '@/shared/tokens';
+import { Button, Card, Column, EmptyState, PagedList, Screen, Text } from '@/shared/ui';
+import { logTarget } from './logTarget';
 
-function EntryCard({ entry: { admin, action, targetId, at } }: { entry: AdminLogEntry }) {
+function EntryCard({ entry }: { entry: AdminLogEntry }) {
+  const { admin, action, targetId, at } = entry;
+  const target = logTarget(entry);
   const { t } = useTranslation(['admin', 'common']);
   const actions: Record<string, string | undefined> = t('log.actions', { returnObjects: true });
   const who = admin ? admin.displayName || t('common:deletedMember') : t('log.commandLine');
@@ -15,10 +21,18 @@ function EntryCard({ entry: { admin, action, targetId, at } }: { entry: AdminLog
         <Text variant="small" tone="secondary">{`${isolate(who)} · ${formatDateTime(at)}`}</Text>
         {targetId && (
           <Text variant="caption" tone="secondary" selectable>
-            {targetId}
+            {t('log.record', { id: targetId })}
           </Text>
         )}
       </Column>
+      {target && (
+        <Button
+          variant="link"
+          label={t(`log.open.${target.kind}`)}
+          onPress={() => router.push(target.path)}
+          style={styles.link}
+        />
+      )}
     </Card>
   );
 }
@@ -37,3 +51,7 @@ export function AdminLogScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start', marginVertical: -space.md, marginLeft: -space.xs },
+});

@@ -1,28 +1,35 @@
-import { purgeDate, type ManagedMember } from '@marketplace/contract';
+import { isolate, purgeDate, type ManagedMember } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, useApiPages } from '@/services/api';
 import { formatDate } from '@/shared/format';
-import { Button, Card, confirm, EmptyState, PagedList, Screen } from '@/shared/ui';
+import { Button, Card, confirm, EmptyState, PagedList, Screen, showToast } from '@/shared/ui';
 import { MemberHeading } from './MemberHeading';
 
 function DeletionCard({ member }: { member: ManagedMember }) {
   const { t } = useTranslation('admin', { keyPrefix: 'deletions' });
   const purge = useApiMutation('purgeMemberNow', {
     invalidates: ['listDeletionRequests', 'listManagedMembers'],
+    onSuccess: () => showToast(t('purged')),
   });
+  const name = member.displayName || t('unnamed');
   const asked = member.deletionRequestedAt;
   if (!asked) return null;
 
   async function purgeNow() {
-    const words = { title: t('confirm.title'), message: t('confirm.message'), confirmLabel: t('purge') };
-    if (await confirm({ ...words, destructive: true })) purge.mutate({ params: { id: member.id } });
+    const agreed = await confirm({
+      title: t('confirm.title', { name: isolate(name) }),
+      message: t('confirm.message'),
+      confirmLabel: t('purge'),
+      destructive: true,
+    });
+    if (agreed) purge.mutate({ params: { id: member.id } });
   }
 
   return (
     <Card>
       <MemberHeading
         member={member}
-        name={member.displayName || t('unnamed')}
+        name={name}
         detail={t('dates', { asked: formatDate(asked), due: formatDate(purgeDate(asked)) })}
       />
       <Button

@@ -6,7 +6,7 @@ import { Avatar, Column, Row, Text } from '@/shared/ui';
 interface MemberHeadingProps {
   member: MemberSummary;
   name?: string;
-  detail: string;
+  detail?: string;
   trailing?: ReactNode;
 }
 
@@ -16,9 +16,11 @@ export function MemberHeading({ member, name = member.displayName, detail, trail
       <Avatar member={member} />
       <Column gap="xxs" style={styles.words}>
         <Text variant="bodyStrong">{name}</Text>
-        <Text variant="small" tone="secondary">
-          {detail}
-        </Text>
+        {detail && (
+          <Text variant="small" tone="secondary">
+            {detail}
+          </Text>
+        )}
       </Column>
       {trailing}
     </Row>

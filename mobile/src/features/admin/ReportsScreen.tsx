@@ -4,7 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiMutation, useApiPages } from '@/services/api';
 import { formatRelative } from '@/shared/format';
-import { Badge, Button, Card, EmptyState, PagedList, Row, Screen, Text } from '@/shared/ui';
+import { space } from '@/shared/tokens';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  PagedList,
+  Row,
+  Screen,
+  showToast,
+  Text,
+} from '@/shared/ui';
 import { confirmSanction } from './confirmSanction';
 import { MemberHeading } from './MemberHeading';
 
@@ -13,6 +25,7 @@ function ReportCard({ report }: { report: OpenReport }) {
   const { id, targetType, targetId, subject, reporter } = report;
   const resolve = useApiMutation('resolveReport', {
     invalidates: ['listOpenReports', 'listManagedMembers', 'listListings', 'listAdminLog'],
+    onSuccess: (_, { body }) => showToast(t(`done.${body.outcome}`)),
   });
   const isListing = targetType === 'listing';
   const outcomes: ReportOutcome[] = isListing
@@ -26,23 +39,26 @@ function ReportCard({ report }: { report: OpenReport }) {
 
   return (
     <Card>
-      <Row>
+      <Row wrap style={styles.top}>
         <Badge label={t(`kind.${targetType}`)} tone="warning" />
+        <Button
+          label={t(`view.${targetType}`)}
+          variant="link"
+          onPress={() => router.push(isListing ? `/listing/${targetId}` : `/people/${targetId}`)}
+        />
       </Row>
       <MemberHeading
         member={subject}
         name={report.listingTitle ?? subject.displayName}
-        detail={t('from', { name: isolate(reporter.displayName), when: formatRelative(report.at) })}
+        detail={isListing ? t('listedBy', { name: isolate(subject.displayName) }) : undefined}
       />
-      <Text>{report.reason}</Text>
+      <Column gap="xxs">
+        <Text variant="small" tone="secondary">
+          {t('from', { name: isolate(reporter.displayName), when: formatRelative(report.at) })}
+        </Text>
+        <Text>{report.reason}</Text>
+      </Column>
       <Row wrap>
-        <Button
-          label={t(`view.${targetType}`)}
-          variant="secondary"
-          size="small"
-          onPress={() => router.push(isListing ? `/listing/${targetId}` : `/people/${targetId}`)}
-          style={styles.action}
-        />
         {outcomes.map((outcome) => (
           <Button
             key={outcome}
@@ -74,4 +90,7 @@ export function ReportsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  top: { justifyContent: 'space-between', marginVertical: -space.sm },
+  action: { flexGrow: 1 },
+});

@@ -12,10 +12,16 @@ export const admin = {
     emptyHint: 'Reports of members and listings arrive here.',
     kind: { member: 'Member', listing: 'Listing' },
     from: 'Reported by {{name}}, {{when}}',
+    listedBy: 'Listed by {{name}}',
     view: { member: 'View profile', listing: 'View listing' },
     dismiss: 'Dismiss',
     removeListing: 'Remove listing',
     suspendMember: 'Suspend member',
+    done: {
+      dismiss: 'Report dismissed',
+      removeListing: 'Listing removed',
+      suspendMember: 'Member suspended',
+    },
     confirm: {
       removeListing: {
         title: 'Remove this listing?',
@@ -59,8 +65,9 @@ export const admin = {
     unnamed: 'Unfinished account',
     dates: 'Asked on {{asked}}. Purged automatically on {{due}}.',
     purge: 'Purge now',
+    purged: 'Account purged',
     confirm: {
-      title: 'Purge this account now?',
+      title: 'Purge {{name}} now?',
       message: "The member can no longer restore it. This can't be undone.",
     },
   },
@@ -69,6 +76,8 @@ export const admin = {
     empty: 'Nothing yet',
     emptyHint: 'Every change that an admin makes is listed here.',
     commandLine: 'Command line',
+    open: { ad: 'Open ad', programme: 'Open programme', member: 'View profile' },
+    record: 'Record {{id}}',
     actions: {
       resolveReport: 'Decided a report',
       removeListing: 'Removed a listing',

@@ -14,10 +14,16 @@ export const admin: typeof english = {
     emptyHint: 'Aquí llegan las denuncias de miembros y publicaciones.',
     kind: { member: 'Miembro', listing: 'Publicación' },
     from: 'Denuncia de {{name}}, {{when}}',
+    listedBy: 'Publicada por {{name}}',
     view: { member: 'Ver perfil', listing: 'Ver publicación' },
     dismiss: 'Descartar',
     removeListing: 'Retirar publicación',
     suspendMember: 'Suspender miembro',
+    done: {
+      dismiss: 'Denuncia descartada',
+      removeListing: 'Publicación retirada',
+      suspendMember: 'Miembro suspendido',
+    },
     confirm: {
       removeListing: {
         title: '¿Retirar esta publicación?',
@@ -62,8 +68,9 @@ export const admin: typeof english = {
     unnamed: 'Cuenta sin terminar',
     dates: 'Solicitada el {{asked}}. Se borrará automáticamente el {{due}}.',
     purge: 'Borrar ahora',
+    purged: 'Cuenta borrada',
     confirm: {
-      title: '¿Borrar esta cuenta ahora?',
+      title: '¿Borrar ahora «{{name}}»?',
       message: 'El miembro ya no podrá restaurarla. No se puede deshacer.',
     },
   },
@@ -72,6 +79,8 @@ export const admin: typeof english = {
     empty: 'Aún no hay nada',
     emptyHint: 'Aquí aparece cada cambio que hace un administrador.',
     commandLine: 'Línea de comandos',
+    open: { ad: 'Abrir anuncio', programme: 'Abrir programa', member: 'Ver perfil' },
+    record: 'Referencia {{id}}',
     actions: {
       resolveReport: 'Resolvió una denuncia',
       removeListing: 'Retiró una publicación',
