@@ -16,6 +16,8 @@ interface FigureRowProps extends RowName {
   strong?: boolean;
 }
 
+const cellStyle = (figure: AdFigure) => [styles.cell, figure === 'clickRate' && styles.rate];
+
 export function HeadingRow({ label, columns }: Pick<FigureRowProps, 'label' | 'columns'>) {
   const { t } = useTranslation('adAdmin');
   const heading = { role: 'columnheader', variant: 'captionStrong', tone: 'secondary' } as const;
@@ -25,7 +27,7 @@ export function HeadingRow({ label, columns }: Pick<FigureRowProps, 'label' | 'c
         {label}
       </Text>
       {columns.map((figure) => (
-        <Text key={figure} {...heading} align="right" style={styles.cell}>
+        <Text key={figure} {...heading} align="right" style={cellStyle(figure)}>
           {t(`figures.${figure}`)}
         </Text>
       ))}
@@ -60,7 +62,7 @@ export function FigureRow({ label, onPress, columns, figures, strong }: FigureRo
           accessibilityHint={t(`figures.${figure}`)}
           variant={variant}
           align="right"
-          style={styles.cell}
+          style={cellStyle(figure)}
         >
           {figureText(figure, figures[figure])}
         </Text>
@@ -80,7 +82,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   shaded: { backgroundColor: colors.canvas },
-  name: { flex: 1.4 },
+  name: { flex: 1.6 },
   link: { minHeight: sizes.touch, justifyContent: 'center' },
   cell: { flex: 1, fontVariant: ['tabular-nums'] },
+  rate: { flex: 1.3 },
 });
