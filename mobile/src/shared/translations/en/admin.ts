@@ -68,7 +68,7 @@ export const admin = {
     purged: 'Account purged',
     confirm: {
       title: 'Purge {{name}} now?',
-      message: "The member can no longer restore it. This can't be undone.",
+      message: "The member can no longer restore the account. This can't be undone.",
     },
   },
   log: {

@@ -70,8 +70,8 @@ export const admin: typeof english = {
     purge: 'Borrar ahora',
     purged: 'Cuenta borrada',
     confirm: {
-      title: '¿Borrar ahora «{{name}}»?',
-      message: 'El miembro ya no podrá restaurarla. No se puede deshacer.',
+      title: '¿Borrar ahora la cuenta «{{name}}»?',
+      message: 'El miembro ya no podrá restaurar la cuenta. No se puede deshacer.',
     },
   },
   log: {
