@@ -3,7 +3,7 @@ export { DAY, HOUR, MINUTE, SECOND } from './clock';
 export { GOOGLE_ISSUER, SetupError, type Config } from './config';
 export type { Context } from './context';
 export { areaAround, areaPlaceholders, withinKm } from './database/distance';
-export { escapeLike, only, preparedQuery, rowsAsJson } from './database/queries';
+export { columnsAsJson, escapeLike, only, preparedQuery, rowsAsJson } from './database/queries';
 export { isOutage } from './database/errors';
 export type { Database } from './database/types';
 export type { Feature } from './feature';

@@ -1,6 +1,7 @@
 import type { Me, MemberSummary } from '@marketplace/contract';
 import { eq, sql, type AnyColumn } from 'drizzle-orm';
 import {
+  columnsAsJson,
   found,
   photos,
   photoUrl,
@@ -9,7 +10,7 @@ import {
   type Context,
   type PhotoFacts,
 } from '../../platform';
-import { findCity } from './cities/gazetteer';
+import { findCityPlace } from './cities/gazetteer';
 import { users, type User } from './tables';
 
 type SummaryField = 'id' | 'displayName' | 'photoId' | 'demo';
@@ -39,13 +40,15 @@ export const geoOf = ({ lat, lng }: { lat: number | null; lng: number | null }) 
 
 /** A saved place that is not the city's own came from the device. */
 export function deviceGeoOf(saved: Pick<User, 'cityId' | 'lat' | 'lng'>) {
-  const city = saved.cityId ? findCity(saved.cityId) : undefined;
+  const city = saved.cityId ? findCityPlace(saved.cityId) : undefined;
   return city?.lat === saved.lat && city.lng === saved.lng ? null : geoOf(saved);
 }
 
+const { id, width, height, placeholder } = photos;
+
 /** What `toMe` needs, from `users` left-joined to its photo. */
 export const meColumns = {
-  user: {
+  user: columnsAsJson({
     ...summaryColumns(users),
     bio: users.bio,
     profession: users.profession,
@@ -63,25 +66,25 @@ export const meColumns = {
     suggestedPhotoUrl: users.suggestedPhotoUrl,
     createdAt: users.createdAt,
     deletionRequestedAt: users.deletionRequestedAt,
-  },
-  photo: { id: photos.id, width: photos.width, height: photos.height, placeholder: photos.placeholder },
+  }),
+  photo: sql<PhotoFacts | null>`case when ${photos.id} is not null then ${columnsAsJson({ id, width, height, placeholder })} end`,
 };
 
 interface MeRow {
-  user: Pick<User, keyof typeof meColumns.user>;
+  user: (typeof meColumns.user)['_']['type'];
   photo: PhotoFacts | null;
 }
 
-export const toMe = ({ user, photo }: MeRow): Me => ({
-  ...user,
-  ...toSummary(user),
-  photo: photo && toPhoto(photo),
-  geo: geoOf(user),
-  geoFromDevice: deviceGeoOf(user) !== null,
-  setupDone: user.displayName !== '',
-  createdAt: user.createdAt.toISOString(),
-  deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,
-});
+/** Adds to the row itself, since V8 is slow to spread an object this wide and then extend it. */
+export const toMe = ({ user, photo }: MeRow): Me =>
+  Object.assign(user, toSummary(user), {
+    photo: photo && toPhoto(photo),
+    geo: geoOf(user),
+    geoFromDevice: deviceGeoOf(user) !== null,
+    setupDone: user.displayName !== '',
+    createdAt: new Date(user.createdAt).toISOString(),
+    deletionRequestedAt: user.deletionRequestedAt && new Date(user.deletionRequestedAt).toISOString(),
+  });
 
 const selectMe = preparedQuery('read_me', (db) =>
   db

@@ -1,4 +1,4 @@
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { sql, type AnyColumn, type InferColumnsDataTypes, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from './types';
 
 /** The row of an insert or update that must give one. */
@@ -47,6 +47,12 @@ export function rowsAsJson<Row>(
   return db
     .select({ rows: sql<InJson<Row>[]>`coalesce(json_agg(page), '[]')` })
     .from(sql`${query} page (${sql.join(names, sql`, `)})`);
+}
+
+/** These columns as one JSON object, which saves time for the same reason. */
+export function columnsAsJson<Columns extends Record<string, AnyColumn>>(columns: Columns) {
+  const pairs = Object.entries(columns).map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`);
+  return sql<InJson<InferColumnsDataTypes<Columns>>>`json_build_object(${sql.join(pairs, sql`, `)})`;
 }
 
 /** Makes typed text literal inside a LIKE pattern. */

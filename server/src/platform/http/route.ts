@@ -86,9 +86,9 @@ export function createRoute(app: FastifyInstance, root: Context): Route {
     const isAdminChange = endpoint.access === 'admin' && endpoint.method !== 'GET' && !endpoint.localOnly;
 
     async function run(ctx: Context, call: ReturnType<typeof readCall>) {
-      if (!isAdminChange) return handler({ ...call, ctx });
+      if (!isAdminChange) return handler({ ctx, ...call });
       return ctx.transaction(async (inner) => {
-        const answer = await handler({ ...call, ctx: inner });
+        const answer = await handler({ ctx: inner, ...call });
         const targetId = Object.values(call.params ?? {}).join('/') || withId.safeParse(answer).data?.id;
         await logAdminAction(inner, found(call.viewer).id, name, targetId ?? null);
         return answer;

@@ -101,6 +101,12 @@ export function findCity(id: number, language: Language = 'en'): City | undefine
   return city < 0 ? undefined : toCity(city, language);
 }
 
+/** Like `findCity`, without the cost of its names. */
+export function findCityPlace(id: number): Geo | undefined {
+  const city = gazetteer().ids.indexOf(id);
+  return city < 0 ? undefined : placeOf(city);
+}
+
 /** Measured to a city's rough edge, so that someone in Paris gets Paris and not the nearest district. */
 export function nearestCity(place: Geo, language: Language): City | undefined {
   const { populations, lats } = gazetteer();

@@ -86,5 +86,5 @@ export async function admit(
     user.suggestedPhotoUrl !== suggestions.suggestedPhotoUrl
   )
     await ctx.db.update(users).set(suggestions).where(eq(users.googleSub, googleSub));
-  return { token, user: { ...toMe(row), ...suggestions } };
+  return { token, user: Object.assign(toMe(row), suggestions) };
 }
