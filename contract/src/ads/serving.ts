@@ -30,7 +30,7 @@ export const adSlotQuery = z.object({
 export type AdSlotQuery = z.output<typeof adSlotQuery>;
 
 /** What made this member fit the ad. An ad with no reasons is shown to everyone. */
-export const adReason = z.discriminatedUnion('kind', [
+const adReason = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('category'), category: z.enum(CATEGORIES) }),
   z.object({ kind: z.literal('listingType'), listingType: z.enum(LISTING_TYPES) }),
   z.object({ kind: z.literal('place'), city: z.string(), km: z.number() }),

@@ -3,7 +3,7 @@ import { memberSummary } from '../accounts';
 import { endpoint, idParams, instant, pageOf, pageQuery, problem } from '../core';
 import { LEADERBOARD_PERIODS, MAX_POINT_ADJUSTMENT, MAX_POINT_VALUE, POINT_REASONS } from './points';
 
-export const leaderboardEntry = z.object({ rank: z.number(), points: z.number(), member: memberSummary });
+const leaderboardEntry = z.object({ rank: z.number(), points: z.number(), member: memberSummary });
 export type LeaderboardEntry = z.output<typeof leaderboardEntry>;
 
 export const leaderboard = pageOf(leaderboardEntry).extend({
@@ -12,7 +12,7 @@ export const leaderboard = pageOf(leaderboardEntry).extend({
 });
 export type Leaderboard = z.output<typeof leaderboard>;
 
-export const pointEvent = z.object({
+const pointEvent = z.object({
   id: z.number(),
   reason: z.enum(POINT_REASONS),
   points: z.number(),

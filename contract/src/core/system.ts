@@ -4,7 +4,7 @@ import { endpoint, instant } from './endpoint';
 /** The page that Google sends a browser back to. */
 export const OAUTH_RETURN_PATH = '/oauthredirect';
 
-export const serverInfo = z.object({
+const serverInfo = z.object({
   /** In `local`, sign-in has a stand-in, and payment, promotion and push are simulated. */
   mode: z.enum(['local', 'production']),
   demoCommunity: z.boolean(),

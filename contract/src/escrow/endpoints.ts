@@ -7,7 +7,7 @@ export const ESCROW_DESCRIPTION = { max: 500 };
 export const DISPUTE_TEXT = { min: 1, max: 1000, multiline: true };
 export const RESOLUTION_NOTE = { ...DISPUTE_TEXT, min: 0 };
 
-export const escrowEvent = z.object({ state: z.enum(ESCROW_STATES), at: instant, by: z.enum(ESCROW_ACTORS) });
+const escrowEvent = z.object({ state: z.enum(ESCROW_STATES), at: instant, by: z.enum(ESCROW_ACTORS) });
 export type EscrowEvent = z.output<typeof escrowEvent>;
 
 /** Amounts are in minor units of `currency`. Typed text is empty once its author is deleted. */
@@ -47,10 +47,10 @@ export const paymentRequest = z.object({
 });
 export type PaymentRequest = z.output<typeof paymentRequest>;
 
-export const paymentResult = z.enum(['paid', 'abandoned', 'refused']);
+const paymentResult = z.enum(['paid', 'abandoned', 'refused']);
 export type PaymentResult = z.output<typeof paymentResult>;
 
-export const disputeResolution = z.object({
+const disputeResolution = z.object({
   outcome: z.enum(['released', 'refunded']),
   note: typedText(RESOLUTION_NOTE).default(''),
 });

@@ -65,7 +65,7 @@ export const listingUpdate = listingFields
 export type ListingUpdate = z.output<typeof listingUpdate>;
 
 /** How a listing appears inside a chat or an escrow. A deleted one has no title or picture. */
-export const listingSummary = z.object({
+const listingSummary = z.object({
   id,
   title: z.string(),
   price: z.number(),

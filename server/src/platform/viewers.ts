@@ -18,7 +18,7 @@ export interface Viewer {
   geo: Geo | null;
 }
 
-export type SessionLookUp = (ctx: Context, token: string) => Promise<Viewer | undefined>;
+type SessionLookUp = (ctx: Context, token: string) => Promise<Viewer | undefined>;
 
 export const accountChanges = topic<string>('account');
 export const clockMoves = topic<number>('clock');

@@ -1,5 +1,5 @@
 import type { NewReport, PageQuery, ReportOutcome } from '@marketplace/contract';
-import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { and, eq, ne, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { found, logAdminAction, only, pastCursor, Refusal, toPage, type Context } from '../../platform';
 import { summaryColumns, toSummary, users } from '../accounts';

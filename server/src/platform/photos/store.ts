@@ -8,7 +8,7 @@ import { invalidField, Refusal, refusals } from '../refusal';
 import { convertPhoto } from './convert';
 import { photos } from './tables';
 
-export type PhotoSize = 'full' | 'thumb';
+type PhotoSize = 'full' | 'thumb';
 export type PhotoFacts = Pick<Photo, 'id' | 'width' | 'height' | 'placeholder'>;
 
 const notYours = { en: 'Upload this photo again', es: 'Vuelve a subir esta foto' };

@@ -7,7 +7,7 @@ export interface PackedTexts {
   starts: Uint32Array;
 }
 
-export interface Region {
+interface Region {
   name: string;
   countryCode: string;
   /** What may follow a comma to mean this region: its name and code, and its country's. */

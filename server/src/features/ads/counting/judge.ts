@@ -9,7 +9,7 @@ export interface SlotEvent {
   at: Date;
 }
 
-export type SpentToken = typeof adSpentTokens.$inferSelect;
+type SpentToken = typeof adSpentTokens.$inferSelect;
 
 /** What the database holds under the locks. Judging updates it in place. */
 export interface Ledger {
