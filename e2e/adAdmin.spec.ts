@@ -267,8 +267,9 @@ test('a reported ad is paused from the queue with one tap', async ({ app }) => {
   const { id } = await createAd(admin, 'Too Good Ltd');
   await member.api('reportAd', { params: { id }, body: { reason: 'scam' } });
 
-  const page = await admin.open('/admin/ads');
-  await page.getByRole('radio', { name: /^Reported \(/ }).click();
+  const page = await admin.open('/admin');
+  await page.getByRole('button', { name: 'Reported ads' }).click();
+  await expect(page.getByRole('radio', { name: /^Reported \(/ })).toBeChecked();
   await expect(page.getByText('Too Good Ltd')).toBeVisible();
   await check(page, 'ads-reported');
   await page.getByRole('button', { name: 'Pause ad' }).last().click();

@@ -8,6 +8,7 @@ const MENU = [
     rows: [
       ['disputes', 'alert-circle-outline'],
       ['reports', 'flag-outline'],
+      ['reportedAds', 'eye-off-outline'],
       ['deletions', 'trash-outline'],
     ],
   },
@@ -23,6 +24,8 @@ const MENU = [
   },
 ] as const;
 
+const hrefOf = (page: string) => `/admin/${page === 'reportedAds' ? 'ads?show=reported' : page}`;
+
 export function AdminMenuScreen() {
   const { t } = useTranslation('me', { keyPrefix: 'admin' });
   return (
@@ -31,7 +34,7 @@ export function AdminMenuScreen() {
         <Section key={title} quiet title={t(title)}>
           <RowGroup>
             {rows.map(([page, icon]) => (
-              <MenuRow key={page} icon={icon} label={t(page)} onPress={() => router.push(`/admin/${page}`)} />
+              <MenuRow key={page} icon={icon} label={t(page)} onPress={() => router.push(hrefOf(page))} />
             ))}
           </RowGroup>
         </Section>

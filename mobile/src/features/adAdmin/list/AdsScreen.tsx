@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +12,8 @@ import { ReportedList } from './ReportedList';
 
 export function AdsScreen() {
   const { t } = useTranslation('adAdmin');
-  const [tab, setTab] = useState<'ads' | 'advertisers' | 'reported'>('ads');
+  const { show } = useLocalSearchParams<{ show?: string }>();
+  const [tab, setTab] = useState<'ads' | 'advertisers' | 'reported'>(show === 'reported' ? show : 'ads');
   const reported = useApiPages('listReportedAds', { query: {} }, { staleTime: 0 });
   const waiting = `${reported.items.length}${reported.hasNextPage ? '+' : ''}`;
 

@@ -58,6 +58,7 @@ export const me = {
     manage: 'Manage',
     disputes: 'Disputes',
     reports: 'Reports',
+    reportedAds: 'Reported ads',
     deletions: 'Deletion requests',
     ads: 'Ads',
     programmes: 'Programmes',

@@ -61,6 +61,7 @@ export const me: typeof english = {
     manage: 'Gestionar',
     disputes: 'Disputas',
     reports: 'Denuncias',
+    reportedAds: 'Anuncios denunciados',
     deletions: 'Solicitudes de eliminación',
     ads: 'Anuncios',
     programmes: 'Programas',
