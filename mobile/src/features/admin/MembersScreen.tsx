@@ -35,6 +35,7 @@ export function MembersScreen() {
         />
       </Column>
       <PagedList
+        key={JSON.stringify(query)}
         query={members}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ManagedMemberCard member={item} />}

@@ -41,6 +41,7 @@ export function AdList() {
         </ChipRow>
       </View>
       <PagedList
+        key={JSON.stringify([q, state])}
         query={ads}
         keyExtractor={(ad) => ad.id}
         renderItem={({ item }) => <AdRow ad={item} />}

@@ -21,6 +21,7 @@ export function AdvertiserList() {
         style={styles.search}
       />
       <PagedList
+        key={q}
         query={advertisers}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (
