@@ -53,9 +53,12 @@ export async function startSession(token: string, me: Me) {
 
 /** An expiry keeps the account's drafts and outbox for its next sign-in. Sign out keeps only unspent purchases. */
 export async function endSession(by: 'expiry' | 'signOut') {
-  const { me } = useSession.getState();
-  if (!me) return;
-  useSession.setState({ token: null, me: null, ended: { by, accountId: me.id } });
+  const { me, ended } = useSession.getState();
+  // A 401 can end the session while Sign out is still telling the server.
+  const overtaken = by === 'signOut' && ended?.by === 'expiry';
+  const accountId = overtaken ? ended.accountId : me?.id;
+  if (!accountId) return;
+  useSession.setState({ token: null, me: null, ended: { by, accountId } });
   await Promise.all([closeAccountStorage(), tokenVault.erase(), AsyncStorage.removeItem(RECORD_KEY)]);
-  if (by === 'signOut') await wipeAccountStorage(me.id);
+  if (by === 'signOut') await wipeAccountStorage(accountId);
 }

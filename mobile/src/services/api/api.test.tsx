@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { createAccountStore } from '@/store/accountStore';
 import { useConnection } from '@/store/connection';
 import { setPreferences } from '@/store/preferences';
 import { endSession, startSession, useSession } from '@/store/session';
@@ -12,6 +13,7 @@ import {
   queryClient,
   queryKey,
   saveQueriesPerAccount,
+  signOut,
   useApiPages,
 } from '.';
 
@@ -141,4 +143,15 @@ test('the first pages of allowed lists are saved for their own account, and noth
       .getAll()
       .map(({ state }) => state),
   ).toMatchObject([{ data: { pages: [page(1), page(2)] }, isInvalidated: true }]);
+});
+
+test('Sign out erases drafts even when the server has already ended the session', async () => {
+  const useDraft = createAccountStore('draft', () => ({ text: '' }));
+  useDraft.setState({ text: 'half a listing' });
+  serve(() => refusal(401, 'Sign in again'));
+  await signOut();
+  expect(useSession.getState()).toMatchObject({ me: null, ended: { by: 'signOut' } });
+
+  await startSession('token-2', member(1));
+  expect(useDraft.getState().text).toBe('');
 });
