@@ -1,6 +1,6 @@
 import { randomId } from './randomId';
 
-export type PurchaseOutcome = { result: 'purchased'; receipt: string } | { result: 'cancelled' | 'failed' };
+type PurchaseOutcome = { result: 'purchased'; receipt: string } | { result: 'cancelled' | 'failed' };
 
 /** What an adapter for the app stores' billing implements. Only the server judges a receipt. */
 interface Billing {

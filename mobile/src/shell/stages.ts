@@ -1,7 +1,7 @@
 import type { Me } from '@marketplace/contract';
 
 /** Where an account stands. Each stage before `member` has one screen, and can see no other. */
-export type Stage = 'signedOut' | 'leaving' | 'setup' | 'member';
+type Stage = 'signedOut' | 'leaving' | 'setup' | 'member';
 
 export function stageOf(me: Me | null): Stage {
   if (!me) return 'signedOut';

@@ -26,7 +26,8 @@ export { DateTimeField } from './forms/DateTimeField';
 export { Counter, Field } from './forms/Field';
 export { FieldFrame, inputStyles } from './forms/FieldFrame';
 export { MoneyField, readMoney, typedMoney } from './forms/MoneyField';
-export { SearchField, useDebounced } from './forms/SearchField';
+export { SearchField } from './forms/SearchField';
+export { useDebounced } from './forms/useDebounced';
 export { confirmDiscard, useUnsavedGuard } from './forms/useUnsavedGuard';
 
 export { Card, Divider, RowGroup } from './layout/Card';
@@ -35,7 +36,8 @@ export { goBack } from './layout/Header';
 export { GestureHandlerRootView, KeyboardProvider } from './layout/inputViews';
 export { MenuRow } from './layout/MenuRow';
 export { Screen } from './layout/Screen';
-export { Column, Row, Section } from './layout/Section';
+export { Section } from './layout/Section';
+export { Column, Row } from './layout/stacks';
 
 export { Motion, useReducedMotion } from './motion/Motion';
 export { easeOut } from './motion/pose';

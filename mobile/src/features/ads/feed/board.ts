@@ -6,7 +6,7 @@ export interface ReadyAd extends ServedAd {
   fetchedAt: number;
 }
 
-export interface Placement {
+interface Placement {
   ad: ReadyAd;
   /** `outdated` is left on screen by a refresh until its successor arrives; `gone` has ended or failed. */
   state: 'current' | 'outdated' | 'gone';

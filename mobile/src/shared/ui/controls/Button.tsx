@@ -14,7 +14,7 @@ const LOOKS = {
   link: { fill: colors.transparent, border: colors.transparent, text: colors.accent },
 };
 
-export interface ButtonProps extends Omit<TappableProps, 'children'> {
+interface ButtonProps extends Omit<TappableProps, 'children'> {
   label: string;
   variant?: keyof typeof LOOKS;
   size?: 'regular' | 'small';

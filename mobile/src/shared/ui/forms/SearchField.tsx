@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, space } from '../../tokens';
@@ -49,16 +49,6 @@ export function SearchField({ label, style, ...input }: SearchFieldProps) {
       )}
     </View>
   );
-}
-
-/** The value once it has stopped changing, so that a search is not sent for every key. */
-export function useDebounced<Value>(value: Value, delayMs = 250): Value {
-  const [settled, setSettled] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), delayMs);
-    return () => clearTimeout(timer);
-  }, [value, delayMs]);
-  return settled;
 }
 
 const styles = StyleSheet.create({

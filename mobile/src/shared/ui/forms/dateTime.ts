@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import type { FieldWords } from './FieldFrame';
 
-export type DateTimeMode = 'date' | 'time' | 'datetime';
+type DateTimeMode = 'date' | 'time' | 'datetime';
 
 export interface DateTimeFieldProps extends FieldWords {
   mode?: DateTimeMode;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../../tokens';
 import { Text } from '../basics/Text';
+import { Row } from './stacks';
 
 interface SectionProps extends ViewProps {
   title: string;
@@ -37,24 +38,8 @@ export function Section({ title, hint, quiet, action, style, children, ...props 
   );
 }
 
-interface StackProps extends ViewProps {
-  gap?: keyof typeof space;
-}
-
-/** Children one below the other. */
-export function Column({ gap = 'md', style, ...props }: StackProps) {
-  return <View {...props} style={[{ gap: space[gap] }, style]} />;
-}
-
-/** Children side by side, centred on one line, or on several with `wrap`. */
-export function Row({ gap = 'sm', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
-  return <View {...props} style={[styles.row, wrap && styles.wrap, { gap: space[gap] }, style]} />;
-}
-
 const styles = StyleSheet.create({
   section: { gap: space.md, marginTop: space.sm },
   quiet: { gap: space.sm },
   words: { flex: 1, gap: space.xxs },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap' },
 });

@@ -3,7 +3,7 @@ import { space } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text, type Tone } from '../basics/Text';
 import { Card } from './Card';
-import { Row } from './Section';
+import { Row } from './stacks';
 
 interface FigureProps {
   label: string;

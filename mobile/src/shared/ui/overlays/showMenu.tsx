@@ -1,6 +1,6 @@
 import type { IconName } from '../basics/Icon';
 import { MenuRow } from '../layout/MenuRow';
-import { Column } from '../layout/Section';
+import { Column } from '../layout/stacks';
 import type { Action } from '../states/Notice';
 import { present } from './present';
 import { Sheet } from './Sheet';
