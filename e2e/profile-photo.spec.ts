@@ -163,15 +163,13 @@ test('going offline keeps the form, and the photo goes up when the connection re
   expect(await member.api('getMe')).toMatchObject({ displayName: 'Was Offline', photo: { width: 600 } });
 });
 
-test('a cropper that cannot be fetched says so, and opens at the next try', async ({ app }) => {
+test('a cropper that cannot be fetched says so, and opens with the photo after a reload', async ({ app }) => {
   const { page, form } = await openSetup(app);
   await page.route('**/CropSheet-*.js', (route) => route.abort());
   await form.pickFile(await picture());
-  await expect(
-    page.getByRole('alert').filter({ hasText: "can't be framed without a connection" }),
-  ).toBeVisible();
+  await expect(page.getByRole('alert').filter({ hasText: "can't be framed right now" })).toBeVisible();
 
   await page.unrouteAll();
-  await form.pickFile(await picture());
+  await page.reload();
   await expect(page.getByRole('dialog', { name: 'Position your photo' })).toBeVisible();
 });

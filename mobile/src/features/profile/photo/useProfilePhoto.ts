@@ -21,6 +21,8 @@ const PORTRAIT_SIDE = 640;
 async function frame(picked: LocalPhoto) {
   updatePhotoDraft({ picking: false, uncropped: await lasting(picked) });
   const cropped = await cropPhoto(picked, { shape: 'circle', maxSide: PORTRAIT_SIDE, keep: lasting });
+  // The picture stays in the draft, so a reload opens it in the cropper.
+  if (cropped === null) return;
   updatePhotoDraft({ uncropped: undefined, ...(cropped && { unsent: cropped }) });
 }
 

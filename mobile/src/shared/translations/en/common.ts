@@ -78,7 +78,7 @@ export const common = {
     pickFailed: "The picture couldn't be opened. Try another one.",
     uploading: 'Uploading photo',
     crop: {
-      unavailable: "The picture can't be framed without a connection. Try again once you're online.",
+      unavailable: "The photo can't be framed right now. Check your connection and reload the page.",
       title: 'Position your photo',
       hint: 'Drag to move and pinch to zoom, or use the buttons.',
       preview: 'The part of the photo that will be kept',

@@ -82,7 +82,7 @@ export const common: typeof english = {
     pickFailed: 'No se pudo abrir la imagen. Prueba con otra.',
     uploading: 'Subiendo la foto',
     crop: {
-      unavailable: 'No se puede encuadrar la foto sin conexión. Inténtalo de nuevo cuando la recuperes.',
+      unavailable: 'Ahora no se puede encuadrar la foto. Comprueba tu conexión y recarga la página.',
       title: 'Encuadra tu foto',
       hint: 'Arrastra para mover y pellizca para ampliar, o usa los botones.',
       preview: 'La parte de la foto que se conservará',
