@@ -5,7 +5,7 @@ const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
  * hold addresses and console output, and on the web the page's address can hold an ID token.
  */
 async function startSentry() {
-  // On the web this is a file of its own, which launch does not wait for.
+  // On the web this is a file of its own, which can fail to load.
   const Sentry = await import('@sentry/react-native');
   Sentry.init({
     dsn,
@@ -18,12 +18,15 @@ async function startSentry() {
   return Sentry;
 }
 
-let started: ReturnType<typeof startSentry> | undefined;
+let started: Promise<Awaited<ReturnType<typeof startSentry>> | undefined> | undefined;
+
+/** After a failure, the next report tries again. */
+const sentry = () => (started ??= startSentry().catch(() => (started = undefined)));
 
 export function startCrashReports() {
-  if (dsn) started = startSentry();
+  if (dsn) void sentry();
 }
 
 export function reportCrash(error: unknown): void {
-  void started?.then((Sentry) => Sentry.captureException(error));
+  if (dsn) void sentry().then((Sentry) => Sentry?.captureException(error));
 }
