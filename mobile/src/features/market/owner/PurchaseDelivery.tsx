@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useOnline } from '@/store/connection';
-import { sendPurchases, usePurchases } from './purchases';
+import { leaveNoEmptyRecord, sendPurchases, usePurchases } from './purchases';
 
 const RETRY_MS = 30_000;
 
@@ -9,6 +9,7 @@ export function PurchaseDelivery() {
   const online = useOnline();
   const waiting = usePurchases(({ unspent }) => unspent.some(({ listingId }) => listingId !== null));
 
+  useEffect(leaveNoEmptyRecord, []);
   useEffect(() => {
     if (!online || !waiting) return;
     void sendPurchases();

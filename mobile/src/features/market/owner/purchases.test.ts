@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { renderHook } from '@testing-library/react-native';
 import { ApiError, call } from '@/services/api';
 import { billing } from '@/services/billing';
 import { endSession, startSession } from '@/store/session';
 import { member } from '../../../../test/server';
+import { PurchaseDelivery } from './PurchaseDelivery';
 import { promoteListing, sendPurchases, usePurchases } from './purchases';
 
 jest.mock('@/services/api', () => ({ ...jest.requireActual('@/services/api'), call: jest.fn() }));
@@ -86,4 +88,14 @@ it('keeps a purchase that the store completes after the session has expired', as
   await startSession('again', member(1));
   await sendPurchases();
   expect(sent()).toEqual([['bike', 'late']]);
+});
+
+it('clears an empty record that was saved earlier, so that Sign out leaves no trace', async () => {
+  const { id } = member(3);
+  await AsyncStorage.clear();
+  await AsyncStorage.setItem(`account.${id}.promotionPurchases`, '{"state":{"unspent":[]},"version":0}');
+  await startSession('first', member(3));
+  renderHook(PurchaseDelivery).unmount();
+  await endSession('signOut');
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });

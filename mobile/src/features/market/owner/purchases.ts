@@ -29,11 +29,14 @@ const without = (receipt: string) =>
 const keep = (purchase: Purchase) =>
   usePurchases.setState({ unspent: [...without(purchase.receipt), purchase] });
 
+/** Even an empty record would outlive Sign out, and show who had used the device. */
+export function leaveNoEmptyRecord(): void {
+  if (usePurchases.getState().unspent.length === 0) usePurchases.persist.clearStorage();
+}
+
 function forget(receipt: string) {
-  const unspent = without(receipt);
-  usePurchases.setState({ unspent });
-  // Even an empty record would outlive Sign out, and show who had used the device.
-  if (unspent.length === 0) usePurchases.persist.clearStorage();
+  usePurchases.setState({ unspent: without(receipt) });
+  leaveNoEmptyRecord();
 }
 
 function settleFailure(receipt: string, error: ApiError) {
