@@ -76,7 +76,7 @@ export function Layer({ label, onClose, placement, style, children }: LayerProps
           </Motion>
         </View>
       </KeyboardAvoidingView>
-      {onTop && <Toasts />}
+      {onTop && <Toasts overLayer />}
     </GestureHandlerRootView>
   );
 

@@ -33,7 +33,9 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   showLatest();
 }
 
-function ToastCard({ text1: message, props, isVisible, hide }: ToastConfigParams<ToastOptions>) {
+type ToastCardProps = ToastConfigParams<ToastOptions> & { overLayer?: boolean };
+
+function ToastCard({ text1: message, props, isVisible, hide, overLayer }: ToastCardProps) {
   const { tone = 'success', title, onPress } = props;
   useAlert(isVisible ? message : undefined);
   // The library only moves a hidden toast off the screen, where a screen reader would still find it.
@@ -54,7 +56,8 @@ function ToastCard({ text1: message, props, isVisible, hide }: ToastConfigParams
       </View>
     </View>
   );
-  if (!onPress) return <View style={[styles.toast, styles.passive]}>{words}</View>;
+  // A tap would open its screen underneath the layer.
+  if (!onPress || overLayer) return <View style={[styles.toast, styles.passive]}>{words}</View>;
 
   function open() {
     hide();
@@ -67,14 +70,13 @@ function ToastCard({ text1: message, props, isVisible, hide }: ToastConfigParams
   );
 }
 
-const TOASTS: ToastConfig = { message: (params) => <ToastCard {...params} /> };
-
 /** Nothing can be drawn over a modal from outside it, so whatever is on top renders this and takes the toast over. */
-export function Toasts() {
+export function Toasts({ overLayer }: Pick<ToastCardProps, 'overLayer'>) {
   const insets = useSafeAreaInsets();
   useEffect(showLatest, []);
+  const config: ToastConfig = { message: (params) => <ToastCard {...params} overLayer={overLayer} /> };
   // Without a type, the library's own toast waits off the screen, wider than a small phone.
-  return <Toast type="message" config={TOASTS} topOffset={insets.top + space.sm} />;
+  return <Toast type="message" config={config} topOffset={insets.top + space.sm} />;
 }
 
 const styles = StyleSheet.create({
