@@ -37,8 +37,10 @@ export function LiveCard({ before, form, photo }: ProfileEditor) {
   return <OwnCard before={before} photo={photo} preview={preview} />;
 }
 
+const MemoisedChecklist = memo(Checklist);
+
 /** Only for a profile that was incomplete when the form opened, so it never appears mid-edit. */
 export function LiveChecklist({ before, form }: ProfileEditor) {
-  const missing = useWatch({ control: form.control, compute: missingSteps });
-  return missingProfileSteps(before).length > 0 && <Checklist missing={missing} />;
+  const missing = useDeferredValue(useWatch({ control: form.control, compute: missingSteps }));
+  return missingProfileSteps(before).length > 0 && <MemoisedChecklist missing={missing} />;
 }

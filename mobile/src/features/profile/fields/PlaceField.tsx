@@ -32,7 +32,7 @@ export function PlaceField({ form }: { form: ProfileForm }) {
     // Every value that is set writes the draft, and typing leaves these two alone.
     if (place.cityId !== form.getValues('cityId')) form.setValue('cityId', place.cityId);
     if (place.geo !== form.getValues('geo')) form.setValue('geo', place.geo);
-    form.setValue('city', place.city, { shouldValidate: true });
+    form.setValue('city', place.city, { shouldValidate: fieldState.isTouched || fieldState.invalid });
   }
 
   async function locate() {
