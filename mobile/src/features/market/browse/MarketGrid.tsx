@@ -17,6 +17,8 @@ interface MarketGridProps {
 type Row = FeedRow<Listing>;
 
 const COLUMNS = 2;
+/** A page that arrives before its rows are needed costs no frame, and shows no spinner. */
+const SCREENS_AHEAD = 2;
 const isSlot = (row: Row) => typeof row === 'number';
 const keyOf = (row: Row) => (isSlot(row) ? `slot-${row}` : row.id);
 const kindOf = (row: Row) => (isSlot(row) ? 'slot' : 'listing');
@@ -58,6 +60,7 @@ export function MarketGrid({ filters, empty }: MarketGridProps) {
         overrideItemLayout={spanSlots}
         renderItem={renderRow}
         ItemSeparatorComponent={null}
+        onEndReachedThreshold={SCREENS_AHEAD}
         keyboardDismissMode="on-drag"
         skeleton={<ListingSkeletons count={6} />}
         empty={empty}
