@@ -12,7 +12,6 @@ export interface Viewer {
   setupDone: boolean;
   /** Set up, and neither suspended nor being deleted. */
   visible: boolean;
-  creatorEligible: boolean;
   personalisedAds: boolean;
   interests: string[];
   geo: Geo | null;

@@ -41,7 +41,6 @@ const findAndTouch = preparedQuery('look_up_session', (db) => {
       role: users.role,
       setupDone: sql<boolean>`${users.displayName} <> ''`,
       visible: users.visible,
-      creatorEligible: users.creatorEligible,
       personalisedAds: users.personalisedAds,
       interests: users.interests,
       lat: users.lat,
