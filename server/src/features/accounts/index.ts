@@ -9,7 +9,7 @@ import { signInRoutes } from './signIn/routes';
 
 export { notBlocked } from './blocks';
 export { findCity, searchCities } from './cities/gazetteer';
-export { askedForDeletion, geoOf, readMe, summaryColumns, toSummary } from './members';
+export { askedForDeletion, geoOf, lockMember, readMe, summaryColumns, toSummary } from './members';
 export { saveProfile } from './profile';
 export { matchesMember, searchTextOf } from './search';
 export { endSessionsOf, lookUpSession } from './sessions';

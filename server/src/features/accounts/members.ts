@@ -86,6 +86,10 @@ export const toMe = ({ user, photo }: MeRow): Me =>
     deletionRequestedAt: user.deletionRequestedAt && new Date(user.deletionRequestedAt).toISOString(),
   });
 
+/** Makes changes to one member, their points and their listings happen one after the other. */
+export const lockMember = async (ctx: Context, memberId: string) =>
+  found((await ctx.db.select().from(users).where(eq(users.id, memberId)).for('no key update'))[0]);
+
 const selectMe = preparedQuery('read_me', (db) =>
   db
     .select(meColumns)

@@ -1,15 +1,7 @@
 import { missingProfileSteps, type Me, type ProfileUpdate } from '@marketplace/contract';
 import { eq, or } from 'drizzle-orm';
-import {
-  accountChanged,
-  attachPhotos,
-  found,
-  Refusal,
-  refusals,
-  releasePhotos,
-  type Context,
-} from '../../platform';
-import { geoOf, readMe } from './members';
+import { accountChanged, attachPhotos, Refusal, refusals, releasePhotos, type Context } from '../../platform';
+import { geoOf, lockMember, readMe } from './members';
 import { resolvePlace } from './place';
 import { searchTextOf } from './search';
 import { endSessionsOf } from './sessions';
@@ -33,9 +25,6 @@ const EMPTIED = {
   suggestedName: null,
   suggestedPhotoUrl: null,
 } satisfies Partial<User>;
-
-const lockMember = async (ctx: Context, memberId: string) =>
-  found((await ctx.db.select().from(users).where(eq(users.id, memberId)).for('no key update'))[0]);
 
 async function swapPhoto(ctx: Context, member: User, photoId: string | null) {
   if (photoId === member.photoId) return;

@@ -2,14 +2,14 @@ import { PURGE_DELAY_MS, type PageQuery } from '@marketplace/contract';
 import { and, eq, isNotNull, isNull, lte } from 'drizzle-orm';
 import { accountChanged, pastCursor, Refusal, toPage, type Context, type Sweep } from '../../platform';
 import { users } from '../accounts';
-import { changeMember, lockMember, toManagedMember } from './members';
+import { changeMember, lockUnpurged, toManagedMember } from './members';
 import { adminRefusals } from './refusals';
 
 const awaitingPurge = and(isNotNull(users.deletionRequestedAt), isNull(users.purgedAt));
 
 export function requestDeletion(outer: Context, memberId: string): Promise<void> {
   return outer.transaction(async (ctx) => {
-    const member = await lockMember(ctx, memberId);
+    const member = await lockUnpurged(ctx, memberId);
     if (member.deletionRequestedAt) return;
     await ctx.announce('deletionRequested', { memberId });
     await changeMember(ctx, member, { deletionRequestedAt: ctx.clock.now() });
@@ -18,7 +18,7 @@ export function requestDeletion(outer: Context, memberId: string): Promise<void>
 
 export function withdrawDeletion(outer: Context, memberId: string): Promise<void> {
   return outer.transaction(async (ctx) => {
-    await changeMember(ctx, await lockMember(ctx, memberId), { deletionRequestedAt: null });
+    await changeMember(ctx, await lockUnpurged(ctx, memberId), { deletionRequestedAt: null });
   });
 }
 

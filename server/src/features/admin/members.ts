@@ -1,7 +1,7 @@
 import { type ManagedMember, type MemberStanding, type PageQuery } from '@marketplace/contract';
-import { and, desc, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import { accountChanged, found, only, pastCursor, Refusal, toPage, type Context } from '../../platform';
-import { endSessionsOf, matchesMember, toSummary, users, type User } from '../accounts';
+import { endSessionsOf, lockMember, matchesMember, toSummary, users, type User } from '../accounts';
 import { adminRefusals } from './refusals';
 
 export const toManagedMember = (user: User): ManagedMember => ({
@@ -34,13 +34,9 @@ export async function listMembers(
   return toPage(rows, query.limit, (user) => [user.createdAt.getTime(), user.id], toManagedMember);
 }
 
-export async function lockMember(ctx: Context, memberId: string): Promise<User> {
-  const [member] = await ctx.db
-    .select()
-    .from(users)
-    .where(and(eq(users.id, memberId), isNull(users.purgedAt)))
-    .for('no key update');
-  return found(member);
+export async function lockUnpurged(ctx: Context, memberId: string): Promise<User> {
+  const member = await lockMember(ctx, memberId);
+  return found(member.purgedAt ? null : member);
 }
 
 /** Changes a locked member, and tells the other features if that hides or reveals them. */
@@ -62,7 +58,7 @@ export function setStanding(
   standing: MemberStanding,
 ): Promise<ManagedMember> {
   return outer.transaction(async (ctx) => {
-    const member = await lockMember(ctx, memberId);
+    const member = await lockUnpurged(ctx, memberId);
     const { creatorEligible = member.creatorEligible, suspended = member.suspendedAt !== null } = standing;
     if (standing.suspended && member.role === 'admin') throw new Refusal(adminRefusals.adminNotSuspended);
     if (suspended) await endSessionsOf(ctx, memberId);

@@ -22,9 +22,9 @@ interface Outcome {
 export const messagesStored = topic<[NamedDraft[], Outcome]>('messages');
 
 /**
- * Checks, numbers, stores, counts and announces any number of messages at once. Conversations are locked in id order, so
- * processes cannot deadlock, and a conversation's `seq` follows the order of commits. No step joins another,
- * since the planner cannot know their sizes and would compare every row with every other.
+ * Checks, numbers, stores, counts and announces any number of messages at once. Conversations are locked in id
+ * order, so processes cannot deadlock, and a conversation's `seq` follows the order of commits. No step joins
+ * another, since the planner cannot know their sizes and would compare every row with every other.
  */
 const storeStatement = preparedQuery('store_messages', (db) => {
   const step = (name: string, query: SQL) => db.$with(name, {}).as(query);

@@ -1,10 +1,10 @@
 import { HOUR, type Feature } from '../../platform';
+import { lockMember } from '../accounts';
 import { readLeaderboard } from './leaderboard';
 import {
   adjustPoints,
   awardPoints,
   listPointHistory,
-  lockEarner,
   readPointValues,
   readProfileReward,
   savePointValues,
@@ -33,7 +33,7 @@ export const community: Feature = () => ({
   on: {
     async profileSaved(ctx, { memberId, complete }) {
       // The first saved name makes a member visible, and an admin may have given points before it.
-      const { points, visible } = await lockEarner(ctx, memberId);
+      const { points, visible } = await lockMember(ctx, memberId);
       if (points > 0) await showInStandings(ctx, memberId, visible);
       if (complete) await awardPoints(ctx, memberId, 'profileComplete', memberId);
     },

@@ -12,7 +12,7 @@ import {
 import { and, desc, eq, gte, lt, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { DAY, found, invalidField, readCursor, toPage, type Context } from '../../platform';
-import { users } from '../accounts';
+import { lockMember, users } from '../accounts';
 import { addToStandings } from './standings';
 import { pointEvents, pointValues } from './tables';
 
@@ -51,16 +51,6 @@ export async function savePointValues(ctx: Context, values: Partial<PointValues>
   return readPointValues(ctx);
 }
 
-/** The lock makes one member's points count one after the other. */
-export async function lockEarner(ctx: Context, memberId: string) {
-  const [earner] = await ctx.db
-    .select({ id: users.id, points: users.points, visible: users.visible, purgedAt: users.purgedAt })
-    .from(users)
-    .where(eq(users.id, memberId))
-    .for('no key update');
-  return found(earner);
-}
-
 async function record(
   ctx: Context,
   earner: { id: string; points: number; visible: boolean },
@@ -92,7 +82,7 @@ async function reachedDailyLimit(ctx: Context, memberId: string): Promise<boolea
 /** Rewards a deed once for each `subjectId` (the listing, escrow or programme), in the caller's transaction. */
 export function awardPoints(outer: Context, memberId: string, deed: Deed, subjectId: string): Promise<void> {
   return outer.transaction(async (ctx) => {
-    const earner = await lockEarner(ctx, memberId);
+    const earner = await lockMember(ctx, memberId);
     if (deed === 'listingCreated' && (await reachedDailyLimit(ctx, memberId))) return;
     const points = (await readPointValues(ctx))[deed];
     await record(ctx, earner, { reason: REASON_OF[deed], points, subjectId });
@@ -102,7 +92,7 @@ export function awardPoints(outer: Context, memberId: string, deed: Deed, subjec
 /** Gives the new total. */
 export function adjustPoints(outer: Context, memberId: string, points: number): Promise<number> {
   return outer.transaction(async (ctx) => {
-    const locked = await lockEarner(ctx, memberId);
+    const locked = await lockMember(ctx, memberId);
     const earner = found(locked.purgedAt ? null : locked);
     const total = earner.points + points;
     if (total < 0) throw invalidField('points', belowZero(earner.points));

@@ -1,7 +1,7 @@
 import { fold, type ListingDetail, type ListingUpdate, type NewListing } from '@marketplace/contract';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import { attachPhotos, found, only, releasePhotos, type Context } from '../../platform';
-import { users } from '../accounts';
+import { lockMember } from '../accounts';
 import { awardPoints } from '../community';
 import { marketRefusals } from './refusals';
 import { listings, type Listing } from './tables';
@@ -31,19 +31,14 @@ export function createListing(outer: Context, ownerId: string, input: NewListing
   const { photoIds = [], ...fields } = input;
   return outer.transaction(async (ctx) => {
     // Locked, so that a move at the same moment cannot leave the listing at the old place.
-    const place = only(
-      await ctx.db
-        .select({ lat: users.lat, lng: users.lng })
-        .from(users)
-        .where(eq(users.id, ownerId))
-        .for('no key update'),
-    );
+    const { lat, lng } = await lockMember(ctx, ownerId);
     const { id } = only(
       await ctx.db
         .insert(listings)
         .values({
           ...fields,
-          ...place,
+          lat,
+          lng,
           ...(await photoColumns(ctx, ownerId, photoIds)),
           ownerId,
           searchText: searchTextOf(fields),
