@@ -30,6 +30,16 @@ test.afterEach(async ({ app }) => {
   }
 });
 
+test('city suggestions open above the footer at a desk', async ({ app }) => {
+  const page = await (await app.admin()).open('/admin/ads/new', DESK);
+  const city = field(page, 'Near a city');
+  await city.evaluate((input) => input.scrollIntoView({ block: 'end' }));
+  await city.pressSequentially('graz');
+  const suggestions = page.getByRole('group', { name: 'Suggested cities' });
+  await expect(suggestions.getByRole('button').first()).toBeInViewport({ ratio: 0.5 });
+  await check(page, 'ad-editor-cities');
+});
+
 test('an admin builds a targeted campaign at a desk', async ({ app }) => {
   const admin = await app.admin();
   const [graz] = (await admin.api('searchCities', { query: { q: 'Graz' } })).items;

@@ -35,6 +35,7 @@ export { KeyValueRow, StatTile } from './layout/figures';
 export { goBack } from './layout/Header';
 export { GestureHandlerRootView, KeyboardProvider } from './layout/inputViews';
 export { MenuRow } from './layout/MenuRow';
+export { roomInBrowser } from './layout/roomUnderInput';
 export { Screen } from './layout/Screen';
 export { Section } from './layout/Section';
 export { Column, Row } from './layout/stacks';

@@ -5,7 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
-import { Button, FormError, IconButton, QueryFallback, Row, Screen, Section, Sheet } from '@/shared/ui';
+import {
+  Button,
+  FormError,
+  IconButton,
+  QueryFallback,
+  roomInBrowser,
+  Row,
+  Screen,
+  Section,
+  Sheet,
+} from '@/shared/ui';
 import { SIDE_WIDTH, useIsDesk } from '../desk';
 import { AudienceFields } from './AudienceFields';
 import { CreativeFields } from './CreativeFields';
@@ -60,7 +70,7 @@ function AdEditor({ ad }: { ad?: AdminAd }) {
   if (desk) {
     return (
       <Screen {...screen} contentStyle={styles.desk}>
-        <ScrollView style={styles.grow} contentContainerStyle={styles.pane}>
+        <ScrollView style={[styles.grow, roomInBrowser]} contentContainerStyle={styles.pane}>
           {fields}
         </ScrollView>
         <ScrollView tabIndex={0} style={styles.side} contentContainerStyle={styles.pane}>

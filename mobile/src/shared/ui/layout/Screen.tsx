@@ -1,14 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, RefreshControl, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { RefreshControl, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../../tokens';
 import { usePullToRefresh } from '../states/usePullToRefresh';
 import { Header, type HeaderProps } from './Header';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './inputViews';
-
-// Leaves room under a focused input for its message or first suggestions.
-const ROOM_UNDER_INPUT = 96;
-const ROOM_IN_BROWSER: object = Platform.OS === 'web' ? { scrollPaddingBottom: ROOM_UNDER_INPUT } : {};
+import { ROOM_UNDER_INPUT, roomInBrowser } from './roomUnderInput';
 
 /** Without a `title` there is no header. */
 interface ScreenProps extends Partial<HeaderProps> {
@@ -63,7 +60,7 @@ export function Screen({
             bottomOffset={footerHeight + ROOM_UNDER_INPUT}
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...refresh} />}
-            style={[styles.fill, ROOM_IN_BROWSER]}
+            style={[styles.fill, roomInBrowser]}
             contentContainerStyle={[styles.grow, { paddingBottom: bottomInset }]}
           >
             <View
