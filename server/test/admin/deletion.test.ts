@@ -1,7 +1,9 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
-import { createScene, DAY, fund, useServer } from '../support';
+import { expect, test, vi } from 'vitest';
+import { duplicateAd } from '../../src/features/ads/manage/editing';
+import { onlyOnce } from '../../src/platform/http/idempotency';
+import { createScene, DAY, fund, onPostgres, picture, useServer } from '../support';
 
 const server = useServer();
 const idsOf = ({ items }) => items.map((item) => item.member?.id ?? item.id);
@@ -124,6 +126,55 @@ test("an early purge also clears the member from other members' stored answers",
   expect(await tablesHolding('vxqqj')).toEqual([]);
   expect(await once('createListing', lamp)).toEqual(listing);
 });
+
+async function advertise(admin, seller, title, kind = 'listing') {
+  const listing = await seller.call('createListing', {
+    body: { title, type: 'product', category: 'home', price: 900, currency: 'EUR' },
+  });
+  const { id: photoId } = await admin.upload(await picture(1200, 400));
+  const link = kind === 'listing' ? `/listing/${listing.id}` : `/people/${seller.id}`;
+  const request = {
+    body: { advertiser: 'Lamps', text: 'Light', altText: 'A lamp', photoId, link },
+    headers: { 'idempotency-key': listing.id },
+  };
+  return { request, ad: await admin.call('createAd', request) };
+}
+
+test("a purge erases stored answers that show the member's listing, and their retries make nothing", async () => {
+  const [admin, leaver, stayer] = [await server.admin(), await server.member(), await server.member()];
+  const lost = await advertise(admin, leaver, 'Jqxzv lamp');
+  const kept = await advertise(admin, stayer, 'Brass lamp');
+  const copying = { params: { id: lost.ad.id }, headers: { 'idempotency-key': 'copy' } };
+  await admin.call('duplicateAd', copying);
+  expect(await tablesHolding('jqxzv')).toContain('idempotency_keys');
+
+  await leaver.call('requestDeletion');
+  await admin.call('purgeMemberNow', { params: { id: leaver.id } });
+  expect(await tablesHolding('jqxzv')).toEqual([]);
+  expect(await admin.attempt('createAd', lost.request)).toBeRefused(404);
+  expect(await admin.attempt('duplicateAd', copying)).toBeRefused(404);
+  expect(await admin.call('createAd', kept.request)).toEqual(kept.ad);
+});
+
+test.runIf(onPostgres).each(['listing', 'profile'])(
+  'a purge waits for a copy of an ad for the %s, and erases its answer too',
+  async (kind) => {
+    const [admin, leaver] = [await server.admin(), await server.member('Wzqjx')];
+    const { ad } = await advertise(admin, leaver, 'Wzqjx lamp', kind);
+    await leaver.call('requestDeletion');
+
+    let purging;
+    await onlyOnce(server.ctx, { memberId: admin.id, key: kind, request: kind }, async (ctx) => {
+      const copy = await duplicateAd(ctx, ad.id);
+      purging = admin.call('purgeMemberNow', { params: { id: leaver.id } });
+      const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+      await vi.waitFor(async () => expect(await server.sql(waiting)).toHaveLength(1), { timeout: 30_000 });
+      return copy;
+    });
+    await purging;
+    expect(await tablesHolding('wzqjx')).toEqual([]);
+  },
+);
 
 test("a request closes the member's photo addresses, and restoring opens them again", async () => {
   const [leaver, stayer] = [await server.member(), await server.member()];

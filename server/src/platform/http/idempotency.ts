@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
-import { and, eq, lt, or, sql } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import { DAY, HOUR } from '../clock';
 import type { Context } from '../context';
 import { only } from '../database/queries';
-import { Refusal, refusals } from '../refusal';
+import { found, Refusal, refusals } from '../refusal';
 import type { Sweep } from '../sweeps';
 import { idempotencyKeys } from '../tables';
 
@@ -31,21 +31,26 @@ export function onlyOnce(outer: Context, attempt: Attempt, create: (ctx: Context
     if (claimed.length === 0) {
       const earlier = only(await ctx.db.select().from(idempotencyKeys).where(thisKey));
       if (earlier.requestHash !== requestHash) throw new Refusal(refusals.keyReused);
-      return earlier.response ?? undefined;
+      return found(earlier.response);
     }
     const response = await create(ctx);
-    await ctx.db
-      .update(idempotencyKeys)
-      .set({ response: response ?? null })
-      .where(thisKey);
+    await ctx.db.update(idempotencyKeys).set({ response }).where(thisKey);
     return response;
   });
 }
 
+/** Erases every stored answer that holds one of the ids. Its key stays, so that a retry makes nothing. */
+export async function forgetAnswersShowing(ctx: Context, ids: string[]): Promise<void> {
+  const showsOne = sql`exists (
+    select from jsonb_path_query(${idempotencyKeys.response}, 'strict $.** ? (@.type() == "string")') shown
+    where shown #>> '{}' = any (${sql.param(ids)}::text[]))`;
+  await ctx.db.update(idempotencyKeys).set({ response: null }).where(showsOne);
+}
+
 /** Other members' answers go too if they show this member, as a conversation or an escrow does. */
 export async function forgetKeysOf(ctx: Context, { memberId }: { memberId: string }): Promise<void> {
-  const showsMember = sql`strpos(${idempotencyKeys.response}::text, ${JSON.stringify(memberId)}) > 0`;
-  await ctx.db.delete(idempotencyKeys).where(or(eq(idempotencyKeys.memberId, memberId), showsMember));
+  await ctx.db.delete(idempotencyKeys).where(eq(idempotencyKeys.memberId, memberId));
+  await forgetAnswersShowing(ctx, [memberId]);
 }
 
 export const expiredKeysSweep: Sweep = {
