@@ -71,9 +71,12 @@ test('a banner follows every tenth of 200 cards, never twice in a row, and nothi
       rows.set(y, label);
     }
   }
+  // The faster the scroll, the further ahead the last card is drawn, so it alone does not mark the end.
+  const atEnd = async () =>
+    (await card(page, LISTINGS).isVisible()) &&
+    scroller.evaluate((list) => list.scrollHeight - list.clientHeight - list.scrollTop < 1);
   let top = 0;
-  for (; !(await card(page, LISTINGS).isVisible()); top += 200) await stepTo(top);
-  for (const end = top + 800; top < end; top += 200) await stepTo(top);
+  for (; !(await atEnd()); top += 200) await stepTo(top);
   for (const end = top - 5000; top > end; top -= 200) await stepTo(top);
 
   const labels = [...rows].sort(([a], [b]) => a - b).map(([, label]) => label);
