@@ -59,6 +59,16 @@ export const memberColors = [
   ['#0E7490', '#4DB6D1'],
 ] as const;
 
+/** Fixed by Google's branding rules for its sign-in button, so they never follow the theme. */
+export const googleColors = {
+  border: '#747775',
+  text: '#1F1F1F',
+  red: '#EA4335',
+  blue: '#4285F4',
+  yellow: '#FBBC05',
+  green: '#34A853',
+} as const;
+
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 
 export const radii = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, sheet: 24, pill: 999 } as const;
