@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { expect, test, vi } from 'vitest';
 import { duplicateAd } from '../../src/features/ads/manage/editing';
 import { onlyOnce } from '../../src/platform/http/idempotency';
-import { createScene, DAY, fund, onPostgres, picture, useServer } from '../support';
+import { adBody } from '../adAdmin/support';
+import { createScene, DAY, fund, onPostgres, useServer } from '../support';
 
 const server = useServer();
 const idsOf = ({ items }) => items.map((item) => item.member?.id ?? item.id);
@@ -131,12 +132,8 @@ async function advertise(admin, seller, title, kind = 'listing') {
   const listing = await seller.call('createListing', {
     body: { title, type: 'product', category: 'home', price: 900, currency: 'EUR' },
   });
-  const { id: photoId } = await admin.upload(await picture(1200, 400));
   const link = kind === 'listing' ? `/listing/${listing.id}` : `/people/${seller.id}`;
-  const request = {
-    body: { advertiser: 'Lamps', text: 'Light', altText: 'A lamp', photoId, link },
-    headers: { 'idempotency-key': listing.id },
-  };
+  const request = { body: await adBody(admin, { link }), headers: { 'idempotency-key': listing.id } };
   return { request, ad: await admin.call('createAd', request) };
 }
 
