@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { SetupError } from './config';
 import type { Context } from './context';
-import { only } from './database/queries';
+import { singleRow } from './database/queries';
 import { installation } from './tables';
 
 /** Stores `value` unless the key has one, and gives whichever stands. Safe when instances start together. */
@@ -12,7 +12,7 @@ export async function rememberOnce(ctx: Context, key: string, value: string): Pr
     .values({ key, value })
     .onConflictDoUpdate({ target: installation.key, set: { value: sql`${installation.value}` } })
     .returning();
-  return only(rows).value;
+  return singleRow(rows).value;
 }
 
 /** A secret of this installation, generated on first use and shared by its instances. */

@@ -94,7 +94,7 @@ export const refusals = {
 };
 
 /** Gives the value, or answers 404. */
-export function found<T>(value: T | null | undefined, missing: Reason = refusals.notFound): T {
+export function orNotFound<T>(value: T | null | undefined, missing: Reason = refusals.notFound): T {
   if (value === null || value === undefined) throw new Refusal(missing);
   return value;
 }

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { HOUR } from './clock';
 import type { Context } from './context';
-import { only } from './database/queries';
+import { singleRow } from './database/queries';
 import type { FeatureParts } from './feature';
 import { expiredKeysSweep, forgetKeysOf } from './http/idempotency';
 import { rememberOnce } from './installation';
@@ -30,7 +30,7 @@ async function advanceClock(ctx: Context, advanceMs: number) {
     .set({ value: sql`(${installation.value}::bigint + ${advanceMs})::text` })
     .where(eq(installation.key, CLOCK_OFFSET))
     .returning();
-  await ctx.bus.publish(ctx, clockMoves, Number(only(moved).value));
+  await ctx.bus.publish(ctx, clockMoves, Number(singleRow(moved).value));
 }
 
 export async function system(root: Context, sweeper: Sweeper): Promise<FeatureParts> {

@@ -1,5 +1,5 @@
 import type { Photo } from '@marketplace/contract';
-import { found, receivePhoto, Refusal, SECOND, type Context } from '../../platform';
+import { orNotFound, receivePhoto, Refusal, SECOND, type Context } from '../../platform';
 import { readMe } from './members';
 import { accountRefusals } from './refusals';
 
@@ -12,7 +12,7 @@ export const isGooglePicture = (address: string) =>
 
 /** The address comes only from a verified token, and a redirect is never followed. */
 export async function copyGooglePhoto(ctx: Context, memberId: string): Promise<Photo> {
-  const address = found((await readMe(ctx, memberId)).suggestedPhotoUrl, accountRefusals.noGooglePhoto);
+  const address = orNotFound((await readMe(ctx, memberId)).suggestedPhotoUrl, accountRefusals.noGooglePhoto);
   const response = await fetch(address.replace(SIZE_OPTION, '=s800-c'), {
     redirect: 'manual',
     signal: AbortSignal.timeout(TIMEOUT_MS),

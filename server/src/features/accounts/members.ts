@@ -2,7 +2,7 @@ import type { Me, MemberSummary } from '@marketplace/contract';
 import { eq, sql, type AnyColumn } from 'drizzle-orm';
 import {
   columnsAsJson,
-  found,
+  orNotFound,
   photos,
   photoUrl,
   preparedQuery,
@@ -88,7 +88,7 @@ export const toMe = ({ user, photo }: MeRow): Me =>
 
 /** Makes changes to one member, their points and their listings happen one after the other. */
 export const lockMember = async (ctx: Context, memberId: string) =>
-  found((await ctx.db.select().from(users).where(eq(users.id, memberId)).for('no key update'))[0]);
+  orNotFound((await ctx.db.select().from(users).where(eq(users.id, memberId)).for('no key update'))[0]);
 
 const selectMe = preparedQuery('read_me', (db) =>
   db
@@ -100,5 +100,5 @@ const selectMe = preparedQuery('read_me', (db) =>
 
 export async function readMe(ctx: Context, memberId: string): Promise<Me> {
   const [row] = await selectMe(ctx.db, {}).execute({ memberId });
-  return toMe(found(row));
+  return toMe(orNotFound(row));
 }

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Wording } from '@marketplace/contract';
 import type { FastifyInstance } from 'fastify';
-import { found, html, requestLanguage, sendPage, type Config } from '../../platform';
+import { orNotFound, html, requestLanguage, sendPage, type Config } from '../../platform';
 
 const LEGAL_PAGES = [
   { path: '/terms', setting: 'TERMS_FILE', title: { en: 'Terms of use', es: 'Condiciones de uso' } },
@@ -44,7 +44,7 @@ export function appLinkFiles(
   { APP_ID, ANDROID_CERT_SHA256, APPLE_TEAM_ID }: Config,
 ): void {
   app.get('/.well-known/assetlinks.json', HIDDEN, () => {
-    found(ANDROID_CERT_SHA256[0]);
+    orNotFound(ANDROID_CERT_SHA256[0]);
     const fingerprints = ANDROID_CERT_SHA256.map((fingerprint) => fingerprint.toUpperCase());
     return [
       {
@@ -57,7 +57,7 @@ export function appLinkFiles(
     applinks: {
       details: [
         {
-          appIDs: [`${found(APPLE_TEAM_ID)}.${APP_ID}`],
+          appIDs: [`${orNotFound(APPLE_TEAM_ID)}.${APP_ID}`],
           components: PATHS_OPENED_ON_IOS.map((path) => ({ '/': path })),
         },
       ],

@@ -1,4 +1,4 @@
-import { found, singlePage, type Route } from '../../platform';
+import { orNotFound, singlePage, type Route } from '../../platform';
 import { blockMember, listBlocked, unblockMember } from './blocks';
 import { nearestCity, searchCities } from './cities/gazetteer';
 import { copyGooglePhoto } from './googlePhoto';
@@ -15,7 +15,10 @@ export function profileRoutes(route: Route): void {
 
   route('searchCities', ({ query, language }) => singlePage(searchCities(query.q, language)));
   route('findNearestCity', ({ near, language }) =>
-    found(nearestCity(found(near, accountRefusals.positionMissing), language), accountRefusals.noCityNearby),
+    orNotFound(
+      nearestCity(orNotFound(near, accountRefusals.positionMissing), language),
+      accountRefusals.noCityNearby,
+    ),
   );
   route('suggestTags', async ({ ctx, params, query, language }) =>
     singlePage(await suggestTags(ctx, params.kind, query.q ?? '', language)),

@@ -4,7 +4,7 @@ import { and, desc, eq, gt, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 import {
   accountChanged,
   DAY,
-  found,
+  orNotFound,
   HOUR,
   MINUTE,
   preparedQuery,
@@ -89,7 +89,7 @@ const endSessions = (outer: Context, which: SQL | undefined) =>
   });
 
 export async function endSession(ctx: Context, memberId: string, sessionId: string): Promise<void> {
-  found((await endSessions(ctx, and(eq(sessions.memberId, memberId), eq(sessions.id, sessionId))))[0]);
+  orNotFound((await endSessions(ctx, and(eq(sessions.memberId, memberId), eq(sessions.id, sessionId))))[0]);
 }
 
 /** Signs a member out everywhere. */

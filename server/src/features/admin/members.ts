@@ -1,6 +1,14 @@
 import { type ManagedMember, type MemberStanding, type PageQuery } from '@marketplace/contract';
 import { and, desc, eq, isNotNull, ne, sql } from 'drizzle-orm';
-import { accountChanged, found, only, pastCursor, Refusal, toPage, type Context } from '../../platform';
+import {
+  accountChanged,
+  orNotFound,
+  singleRow,
+  pastCursor,
+  Refusal,
+  toPage,
+  type Context,
+} from '../../platform';
 import { endSessionsOf, lockMember, matchesMember, toSummary, users, type User } from '../accounts';
 import { adminRefusals } from './refusals';
 
@@ -36,7 +44,7 @@ export async function listMembers(
 
 export async function lockUnpurged(ctx: Context, memberId: string): Promise<User> {
   const member = await lockMember(ctx, memberId);
-  return found(member.purgedAt ? null : member);
+  return orNotFound(member.purgedAt ? null : member);
 }
 
 /** Changes a locked member, and tells the other features if that hides or reveals them. */
@@ -45,7 +53,7 @@ export async function changeMember(
   before: User,
   changes: Partial<typeof users.$inferInsert>,
 ): Promise<User> {
-  const after = only(await ctx.db.update(users).set(changes).where(eq(users.id, before.id)).returning());
+  const after = singleRow(await ctx.db.update(users).set(changes).where(eq(users.id, before.id)).returning());
   if (after.visible !== before.visible)
     await ctx.announce('visibilityChanged', { memberId: after.id, visible: after.visible });
   await accountChanged(ctx, after.id);

@@ -1,7 +1,15 @@
 import type { NewReport, PageQuery, ReportOutcome } from '@marketplace/contract';
 import { and, eq, ne, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { found, logAdminAction, only, pastCursor, Refusal, toPage, type Context } from '../../platform';
+import {
+  orNotFound,
+  logAdminAction,
+  singleRow,
+  pastCursor,
+  Refusal,
+  toPage,
+  type Context,
+} from '../../platform';
 import { summaryColumns, toSummary, users } from '../accounts';
 import { listings, removeListing } from '../market';
 import { setStanding } from './members';
@@ -18,7 +26,7 @@ async function subjectOf(ctx: Context, { targetType, targetId }: NewReport): Pro
         .select({ id: listings.ownerId })
         .from(listings)
         .where(and(eq(listings.id, targetId), ne(listings.status, 'deleted'))));
-  return found(subject).id;
+  return orNotFound(subject).id;
 }
 
 /** Reporting the same thing again replaces the reason, so that one member cannot fill the queue. */
@@ -34,7 +42,7 @@ export async function createReport(
     .values({ ...report, reporterId, subjectId, at: ctx.clock.now() })
     .onConflictDoUpdate({ target: [reports.reporterId, reports.targetId], set: { reason: report.reason } })
     .returning({ id: reports.id });
-  return only(rows);
+  return singleRow(rows);
 }
 
 export async function listOpenReports(ctx: Context, { cursor, limit }: PageQuery) {
@@ -75,7 +83,7 @@ export async function resolveReport(
   outcome: ReportOutcome,
 ): Promise<void> {
   const [deleted] = await ctx.db.delete(reports).where(eq(reports.id, reportId)).returning();
-  const { targetType, targetId, subjectId } = found(deleted, adminRefusals.reportDecided);
+  const { targetType, targetId, subjectId } = orNotFound(deleted, adminRefusals.reportDecided);
   if (outcome === 'removeListing') {
     if (targetType !== 'listing') throw new Refusal(adminRefusals.noListing);
     await removeListing(ctx, targetId);

@@ -1,5 +1,5 @@
 import { and, eq, or, sql, type SQLWrapper } from 'drizzle-orm';
-import { found, Refusal, type Context } from '../../platform';
+import { orNotFound, Refusal, type Context } from '../../platform';
 import { cannotMessage } from './refusals';
 import { conversations } from './tables';
 
@@ -30,7 +30,7 @@ async function standingIn(ctx: Context, conversationId: string, memberId: string
     })
     .from(conversations)
     .where(and(eq(conversations.id, conversationId), takesPart(memberId)));
-  return found(standing);
+  return orNotFound(standing);
 }
 
 /** The other member's id. 404 for an outsider, and a refusal when the two may not write to each other. */

@@ -1,5 +1,5 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
-import { found, reason, type Context } from '../../platform';
+import { orNotFound, reason, type Context } from '../../platform';
 import { listings } from '../market';
 
 const notAttachable = reason(404, 'not_found', {
@@ -13,5 +13,5 @@ export async function requireAttachable(ctx: Context, listingId: string, pair: s
     .select({ id: listings.id })
     .from(listings)
     .where(and(eq(listings.id, listingId), inArray(listings.ownerId, pair), ne(listings.status, 'deleted')));
-  found(listing, notAttachable);
+  orNotFound(listing, notAttachable);
 }

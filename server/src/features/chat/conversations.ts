@@ -1,6 +1,6 @@
 import type { Conversation, Page, PageQuery } from '@marketplace/contract';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
-import { found, only, pastCursor, Refusal, toPage, type Context } from '../../platform';
+import { orNotFound, singleRow, pastCursor, Refusal, toPage, type Context } from '../../platform';
 import { notBlocked, summaryColumns, toSummary, users } from '../accounts';
 import { mayTalk, partnerIdFor, requireReader, takesPart } from './access';
 import { requireAttachable } from './attachments';
@@ -68,7 +68,7 @@ const toConversation = ({ partner, canMessage, senderId, kind, body, ...row }: R
 export async function readConversation(ctx: Context, id: string, memberId: string): Promise<Conversation> {
   await requireReader(ctx, id, memberId);
   const rows = await selectConversations(ctx, memberId, { where: eq(conversations.id, id), limit: 1 });
-  return toConversation(only(rows));
+  return toConversation(singleRow(rows));
 }
 
 export async function listConversations(
@@ -100,7 +100,7 @@ export async function openConversation(
     .select({ open: mayTalk(memberId, partnerId) })
     .from(users)
     .where(eq(users.id, partnerId));
-  if (!found(partner).open) throw new Refusal(cannotMessage);
+  if (!orNotFound(partner).open) throw new Refusal(cannotMessage);
   if (listingId) await requireAttachable(ctx, listingId, [memberId, partnerId]);
 
   const [lowId, highId] = memberId < partnerId ? [memberId, partnerId] : [partnerId, memberId];
@@ -112,5 +112,5 @@ export async function openConversation(
       set: { listingId: listingId ?? sql`${conversations.listingId}` },
     })
     .returning({ id: conversations.id });
-  return readConversation(ctx, only(rows).id, memberId);
+  return readConversation(ctx, singleRow(rows).id, memberId);
 }

@@ -9,7 +9,15 @@ import {
 } from '@marketplace/contract';
 import { and, desc, eq, gt, lt } from 'drizzle-orm';
 import { z } from 'zod';
-import { found, photos, readCursor, toPage, toPhoto, type Context, type PhotoFacts } from '../../platform';
+import {
+  orNotFound,
+  photos,
+  readCursor,
+  toPage,
+  toPhoto,
+  type Context,
+  type PhotoFacts,
+} from '../../platform';
 import { requireReader } from './access';
 import { messages } from './tables';
 
@@ -80,5 +88,5 @@ export async function photoIdIn(ctx: Context, conversationId: string, seq: numbe
     .select({ photoId: messages.photoId })
     .from(messages)
     .where(and(eq(messages.conversationId, conversationId), eq(messages.seq, seq)));
-  return found(message?.photoId);
+  return orNotFound(message?.photoId);
 }

@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { ChatMessage } from '@marketplace/contract';
 import { sql, type SQL } from 'drizzle-orm';
-import { notifyOutcome, only, preparedQuery, topic, type Context, type PhotoFacts } from '../../platform';
+import {
+  notifyOutcome,
+  singleRow,
+  preparedQuery,
+  topic,
+  type Context,
+  type PhotoFacts,
+} from '../../platform';
 import { mayTalk } from './access';
 import { toPrivatePhoto } from './history';
 
@@ -104,7 +111,7 @@ export async function storeMessages(ctx: Context, drafts: Draft[]): Promise<(Cha
     messagesStored,
     named,
     async (json, opening) =>
-      only(await storeStatement(ctx.db, {}).execute({ drafts: json, now, ...opening })).outcome,
+      singleRow(await storeStatement(ctx.db, {}).execute({ drafts: json, now, ...opening })).outcome,
   );
   return named.map((draft) => toStoredMessage(draft, outcome));
 }

@@ -1,6 +1,6 @@
 import type { ChatFrame } from '@marketplace/contract';
 import { and, count, eq, gt, ne, sql } from 'drizzle-orm';
-import { found, only, sendFrames, type Context } from '../../platform';
+import { orNotFound, singleRow, sendFrames, type Context } from '../../platform';
 import { notBlocked } from '../accounts';
 import { partnerIdFor, takesPart } from './access';
 import { conversations, messages } from './tables';
@@ -9,7 +9,7 @@ const unreadFor = (memberId: string) =>
   sql<number>`case when ${conversations.lowId} = ${memberId} then ${conversations.lowUnread} else ${conversations.highUnread} end`;
 
 export const countUnread = async (ctx: Context, memberId: string) =>
-  only(
+  singleRow(
     await ctx.db
       .select({ count: sql<number>`coalesce(sum(${unreadFor(memberId)}), 0)` })
       .from(conversations)
@@ -24,10 +24,10 @@ export const markRead = (outer: Context, conversationId: string, memberId: strin
       .from(conversations)
       .where(and(eq(conversations.id, conversationId), takesPart(memberId)))
       .for('no key update');
-    const { lowId, lastSeq, unread } = found(locked);
+    const { lowId, lastSeq, unread } = orNotFound(locked);
     if (unread === 0) return;
 
-    const later = only(
+    const later = singleRow(
       await ctx.db
         .select({ count: count() })
         .from(messages)

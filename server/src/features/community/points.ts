@@ -11,7 +11,7 @@ import {
 } from '@marketplace/contract';
 import { and, desc, eq, gte, lt, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { DAY, found, invalidField, readCursor, toPage, type Context } from '../../platform';
+import { DAY, orNotFound, invalidField, readCursor, toPage, type Context } from '../../platform';
 import { lockMember, users } from '../accounts';
 import { addToStandings } from './standings';
 import { pointEvents, pointValues } from './tables';
@@ -93,7 +93,7 @@ export function awardPoints(outer: Context, memberId: string, deed: Deed, subjec
 export function adjustPoints(outer: Context, memberId: string, points: number): Promise<number> {
   return outer.transaction(async (ctx) => {
     const locked = await lockMember(ctx, memberId);
-    const earner = found(locked.purgedAt ? null : locked);
+    const earner = orNotFound(locked.purgedAt ? null : locked);
     const total = earner.points + points;
     if (total < 0) throw invalidField('points', belowZero(earner.points));
     if (points > 0 && total > MAX_ADJUSTED_TOTAL)

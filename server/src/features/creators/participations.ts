@@ -1,6 +1,6 @@
 import { programmePhase, type CreatorRecord, type PageQuery } from '@marketplace/contract';
 import { and, eq, isNotNull, ne, sql, sum } from 'drizzle-orm';
-import { found, pastCursor, Refusal, toPage, type Context } from '../../platform';
+import { orNotFound, pastCursor, Refusal, toPage, type Context } from '../../platform';
 import { summaryColumns, toSummary, users } from '../accounts';
 import { awardPoints } from '../community';
 import { notEligible, notOpen } from './refusals';
@@ -20,7 +20,7 @@ export function joinProgramme(outer: Context, memberId: string, programmeId: str
       .where(and(eq(programmes.id, programmeId), ne(programmes.status, 'draft')))
       .for('share');
     const joinedAt = ctx.clock.now();
-    const phase = programmePhase(found(programme), joinedAt);
+    const phase = programmePhase(orNotFound(programme), joinedAt);
     const [joined] = await ctx.db
       .insert(participations)
       .values({ memberId, programmeId, joinedAt })
@@ -43,7 +43,7 @@ export async function setCreatorRecord(
     .set(record)
     .where(and(eq(participations.memberId, memberId), eq(participations.programmeId, programmeId)))
     .returning();
-  found(row);
+  orNotFound(row);
 }
 
 export async function readEarnings(ctx: Context, memberId: string) {

@@ -6,7 +6,15 @@ import {
   type ProgrammeInput,
 } from '@marketplace/contract';
 import { and, desc, eq, ne } from 'drizzle-orm';
-import { found, only, pastCursor, Refusal, toPage, type Context, type Viewer } from '../../platform';
+import {
+  orNotFound,
+  singleRow,
+  pastCursor,
+  Refusal,
+  toPage,
+  type Context,
+  type Viewer,
+} from '../../platform';
 import { isEligible, recordOf } from './participations';
 import { hasParticipants } from './refusals';
 import { participations, programmes, type ParticipationRow, type ProgrammeRow } from './tables';
@@ -60,7 +68,7 @@ export async function listPublished(ctx: Context, viewer: Viewer, { cursor, limi
 
 export async function readPublished(ctx: Context, viewer: Viewer, programmeId: string) {
   const [row] = await withParticipation(ctx, viewer).where(and(published, eq(programmes.id, programmeId)));
-  return toMemberProgramme(ctx, found(row), await isEligible(ctx, viewer.id));
+  return toMemberProgramme(ctx, orNotFound(row), await isEligible(ctx, viewer.id));
 }
 
 export async function listProgrammes(ctx: Context, { cursor, limit }: PageQuery) {
@@ -75,11 +83,11 @@ export async function listProgrammes(ctx: Context, { cursor, limit }: PageQuery)
 
 export async function readProgramme(ctx: Context, programmeId: string) {
   const [row] = await ctx.db.select().from(programmes).where(eq(programmes.id, programmeId));
-  return toProgramme(ctx, found(row));
+  return toProgramme(ctx, orNotFound(row));
 }
 
 export async function createProgramme(ctx: Context, input: ProgrammeInput) {
-  return toProgramme(ctx, only(await ctx.db.insert(programmes).values(input).returning()));
+  return toProgramme(ctx, singleRow(await ctx.db.insert(programmes).values(input).returning()));
 }
 
 /** Call inside a transaction: the update waits for joins in progress, and a refusal undoes it. */
@@ -90,5 +98,5 @@ export async function updateProgramme(ctx: Context, programmeId: string, input: 
     (await ctx.db.$count(participations, eq(participations.programmeId, programmeId)))
   )
     throw new Refusal(hasParticipants);
-  return toProgramme(ctx, found(row));
+  return toProgramme(ctx, orNotFound(row));
 }

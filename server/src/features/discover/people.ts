@@ -10,8 +10,8 @@ import {
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import {
   areaAround,
-  found,
-  only,
+  orNotFound,
+  singleRow,
   pastCursor,
   reason,
   Refusal,
@@ -64,7 +64,7 @@ async function roughMemberCount(ctx: Context): Promise<number> {
   const { rows } = await ctx.db.execute<{ members: number }>(
     sql`select reltuples as members from pg_class where oid = 'users'::regclass`,
   );
-  return only(rows).members;
+  return singleRow(rows).members;
 }
 
 /**
@@ -130,7 +130,7 @@ export async function readPerson(
     .select({ ...cardColumns, bio: users.bio })
     .from(users)
     .where(and(eq(users.id, memberId), users.visible, notBlocked(viewerId, users.id)));
-  const member = found(row, unavailable);
+  const member = orNotFound(row, unavailable);
   return {
     ...toCard(member, memberId === viewerId ? null : near),
     bio: member.bio,

@@ -10,7 +10,7 @@ import {
   type PaymentRequest,
 } from '@marketplace/contract';
 import { eq } from 'drizzle-orm';
-import { found, invalidField, only, Refusal, type Context } from '../../platform';
+import { orNotFound, invalidField, singleRow, Refusal, type Context } from '../../platform';
 import { appendMessage, chatPartner } from '../chat';
 import { listings } from '../market';
 import { listingSold, notYourListing, notYourStep, ownDispute, wrongState } from './refusals';
@@ -27,7 +27,7 @@ import {
 
 async function listingForSale(ctx: Context, listingId: string, sellerId: string) {
   const [row] = await ctx.db.select().from(listings).where(eq(listings.id, listingId));
-  const listing = found(row?.status === 'deleted' ? null : row);
+  const listing = orNotFound(row?.status === 'deleted' ? null : row);
   if (listing.ownerId !== sellerId) throw new Refusal(notYourListing, 'listingId');
   if (!isForSale(listing.status)) throw new Refusal(listingSold, 'listingId');
   return listing;
@@ -48,7 +48,7 @@ export function requestPayment(
     // A block or deletion that commits before this lock makes `appendMessage` refuse; a later one cancels.
     await lockMembers(ctx, [buyerId, sellerId]);
     const start = entering(ctx, 'requested', 'seller');
-    const escrow = only(
+    const escrow = singleRow(
       await ctx.db
         .insert(escrows)
         .values({
@@ -79,7 +79,7 @@ export function requestPayment(
 /** The escrow and the member's part in it. An outsider gets a 404. */
 async function findOwnEscrow(ctx: Context, escrowId: string, memberId: string, action: PartyAction) {
   const escrow = await findEscrow(ctx, escrowId);
-  const party = found(partyOf(escrow, memberId));
+  const party = orNotFound(partyOf(escrow, memberId));
   if (!ESCROW_PROCESS.some((step) => step.action === action && step.actor === party))
     throw new Refusal(notYourStep);
   return { escrow, party };

@@ -1,5 +1,5 @@
 import { partyOf } from '@marketplace/contract';
-import { found, type Route } from '../../platform';
+import { orNotFound, type Route } from '../../platform';
 import { actOnEscrow, findPayableEscrow, requestPayment, resolveDispute } from './actions';
 import type { PaymentProvider } from './payments/provider';
 import { paymentsNotSetUp } from './refusals';
@@ -12,12 +12,12 @@ export function registerRoutes(route: Route, provider: PaymentProvider | undefin
   route('listEscrows', ({ ctx, viewer, query }) => listEscrows(ctx, viewer.id, query));
   route('getEscrow', async ({ ctx, viewer, params }) => {
     const escrow = await readEscrow(ctx, params.id);
-    return found(partyOf(escrow, viewer.id) && escrow);
+    return orNotFound(partyOf(escrow, viewer.id) && escrow);
   });
 
   route('payEscrow', async ({ ctx, viewer, params, body }) => {
     const escrow = await findPayableEscrow(ctx, params.id, viewer.id);
-    const result = await found(provider, paymentsNotSetUp).charge(ctx, escrow, body.simulate);
+    const result = await orNotFound(provider, paymentsNotSetUp).charge(ctx, escrow, body.simulate);
     return { ...(await readEscrow(ctx, params.id)), result };
   });
   for (const action of ['deliver', 'release', 'cancel'] as const) {

@@ -8,7 +8,7 @@ import {
   type EscrowStateFrame,
 } from '@marketplace/contract';
 import { eq, inArray, lte } from 'drizzle-orm';
-import { found, HOUR, only, Refusal, sendFrames, type Context } from '../../platform';
+import { orNotFound, HOUR, singleRow, Refusal, sendFrames, type Context } from '../../platform';
 import { users } from '../accounts';
 import { awardPoints } from '../community';
 import { recordSettlement } from './ledger';
@@ -46,7 +46,7 @@ export async function takeStep(
 ): Promise<EscrowRow> {
   const step = findEscrowStep(before.state, action, actor);
   if (!step) throw new Refusal(wrongState);
-  const escrow = only(
+  const escrow = singleRow(
     await ctx.db
       .update(escrows)
       .set({ ...details, ...entering(ctx, step.next, actor, before.events) })
@@ -74,7 +74,7 @@ export async function lockMembers(ctx: Context, memberIds: string[]): Promise<vo
 
 const selectEscrow = (ctx: Context, id: string) => ctx.db.select().from(escrows).where(eq(escrows.id, id));
 
-export const findEscrow = async (ctx: Context, id: string) => found((await selectEscrow(ctx, id))[0]);
+export const findEscrow = async (ctx: Context, id: string) => orNotFound((await selectEscrow(ctx, id))[0]);
 
 /** Locks an escrow and its parties, and first lets a deadline that has passed take effect. */
 export async function lockEscrow(
@@ -82,7 +82,7 @@ export async function lockEscrow(
   { id, buyerId, sellerId }: Pick<EscrowRow, 'id' | 'buyerId' | 'sellerId'>,
 ) {
   await lockMembers(ctx, [buyerId, sellerId]);
-  const escrow = only(await selectEscrow(ctx, id).for('no key update'));
+  const escrow = singleRow(await selectEscrow(ctx, id).for('no key update'));
   const timed = timedEscrowStep(escrow.state);
   const due = timed && escrow.deadline && escrow.deadline <= ctx.clock.now();
   return due ? takeStep(ctx, escrow, timed.action, 'clock') : escrow;

@@ -1,7 +1,7 @@
 import type { Escrow, Page, PageQuery } from '@marketplace/contract';
 import { and, desc, eq, inArray, sql, type AnyColumn } from 'drizzle-orm';
 import { alias, unionAll } from 'drizzle-orm/pg-core';
-import { found, pastCursor, toPage, type Context } from '../../platform';
+import { orNotFound, pastCursor, toPage, type Context } from '../../platform';
 import { summaryColumns, toSummary, users, type User } from '../accounts';
 import { escrows, ledgerEntries } from './tables';
 
@@ -44,7 +44,7 @@ function toEscrow({ row: { resolvedBy, changedAt, ...row }, buyer, seller, refun
 
 export async function readEscrow(ctx: Context, id: string): Promise<Escrow> {
   const [selected] = await selectEscrows(ctx).where(eq(escrows.id, id));
-  return toEscrow(found(selected));
+  return toEscrow(orNotFound(selected));
 }
 
 export async function listEscrows(

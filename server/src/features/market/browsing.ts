@@ -15,7 +15,7 @@ import {
   areaAround,
   cursorMoment,
   escapeLike,
-  only,
+  singleRow,
   readCursor,
   Refusal,
   refusals,
@@ -81,9 +81,9 @@ export async function browseListings(
 
   const fetchSize = FETCH_SIZES.find((size) => size >= limit) ?? MAX_PAGE_SIZE;
   const sized = { ...shape, rows: fetchSize + 1 };
-  let { rows } = only(await walk(ctx.db, sized).execute(values));
+  let { rows } = singleRow(await walk(ctx.db, sized).execute(values));
   if (rows.length <= limit && mayGiveUp(shape)) {
-    const others = only(await lookUp(ctx.db, sized).execute(values)).rows;
+    const others = singleRow(await lookUp(ctx.db, sized).execute(values)).rows;
     rows = [...rows.filter(({ promoted }) => promoted), ...others];
   }
   return toPage(

@@ -1,6 +1,6 @@
 import { fold, type ListingDetail, type ListingUpdate, type NewListing } from '@marketplace/contract';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
-import { attachPhotos, found, only, releasePhotos, type Context } from '../../platform';
+import { attachPhotos, orNotFound, singleRow, releasePhotos, type Context } from '../../platform';
 import { lockMember } from '../accounts';
 import { awardPoints } from '../community';
 import { marketRefusals } from './refusals';
@@ -24,7 +24,7 @@ export async function lockOwnListing(ctx: Context, ownerId: string, id: string):
     .from(listings)
     .where(and(eq(listings.id, id), eq(listings.ownerId, ownerId), ne(listings.status, 'deleted')))
     .for('no key update');
-  return found(listing, marketRefusals.gone);
+  return orNotFound(listing, marketRefusals.gone);
 }
 
 export function createListing(outer: Context, ownerId: string, input: NewListing): Promise<ListingDetail> {
@@ -32,7 +32,7 @@ export function createListing(outer: Context, ownerId: string, input: NewListing
   return outer.transaction(async (ctx) => {
     // Locked, so that a move at the same moment cannot leave the listing at the old place.
     const { lat, lng } = await lockMember(ctx, ownerId);
-    const { id } = only(
+    const { id } = singleRow(
       await ctx.db
         .insert(listings)
         .values({

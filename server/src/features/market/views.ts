@@ -6,7 +6,7 @@ import {
   type ListingSummary,
 } from '@marketplace/contract';
 import { and, eq, ne, or } from 'drizzle-orm';
-import { found, photoUrl, toPhoto, type Context } from '../../platform';
+import { orNotFound, photoUrl, toPhoto, type Context } from '../../platform';
 import { geoOf, notBlocked, summaryColumns, toSummary, users } from '../accounts';
 import { marketRefusals } from './refusals';
 import { listings, type Listing } from './tables';
@@ -93,7 +93,7 @@ export async function readListing(
         or(eq(listings.ownerId, viewerId), openToViewer),
       ),
     );
-  const { description, photos, createdAt, seller, ...card } = found(row, marketRefusals.gone);
+  const { description, photos, createdAt, seller, ...card } = orNotFound(row, marketRefusals.gone);
   const gallery = photos.map(toPhoto);
   return {
     ...toCard(card, ctx.clock.now(), near),

@@ -2,7 +2,7 @@ import { sql, type AnyColumn, type InferColumnsDataTypes, type SQLWrapper } from
 import type { Database } from './types';
 
 /** The row of an insert or update that must give one. */
-export function only<Row>([row]: Row[]): Row {
+export function singleRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The statement returned no row');
   return row;
 }

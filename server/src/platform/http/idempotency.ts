@@ -2,8 +2,8 @@ import { hash } from 'node:crypto';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { DAY, HOUR } from '../clock';
 import type { Context } from '../context';
-import { only } from '../database/queries';
-import { found, Refusal, refusals } from '../refusal';
+import { singleRow } from '../database/queries';
+import { orNotFound, Refusal, refusals } from '../refusal';
 import type { Sweep } from '../sweeps';
 import { idempotencyKeys } from '../tables';
 
@@ -29,9 +29,9 @@ export function onlyOnce(outer: Context, attempt: Attempt, create: (ctx: Context
       .onConflictDoNothing()
       .returning({ key: idempotencyKeys.key });
     if (claimed.length === 0) {
-      const earlier = only(await ctx.db.select().from(idempotencyKeys).where(thisKey));
+      const earlier = singleRow(await ctx.db.select().from(idempotencyKeys).where(thisKey));
       if (earlier.requestHash !== requestHash) throw new Refusal(refusals.keyReused);
-      return found(earlier.response);
+      return orNotFound(earlier.response);
     }
     const response = await create(ctx);
     await ctx.db.update(idempotencyKeys).set({ response }).where(thisKey);

@@ -18,7 +18,7 @@ import { z } from 'zod';
 import { logAdminAction } from '../adminLog';
 import { MINUTE } from '../clock';
 import type { Context } from '../context';
-import { found } from '../refusal';
+import { orNotFound } from '../refusal';
 import type { Viewer } from '../viewers';
 import { addressOf, callerOf, requireAccess } from './access';
 import { requestLanguage } from './errors';
@@ -69,7 +69,7 @@ const withoutBlanks = (query: unknown) =>
 function readCall(endpoint: Endpoint, request: FastifyRequest, reply: FastifyReply) {
   const language = requestLanguage(request);
   const { headers, viewer } = request;
-  const params = endpoint.params && found(endpoint.params.safeParse(request.params).data);
+  const params = endpoint.params && orNotFound(endpoint.params.safeParse(request.params).data);
   const query = endpoint.query && parseInput(endpoint.query, withoutBlanks(request.query), language);
   const body = endpoint.body && parseInput(endpoint.body, request.body ?? {}, language);
   const near = headers[NEAR_HEADER]
@@ -90,7 +90,7 @@ export function createRoute(app: FastifyInstance, root: Context): Route {
       return ctx.transaction(async (inner) => {
         const answer = await handler({ ctx: inner, ...call });
         const targetId = Object.values(call.params ?? {}).join('/') || withId.safeParse(answer).data?.id;
-        await logAdminAction(inner, found(call.viewer).id, name, targetId ?? null);
+        await logAdminAction(inner, orNotFound(call.viewer).id, name, targetId ?? null);
         return answer;
       });
     }

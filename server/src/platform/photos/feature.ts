@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { preparedQuery } from '../database/queries';
 import type { Feature } from '../feature';
 import { CACHE_FOREVER } from '../http/web';
-import { found, Refusal, refusals } from '../refusal';
+import { orNotFound, Refusal, refusals } from '../refusal';
 import { receivePhoto } from './receive';
 import { refusePhoto } from './refusals';
 import { readPhoto, removePhotos } from './store';
@@ -64,7 +64,7 @@ export const photoFeature =
         'getPhoto',
         async ({ ctx, params, reply }) => {
           const [photo] = await findPublic(ctx.db, {}).execute({ id: params.id });
-          const bytes = await readPhoto(ctx, found(photo).id, params.size);
+          const bytes = await readPhoto(ctx, orNotFound(photo).id, params.size);
           void reply.header('cache-control', CACHE_FOREVER);
           return bytes;
         },

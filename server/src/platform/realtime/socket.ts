@@ -13,7 +13,7 @@ import { MINUTE } from '../clock';
 import type { Context } from '../context';
 import { requireAccess, tokenOf } from '../http/access';
 import { toRefusal } from '../http/errors';
-import { found, Refusal, refusals } from '../refusal';
+import { orNotFound, Refusal, refusals } from '../refusal';
 import { Connection, type Hub } from './hub';
 
 /** Gets the frame unchecked. A thrown `Refusal` goes back as an `error` frame with the frame's `clientId`. */
@@ -52,7 +52,7 @@ function serve(ctx: Context, connection: Connection, handlers: Map<string, Frame
     if (++inHand === MAX_FRAMES_IN_HAND) socket.pause();
     try {
       countFrame();
-      await found(handlers.get(type), refusals.malformed)(frame, connection);
+      await orNotFound(handlers.get(type), refusals.malformed)(frame, connection);
     } catch (error) {
       const { code, message } = toRefusal(error, ctx.log).toBody(connection.language).error;
       connection.reply<SocketFrame>({ type: 'error', clientId, code, message });
@@ -99,8 +99,8 @@ export async function registerSocket(
       const connection = new Connection(
         socket,
         request.socket,
-        found(tokenOf(request)),
-        found(request.viewer),
+        orNotFound(tokenOf(request)),
+        orNotFound(request.viewer),
         language,
       );
       hub.add(connection);

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
-import { accountChanged, only, photos, preparedQuery, Refusal, type Context } from '../../../platform';
+import { accountChanged, singleRow, photos, preparedQuery, Refusal, type Context } from '../../../platform';
 import { meColumns, toMe } from '../members';
 import { accountRefusals } from '../refusals';
 import { hashToken, MAX_SESSIONS } from '../sessions';
@@ -74,7 +74,7 @@ export async function admit(
       .insert(users)
       .values({ googleSub, ...suggestions, ...whenNew, createdAt: now })
       .onConflictDoNothing();
-    row = only(await open(false));
+    row = singleRow(await open(false));
   }
   const { user, fresh, admitted, endedOthers } = row;
   if (!fresh) throw new Refusal(accountRefusals.staleSignIn);

@@ -1,6 +1,6 @@
 import { adDay } from '@marketplace/contract';
 import { eq, sql } from 'drizzle-orm';
-import { found, type Context } from '../../../platform';
+import { orNotFound, type Context } from '../../../platform';
 import { adCampaigns } from '../tables';
 import { addFigures } from './figures';
 import { recordReach } from './reach';
@@ -19,7 +19,7 @@ export interface PastViews {
 export async function addPastViews(ctx: Context, history: PastViews[]): Promise<void> {
   const ads = await ctx.db.select().from(adCampaigns);
   const rows = history.map(({ at, ...counts }) => {
-    const ad = found(ads.find(({ id }) => id === counts.adId));
+    const ad = orNotFound(ads.find(({ id }) => id === counts.adId));
     return { counts, ad, day: adDay(at, ad.timeZone) };
   });
   await addFigures(

@@ -8,7 +8,7 @@ import {
   type NewAd,
 } from '@marketplace/contract';
 import { and, eq, inArray, ne } from 'drizzle-orm';
-import { found, invalidField, only, Refusal, releasePhotos, type Context } from '../../../platform';
+import { orNotFound, invalidField, singleRow, Refusal, releasePhotos, type Context } from '../../../platform';
 import { findCity, users } from '../../accounts';
 import { listings } from '../../market';
 import { renameAdvertiserReach } from '../counting/reach';
@@ -60,14 +60,14 @@ async function checkTarget(ctx: Context, id: string): Promise<void> {
 
 async function lockAd(ctx: Context, id: string): Promise<AdCampaignRow> {
   const [ad] = await ctx.db.select().from(adCampaigns).where(withId(id)).for('no key update');
-  return found(ad);
+  return orNotFound(ad);
 }
 
 export function createAd(outer: Context, input: NewAd, editor: Editor = {}) {
   checkTerms(input);
   return outer.transaction(async (ctx) => {
     const now = ctx.clock.now();
-    const { id } = only(
+    const { id } = singleRow(
       await ctx.db
         .insert(adCampaigns)
         .values({
@@ -175,7 +175,7 @@ export function duplicateAd(outer: Context, originalId: string) {
     const { id, version, totalViews, stoppedAt, ...settings } = await lockAd(ctx, originalId);
     const now = ctx.clock.now();
     await holdAdPhoto(ctx, settings.photoId, undefined);
-    const copy = only(
+    const copy = singleRow(
       await ctx.db
         .insert(adCampaigns)
         .values({ ...settings, state: 'draft', createdAt: now, updatedAt: now })

@@ -1,6 +1,6 @@
 import { type PageQuery, type ReportedAd } from '@marketplace/contract';
 import { and, count, desc, eq, inArray, isNull, min } from 'drizzle-orm';
-import { found, pastCursor, toPage, type Context } from '../../../platform';
+import { orNotFound, pastCursor, toPage, type Context } from '../../../platform';
 import { adCampaigns, adReports } from '../tables';
 import { pauseIfLive } from './editing';
 import { readAd, selectAds, toAdminAd } from './views';
@@ -32,8 +32,8 @@ export async function listReportedAds(ctx: Context, { cursor, limit }: PageQuery
     limit,
     (row) => [row.since?.getTime(), row.adId],
     (row): ReportedAd => ({
-      ad: toAdminAd(ctx, found(ads.find(({ ad }) => ad.id === row.adId))),
-      firstReportedAt: found(row.since).toISOString(),
+      ad: toAdminAd(ctx, orNotFound(ads.find(({ ad }) => ad.id === row.adId))),
+      firstReportedAt: orNotFound(row.since).toISOString(),
       reasons: reasons.filter(({ adId }) => adId === row.adId),
     }),
   );

@@ -8,7 +8,7 @@ import {
   type AdReport,
 } from '@marketplace/contract';
 import { and, between, eq, sql, sum, type AnyColumn, type SQL } from 'drizzle-orm';
-import { DAY, found, invalidField, type Context } from '../../../platform';
+import { DAY, orNotFound, invalidField, type Context } from '../../../platform';
 import { adScope, advertiserScope, readDailyReach, readReach, readReachOf } from '../counting/reach';
 import { flushServed } from '../counting/served';
 import { adCampaigns, adDays } from '../tables';
@@ -59,7 +59,7 @@ async function buildReport(ctx: Context, which: SQL, scope: string, asked: AdRan
     .from(adCampaigns)
     .where(which)
     .orderBy(createdAt, id);
-  const first = found(ads[0]);
+  const first = orNotFound(ads[0]);
   const range = resolveRange(asked, ads, ctx.clock.now());
 
   await flushServed(ctx);

@@ -8,7 +8,7 @@ import {
   type PageQuery,
 } from '@marketplace/contract';
 import { and, desc, eq, gte, isNull, like, ne, sql, type SQL } from 'drizzle-orm';
-import { DAY, escapeLike, found, photoUrl, pastCursor, toPage, type Context } from '../../../platform';
+import { DAY, escapeLike, orNotFound, photoUrl, pastCursor, toPage, type Context } from '../../../platform';
 import { users } from '../../accounts';
 import { programmes } from '../../creators';
 import { listings } from '../../market';
@@ -70,7 +70,7 @@ export function toAdminAd(
 
 export async function readAd(ctx: Context, adId: string): Promise<AdminAd> {
   const [row] = await selectAds(ctx, eq(adCampaigns.id, adId));
-  return toAdminAd(ctx, found(row));
+  return toAdminAd(ctx, orNotFound(row));
 }
 
 export const containing = (q: string) => `%${escapeLike(fold(q))}%`;

@@ -1,6 +1,6 @@
 import { adDay, type AdReportReason } from '@marketplace/contract';
 import { and, eq, ne } from 'drizzle-orm';
-import { found, type Context } from '../../../platform';
+import { orNotFound, type Context } from '../../../platform';
 import { addFigures } from '../counting/figures';
 import { adCampaigns, adHides, adReports } from '../tables';
 
@@ -9,7 +9,7 @@ async function todayOf(ctx: Context, adId: string): Promise<string> {
     .select({ timeZone: adCampaigns.timeZone })
     .from(adCampaigns)
     .where(and(eq(adCampaigns.id, adId), ne(adCampaigns.state, 'draft')));
-  return adDay(ctx.clock.now(), found(ad).timeZone);
+  return adDay(ctx.clock.now(), orNotFound(ad).timeZone);
 }
 
 export const hideAd = (outer: Context, memberId: string, adId: string) =>
