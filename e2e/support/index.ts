@@ -3,6 +3,7 @@ import { membersOf, type OpenPage } from './members';
 import { type ServerEnv, TestServer } from './server';
 
 export { expect };
+export { doubleTap, goSilent, interruptions, loseAnswer, slowNetwork } from './conditions';
 export type { Member } from './members';
 export { expectAccessible, openTab, screenshot } from './page';
 export { picture } from './pictures';

@@ -37,6 +37,8 @@ export function membersOf(server: TestServer, openPage: OpenPage) {
     signIn,
     member: (displayName: string, profile: Profile = {}) => signIn(newHandle(), { displayName, ...profile }),
     newcomer: () => signIn(newHandle()),
+    /** The same account with a session of its own, to call the API or open the app with. */
+    secondDevice: ({ handle }: { handle: string }) => signIn(handle),
     admin: () => signIn('admin', { displayName: 'Admin' }),
     /** Opens the app on a device where nobody is signed in. */
     visit: (path = '/', options: BrowserContextOptions = {}) =>
