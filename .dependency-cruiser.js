@@ -23,6 +23,13 @@ export default {
       { path: '^(server/src/platform|mobile/src/(shared|services|store))/' },
       { path: FEATURE },
     ),
+    forbid('shared-stands-alone', { path: '^mobile/src/shared/' }, { path: '^mobile/src/(store|services)/' }),
+    forbid('stores-call-no-service', { path: '^mobile/src/store/' }, { path: '^mobile/src/services/' }),
+    forbid(
+      'only-routes-import-the-shell',
+      { path: '^mobile/src/(?!shell/)' },
+      { path: '^mobile/src/shell/' },
+    ),
     forbid('every-import-resolves', {}, { couldNotResolve: true, path: '^(\\.|@/)' }),
     forbid(
       'the-root-declares-what-it-imports',

@@ -1,4 +1,4 @@
-import { randomId } from './randomId';
+import { randomId } from '@/shared/randomId';
 
 type PurchaseOutcome = { result: 'purchased'; receipt: string } | { result: 'cancelled' | 'failed' };
 

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { queryClient } from '@/services/api';
-import { reportCrash } from '@/services/crashReports';
+import { reportCrash } from '@/shared/crashReports';
 import { colors } from '@/shared/tokens';
 import { EmptyState } from '@/shared/ui';
 

@@ -1,7 +1,7 @@
 import { loadAsync } from 'expo-font';
 import { watchConnection } from '@/features/connection';
 import { saveQueriesPerAccount } from '@/services/api';
-import { reportCrash, startCrashReports } from '@/services/crashReports';
+import { reportCrash, startCrashReports } from '@/shared/crashReports';
 import { fontAssets } from '@/shared/fonts';
 import { usePreferences } from '@/store/preferences';
 import { restoreSession } from '@/store/session';

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { reportCrash } from '@/services/crashReports';
+import { reportCrash } from '@/shared/crashReports';
 
 /** One account's corner of the device. It is read into memory when opened, so no reader has to wait. */
 export interface AccountStorage {

@@ -1,5 +1,5 @@
 import type { Photo, SendFrame } from '@marketplace/contract';
-import { randomId } from '@/services/randomId';
+import { randomId } from '@/shared/randomId';
 import { createAccountStore } from './accountStore';
 
 /** A message that the server has not confirmed. Its `clientId` never changes, so no retry can double it. */

@@ -1,8 +1,8 @@
 import type { Me } from '@marketplace/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { reportCrash } from '@/services/crashReports';
-import { tokenVault } from '@/services/tokenVault';
+import { reportCrash } from '@/shared/crashReports';
+import { tokenVault } from './tokenVault';
 import { closeAccountStorage, openAccountStorage, wipeAccountStorage } from './accountStorage';
 
 interface Session {

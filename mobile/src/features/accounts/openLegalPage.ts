@@ -1,5 +1,5 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import { serverUrl } from '@/services/serverUrl';
+import { serverUrl } from '@/shared/serverUrl';
 import { errorMessage, showToast } from '@/shared/ui';
 
 /** The operator writes these pages, so the server has them and the app does not. */

@@ -1,7 +1,7 @@
 import { isolate, type PeopleQuery } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DistanceChoice } from '@/shared/DistanceChoice';
+import { DistanceChoice } from '@/features/distance';
 import { formatDistance } from '@/shared/format';
 import { Chip, ChipRow, Sheet } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';

@@ -15,7 +15,7 @@ import {
 import type { AxiosRequestConfig } from 'axios';
 import { usePreferences } from '@/store/preferences';
 import { endSession, useSession } from '@/store/session';
-import { randomId } from '../randomId';
+import { randomId } from '@/shared/randomId';
 import { localError, toApiError } from './ApiError';
 import { http } from './http';
 import { photoForm } from './photoForm';

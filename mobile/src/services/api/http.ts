@@ -1,6 +1,6 @@
 import { API_PREFIX } from '@marketplace/contract';
 import axios from 'axios';
-import { serverUrl } from '../serverUrl';
+import { serverUrl } from '@/shared/serverUrl';
 
 const TIMEOUT_MS = 15_000;
 

@@ -5,3 +5,4 @@ export { useApiPages, useApiQuery, useServerInfo } from './queries';
 export { type ApiPages, fetchAfresh, invalidate, pagesKey, queryClient, queryKey } from './queryClient';
 export { checkConnection } from './reachability';
 export { saveQueriesPerAccount } from './savedQueries';
+export { usePhotoUpload } from './usePhotoUpload';

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { showToast } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
 import { useServerInfo } from '../api';
-import { reportCrash } from '../crashReports';
-import { randomId } from '../randomId';
+import { reportCrash } from '@/shared/crashReports';
+import { randomId } from '@/shared/randomId';
 import { createLocalPush } from './localPush';
 
 /** Shows notifications while the preference is on. Production has no push adapter, so it shows none there. */

@@ -8,7 +8,7 @@ import {
 import { AppState } from 'react-native';
 import { useConnection } from '@/store/connection';
 import { call, checkConnection } from '../api';
-import { serverUrl } from '../serverUrl';
+import { serverUrl } from '@/shared/serverUrl';
 import { emitFrame, type ServerFrame } from './frames';
 import { openSocket } from './openSocket';
 

@@ -1,4 +1,3 @@
 export { cropPhoto, prepareCropper } from './cropPhoto';
 export { type LocalPhoto, scale } from './localPhoto';
 export { choosePhotos, recoverPickedPhotos } from './pickPhotos';
-export { usePhotoUpload } from './usePhotoUpload';

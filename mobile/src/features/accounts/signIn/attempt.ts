@@ -12,8 +12,8 @@ import Constants from 'expo-constants';
 import { addEventListener } from 'expo-linking';
 import { Platform } from 'react-native';
 import { call } from '@/services/api';
-import { randomId } from '@/services/randomId';
-import { serverUrl } from '@/services/serverUrl';
+import { randomId } from '@/shared/randomId';
+import { serverUrl } from '@/shared/serverUrl';
 import { usePreferences } from '@/store/preferences';
 import { ANDROID_STATE, isReturnAddress } from './returnAddress';
 

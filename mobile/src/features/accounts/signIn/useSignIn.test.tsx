@@ -22,7 +22,7 @@ jest.mock('expo-constants', () => ({
   default: { expoConfig: { ios: { bundleIdentifier: 'org.example.market' } } },
   ExecutionEnvironment: {},
 }));
-jest.mock('@/services/serverUrl', () => ({ serverUrl: (path) => `https://market.example${path}` }));
+jest.mock('@/shared/serverUrl', () => ({ serverUrl: (path) => `https://market.example${path}` }));
 jest.mock('./deviceName', () => ({ deviceName: () => 'Test phone' }));
 
 const CLIENTS = {

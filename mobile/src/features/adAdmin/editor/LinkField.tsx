@@ -2,7 +2,7 @@ import { AD_TARGET_KINDS, adTargetPath, readAdLink, type AdTargetKind } from '@m
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { serverUrl } from '@/services/serverUrl';
+import { serverUrl } from '@/shared/serverUrl';
 import { ChoiceChips, Column, FieldFrame, FormField, MenuRow, RowGroup } from '@/shared/ui';
 import type { AdForm, AdValues } from './adForm';
 import { usePicked } from './controls';

@@ -14,7 +14,7 @@ import {
 import { getCalendars } from 'expo-localization';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { serverUrl } from '@/services/serverUrl';
+import { serverUrl } from '@/shared/serverUrl';
 import { currentLanguage, i18n } from '@/shared/translations';
 import { UNFINISHED_DATE_TIME } from '@/shared/ui';
 import { fromZonedClock, toZonedClock } from './zonedTime';

@@ -1,7 +1,7 @@
 import type { Geo } from '@marketplace/contract';
 import { Image } from 'expo-image';
 import { type ApiRequest, call } from '@/services/api';
-import { serverUrl } from '@/services/serverUrl';
+import { serverUrl } from '@/shared/serverUrl';
 import type { ReadyAd } from './board';
 
 /** The ads whose pictures are on the device. Any failure just gives fewer. */

@@ -1,7 +1,8 @@
 import type { Photo } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type LocalPhoto, usePhotoUpload } from '@/shared/photos';
+import { usePhotoUpload } from '@/services/api';
+import type { LocalPhoto } from '@/shared/photos';
 import { radii, sizes } from '@/shared/tokens';
 import { IconButton, Notice, Picture, ProgressBar, Row } from '@/shared/ui';
 

@@ -1,7 +1,7 @@
 import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { DistanceChoice } from '@/shared/DistanceChoice';
+import { DistanceChoice } from '@/features/distance';
 import { Button, ChoiceChips, Column, MoneyField, Row, Sheet, Text, useContractForm } from '@/shared/ui';
 import { CurrencyButton } from '../CurrencyButton';
 import { typeChoices } from '../labels';

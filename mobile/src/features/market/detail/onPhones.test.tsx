@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 import PagerView from 'react-native-pager-view';
-import { serverUrl } from '@/services/serverUrl';
+import { serverUrl } from '@/shared/serverUrl';
 import { Overlays } from '@/shared/ui';
 import { PhotoPager } from './PhotoPager';
 import { shareListing } from './shareListing';

@@ -2,7 +2,7 @@ import { isolate, type ListingDetail } from '@marketplace/contract';
 import { File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
-import { serverUrl } from '@/services/serverUrl';
+import { serverUrl } from '@/shared/serverUrl';
 import { i18n } from '@/shared/translations';
 import { showMenu, showToast } from '@/shared/ui';
 import { priceLabel } from '../labels';

@@ -1,6 +1,6 @@
 import type { ListingDetail } from '@marketplace/contract';
 import { setStringAsync } from 'expo-clipboard';
-import { serverUrl } from '@/services/serverUrl';
+import { serverUrl } from '@/shared/serverUrl';
 import { i18n } from '@/shared/translations';
 import { showToast } from '@/shared/ui';
 

@@ -2,7 +2,7 @@ import type { Photo } from '@marketplace/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoUpload } from '@/shared/photos';
+import { usePhotoUpload } from '@/services/api';
 import { colors, radii, sizes, space } from '@/shared/tokens';
 import { Badge, Icon, Picture, ProgressBar, showToast, Tappable } from '@/shared/ui';
 import type { DraftPhoto } from './listingForm';

@@ -2,7 +2,7 @@ import { LISTING_LIMITS } from '@marketplace/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { randomId } from '@/services/randomId';
+import { randomId } from '@/shared/randomId';
 import { choosePhotos, type LocalPhoto } from '@/shared/photos';
 import { colors, radii, sizes, space } from '@/shared/tokens';
 import { Counter, FieldFrame, Icon, Tappable, Text } from '@/shared/ui';

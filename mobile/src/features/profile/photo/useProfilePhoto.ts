@@ -1,13 +1,12 @@
 import type { Me, Photo } from '@marketplace/contract';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '@/services/api';
+import { useApiMutation, usePhotoUpload } from '@/services/api';
 import {
   choosePhotos,
   cropPhoto,
   prepareCropper,
   recoverPickedPhotos,
-  usePhotoUpload,
   type LocalPhoto,
 } from '@/shared/photos';
 import { announce } from '@/shared/ui';

@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet } from 'react-native';
-import { serverUrl } from '@/services/serverUrl';
+import { serverUrl } from '../../serverUrl';
 import { colors } from '../../tokens';
 import { whileLoading } from './placeholder';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { requestLocation, useDeviceLocation } from '@/services/location';
 import { usePreferences } from '@/store/preferences';
 import { useMe } from '@/store/session';
-import { formatDistance } from './format';
-import { Button, ChoiceChips, Column, Notice } from './ui';
+import { formatDistance } from '@/shared/format';
+import { Button, ChoiceChips, Column, Notice } from '@/shared/ui';
 
 interface DistanceChoiceProps {
   /** In kilometres, whatever unit is shown. Null for any distance. */

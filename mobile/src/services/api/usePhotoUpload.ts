@@ -1,6 +1,7 @@
 import type { Photo } from '@marketplace/contract';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { toApiError, uploadPhoto, type ApiError } from '@/services/api';
+import { type ApiError, toApiError } from './ApiError';
+import { uploadPhoto } from './call';
 
 interface Report {
   progress: number;

@@ -1,0 +1,1 @@
+export { DistanceChoice } from './DistanceChoice';
