@@ -1,3 +1,4 @@
 export * from './endpoints';
+export * from './joining';
 export * from './profile';
 export * from './starterTags';

@@ -1,3 +1,4 @@
+import { ADMISSIONS, JOINING_MODES } from '@marketplace/contract';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -32,6 +33,17 @@ export const users = pgTable(
     role: text({ enum: ['member', 'admin'] })
       .notNull()
       .default('member'),
+    isBusiness: boolean().notNull().default(false),
+    website: text().notNull().default(''),
+    phone: text().notNull().default(''),
+    openingHours: text().notNull().default(''),
+    verified: boolean().notNull().default(false),
+    completedSales: integer().notNull().default(0),
+    admission: text({ enum: ADMISSIONS }).notNull().default('admitted'),
+    applicationNote: text().notNull().default(''),
+    refusalReason: text().notNull().default(''),
+    /** The invite that they came by. */
+    inviteId: uuid(),
     creatorEligible: boolean().notNull().default(false),
     discoverable: boolean().notNull().default(true),
     personalisedAds: boolean().notNull().default(true),
@@ -50,7 +62,9 @@ export const users = pgTable(
     purgedAt: momentColumn(),
     visible: boolean()
       .notNull()
-      .generatedAlwaysAs(sql`display_name <> '' and deletion_requested_at is null and suspended_at is null`),
+      .generatedAlwaysAs(
+        sql`display_name <> '' and deletion_requested_at is null and suspended_at is null and admission = 'admitted'`,
+      ),
   },
   (table) => {
     const inDiscover = sql`${table.visible} and ${table.discoverable}`;
@@ -65,6 +79,12 @@ export const users = pgTable(
       index('users_suspended')
         .on(table.createdAt, table.id)
         .where(sql`${table.suspendedAt} is not null`),
+      index('users_applying')
+        .on(table.admission, table.createdAt, table.id)
+        .where(sql`${table.admission} <> 'admitted'`),
+      index('users_invited')
+        .on(table.inviteId, table.createdAt, table.id)
+        .where(sql`${table.inviteId} is not null`),
       index('users_awaiting_purge')
         .on(table.deletionRequestedAt, table.id)
         .where(sql`${table.deletionRequestedAt} is not null and ${table.purgedAt} is null`),
@@ -115,4 +135,33 @@ export const tags = pgTable(
     primaryKey({ columns: [table.kind, table.key] }),
     index('tags_shared').on(table.kind, table.members).where(isSharedTag),
   ],
+);
+
+/** Always exactly one row. An empty text or a null is a setting that no admin has made. */
+export const communitySettings = pgTable('community_settings', {
+  id: boolean().primaryKey().default(true),
+  name: text().notNull().default(''),
+  logoId: uuid(),
+  welcome: text().notNull().default(''),
+  contact: text().notNull().default(''),
+  homeCityId: integer(),
+  currency: text(),
+  joining: text({ enum: JOINING_MODES }).notNull().default('open'),
+});
+
+export const invites = pgTable(
+  'invites',
+  {
+    id: idColumn(),
+    code: text().notNull().unique(),
+    /** Tells admins where it was handed out. */
+    label: text().notNull(),
+    maxUses: integer(),
+    uses: integer().notNull().default(0),
+    expiresAt: momentColumn(),
+    revokedAt: momentColumn(),
+    createdBy: uuid().references(() => users.id),
+    createdAt: momentColumn().notNull(),
+  },
+  (table) => [index().on(table.createdAt, table.id)],
 );
