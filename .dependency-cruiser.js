@@ -4,7 +4,7 @@ const FEATURE = '^(server|mobile)/src/features';
 
 export default {
   forbidden: [
-    forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
+    forbid('no-cycles', {}, { circular: true }),
     forbid('contract-imports-neither-side', { path: '^contract' }, { path: '^(server|mobile)/(src|app)' }),
     forbid('server-never-imports-the-app', { path: '^server' }, { path: '^mobile/(src|app)' }),
     forbid('app-never-imports-the-server', { path: '^mobile' }, { path: '^server/src' }),

@@ -1,7 +1,7 @@
 import { id } from '@marketplace/contract';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
-import { matchesMember, users } from '../features/accounts';
-import { accountChanged, logAdminAction, SetupError, type Context } from '../platform';
+import { eq, type SQL } from 'drizzle-orm';
+import { changeMember, lockMembers, matchesMember, users } from '../features/accounts';
+import { logAdminAction, SetupError, type Context } from '../platform';
 import { withDatabase } from '../server';
 
 const MAX_LISTED = 50;
@@ -28,15 +28,10 @@ export const findMembers = (name: string) => printMembers(matchesMember({ q: nam
 export const listAdmins = () => printMembers(eq(users.role, 'admin'));
 
 async function setRole(ctx: Context, memberId: string, isAdmin: boolean) {
-  const [member] = await ctx.db
-    .update(users)
-    .set({ role: isAdmin ? 'admin' : 'member' })
-    .where(and(eq(users.id, memberId), isNull(users.purgedAt)))
-    .returning();
-  if (!member) throw new SetupError(`No member has the id ${memberId}.`);
+  const [member] = await lockMembers(ctx, [memberId]);
+  if (!member || member.purgedAt) throw new SetupError(`No member has the id ${memberId}.`);
   await logAdminAction(ctx, null, isAdmin ? 'grantAdmin' : 'revokeAdmin', memberId);
-  await accountChanged(ctx, memberId);
-  return member;
+  return changeMember(ctx, member, { role: isAdmin ? 'admin' : 'member' });
 }
 
 /** Takes an id and not a name, since anyone can sign up under any name. */

@@ -2,9 +2,13 @@ import type { Clock } from './clock';
 import type { Config } from './config';
 import { isDeadlock } from './database/errors';
 import type { Database, Engine } from './database/types';
-import type { Lifecycle } from './feature';
+import type { Lifecycle } from './lifecycle';
 import type { Logger } from './log';
 import type { Bus } from './realtime/bus';
+
+export type Listeners = {
+  [Name in keyof Lifecycle]?: (ctx: Context, event: Lifecycle[Name]) => Promise<void>;
+};
 
 export interface Services {
   config: Config;
@@ -12,7 +16,7 @@ export interface Services {
   log: Logger;
   bus: Bus;
   engine: Engine;
-  listeners: Partial<Lifecycle>[];
+  listeners: Listeners[];
 }
 
 const DEADLOCK_ATTEMPTS = 3;
@@ -56,14 +60,7 @@ export class Context {
   }
 
   /** Lets features further up act on an event, within the caller's transaction. A listener may refuse it. */
-  async announce<Name extends keyof Lifecycle>(
-    name: Name,
-    event: Parameters<Lifecycle[Name]>[1],
-  ): Promise<void> {
-    for (const listeners of this.services.listeners) {
-      const listener = listeners[name] as
-        ((ctx: Context, payload: typeof event) => Promise<void>) | undefined;
-      await listener?.(this, event);
-    }
+  async announce<Name extends keyof Lifecycle>(name: Name, event: Lifecycle[Name]): Promise<void> {
+    for (const listeners of this.services.listeners) await listeners[name]?.(this, event);
   }
 }

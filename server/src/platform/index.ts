@@ -27,8 +27,8 @@ export {
 } from './photos/store';
 export { receivePhoto } from './photos/receive';
 export { photos } from './photos/tables';
-export { notifyOutcome, topic } from './realtime/bus';
-export { sendFrames, sendFramesHere, type Delivery } from './realtime/hub';
+export { topic } from './realtime/bus';
+export { sendFrames, type Delivery } from './realtime/hub';
 export type { FrameHandler } from './realtime/socket';
 export { orNotFound, invalidField, reason, Refusal, refusals } from './refusal';
 export type { Sweep } from './sweeps';

@@ -1,6 +1,7 @@
 import { id, type PageQuery } from '@marketplace/contract';
-import { and, eq, gt, inArray, isNull, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQLWrapper } from 'drizzle-orm';
 import { readCursor, Refusal, refusals, toPage, type Context } from '../../platform';
+import { lockMembers } from './changes';
 import { summaryColumns, toSummary } from './members';
 import { accountRefusals } from './refusals';
 import { blocks, users } from './tables';
@@ -10,9 +11,15 @@ const MAX_BLOCKS = 1000;
 
 /** True where neither has blocked the other. The viewer's blocks are read once, however many rows are tested. */
 export const notBlocked = (viewerId: string | SQLWrapper, memberId: string | SQLWrapper) =>
-  sql`${memberId} <> all (array(
+  sql<boolean>`${memberId} <> all (array(
     select blocked_id from blocks where blocker_id = ${viewerId}
     union all select blocker_id from blocks where blocked_id = ${viewerId}))`;
+
+/** The one rule for who may write to whom: both accounts are visible, and neither has blocked the other. */
+export const mayTalk = (one: string | SQLWrapper, other: string | SQLWrapper) =>
+  sql<boolean>`((select visible from users where users.id = ${one})
+    and (select visible from users where users.id = ${other})
+    and ${notBlocked(one, other)})`;
 
 const blockOf = (blockerId: string, blockedId: string) =>
   and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
@@ -21,13 +28,8 @@ export async function blockMember(outer: Context, blockerId: string, blockedId: 
   if (blockerId === blockedId) throw new Refusal(accountRefusals.selfBlock);
   await outer.transaction(async (ctx) => {
     // Whatever the two are doing together, or a purge of either, finishes first or sees the block.
-    const pair = await ctx.db
-      .select({ id: users.id })
-      .from(users)
-      .where(and(inArray(users.id, [blockerId, blockedId]), isNull(users.purgedAt)))
-      .orderBy(users.id)
-      .for('no key update');
-    if (pair.length < 2) throw new Refusal(refusals.notFound);
+    const pair = await lockMembers(ctx, [blockerId, blockedId]);
+    if (pair.filter(({ purgedAt }) => !purgedAt).length < 2) throw new Refusal(refusals.notFound);
 
     const added = await ctx.db
       .insert(blocks)

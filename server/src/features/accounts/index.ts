@@ -7,9 +7,18 @@ import { expiredSessionsSweep } from './sessions';
 import { expiredNoncesSweep } from './signIn/nonces';
 import { signInRoutes } from './signIn/routes';
 
-export { notBlocked } from './blocks';
+export { mayTalk, notBlocked } from './blocks';
+export {
+  changeMember,
+  enrolMember,
+  lockMember,
+  lockMembers,
+  lockUnpurged,
+  purgeMember,
+  savePointTotal,
+} from './changes';
 export { findCity, searchCities } from './cities/gazetteer';
-export { askedForDeletion, geoOf, lockMember, readMe, summaryColumns, toSummary } from './members';
+export { askedForDeletion, geoOf, readMe, summaryColumns, toSummary } from './members';
 export { saveProfile } from './profile';
 export { matchesMember, searchTextOf } from './search';
 export { endSessionsOf, lookUpSession } from './sessions';

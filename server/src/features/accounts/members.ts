@@ -47,7 +47,7 @@ export function deviceGeoOf(saved: Pick<User, 'cityId' | 'lat' | 'lng'>) {
 const { id, width, height, placeholder } = photos;
 
 /** What `toMe` needs, from `users` left-joined to its photo. */
-export const meColumns = {
+const meColumns = {
   user: columnsAsJson({
     ...summaryColumns(users),
     bio: users.bio,
@@ -76,7 +76,7 @@ interface MeRow {
 }
 
 /** Adds to the row itself, since V8 is slow to spread an object this wide and then extend it. */
-export const toMe = ({ user, photo }: MeRow): Me =>
+const toMe = ({ user, photo }: MeRow): Me =>
   Object.assign(user, toSummary(user), {
     photo: photo && toPhoto(photo),
     geo: geoOf(user),
@@ -85,10 +85,6 @@ export const toMe = ({ user, photo }: MeRow): Me =>
     createdAt: new Date(user.createdAt).toISOString(),
     deletionRequestedAt: user.deletionRequestedAt && new Date(user.deletionRequestedAt).toISOString(),
   });
-
-/** Makes changes to one member, their points and their listings happen one after the other. */
-export const lockMember = async (ctx: Context, memberId: string) =>
-  orNotFound((await ctx.db.select().from(users).where(eq(users.id, memberId)).for('no key update'))[0]);
 
 const selectMe = preparedQuery('read_me', (db) =>
   db

@@ -1,7 +1,8 @@
 import { missingProfileSteps, type Me, type ProfileUpdate } from '@marketplace/contract';
 import { eq, or } from 'drizzle-orm';
 import { accountChanged, attachPhotos, Refusal, refusals, releasePhotos, type Context } from '../../platform';
-import { geoOf, lockMember, readMe } from './members';
+import { lockMember } from './changes';
+import { geoOf, readMe } from './members';
 import { resolvePlace } from './place';
 import { searchTextOf } from './search';
 import { endSessionsOf } from './sessions';

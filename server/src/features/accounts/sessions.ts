@@ -1,6 +1,6 @@
-import { hash } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import type { Device } from '@marketplace/contract';
-import { and, desc, eq, gt, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 import {
   accountChanged,
   DAY,
@@ -15,12 +15,12 @@ import {
 import { geoOf } from './members';
 import { sessions, users } from './tables';
 
-export const MAX_SESSIONS = 100;
+const MAX_SESSIONS = 100;
 const SESSION_LIFE_MS = 90 * DAY;
 /** A use is written down at most this often, so that reading stays a read. */
 const TOUCH_EVERY_MS = 10 * MINUTE;
 
-export const hashToken = (token: string) => hash('sha256', token);
+const hashToken = (token: string) => hash('sha256', token);
 
 const findAndTouch = preparedQuery('look_up_session', (db) => {
   const isLive = and(
@@ -87,6 +87,23 @@ const endSessions = (outer: Context, which: SQL | undefined) =>
       await accountChanged(ctx, memberId);
     return ended;
   });
+
+/** Gives the new session's token, and ends the member's least used ones past the cap. */
+export async function openSession(ctx: Context, memberId: string, deviceName: string): Promise<string> {
+  const leastUsed = ctx.db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.memberId, memberId))
+    .orderBy(desc(sessions.lastUsedAt), sessions.id)
+    .offset(MAX_SESSIONS - 1);
+  await endSessions(ctx, inArray(sessions.id, leastUsed));
+  const token = randomBytes(32).toString('base64url');
+  const now = ctx.clock.now();
+  await ctx.db
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), memberId, deviceName, createdAt: now, lastUsedAt: now });
+  return token;
+}
 
 export async function endSession(ctx: Context, memberId: string, sessionId: string): Promise<void> {
   orNotFound((await endSessions(ctx, and(eq(sessions.memberId, memberId), eq(sessions.id, sessionId))))[0]);

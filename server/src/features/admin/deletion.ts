@@ -1,8 +1,8 @@
 import { PURGE_DELAY_MS, type PageQuery } from '@marketplace/contract';
-import { and, eq, isNotNull, isNull, lte } from 'drizzle-orm';
-import { accountChanged, pastCursor, Refusal, toPage, type Context, type Sweep } from '../../platform';
-import { users } from '../accounts';
-import { changeMember, lockUnpurged, toManagedMember } from './members';
+import { and, isNotNull, isNull, lte } from 'drizzle-orm';
+import { pastCursor, Refusal, toPage, type Context, type Sweep } from '../../platform';
+import { changeMember, lockMembers, lockUnpurged, purgeMember, users } from '../accounts';
+import { toManagedMember } from './members';
 import { adminRefusals } from './refusals';
 
 const awaitingPurge = and(isNotNull(users.deletionRequestedAt), isNull(users.purgedAt));
@@ -25,14 +25,9 @@ export function withdrawDeletion(outer: Context, memberId: string): Promise<void
 /** False if the member was restored or purged meanwhile, or asked later than `askedBy`. */
 function purge(outer: Context, memberId: string, askedBy: Date): Promise<boolean> {
   return outer.transaction(async (ctx) => {
-    const [claimed] = await ctx.db
-      .update(users)
-      .set({ purgedAt: ctx.clock.now() })
-      .where(and(eq(users.id, memberId), awaitingPurge, lte(users.deletionRequestedAt, askedBy)))
-      .returning({ id: users.id });
-    if (!claimed) return false;
-    await ctx.announce('memberPurged', { memberId });
-    await accountChanged(ctx, memberId);
+    const [member] = await lockMembers(ctx, [memberId]);
+    if (!member?.deletionRequestedAt || member.purgedAt || member.deletionRequestedAt > askedBy) return false;
+    await purgeMember(ctx, memberId);
     return true;
   });
 }

@@ -1,15 +1,15 @@
 import { type ManagedMember, type MemberStanding, type PageQuery } from '@marketplace/contract';
-import { and, desc, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, desc, isNotNull, ne, sql } from 'drizzle-orm';
+import { pastCursor, Refusal, toPage, type Context } from '../../platform';
 import {
-  accountChanged,
-  orNotFound,
-  singleRow,
-  pastCursor,
-  Refusal,
-  toPage,
-  type Context,
-} from '../../platform';
-import { endSessionsOf, lockMember, matchesMember, toSummary, users, type User } from '../accounts';
+  changeMember,
+  endSessionsOf,
+  lockUnpurged,
+  matchesMember,
+  toSummary,
+  users,
+  type User,
+} from '../accounts';
 import { adminRefusals } from './refusals';
 
 export const toManagedMember = (user: User): ManagedMember => ({
@@ -40,24 +40,6 @@ export async function listMembers(
     .orderBy(desc(users.createdAt), desc(users.id))
     .limit(query.limit + 1);
   return toPage(rows, query.limit, (user) => [user.createdAt.getTime(), user.id], toManagedMember);
-}
-
-export async function lockUnpurged(ctx: Context, memberId: string): Promise<User> {
-  const member = await lockMember(ctx, memberId);
-  return orNotFound(member.purgedAt ? null : member);
-}
-
-/** Changes a locked member, and tells the other features if that hides or reveals them. */
-export async function changeMember(
-  ctx: Context,
-  before: User,
-  changes: Partial<typeof users.$inferInsert>,
-): Promise<User> {
-  const after = singleRow(await ctx.db.update(users).set(changes).where(eq(users.id, before.id)).returning());
-  if (after.visible !== before.visible)
-    await ctx.announce('visibilityChanged', { memberId: after.id, visible: after.visible });
-  await accountChanged(ctx, after.id);
-  return after;
 }
 
 export function setStanding(

@@ -1,5 +1,6 @@
 import { and, eq, or, sql, type SQLWrapper } from 'drizzle-orm';
 import { orNotFound, Refusal, type Context } from '../../platform';
+import { mayTalk, notBlocked } from '../accounts';
 import { cannotMessage } from './refusals';
 import { conversations } from './tables';
 
@@ -11,21 +12,11 @@ export const takesPart = (memberId: Member) =>
 export const partnerIdFor = (memberId: Member) =>
   sql<string>`case when ${conversations.lowId} = ${memberId} then ${conversations.highId} else ${conversations.lowId} end`;
 
-const blockedPair = (one: Member, other: Member) =>
-  sql<boolean>`exists (select from blocks
-    where (blocker_id = ${one} and blocked_id = ${other}) or (blocker_id = ${other} and blocked_id = ${one}))`;
-
-/** The one rule for who may write: both accounts are visible, and neither has blocked the other. */
-export const mayTalk = (one: Member, other: Member) =>
-  sql<boolean>`((select visible from users where users.id = ${one})
-    and (select visible from users where users.id = ${other})
-    and not ${blockedPair(one, other)})`;
-
 async function standingIn(ctx: Context, conversationId: string, memberId: string) {
   const [standing] = await ctx.db
     .select({
       partnerId: partnerIdFor(memberId),
-      blocked: blockedPair(conversations.lowId, conversations.highId),
+      readable: notBlocked(conversations.lowId, conversations.highId),
       open: mayTalk(conversations.lowId, conversations.highId),
     })
     .from(conversations)
@@ -42,5 +33,5 @@ export async function chatPartner(ctx: Context, conversationId: string, memberId
 
 /** History outlasts a partner's account, but a block hides it from both. */
 export async function requireReader(ctx: Context, conversationId: string, memberId: string): Promise<void> {
-  if ((await standingIn(ctx, conversationId, memberId)).blocked) throw new Refusal(cannotMessage);
+  if (!(await standingIn(ctx, conversationId, memberId)).readable) throw new Refusal(cannotMessage);
 }

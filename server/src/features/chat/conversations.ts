@@ -1,8 +1,8 @@
 import type { Conversation, Page, PageQuery } from '@marketplace/contract';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { orNotFound, singleRow, pastCursor, Refusal, toPage, type Context } from '../../platform';
-import { notBlocked, summaryColumns, toSummary, users } from '../accounts';
-import { mayTalk, partnerIdFor, requireReader, takesPart } from './access';
+import { mayTalk, notBlocked, summaryColumns, toSummary, users } from '../accounts';
+import { partnerIdFor, requireReader, takesPart } from './access';
 import { requireAttachable } from './attachments';
 import { cannotMessage, ownChat } from './refusals';
 import { conversations, messages } from './tables';

@@ -1,5 +1,4 @@
 import type { Feature } from '../../platform';
-import { deliverStoredMessages } from './delivery';
 import { eraseMessagesOf } from './purge';
 import { routes } from './routes';
 import { handleSend } from './send';
@@ -10,7 +9,6 @@ export { appendMessage } from './append';
 export { openConversation } from './conversations';
 
 export const chat: Feature = (root) => {
-  deliverStoredMessages(root);
   // With two, the database commits for one while this process delivers for the other.
   const [even, odd] = [new SendQueue(root), new SendQueue(root)];
   const queueFor = (conversationId: string) => (conversationId.charCodeAt(0) % 2 === 0 ? even : odd);

@@ -1,35 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import type { ChatMessage } from '@marketplace/contract';
+import type { ChatFrame, ChatMessage } from '@marketplace/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import {
-  notifyOutcome,
   singleRow,
   preparedQuery,
-  topic,
+  sendFrames,
   type Context,
+  type Delivery,
   type PhotoFacts,
 } from '../../platform';
-import { mayTalk } from './access';
+import { mayTalk } from '../accounts';
 import { toPrivatePhoto } from './history';
 
 export type Draft = Omit<ChatMessage, 'id' | 'seq' | 'sentAt' | 'photo'> & { photo?: PhotoFacts };
-type NamedDraft = Draft & { id: string };
 
 type ById<Value> = Partial<Record<string, Value>> | null;
 type Counts = [lowId: string, lowUnread: number, highId: string, highUnread: number];
 
-interface Outcome {
-  sentAt: string;
-  /** By message, for those that were stored. */
-  seqs: ById<number>;
-  /** By conversation. */
-  counts: ById<Counts>;
-}
-
-export const messagesStored = topic<[NamedDraft[], Outcome]>('messages');
-
 /**
- * Checks, numbers, stores, counts and announces any number of messages at once. Conversations are locked in id
+ * Checks, numbers, stores and counts any number of messages at once. Conversations are locked in id
  * order, so processes cannot deadlock, and a conversation's `seq` follows the order of commits. No step joins
  * another, since the planner cannot know their sizes and would compare every row with every other.
  */
@@ -79,39 +68,63 @@ const storeStatement = preparedQuery('store_messages', (db) => {
         and c.id = any (array(select conversation_id from added))
       returning c.id, low_id, low_unread, high_id, high_unread`,
   );
-  const summed = step(
-    'summed',
-    sql`select json_build_object(
-        'sentAt', ${sql.placeholder('now')}::text,
-        'seqs', (select json_object_agg(id, seq) from added),
-        'counts', json_object_agg(id, json_build_array(low_id, low_unread, high_id, high_unread))) as outcome
-      from counted`,
-  );
   return db
-    .with(allowed, added, counted, summed)
-    .select({ outcome: sql<Outcome>`outcome`, notified: notifyOutcome(sql`outcome`) })
-    .from(sql`summed`);
+    .with(allowed, added, counted)
+    .select({
+      seqs: sql<ById<number>>`(select json_object_agg(id, seq) from added)`,
+      counts: sql<
+        ById<Counts>
+      >`json_object_agg(id, json_build_array(low_id, low_unread, high_id, high_unread))`,
+    })
+    .from(sql`counted`);
 });
 
-/** Nothing if the draft repeated a `clientId` or its sender may not write there. */
-export function toStoredMessage(draft: NamedDraft, { sentAt, seqs }: Outcome): ChatMessage | undefined {
-  const { id, conversationId, senderId, clientId, kind, body, listingId, escrowId } = draft;
-  const seq = seqs?.[id];
-  if (!seq) return undefined;
-  const photo = draft.photo && toPrivatePhoto(conversationId, seq, draft.photo);
-  return { id, conversationId, seq, senderId, clientId, kind, body, photo, listingId, escrowId, sentAt };
+/** The message for both members, and the new unread count for its recipient. */
+function framesFor(
+  message: ChatMessage,
+  [lowId, lowUnread, highId, highUnread]: Counts,
+): Delivery<ChatFrame>[] {
+  const { conversationId, senderId, clientId } = message;
+  const [recipientId, count] = senderId === lowId ? [highId, highUnread] : [lowId, lowUnread];
+  return [
+    { to: [senderId, recipientId], frame: { type: 'message', clientId, message } },
+    { to: [recipientId], frame: { type: 'unread', conversationId, count } },
+  ];
 }
 
-/** Stores drafts in one statement, within the caller's transaction if any. Every process hears when it commits. */
-export async function storeMessages(ctx: Context, drafts: Draft[]): Promise<(ChatMessage | undefined)[]> {
+/** Stores and sends drafts in one commit. One that repeats a `clientId`, or may not be sent, gives nothing. */
+export function storeMessages(outer: Context, drafts: Draft[]): Promise<(ChatMessage | undefined)[]> {
   const named = drafts.map((draft) => ({ id: randomUUID(), ...draft }));
-  const now = ctx.clock.now().toISOString();
-  const outcome = await ctx.bus.publishOutcome(
-    ctx,
-    messagesStored,
-    named,
-    async (json, opening) =>
-      singleRow(await storeStatement(ctx.db, {}).execute({ drafts: json, now, ...opening })).outcome,
-  );
-  return named.map((draft) => toStoredMessage(draft, outcome));
+  const sentAt = outer.clock.now().toISOString();
+  return outer.transaction(async (ctx) => {
+    const { seqs, counts } = singleRow(
+      await storeStatement(ctx.db, {}).execute({ drafts: JSON.stringify(named), now: sentAt }),
+    );
+    const stored = named.map(
+      ({ id, conversationId, senderId, clientId, kind, body, listingId, escrowId, ...draft }) => {
+        const seq = seqs?.[id];
+        if (!seq) return undefined;
+        const photo = draft.photo && toPrivatePhoto(conversationId, seq, draft.photo);
+        return {
+          id,
+          conversationId,
+          seq,
+          senderId,
+          clientId,
+          kind,
+          body,
+          photo,
+          listingId,
+          escrowId,
+          sentAt,
+        };
+      },
+    );
+    const frames = stored.flatMap((message) => {
+      const unread = message && counts?.[message.conversationId];
+      return unread ? framesFor(message, unread) : [];
+    });
+    await sendFrames(ctx, frames);
+    return stored;
+  });
 }

@@ -11,8 +11,8 @@ import {
 } from '@marketplace/contract';
 import { and, desc, eq, gte, lt, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { DAY, orNotFound, invalidField, readCursor, toPage, type Context } from '../../platform';
-import { lockMember, users } from '../accounts';
+import { DAY, invalidField, readCursor, toPage, type Context } from '../../platform';
+import { lockMember, lockUnpurged, savePointTotal } from '../accounts';
 import { addToStandings } from './standings';
 import { pointEvents, pointValues } from './tables';
 
@@ -62,10 +62,7 @@ async function record(
     .onConflictDoNothing()
     .returning();
   if (!event || event.points === 0) return;
-  await ctx.db
-    .update(users)
-    .set({ points: earner.points + event.points })
-    .where(eq(users.id, earner.id));
+  await savePointTotal(ctx, earner.id, earner.points + event.points);
   await addToStandings(ctx, event, earner.visible);
 }
 
@@ -92,8 +89,7 @@ export function awardPoints(outer: Context, memberId: string, deed: Deed, subjec
 /** Gives the new total. */
 export function adjustPoints(outer: Context, memberId: string, points: number): Promise<number> {
   return outer.transaction(async (ctx) => {
-    const locked = await lockMember(ctx, memberId);
-    const earner = orNotFound(locked.purgedAt ? null : locked);
+    const earner = await lockUnpurged(ctx, memberId);
     const total = earner.points + points;
     if (total < 0) throw invalidField('points', belowZero(earner.points));
     if (points > 0 && total > MAX_ADJUSTED_TOTAL)

@@ -11,19 +11,12 @@ import {
 } from '@marketplace/contract';
 import { eq } from 'drizzle-orm';
 import { orNotFound, invalidField, singleRow, Refusal, type Context } from '../../platform';
+import { lockMembers } from '../accounts';
 import { appendMessage, chatPartner } from '../chat';
 import { listings } from '../market';
 import { listingSold, notYourListing, notYourStep, ownDispute, wrongState } from './refusals';
 import { escrows, type EscrowRow } from './tables';
-import {
-  entering,
-  findEscrow,
-  lockEscrow,
-  lockMembers,
-  takeStep,
-  tellParties,
-  type Details,
-} from './transitions';
+import { entering, findEscrow, lockEscrow, takeStep, tellParties, type Details } from './transitions';
 
 async function listingForSale(ctx: Context, listingId: string, sellerId: string) {
   const [row] = await ctx.db.select().from(listings).where(eq(listings.id, listingId));

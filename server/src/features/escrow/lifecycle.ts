@@ -1,9 +1,10 @@
 import { HOLDING_STATES } from '@marketplace/contract';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { Refusal, type Context } from '../../platform';
+import { lockMembers } from '../accounts';
 import { moneyHeld } from './refusals';
 import { escrows } from './tables';
-import { lockMembers, takeStep } from './transitions';
+import { takeStep } from './transitions';
 
 interface OfMember {
   memberId: string;

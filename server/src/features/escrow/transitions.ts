@@ -7,9 +7,9 @@ import {
   type EscrowState,
   type EscrowStateFrame,
 } from '@marketplace/contract';
-import { eq, inArray, lte } from 'drizzle-orm';
+import { eq, lte } from 'drizzle-orm';
 import { orNotFound, HOUR, singleRow, Refusal, sendFrames, type Context } from '../../platform';
-import { users } from '../accounts';
+import { lockMembers } from '../accounts';
 import { awardPoints } from '../community';
 import { recordSettlement } from './ledger';
 import { wrongState } from './refusals';
@@ -62,16 +62,6 @@ export async function takeStep(
   return escrow;
 }
 
-/** Members are locked before their escrows. A deletion request takes the same lock, so it never overlaps a step. */
-export async function lockMembers(ctx: Context, memberIds: string[]): Promise<void> {
-  await ctx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(inArray(users.id, memberIds))
-    .orderBy(users.id)
-    .for('no key update');
-}
-
 const selectEscrow = (ctx: Context, id: string) => ctx.db.select().from(escrows).where(eq(escrows.id, id));
 
 export const findEscrow = async (ctx: Context, id: string) => orNotFound((await selectEscrow(ctx, id))[0]);
@@ -81,6 +71,7 @@ export async function lockEscrow(
   ctx: Context,
   { id, buyerId, sellerId }: Pick<EscrowRow, 'id' | 'buyerId' | 'sellerId'>,
 ) {
+  // Members come before their escrows. A deletion request takes the same lock, so it never overlaps a step.
   await lockMembers(ctx, [buyerId, sellerId]);
   const escrow = singleRow(await selectEscrow(ctx, id).for('no key update'));
   const timed = timedEscrowStep(escrow.state);

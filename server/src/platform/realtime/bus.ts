@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { sql, type SQL } from 'drizzle-orm';
-import type { Context } from '../context';
-import type { Engine } from '../database/types';
+import { sql } from 'drizzle-orm';
+import type { Database, Engine } from '../database/types';
 import type { Logger } from '../log';
 
 export interface Topic<Payload> {
@@ -29,24 +28,10 @@ function splitAtCharacters(text: string): string[] {
   return chunks;
 }
 
-/** For the statement's placeholders. */
-interface Opening {
-  openingChunks: string;
-  closingHeader: string;
-}
-
-/**
- * The part of a statement that `publishOutcome` needs: it sends the event's opening, then completes it with
- * `outcome`. That is cut by characters, so it must be JSON in ASCII.
- */
-export function notifyOutcome(outcome: SQL): SQL {
-  const size = sql.raw(String(CHUNK_BYTES));
-  return sql`(select count(pg_notify(${CHANNEL}, chunk)) from (
-    select string_to_table(${sql.placeholder('openingChunks')}::text, chr(10)) as chunk
-    union all
-    select format(${sql.placeholder('closingHeader')}::text, case when start + ${size} > length(closing) then '.' else '+' end, start)
-      || substr(closing, start, ${size})
-    from concat(${outcome}, ']]') closing, generate_series(1, length(closing), ${size}) start) chunks)`;
+/** Where an event is published from: a transaction, or none. */
+interface Publisher {
+  db: Database;
+  afterCommit(effect: () => void): void;
 }
 
 /** Carries JSON events to every server process that shares the database, this one included. */
@@ -91,49 +76,25 @@ export class Bus {
   }
 
   /** Inside a transaction, the event is delivered when it commits, and not at all if it rolls back. */
-  async publish<Payload>(ctx: Context, event: Topic<Payload>, payload: Payload): Promise<void> {
+  async publish<Payload>(ctx: Publisher, event: Topic<Payload>, payload: Payload): Promise<void> {
     if (this.shared) {
-      const chunks = this.encode(JSON.stringify([event.name, payload]), '.');
+      const chunks = this.encode(JSON.stringify([event.name, payload]));
       await ctx.db.execute(
         sql`select pg_notify(${CHANNEL}, chunk) from string_to_table(${chunks}, chr(10)) chunk`,
       );
     }
-    this.publishHere(ctx, event, payload);
+    ctx.afterCommit(() => this.deliver(event.name, payload));
   }
 
   /**
-   * Publishes a statement's input and outcome from within that statement, which must hold `notifyOutcome`.
-   * It then needs no transaction around it, and so one round trip in place of four.
+   * One chunk a line, marked `+` if more follow. One transaction's notifications arrive together and in order,
+   * and the counter keeps equal ones from being merged.
    */
-  async publishOutcome<Input, Outcome>(
-    ctx: Context,
-    event: Topic<[Input, Outcome]>,
-    input: Input,
-    run: (inputJson: string, opening: Opening) => Promise<Outcome>,
-  ): Promise<Outcome> {
-    const inputJson = JSON.stringify(input);
-    const outcome = await run(inputJson, {
-      openingChunks: this.encode(`[${JSON.stringify(event.name)},[${inputJson},`, '+'),
-      closingHeader: `${this.header('%s')}-%s `,
-    });
-    this.publishHere(ctx, event, [input, outcome]);
-    return outcome;
-  }
-
-  /** Like `publish`, for this process alone. */
-  publishHere<Payload>(ctx: Context, { name }: Topic<Payload>, payload: Payload): void {
-    ctx.afterCommit(() => this.deliver(name, payload));
-  }
-
-  // One transaction's notifications arrive together and in order. The counter keeps equal ones from being merged.
-  private header(mark: string): string {
-    return `${this.origin}${mark}${this.sent++}`;
-  }
-
-  /** One chunk a line, marked `+` if more follow. JSON has no line breaks, and a text costs less than an array. */
-  private encode(json: string, lastMark: '.' | '+'): string {
+  private encode(json: string): string {
     return splitAtCharacters(json)
-      .map((chunk, index, all) => `${this.header(index === all.length - 1 ? lastMark : '+')} ${chunk}`)
+      .map(
+        (chunk, index, all) => `${this.origin}${index < all.length - 1 ? '+' : '.'}${this.sent++} ${chunk}`,
+      )
       .join('\n');
   }
 

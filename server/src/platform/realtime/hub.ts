@@ -18,10 +18,6 @@ const deliveries = topic<Delivery[]>('frames');
 export const sendFrames = <Frame extends { type: string }>(ctx: Context, frames: Delivery<Frame>[]) =>
   ctx.bus.publish(ctx, deliveries, frames);
 
-/** For frames that every process works out for itself, from an event that they all hear. */
-export const sendFramesHere = <Frame extends { type: string }>(ctx: Context, frames: Delivery<Frame>[]) =>
-  ctx.bus.publishHere(ctx, deliveries, frames);
-
 const MAX_SOCKETS_PER_MEMBER = 20;
 const MAX_UNREAD_BYTES = 2 * 1024 * 1024;
 const HEARTBEAT_MS = 30 * SECOND;

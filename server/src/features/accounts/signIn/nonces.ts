@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { and, eq, gt, lte, type Placeholder, type SQL } from 'drizzle-orm';
-import { HOUR, SECOND, type Context, type Database, type Sweep } from '../../../platform';
+import { and, eq, gt, lte } from 'drizzle-orm';
+import { HOUR, Refusal, SECOND, type Context, type Sweep } from '../../../platform';
+import { accountRefusals } from '../refusals';
 import { nonces } from '../tables';
 
 /** The web app asks for one before the button is tapped, so it must outlast a slow reader. */
@@ -12,17 +13,14 @@ export async function issueNonce(ctx: Context) {
   return { nonce, expiresInSeconds: NONCE_LIFE_MS / SECOND };
 }
 
-/** Deletes a nonce that is still fresh, and so gives a row to exactly one caller. */
-export const spendNonce = (
-  db: Database,
-  nonce: string | Placeholder,
-  now: Date | Placeholder,
-  onlyIf?: SQL,
-) =>
-  db
+/** A nonce that is still fresh works for exactly one caller. */
+export async function spendNonce(ctx: Context, nonce: string): Promise<void> {
+  const spent = await ctx.db
     .delete(nonces)
-    .where(and(eq(nonces.nonce, nonce), gt(nonces.expiresAt, now), onlyIf))
-    .returning({ nonce: nonces.nonce });
+    .where(and(eq(nonces.nonce, nonce), gt(nonces.expiresAt, ctx.clock.now())))
+    .returning();
+  if (spent.length === 0) throw new Refusal(accountRefusals.staleSignIn);
+}
 
 export const expiredNoncesSweep: Sweep = {
   name: 'nonces',

@@ -1,7 +1,7 @@
 import { adDay, type AdEvent } from '@marketplace/contract';
-import { and, eq, gte, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 import { DAY, type Context } from '../../../platform';
-import { users } from '../../accounts';
+import { lockMembers } from '../../accounts';
 import { campaignProgress } from '../serving/changes';
 import { adCampaigns, adDays, adSpentTokens, type AdCampaignRow } from '../tables';
 import { addFigures } from './figures';
@@ -11,12 +11,8 @@ import type { SlotTokens } from './tokens';
 
 /** The member's lock guards their tokens and reach, and each ad's lock its caps, across all instances. */
 async function lockLedger(ctx: Context, memberId: string, adIds: string[]): Promise<Ledger | undefined> {
-  const [member] = await ctx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, memberId), isNull(users.purgedAt)))
-    .for('no key update');
-  if (!member) return undefined;
+  const [member] = await lockMembers(ctx, [memberId]);
+  if (!member || member.purgedAt) return undefined;
   const spent = await ctx.db
     .select()
     .from(adSpentTokens)

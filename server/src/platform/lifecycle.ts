@@ -1,0 +1,13 @@
+import type { Geo } from '@marketplace/contract';
+
+/** Events that let a feature tell those built on it, without importing them. */
+export interface Lifecycle {
+  profileSaved: { memberId: string; complete: boolean; geo: Geo | null; moved: boolean };
+  memberBlocked: { blockerId: string; blockedId: string };
+  /** The member's row is locked. A listener refuses the request by throwing. */
+  deletionRequested: { memberId: string };
+  /** Hidden by a deletion request or a suspension, or back from one. */
+  visibilityChanged: { memberId: string; visible: boolean };
+  /** Each feature removes everything that the member typed or uploaded. */
+  memberPurged: { memberId: string };
+}
