@@ -24,7 +24,7 @@ export interface Endpoint {
   produces?: string;
   /** The body is a multipart form with one `file`. */
   upload?: true;
-  /** Makes something, so it answers 201 with a `response` and honours an `Idempotency-Key`. */
+  /** Makes something, so it answers 201 with a `response`. */
   creates?: true;
   /** Does not exist in production. */
   localOnly?: true;

@@ -38,6 +38,13 @@ export const systemEndpoints = {
     access: 'public',
     response: serverInfo,
   }),
+  settleAttempt: endpoint({
+    method: 'POST',
+    path: '/attempts/settle',
+    summary: 'Whether a change was made with this Idempotency-Key. If not, none will be',
+    body: z.object({ key: z.string().max(1000) }),
+    response: z.object({ done: z.boolean() }),
+  }),
   advanceClock: endpoint({
     method: 'POST',
     path: '/local/clock',

@@ -9,7 +9,6 @@ export type { Database } from './database/types';
 export type { Feature } from './feature';
 export { accessFault } from './http/access';
 export { requestLanguage } from './http/errors';
-export { forgetAnswersShowing } from './http/idempotency';
 export { parseInput } from './http/input';
 export { html, sendPage } from './http/page';
 export type { Route } from './http/route';

@@ -71,6 +71,7 @@ export const refusals = {
   }),
   httpsOnly: reason(403, 'https_only', { en: 'Use https', es: 'Usa https' }),
   notFound: reason(404, 'not_found', { en: "We couldn't find that", es: 'No lo hemos encontrado' }),
+  alreadyDone: reason(409, 'already_done', { en: 'That was already done', es: 'Eso ya estaba hecho' }),
   tooLarge: reason(413, 'too_large', {
     en: 'The request is too large',
     es: 'La solicitud es demasiado grande',

@@ -3,7 +3,7 @@ import { HOUR } from './clock';
 import type { Context } from './context';
 import { singleRow } from './database/queries';
 import type { FeatureParts } from './feature';
-import { expiredKeysSweep, forgetKeysOf } from './http/idempotency';
+import { expiredKeysSweep, forgetKeysOf, settleAttempt } from './http/idempotency';
 import { rememberOnce } from './installation';
 import type { Sweep, Sweeper } from './sweeps';
 import { installation } from './tables';
@@ -56,6 +56,14 @@ export async function system(root: Context, sweeper: Sweeper): Promise<FeaturePa
           iosClientId: config.GOOGLE_IOS_CLIENT_ID ?? null,
         },
       }));
+
+      route(
+        'settleAttempt',
+        ({ ctx, viewer, body }) => settleAttempt(ctx, { memberId: viewer.id, ...body }),
+        {
+          ignoresKey: true,
+        },
+      );
 
       route('advanceClock', async ({ ctx, body }) => {
         await advanceClock(ctx, body.advanceMs);

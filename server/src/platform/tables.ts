@@ -1,4 +1,4 @@
-import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { momentColumn } from './database/columns';
 
 /** Facts about this installation: its mode, its signing keys, the local clock. */
@@ -13,7 +13,8 @@ export const idempotencyKeys = pgTable(
     memberId: uuid().notNull(),
     key: text().notNull(),
     requestHash: text().notNull(),
-    response: jsonb(),
+    /** The `id` in the first answer, if it had one. */
+    madeId: text(),
     createdAt: momentColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.memberId, table.key] }), index().on(table.createdAt)],

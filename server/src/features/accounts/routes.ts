@@ -11,7 +11,10 @@ export function profileRoutes(route: Route): void {
   route('getMe', ({ ctx, viewer }) => readMe(ctx, viewer.id));
   route('updateMe', ({ ctx, viewer, body }) => saveProfile(ctx, viewer.id, body));
   route('updatePreferences', ({ ctx, viewer, body }) => savePreferences(ctx, viewer.id, body));
-  route('copyGooglePhoto', ({ ctx, viewer }) => copyGooglePhoto(ctx, viewer.id), { perMinute: 10 });
+  route('copyGooglePhoto', ({ ctx, viewer }) => copyGooglePhoto(ctx, viewer.id), {
+    perMinute: 10,
+    ignoresKey: true,
+  });
 
   route('searchCities', ({ query, language }) => singlePage(searchCities(query.q, language)));
   route('findNearestCity', ({ near, language }) =>

@@ -1,8 +1,8 @@
 import type { Route } from '../../platform';
-import { readMe } from '../accounts';
+import { lockUnpurged, readMe } from '../accounts';
 import { listDeletionRequests, purgeNow, requestDeletion, withdrawDeletion } from './deletion';
 import { listAdminLog } from './log';
-import { listMembers, setStanding } from './members';
+import { listMembers, setStanding, toManagedMember } from './members';
 import { createReport, listOpenReports, resolveReport } from './reports';
 
 export function routes(route: Route): void {
@@ -21,7 +21,9 @@ export function routes(route: Route): void {
     resolveReport(ctx, viewer.id, params.id, body.outcome),
   );
   route('listManagedMembers', ({ ctx, query }) => listMembers(ctx, query));
-  route('updateMemberStanding', ({ ctx, params, body }) => setStanding(ctx, params.id, body));
+  route('updateMemberStanding', ({ ctx, params, body }) => setStanding(ctx, params.id, body), {
+    again: async ({ ctx, params }) => toManagedMember(await lockUnpurged(ctx, params.id)),
+  });
   route('requestDeletionFor', ({ ctx, params }) => requestDeletion(ctx, params.id));
   route('listDeletionRequests', ({ ctx, query }) => listDeletionRequests(ctx, query));
   route('purgeMemberNow', ({ ctx, params }) => purgeNow(ctx, params.id));

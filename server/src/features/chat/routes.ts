@@ -11,8 +11,10 @@ export function routes(route: Route): void {
   route('countUnread', ({ ctx, viewer }) => countUnread(ctx, viewer.id));
   route('getConversation', ({ ctx, viewer, params }) => readConversation(ctx, params.id, viewer.id));
   route('listMessages', ({ ctx, viewer, params, query }) => listMessages(ctx, params.id, viewer.id, query));
-  route('markConversationRead', ({ ctx, viewer, params, body }) =>
-    markRead(ctx, params.id, viewer.id, body.upTo),
+  route(
+    'markConversationRead',
+    ({ ctx, viewer, params, body }) => markRead(ctx, params.id, viewer.id, body.upTo),
+    { ignoresKey: true },
   );
   route('getMessagePhoto', async ({ ctx, viewer, params }) =>
     readPhoto(ctx, await photoIdIn(ctx, params.id, params.seq, viewer.id), params.size),

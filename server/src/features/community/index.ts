@@ -22,9 +22,13 @@ export const community: Feature = () => ({
     route('getPointValues', ({ ctx }) => readPointValues(ctx));
     route('getProfileReward', ({ ctx, viewer }) => readProfileReward(ctx, viewer.id));
     route('updatePointValues', ({ ctx, body }) => savePointValues(ctx, body));
-    route('adjustPoints', async ({ ctx, params, body }) => ({
-      points: await adjustPoints(ctx, params.id, body.points),
-    }));
+    route(
+      'adjustPoints',
+      async ({ ctx, params, body }) => ({
+        points: await adjustPoints(ctx, params.id, body.points),
+      }),
+      { again: ({ ctx, params }) => lockMember(ctx, params.id) },
+    );
   },
   sweeps: [
     { name: 'rank tallies', run: foldTallyChanges },

@@ -15,11 +15,20 @@ export function registerRoutes(route: Route, provider: PaymentProvider | undefin
     return orNotFound(partyOf(escrow, viewer.id) && escrow);
   });
 
-  route('payEscrow', async ({ ctx, viewer, params, body }) => {
-    const escrow = await findPayableEscrow(ctx, params.id, viewer.id);
-    const result = await orNotFound(provider, paymentsNotSetUp).charge(ctx, escrow, body.simulate);
-    return { ...(await readEscrow(ctx, params.id)), result };
-  });
+  route(
+    'payEscrow',
+    async ({ ctx, viewer, params, body }) => {
+      const escrow = await findPayableEscrow(ctx, params.id, viewer.id);
+      const result = await orNotFound(provider, paymentsNotSetUp).charge(ctx, escrow, body.simulate);
+      return { ...(await readEscrow(ctx, params.id)), result };
+    },
+    {
+      again: async ({ ctx, params, body }) => ({
+        ...(await readEscrow(ctx, params.id)),
+        result: body.simulate ?? 'paid',
+      }),
+    },
+  );
   for (const action of ['deliver', 'release', 'cancel'] as const) {
     route(`${action}Escrow`, async ({ ctx, viewer, params }) => {
       await actOnEscrow(ctx, params.id, viewer.id, action);
@@ -32,8 +41,12 @@ export function registerRoutes(route: Route, provider: PaymentProvider | undefin
   });
 
   route('listDisputes', ({ ctx, query }) => listDisputes(ctx, query));
-  route('resolveDispute', async ({ ctx, viewer, params, body }) => {
-    await resolveDispute(ctx, params.id, viewer.id, body);
-    return readEscrow(ctx, params.id);
-  });
+  route(
+    'resolveDispute',
+    async ({ ctx, viewer, params, body }) => {
+      await resolveDispute(ctx, params.id, viewer.id, body);
+      return readEscrow(ctx, params.id);
+    },
+    { again: ({ ctx, params }) => readEscrow(ctx, params.id) },
+  );
 }

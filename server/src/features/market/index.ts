@@ -1,7 +1,7 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Feature } from '../../platform';
+import { eraseListings } from './editing';
 import { forgetEndedPromotions } from './promotion';
-import { purgeListings } from './purge';
 import { routes } from './routes';
 import { listings } from './tables';
 
@@ -20,6 +20,6 @@ export const market: Feature = () => ({
         .set(geo ?? { lat: null, lng: null })
         .where(and(eq(listings.ownerId, memberId), ne(listings.status, 'deleted')));
     },
-    memberPurged: purgeListings,
+    memberPurged: (ctx, { memberId }) => eraseListings(ctx, eq(listings.ownerId, memberId)),
   },
 });

@@ -1,56 +1,73 @@
 import { hash } from 'node:crypto';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
+import { z } from 'zod';
 import { DAY, HOUR } from '../clock';
 import type { Context } from '../context';
 import { singleRow } from '../database/queries';
-import { orNotFound, Refusal, refusals } from '../refusal';
+import { Refusal, refusals } from '../refusal';
 import type { Sweep } from '../sweeps';
 import { idempotencyKeys } from '../tables';
 
 const KEPT_MS = DAY;
+/** In place of a request's hash, on a key that was closed before any request came with it. */
+const CLOSED = 'closed';
+
+const withId = z.object({ id: z.string() });
+export const idOf = (answer: unknown) => withId.safeParse(answer).data?.id ?? null;
 
 interface Attempt {
   memberId: string;
   key: string;
-  request: unknown;
 }
 
-/** The key commits with what it made. A twin request waits on its row, then gets the first answer. */
-export function onlyOnce(outer: Context, attempt: Attempt, create: (ctx: Context) => Promise<unknown>) {
-  const { memberId } = attempt;
-  const key = hash('sha256', attempt.key);
-  const requestHash = hash('sha256', JSON.stringify(attempt.request));
-  const thisKey = and(eq(idempotencyKeys.memberId, memberId), eq(idempotencyKeys.key, key));
+const rowOf = ({ memberId, key }: Attempt) =>
+  and(eq(idempotencyKeys.memberId, memberId), eq(idempotencyKeys.key, hash('sha256', key)));
 
+/** Takes the key, or else gives its earlier use. It waits for a request that is still at work with the key. */
+async function claim(ctx: Context, attempt: Attempt, requestHash: string) {
+  const claimed = await ctx.db
+    .insert(idempotencyKeys)
+    .values({
+      memberId: attempt.memberId,
+      key: hash('sha256', attempt.key),
+      requestHash,
+      createdAt: ctx.clock.now(),
+    })
+    .onConflictDoNothing()
+    .returning({ key: idempotencyKeys.key });
+  if (claimed.length > 0) return undefined;
+  return singleRow(await ctx.db.select().from(idempotencyKeys).where(rowOf(attempt)));
+}
+
+/** The key commits with its effect. No answer is stored, since it would outlive the purge of those it shows. */
+export function onlyOnce(
+  outer: Context,
+  attempt: Attempt & { request: unknown },
+  act: (ctx: Context) => Promise<unknown>,
+  answerAgain: (ctx: Context, madeId: string | null) => Promise<unknown>,
+) {
+  const requestHash = hash('sha256', JSON.stringify(attempt.request));
   return outer.transaction(async (ctx) => {
-    const claimed = await ctx.db
-      .insert(idempotencyKeys)
-      .values({ memberId, key, requestHash, createdAt: ctx.clock.now() })
-      .onConflictDoNothing()
-      .returning({ key: idempotencyKeys.key });
-    if (claimed.length === 0) {
-      const earlier = singleRow(await ctx.db.select().from(idempotencyKeys).where(thisKey));
+    const earlier = await claim(ctx, attempt, requestHash);
+    if (earlier) {
       if (earlier.requestHash !== requestHash) throw new Refusal(refusals.keyReused);
-      return orNotFound(earlier.response);
+      return answerAgain(ctx, earlier.madeId);
     }
-    const response = await create(ctx);
-    await ctx.db.update(idempotencyKeys).set({ response }).where(thisKey);
-    return response;
+    const answer = await act(ctx);
+    const madeId = idOf(answer);
+    if (madeId) await ctx.db.update(idempotencyKeys).set({ madeId }).where(rowOf(attempt));
+    return answer;
   });
 }
 
-/** Erases every stored answer that holds one of the ids. Its key stays, so that a retry makes nothing. */
-export async function forgetAnswersShowing(ctx: Context, ids: string[]): Promise<void> {
-  const showsOne = sql`exists (
-    select from jsonb_path_query(${idempotencyKeys.response}, 'strict $.** ? (@.type() == "string")') shown
-    where shown #>> '{}' = any (${sql.param(ids)}::text[]))`;
-  await ctx.db.update(idempotencyKeys).set({ response: null }).where(showsOne);
+/** Says whether a change was made with the key. A "no" is final: a request that arrives late is refused. */
+export async function settleAttempt(ctx: Context, attempt: Attempt): Promise<{ done: boolean }> {
+  const earlier = await claim(ctx, attempt, CLOSED);
+  return { done: earlier !== undefined && earlier.requestHash !== CLOSED };
 }
 
-/** Other members' answers go too if they show this member, as a conversation or an escrow does. */
 export async function forgetKeysOf(ctx: Context, { memberId }: { memberId: string }): Promise<void> {
   await ctx.db.delete(idempotencyKeys).where(eq(idempotencyKeys.memberId, memberId));
-  await forgetAnswersShowing(ctx, [memberId]);
 }
 
 export const expiredKeysSweep: Sweep = {

@@ -18,16 +18,16 @@ import { z } from 'zod';
 import { logAdminAction } from '../adminLog';
 import { MINUTE } from '../clock';
 import type { Context } from '../context';
-import { orNotFound } from '../refusal';
+import { orNotFound, Refusal, refusals } from '../refusal';
 import type { Viewer } from '../viewers';
 import { addressOf, callerOf, requireAccess } from './access';
 import { requestLanguage } from './errors';
-import { onlyOnce } from './idempotency';
+import { idOf, onlyOnce } from './idempotency';
 import { parseInput } from './input';
 import { describeEndpoint, successStatus } from './openapi';
 
 interface CallBasics {
-  /** Already a transaction for an admin's change, and for a creating call with an Idempotency-Key. */
+  /** Already a transaction for an admin's change, and for a change with an Idempotency-Key. */
   ctx: Context;
   /** The rounded position in the X-Near header, or else the member's saved place. */
   near: Geo | null;
@@ -45,22 +45,25 @@ type Answer<E extends Endpoint> = E extends { produces: string }
     ? ResponseOf<E>
     : void;
 
-interface RouteOptions {
+interface RouteOptions<E extends Endpoint> {
   /** A limit of this route's own, per member or else per address, in place of the general one. */
   perMinute?: number;
   /** Counts `perMinute` by address even for a member, since a call that makes members would otherwise have no bound. */
   byAddress?: boolean;
+  /** Answers a change that is repeated with its key. By default, the GET with the same `response` does. */
+  again?: (call: Call<E>) => Promise<Answer<E>>;
+  /** For a change that does no harm if repeated, and is too frequent or too slow to hold a transaction. */
+  ignoresKey?: true;
 }
 
 /** Serves an endpoint of the contract. Access, input and the answer's shape are checked from its definition. */
 export type Route = <Name extends EndpointName>(
   name: Name,
   handler: (call: Call<Endpoints[Name]>) => Promise<Answer<Endpoints[Name]>> | Answer<Endpoints[Name]>,
-  options?: RouteOptions,
+  options?: RouteOptions<Endpoints[Name]>,
 ) => void;
 
 const nearHeaders = z.object({ [NEAR_HEADER]: nearHeader });
-const withId = z.object({ id: z.string() });
 
 /** A blank parameter is one not given. As a number it would be read as 0. */
 const withoutBlanks = (query: unknown) =>
@@ -78,19 +81,37 @@ function readCall(endpoint: Endpoint, request: FastifyRequest, reply: FastifyRep
   return { params, query, body, near, viewer, language, request, reply };
 }
 
+type Handler = (call: CallBasics & { params?: unknown }) => Promise<unknown>;
+
 export function createRoute(app: FastifyInstance, root: Context): Route {
-  return (name, typedHandler, { perMinute, byAddress } = {}) => {
+  const readers = new Map<z.ZodType, Handler>();
+
+  /** What a change made or changed, as it stands now. */
+  async function readAgain({ response }: Endpoint, call: CallBasics, id: string | null) {
+    if (!response) return undefined;
+    const read = readers.get(response);
+    if (read) return read({ ...call, near: null, params: { id } });
+    if (response.safeParse({ id }).success) return { id };
+    throw new Refusal(refusals.alreadyDone);
+  }
+
+  return (name, typedHandler, { perMinute, byAddress, again, ignoresKey } = {}) => {
     const endpoint: Endpoint = endpoints[name];
     if (endpoint.localOnly && root.config.mode !== 'local') return;
-    const handler = typedHandler as (call: CallBasics) => Promise<unknown>;
-    const isAdminChange = endpoint.access === 'admin' && endpoint.method !== 'GET' && !endpoint.localOnly;
+    const handler = typedHandler as Handler;
+    const answerAgain = again as Handler | undefined;
+    const isChange = endpoint.method !== 'GET' && !endpoint.localOnly;
+    const isAdminChange = isChange && endpoint.access === 'admin';
+    const takesKey = isChange && endpoint.access !== 'public' && !endpoint.upload && !ignoresKey;
+    if (endpoint.method === 'GET' && endpoint.response && !endpoint.query && !readers.has(endpoint.response))
+      readers.set(endpoint.response, handler);
 
     async function run(ctx: Context, call: ReturnType<typeof readCall>) {
       if (!isAdminChange) return handler({ ctx, ...call });
       return ctx.transaction(async (inner) => {
         const answer = await handler({ ctx: inner, ...call });
-        const targetId = Object.values(call.params ?? {}).join('/') || withId.safeParse(answer).data?.id;
-        await logAdminAction(inner, orNotFound(call.viewer).id, name, targetId ?? null);
+        const targetId = Object.values(call.params ?? {}).join('/') || idOf(answer);
+        await logAdminAction(inner, orNotFound(call.viewer).id, name, targetId);
         return answer;
       });
     }
@@ -107,13 +128,14 @@ export function createRoute(app: FastifyInstance, root: Context): Route {
       preParsing: requireAccess(endpoint.access ?? 'session'),
       async handler(request, reply) {
         const call = readCall(endpoint, request, reply);
-        const key = endpoint.creates && request.headers[IDEMPOTENCY_HEADER];
+        const key = takesKey && request.headers[IDEMPOTENCY_HEADER];
         void reply.code(successStatus(endpoint)).header('cache-control', 'no-store');
         const answer = await (typeof key === 'string' && call.viewer
           ? onlyOnce(
               root,
               { memberId: call.viewer.id, key, request: [name, call.params, call.body] },
               (ctx) => run(ctx, call),
+              (ctx, id) => answerAgain?.({ ctx, ...call }) ?? readAgain(endpoint, { ctx, ...call }, id),
             )
           : run(root, call));
         if (endpoint.produces) void reply.type(endpoint.produces);

@@ -9,8 +9,7 @@ import {
 } from '@marketplace/contract';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import { orNotFound, invalidField, singleRow, Refusal, releasePhotos, type Context } from '../../../platform';
-import { findCity, users } from '../../accounts';
-import { listings } from '../../market';
+import { findCity } from '../../accounts';
 import { renameAdvertiserReach } from '../counting/reach';
 import { adsChanged } from '../serving/changes';
 import { targetGone } from '../serving/targets';
@@ -163,13 +162,6 @@ export async function pauseIfLive(ctx: Context, id: string): Promise<void> {
   if (ad.state === 'live') await moveAd(ctx, ad, 'paused');
 }
 
-/** A purge of the target's owner then waits, and finds this answer among those that it must erase. */
-async function holdTarget(ctx: Context, { targetKind, targetId }: AdCampaignRow): Promise<void> {
-  if (!targetId || targetKind === 'programme') return;
-  const table = targetKind === 'listing' ? listings : users;
-  await ctx.db.select({ id: table.id }).from(table).where(eq(table.id, targetId)).for('share');
-}
-
 export function duplicateAd(outer: Context, originalId: string) {
   return outer.transaction(async (ctx) => {
     const { id, version, totalViews, stoppedAt, ...settings } = await lockAd(ctx, originalId);
@@ -181,7 +173,6 @@ export function duplicateAd(outer: Context, originalId: string) {
         .values({ ...settings, state: 'draft', createdAt: now, updatedAt: now })
         .returning(),
     );
-    await holdTarget(ctx, copy);
     return readAd(ctx, copy.id);
   });
 }
