@@ -51,7 +51,7 @@ test('every kind of change, repeated with its key, gives the same answer and is 
   await twice(partner, 'createReport', {
     body: { targetType: 'member', targetId: owner.id, reason: 'Rude' },
   });
-  await twice(partner, 'payEscrow', at(escrow, { simulate: 'failed' }));
+  await twice(partner, 'payEscrow', at(escrow, { simulate: 'refused' }));
   await fund(partner, escrow.id);
   await twice(owner, 'deliverEscrow', at(escrow));
   await twice(partner, 'disputeEscrow', at(escrow, { reason: 'Broken' }));
