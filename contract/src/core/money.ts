@@ -2,6 +2,7 @@ import { data as currencies } from 'currency-codes';
 import { z } from 'zod';
 import { problem } from './problems';
 import type { Wording } from './wording';
+import { normalise } from './text';
 
 // Intl disagrees with ISO 4217 on some currencies (HUF, IDR, COP), so exponents come from the standard's list.
 const EXPONENTS = new Map(currencies.map(({ code, digits }) => [code, digits]));
@@ -87,8 +88,7 @@ const TYPED_AMOUNT = new RegExp(String.raw`^${SIGN}? ?([\d.,][\d.,' ]*?)(?:[.,]-
 const GROUPED = /^(?:\d*|[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3})$/;
 
 function withPlainDigits(typed: string): string {
-  return typed
-    .normalize('NFKC')
+  return normalise(typed, 'NFKC')
     .replace(/[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]/g, (digit) => {
       const code = digit.charCodeAt(0);
       return String(code - (ZERO_OF_EACH_SCRIPT.find((zero) => code - zero < 10) ?? 0));

@@ -8,7 +8,10 @@ export const problems = {
   wholeNumber: { en: 'Use a whole number', es: 'Usa un número entero' },
   notWritable: { en: "This field can't be set", es: 'Este campo no se puede modificar' },
   endsTooEarly: { en: 'Choose an end after the start', es: 'Elige un final posterior al inicio' },
-  tooHeavy: { en: 'This text is too long', es: 'Este texto es demasiado largo' },
+  tooHeavy: {
+    en: 'This text is too long to store. Use fewer emoji or accents',
+    es: 'Este texto es demasiado largo para guardarlo. Usa menos emojis o acentos',
+  },
   tooShort: (min: number) => ({ en: `Use at least ${min} characters`, es: `Usa al menos ${min} caracteres` }),
   tooLong: (max: number) => ({
     en: `Use at most ${max} characters`,

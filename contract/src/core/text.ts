@@ -35,8 +35,27 @@ export function firstCharacters(text: string, count: number): string {
   return text;
 }
 
+/** The most that any writing stacks on one letter, by Unicode's annex 15. */
+const MAX_STACKED_MARKS = 30;
+// The two half-width kana marks are letters that decompose into marks.
+const MARK_RUNS = /[\p{M}\uff9e\uff9f]{2,}/gu;
+
+const isOverStacked = (text: string) =>
+  text.match(MARK_RUNS)?.some((run) => [...run].length > MAX_STACKED_MARKS);
+
+/**
+ * Use this in place of `String.normalize`, whose time grows with the square of a run of marks.
+ * It cuts such a run, though not so short that `typedText` would accept it.
+ */
+export const normalise = (text: string, form: 'NFC' | 'NFKC' | 'NFKD') =>
+  text
+    .replace(MARK_RUNS, (run) =>
+      run.length > MAX_STACKED_MARKS ? [...run].slice(0, 2 * MAX_STACKED_MARKS).join('') : run,
+    )
+    .normalize(form);
+
 const blankIfInvisible = (text: string) => (VISIBLE.test(text) ? text : '');
-const makeSafe = (text: string) => text.replace(UNSAFE, '').normalize('NFC');
+const makeSafe = (text: string) => normalise(text.replace(UNSAFE, ''), 'NFC');
 
 /** One line with single spaces. Text with nothing to see becomes empty. */
 export const cleanLine = (text: string) => blankIfInvisible(makeSafe(text).replace(/\s+/g, ' ').trim());
@@ -51,15 +70,13 @@ export const cleanParagraphs = (text: string) =>
   );
 
 /** The form in which text is compared and searched: case, accents and spacing make no difference. */
-export const fold = (text: string) =>
-  cleanLine(text)
-    .normalize('NFKD')
+export function fold(text: string): string {
+  const bare = normalise(cleanLine(text), 'NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
-    .replace(UNDECOMPOSED_LETTER, (letter) => UNDECOMPOSED[letter] ?? letter)
-    .normalize('NFC')
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(UNDECOMPOSED_LETTER, (letter) => UNDECOMPOSED[letter] ?? letter);
+  return normalise(bare, 'NFC').replace(/\s+/g, ' ').trim();
+}
 
 /** Wraps a member's text so that its direction cannot affect the sentence around it. */
 export const isolate = (text: string) => `\u2068${text}\u2069`;
@@ -75,14 +92,14 @@ interface TextRule {
   /** Leave out to allow an empty value. */
   min?: number;
   max: number;
-  /** Bounds stacked accents, which make one endless character. */
+  /** Bounds what is stored, since one visible character can be any number of bytes. */
   maxBytes?: number;
   multiline?: boolean;
 }
 
 const BYTES_PER_CHARACTER = 32;
 
-/** A field that people type: cleaned first, then measured in visible characters. */
+/** A field that people type: cleaned, then measured in visible characters. What cannot fit is refused uncleaned. */
 export function typedText({ min = 0, max, maxBytes = max * BYTES_PER_CHARACTER, multiline }: TextRule) {
   const clean = multiline ? cleanParagraphs : cleanLine;
 
@@ -93,13 +110,18 @@ export function typedText({ min = 0, max, maxBytes = max * BYTES_PER_CHARACTER, 
     return exceedsBytes(text, maxBytes) ? problems.tooHeavy : undefined;
   }
 
+  function faultAtSight(typed: string): Wording | undefined {
+    if (typed.length <= maxBytes && !isOverStacked(typed.replace(UNSAFE, ''))) return undefined;
+    return firstCharacters(typed, max) === typed ? problems.tooHeavy : problems.tooLong(max);
+  }
+
   return z
     .string()
     .describe(`${min} to ${max} visible characters`)
     .transform((typed, context) => {
-      const hopeless = typed.length > maxBytes;
+      const hopeless = faultAtSight(typed);
       const text = hopeless ? typed : clean(typed);
-      const fault = hopeless ? problems.tooLong(max) : faultIn(text);
+      const fault = hopeless ?? faultIn(text);
       if (fault) context.addIssue(issue(fault));
       return text;
     });
