@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
-import { features } from './features';
-import { askedForDeletion, lookUpSession } from './features/accounts';
+import { features, photoRules } from './features';
+import { lookUpSession } from './features/accounts';
 import { Clock } from './platform/clock';
 import { readConfig, requireSettings, type Config } from './platform/config';
 import { Context, type Services } from './platform/context';
@@ -46,7 +46,7 @@ async function assemble(services: Services): Promise<Server> {
 
   const sweeper = new Sweeper(ctx);
   const parts: FeatureParts[] = [await system(ctx, sweeper)];
-  for (const feature of [...features, photoFeature(askedForDeletion)]) parts.push(await feature(ctx));
+  for (const feature of [...features, photoFeature(photoRules)]) parts.push(await feature(ctx));
 
   const viewers = new Viewers(ctx, lookUpSession);
   const app = await createApp(ctx, viewers);

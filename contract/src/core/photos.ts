@@ -29,7 +29,7 @@ export const photoEndpoints = {
   getPhoto: endpoint({
     method: 'GET',
     path: '/photos/:id/:size',
-    summary: 'A public picture or its thumbnail',
+    summary: 'A picture or its thumbnail. One that is not public needs the session of someone who may see it',
     access: 'public',
     params: idParams.extend({ size: z.enum(['full', 'thumb']) }),
     produces: 'image/webp',

@@ -6,8 +6,9 @@ import { useFreshMe } from '@/features/accounts';
 import { ConnectionRecovery } from '@/features/connection';
 import { queryClient } from '@/services/api';
 import { colors } from '@/shared/tokens';
-import { GestureHandlerRootView, KeyboardProvider, Overlays } from '@/shared/ui';
+import { GestureHandlerRootView, KeyboardProvider, Overlays, PictureSession } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
+import { useSession } from '@/store/session';
 import { SessionGate } from './SessionGate';
 import { startApp } from './startApp';
 
@@ -16,6 +17,7 @@ const started = startApp();
 
 function App() {
   const language = usePreferences((preferences) => preferences.language);
+  const token = useSession((session) => session.token);
   useFreshMe();
   useEffect(() => void hideAsync(), []);
   useEffect(() => {
@@ -24,12 +26,12 @@ function App() {
   }, [language]);
 
   return (
-    <>
+    <PictureSession value={token}>
       <ConnectionRecovery>
         <SessionGate />
       </ConnectionRecovery>
       <Overlays />
-    </>
+    </PictureSession>
   );
 }
 

@@ -1,13 +1,13 @@
-import type { Feature } from '../platform';
-import { accounts } from './accounts';
+import type { Feature, PhotoRules } from '../platform';
+import { accounts, photoOwnerIsVisible } from './accounts';
 import { admin } from './admin';
-import { ads } from './ads';
+import { ads, photoUsesInStoppedAds } from './ads';
 import { chat } from './chat';
 import { community } from './community';
 import { creators } from './creators';
 import { discover } from './discover';
 import { escrow } from './escrow';
-import { market } from './market';
+import { market, photoUsesInPausedListings } from './market';
 
 /** A feature imports only those before it, and hears of their events through `on`. */
 export const features: Feature[] = [
@@ -21,3 +21,8 @@ export const features: Feature[] = [
   ads,
   admin,
 ];
+
+export const photoRules: PhotoRules = {
+  ownerIsVisible: photoOwnerIsVisible,
+  hiddenUses: [photoUsesInPausedListings, photoUsesInStoppedAds],
+};

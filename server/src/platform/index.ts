@@ -15,16 +15,20 @@ export type { Route } from './http/route';
 export { isFromLoopback } from './http/security';
 export { signingKey } from './installation';
 export { cursorMoment, pastCursor, readCursor, singlePage, toPage } from './paging';
+export { adoptPhoto } from './photos/adopt';
 export {
   attachPhotos,
+  keepPhotos,
   photoUrl,
   readPhoto,
   releasePhotos,
   savePhoto,
+  stopKeepingPhotos,
   toPhoto,
   type PhotoFacts,
 } from './photos/store';
 export { receivePhoto } from './photos/receive';
+export type { PhotoRules } from './photos/serve';
 export { photos } from './photos/tables';
 export { topic } from './realtime/bus';
 export { sendFrames, type Delivery } from './realtime/hub';

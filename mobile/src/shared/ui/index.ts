@@ -7,7 +7,7 @@ export { Avatar, colorsOfMember } from './basics/Avatar';
 export { Badge, CountBadge } from './basics/Badge';
 export { Icon, type IconName } from './basics/Icon';
 export { IconDisc } from './basics/IconDisc';
-export { Picture } from './basics/Picture';
+export { Picture, PictureSession } from './basics/Picture';
 export { ProgressBar } from './basics/ProgressBar';
 export { Text } from './basics/Text';
 export { Wordmark } from './basics/Wordmark';

@@ -18,7 +18,8 @@ export {
   savePointTotal,
 } from './changes';
 export { findCity, searchCities } from './cities/gazetteer';
-export { askedForDeletion, geoOf, readMe, summaryColumns, toSummary } from './members';
+export { geoOf, readMe, summaryColumns, toSummary } from './members';
+export { photoOwnerIsVisible } from './photoOwner';
 export { saveProfile } from './profile';
 export { matchesMember, searchTextOf } from './search';
 export { endSessionsOf, lookUpSession } from './sessions';

@@ -32,9 +32,6 @@ export const toSummary = ({ id, displayName, photoId, demo }: Pick<User, Summary
   demo,
 });
 
-export const askedForDeletion = (memberId: AnyColumn) =>
-  sql`exists (select from ${users} where ${users.id} = ${memberId} and ${users.deletionRequestedAt} is not null)`;
-
 export const geoOf = ({ lat, lng }: { lat: number | null; lng: number | null }) =>
   lat === null || lng === null ? null : { lat, lng };
 

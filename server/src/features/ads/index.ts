@@ -7,6 +7,7 @@ import { AdServer } from './serving/AdServer';
 import { servingRoutes } from './serving/routes';
 
 export { addPastViews, type PastViews } from './counting/pastViews';
+export { photoUsesInStoppedAds } from './hiddenPhotos';
 export { createAd } from './manage/editing';
 
 export const ads: Feature = async (ctx) => {

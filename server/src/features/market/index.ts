@@ -6,6 +6,7 @@ import { routes } from './routes';
 import { listings } from './tables';
 
 export { createListing, removeListing } from './editing';
+export { photoUsesInPausedListings } from './hiddenPhotos';
 export { extendPromotion } from './promotion';
 export { listings } from './tables';
 

@@ -49,6 +49,9 @@ export const listings = pgTable(
       .where(hasPromotion),
     index('listings_promoted_by_text').using('gin', searchText.op('gin_trgm_ops')).where(hasPromotion),
     index('listings_by_owner').on(ownerId, seq),
+    index('listings_paused')
+      .on(ownerId)
+      .where(sql`status = 'paused'`),
     index('listings_by_place').on(lat, lng, category, type, currency, price).where(isFindable),
     index('listings_by_price').on(currency, price, category, type).where(isFindable),
     index('listings_by_text').using('gin', searchText.op('gin_trgm_ops')).where(isFindable),

@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { WEB_APP_DIR } from '../../paths';
 import { Refusal, refusals } from '../refusal';
 
-export const CACHE_FOREVER = 'max-age=31536000, immutable';
+const CACHE_FOREVER = 'max-age=31536000, immutable';
 
 const hasHashInName = (path: string) =>
   ['_expo', 'assets'].some((folder) => path.startsWith(WEB_APP_DIR + sep + folder));

@@ -6,7 +6,7 @@ import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { invalidField, Refusal, refusals } from '../refusal';
 import { convertPhoto } from './convert';
-import { photos } from './tables';
+import { keptPhotos, photos } from './tables';
 
 type PhotoSize = 'full' | 'thumb';
 export type PhotoFacts = Pick<Photo, 'id' | 'width' | 'height' | 'placeholder'>;
@@ -37,7 +37,16 @@ export async function savePhoto(ctx: Context, ownerId: string | null, bytes: Buf
   const { full, thumb, ...facts } = await convertPhoto(bytes);
   const id = randomUUID();
   // The row comes first, so that the sweep finds whatever a crash leaves on disk.
-  await ctx.db.insert(photos).values({ id, ownerId, ...facts, createdAt: ctx.clock.now() });
+  await ctx.db
+    .insert(photos)
+    .values({
+      id,
+      ownerId,
+      ...facts,
+      bytes: full.length + thumb.length,
+      fresh: true,
+      createdAt: ctx.clock.now(),
+    });
   await mkdir(dirname(photoPath(ctx, id, 'full')), { recursive: true });
   await Promise.all([
     writeFile(photoPath(ctx, id, 'full'), full, { flush: true }),
@@ -61,7 +70,7 @@ export async function attachPhotos(ctx: Context, attachment: Attachment): Promis
   if (ids.length === 0) return [];
   const rows = await ctx.db
     .update(photos)
-    .set({ uses: sql`${photos.uses} + 1`, private: isPrivate })
+    .set({ uses: sql`${photos.uses} + 1`, private: isPrivate, fresh: false })
     .where(
       and(
         inArray(photos.id, ids),
@@ -83,8 +92,36 @@ export async function releasePhotos(ctx: Context, ids: string[]): Promise<void> 
   if (ids.length === 0) return;
   await ctx.db
     .update(photos)
-    .set({ uses: sql`greatest(${photos.uses} - 1, 0)` })
+    .set({ uses: sql`greatest(${photos.uses} - 1, 0)`, fresh: false })
     .where(inArray(photos.id, ids));
+}
+
+interface Keeping {
+  keeperId: string;
+  ids: string[];
+  /** Members who may see them, besides admins. */
+  readerIds?: string[];
+}
+
+/**
+ * Saves photos from the sweep without making them public. Only their uploader's purge removes them.
+ * Ids that a member sends must pass `attachPhotos` first, which checks that they are theirs.
+ */
+export async function keepPhotos(ctx: Context, { keeperId, ids, readerIds = [] }: Keeping): Promise<void> {
+  const stored = await ctx.db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(inArray(photos.id, ids))
+    .for('key share');
+  if (stored.length === 0) return;
+  await ctx.db
+    .insert(keptPhotos)
+    .values(stored.map(({ id }) => ({ photoId: id, keeperId, readerIds })))
+    .onConflictDoNothing();
+}
+
+export async function stopKeepingPhotos(ctx: Context, keeperId: string): Promise<void> {
+  await ctx.db.delete(keptPhotos).where(eq(keptPhotos.keeperId, keeperId));
 }
 
 /** Files go before the commit, so that a crash leaves rows to try again and never files that nothing names. */

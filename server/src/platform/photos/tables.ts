@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, momentColumn } from '../database/columns';
 
 export const photos = pgTable(
@@ -11,9 +11,13 @@ export const photos = pgTable(
     width: integer().notNull(),
     height: integer().notNull(),
     placeholder: text().notNull(),
-    /** Sent in a chat, and served only through it. */
+    /** Of both files. Zero for those stored before sizes were counted. */
+    bytes: integer().notNull().default(0),
+    /** Sent in a chat or as evidence, so never public. */
     private: boolean().notNull().default(false),
     uses: integer().notNull().default(0),
+    /** Nothing has used it yet, so its uploader may still preview it. */
+    fresh: boolean().notNull().default(false),
     createdAt: momentColumn().notNull(),
   },
   (table) => [
@@ -22,4 +26,18 @@ export const photos = pgTable(
       .on(table.createdAt)
       .where(sql`${table.uses} = 0`),
   ],
+);
+
+/** Keeps a photo for admins and the named readers, whatever becomes of the thing that showed it. */
+export const keptPhotos = pgTable(
+  'kept_photos',
+  {
+    photoId: uuid()
+      .notNull()
+      .references(() => photos.id, { onDelete: 'cascade' }),
+    /** The report, dispute or other record that needs it. */
+    keeperId: uuid().notNull(),
+    readerIds: uuid().array().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.photoId, table.keeperId] }), index().on(table.keeperId)],
 );

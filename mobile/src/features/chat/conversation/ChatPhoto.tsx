@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { type ImageStyle, StyleSheet, useWindowDimensions } from 'react-native';
 import { radii } from '@/shared/tokens';
 import { Notice, Picture, present, Sheet, Tappable } from '@/shared/ui';
-import { useSession } from '@/store/session';
 
 const WIDTH = 220;
 const [TALLEST, WIDEST] = [0.75, 2];
@@ -24,7 +23,6 @@ interface PrivatePictureProps {
 /** Memoised, since on the web each render of a picture with headers fetches it again. */
 const PrivatePicture = memo(function PrivatePicture({ photo, full, onError }: PrivatePictureProps) {
   const { t } = useTranslation('chat');
-  const token = useSession((session) => session.token);
   const window = useWindowDimensions();
   const size: ImageStyle = full
     ? {
@@ -37,9 +35,7 @@ const PrivatePicture = memo(function PrivatePicture({ photo, full, onError }: Pr
   return (
     <Picture
       uri={full ? photo.url : photo.thumbUrl}
-      headers={{ authorization: `Bearer ${token}` }}
-      // The disk cache is shared by every account on the phone.
-      cachePolicy="memory"
+      restricted
       placeholder={photo.placeholder}
       contentFit={full ? 'contain' : 'cover'}
       label={t('photo')}

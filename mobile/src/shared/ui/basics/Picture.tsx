@@ -1,4 +1,6 @@
+import { API_PREFIX } from '@marketplace/contract';
 import { Image, type ImageProps } from 'expo-image';
+import { createContext, use, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { serverUrl } from '../../serverUrl';
 import { colors } from '../../tokens';
@@ -11,14 +13,41 @@ interface PictureProps extends Omit<ImageProps, 'source' | 'placeholder'> {
   placeholder?: string | null;
   /** Leave out where the text beside the picture already says it. */
   label?: string;
-  headers?: Record<string, string>;
+  /** Known not to be public, which saves asking without the session first. */
+  restricted?: boolean;
 }
 
-export function Picture({ uri, placeholder, label = '', headers, style, ...props }: PictureProps) {
+/** The session's token, for pictures that only some may see. */
+export const PictureSession = createContext<string | null>(null);
+
+/** A picture of our server that fails as a public one is asked for again with the session. */
+export function Picture({
+  uri,
+  placeholder,
+  label = '',
+  restricted,
+  onError,
+  style,
+  ...props
+}: PictureProps) {
   const loading = placeholder ? whileLoading(placeholder) : {};
+  const session = use(PictureSession);
+  const token = uri.startsWith(`${API_PREFIX}/`) ? session : null;
+  const [refusedUri, setRefusedUri] = useState<string>();
+  const bearer = restricted || refusedUri === uri ? token : null;
+  // On the web, each new source with headers is fetched again.
+  const source = useMemo(
+    () => ({ uri: serverUrl(uri), ...(bearer && { headers: { authorization: `Bearer ${bearer}` } }) }),
+    [uri, bearer],
+  );
   return (
     <Image
-      source={{ uri: serverUrl(uri), headers }}
+      // On the web, a picture that has failed stays hidden.
+      key={bearer ? 'restricted' : 'public'}
+      source={source}
+      // The disk cache is shared by every account on the phone.
+      cachePolicy={bearer ? 'memory' : undefined}
+      onError={token && !bearer ? () => setRefusedUri(uri) : onError}
       placeholder={loading.placeholder}
       placeholderContentFit={props.contentFit ?? 'cover'}
       accessible={label !== ''}
