@@ -11,11 +11,11 @@ export interface Sweep {
 
 const TICK_MS = 15 * SECOND;
 
+/** Each sweep keeps its own time, so a slow one delays no other. None overlaps itself. */
 export class Sweeper {
   private readonly sweeps: Sweep[] = [];
-  private readonly lastRun = new Map<Sweep, number>();
-  private running = Promise.resolve();
-  private timer?: NodeJS.Timeout;
+  private readonly running = new Map<Sweep, Promise<unknown>>();
+  private readonly timers = new Map<Sweep, NodeJS.Timeout>();
   private stopped = false;
 
   constructor(private readonly ctx: Context) {}
@@ -25,35 +25,41 @@ export class Sweeper {
   }
 
   start(): void {
-    const isDue = (sweep: Sweep) =>
-      performance.now() - (this.lastRun.get(sweep) ?? -Infinity) >= (sweep.everyMs ?? 0);
-    void this.run(this.sweeps.filter(isDue)).then(() => {
-      if (!this.stopped) this.timer = setTimeout(() => this.start(), TICK_MS);
-    });
+    for (const sweep of this.sweeps) void this.repeat(sweep);
   }
 
-  runAll(): Promise<void> {
-    return this.run(this.sweeps);
+  /** In order, so that each finds what those before it did. */
+  async runAll(): Promise<void> {
+    for (const sweep of this.sweeps) await this.run(sweep);
   }
 
   async stop(): Promise<void> {
     this.stopped = true;
-    clearTimeout(this.timer);
-    await this.running;
+    for (const timer of this.timers.values()) clearTimeout(timer);
+    await Promise.all(this.running.values());
   }
 
-  private run(sweeps: Sweep[]): Promise<void> {
-    this.running = this.running.then(async () => {
-      for (const sweep of sweeps) {
-        if (this.stopped) return;
-        try {
-          await sweep.run(this.ctx);
-          this.lastRun.set(sweep, performance.now());
-        } catch (err) {
+  private async repeat(sweep: Sweep): Promise<void> {
+    const succeeded = await this.run(sweep);
+    if (this.stopped) return;
+    const pauseMs = (succeeded && sweep.everyMs) || TICK_MS;
+    this.timers.set(
+      sweep,
+      setTimeout(() => void this.repeat(sweep), pauseMs),
+    );
+  }
+
+  private run(sweep: Sweep): Promise<boolean> {
+    const outcome = Promise.resolve(this.running.get(sweep))
+      .then(() => this.stopped || sweep.run(this.ctx))
+      .then(
+        () => true,
+        (err: unknown) => {
           this.ctx.log.error({ err, sweep: sweep.name }, 'sweep failed');
-        }
-      }
-    });
-    return this.running;
+          return false;
+        },
+      );
+    this.running.set(sweep, outcome);
+    return outcome;
   }
 }
