@@ -6,6 +6,7 @@ import { MIGRATIONS_DIR } from '../../paths';
 import { SECOND } from '../clock';
 import { SetupError } from '../config';
 import type { Logger } from '../log';
+import { checkFormat } from './format';
 import type { Database, Engine, Listener } from './types';
 
 const CONNECT_TIMEOUT_MS = 5 * SECOND;
@@ -23,7 +24,9 @@ async function migrateOnce(settings: pg.ClientConfig) {
   });
   try {
     await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
-    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
+    const db = drizzle({ client });
+    await checkFormat(db);
+    await migrate(db, { migrationsFolder: MIGRATIONS_DIR });
   } finally {
     await client.end();
   }

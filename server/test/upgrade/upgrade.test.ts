@@ -1,0 +1,91 @@
+import { readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { createStorage, DAY, onPostgres, startServer } from '../support';
+import { expectWhole } from './expectWhole';
+import { recorded, storeFormat1 } from './recording';
+
+const { members, things } = recorded;
+let server, storage, ana, ben;
+
+beforeAll(async () => {
+  storage = await createStorage();
+  rmSync(join(storage.DATA_DIR, 'database'), { recursive: true, force: true });
+  await storeFormat1(storage);
+  server = await startServer({ storage, time: Date.now });
+  [ana, ben] = [server.as(members.ana.token), server.as(members.ben.token)];
+});
+afterAll(async () => {
+  await server?.close();
+  rmSync(storage.DATA_DIR, { recursive: true });
+});
+
+const stateOf = async (name) => (await ana.call('getEscrow', { params: { id: things.escrows[name] } })).state;
+
+test('every member, session, listing, photo, message, escrow, ledger entry and ad figure is whole', () =>
+  expectWhole(server));
+
+test.skipIf(onPostgres)("PGlite is still the PostgreSQL that wrote format 1's folders", () => {
+  expect(readFileSync(join(storage.DATA_DIR, 'database/PG_VERSION'), 'utf8').trim()).toBe('19');
+});
+
+test('a member signs in to the account that they had', async () => {
+  expect((await server.signIn('ana')).id).toBe(members.ana.id);
+});
+
+test('a retry from before the upgrade makes nothing twice', async () => {
+  const body = { title: 'Wool rug', type: 'product', category: 'home', price: 5000, currency: 'EUR' };
+  const again = await ana.call('createListing', { body, headers: { 'idempotency-key': 'listing-8-5000' } });
+  expect(again.id).toBe(things.retried);
+});
+
+test('a conversation carries on, and a message sent again is not doubled', async () => {
+  const socket = await ben.connect();
+  onTestFinished(() => socket.socket.close());
+  const history = async () => (await ana.call('listMessages', { params: { id: things.chat } })).items;
+  const before = await history();
+  for (const clientId of ['text', 'new'])
+    socket.send({ type: 'send', conversationId: things.chat, kind: 'text', body: 'Hello again', clientId });
+  await socket.next('message', ({ clientId }) => clientId === 'new');
+  expect(await history()).toMatchObject([{ body: 'Hello again' }, ...before.map(({ id }) => ({ id }))]);
+});
+
+test('an escrow that was funded before the upgrade finishes after it', async () => {
+  const params = { id: things.escrows.funded };
+  const { points } = await ana.call('getMe');
+  await ana.call('deliverEscrow', { params });
+  expect(await ben.call('releaseEscrow', { params })).toMatchObject({ state: 'released', payout: 4850 });
+  expect((await ana.call('getMe')).points).toBe(points + 50);
+  expect(
+    await server.sql(
+      `select kind, amount from ledger_entries where escrow_id = '${params.id}' order by kind`,
+    ),
+  ).toEqual([
+    { kind: 'fee', amount: 150 },
+    { kind: 'funded', amount: 5000 },
+    { kind: 'payout', amount: 4850 },
+  ]);
+});
+
+test('deadlines that were running still act, and no sweep takes a photo that is in use', async () => {
+  await server.advance(8 * DAY);
+  expect(await Promise.all(['requested', 'delivered', 'disputed'].map(stateOf))).toEqual([
+    'expired',
+    'released',
+    'disputed',
+  ]);
+  for (const { as, path, status } of recorded.answers.filter(({ path }) => /(full|thumb)$/.test(path)))
+    expect((await server.as(members[as].token).request(path)).status, path).toBe(status);
+});
+
+test('a database of a newer format is refused, and left as it was', async () => {
+  const newer = await startServer();
+  onTestFinished(() => newer.close());
+  await newer.sql(
+    `insert into drizzle.__drizzle_migrations (hash, created_at) values ('later', 9999999999999)`,
+  );
+  await newer.stop();
+  // Twice, since the first refusal must let go of the folder's lock.
+  await expect(newer.sibling()).rejects.toThrow('a format that this version does not know');
+  await expect(newer.sibling()).rejects.toThrow('a format that this version does not know');
+});
