@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { ownTables } from './scripts/ownTables.js';
 
 const SOURCE = ['contract/src/**/*.ts', 'server/src/**/*.ts', 'mobile/{app,src}/**/*.{ts,tsx}'];
 const TESTS = ['**/*.test.{ts,tsx}'];
@@ -33,7 +34,9 @@ export default tseslint.config(
   {
     files: ['server/src/**/*.ts'],
     ignores: ['server/src/platform/clock.ts'],
+    plugins: { marketplace: { rules: { 'own-tables': ownTables } } },
     rules: {
+      'marketplace/own-tables': 'error',
       'no-restricted-syntax': [
         'error',
         {
