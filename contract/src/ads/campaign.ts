@@ -1,14 +1,18 @@
 import { z } from 'zod';
 import { STARTER_INTERESTS } from '../accounts';
-import { id, instant, instantInput, problem, problems, typedText, type Wording } from '../core';
+import { currencyCode, id, instant, instantInput, problem, problems, typedText, type Wording } from '../core';
 import { CATEGORIES, LISTING_TYPES } from '../market';
 import { AD_TARGET_KINDS, MAX_AD_LINK_LENGTH } from './link';
 import { AD_STATES, AD_STATUSES, EVERY_WEEKDAY, MINUTES_PER_DAY, type AdState } from './schedule';
+import { adLook } from './serving';
 
 export const AD_LIMITS = {
   advertiser: { min: 1, max: 60 },
   text: { min: 1, max: 90 },
   altText: { min: 1, max: 150 },
+  button: { min: 1, max: 20 },
+  versions: 3,
+  price: 1_000_000_000,
   weight: 1000,
   cap: 1_000_000_000,
   radiusKm: 2000,
@@ -28,6 +32,11 @@ const campaignProblems = {
     en: 'Even pacing needs a daily cap, or a total cap and an end',
     es: 'El ritmo uniforme necesita un límite diario, o un límite total y un final',
   },
+  colour: {
+    en: 'Type a colour as six digits, such as #1B3A5C',
+    es: 'Escribe un color de seis dígitos, como #1B3A5C',
+  },
+  noCurrency: { en: "Choose the price's currency", es: 'Elige la moneda del precio' },
   noCity: { en: 'Choose a city from the list', es: 'Elige una ciudad de la lista' },
   noRadius: { en: 'Choose a distance from the city', es: 'Elige una distancia desde la ciudad' },
 };
@@ -57,13 +66,37 @@ export const adAudienceFields = z.strictObject({
   radiusKm: z.int().min(1).max(AD_LIMITS.radiusKm).nullable(),
 });
 
-export const adFields = z.strictObject({
-  advertiser: typedText(AD_LIMITS.advertiser),
+/** What one version of a banner shows. */
+export const adCreativeFields = z.strictObject({
   text: typedText(AD_LIMITS.text),
   altText: typedText(AD_LIMITS.altText),
+  photoId: id,
+  colour: z
+    .string()
+    .trim()
+    .refine((typed) => /^#?(?:[\da-f]{3}){1,2}$/i.test(typed), problem(campaignProblems.colour))
+    .transform((typed) => typed.replace('#', '').toUpperCase())
+    .transform((digits) => `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`)
+    .describe(
+      'With a colour, the picture is a logo shown whole on that colour. Without, it is cropped to fill',
+    )
+    .nullable(),
+  button: typedText(AD_LIMITS.button).nullable(),
+});
+export type AdCreative = z.output<typeof adCreativeFields>;
+
+/** The creative fields at the top level are those of the first version. */
+export const adFields = z.strictObject({
+  advertiser: typedText(AD_LIMITS.advertiser),
+  ...adCreativeFields.shape,
+  otherVersions: z
+    .array(adCreativeFields.partial({ altText: true, colour: true, button: true }))
+    .max(AD_LIMITS.versions - 1),
   /** Read by `readAdLink`, which needs to know the server's own address. */
   link: z.string().max(MAX_AD_LINK_LENGTH),
-  photoId: id,
+  /** For the whole booking, in the currency's minor unit. No money moves. */
+  price: z.int().min(0).max(AD_LIMITS.price).nullable(),
+  currency: currencyCode.nullable(),
 
   startsAt: instantInput.nullable(),
   endsAt: instantInput.nullable(),
@@ -90,7 +123,7 @@ export type AdFields = z.output<typeof adFields>;
 /** What is left out runs all day for everyone, unpaced and uncapped, and is live at once. */
 export const newAd = adFields
   .partial()
-  .required({ advertiser: true, text: true, altText: true, link: true, photoId: true })
+  .required({ advertiser: true, text: true, link: true, photoId: true })
   .extend({ state: z.enum(['live', 'draft']).optional() });
 export type NewAd = z.output<typeof newAd>;
 
@@ -108,6 +141,7 @@ export function adConflicts(terms: Terms): [field: keyof AdFields, wording: Word
     [Boolean(startsAt && endsAt && endsAt <= startsAt), 'endsAt', problems.endsTooEarly],
     [fromMinute === toMinute, 'toMinute', campaignProblems.noHours],
     [Boolean(terms.paced && !canBePaced), 'paced', campaignProblems.nothingToPace],
+    [typeof terms.price === 'number' && !terms.currency, 'currency', campaignProblems.noCurrency],
     [Boolean(radiusKm && !cityId), 'cityId', campaignProblems.noCity],
     [Boolean(cityId && !radiusKm), 'radiusKm', campaignProblems.noRadius],
   ];
@@ -131,11 +165,12 @@ export const adminAd = z.object({
   demo: z.boolean(),
 
   advertiser: z.string(),
-  text: z.string(),
-  altText: z.string(),
+  ...adLook.shape,
   photoId: id,
-  imageUrl: z.string(),
+  otherVersions: z.array(adLook.extend({ photoId: id })),
   link: z.string(),
+  price: z.number().nullable(),
+  currency: z.string().nullable(),
   /** What a link inside the app leads to. */
   target: z.object({ kind: z.enum(AD_TARGET_KINDS), id, title: z.string() }).nullable(),
 

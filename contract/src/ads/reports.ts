@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { fold, id, instant, problem, problems, typedText } from '../core';
 import { AD_LIMITS, adminAd } from './campaign';
-import { AD_REPORT_REASONS } from './serving';
+import { AD_REPORT_REASONS, adLook } from './serving';
 
 export const MAX_AD_REPORT_DAYS = 3660;
+/** How long a member is remembered as having seen an ad. */
+export const AD_REACH_DAYS = 92;
 
 /** In the order in which the screen and the CSV show them. */
 export const AD_FIGURES = ['served', 'views', 'clicks', 'clickRate', 'reach', 'hides', 'reports'] as const;
@@ -14,7 +16,8 @@ const adFigures = z.object({
   views: z.number(),
   clicks: z.number(),
   clickRate: z.number().nullable(),
-  reach: z.number(),
+  /** Null where the views span more than `AD_REACH_DAYS`, over which a member could count twice. */
+  reach: z.number().nullable(),
   hides: z.number(),
   reports: z.number(),
 });
@@ -39,6 +42,17 @@ export type AdRange = z.output<typeof adRange>;
 
 export const advertiserRange = adRange.safeExtend({ name: typedText(AD_LIMITS.advertiser) });
 
+/** A banner as it was seen. */
+const versionFigures = adFigures.pick({ views: true, clicks: true, clickRate: true }).extend({
+  id,
+  adId: id,
+  /** From 1 within its ad, oldest first. */
+  number: z.number(),
+  ...adLook.shape,
+  link: z.string(),
+  current: z.boolean(),
+});
+
 export const adReport = z.object({
   advertiser: z.string(),
   from: z.string(),
@@ -46,8 +60,11 @@ export const adReport = z.object({
   timeZones: z.array(z.string()),
   totals: adFigures,
   /** Every day of the range, oldest first. */
-  days: z.array(adFigures.extend({ day: z.string() })),
+  days: z.array(adFigures.extend({ day: z.string(), reach: z.number() })),
+  /** Each with the words of the version that was seen most in the range. */
   ads: z.array(adFigures.extend({ id, text: z.string() })),
+  /** Those that run now, and those with views in the range. */
+  versions: z.array(versionFigures),
 });
 export type AdReport = z.output<typeof adReport>;
 

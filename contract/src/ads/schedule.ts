@@ -30,6 +30,18 @@ export interface AdPlan extends AdSchedule {
   paced: boolean;
 }
 
+type Promised = Pick<AdPlan, 'totalCap' | 'endsAt'>;
+
+/** A booking is a promise of so many views by an end. Any other ad is a filler. */
+export const isBooking = <Ad extends Promised>(ad: Ad): ad is Ad & { totalCap: number; endsAt: Date } =>
+  ad.totalCap !== null && ad.endsAt !== null;
+
+export const BOOKING_MEMBER_DAILY_CAP = 10;
+
+/** The most views that one member can give an ad in a day. */
+export const memberDailyLimit = (ad: Promised & { memberDailyCap: number | null }) =>
+  ad.memberDailyCap ?? (isBooking(ad) ? BOOKING_MEMBER_DAILY_CAP : Infinity);
+
 export interface AdDelivery {
   totalViews: number;
   viewsToday: number;

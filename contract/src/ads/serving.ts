@@ -38,14 +38,25 @@ const adReason = z.discriminatedUnion('kind', [
 ]);
 export type AdReason = z.output<typeof adReason>;
 
+/** What it takes to draw one version of a banner. */
+export const adLook = z.object({
+  text: z.string(),
+  altText: z.string(),
+  imageUrl: z.string(),
+  /** A ThumbHash of the picture, to show until it has loaded. */
+  placeholder: z.string(),
+  /** With a colour, the picture is a logo shown whole on it. */
+  colour: z.string().nullable(),
+  button: z.string().nullable(),
+});
+export type AdLook = z.output<typeof adLook>;
+
 export const servedAd = z.object({
   id,
-  imageUrl: z.string(),
-  /** An https address, or a path in the app. */
+  ...adLook.shape,
+  /** An https, `tel:` or `mailto:` address, or a path in the app. */
   link: z.string(),
-  text: z.string(),
   advertiser: z.string(),
-  altText: z.string(),
   token: z.string(),
   reasons: z.array(adReason),
   /** The banner must not be shown after this. */

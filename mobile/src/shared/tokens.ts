@@ -15,6 +15,9 @@ export const colors = {
   /** Text and icons on a strong fill. */
   onFill: '#FFFFFF',
 
+  /** On a colour that someone chose, either this or `onFill` always keeps a contrast of 4.5. */
+  onLightFill: '#000000',
+
   /** Main actions, prices and unread counts. */
   primary: '#C81E25',
   /** Selection and links. */

@@ -43,6 +43,9 @@ describe('creating', () => {
     ['weekdays', { weekdays: [] }],
     ['toMinute', { fromMinute: 600, toMinute: 600 }],
     ['endsAt', { startsAt: '2030-02-02T00:00:00Z', endsAt: '2030-02-01T00:00:00Z' }],
+    ['endsAt', { endsAt: '2030-01-01T00:00:00Z' }],
+    ['colour', { colour: 'reddish' }],
+    ['currency', { price: 0 }],
     ['paced', { paced: true, totalCap: 100 }],
     ['totalCap', { totalCap: 3e9 }],
     ['cityId', { radiusKm: 25 }],
@@ -174,6 +177,13 @@ describe('states', () => {
     expect(await editAd(admin, ad, { text: 'Late' })).toBeRefused(409, 'ad_archived');
   });
 
+  it('publishes and resumes nothing whose end has passed', async () => {
+    const ad = await createAd(admin, { state: 'draft', endsAt: inDays(-1) });
+    expect(await setState(admin, ad, 'live')).toBeRefused(409, 'ad_ended');
+    await editAd(admin, ad, { endsAt: inDays(1) });
+    expect((await setState(admin, ad, 'live')).body.status).toBe('running');
+  });
+
   it('duplicates into a draft with no figures, which keeps the picture when the original drops it', async () => {
     const ad = await createAd(admin, { totalCap: 1, interests: ['yoga'] });
     await meet(await server.member('Yogi', { interests: ['Yoga'] }), ad);
@@ -194,7 +204,7 @@ describe('the list', () => {
       await createAd(admin, { text: 'dailyCapReached', dailyCap: 1, timeZone: 'Pacific/Pago_Pago' }),
     );
     await createAd(admin, { text: 'notStarted', startsAt: inDays(1) });
-    await createAd(admin, { text: 'ended', endsAt: inDays(-1) });
+    await editAd(admin, await createAd(admin, { text: 'ended' }), { endsAt: inDays(-1) });
     await createAd(admin, { text: 'offHours', fromMinute: 60, toMinute: 120 });
 
     const first = await admin.call('listAdminAds', { query: { limit: 3 } });

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DAY, HOUR } from '../../src/platform';
 import { useServer } from '../support';
-import { archiveAll, createAd, meet, servedIds } from './support';
+import { archiveAll, createAd, meet, servedIds, setState } from './support';
 
 const server = useServer();
 let admin;
@@ -71,12 +71,12 @@ describe("an ad's report", () => {
     expect(week.days.map(({ views }) => views)).toEqual([0, 0, 0, 0, 1, 0, 1]);
     const rate = { 0: '0.00%', 1: '100.00%', null: '' };
     expect(lines(body)).toEqual([
-      'Advertiser,Ad,Day,Served,Views,Clicks,Click rate,Reach,Hides,Reports',
+      'Advertiser,Ad,Day,Served,Views,Clicks,Click rate,Reach,Hides,Reports,Time zone',
       ...week.days.map(
         (day) =>
-          `Corner Bakery,Warm bread at seven,${day.day},${day.served},${day.views},${day.clicks},${rate[day.clickRate]},${day.reach},0,0`,
+          `Corner Bakery,Warm bread at seven,${day.day},${day.served},${day.views},${day.clicks},${rate[day.clickRate]},${day.reach},0,0,UTC`,
       ),
-      `Corner Bakery,Warm bread at seven,Total,${week.totals.served},2,1,50.00%,1,0,0`,
+      `Corner Bakery,Warm bread at seven,Total,${week.totals.served},2,1,50.00%,1,0,0,UTC`,
     ]);
     expect(headers.get('content-disposition')).toBe(
       `attachment; filename="ads-corner-bakery-${week.from}-${week.to}.csv"`,
@@ -91,7 +91,7 @@ describe("an ad's report", () => {
     ['"李明", Ltd', '"""李明"", Ltd"'],
   ])('keeps an advertiser named %s as text in a spreadsheet', async (name, cell) => {
     const { body } = await csv(await createAd(admin, { advertiser: name, text: name }));
-    expect(lines(body).at(-1)).toBe(`${cell},${cell},Total,0,0,0,,0,0,0`);
+    expect(lines(body).at(-1)).toBe(`${cell},${cell},Total,0,0,0,,0,0,0,UTC`);
   });
 
   it.each([
@@ -104,7 +104,49 @@ describe("an ad's report", () => {
   });
 });
 
+describe('the CSV in Spanish', () => {
+  it('parts columns with semicolons and decimals with commas, keeps accents, and names its zone', async () => {
+    const ad = await createAd(admin, { advertiser: 'Pan, té', text: 'Más pan', timeZone: 'Europe/Madrid' });
+    const member = await server.member();
+    for (const kind of ['click', 'view', 'view']) await meet(member, ad, kind);
+    const headers = { 'accept-language': 'es' };
+    const body = await admin.call('getAdReportCsv', { params: { id: ad.id }, headers });
+    expect([lines(body)[0], lines(body).at(-1)]).toEqual([
+      'Anunciante;Anuncio;Día;Servidos;Vistas;Clics;Tasa de clics;Alcance;Ocultaciones;Denuncias;Zona horaria',
+      '"Pan, té";Más pan;Total;18;3;1;33,33%;1;0;0;Europe/Madrid',
+    ]);
+  });
+});
+
+it('shows no reach over a span in which a member could count twice', async () => {
+  const ad = await createAd(admin);
+  await meet(await server.signIn('regular'), ad);
+  await server.advance(100 * DAY);
+  await meet(await server.signIn('regular'), ad);
+  admin = await server.admin();
+  expect(await report(ad)).toMatchObject({ totals: { views: 2, reach: null }, ads: [{ reach: null }] });
+  expect((await report(ad, { lastDays: 92 })).totals).toMatchObject({ views: 1, reach: 1 });
+});
+
 describe("an advertiser's report", () => {
+  it('leaves out drafts, archived ones too', async () => {
+    const advertiser = 'Quiet Shop';
+    const query = { name: advertiser };
+    await createAd(admin, { advertiser, text: 'Secret plan', state: 'draft' });
+    await setState(
+      admin,
+      await createAd(admin, { advertiser, text: 'Secret flop', state: 'draft' }),
+      'archived',
+    );
+    expect(await admin.attempt('getAdvertiserReportCsv', { query })).toBeRefused(404);
+
+    await setState(admin, await createAd(admin, { advertiser, text: 'Open day', state: 'draft' }), 'live');
+    expect(await admin.call('getAdvertiserReportCsv', { query })).toContain('Open day');
+    for (const name of ['getAdvertiserReportCsv', 'getAdvertiserReport']) {
+      expect(JSON.stringify(await admin.call(name, { query }))).not.toContain('Secret');
+    }
+  });
+
   it('merges spellings, and counts a member who saw both ads once', async () => {
     const first = await createAd(admin, { advertiser: 'Café Olé', text: 'Coffee' });
     const second = await createAd(admin, { advertiser: ' CAFE  ole', text: 'Cake' });
@@ -122,9 +164,9 @@ describe("an advertiser's report", () => {
       ],
     });
     expect(lines(await admin.call('getAdvertiserReportCsv', { query })).slice(-3)).toEqual([
-      'Café Olé,Coffee,Subtotal,6,1,0,0.00%,1,0,0',
-      'Café Olé,Cake,Subtotal,6,1,1,100.00%,1,0,0',
-      'Café Olé,All ads,Total,12,2,1,50.00%,1,0,0',
+      'Café Olé,Coffee,Subtotal,6,1,0,0.00%,1,0,0,UTC',
+      'Café Olé,Cake,Subtotal,6,1,1,100.00%,1,0,0,UTC',
+      'Café Olé,All ads,Total,12,2,1,50.00%,1,0,0,UTC',
     ]);
     expect(await admin.attempt('getAdvertiserReport', { query: { name: 'Nobody' } })).toBeRefused(404);
 

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { fold } from '@marketplace/contract';
 import { eq } from 'drizzle-orm';
 import { beforeEach } from 'vitest';
-import { flushServed } from '../../src/features/ads/counting/served';
 import { adsChanged } from '../../src/features/ads/serving/changes';
-import { adCampaigns, adDays } from '../../src/features/ads/tables';
+import { adCampaigns, adDays, adVersions } from '../../src/features/ads/tables';
 
 /** Campaigns written straight to their table, on a server where each test starts with none running. */
 export function useCampaigns(server) {
@@ -24,22 +23,23 @@ export function useCampaigns(server) {
       .values({
         advertiser,
         advertiserKey: fold(advertiser),
-        text: 'Warm bread from seven',
-        altText: 'A loaf',
-        photoId: randomUUID(),
         link: 'https://bakery.example/',
         state: 'live',
         createdAt: now,
+        publishedAt: now,
         updatedAt: now,
         ...values,
       })
       .returning();
+    const look = { text: 'Warm bread from seven', altText: 'A loaf', photoId: randomUUID() };
+    await server.ctx.db.insert(adVersions).values({ ...look, adId: ad.id, link: ad.link, createdAt: now });
     await adsChanged(server.ctx);
     return ad.id;
   }
 
   async function days(adId) {
-    await flushServed(server.ctx);
+    // A report first writes the served slots that wait in memory.
+    await (await server.admin()).call('getAdReport', { params: { id: adId } });
     return server.ctx.db.select().from(adDays).where(eq(adDays.adId, adId)).orderBy(adDays.day);
   }
 

@@ -158,14 +158,16 @@ describe('targets in the app', () => {
     expect(await idsFor(other)).toEqual([]);
   });
 
-  it('serves a programme only while it is open', async () => {
+  it('serves a programme only while it is open and has not ended', async () => {
     const [{ id: programmeId }] = await server.sql(`insert into programmes
       (title, description, rules, starts_at, ends_at, status)
       values ('Makers', '', '', '2029-01-01', '2040-01-01', 'open') returning id`);
     const id = await to('programme', programmeId);
     const member = await server.member();
     expect(await idsFor(member)).toEqual([id]);
-    await server.sql(`update programmes set status = 'closed'`);
+    await server.sql(`update programmes set ends_at = '2030-01-01'`);
+    expect(await idsFor(member)).toEqual([]);
+    await server.sql(`update programmes set ends_at = '2040-01-01', status = 'closed'`);
     expect(await idsFor(member)).toEqual([]);
   });
 

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { countEvents } from '../../src/features/ads/counting/events';
+import { Tally } from '../../src/features/ads/counting/Tally';
 import { SlotTokens } from '../../src/features/ads/counting/tokens';
 import { AdServer } from '../../src/features/ads/serving/AdServer';
 import { DAY } from '../../src/platform';
@@ -34,8 +35,8 @@ it('delivers a week to 1,000 members by weight, at an even pace and within every
   const oncePerMember = await limited(20, { memberDailyCap: 1 });
 
   const random = seededRandom(7);
-  const tokens = new SlotTokens(randomBytes(32));
-  const adServer = new AdServer(server.ctx, tokens, random);
+  const counters = { tokens: new SlotTokens(randomBytes(32)), tally: new Tally(server.ctx) };
+  const adServer = new AdServer(server.ctx, counters, random);
   const firstSlots = [];
   const shownOnce = [];
   for (let visit = 0; visit < 7 * VISITS_A_DAY; visit++) {
@@ -47,14 +48,15 @@ it('delivers a week to 1,000 members by weight, at an even pace and within every
     const slots = await adServer.serve(viewer, null, { count: 1 + Math.floor(random() * 3), category });
     await countEvents(
       server.ctx,
-      tokens,
-      id,
+      counters,
+      viewer,
       slots.map(({ token }) => ({ token, kind: 'view' })),
     );
     if (!category) firstSlots.push(slots[0].id);
     for (const slot of slots) if (slot.id === oncePerMember) shownOnce.push(id + Math.floor(now / DAY));
   }
 
+  await counters.tally.flush();
   for (const [index, id] of open.entries()) {
     const share = (100 * firstSlots.filter((first) => first === id).length) / firstSlots.length;
     expect(Math.abs(share - 10 * weights[index])).toBeLessThan(3);

@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { photos } from '../../platform';
-import { adCampaigns } from './tables';
+import { adCampaigns, adVersions } from './tables';
 
-export const photoUsesInStoppedAds = sql`(select count(*) from ${adCampaigns}
-  where ${photos.ownerId} is null and ${adCampaigns.photoId} = ${photos.id} and ${adCampaigns.state} <> 'live')`;
+export const photoUsesInStoppedAds = sql`(select count(*)
+  from ${adVersions} join ${adCampaigns} on ${adCampaigns.id} = ${adVersions.adId}
+  where ${photos.ownerId} is null and ${adVersions.photoId} = ${photos.id}
+    and (${adCampaigns.state} <> 'live' or ${adVersions.retiredAt} is not null))`;

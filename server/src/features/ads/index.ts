@@ -1,8 +1,9 @@
 import { signingKey, type Feature } from '../../platform';
 import { forgetMember, forgetOldViews } from './counting/retention';
-import { flushServed } from './counting/served';
+import { Tally } from './counting/Tally';
 import { SlotTokens } from './counting/tokens';
 import { manageRoutes } from './manage/routes';
+import { forgetUnseenVersions } from './manage/versions';
 import { AdServer } from './serving/AdServer';
 import { servingRoutes } from './serving/routes';
 
@@ -11,15 +12,16 @@ export { photoUsesInStoppedAds } from './hiddenPhotos';
 export { createAd } from './manage/editing';
 
 export const ads: Feature = async (ctx) => {
-  const tokens = new SlotTokens(await signingKey(ctx, 'ads'));
-  const server = new AdServer(ctx, tokens);
+  const tally = new Tally(ctx);
+  const counters = { tokens: new SlotTokens(await signingKey(ctx, 'ads')), tally };
+  const server = new AdServer(ctx, counters);
   return {
     routes(route) {
-      servingRoutes(route, server, tokens);
-      manageRoutes(route);
+      servingRoutes(route, server, counters);
+      manageRoutes(route, tally);
     },
-    sweeps: [forgetOldViews],
+    sweeps: [forgetOldViews, forgetUnseenVersions],
     on: { memberPurged: forgetMember },
-    close: () => flushServed(ctx),
+    close: () => tally.flush(),
   };
 };

@@ -25,16 +25,15 @@ export const adCampaigns = pgTable(
     advertiser: text().notNull(),
     /** The folded name, which groups ads into one advertiser's report. */
     advertiserKey: text().notNull(),
-    text: text().notNull(),
-    /** The folded advertiser and text, for the admins' search. */
+    /** The folded advertiser and texts, for the admins' search. */
     searchText: text().notNull().default(''),
-    altText: text().notNull(),
-    photoId: uuid().notNull(),
-    /** An https address, or the app's own path of the target. */
+    /** An https, `tel:` or `mailto:` address, or the app's own path of the target. */
     link: text().notNull(),
     targetKind: text({ enum: ['listing', 'profile', 'programme'] }),
     targetId: uuid(),
     state: text({ enum: AD_STATES }).notNull(),
+    /** When it first went live. Until then it is in no advertiser's report. */
+    publishedAt: momentColumn(),
     /** When it last left `live`. A view made before then still counts when it arrives late. */
     stoppedAt: momentColumn(),
     version: integer().notNull().default(1),
@@ -51,6 +50,9 @@ export const adCampaigns = pgTable(
     dailyCap: integer(),
     memberDailyCap: integer(),
     paced: boolean().notNull().default(false),
+
+    price: integer(),
+    currency: text(),
 
     /** An empty list matches everyone. */
     categories: choices(),
@@ -80,6 +82,73 @@ const adColumn = () =>
   uuid()
     .notNull()
     .references(() => adCampaigns.id);
+
+/** A banner as members see it. An edit retires the row and adds another, so that reports show what was seen. */
+export const adVersions = pgTable(
+  'ad_versions',
+  {
+    id: idColumn(),
+    adId: adColumn(),
+    /** Its place among the ad's current versions. */
+    position: integer().notNull().default(0),
+    text: text().notNull(),
+    altText: text().notNull(),
+    photoId: uuid().notNull(),
+    placeholder: text().notNull().default(''),
+    colour: text(),
+    button: text(),
+    link: text().notNull(),
+    createdAt: momentColumn().notNull(),
+    retiredAt: momentColumn(),
+  },
+  (table) => [index().on(table.adId), index().on(table.photoId)],
+);
+export type AdVersionRow = typeof adVersions.$inferSelect;
+
+/** One version's share of its ad's day. */
+export const adVersionDays = pgTable(
+  'ad_version_days',
+  {
+    versionId: uuid()
+      .notNull()
+      .references(() => adVersions.id),
+    day: date().notNull(),
+    views: counter(),
+    clicks: counter(),
+  },
+  (table) => [primaryKey({ columns: [table.versionId, table.day] })],
+);
+
+/** The slots that one audience asked for in one hour. It names no member, and an empty text stands for none. */
+export const adTraffic = pgTable(
+  'ad_traffic',
+  {
+    /** Hours since 1970. */
+    hour: integer().notNull(),
+    category: text().notNull(),
+    listingType: text().notNull(),
+    /** Starter keys in order, joined by commas. */
+    interests: text().notNull(),
+    /** The centre of a square of about 5 km around the saved place, as `lat,lng`. */
+    place: text().notNull(),
+    slots: counter(),
+    filled: counter(),
+    views: counter(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'ad_traffic_pk',
+      columns: [table.hour, table.category, table.listingType, table.interests, table.place],
+    }),
+  ],
+);
+
+/** The slots of an hour by how many banners their member had had that day, which shows what a member's cap costs. */
+export const adDepths = pgTable(
+  'ad_depths',
+  { hour: integer().notNull(), depth: integer().notNull(), slots: counter() },
+  (table) => [primaryKey({ columns: [table.hour, table.depth] })],
+);
 
 /** One ad's figures on one day of its own time zone. */
 export const adDays = pgTable(

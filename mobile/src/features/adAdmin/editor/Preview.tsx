@@ -24,6 +24,9 @@ export function LiveBanner({ form, picture }: { form: AdForm; picture: AdPicture
         advertiser: cleanLine(advertiser) || t('fields.advertiser'),
         text: cleanLine(text) || t('preview.text'),
         altText,
+        placeholder: '',
+        colour: null,
+        button: null,
         imageUrl: uploading ?? (imageUrl || null),
       }}
     />

@@ -19,7 +19,14 @@ import { currentLanguage, i18n } from '@/shared/translations';
 import { UNFINISHED_DATE_TIME } from '@/shared/ui';
 import { fromZonedClock, toZonedClock } from './zonedTime';
 
-export type AdBody = z.input<typeof adFields>;
+const editedFields = adFields.omit({
+  colour: true,
+  button: true,
+  otherVersions: true,
+  price: true,
+  currency: true,
+});
+export type AdBody = z.input<typeof editedFields>;
 
 const COUNTS = ['weight', 'totalCap', 'dailyCap', 'memberDailyCap'] as const;
 const CLOCKS = ['startsAt', 'endsAt', 'fromMinute', 'toMinute'] as const;
@@ -110,7 +117,7 @@ export function bodyOf({ imageUrl, linkKind, targetTitle, cityName, ...values }:
 function faultsOf(values: AdValues): Record<string, string> {
   const language = currentLanguage();
   const body = bodyOf(values);
-  const { error } = adFields.safeParse(body, inLanguage(language));
+  const { error } = editedFields.safeParse(body, inLanguage(language));
   const faults = error ? fieldMessages(error) : {};
   const dateOf = (moment: string | null) => (moment ? new Date(moment) : null);
   const conflicts = adConflicts({ ...body, startsAt: dateOf(body.startsAt), endsAt: dateOf(body.endsAt) });

@@ -1,58 +1,104 @@
-import { AD_IMAGE_ASPECT, type ServedAd } from '@marketplace/contract';
+import { AD_IMAGE_ASPECT, type AdLook } from '@marketplace/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, radii, sizes, space, typography } from '@/shared/tokens';
+import { colors, radii, shadows, sizes, space, typography } from '@/shared/tokens';
 import { Icon, Picture, Text } from '@/shared/ui';
+import { inkOn } from './ink';
 
 interface AdBannerProps {
-  ad: Pick<ServedAd, 'advertiser' | 'text' | 'altText'> & { imageUrl: string | null };
+  ad: Omit<AdLook, 'imageUrl'> & { advertiser: string; imageUrl: string | null };
   onLoad?: () => void;
   onError?: () => void;
 }
 
 /** Longer words are set smaller, so that the longest allowed fit the narrowest phone. */
-const SHORT = { upTo: 44, variant: 'strong', lines: 2 } as const;
-const LONG = { variant: 'label', lines: 3 } as const;
+const SHORT_UP_TO = 44;
+const CAPTION = { short: { variant: 'strong', lines: 2 }, long: { variant: 'label', lines: 3 } } as const;
+const BESIDE_LOGO = {
+  short: { variant: 'subheading', lines: 4 },
+  long: { variant: 'label', lines: 6 },
+} as const;
 const MAX_TEXT_SCALE = 2;
 const SHADE = [colors.navy, colors.tabBar] as const;
+
+const lengthOf = (text: string) => (text.length <= SHORT_UP_TO ? 'short' : 'long');
 
 /** Depends on the text size and never on the words, so every banner has one shape. */
 export function useCaptionHeight(): number {
   const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
-  const lines = typography.label.lineHeight + LONG.lines * typography[LONG.variant].lineHeight;
+  const lines =
+    typography.label.lineHeight + CAPTION.long.lines * typography[CAPTION.long.variant].lineHeight;
   return Math.ceil(lines * scale) + space.xs + 2 * space.sm;
 }
 
-/** The look of a banner. It counts nothing, so it also serves as the editor's preview. */
-export function AdBanner({ ad, onLoad, onError }: AdBannerProps) {
+function Artwork({ ad, onLoad, onError }: AdBannerProps) {
+  if (!ad.imageUrl) {
+    return (
+      <View style={[styles.fill, styles.centred]}>
+        <Icon name="image-outline" size="xl" tone="secondary" />
+      </View>
+    );
+  }
+  return (
+    <Picture
+      uri={ad.imageUrl}
+      // A placeholder would show through a logo's clear parts.
+      placeholder={ad.colour ? null : ad.placeholder}
+      label={ad.altText}
+      contentFit={ad.colour ? 'contain' : 'cover'}
+      onLoad={onLoad}
+      onError={onError}
+      style={[styles.fill, ad.colour !== null && styles.clear]}
+    />
+  );
+}
+
+function Byline({ advertiser, ink }: { advertiser: string; ink: string }) {
   const { t } = useTranslation('ads');
-  const height = useCaptionHeight();
-  const { variant, lines } = ad.text.length <= SHORT.upTo ? SHORT : LONG;
+  return (
+    <View style={styles.byline}>
+      <View style={styles.tag}>
+        <Text variant="captionStrong">{t('label')}</Text>
+      </View>
+      <Text variant="label" color={ink} numberOfLines={1} style={styles.shrinks}>
+        {advertiser}
+      </Text>
+    </View>
+  );
+}
+
+/** Only a drawing of a button, since the whole banner is the link. */
+function Invitation({ label, fill }: { label: string; fill: string }) {
+  return (
+    <View style={[styles.button, { backgroundColor: fill }]}>
+      <Text variant="label" color={inkOn(fill)} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function PhotoBanner(props: AdBannerProps) {
+  const { ad } = props;
+  const { variant, lines } = CAPTION[lengthOf(ad.text)];
   return (
     <View style={styles.banner}>
-      {ad.imageUrl ? (
-        <Picture
-          uri={ad.imageUrl}
-          label={ad.altText}
-          onLoad={onLoad}
-          onError={onError}
-          style={styles.picture}
-        />
-      ) : (
-        <View style={[styles.picture, styles.noPicture]}>
-          <Icon name="image-outline" size="xl" tone="secondary" />
-        </View>
-      )}
-      <LinearGradient colors={SHADE} start={[0, 0]} end={[1, 1]} style={[styles.caption, { height }]}>
-        <View style={styles.byline}>
-          <View style={styles.tag}>
-            <Text variant="captionStrong">{t('label')}</Text>
+      <View style={[styles.pictureArea, styles.photo]}>
+        <Artwork {...props} />
+        {ad.button !== null && (
+          <View style={styles.overPhoto}>
+            <Invitation label={ad.button} fill={colors.card} />
           </View>
-          <Text variant="label" color={colors.borderStrong} numberOfLines={1} style={styles.advertiser}>
-            {ad.advertiser}
-          </Text>
-        </View>
+        )}
+      </View>
+      <LinearGradient
+        colors={SHADE}
+        start={[0, 0]}
+        end={[1, 1]}
+        style={[styles.caption, { height: useCaptionHeight() }]}
+      >
+        <Byline advertiser={ad.advertiser} ink={colors.borderStrong} />
         <Text variant={variant} tone="onFill" numberOfLines={lines}>
           {ad.text}
         </Text>
@@ -61,12 +107,76 @@ export function AdBanner({ ad, onLoad, onError }: AdBannerProps) {
   );
 }
 
+function LogoBanner({ colour, ...props }: AdBannerProps & { colour: string }) {
+  const { ad } = props;
+  const { variant, lines } = BESIDE_LOGO[lengthOf(ad.text)];
+  const ink = inkOn(colour);
+  return (
+    <View style={[styles.banner, { backgroundColor: colour }]}>
+      {/* As tall as a banner with a photo, so that one can take the other's place. */}
+      <View style={[styles.pictureArea, { marginBottom: useCaptionHeight() }]} />
+      <View style={[StyleSheet.absoluteFill, styles.logoLayout]}>
+        <Byline advertiser={ad.advertiser} ink={ink} />
+        <View style={styles.logoRow}>
+          <View style={styles.logo}>
+            <Artwork {...props} />
+          </View>
+          <View style={styles.words}>
+            <Text
+              variant={variant}
+              color={ink}
+              numberOfLines={lines}
+              adjustsFontSizeToFit
+              style={styles.shrinks}
+            >
+              {ad.text}
+            </Text>
+            {ad.button !== null && <Invitation label={ad.button} fill={ink} />}
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** The look of a banner. It counts nothing, so it also serves as the editor's preview. */
+export function AdBanner(props: AdBannerProps) {
+  const { colour } = props.ad;
+  return colour ? <LogoBanner {...props} colour={colour} /> : <PhotoBanner {...props} />;
+}
+
 const styles = StyleSheet.create({
   banner: { overflow: 'hidden', borderRadius: radii.xl, backgroundColor: colors.navy },
-  picture: { width: '100%', aspectRatio: AD_IMAGE_ASPECT },
-  noPicture: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.borderStrong },
+  pictureArea: { width: '100%', aspectRatio: AD_IMAGE_ASPECT },
+  photo: { backgroundColor: colors.borderStrong },
+  fill: { flex: 1 },
+  clear: { backgroundColor: colors.transparent },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  shrinks: { flexShrink: 1 },
   caption: { justifyContent: 'center', gap: space.xs, paddingLeft: space.lg, paddingRight: sizes.touch },
   byline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   tag: { paddingHorizontal: space.sm, borderRadius: radii.xs, backgroundColor: colors.card },
-  advertiser: { flexShrink: 1 },
+  button: {
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs + space.xxs,
+    borderRadius: radii.pill,
+  },
+  overPhoto: {
+    position: 'absolute',
+    left: space.lg,
+    bottom: space.sm,
+    borderRadius: radii.pill,
+    ...shadows.raised,
+  },
+  logoLayout: { paddingVertical: space.md, paddingLeft: space.lg, paddingRight: sizes.touch - space.sm },
+  logoRow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  logo: {
+    width: '34%',
+    aspectRatio: 1,
+    padding: space.sm,
+    borderRadius: radii.lg,
+    backgroundColor: colors.card,
+  },
+  words: { flex: 1, maxHeight: '100%', alignItems: 'flex-start', gap: space.sm },
 });

@@ -14,6 +14,7 @@ import { AdBanner, useCaptionHeight } from './AdBanner';
 import { showAdMenu, undoHide } from './adMenu';
 import { AdNotice } from './AdNotice';
 import { openInBrowser } from './browser';
+import { inkOn } from './ink';
 
 export const SLOT_PADDING = space.md / 2;
 const DOUBLE_TAP_MS = 1000;
@@ -49,7 +50,7 @@ function LiveBanner({ feed, slot, ad }: AdSlotProps & { ad: ReadyAd }) {
         onPress={() => showAdMenu(feed, ad)}
         style={[styles.menu, { height }]}
       >
-        <Icon name="ellipsis-vertical" tone="onFill" />
+        <Icon name="ellipsis-vertical" color={inkOn(ad.colour)} />
       </Tappable>
     </View>
   );

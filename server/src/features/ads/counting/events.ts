@@ -1,13 +1,15 @@
 import { adDay, type AdEvent } from '@marketplace/contract';
 import { and, eq, gte, inArray, sql } from 'drizzle-orm';
-import { DAY, type Context } from '../../../platform';
+import { DAY, type Context, type Viewer } from '../../../platform';
 import { lockMembers } from '../../accounts';
 import { campaignProgress } from '../serving/changes';
 import { adCampaigns, adDays, adSpentTokens, type AdCampaignRow } from '../tables';
 import { addFigures } from './figures';
 import { judgeEvents, type Ledger, type SlotEvent } from './judge';
 import { recordReach } from './reach';
+import type { Tally } from './Tally';
 import type { SlotTokens } from './tokens';
+import { trafficRow } from './traffic';
 
 /** The member's lock guards their tokens and reach, and each ad's lock its caps, across all instances. */
 async function lockLedger(ctx: Context, memberId: string, adIds: string[]): Promise<Ledger | undefined> {
@@ -46,7 +48,23 @@ async function saveTotals(ctx: Context, { days }: Ledger, viewed: AdCampaignRow[
   if (news.length > 0) await ctx.bus.publish(ctx, campaignProgress, news);
 }
 
-export async function countEvents(outer: Context, tokens: SlotTokens, memberId: string, sent: AdEvent[]) {
+/** What serving and counting share within one server. */
+export interface Counters {
+  tokens: SlotTokens;
+  tally: Tally;
+}
+
+/** Admins look at ads to check them, so nothing that they do is billed or planned by. */
+export const isCounted = (viewer: Viewer) => viewer.role !== 'admin';
+
+export async function countEvents(
+  outer: Context,
+  { tokens, tally }: Counters,
+  viewer: Viewer,
+  sent: AdEvent[],
+) {
+  if (!isCounted(viewer)) return;
+  const memberId = viewer.id;
   const now = outer.clock.now();
   const events = sent.flatMap(({ token, kind, ageMs = 0 }): SlotEvent[] => {
     const slot = tokens.read(memberId, token, now);
@@ -67,6 +85,11 @@ export async function countEvents(outer: Context, tokens: SlotTokens, memberId: 
       .onConflictDoUpdate({ target: adSpentTokens.id, set: { clicked: true } });
     await addFigures(ctx, counted.figures);
     if (counted.views.length === 0) return;
+    const traffic = counted.views.map(({ slot }) => ({
+      ...trafficRow(viewer, slot, slot.servedAt),
+      views: 1,
+    }));
+    ctx.afterCommit(() => tally.add({ traffic }));
     await recordReach(ctx, memberId, counted.views);
     await saveTotals(ctx, ledger, [...new Set(counted.views.map(({ ad }) => ad))]);
   });

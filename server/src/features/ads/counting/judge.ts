@@ -1,4 +1,4 @@
-import { adDay, adScheduleGap } from '@marketplace/contract';
+import { adDay, adScheduleGap, memberDailyLimit } from '@marketplace/contract';
 import type { AdCampaignRow, adSpentTokens } from '../tables';
 import type { FigureChange } from './figures';
 import type { Slot } from './tokens';
@@ -31,7 +31,7 @@ function spendOnView(ledger: Ledger, ad: AdCampaignRow, { slot, at }: SlotEvent)
   const withinCaps =
     below(ad.totalViews, ad.totalCap) &&
     below(figures.views, ad.dailyCap) &&
-    below(ledger.spent.filter(onThatDay).length, ad.memberDailyCap);
+    below(ledger.spent.filter(onThatDay).length, memberDailyLimit(ad));
   if (!withinCaps) return undefined;
 
   const token = { id: slot.id, adId: ad.id, memberId: ledger.memberId, day, clicked: false, viewedAt: at };
@@ -44,7 +44,7 @@ function spendOnView(ledger: Ledger, ad: AdCampaignRow, { slot, at }: SlotEvent)
 
 /** Decides which events count. A click stands on a view: it brings its own, and falls if that one cannot count. */
 export function judgeEvents(ledger: Ledger, events: SlotEvent[]) {
-  const views: { ad: AdCampaignRow; day: string }[] = [];
+  const views: { ad: AdCampaignRow; day: string; slot: Slot }[] = [];
   const figures: FigureChange[] = [];
   const changed = new Set<SpentToken>();
 
@@ -54,15 +54,16 @@ export function judgeEvents(ledger: Ledger, events: SlotEvent[]) {
     const earlier = ledger.spent.find(({ id }) => id === event.slot.id);
     const token = earlier ?? spendOnView(ledger, ad, event);
     if (!token) continue;
+    const row = { adId: ad.id, versionId: event.slot.versionId, day: token.day };
     if (!earlier) {
-      views.push({ ad, day: token.day });
-      figures.push({ adId: ad.id, day: token.day, views: 1 });
+      views.push({ ad, day: token.day, slot: event.slot });
+      figures.push({ ...row, views: 1 });
       changed.add(token);
     }
     if (event.kind === 'click' && !token.clicked) {
       token.clicked = true;
       // On its view's day, so that no day has more clicks than views.
-      figures.push({ adId: ad.id, day: token.day, clicks: 1 });
+      figures.push({ ...row, clicks: 1 });
       changed.add(token);
     }
   }

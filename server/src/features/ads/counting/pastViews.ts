@@ -1,7 +1,7 @@
 import { adDay } from '@marketplace/contract';
 import { eq, sql } from 'drizzle-orm';
 import { orNotFound, type Context } from '../../../platform';
-import { adCampaigns } from '../tables';
+import { adCampaigns, adVersions } from '../tables';
 import { addFigures } from './figures';
 import { recordReach } from './reach';
 
@@ -18,9 +18,11 @@ export interface PastViews {
 /** For the demo: writes a history, oldest first, as counting would have left it. No token or cap is checked. */
 export async function addPastViews(ctx: Context, history: PastViews[]): Promise<void> {
   const ads = await ctx.db.select().from(adCampaigns);
-  const rows = history.map(({ at, ...counts }) => {
+  const versions = await ctx.db.select().from(adVersions).orderBy(adVersions.position);
+  const rows = history.map(({ at, ...counts }, index) => {
     const ad = orNotFound(ads.find(({ id }) => id === counts.adId));
-    return { counts, ad, day: adDay(at, ad.timeZone) };
+    const own = versions.filter(({ adId }) => adId === ad.id);
+    return { counts: { ...counts, versionId: own[index % own.length]?.id }, ad, day: adDay(at, ad.timeZone) };
   });
   await addFigures(
     ctx,

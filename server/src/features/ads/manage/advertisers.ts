@@ -1,5 +1,5 @@
 import { id, type PageQuery } from '@marketplace/contract';
-import { and, count, eq, gt, like, sql, sum } from 'drizzle-orm';
+import { and, count, eq, gt, isNotNull, like, sql, sum } from 'drizzle-orm';
 import { readCursor, toPage, type Context } from '../../../platform';
 import { adCampaigns } from '../tables';
 import { containing } from './views';
@@ -24,7 +24,7 @@ export async function listAdvertisers(ctx: Context, { q, cursor, limit }: PageQu
       views: sum(adCampaigns.totalViews).mapWith(Number),
     })
     .from(adCampaigns)
-    .where(and(q ? like(advertiserKey, containing(q)) : undefined, after))
+    .where(and(isNotNull(adCampaigns.publishedAt), q ? like(advertiserKey, containing(q)) : undefined, after))
     .groupBy(advertiserKey)
     .orderBy(advertiserKey)
     .limit(limit + 1);

@@ -8,14 +8,14 @@ import {
   type NewAd,
 } from '@marketplace/contract';
 import { and, eq, inArray, ne } from 'drizzle-orm';
-import { orNotFound, invalidField, singleRow, Refusal, releasePhotos, type Context } from '../../../platform';
+import { orNotFound, invalidField, singleRow, Refusal, type Context } from '../../../platform';
 import { findCity } from '../../accounts';
 import { renameAdvertiserReach } from '../counting/reach';
 import { adsChanged } from '../serving/changes';
 import { targetGone } from '../serving/targets';
 import { adCampaigns, type AdCampaignRow } from '../tables';
-import { holdAdPhoto } from './adPhoto';
-import { archivedAd, fieldFaults, staleAd, wrongState } from './refusals';
+import { archivedAd, endedAd, fieldFaults, staleAd, wrongState } from './refusals';
+import { currentVersions, saveVersions, type WantedVersion } from './versions';
 import { readAd } from './views';
 
 export interface Editor {
@@ -33,10 +33,12 @@ function checkTerms(terms: Parameters<typeof adConflicts>[0]): void {
   if (conflict) throw invalidField(...conflict);
 }
 
-const wordColumns = ({ advertiser, text }: { advertiser: string; text: string }) => ({
+const wordColumns = (advertiser: string, versions: WantedVersion[]) => ({
   advertiserKey: fold(advertiser),
-  searchText: fold(`${advertiser} ${text}`),
+  searchText: fold([advertiser, ...versions.map(({ text }) => text)].join(' ')),
 });
+
+const hasEnded = (ctx: Context, endsAt?: Date | null) => Boolean(endsAt && endsAt <= ctx.clock.now());
 
 function linkColumns(ctx: Context, typed: string, { origin }: Editor) {
   const { link, target, problem } = readAdLink(typed, [ctx.config.PUBLIC_URL, origin]);
@@ -52,7 +54,7 @@ export function placeColumns(cityId: number | null | undefined) {
 }
 
 async function checkTarget(ctx: Context, id: string): Promise<void> {
-  if (await ctx.db.$count(adCampaigns, and(withId(id), targetGone))) {
+  if (await ctx.db.$count(adCampaigns, and(withId(id), targetGone(ctx.clock.now())))) {
     throw invalidField('link', fieldFaults.targetGone);
   }
 }
@@ -63,28 +65,32 @@ async function lockAd(ctx: Context, id: string): Promise<AdCampaignRow> {
 }
 
 export function createAd(outer: Context, input: NewAd, editor: Editor = {}) {
-  checkTerms(input);
+  const { text, altText, photoId, colour, button, otherVersions = [], state = 'live', ...terms } = input;
+  const versions = [{ text, altText, photoId, colour, button }, ...otherVersions];
+  checkTerms(terms);
+  if (state === 'live' && hasEnded(outer, terms.endsAt)) throw invalidField('endsAt', fieldFaults.endPassed);
   return outer.transaction(async (ctx) => {
     const now = ctx.clock.now();
-    const { id } = singleRow(
+    const ad = singleRow(
       await ctx.db
         .insert(adCampaigns)
         .values({
-          ...input,
-          ...wordColumns(input),
-          ...linkColumns(ctx, input.link, editor),
-          ...placeColumns(input.cityId),
-          photoId: await holdAdPhoto(ctx, input.photoId, editor.adminId),
-          state: input.state ?? 'live',
+          ...terms,
+          ...wordColumns(terms.advertiser, versions),
+          ...linkColumns(ctx, terms.link, editor),
+          ...placeColumns(terms.cityId),
+          state,
           demo: editor.demo,
+          publishedAt: state === 'live' ? now : null,
           createdAt: now,
           updatedAt: now,
         })
         .returning(),
     );
-    await checkTarget(ctx, id);
+    await saveVersions(ctx, ad, versions, editor.adminId);
+    await checkTarget(ctx, ad.id);
     await adsChanged(ctx);
-    return readAd(ctx, id);
+    return readAd(ctx, ad.id);
   });
 }
 
@@ -108,16 +114,18 @@ export function updateAd(outer: Context, id: string, { version, ...changes }: Ad
     if (before.state === 'archived') throw new Refusal(archivedAd);
     if (before.version !== version) throw new Refusal(staleAd);
 
+    const [first, ...others] = await currentVersions(ctx, id);
+    const { text, altText, photoId, colour, button } = { ...orNotFound(first), ...changes };
+    const versions = [{ text, altText, photoId, colour, button }, ...(changes.otherVersions ?? others)];
     const after = { ...before, ...changes };
     checkTerms(after);
-    const words = wordColumns(after);
+    const words = wordColumns(after.advertiser, versions);
     const link = linkColumns(ctx, after.link, editor);
     if (before.totalViews > 0) {
       if (after.timeZone !== before.timeZone) throw invalidField('timeZone', fieldFaults.timeZoneFixed);
       if (words.advertiserKey !== before.advertiserKey) await moveViewsTo(ctx, before, words.advertiserKey);
     }
-    const photoId = await holdAdPhoto(ctx, after.photoId, editor.adminId);
-    await releasePhotos(ctx, [before.photoId]);
+    await saveVersions(ctx, { ...after, ...link }, versions, editor.adminId);
 
     await ctx.db
       .update(adCampaigns)
@@ -126,7 +134,6 @@ export function updateAd(outer: Context, id: string, { version, ...changes }: Ad
         ...words,
         ...link,
         ...(after.cityId !== before.cityId && placeColumns(after.cityId)),
-        photoId,
         version: version + 1,
         updatedAt: ctx.clock.now(),
       })
@@ -139,10 +146,16 @@ export function updateAd(outer: Context, id: string, { version, ...changes }: Ad
 
 /** Leaves `version` alone: an edit never writes the state, so neither can undo the other. */
 async function moveAd(ctx: Context, ad: AdCampaignRow, state: AdState): Promise<void> {
+  if (state === 'live' && hasEnded(ctx, ad.endsAt)) throw new Refusal(endedAd);
   const now = ctx.clock.now();
   await ctx.db
     .update(adCampaigns)
-    .set({ state, stoppedAt: ad.state === 'live' ? now : ad.stoppedAt, updatedAt: now })
+    .set({
+      state,
+      publishedAt: ad.publishedAt ?? (state === 'live' ? now : null),
+      stoppedAt: ad.state === 'live' ? now : ad.stoppedAt,
+      updatedAt: now,
+    })
     .where(withId(ad.id));
   await adsChanged(ctx);
 }
@@ -164,15 +177,15 @@ export async function pauseIfLive(ctx: Context, id: string): Promise<void> {
 
 export function duplicateAd(outer: Context, originalId: string) {
   return outer.transaction(async (ctx) => {
-    const { id, version, totalViews, stoppedAt, ...settings } = await lockAd(ctx, originalId);
+    const { id, version, totalViews, publishedAt, stoppedAt, ...settings } = await lockAd(ctx, originalId);
     const now = ctx.clock.now();
-    await holdAdPhoto(ctx, settings.photoId, undefined);
     const copy = singleRow(
       await ctx.db
         .insert(adCampaigns)
         .values({ ...settings, state: 'draft', createdAt: now, updatedAt: now })
         .returning(),
     );
+    await saveVersions(ctx, copy, await currentVersions(ctx, id));
     return readAd(ctx, copy.id);
   });
 }

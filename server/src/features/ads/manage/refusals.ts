@@ -15,7 +15,16 @@ export const wrongState = reason(409, 'ad_state', {
   es: 'Un borrador no se puede pausar y un anuncio publicado no puede volver a ser un borrador',
 });
 
+export const endedAd = reason(409, 'ad_ended', {
+  en: "This ad's end has passed. Give it a later end first",
+  es: 'El final de este anuncio ya pasó. Ponle antes un final posterior',
+});
+
 export const fieldFaults = {
+  endPassed: {
+    en: 'This has passed. Choose a later end',
+    es: 'Esta fecha ya pasó. Elige un final posterior',
+  },
   unknownPhoto: { en: 'Upload this picture again', es: 'Vuelve a subir esta imagen' },
   unknownCity: { en: 'Choose a city from the list', es: 'Elige una ciudad de la lista' },
   targetGone: {

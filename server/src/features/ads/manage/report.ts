@@ -1,4 +1,5 @@
 import {
+  AD_REACH_DAYS,
   adClickRate,
   adDay,
   fold,
@@ -7,14 +8,15 @@ import {
   type AdRange,
   type AdReport,
 } from '@marketplace/contract';
-import { and, between, eq, sql, sum, type AnyColumn, type SQL } from 'drizzle-orm';
+import { and, between, eq, isNotNull, sql, sum, type AnyColumn, type SQL } from 'drizzle-orm';
 import { DAY, orNotFound, invalidField, type Context } from '../../../platform';
 import { adScope, advertiserScope, readDailyReach, readReach, readReachOf } from '../counting/reach';
-import { flushServed } from '../counting/served';
+import type { Tally } from '../counting/Tally';
 import { adCampaigns, adDays } from '../tables';
 import { fieldFaults } from './refusals';
+import { readVersionFigures } from './versionFigures';
 
-const NO_COUNTS = { served: 0, views: 0, clicks: 0, hides: 0, reports: 0 };
+const NO_COUNTS = { served: 0, views: 0, clicks: 0, hides: 0, reports: 0, daysViewed: 0 };
 
 const addDays = (day: string, days: number) =>
   new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
@@ -37,6 +39,7 @@ function resolveRange(asked: AdRange, ads: { createdAt: Date; timeZone: string }
 /** Sums by day, by ad and in all, in one statement, so that the three always agree. */
 function readCounts(ctx: Context, which: SQL, { from, to }: { from: string; to: string }) {
   const total = (column: AnyColumn) => sql`coalesce(${sum(column)}, 0)`.mapWith(Number);
+  const withViews = sql`filter (where ${adDays.views} > 0)`;
   return ctx.db
     .select({
       key: sql<string>`coalesce(${adDays.day}::text, ${adDays.adId}::text, 'all')`,
@@ -45,6 +48,7 @@ function readCounts(ctx: Context, which: SQL, { from, to }: { from: string; to: 
       clicks: total(adDays.clicks),
       hides: total(adDays.hides),
       reports: total(adDays.reports),
+      daysViewed: sql<number>`coalesce(max(${adDays.day}) ${withViews} - min(${adDays.day}) ${withViews} + 1, 0)`,
     })
     .from(adDays)
     .innerJoin(adCampaigns, eq(adCampaigns.id, adDays.adId))
@@ -52,19 +56,26 @@ function readCounts(ctx: Context, which: SQL, { from, to }: { from: string; to: 
     .groupBy(sql`grouping sets (${adDays.day}, ${adDays.adId}, ())`);
 }
 
-async function buildReport(ctx: Context, which: SQL, scope: string, asked: AdRange): Promise<AdReport> {
-  const { id, text, advertiser, timeZone, createdAt } = adCampaigns;
+async function buildReport(
+  ctx: Context,
+  tally: Tally,
+  which: SQL,
+  scope: string,
+  asked: AdRange,
+): Promise<AdReport> {
+  const { id, advertiser, timeZone, createdAt } = adCampaigns;
   const ads = await ctx.db
-    .select({ id, text, advertiser, timeZone, createdAt })
+    .select({ id, advertiser, timeZone, createdAt })
     .from(adCampaigns)
     .where(which)
     .orderBy(createdAt, id);
   const first = orNotFound(ads[0]);
   const range = resolveRange(asked, ads, ctx.clock.now());
 
-  await flushServed(ctx);
-  const [rows, reach, reachByAd, dailyReach] = await Promise.all([
+  await tally.flush();
+  const [rows, versions, reach, reachByAd, dailyReach] = await Promise.all([
     readCounts(ctx, which, range),
+    readVersionFigures(ctx, which, range),
     readReach(ctx, scope, range),
     readReachOf(
       ctx,
@@ -75,9 +86,15 @@ async function buildReport(ctx: Context, which: SQL, scope: string, asked: AdRan
   ]);
   const counts = new Map(rows.map(({ key, ...row }) => [key, row]));
   function figures(key: string, members = 0): AdFigures {
-    const row = counts.get(key) ?? NO_COUNTS;
-    return { ...row, clickRate: adClickRate(row.clicks, row.views), reach: members };
+    const { daysViewed, ...row } = counts.get(key) ?? NO_COUNTS;
+    return {
+      ...row,
+      clickRate: adClickRate(row.clicks, row.views),
+      reach: daysViewed > AD_REACH_DAYS ? null : members,
+    };
   }
+  const mostSeen = [...versions].sort((one, other) => other.views - one.views);
+  const textOf = (adId: string) => mostSeen.find((version) => version.adId === adId)?.text ?? '';
 
   const length = (Date.parse(range.to) - Date.parse(range.from)) / DAY + 1;
   const days = Array.from({ length }, (_, index) => addDays(range.from, index));
@@ -86,13 +103,25 @@ async function buildReport(ctx: Context, which: SQL, scope: string, asked: AdRan
     advertiser: first.advertiser,
     timeZones: [...new Set(ads.map((ad) => ad.timeZone))],
     totals: figures('all', reach),
-    days: days.map((day) => ({ day, ...figures(day, dailyReach.get(day)) })),
-    ads: ads.map((ad) => ({ id: ad.id, text: ad.text, ...figures(ad.id, reachByAd.get(adScope(ad.id))) })),
+    days: days.map((day) => ({ day, ...figures(day), reach: dailyReach.get(day) ?? 0 })),
+    ads: ads.map((ad) => ({
+      id: ad.id,
+      text: textOf(ad.id),
+      ...figures(ad.id, reachByAd.get(adScope(ad.id))),
+    })),
+    versions,
   };
 }
 
-export const readAdReport = (ctx: Context, adId: string, range: AdRange) =>
-  buildReport(ctx, eq(adCampaigns.id, adId), adScope(adId), range);
+export const readAdReport = (ctx: Context, tally: Tally, adId: string, range: AdRange) =>
+  buildReport(ctx, tally, eq(adCampaigns.id, adId), adScope(adId), range);
 
-export const readAdvertiserReport = (ctx: Context, { name, ...range }: AdRange & { name: string }) =>
-  buildReport(ctx, eq(adCampaigns.advertiserKey, fold(name)), advertiserScope(fold(name)), range);
+/** It is handed to the advertiser, so it leaves out what was never published. */
+export function readAdvertiserReport(
+  ctx: Context,
+  tally: Tally,
+  { name, ...range }: AdRange & { name: string },
+) {
+  const published = sql`${eq(adCampaigns.advertiserKey, fold(name))} and ${isNotNull(adCampaigns.publishedAt)}`;
+  return buildReport(ctx, tally, published, advertiserScope(fold(name)), range);
+}

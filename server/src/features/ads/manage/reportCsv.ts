@@ -18,30 +18,56 @@ const WORDS = {
   reach: { en: 'Reach', es: 'Alcance' },
   hides: { en: 'Hides', es: 'Ocultaciones' },
   reports: { en: 'Reports', es: 'Denuncias' },
+  timeZone: { en: 'Time zone', es: 'Zona horaria' },
   allAds: { en: 'All ads', es: 'Todos los anuncios' },
+  version: { en: 'Version', es: 'Versión' },
   subtotal: { en: 'Subtotal', es: 'Subtotal' },
   total: { en: 'Total', es: 'Total' },
 } satisfies Record<string, Wording>;
 
-const cells = (figures: AdFigures) =>
-  AD_FIGURES.map((name) => {
-    const value = figures[name];
-    return name === 'clickRate' && value !== null ? `${(value * 100).toFixed(2)}%` : value;
-  });
+/** A spreadsheet that writes decimals with a comma splits columns at semicolons. */
+const MARKS = {
+  en: { column: ',', decimal: '.' },
+  es: { column: ';', decimal: ',' },
+} satisfies Record<Language, object>;
 
-/** A row for each day, one for each ad if there are several, and the total. */
-export function reportCsv({ advertiser, days, ads, totals }: AdReport, language: Language): string {
+/** A row for each day, one for each ad and each version where there are several, and the total. */
+export function reportCsv(report: AdReport, language: Language): string {
+  const { advertiser, days, ads, versions, totals, timeZones } = report;
+  const { column, decimal } = MARKS[language];
   const word = (name: keyof typeof WORDS) => WORDS[name][language];
+  const row = (subject: string, period: string, figures: Partial<AdFigures>) => [
+    advertiser,
+    subject,
+    period,
+    ...AD_FIGURES.map((name) => {
+      const value = figures[name];
+      const isRate = name === 'clickRate' && typeof value === 'number';
+      return isRate ? `${(value * 100).toFixed(2).replace('.', decimal)}%` : value;
+    }),
+    timeZones.join(' '),
+  ];
+
   const [onlyAd] = ads.length === 1 ? ads : [];
   const subject = onlyAd?.text ?? word('allAds');
+  const hasSeveral = (adId: string) => versions.filter((version) => version.adId === adId).length > 1;
   return stringify(
     [
-      (['advertiser', 'ad', 'day', ...AD_FIGURES] as const).map(word),
-      ...days.map((figures) => [advertiser, subject, figures.day, ...cells(figures)]),
-      ...(onlyAd ? [] : ads).map((ad) => [advertiser, ad.text, word('subtotal'), ...cells(ad)]),
-      [advertiser, subject, word('total'), ...cells(totals)],
+      (['advertiser', 'ad', 'day', ...AD_FIGURES, 'timeZone'] as const).map(word),
+      ...days.map((figures) => row(subject, figures.day, figures)),
+      ...versions
+        .filter(({ adId }) => hasSeveral(adId))
+        .map((version) => row(version.text, `${word('version')} ${version.number}`, version)),
+      ...(onlyAd ? [] : ads).map((ad) => row(ad.text, word('subtotal'), ad)),
+      row(subject, word('total'), totals),
     ],
-    // Excel needs the mark to read accents, and where it splits on semicolons, one must not start a new cell.
-    { bom: true, record_delimiter: 'windows', escape_formulas: true, quoted_match: /;/ },
+    // Excel needs the mark to read accents. Quotes keep a name whole where it splits on the other sign.
+    {
+      bom: true,
+      delimiter: column,
+      record_delimiter: 'windows',
+      escape_formulas: true,
+      quoted_match: /;|,(?!\d\d%$)/,
+    },
   );
 }

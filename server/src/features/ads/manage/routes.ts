@@ -1,6 +1,7 @@
 import { adReportFileName, type AdReport, type Language } from '@marketplace/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { singlePage, type Route, type Viewer } from '../../../platform';
+import type { Tally } from '../counting/Tally';
 import { listAdvertisers } from './advertisers';
 import { estimateAudience } from './audience';
 import { createAd, duplicateAd, setAdState, updateAd, type Editor } from './editing';
@@ -19,7 +20,7 @@ function download({ reply, language }: { reply: FastifyReply; language: Language
   return reportCsv(report, language);
 }
 
-export function manageRoutes(route: Route) {
+export function manageRoutes(route: Route, tally: Tally) {
   route('listAdminAds', ({ ctx, query }) => listAds(ctx, query));
   route('getAdminAd', ({ ctx, params }) => readAd(ctx, params.id));
   route('createAd', (call) => createAd(call.ctx, call.body, editorOf(call)));
@@ -29,14 +30,14 @@ export function manageRoutes(route: Route) {
   route('estimateAdAudience', ({ ctx, query }) => estimateAudience(ctx, query));
   route('listTimeZones', () => singlePage(['UTC', ...Intl.supportedValuesOf('timeZone')]));
 
-  route('getAdReport', ({ ctx, params, query }) => readAdReport(ctx, params.id, query));
+  route('getAdReport', ({ ctx, params, query }) => readAdReport(ctx, tally, params.id, query));
   route('getAdReportCsv', async (call) =>
-    download(call, await readAdReport(call.ctx, call.params.id, call.query)),
+    download(call, await readAdReport(call.ctx, tally, call.params.id, call.query)),
   );
   route('listAdvertisers', ({ ctx, query }) => listAdvertisers(ctx, query));
-  route('getAdvertiserReport', ({ ctx, query }) => readAdvertiserReport(ctx, query));
+  route('getAdvertiserReport', ({ ctx, query }) => readAdvertiserReport(ctx, tally, query));
   route('getAdvertiserReportCsv', async (call) =>
-    download(call, await readAdvertiserReport(call.ctx, call.query)),
+    download(call, await readAdvertiserReport(call.ctx, tally, call.query)),
   );
 
   route('listReportedAds', ({ ctx, query }) => listReportedAds(ctx, query));

@@ -3,27 +3,41 @@ import {
   adminAd,
   adStatus,
   fold,
+  type AdCreative,
   type AdminAd,
   type AdState,
   type PageQuery,
 } from '@marketplace/contract';
 import { and, desc, eq, gte, isNull, like, ne, sql, type SQL } from 'drizzle-orm';
-import { DAY, escapeLike, orNotFound, photoUrl, pastCursor, toPage, type Context } from '../../../platform';
+import {
+  columnsAsJson,
+  DAY,
+  escapeLike,
+  orNotFound,
+  pastCursor,
+  toPage,
+  type Context,
+} from '../../../platform';
 import { users } from '../../accounts';
 import { programmes } from '../../creators';
 import { listings } from '../../market';
 import { targetGone } from '../serving/targets';
-import { adCampaigns, adDays, adReports } from '../tables';
+import { adCampaigns, adDays, adReports, adVersions } from '../tables';
+import { isCurrent, lookOf } from './versions';
 
 /** Ads with everything that their status and progress are worked out from. */
 export function selectAds(ctx: Context, where: SQL | undefined) {
+  const { text, altText, photoId, placeholder, colour, button } = adVersions;
   const ofThisAd = eq(adDays.adId, adCampaigns.id);
   // No time zone's date is further behind UTC's than this.
   const recent = gte(adDays.day, adDay(ctx.clock.after(-DAY), 'UTC'));
   return ctx.db
     .select({
       ad: adCampaigns,
-      gone: sql<boolean>`${targetGone}`,
+      gone: sql<boolean>`${targetGone(ctx.clock.now())}`,
+      versions: sql<(AdCreative & { placeholder: string })[]>`(
+        select json_agg(${columnsAsJson({ text, altText, photoId, placeholder, colour, button })} order by ${adVersions.position})
+        from ${adVersions} where ${eq(adVersions.adId, adCampaigns.id)} and ${isCurrent})`,
       targetTitle: sql<string>`coalesce(${listings.title}, ${users.displayName}, ${programmes.title}, '')`,
       recentViews: sql<Record<
         string,
@@ -50,17 +64,22 @@ type Selected = Awaited<ReturnType<typeof selectAds>>[number];
 
 export function toAdminAd(
   ctx: Context,
-  { ad, gone, targetTitle, recentViews, ...counts }: Selected,
+  { ad, gone, versions, targetTitle, recentViews, ...counts }: Selected,
 ): AdminAd {
   const now = ctx.clock.now();
   const viewsToday = recentViews?.[adDay(now, ad.timeZone)] ?? 0;
+  const [first, ...otherVersions] = versions.map((version) => ({
+    ...lookOf(version),
+    photoId: version.photoId,
+  }));
   return {
     ...ad,
+    ...orNotFound(first),
+    otherVersions,
     ...counts,
     ...targeting.parse(ad),
     viewsToday,
     status: adStatus(ad, { totalViews: ad.totalViews, viewsToday, targetGone: gone }, now),
-    imageUrl: photoUrl(ad.photoId, 'full'),
     target:
       ad.targetKind && ad.targetId ? { kind: ad.targetKind, id: ad.targetId, title: targetTitle } : null,
     startsAt: ad.startsAt?.toISOString() ?? null,

@@ -1,7 +1,7 @@
 import { starterInterestKeys, type AdSlotQuery, type Geo, type ServedAd } from '@marketplace/contract';
-import { photoUrl, type Context, type Viewer } from '../../../platform';
-import { servedTally } from '../counting/served';
-import type { SlotTokens } from '../counting/tokens';
+import { orNotFound, type Context, type Viewer } from '../../../platform';
+import { isCounted, type Counters } from '../counting/events';
+import { lookOf } from '../manage/versions';
 import { readAllowance } from './history';
 import { AdPool, type PooledAd } from './pool';
 import { evenSequence, pickAd } from './rotation';
@@ -17,7 +17,7 @@ export class AdServer {
 
   constructor(
     private readonly ctx: Context,
-    private readonly tokens: SlotTokens,
+    private readonly counters: Counters,
     private readonly random = Math.random,
   ) {
     this.pool = new AdPool(ctx);
@@ -36,19 +36,26 @@ export class AdServer {
     const slots = await this.fillSlots(viewer.id, fitting, request);
 
     const now = this.ctx.clock.now();
-    servedTally(this.ctx).add(slots);
-    return slots.map(({ campaign: ad, showUntil }) => ({
-      id: ad.id,
-      imageUrl: photoUrl(ad.photoId, 'full'),
-      link: ad.link,
-      text: ad.text,
-      advertiser: ad.advertiser,
-      altText: ad.altText,
-      token: this.tokens.issue(viewer.id, ad.id, now),
-      reasons: reasonsFor(ad, audience),
-      showUntil: showUntil.toISOString(),
-      showForMs: Math.max(0, showUntil.getTime() - now.getTime()),
-    }));
+    const served = slots.map(({ id, today }) => ({ adId: id, day: today, served: 1 }));
+    if (isCounted(viewer)) this.counters.tally.add({ served });
+    return slots.map(({ campaign: ad, versions, showUntil }) => {
+      const version = orNotFound(versions[Math.floor(this.random() * versions.length)]);
+      return {
+        id: ad.id,
+        ...lookOf(version),
+        link: ad.link,
+        advertiser: ad.advertiser,
+        token: this.counters.tokens.issue(viewer.id, {
+          ...audience,
+          adId: ad.id,
+          versionId: version.id,
+          servedAt: now,
+        }),
+        reasons: reasonsFor(ad, audience),
+        showUntil: showUntil.toISOString(),
+        showForMs: Math.max(0, showUntil.getTime() - now.getTime()),
+      };
+    });
   }
 
   private async fillSlots(memberId: string, fitting: PooledAd[], { count, after, held }: AdSlotQuery) {

@@ -28,7 +28,7 @@ export async function readAllowance(ctx: Context, memberId: string, held: string
   }
   return ({ id, today, memberDailyCap }: PooledAd) => {
     if (turnedDown.has(id)) return 0;
-    if (memberDailyCap === null) return Infinity;
+    if (memberDailyCap === Infinity) return Infinity;
     const views = viewedOn.get(id)?.filter((day) => day === today).length ?? 0;
     return memberDailyCap - views - held.filter((other) => other === id).length;
   };

@@ -1,15 +1,22 @@
-import { adDay, adRunsUntil, adStatus, AD_TOKEN_LIFE_MS } from '@marketplace/contract';
+import { adDay, adRunsUntil, adStatus, AD_TOKEN_LIFE_MS, memberDailyLimit } from '@marketplace/contract';
 import { and, eq, gt, gte, isNull, or } from 'drizzle-orm';
 import { DAY, MINUTE, SECOND, type Context } from '../../../platform';
-import { adCampaigns, adDays, type AdCampaignRow } from '../tables';
+import { adCampaigns, adDays, adVersions, type AdCampaignRow, type AdVersionRow } from '../tables';
+import { isCurrent } from '../manage/versions';
 import { campaignChanges, campaignProgress, type Progress } from './changes';
 import { fitsView, type View } from './targeting';
 
 /** Every call scans the fields up to `radiusKm`. A literal gives all ads one shape, which V8 reads far faster than a row. */
-const toPooled = (campaign: AdCampaignRow, today: string, viewsToday: number, showUntil: Date) => ({
+const toPooled = (
+  campaign: AdCampaignRow,
+  versions: AdVersionRow[],
+  today: string,
+  viewsToday: number,
+  showUntil: Date,
+) => ({
   id: campaign.id,
   weight: campaign.weight,
-  memberDailyCap: campaign.memberDailyCap,
+  memberDailyCap: memberDailyLimit(campaign),
   categories: campaign.categories,
   listingTypes: campaign.listingTypes,
   interests: campaign.interests,
@@ -21,6 +28,7 @@ const toPooled = (campaign: AdCampaignRow, today: string, viewsToday: number, sh
   today,
   showUntil,
   campaign,
+  versions,
 });
 export type PooledAd = ReturnType<typeof toPooled>;
 
@@ -47,19 +55,33 @@ async function readSnapshot(ctx: Context): Promise<Snapshot> {
     eq(adCampaigns.state, 'live'),
     or(isNull(adCampaigns.endsAt), gt(adCampaigns.endsAt, now)),
   );
-  const [campaigns, days] = await Promise.all([
-    ctx.db.select().from(adCampaigns).where(live).orderBy(adCampaigns.createdAt, adCampaigns.id),
+  const [rows, days] = await Promise.all([
+    ctx.db
+      .select()
+      .from(adCampaigns)
+      .innerJoin(adVersions, and(eq(adVersions.adId, adCampaigns.id), isCurrent))
+      .where(live)
+      .orderBy(adCampaigns.createdAt, adCampaigns.id),
     ctx.db
       .select({ adId: adDays.adId, day: adDays.day, views: adDays.views })
       .from(adDays)
       .where(gte(adDays.day, adDay(new Date(readAt - DAY), 'UTC'))),
   ]);
+  const campaigns = [...new Map(rows.map(({ ad_campaigns: ad }) => [ad.id, ad])).values()];
+  const versions = new Map<string, AdVersionRow[]>();
+  for (const { ad_versions: row } of rows) versions.set(row.adId, [...(versions.get(row.adId) ?? []), row]);
   const views = new Map(days.map((row) => [row.adId + row.day, row.views]));
   const latest = new Date(readAt + LONGEST_SHOWING_MS);
   const running = campaigns
     .map((ad) => {
       const today = adDay(now, ad.timeZone);
-      return toPooled(ad, today, views.get(ad.id + today) ?? 0, adRunsUntil(ad, now, latest));
+      return toPooled(
+        ad,
+        versions.get(ad.id) ?? [],
+        today,
+        views.get(ad.id + today) ?? 0,
+        adRunsUntil(ad, now, latest),
+      );
     })
     .filter((ad) => isRunning(ad, now));
 

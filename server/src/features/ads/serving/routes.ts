@@ -1,12 +1,11 @@
 import { singlePage, type Route } from '../../../platform';
-import { countEvents } from '../counting/events';
-import type { SlotTokens } from '../counting/tokens';
+import { countEvents, type Counters } from '../counting/events';
 import type { AdServer } from './AdServer';
 import { hideAd, reportAd, unhideAd } from './feedback';
 
-export function servingRoutes(route: Route, server: AdServer, tokens: SlotTokens): void {
+export function servingRoutes(route: Route, server: AdServer, counters: Counters): void {
   route('listAds', async ({ viewer, near, query }) => singlePage(await server.serve(viewer, near, query)));
-  route('sendAdEvents', ({ ctx, viewer, body }) => countEvents(ctx, tokens, viewer.id, body.events), {
+  route('sendAdEvents', ({ ctx, viewer, body }) => countEvents(ctx, counters, viewer, body.events), {
     ignoresKey: true,
   });
   route('hideAd', ({ ctx, viewer, params }) => hideAd(ctx, viewer.id, params.id));
