@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { me } from '../accounts';
-import { endpoint, id, idParams, pageOf, pageQuery, searchText } from '../core';
+import { endpoint, id, idParams, pageOf, pageQuery, searchText, TOPICS } from '../core';
 import { adminLogEntry, managedMember, memberStanding } from './members';
 import { newReport, openReport, reportOutcome } from './reports';
 
@@ -9,6 +9,7 @@ export const adminEndpoints = {
     method: 'POST',
     path: '/reports',
     summary: 'Report a member or a listing to the admins',
+    changes: ['reports'],
     access: 'member',
     creates: true,
     body: newReport,
@@ -18,18 +19,21 @@ export const adminEndpoints = {
     method: 'POST',
     path: '/me/deletion',
     summary: 'Hide the account now and purge it within 30 days; 409 while money is held',
+    changes: ['members'],
     response: me,
   }),
   withdrawDeletion: endpoint({
     method: 'DELETE',
     path: '/me/deletion',
     summary: 'Restore an account that has not been purged yet',
+    changes: ['members'],
     response: me,
   }),
   listOpenReports: endpoint({
     method: 'GET',
     path: '/admin/reports',
     summary: 'Reports that await a decision, oldest first',
+    reads: ['reports', 'listings', 'members'],
     access: 'admin',
     query: pageQuery,
     response: pageOf(openReport),
@@ -38,6 +42,7 @@ export const adminEndpoints = {
     method: 'POST',
     path: '/admin/reports/:id/resolve',
     summary: 'Dismiss a report, remove its listing or suspend its member',
+    changes: ['reports', 'listings', 'members'],
     access: 'admin',
     params: idParams,
     body: z.object({ outcome: reportOutcome }),
@@ -46,6 +51,7 @@ export const adminEndpoints = {
     method: 'GET',
     path: '/admin/members',
     summary: 'Members, hidden ones included, newest first',
+    reads: ['members', 'points'],
     access: 'admin',
     query: pageQuery.extend({ q: searchText.optional(), only: z.enum(['creators', 'suspended']).optional() }),
     response: pageOf(managedMember),
@@ -54,6 +60,7 @@ export const adminEndpoints = {
     method: 'PATCH',
     path: '/admin/members/:id',
     summary: 'Set creator eligibility, or suspend or reinstate a member',
+    changes: ['members'],
     access: 'admin',
     params: idParams,
     body: memberStanding,
@@ -63,6 +70,7 @@ export const adminEndpoints = {
     method: 'POST',
     path: '/admin/members/:id/deletion',
     summary: 'Enter a deletion request for a member who cannot sign in',
+    changes: ['members'],
     access: 'admin',
     params: idParams,
   }),
@@ -70,6 +78,7 @@ export const adminEndpoints = {
     method: 'GET',
     path: '/admin/deletions',
     summary: 'Accounts that await their purge, soonest first',
+    reads: ['members'],
     access: 'admin',
     query: pageQuery,
     response: pageOf(managedMember),
@@ -78,6 +87,7 @@ export const adminEndpoints = {
     method: 'POST',
     path: '/admin/deletions/:id/purge',
     summary: 'Purge an account that asked for deletion, without waiting',
+    changes: ['members'],
     access: 'admin',
     params: idParams,
   }),
@@ -85,6 +95,7 @@ export const adminEndpoints = {
     method: 'GET',
     path: '/admin/log',
     summary: 'What admins have changed, newest first',
+    reads: TOPICS,
     access: 'admin',
     query: pageQuery,
     response: pageOf(adminLogEntry),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Topic } from './topics';
 
 /**
  * - `public`: anyone
@@ -13,6 +14,10 @@ export interface Endpoint {
   /** Below `/api`, with `:name` for each of `params`. */
   path: string;
   summary: string;
+  /** What a GET's answer depends on, starting with what it is about. */
+  reads?: readonly Topic[];
+  /** What any other method can change. */
+  changes?: readonly Topic[];
   /** `session` unless stated. */
   access?: Access;
   params?: z.ZodType;
@@ -30,7 +35,10 @@ export interface Endpoint {
   localOnly?: true;
 }
 
-export const endpoint = <const E extends Endpoint>(definition: E) => definition;
+type Reading = { method: 'GET'; reads: readonly Topic[] };
+type Changing = { method: Exclude<Endpoint['method'], 'GET'>; changes: readonly Topic[] };
+
+export const endpoint = <const E extends Endpoint & (Reading | Changing)>(definition: E) => definition;
 
 type Part = 'params' | 'query' | 'body';
 

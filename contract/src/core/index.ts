@@ -8,3 +8,4 @@ export * from './socket';
 export * from './system';
 export * from './text';
 export * from './wording';
+export * from './topics';

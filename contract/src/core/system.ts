@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { endpoint, instant } from './endpoint';
+import { TOPICS } from './topics';
 
 /** The page that Google sends a browser back to. */
 export const OAUTH_RETURN_PATH = '/oauthredirect';
@@ -29,12 +30,14 @@ export const systemEndpoints = {
     method: 'GET',
     path: '/health',
     summary: '204 when the database answers',
+    reads: [],
     access: 'public',
   }),
   getServerInfo: endpoint({
     method: 'GET',
     path: '/info',
     summary: 'What the app must know before sign-in',
+    reads: [],
     access: 'public',
     response: serverInfo,
   }),
@@ -49,6 +52,7 @@ export const systemEndpoints = {
     method: 'POST',
     path: '/local/clock',
     summary: 'Move the clock forward and run what falls due',
+    changes: TOPICS,
     access: 'admin',
     localOnly: true,
     body: z.object({ advanceMs: z.number().int().min(0).max(TEN_YEARS_MS) }),

@@ -64,13 +64,14 @@ export interface EscrowStateFrame {
   state: EscrowState;
 }
 
-const action = { method: 'POST', params: idParams, response: escrow } as const;
+const action = { method: 'POST', changes: ['escrows'], params: idParams, response: escrow } as const;
 
 export const escrowEndpoints = {
   requestPayment: endpoint({
     method: 'POST',
     path: '/escrows',
     summary: "Ask the other member of a conversation to pay for one of the caller's listings",
+    changes: ['escrows'],
     access: 'member',
     creates: true,
     body: paymentRequest,
@@ -80,6 +81,7 @@ export const escrowEndpoints = {
     method: 'GET',
     path: '/escrows',
     summary: "The caller's purchases and sales, newest first",
+    reads: ['escrows'],
     query: pageQuery,
     response: pageOf(escrow),
   }),
@@ -87,6 +89,7 @@ export const escrowEndpoints = {
     method: 'GET',
     path: '/escrows/:id',
     summary: "One of the caller's escrows",
+    reads: ['escrows'],
     params: idParams,
     response: escrow,
   }),
@@ -103,6 +106,7 @@ export const escrowEndpoints = {
     ...action,
     path: '/escrows/:id/release',
     summary: 'Confirm receipt and release the money to the seller',
+    changes: ['escrows', 'points'],
   }),
   disputeEscrow: endpoint({
     ...action,
@@ -119,6 +123,7 @@ export const escrowEndpoints = {
     method: 'GET',
     path: '/admin/disputes',
     summary: 'Open disputes, longest waiting first',
+    reads: ['escrows'],
     access: 'admin',
     query: pageQuery,
     response: pageOf(escrow),
@@ -127,6 +132,7 @@ export const escrowEndpoints = {
     ...action,
     path: '/admin/escrows/:id/resolve',
     summary: 'Decide a dispute between other members',
+    changes: ['escrows', 'points'],
     access: 'admin',
     body: disputeResolution,
   }),

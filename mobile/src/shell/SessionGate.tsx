@@ -5,6 +5,7 @@ import { useReducedMotion } from '@/shared/ui';
 import { useSession } from '@/store/session';
 import { rememberDestination, takeDestination } from './destination';
 import { MemberServices } from './MemberServices';
+import { screenLayout } from './screenLayout';
 import { HOME_OF, mayOpen, stageOf, stageOfRoute } from './stages';
 
 const useStage = () => useSession((session) => stageOf(session.me));
@@ -52,7 +53,9 @@ export function SessionGate() {
     <>
       <Stack
         screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.canvas } }}
-        screenLayout={({ route, children }) => <Guarded route={route.name}>{children}</Guarded>}
+        screenLayout={({ route, children }) => (
+          <Guarded route={route.name}>{screenLayout({ children })}</Guarded>
+        )}
       />
       <Detours />
       {stage === 'member' && <MemberServices />}

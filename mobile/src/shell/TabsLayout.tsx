@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useUnreadCount } from '@/features/chat';
 import { colors, sizes, space } from '@/shared/tokens';
 import { CountBadge, Icon, Tappable, Text } from '@/shared/ui';
+import { screenLayout } from './screenLayout';
 
 const TABS = [
   { name: 'index', icon: 'compass' },
@@ -63,7 +64,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 export function TabsLayout() {
   return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tabs
+      screenLayout={screenLayout}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}

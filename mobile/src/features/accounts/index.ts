@@ -5,4 +5,3 @@ export { PreferencesScreen } from './me/PreferencesScreen';
 export { isReturnAddress } from './signIn/returnAddress';
 export { ReturnScreen } from './signIn/ReturnScreen';
 export { SignInScreen } from './signIn/SignInScreen';
-export { useFreshMe } from './useFreshMe';

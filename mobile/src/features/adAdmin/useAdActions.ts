@@ -1,9 +1,8 @@
 import { AD_NEXT_STATES, isolate, type AdminAd, type AdState } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { invalidate, toastError, useApiMutation } from '@/services/api';
+import { useApiMutation } from '@/services/api';
 import { confirm, showToast, type MenuAction } from '@/shared/ui';
-import { AD_ANSWERS, rememberAd } from './adCache';
 import { openAd } from './links';
 
 /** What can be done to an ad in its present state. An action that does not apply is `false`. */
@@ -11,20 +10,10 @@ export function useAdActions(ad: AdminAd) {
   const { t } = useTranslation('adAdmin');
   const params = { id: ad.id };
   const move = useApiMutation('setAdState', {
-    invalidates: AD_ANSWERS,
-    onSuccess(moved) {
-      rememberAd(moved);
-      showToast(t(`done.${moved.state}`));
-    },
-    onError(error) {
-      toastError(error);
-      void invalidate(...AD_ANSWERS);
-    },
+    onSuccess: ({ state }) => showToast(t(`done.${state}`)),
   });
   const copy = useApiMutation('duplicateAd', {
-    invalidates: AD_ANSWERS,
     onSuccess(draft) {
-      rememberAd(draft);
       showToast(t('done.duplicated'));
       openAd(draft.id);
     },

@@ -39,7 +39,7 @@ function EntryCard({ entry }: { entry: AdminLogEntry }) {
 
 export function AdminLogScreen() {
   const { t } = useTranslation('admin', { keyPrefix: 'log' });
-  const log = useApiPages('listAdminLog', { query: {} }, { staleTime: 0 });
+  const log = useApiPages('listAdminLog', { query: {} });
   return (
     <Screen title={t('title')}>
       <PagedList

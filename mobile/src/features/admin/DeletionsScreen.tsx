@@ -8,7 +8,6 @@ import { MemberHeading } from './MemberHeading';
 function DeletionCard({ member }: { member: ManagedMember }) {
   const { t } = useTranslation('admin', { keyPrefix: 'deletions' });
   const purge = useApiMutation('purgeMemberNow', {
-    invalidates: ['listDeletionRequests', 'listManagedMembers'],
     onSuccess: () => showToast(t('purged')),
   });
   const name = member.displayName || t('unnamed');
@@ -45,7 +44,7 @@ function DeletionCard({ member }: { member: ManagedMember }) {
 
 export function DeletionsScreen() {
   const { t } = useTranslation('admin', { keyPrefix: 'deletions' });
-  const requests = useApiPages('listDeletionRequests', { query: {} }, { staleTime: 0 });
+  const requests = useApiPages('listDeletionRequests', { query: {} });
   return (
     <Screen title={t('title')}>
       <PagedList

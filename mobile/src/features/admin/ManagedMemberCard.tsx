@@ -12,8 +12,8 @@ export function ManagedMemberCard({ member }: { member: ManagedMember }) {
   const params = { id: member.id };
   const name = isolate(member.displayName);
   const joined = t('members.joined', { date: formatDate(member.createdAt) });
-  const standing = useApiMutation('updateMemberStanding', { invalidates: ['listManagedMembers', 'getMe'] });
-  const deletion = useApiMutation('requestDeletionFor', { invalidates: ['listManagedMembers'] });
+  const standing = useApiMutation('updateMemberStanding');
+  const deletion = useApiMutation('requestDeletionFor');
   const change = (body: MemberStanding) => standing.mutate({ params, body });
 
   async function suspend() {

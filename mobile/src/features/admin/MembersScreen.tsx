@@ -21,7 +21,7 @@ export function MembersScreen() {
   const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const query = { q: useDebounced(typed) || undefined, only: filter === 'all' ? undefined : filter };
-  const members = useApiPages('listManagedMembers', { query }, { keepPrevious: true, staleTime: 0 });
+  const members = useApiPages('listManagedMembers', { query }, { keepPrevious: true });
 
   return (
     <Screen title={t('title')}>

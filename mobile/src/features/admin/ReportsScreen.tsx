@@ -24,7 +24,6 @@ function ReportCard({ report }: { report: OpenReport }) {
   const { t } = useTranslation('admin', { keyPrefix: 'reports' });
   const { id, targetType, targetId, subject, reporter } = report;
   const resolve = useApiMutation('resolveReport', {
-    invalidates: ['listOpenReports', 'listManagedMembers', 'listListings', 'listAdminLog'],
     onSuccess: (_, { body }) => showToast(t(`done.${body.outcome}`)),
   });
   const isListing = targetType === 'listing';
@@ -77,7 +76,7 @@ function ReportCard({ report }: { report: OpenReport }) {
 
 export function ReportsScreen() {
   const { t } = useTranslation('admin', { keyPrefix: 'reports' });
-  const reports = useApiPages('listOpenReports', { query: {} }, { staleTime: 0 });
+  const reports = useApiPages('listOpenReports', { query: {} });
   return (
     <Screen title={t('title')}>
       <PagedList

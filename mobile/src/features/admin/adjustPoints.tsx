@@ -28,7 +28,6 @@ function AdjustPointsSheet({ member, onClose }: { member: ManagedMember; onClose
   const { t } = useTranslation('admin', { keyPrefix: 'members' });
   const form = useContractForm(typedAdjustment, { mode: 'onSubmit', defaultValues: { points: '' } });
   const adjust = useApiMutation('adjustPoints', {
-    invalidates: ['listManagedMembers', 'getLeaderboard', 'getMe'],
     onError: (error) => showRefusal(form, error),
     onSuccess: () => {
       onClose();

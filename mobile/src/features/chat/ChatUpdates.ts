@@ -1,8 +1,7 @@
-import type { EndpointName } from '@marketplace/contract';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fetchAfresh } from '@/services/api';
+import { refreshTopics } from '@/services/api';
 import { useSocketFrame } from '@/services/socket';
 import { showToast } from '@/shared/ui';
 import type { Outgoing } from '@/store/outbox';
@@ -11,7 +10,6 @@ import { addToHistory } from './history';
 
 /** A burst of frames costs one refresh. */
 const REFRESH_AFTER_MS = 300;
-const SUMMARIES: EndpointName[] = ['listConversations', 'countUnread', 'getConversation'];
 
 /** Sends the outbox, and keeps histories, the chat list and the tab's badge current on any screen. */
 export function ChatUpdates() {
@@ -22,7 +20,7 @@ export function ChatUpdates() {
   function refreshSoon() {
     refresh.current ??= setTimeout(() => {
       refresh.current = undefined;
-      for (const name of SUMMARIES) void fetchAfresh([name]);
+      void refreshTopics('chats');
     }, REFRESH_AFTER_MS);
   }
   useEffect(() => () => clearTimeout(refresh.current), []);

@@ -20,8 +20,7 @@ export function useHistory(conversationId: string) {
       ),
     [conversationId],
   );
-  // Frames may have been missed while no screen was there to catch up.
-  return useApiPages('listMessages', requestFor(conversationId), { staleTime: 0 });
+  return useApiPages('listMessages', requestFor(conversationId));
 }
 
 /** Frames can repeat, and those from two server processes can overtake each other. */
@@ -37,6 +36,6 @@ function withMessage(history: History, message: ChatMessage): History {
 export function addToHistory(message: ChatMessage) {
   const queryKey = keyFor(message.conversationId);
   // An answer already on its way may not have the message, and would overwrite it.
-  if (queryClient.isFetching({ queryKey })) void fetchAfresh(queryKey);
+  if (queryClient.isFetching({ queryKey })) void fetchAfresh({ queryKey });
   queryClient.setQueryData<History>(queryKey, (held) => held && withMessage(held, message));
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { queryClient, queryKey, useApiMutation } from '@/services/api';
+import { useApiMutation } from '@/services/api';
 import { changeDraft } from './drafts';
 
 interface Opening {
@@ -20,9 +20,7 @@ export function useOpenChat() {
     open.mutate(
       { body: { memberId, listingId } },
       {
-        onSuccess(conversation) {
-          const { id } = conversation;
-          queryClient.setQueryData(queryKey('getConversation', { params: { id } }), conversation);
+        onSuccess({ id }) {
           if (listingId)
             changeDraft(id, ({ text }) => ({ listingId, text: text || (toBuy ? t('toBuy') : '') }));
           router.push(`/chat/${id}`);

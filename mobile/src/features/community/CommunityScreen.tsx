@@ -1,9 +1,9 @@
 import { LEADERBOARD_PERIODS, type LeaderboardEntry, type PointEvent } from '@marketplace/contract';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { invalidate, useApiPages, useApiQuery } from '@/services/api';
+import { refreshScreen, useApiPages, useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
 import {
   Column,
@@ -22,17 +22,12 @@ import { PointsCard } from './PointsCard';
 const VIEWS = [...LEADERBOARD_PERIODS, 'history'] as const;
 const ONE_PAGE = { loadMore: () => undefined, isFetchingNextPage: false, isFetchNextPageError: false };
 
-const refresh = () => invalidate('getLeaderboard', 'listPointHistory');
-// Points are earned on other screens, and a tab stays mounted meanwhile.
-const refreshOnFocus = () => void refresh();
-
 export function CommunityScreen() {
   const { t } = useTranslation('community');
   const [view, setView] = useState<(typeof VIEWS)[number]>('week');
   const week = useApiQuery('getLeaderboard', { query: { period: 'week' } });
   const all = useApiQuery('getLeaderboard', { query: { period: 'all' } });
   const history = useApiPages('listPointHistory', { query: {} }, { enabled: view === 'history' });
-  useFocusEffect(refreshOnFocus);
 
   const period = view === 'week' ? 'week' : 'all';
   const board = { week, all }[period];
@@ -61,7 +56,7 @@ export function CommunityScreen() {
   return (
     <Screen large title={t('title')}>
       <PagedList<LeaderboardEntry | PointEvent>
-        query={{ ...list, refetch: refresh }}
+        query={{ ...list, refetch: refreshScreen }}
         ListHeaderComponent={header}
         keyExtractor={(row) => ('rank' in row ? row.member.id : String(row.id))}
         getItemType={(row) => ('rank' in row ? 'leader' : 'event')}

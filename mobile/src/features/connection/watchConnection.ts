@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { checkConnection, queryClient } from '@/services/api';
+import { checkConnection } from '@/services/api';
 import { useConnection } from '@/store/connection';
 
 const FIRST_DELAY_MS = 1_000;
@@ -19,13 +19,12 @@ function probeUntilOnline(delayMs: number) {
   );
 }
 
-/** Pauses queries while the server is out of reach, and refreshes every screen once it answers again. */
+/** Pauses queries while the server is out of reach, and has the screen catch up when it or the app returns. */
 export function watchConnection() {
   onlineManager.setEventListener((setQueriesOnline) =>
     useConnection.subscribe(({ online }) => {
       setQueriesOnline(online);
       probeUntilOnline(FIRST_DELAY_MS);
-      if (online) void queryClient.invalidateQueries({}, { cancelRefetch: false });
     }),
   );
 

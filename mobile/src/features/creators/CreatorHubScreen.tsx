@@ -2,7 +2,7 @@ import type { MemberProgramme } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { invalidate, useApiPages, useApiQuery } from '@/services/api';
+import { refreshScreen, useApiPages, useApiQuery } from '@/services/api';
 import { formatPrice } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import {
@@ -26,7 +26,7 @@ import { RecordRows } from './RecordRows';
 
 function Earnings() {
   const { t } = useTranslation('creators');
-  const earnings = useApiQuery('getCreatorEarnings', {}, { staleTime: 0 });
+  const earnings = useApiQuery('getCreatorEarnings', {});
   return (
     <Card tone="success" style={styles.earnings}>
       <Text variant="overline" tone="success" heading={2}>
@@ -76,12 +76,11 @@ function ProgrammeCard({ programme, eligible }: { programme: MemberProgramme; el
 export function CreatorHubScreen() {
   const { t } = useTranslation('creators');
   const eligible = useCreatorEligible();
-  const programmes = useApiPages('listProgrammes', { query: {} }, { staleTime: 0 });
-  const refetch = () => invalidate('getMe', 'getCreatorEarnings', 'listProgrammes');
+  const programmes = useApiPages('listProgrammes', { query: {} });
   return (
     <Screen title={t('title')}>
       <PagedList
-        query={{ ...programmes, refetch }}
+        query={{ ...programmes, refetch: refreshScreen }}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ProgrammeCard programme={item} eligible={eligible} />}
         ListHeaderComponent={

@@ -11,7 +11,6 @@ export function JoinButton({ programme, size }: { programme: MemberProgramme; si
   const online = useOnline();
   const title = isolate(programme.title);
   const join = useApiMutation('joinProgramme', {
-    invalidates: ['listProgrammes', 'getProgramme', 'getMe'],
     onSuccess: () => showToast(t('joinedToast', { title })),
   });
   return (

@@ -40,7 +40,7 @@ function Details({ programme }: { programme: MemberProgramme }) {
 export function ProgrammeScreen() {
   const { t } = useTranslation('creators');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery('getProgramme', { params: { id } }, { staleTime: 0 });
+  const query = useApiQuery('getProgramme', { params: { id } });
   const gone = query.error?.status === 404;
   const seeAll = { label: t('seeAll'), onPress: () => router.dismissTo('/creators') };
   return (

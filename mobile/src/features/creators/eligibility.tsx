@@ -1,12 +1,11 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { invalidate } from '@/services/api';
+import { useFreshMe } from '@/services/api';
 import { Notice } from '@/shared/ui';
 import { useMe } from '@/store/session';
 
 /** An admin may have changed it since the app opened, so it is asked for again. */
 export function useCreatorEligible(): boolean {
-  useEffect(() => void invalidate('getMe'), []);
+  useFreshMe();
   return useMe().creatorEligible;
 }
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenChat } from '@/features/chat';
 import { MemberListings } from '@/features/market';
 import { ReportSheet } from '@/features/reports';
-import { invalidate, useApiQuery } from '@/services/api';
+import { refreshScreen, useApiQuery } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
 import { Button, EmptyState, IconButton, QueryFallback, Screen, showMenu } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
@@ -13,7 +13,7 @@ import { useMe } from '@/store/session';
 import { PersonDetails, PersonSkeleton } from './PersonDetails';
 import { useBlock } from './useBlock';
 
-function Profile({ person, refetch }: { person: Person; refetch: () => Promise<unknown> }) {
+function Profile({ person }: { person: Person }) {
   const { t } = useTranslation(['discover', 'common']);
   const isMe = useMe().id === person.id;
   const online = useOnline();
@@ -41,16 +41,11 @@ function Profile({ person, refetch }: { person: Person; refetch: () => Promise<u
       ],
     });
 
-  function refresh() {
-    void invalidate('listListings');
-    return refetch();
-  }
-
   return (
     <Screen
       scroll
       title={t('person.title')}
-      onRefresh={refresh}
+      onRefresh={refreshScreen}
       actions={!isMe && <IconButton icon="ellipsis-horizontal" label={t('common:more')} onPress={openMenu} />}
       footer={
         isMe ? (
@@ -80,9 +75,9 @@ export function PersonScreen() {
   const { t } = useTranslation('discover', { keyPrefix: 'person' });
   const { id } = useLocalSearchParams<{ id: string }>();
   const { near } = useDeviceLocation();
-  const person = useApiQuery('getPerson', { params: { id } }, { near, staleTime: 0 });
+  const person = useApiQuery('getPerson', { params: { id } }, { near });
   const gone = person.error?.status === 404;
-  if (person.data && !gone) return <Profile person={person.data} refetch={person.refetch} />;
+  if (person.data && !gone) return <Profile person={person.data} />;
 
   const findOthers = { label: t('goneAction'), onPress: () => router.dismissTo('/') };
   return (

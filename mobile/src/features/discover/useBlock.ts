@@ -1,7 +1,7 @@
 import { isolate, type MemberSummary } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { queryClient, useApiMutation } from '@/services/api';
+import { useApiMutation } from '@/services/api';
 import { confirm, showToast } from '@/shared/ui';
 
 /** Asks, blocks, and returns to the tabs, since the screens between may be the blocked member's too. */
@@ -13,7 +13,6 @@ export function useBlock(member: MemberSummary) {
       showToast(t('done', { name }));
       if (router.canDismiss()) router.dismissAll();
       else router.replace('/');
-      void queryClient.invalidateQueries();
     },
   });
 

@@ -1,7 +1,7 @@
 import { partyOf, RESOLUTION_NOTE, type DisputeResolution, type Escrow } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { call, invalidate, useApiPages } from '@/services/api';
+import { call, useApiPages } from '@/services/api';
 import { formatPrice } from '@/shared/format';
 import {
   Button,
@@ -36,7 +36,6 @@ function Verdicts({ escrow }: { escrow: Escrow }) {
       onSubmit: (note) => call('resolveDispute', { params: { id: escrow.id }, body: { outcome, note } }),
     });
     if (decided) showToast(t(`${outcome}.done`));
-    await invalidate('listDisputes');
   }
 
   return (
@@ -81,7 +80,7 @@ function DisputeCard({ escrow }: { escrow: Escrow }) {
 
 export function DisputesScreen() {
   const { t } = useTranslation('escrow', { keyPrefix: 'disputes' });
-  const disputes = useApiPages('listDisputes', { query: {} }, { staleTime: 0 });
+  const disputes = useApiPages('listDisputes', { query: {} });
   return (
     <Screen title={t('title')}>
       <PagedList

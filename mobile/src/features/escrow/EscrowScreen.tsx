@@ -94,7 +94,7 @@ export function EscrowScreen() {
   const { t } = useTranslation('escrow');
   const { id } = useLocalSearchParams<{ id: string }>();
   const { id: ownId } = useMe();
-  const query = useApiQuery('getEscrow', { params: { id } }, { staleTime: 0 });
+  const query = useApiQuery('getEscrow', { params: { id } });
   const gone = query.error?.status === 404;
   const escrow = gone ? undefined : query.data;
   const party = escrow && partyOf(escrow, ownId);

@@ -29,7 +29,6 @@ import {
 } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { Breakdown } from './Breakdown';
-import { showEscrow } from './EscrowUpdates';
 import { ListingChoices } from './ListingChoices';
 
 const typedAmount = (currency: string) =>
@@ -68,7 +67,7 @@ export function PaymentRequestSheet({ conversationId, attached, onClose }: Reque
   const send = (to: ListingSummary) =>
     form.handleSubmit(async (terms) => {
       try {
-        showEscrow(await call('requestPayment', { body: { ...terms, conversationId, listingId: to.id } }));
+        await call('requestPayment', { body: { ...terms, conversationId, listingId: to.id } });
         onClose();
       } catch (error) {
         showRefusal(form, error);

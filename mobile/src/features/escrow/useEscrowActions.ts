@@ -13,7 +13,6 @@ import { call, toastError } from '@/services/api';
 import { startPayment } from '@/services/payment';
 import { formatPrice } from '@/shared/format';
 import { confirm, haptic, promptText } from '@/shared/ui';
-import { refreshEscrow, showEscrow } from './EscrowUpdates';
 
 type ConfirmedAction = Exclude<PartyAction, 'pay' | 'dispute'>;
 
@@ -29,15 +28,11 @@ export function useEscrowActions(escrow: Escrow, party: EscrowParty) {
         setPayment(undefined);
         setPayment(await startPayment(escrow.id));
       } else {
-        showEscrow(await call(`${action}Escrow`, { params }));
+        await call(`${action}Escrow`, { params });
         haptic('success');
       }
     },
-    onError(error) {
-      toastError(error);
-      // The usual cause is that the escrow has moved on.
-      refreshEscrow(escrow.id);
-    },
+    onError: toastError,
   });
 
   const dispute = () =>
@@ -47,7 +42,7 @@ export function useEscrowActions(escrow: Escrow, party: EscrowParty) {
       label: t('dispute.label'),
       submitLabel: t('dispute.submit'),
       limits: DISPUTE_TEXT,
-      onSubmit: (reason) => call('disputeEscrow', { params, body: { reason } }).then(showEscrow),
+      onSubmit: (reason) => call('disputeEscrow', { params, body: { reason } }),
     });
 
   async function confirmAndSend(action: ConfirmedAction) {

@@ -20,7 +20,7 @@ export function WithListing({ title, children }: WithListingProps) {
   const { t } = useTranslation('market');
   const { id } = useLocalSearchParams<{ id: string }>();
   const { near } = useDeviceLocation();
-  const listing = useApiQuery('getListing', { params: { id } }, { near, staleTime: 0 });
+  const listing = useApiQuery('getListing', { params: { id } }, { near });
   const gone = listing.error?.status === 404;
   if (listing.data && !gone) return children(listing.data, listing.refetch);
 

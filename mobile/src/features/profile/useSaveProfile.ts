@@ -1,7 +1,7 @@
 import { missingProfileSteps, type Me } from '@marketplace/contract';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { call, queryClient, toApiError } from '@/services/api';
+import { call, toApiError } from '@/services/api';
 import { showRefusal, showToast } from '@/shared/ui';
 import { setMe } from '@/store/session';
 import { celebrate } from './celebrate';
@@ -44,8 +44,6 @@ export function useSaveProfile({ before, form, photo, onSaved }: Editing) {
 
     clearDraft({ unsent });
     setMe(saved);
-    // The name, photo and place show in nearly every list.
-    void queryClient.invalidateQueries();
     onSaved?.();
 
     if (completed && earned > 0) celebrate(earned);

@@ -17,6 +17,7 @@ import { usePreferences } from '@/store/preferences';
 import { endSession, useSession } from '@/store/session';
 import { randomId } from '@/shared/randomId';
 import { localError, toApiError } from './ApiError';
+import { learnFrom } from './freshness';
 import { http } from './http';
 import { photoForm } from './photoForm';
 import { checkConnection } from './reachability';
@@ -87,10 +88,10 @@ async function createOnce<Answer>(fingerprint: string, create: (key: string) => 
   }
 }
 
-export function callEndpoint<Name extends EndpointName>(
+function sendRequest<Name extends EndpointName>(
   name: Name,
-  request: RequestParts = {},
-  options: CallOptions = {},
+  request: RequestParts,
+  options: CallOptions,
 ): Promise<ApiResponse<Name>> {
   const endpoint: Endpoint = endpoints[name];
   const config: AxiosRequestConfig = {
@@ -106,6 +107,12 @@ export function callEndpoint<Name extends EndpointName>(
     send(endpoint, { ...config, headers: { ...headers, [IDEMPOTENCY_HEADER]: key } }, options),
   );
 }
+
+export const callEndpoint = <Name extends EndpointName>(
+  name: Name,
+  request: RequestParts = {},
+  options: CallOptions = {},
+) => learnFrom(endpoints[name], request.params?.id, sendRequest(name, request, options));
 
 /** Calls an endpoint of the contract by name. It rejects with an `ApiError`. */
 export const call: <Name extends EndpointName>(

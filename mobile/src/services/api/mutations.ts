@@ -4,11 +4,8 @@ import { showToast } from '@/shared/ui';
 import { endSession } from '@/store/session';
 import type { ApiError } from './ApiError';
 import { type ApiRequest, type ApiResponse, call, callEndpoint, type RequestParts } from './call';
-import { invalidate } from './queryClient';
 
 interface MutationOptions<Name extends EndpointName> {
-  /** Endpoints whose answers this action changes. */
-  invalidates?: EndpointName[];
   onSuccess?: (answer: ApiResponse<Name>, request: ApiRequest<Name>) => unknown;
   /** Takes the place of the toast, for a form that shows the messages beside its fields. */
   onError?: (error: ApiError, request: ApiRequest<Name>) => unknown;
@@ -23,14 +20,11 @@ export function toastError(error: ApiError) {
 
 export function useApiMutation<Name extends EndpointName>(
   name: Name,
-  { invalidates = [], onSuccess, onError, quiet }: MutationOptions<Name> = {},
+  { onSuccess, onError, quiet }: MutationOptions<Name> = {},
 ) {
   return useMutation<ApiResponse<Name>, ApiError, ApiRequest<Name>>({
     mutationFn: (request) => callEndpoint(name, request as RequestParts, { quiet }),
-    onSuccess: async (answer, request) => {
-      await onSuccess?.(answer, request);
-      void invalidate(...invalidates);
-    },
+    onSuccess,
     onError: onError ?? (quiet ? undefined : toastError),
   });
 }

@@ -6,7 +6,8 @@ import {
   useQuery,
   type UseQueryOptions,
 } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef } from 'react';
+import { use, useEffect, useMemo, useRef } from 'react';
+import { setMe, useSession } from '@/store/session';
 import type { ApiError } from './ApiError';
 import {
   type ApiResponse,
@@ -15,7 +16,9 @@ import {
   type RequestParts,
   type RequestThen,
 } from './call';
-import { type ApiPages, pagesKey, queryClient, queryKey } from './queryClient';
+import { fetchAfresh } from './freshness';
+import { OnScreen } from './OnScreen';
+import { type ApiPages, pagesKey, queryKey } from './queryClient';
 
 interface SharedOptions extends Pick<CallOptions, 'quiet' | 'near'> {
   enabled?: boolean;
@@ -34,8 +37,7 @@ function useRefetchOnMove(key: QueryKey, near: CallOptions['near']) {
   useEffect(() => {
     if (lastPlace.current === place) return;
     lastPlace.current = place;
-    const filter = { queryKey: key, exact: true };
-    void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
+    void fetchAfresh({ queryKey: key, exact: true });
   }, [key, place]);
 }
 
@@ -47,6 +49,7 @@ export function useApiQuery<Name extends EndpointName>(
   const key = queryKey(name, request);
   const query = useQuery<ApiResponse<Name>, ApiError>({
     queryKey: key,
+    subscribed: use(OnScreen),
     queryFn: ({ signal }) => callEndpoint(name, request as RequestParts | undefined, { signal, quiet, near }),
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     ...rest,
@@ -70,6 +73,7 @@ export function useApiPages<Name extends PagedName>(
   const parts = request as RequestParts | undefined;
   const query = useInfiniteQuery<ApiResponse<Name>, ApiError, ApiPages<Name>, QueryKey, string | undefined>({
     queryKey: key,
+    subscribed: use(OnScreen),
     queryFn: ({ signal, pageParam: cursor }) =>
       callEndpoint(name, { ...parts, query: { ...parts?.query, cursor } }, { signal, quiet, near }),
     initialPageParam: undefined,
@@ -88,4 +92,21 @@ export function useApiPages<Name extends PagedName>(
 }
 
 /** What the server says of itself, such as its mode. Undefined until it has answered once. */
-export const useServerInfo = () => useApiQuery('getServerInfo', {}, { quiet: true }).data;
+export const useServerInfo = () => useApiQuery('getServerInfo', {}, { quiet: true, staleTime: 30_000 }).data;
+
+/** Keeps `useMe()` true to the server. A screen that shows what others can change, such as points, calls it too. */
+export function useFreshMe() {
+  const accountId = useSession((session) => session.me?.id);
+  useQuery({
+    queryKey: ['getMe', 'session', accountId],
+    subscribed: use(OnScreen),
+    enabled: accountId !== undefined,
+    async queryFn({ signal }) {
+      const before = useSession.getState().me;
+      const me = await callEndpoint('getMe', {}, { signal });
+      // A save that finished meanwhile is newer than this answer.
+      if (useSession.getState().me === before) setMe(me);
+      return me;
+    },
+  });
+}

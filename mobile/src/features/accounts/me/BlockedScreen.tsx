@@ -1,7 +1,7 @@
 import { isolate, type MemberSummary } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { queryClient, useApiMutation, useApiPages } from '@/services/api';
+import { useApiMutation, useApiPages } from '@/services/api';
 import { memberName } from '@/shared/format';
 import { Avatar, Button, Card, EmptyState, PagedList, Row, Screen, showToast, Text } from '@/shared/ui';
 
@@ -11,8 +11,6 @@ function BlockedMember({ member }: { member: MemberSummary }) {
   const unblock = useApiMutation('unblockMember', {
     onSuccess: () => {
       showToast(t('blocked.done', { name: isolate(name) }));
-      // A block hides a member from nearly every list.
-      void queryClient.invalidateQueries();
     },
   });
 
@@ -38,7 +36,7 @@ function BlockedMember({ member }: { member: MemberSummary }) {
 
 export function BlockedScreen() {
   const { t } = useTranslation('me', { keyPrefix: 'blocked' });
-  const blocked = useApiPages('listBlocked', { query: {} }, { staleTime: 0 });
+  const blocked = useApiPages('listBlocked', { query: {} });
   return (
     <Screen title={t('title')}>
       <PagedList

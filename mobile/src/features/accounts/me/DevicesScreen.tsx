@@ -22,7 +22,6 @@ function DeviceCard({ device }: { device: Device }) {
   const title = device.name || t('devices.unnamed');
   const name = isolate(title);
   const signOut = useApiMutation('signOutDevice', {
-    invalidates: ['listDevices'],
     onSuccess: () => showToast(t('devices.done')),
   });
 
@@ -70,7 +69,7 @@ function DeviceCard({ device }: { device: Device }) {
 
 export function DevicesScreen() {
   const { t } = useTranslation('me');
-  const devices = useApiQuery('listDevices', {}, { staleTime: 0 });
+  const devices = useApiQuery('listDevices', {});
   return (
     <Screen scroll title={t('devices.title')} onRefresh={devices.refetch}>
       <Text tone="secondary">{t('devices.hint')}</Text>

@@ -1,15 +1,12 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileChecklistCard } from '@/features/profile';
-import { invalidate, signOut } from '@/services/api';
+import { refreshScreen, signOut, useFreshMe } from '@/services/api';
 import { Button, confirm, type IconName, MenuRow, RowGroup, Screen, Section } from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { openLegalPage } from '../openLegalPage';
 import { MeHeader } from './MeHeader';
-
-/** Other members' actions earn points too, so the record is fetched again on every visit. */
-const refreshMe = () => void invalidate('getMe');
 
 const rowTo = (href: string, icon: IconName, label: string) => (
   <MenuRow icon={icon} label={label} onPress={() => router.push(href)} />
@@ -40,10 +37,10 @@ function SignOutButton() {
 export function MeScreen() {
   const { t } = useTranslation('me');
   const me = useMe();
-  useFocusEffect(refreshMe);
+  useFreshMe();
 
   return (
-    <Screen large scroll title={t('tabs.me')} onRefresh={() => invalidate('getMe')}>
+    <Screen large scroll title={t('tabs.me')} onRefresh={refreshScreen}>
       <MeHeader />
       <ProfileChecklistCard />
       {me.role === 'admin' && (

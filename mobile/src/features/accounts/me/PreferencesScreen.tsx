@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { queryClient, useApiMutation } from '@/services/api';
+import { useApiMutation } from '@/services/api';
 import {
   Card,
   type Choice,
@@ -28,12 +28,6 @@ function DevicePreferences() {
     { value: 'mi', label: t('mi') },
   ];
 
-  function changeLanguage(chosen: Preferences['language']) {
-    setPreferences({ language: chosen });
-    // The server words some answers, such as suggestions, in the member's language.
-    void queryClient.invalidateQueries();
-  }
-
   return (
     <Section quiet title={t('device')}>
       <Card>
@@ -58,7 +52,7 @@ function DevicePreferences() {
             label={t('language')}
             options={LANGUAGES}
             value={language}
-            onChange={changeLanguage}
+            onChange={(chosen) => setPreferences({ language: chosen })}
           />
         </Column>
       </Card>

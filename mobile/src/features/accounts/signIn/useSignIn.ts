@@ -33,7 +33,7 @@ function useReadyAttempt(info: ServerInfo | undefined) {
     gcTime: 0,
     retry: false,
     structuralSharing: false,
-    refetchOnWindowFocus: true,
+    staleTime: 30_000,
     refetchInterval: ({ state }) => (state.data ? state.data.freshUntil - state.dataUpdatedAt : false),
   });
 

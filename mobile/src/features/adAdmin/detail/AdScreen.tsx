@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AdBanner } from '@/features/ads';
-import { invalidate, useApiQuery } from '@/services/api';
+import { refreshScreen, useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
 import { Button, Card, Column, IconButton, QueryFallback, Row, Screen, showMenu } from '@/shared/ui';
 import { AdProgress } from '../AdProgress';
@@ -30,7 +30,7 @@ function LoadedAd({ ad }: { ad: AdminAd }) {
       wide
       scroll
       title={ad.advertiser}
-      onRefresh={() => invalidate('getAdminAd', 'getAdReport')}
+      onRefresh={refreshScreen}
       contentStyle={desk && styles.desk}
       actions={
         <IconButton
@@ -63,7 +63,7 @@ function LoadedAd({ ad }: { ad: AdminAd }) {
 export function AdScreen() {
   const { t } = useTranslation('adAdmin');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const ad = useApiQuery('getAdminAd', { params: { id } }, { staleTime: 0 });
+  const ad = useApiQuery('getAdminAd', { params: { id } });
   if (ad.data) return <LoadedAd ad={ad.data} />;
   return (
     <Screen wide scroll title={t('ad')}>

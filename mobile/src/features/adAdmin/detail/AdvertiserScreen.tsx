@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { invalidate } from '@/services/api';
+import { refreshScreen } from '@/services/api';
 import { Screen } from '@/shared/ui';
 import { Report } from '../report/Report';
 
@@ -8,13 +8,7 @@ export function AdvertiserScreen() {
   const { t } = useTranslation('adAdmin');
   const { name = '' } = useLocalSearchParams<{ name?: string }>();
   return (
-    <Screen
-      wide
-      scroll
-      title={name}
-      subtitle={t('advertisers.allAds')}
-      onRefresh={() => invalidate('getAdvertiserReport')}
-    >
+    <Screen wide scroll title={name} subtitle={t('advertisers.allAds')} onRefresh={refreshScreen}>
       <Report subject={{ name }} />
     </Screen>
   );

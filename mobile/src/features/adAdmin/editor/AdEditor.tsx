@@ -103,7 +103,7 @@ export const NewAdScreen = () => <AdEditor />;
 export function EditAdScreen() {
   const { t } = useTranslation('adAdmin');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const ad = useApiQuery('getAdminAd', { params: { id } }, { staleTime: 0 });
+  const ad = useApiQuery('getAdminAd', { params: { id } });
   // Starting from a remembered copy would make the first save stale.
   if (ad.data && ad.isFetchedAfterMount) return <AdEditor ad={ad.data} />;
   return (

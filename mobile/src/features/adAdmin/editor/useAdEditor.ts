@@ -2,10 +2,9 @@ import type { AdminAd } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { call, invalidate, toApiError, usePhotoUpload } from '@/services/api';
+import { call, toApiError, usePhotoUpload } from '@/services/api';
 import type { LocalPhoto } from '@/shared/photos';
 import { haptic, showRefusal, showToast, useContractForm, useUnsavedGuard } from '@/shared/ui';
-import { AD_ANSWERS, rememberAd } from '../adCache';
 import { adFormSchema, blankValues, valuesOf, type AdBody } from './adForm';
 import { explainMerge } from './explainMerge';
 import { changesTo, mergeEdits } from './merge';
@@ -28,7 +27,6 @@ export function useAdEditor(loaded: AdminAd | undefined) {
     const merged = mergeEdits(valuesOf(stale), form.getValues(), valuesOf(latest));
     form.reset(valuesOf(latest));
     form.reset(merged.values, { keepDefaultValues: true });
-    rememberAd(latest);
     setBase(latest);
     explainMerge(merged);
   }
@@ -46,8 +44,6 @@ export function useAdEditor(loaded: AdminAd | undefined) {
   async function send(body: AdBody, state: 'live' | 'draft') {
     const saved = await (base ? update(base, body) : call('createAd', { body: { ...body, state } }));
     if (!saved) return;
-    rememberAd(saved);
-    void invalidate(...AD_ANSWERS);
     haptic('success');
     showToast(t(base ? 'done.saved' : `done.${state}`));
     allowLeaving();

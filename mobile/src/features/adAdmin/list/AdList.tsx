@@ -17,7 +17,7 @@ export function AdList() {
   const [search, setSearch] = useState('');
   const [state, setState] = useState<AdState>();
   const q = useDebounced(search);
-  const ads = useApiPages('listAdminAds', { query: { q, state } }, { keepPrevious: true, staleTime: 0 });
+  const ads = useApiPages('listAdminAds', { query: { q, state } }, { keepPrevious: true });
 
   return (
     <>

@@ -14,7 +14,7 @@ export function AdsScreen() {
   const { t } = useTranslation('adAdmin');
   const { show } = useLocalSearchParams<{ show?: string }>();
   const [tab, setTab] = useState<'ads' | 'advertisers' | 'reported'>(show === 'reported' ? show : 'ads');
-  const reported = useApiPages('listReportedAds', { query: {} }, { staleTime: 0 });
+  const reported = useApiPages('listReportedAds', { query: {} });
   const waiting = `${reported.items.length}${reported.hasNextPage ? '+' : ''}`;
 
   return (

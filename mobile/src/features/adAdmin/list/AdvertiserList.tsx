@@ -10,7 +10,7 @@ export function AdvertiserList() {
   const { t } = useTranslation('adAdmin');
   const [search, setSearch] = useState('');
   const q = useDebounced(search);
-  const advertisers = useApiPages('listAdvertisers', { query: { q } }, { keepPrevious: true, staleTime: 0 });
+  const advertisers = useApiPages('listAdvertisers', { query: { q } }, { keepPrevious: true });
 
   return (
     <>

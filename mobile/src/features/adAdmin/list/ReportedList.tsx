@@ -6,7 +6,6 @@ import { useApiMutation, type useApiPages } from '@/services/api';
 import { formatNumber, formatRelative } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import { Button, Card, Column, EmptyState, PagedList, Row, showToast, Text } from '@/shared/ui';
-import { AD_ANSWERS } from '../adCache';
 import { AdStatus } from '../AdStatus';
 import { SIDE_WIDTH, useIsDesk } from '../desk';
 import { openAd } from '../links';
@@ -15,7 +14,6 @@ function ReportedCard({ ad, reasons, firstReportedAt }: ReportedAd) {
   const { t } = useTranslation(['adAdmin', 'ads']);
   const desk = useIsDesk();
   const settle = useApiMutation('settleReportedAd', {
-    invalidates: AD_ANSWERS,
     onSuccess: (_, { body }) => showToast(t(body.pause ? 'done.paused' : 'done.dismissed')),
   });
   const decide = (pause: boolean) => ({

@@ -10,7 +10,7 @@ export type ReportSubject = { id: string; name?: undefined } | { name: string; i
 const withByteOrderMark = (csv: string) => csv.replace(/^\ufeff?/, '\ufeff');
 
 export function useReport({ id, name }: ReportSubject, range: AdRange) {
-  const options = { keepPrevious: true, staleTime: 0 };
+  const options = { keepPrevious: true };
   const ofAd = useApiQuery(
     'getAdReport',
     { params: { id: id ?? '' }, query: range },

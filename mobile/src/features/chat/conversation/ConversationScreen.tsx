@@ -26,7 +26,7 @@ function Conversation({ id }: { id: string }) {
   const online = useOnline();
   const [requesting, setRequesting] = useState(false);
   const history = useHistory(id);
-  const { data, error } = useApiQuery('getConversation', { params: { id } }, { staleTime: 0 });
+  const { data, error } = useApiQuery('getConversation', { params: { id } });
   // After a block, what was loaded before it is not shown either.
   const barred = error?.status === 403 || error?.status === 404 ? error : undefined;
   const conversation = barred ? undefined : data;

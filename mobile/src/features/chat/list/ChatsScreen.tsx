@@ -1,16 +1,12 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { invalidate, useApiPages } from '@/services/api';
+import { useApiPages } from '@/services/api';
 import { EmptyState, PagedList, Screen } from '@/shared/ui';
 import { ChatRow } from './ChatRow';
-
-// No frame tells of a block, a deletion or a changed profile.
-const refresh = () => void invalidate('listConversations', 'countUnread');
 
 export function ChatsScreen() {
   const { t } = useTranslation('chat');
   const conversations = useApiPages('listConversations', { query: {} });
-  useFocusEffect(refresh);
 
   return (
     <Screen large title={t('title')}>

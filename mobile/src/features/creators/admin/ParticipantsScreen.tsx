@@ -47,11 +47,7 @@ export function ParticipantsScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const [entering, setEntering] = useState<ProgrammeParticipant>();
   const programme = useApiQuery('getAdminProgramme', { params: { id } });
-  const participants = useApiPages(
-    'listProgrammeParticipants',
-    { params: { id }, query: {} },
-    { staleTime: 0 },
-  );
+  const participants = useApiPages('listProgrammeParticipants', { params: { id }, query: {} });
 
   return (
     <Screen title={t('programme')}>

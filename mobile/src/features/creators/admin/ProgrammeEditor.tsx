@@ -2,7 +2,7 @@ import { PROGRAMME_LIMITS, PROGRAMME_STATUSES, type Programme } from '@marketpla
 import { useLocalSearchParams } from 'expo-router';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { invalidate, useApiMutation, useApiQuery } from '@/services/api';
+import { useApiMutation, useApiQuery } from '@/services/api';
 import {
   Button,
   ChoiceChips,
@@ -26,7 +26,6 @@ function ProgrammeEditor({ programme }: { programme?: Programme }) {
   const outcome = {
     onError: (error: unknown) => showRefusal(form, error),
     onSuccess() {
-      void invalidate('listAdminProgrammes', 'getAdminProgramme', 'listProgrammes', 'getProgramme');
       showToast(t('admin.saved'));
       allowLeaving();
       goBack();

@@ -29,7 +29,6 @@ export function RecordSheet({ programmeId, participant: { member, record }, onCl
   const earnings = useController({ control: form.control, name: 'earnings' });
   const currency = useController({ control: form.control, name: 'currency' }).field;
   const enter = useApiMutation('setCreatorRecord', {
-    invalidates: ['listProgrammeParticipants'],
     onError: (error) => showRefusal(form, error),
     onSuccess() {
       showToast(t('admin.recordSaved'));

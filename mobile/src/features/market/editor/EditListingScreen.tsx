@@ -12,7 +12,6 @@ import {
   useUnsavedGuard,
 } from '@/shared/ui';
 import { useMe } from '@/store/session';
-import { showSaved } from '../owner/listingCache';
 import { PromotionCard } from '../owner/PromotionCard';
 import { useOwnerActions } from '../owner/useOwnerActions';
 import { WithListing } from '../WithListing';
@@ -36,8 +35,7 @@ function Editor({ listing }: { listing: ListingDetail }) {
   });
   const update = useApiMutation('updateListing', {
     onError: (error) => showRefusal(form, error),
-    onSuccess(saved) {
-      showSaved(saved);
+    onSuccess() {
       showToast(t('editor.saved'));
       allowLeaving();
       goBack();

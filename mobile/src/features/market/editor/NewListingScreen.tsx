@@ -5,7 +5,6 @@ import { useApiMutation } from '@/services/api';
 import { confirmDiscard, haptic, Notice, Screen, showRefusal, showToast, useContractForm } from '@/shared/ui';
 import { createAccountStore } from '@/store/accountStore';
 import { deviceCurrency } from '../CurrencyButton';
-import { showSaved } from '../owner/listingCache';
 import { PromotionSwitch } from '../owner/PromotionCard';
 import { promoteListing } from '../owner/purchases';
 import { ListingFields } from './ListingFields';
@@ -37,12 +36,10 @@ export function NewListingScreen() {
   );
 
   const create = useApiMutation('createListing', {
-    invalidates: ['getMe'],
     onError: (error) => showRefusal(form, error),
     onSuccess(listing) {
       form.reset(blankDraft(listing.currency));
       useSaved.setState({ draft: undefined, lastCurrency: listing.currency });
-      showSaved(listing);
       haptic('success');
       showToast(t('editor.published'));
       router.replace(`/listing/${listing.id}`);

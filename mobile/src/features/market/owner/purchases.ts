@@ -1,4 +1,4 @@
-import { call, invalidate, toApiError, toastError, type ApiError } from '@/services/api';
+import { call, toApiError, toastError, type ApiError } from '@/services/api';
 import { billing } from '@/services/billing';
 import { formatDate } from '@/shared/format';
 import { i18n } from '@/shared/translations';
@@ -6,7 +6,6 @@ import { showToast } from '@/shared/ui';
 import { leaveForAccount, PURCHASES } from '@/store/accountStorage';
 import { createAccountStore } from '@/store/accountStore';
 import { useSession } from '@/store/session';
-import { refreshLists, showSaved } from './listingCache';
 
 interface Purchase {
   receipt: string;
@@ -45,10 +44,8 @@ function settleFailure(receipt: string, error: ApiError) {
     showToast(t('promotion.kept'), { tone: 'warning' });
   } else if (RECEIPT_STATUSES.includes(error.status)) {
     forget(receipt);
-    if (error.code !== 'receipt_spent') return toastError(error);
-    // An earlier attempt got through, and only its answer was lost.
-    refreshLists();
-    void invalidate('getListing');
+    // A spent receipt means that an earlier attempt got through, and only its answer was lost.
+    if (error.code !== 'receipt_spent') toastError(error);
   }
 }
 
@@ -58,7 +55,6 @@ async function send({ receipt, listingId: id }: Purchase) {
   try {
     const listing = await call('promoteListing', { params: { id }, body: { receipt } }, { quiet: true });
     forget(receipt);
-    showSaved(listing);
     if (listing.promotedUntil) showToast(t('promotion.until', { date: formatDate(listing.promotedUntil) }));
   } catch (error) {
     settleFailure(receipt, toApiError(error));

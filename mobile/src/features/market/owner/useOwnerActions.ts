@@ -1,10 +1,9 @@
 import type { ListingCard } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { invalidate, useApiMutation } from '@/services/api';
+import { useApiMutation } from '@/services/api';
 import { confirm, haptic, showMenu, showToast } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
-import { refreshLists, showSaved } from './listingCache';
 
 const STATUS_ICONS = {
   active: 'refresh-outline',
@@ -19,8 +18,7 @@ export function useOwnerActions(onDeleted?: () => void) {
   const { t } = useTranslation('market');
   const disabled = !useOnline();
   const update = useApiMutation('updateListing', {
-    onSuccess(listing, { body: { status } }) {
-      showSaved(listing);
+    onSuccess(_, { body: { status } }) {
       if (status) showToast(t(`manage.now.${status}`));
     },
   });
@@ -29,8 +27,6 @@ export function useOwnerActions(onDeleted?: () => void) {
       haptic('success');
       showToast(t('manage.deleted'));
       onDeleted?.();
-      refreshLists();
-      void invalidate('getListing');
     },
   });
 

@@ -1,0 +1,15 @@
+/** What answers are about. The app fetches an answer again when a call changes a topic that it reads. */
+export const TOPICS = [
+  'ads',
+  'blocks',
+  'chats',
+  'devices',
+  'escrows',
+  'listings',
+  'members',
+  'messages',
+  'points',
+  'programmes',
+  'reports',
+] as const;
+export type Topic = (typeof TOPICS)[number];
