@@ -45,6 +45,7 @@ export const systemEndpoints = {
     method: 'POST',
     path: '/attempts/settle',
     summary: 'Whether a change was made with this Idempotency-Key. If not, none will be',
+    changes: [],
     body: z.object({ key: z.string().max(1000) }),
     response: z.object({ done: z.boolean() }),
   }),

@@ -1,8 +1,16 @@
 export { ApiError, toApiError } from './ApiError';
 export { type ApiRequest, type ApiResponse, call, uploadPhoto } from './call';
 export { signOut, toastError, useApiMutation } from './mutations';
-export { useApiPages, useApiQuery, useFreshMe, useServerInfo } from './queries';
-export { type ApiPages, pagesKey, queryClient, queryKey } from './queryClient';
+export {
+  type ApiPages,
+  pagesKey,
+  queryKey,
+  useApiPages,
+  useApiQuery,
+  useFreshMe,
+  useServerInfo,
+} from './queries';
+export { queryClient } from './queryClient';
 export { fetchAfresh, refreshScreen, refreshTopics } from './freshness';
 export { OnScreen } from './OnScreen';
 export { checkConnection } from './reachability';

@@ -1,5 +1,6 @@
 import { type EndpointName, formatNear, type Page } from '@marketplace/contract';
 import {
+  type InfiniteData,
   keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
@@ -10,6 +11,7 @@ import { use, useEffect, useMemo, useRef } from 'react';
 import { setMe, useSession } from '@/store/session';
 import type { ApiError } from './ApiError';
 import {
+  type ApiRequest,
   type ApiResponse,
   callEndpoint,
   type CallOptions,
@@ -18,7 +20,16 @@ import {
 } from './call';
 import { fetchAfresh } from './freshness';
 import { OnScreen } from './OnScreen';
-import { type ApiPages, pagesKey, queryKey } from './queryClient';
+
+export type ApiPages<Name extends EndpointName> = InfiniteData<ApiResponse<Name>, string | undefined>;
+
+/** The cache key of `useApiQuery`. With part of a request, or none, it filters for all that match. */
+export const queryKey = <Name extends EndpointName>(name: Name, request?: Partial<ApiRequest<Name>>) =>
+  [name, 'one', request ?? {}] as const;
+
+/** The same for `useApiPages`. */
+export const pagesKey = <Name extends EndpointName>(name: Name, request?: Partial<ApiRequest<Name>>) =>
+  [name, 'pages', request ?? {}] as const;
 
 interface SharedOptions extends Pick<CallOptions, 'quiet' | 'near'> {
   enabled?: boolean;

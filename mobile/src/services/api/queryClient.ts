@@ -1,7 +1,5 @@
-import type { EndpointName } from '@marketplace/contract';
-import { type InfiniteData, QueryClient } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 import type { ApiError } from './ApiError';
-import type { ApiRequest, ApiResponse } from './call';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -23,13 +21,3 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
-
-export type ApiPages<Name extends EndpointName> = InfiniteData<ApiResponse<Name>, string | undefined>;
-
-/** The cache key of `useApiQuery`. With part of a request, or none, it filters for all that match. */
-export const queryKey = <Name extends EndpointName>(name: Name, request?: Partial<ApiRequest<Name>>) =>
-  [name, 'one', request ?? {}] as const;
-
-/** The same for `useApiPages`. */
-export const pagesKey = <Name extends EndpointName>(name: Name, request?: Partial<ApiRequest<Name>>) =>
-  [name, 'pages', request ?? {}] as const;
