@@ -1,3 +1,4 @@
+import type { Language } from '@marketplace/contract';
 import type { ExpoConfig } from 'expo/config';
 
 const applicationId = process.env.APP_ID ?? 'org.communitymarketplace.app';
@@ -12,6 +13,27 @@ const CANVAS = '#F0F2F8';
 /** The server's own pages, such as its terms, stay in the browser. */
 const PATHS_OPENED_BY_THE_APP = ['/oauthredirect', '/listing/', '/people/', '/programme/'];
 
+/** What iOS shows when it asks for a permission. */
+const PURPOSES = {
+  en: {
+    NSCameraUsageDescription: 'Take photos for your profile, your listings and your chats.',
+    NSPhotoLibraryUsageDescription: 'Choose photos for your profile, your listings and your chats.',
+    NSLocationWhenInUseUsageDescription:
+      'Find people and listings near you. Your position is rounded, and members see only your city and a distance.',
+    // expo-location links Core Motion, and the App Store refuses an upload that links it without this text.
+    NSMotionUsageDescription:
+      'The part of the app that finds your position can also detect motion. The app never uses or stores it.',
+  },
+  es: {
+    NSCameraUsageDescription: 'Haz fotos para tu perfil, tus publicaciones y tus chats.',
+    NSPhotoLibraryUsageDescription: 'Elige fotos para tu perfil, tus publicaciones y tus chats.',
+    NSLocationWhenInUseUsageDescription:
+      'Encuentra personas y publicaciones cerca de ti. Tu posición se redondea, y los miembros solo ven tu ciudad y una distancia.',
+    NSMotionUsageDescription:
+      'La parte de la app que obtiene tu posición también puede detectar el movimiento. La app nunca lo usa ni lo guarda.',
+  },
+} satisfies Record<Language, object>;
+
 const config: ExpoConfig = {
   name: 'Community Marketplace',
   slug: 'community-marketplace',
@@ -21,16 +43,28 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(Object.entries(PURPOSES).map(([language, ios]) => [language, { ios }])),
   ios: {
     bundleIdentifier: applicationId,
     associatedDomains: secureHost ? [`applinks:${secureHost}`] : [],
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      ...PURPOSES.en,
+      // The template lets plain http through on the local network, which only development needs.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: !secureHost },
+    },
   },
   android: {
     package: applicationId,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: CANVAS },
-    // Positions are rounded to about 1 km, so the precise one is never needed.
-    blockedPermissions: ['android.permission.ACCESS_FINE_LOCATION'],
+    blockedPermissions: [
+      // Positions are rounded, so the precise one is never needed.
+      'android.permission.ACCESS_FINE_LOCATION',
+      // The system's picker hands over the chosen photos without it.
+      'android.permission.READ_EXTERNAL_STORAGE',
+      // The template asks to draw over other apps.
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     intentFilters: secureHost
       ? [
           {
@@ -49,29 +83,18 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // iOS 27 stops an app at launch that was built with its SDK and has no scene life cycle.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: false } },
+    ],
     'expo-font',
     'expo-web-browser',
-    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-localization', { supportedLocales: Object.keys(PURPOSES) }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: CANVAS }],
-    [
-      'expo-image-picker',
-      {
-        photosPermission: 'Choose photos for your profile, your listings and your chats.',
-        cameraPermission: 'Take photos for your profile, your listings and your chats.',
-        microphonePermission: false,
-      },
-    ],
-    [
-      'expo-location',
-      {
-        locationWhenInUsePermission:
-          'Find people and listings near you. Your position is rounded to about 1 km, and members see only your city and a distance.',
-        locationAlwaysAndWhenInUsePermission: false,
-        locationAlwaysPermission: false,
-        motionUsagePermission: false,
-      },
-    ],
+    ['expo-image-picker', { microphonePermission: false }],
+    ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
     // The plugin uploads source maps during a build, which fails without Sentry's token.
     ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
