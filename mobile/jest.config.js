@@ -1,13 +1,19 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatformPreset');
 
-const project = ({ watchPlugins: _, ...preset }) => ({
+const phone = ({ watchPlugins: _, ...preset }) => ({
   ...preset,
-  roots: ['<rootDir>/src'],
+  roots: ['<rootDir>/src', '<rootDir>/test/app'],
   setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup', '<rootDir>/test/phone.js'],
   moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
+    pattern.replace('(?!(', '(?!(@shopify/flash-list|country-to-currency|thumbhash|'),
   ),
 });
 
-module.exports = { projects: [project(getIOSPreset()), project(getAndroidPreset())], testTimeout: 60_000 };
+/** What a release is made of: the native projects, the bundles and the web's twins. */
+const release = { displayName: 'release', roots: ['<rootDir>/test/release'], transform: {} };
+
+module.exports = {
+  projects: [phone(getIOSPreset()), phone(getAndroidPreset()), release],
+  testTimeout: 60_000,
+};

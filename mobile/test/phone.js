@@ -1,8 +1,4 @@
-// Node has these and Hermes does not, so code that leans on them would pass here and crash on a phone.
-for (const part of ['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames']) {
-  delete Intl[part];
-}
-delete Intl.NumberFormat.prototype.formatToParts;
+require('./hermes').removeWhatHermesLacks();
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
