@@ -4,19 +4,17 @@ import { i18n } from '../translations';
 import { promptSettings, showMenu, showToast, type MenuAction } from '../ui';
 import { downscale, type LocalPhoto } from './localPhoto';
 
-const SOURCES = {
-  library: {
-    permission: 'photos',
-    ask: () => ImagePicker.requestMediaLibraryPermissionsAsync(),
-    open: (limit: number) =>
-      ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: limit > 1, selectionLimit: limit }),
-  },
-  camera: {
-    permission: 'camera',
-    ask: () => ImagePicker.requestCameraPermissionsAsync(),
-    open: () => ImagePicker.launchCameraAsync(),
-  },
-} as const;
+type Source = 'library' | 'camera';
+
+/** The system's picker hands over the chosen photos alone, so the library's permission is never asked for. */
+const open = (source: Source, limit: number) =>
+  source === 'camera'
+    ? ImagePicker.launchCameraAsync()
+    : ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: limit > 1, selectionLimit: limit });
+
+/** Before Android 10, a photo also needs the permission to store it, which the picker asks for by itself. */
+const isRefusal = (error: unknown) =>
+  error instanceof Error && 'code' in error && String(error.code).includes('PERMISSION');
 
 async function prepare(assets: ImagePicker.ImagePickerAsset[]): Promise<LocalPhoto[]> {
   const photos = [];
@@ -26,18 +24,18 @@ async function prepare(assets: ImagePicker.ImagePickerAsset[]): Promise<LocalPho
 }
 
 /** Up to `limit` downscaled pictures. None if the member cancels, or has been told why it cannot be done. */
-async function pickPhotos(source: keyof typeof SOURCES, limit = 1): Promise<LocalPhoto[]> {
-  const { permission, ask, open } = SOURCES[source];
+async function pickPhotos(source: Source, limit = 1): Promise<LocalPhoto[]> {
   try {
-    if (!(await ask()).granted) {
-      await promptSettings(permission);
+    if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+      await promptSettings('camera');
       return [];
     }
-    const { assets } = await open(limit);
+    const { assets } = await open(source, limit);
     // Browsers ignore the limit.
     return await prepare(assets?.slice(0, limit) ?? []);
-  } catch {
-    showToast(i18n.t('photo.pickFailed'), { tone: 'danger' });
+  } catch (error) {
+    if (isRefusal(error)) await promptSettings('photos');
+    else showToast(i18n.t('photo.pickFailed'), { tone: 'danger' });
     return [];
   }
 }
@@ -63,7 +61,7 @@ export function choosePhotos({
   onPicked,
   moreActions = [],
 }: PhotoChoice): void {
-  const pickFrom = (source: keyof typeof SOURCES) => () => {
+  const pickFrom = (source: Source) => () => {
     void pickPhotos(source, limit).then(([first, ...others]) => first && onPicked([first, ...others]));
   };
   // A browser's own file chooser offers the camera where there is one.
