@@ -16,7 +16,7 @@ it('reports a crash that comes before Sentry has loaded, with nothing about the 
   expect(Sentry.captureException).toHaveBeenCalledWith(crash);
 
   const [{ beforeSend, ...options }] = Sentry.init.mock.calls[0];
-  expect(options).toMatchObject({ sendDefaultPii: false, maxBreadcrumbs: 0 });
+  expect(options).toMatchObject({ sendDefaultPii: false, maxBreadcrumbs: 0, enableNative: false });
   const event = {
     message: 'At launch',
     user: { id: '1' },

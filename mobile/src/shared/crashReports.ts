@@ -1,7 +1,10 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
 const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
 
 /**
- * Reports carry a stack and a device model, and nothing about the member. Breadcrumbs are off because they
+ * Reports carry a stack, the app's version and the system's, and nothing about the member. Breadcrumbs are off because they
  * hold addresses and console output, and on the web the page's address can hold an ID token.
  */
 async function startSentry() {
@@ -9,6 +12,11 @@ async function startSentry() {
   const Sentry = await import('@sentry/react-native');
   Sentry.init({
     dsn,
+    // The native SDKs put an install ID on their own reports, which never pass through `beforeSend`.
+    enableNative: false,
+    enableNativeNagger: false,
+    release: Constants.expoConfig?.version,
+    initialScope: { tags: { platform: Platform.OS, system: Platform.Version } },
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
