@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 /**
  * Puts an in-memory socket in the place of `WebSocket`. It echoes each send as the server would: a `message`
  * frame, stored once per `clientId`. `server.answer` can reply with another frame, or with `null` to lose it.
@@ -43,6 +45,8 @@ export function installEchoSocket(senderId) {
     }
 
     close(code = 1000) {
+      // As in React Native, whose Android socket cannot be closed before it has opened.
+      if (Platform.OS === 'android' && this.readyState === 0 && code === 1000) return;
       this.readyState = 3;
       this.onclose?.({ code });
     }

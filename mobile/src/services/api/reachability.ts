@@ -1,4 +1,5 @@
 import { endpoints } from '@marketplace/contract';
+import { AppState } from 'react-native';
 import { useConnection } from '@/store/connection';
 import { http } from './http';
 
@@ -10,16 +11,21 @@ function setOnline(online: boolean) {
   if (useConnection.getState().online !== online) useConnection.setState({ online });
 }
 
-/** Asks the server whether it is there, so that one slow or lost request does not pass for an outage. */
-export function checkConnection(): Promise<void> {
-  probe ??= http
+const inBackground = () => AppState.currentState === 'background';
+
+async function askServer(): Promise<void> {
+  let wasAway = inBackground();
+  const watch = AppState.addEventListener('change', () => (wasAway ||= inBackground()));
+  const answered = await http
     .get(endpoints.health.path, { timeout: PROBE_TIMEOUT_MS })
     // A Wi-Fi login page answers 200 to anything.
     .then(({ status }) => status === 204)
-    .catch(() => false)
-    .then((online) => {
-      probe = null;
-      setOnline(online);
-    });
-  return probe;
+    .catch(() => false);
+  watch.remove();
+  // Android cuts the network of an app in the background, so silence there says nothing about the server.
+  if (answered || !wasAway) setOnline(answered);
+  else if (!inBackground()) await askServer();
 }
+
+/** Asks the server whether it is there, so that one slow or lost request does not pass for an outage. */
+export const checkConnection = (): Promise<void> => (probe ??= askServer().finally(() => (probe = null)));

@@ -7,7 +7,7 @@ import { keepSocketOpen } from './client';
 import { onSocketFrame } from './frames';
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
-let server, stop;
+let server, stop, onAppStateChange;
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -16,6 +16,7 @@ beforeEach(async () => {
   await startSession('secret', member(1));
   server = installEchoSocket(member(1).id);
   stop = keepSocketOpen('secret', 'es');
+  [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
   await pass(10);
 });
 
@@ -54,8 +55,7 @@ test('attempts grow further apart, but the network or the app coming back brings
   useConnection.setState({ online: false });
   useConnection.setState({ online: true });
   expect(server.sockets).toHaveLength(attempts + 2);
-  const [, onChange] = AppState.addEventListener.mock.lastCall;
-  onChange('active');
+  onAppStateChange('active');
   expect(server.sockets).toHaveLength(attempts + 3);
 });
 
@@ -79,4 +79,11 @@ test('once stopped it opens nothing more', async () => {
   useConnection.setState({ online: true });
   await pass(120_000);
   expect(server.sockets.map(({ readyState }) => readyState)).toEqual([3]);
+});
+
+test('a socket that is given up while it connects does not stay open', async () => {
+  stop();
+  keepSocketOpen('secret', 'en')();
+  await pass(10);
+  expect(server.sockets.map(({ readyState }) => readyState)).toEqual([3, 3]);
 });

@@ -43,9 +43,11 @@ export function keepSocketOpen(token: string, language: Language): () => void {
   function hangUp() {
     clearTimeout(timer);
     if (!socket) return;
-    socket.onopen = socket.onmessage = socket.onclose = null;
-    socket.close();
-    socket = null;
+    const abandoned = socket;
+    socket = abandoned.onmessage = abandoned.onclose = null;
+    // Android ignores the closing of a socket that is still connecting, and opens it afterwards.
+    abandoned.onopen = () => abandoned.close();
+    abandoned.close();
   }
 
   function retryLater() {
