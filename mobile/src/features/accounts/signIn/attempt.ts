@@ -15,6 +15,7 @@ import { call } from '@/services/api';
 import { randomId } from '@/shared/randomId';
 import { serverUrl } from '@/shared/serverUrl';
 import { usePreferences } from '@/store/preferences';
+import { awaitAnswerTo, stopAwaiting } from './interrupted';
 import { ANDROID_STATE, isReturnAddress } from './returnAddress';
 
 const GOOGLE_ISSUER = 'https://accounts.google.com';
@@ -52,11 +53,16 @@ async function promptOnAndroid(request: AuthRequest, endpoints: DiscoveryDocumen
   const link = new Promise<string | null>((resolve) => (arrive = resolve));
   const listening = addEventListener('url', ({ url }) => isReturnAddress(url) && arrive(url));
   try {
-    const result = await request.promptAsync(endpoints);
-    if (result.type !== 'dismiss') return result;
-    setTimeout(() => arrive(null), LATE_LINK_MS);
-    const url = await link;
-    return url ? request.parseReturnUrl(url) : result;
+    await awaitAnswerTo(request.state);
+    let result = await request.promptAsync(endpoints);
+    if (result.type === 'dismiss') {
+      setTimeout(() => arrive(null), LATE_LINK_MS);
+      const url = await link;
+      if (!url) return result;
+      result = request.parseReturnUrl(url);
+    }
+    await stopAwaiting();
+    return result;
   } finally {
     listening.remove();
   }
@@ -71,6 +77,13 @@ async function idTokenFrom(result: AuthSessionResult, request: AuthRequest, endp
     codeVerifier && { clientId, redirectUri, code, extraParams: { code_verifier: codeVerifier } };
   const idToken = exchange ? (await exchangeCodeAsync(exchange, endpoints)).idToken : returned;
   if (!idToken) throw new GoogleRefusal('no_id_token');
+  return idToken;
+}
+
+/** The ID token in an answer that came after its attempt had ended. */
+export function idTokenIn(answer: URLSearchParams): string {
+  const idToken = answer.get('id_token');
+  if (!idToken) throw new GoogleRefusal(answer.get('error') ?? 'no_id_token');
   return idToken;
 }
 

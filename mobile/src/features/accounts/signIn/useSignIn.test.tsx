@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { exchangeCodeAsync } from 'expo-auth-session';
-import { addEventListener } from 'expo-linking';
+import { addEventListener, useLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { queryClient } from '@/services/api';
@@ -12,7 +12,10 @@ import { androidReturnLink, isReturnAddress } from './returnAddress';
 import { useSignIn } from './useSignIn';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-linking', () => ({ addEventListener: jest.fn(() => ({ remove: jest.fn() })) }));
+jest.mock('expo-linking', () => ({
+  addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+  useLinkingURL: jest.fn(),
+}));
 jest.mock('expo-auth-session', () => ({
   ...jest.requireActual('expo-auth-session'),
   exchangeCodeAsync: jest.fn(),
@@ -42,7 +45,7 @@ async function openScreen({ google = CLIENTS, mode = 'production', signIn = () =
   const wrapper = ({ children }) => (
     <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
   );
-  const { result } = renderHook(useSignIn, { wrapper });
+  const { result, unmount } = renderHook(useSignIn, { wrapper });
   const settle = () => waitFor(() => expect(result.current.busyWith).toBeNull(), { timeout: 30_000 });
   const press = async (action = () => result.current.signIn('google')) => {
     act(action);
@@ -50,7 +53,7 @@ async function openScreen({ google = CLIENTS, mode = 'production', signIn = () =
   };
   const sentTokens = () =>
     requests.filter(({ line }) => line === 'POST /auth/google').map(({ body }) => body.idToken);
-  return { result, press, sentTokens };
+  return { result, unmount, press, sentTokens };
 }
 
 const asked = (call = 0) =>
@@ -67,6 +70,7 @@ notifyManager.setNotifyFunction((notify) => void act(notify));
 
 beforeEach(() => {
   jest.clearAllMocks();
+  useLinkingURL.mockReturnValue(null);
   exchangeCodeAsync.mockResolvedValue({ idToken: 'id-token' });
 });
 afterEach(async () => {
@@ -128,6 +132,48 @@ if (Platform.OS === 'ios') {
       expect(screen.sentTokens()).toEqual(['late-token']);
     },
   );
+
+  // The library allows one prompt at a time, and here it outlives the app.
+  let releaseLibrary;
+  afterEach(() => releaseLibrary?.(new Error('Killed')));
+
+  /** Opens Google's page, loses the app, and starts it again with the address that `answer` makes of the state. */
+  async function killedAtGoogle(answer) {
+    openAuthSessionAsync.mockReturnValue(new Promise((_, reject) => (releaseLibrary = reject)));
+    const killed = await openScreen();
+    act(() => killed.result.current.signIn('google'));
+    await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
+    killed.unmount();
+    useLinkingURL.mockReturnValue(answer(asked().state));
+    return relaunch();
+  }
+
+  async function relaunch() {
+    const screen = await openScreen();
+    await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+    return screen;
+  }
+
+  test.each(['https://market.example/oauthredirect#', 'communitymarketplace://oauthredirect?'])(
+    'an answer that %s brings to a killed app signs in, once',
+    async (address) => {
+      const screen = await killedAtGoogle((state) => `${address}state=${state}&id_token=kept-token`);
+      await waitFor(() => expect(useSession.getState().token).toBe('session'));
+      expect(screen.sentTokens()).toEqual(['kept-token']);
+      screen.unmount();
+      expect((await relaunch()).sentTokens()).toEqual([]);
+    },
+  );
+
+  test('a killed app shows a refusal with its cause', async () => {
+    const { result } = await killedAtGoogle((state) => `/oauthredirect#state=${state}&error=access_denied`);
+    await waitFor(() => expect(result.current.failure.cause).toMatch(/didn't allow/));
+  });
+
+  test('an answer that this device did not ask for signs nobody in', async () => {
+    const screen = await killedAtGoogle(() => '/oauthredirect#state=android.other&id_token=theirs');
+    expect(screen.sentTokens()).toEqual([]);
+  });
 }
 
 test('closing the window is not an error', async () => {

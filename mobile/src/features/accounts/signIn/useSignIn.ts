@@ -1,11 +1,14 @@
 import type { ServerInfo } from '@marketplace/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useLinkingURL } from 'expo-linking';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ApiError, call, useServerInfo } from '@/services/api';
 import { i18n } from '@/shared/translations';
 import { startSession } from '@/store/session';
 import { deviceName } from './deviceName';
-import { type Attempt, clientIdFor, GoogleRefusal, prepareAttempt } from './attempt';
+import { type Attempt, clientIdFor, GoogleRefusal, idTokenIn, prepareAttempt } from './attempt';
+import { takeAwaitedAnswer } from './interrupted';
+import { isReturnAddress } from './returnAddress';
 
 /** Local mode takes any token as its one fixed member. */
 const STAND_IN_TOKEN = 'stand-in';
@@ -58,7 +61,8 @@ export function useSignIn() {
   const [busyWith, setBusyWith] = useState<string | null>(null);
   const [failed, setFailed] = useState<{ way: string; cause: string } | null>(null);
 
-  async function googleToken() {
+  async function googleToken(answer?: URLSearchParams) {
+    if (answer) return idTokenIn(answer);
     const info = knownInfo ?? (await call('getServerInfo'));
     const clientId = clientIdFor(info);
     if (clientId) return (takeAttempt() ?? (await prepareAttempt(info, clientId))).askGoogle();
@@ -66,12 +70,12 @@ export function useSignIn() {
     throw new NotSetUp();
   }
 
-  async function run(way: string) {
+  async function run(way: string, answer?: URLSearchParams) {
     if (busyWith) return;
     setBusyWith(way);
     setFailed(null);
     try {
-      const idToken = way === 'google' ? await googleToken() : `local:${way}`;
+      const idToken = way === 'google' ? await googleToken(answer) : `local:${way}`;
       if (!idToken) return;
       const { token, user } = await call('signIn', { body: { idToken, deviceName: deviceName() } });
       await startSession(token, user);
@@ -81,6 +85,16 @@ export function useSignIn() {
       setBusyWith(null);
     }
   }
+
+  const link = useLinkingURL();
+  const resume = useEffectEvent(async (address: string) => {
+    // An attempt that is still open hears its own answer.
+    const answer = !busyWith && (await takeAwaitedAnswer(address));
+    if (answer) await run('google', answer);
+  });
+  useEffect(() => {
+    if (link && isReturnAddress(link)) void resume(link);
+  }, [link]);
 
   const signIn = (way: string) => void run(way);
   const failure: Failure | null = failed && { cause: failed.cause, retry: () => signIn(failed.way) };
