@@ -4,3 +4,4 @@ export * from './link';
 export * from './reports';
 export * from './schedule';
 export * from './serving';
+export * from './timeZones';

@@ -1,4 +1,10 @@
-import { MINUTES_PER_DAY, STARTER_INTERESTS, type AdFigure, type AdFigures } from '@marketplace/contract';
+import {
+  currentZoneName,
+  MINUTES_PER_DAY,
+  STARTER_INTERESTS,
+  type AdFigure,
+  type AdFigures,
+} from '@marketplace/contract';
 import { formatDate, formatNumber, formatTime } from '@/shared/format';
 import { currentLanguage, currentLocale } from '@/shared/translations';
 
@@ -25,7 +31,7 @@ export const hoursText = ({ fromMinute, toMinute }: { fromMinute: number; toMinu
     ? undefined
     : `${minuteText(fromMinute)} – ${minuteText(toMinute)}`;
 
-export const zoneText = (timeZone: string) => timeZone.replaceAll('_', ' ');
+export const zoneText = (timeZone: string) => currentZoneName(timeZone).replaceAll('_', ' ');
 
 export const interestChoices = () =>
   STARTER_INTERESTS.map((interest) => ({ value: interest.key, label: interest[currentLanguage()] })).sort(

@@ -1,4 +1,4 @@
-import { fold, isTimeZone } from '@marketplace/contract';
+import { currentZoneName, fold, isTimeZone } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/services/api';
@@ -11,6 +11,8 @@ import { PickList } from './PickList';
 
 const SHOWN_ZONES = 20;
 
+const searchable = (text: string) => fold(text.replaceAll('_', ' '));
+
 export function TimeZoneField({ form }: { form: AdForm }) {
   const { t } = useTranslation('adAdmin');
   const { value, onChange, error } = usePicked(form, 'timeZone');
@@ -19,8 +21,8 @@ export function TimeZoneField({ form }: { form: AdForm }) {
   const zones = useApiQuery('listTimeZones', {}, { enabled: search !== undefined, staleTime: Infinity });
 
   const matching = (names: string[]) =>
-    [...new Set([value, ...names])]
-      .filter((name) => fold(zoneText(name)).includes(fold(zoneText(search ?? ''))))
+    [value, ...names.filter((name) => currentZoneName(name) !== currentZoneName(value))]
+      .filter((name) => searchable(`${name} ${currentZoneName(name)}`).includes(searchable(search ?? '')))
       .slice(0, SHOWN_ZONES)
       // An older phone may not know the server's newest zones.
       .filter(isTimeZone)

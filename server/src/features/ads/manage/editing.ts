@@ -1,6 +1,7 @@
 import {
   AD_NEXT_STATES,
   adConflicts,
+  currentZoneName,
   fold,
   readAdLink,
   type AdState,
@@ -122,7 +123,8 @@ export function updateAd(outer: Context, id: string, { version, ...changes }: Ad
     const words = wordColumns(after.advertiser, versions);
     const link = linkColumns(ctx, after.link, editor);
     if (before.totalViews > 0) {
-      if (after.timeZone !== before.timeZone) throw invalidField('timeZone', fieldFaults.timeZoneFixed);
+      if (currentZoneName(after.timeZone) !== currentZoneName(before.timeZone))
+        throw invalidField('timeZone', fieldFaults.timeZoneFixed);
       if (words.advertiserKey !== before.advertiserKey) await moveViewsTo(ctx, before, words.advertiserKey);
     }
     await saveVersions(ctx, { ...after, ...link }, versions, editor.adminId);

@@ -2,6 +2,7 @@ import {
   AD_REACH_DAYS,
   adClickRate,
   adDay,
+  currentZoneName,
   fold,
   MAX_AD_REPORT_DAYS,
   type AdFigures,
@@ -101,7 +102,7 @@ async function buildReport(
   return {
     ...range,
     advertiser: first.advertiser,
-    timeZones: [...new Set(ads.map((ad) => ad.timeZone))],
+    timeZones: [...new Set(ads.map((ad) => currentZoneName(ad.timeZone)))],
     totals: figures('all', reach),
     days: days.map((day) => ({ day, ...figures(day), reach: dailyReach.get(day) ?? 0 })),
     ads: ads.map((ad) => ({
