@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { REWARDED_SALES_PER_PAIR_PER_DAY } from '@marketplace/contract';
 import { expect, test, vi } from 'vitest';
 import { cli } from '../server/test/operations/support';
 import { picture } from '../server/test/support/client';
@@ -103,9 +104,10 @@ const BREACHES = {
       from ledger_entries where escrow_id = e.id) l
     where l.funded <> l.paid + l.refunded + case when e.state in ('funded', 'delivered', 'disputed') then e.amount else 0 end
        or l.funded not in (0, e.amount) or (e.state = 'released') <> (l.paid = e.amount)`,
-  'a sale that did not earn exactly 60 points': `
-    select e.id from escrows e left join point_events p on p.subject_id = e.id::text
-    group by e.id having coalesce(sum(p.points), 0) <> case when e.state = 'released' then 60 else 0 end`,
+  "a day's sales of one pair that did not earn 60 points each, up to the limit": `
+    select from escrows e, lateral (select coalesce(sum(points), 0) as points from point_events where subject_id = e.id::text) p
+    group by least(buyer_id, seller_id), greatest(buyer_id, seller_id), (changed_at at time zone 'UTC')::date
+    having sum(p.points) <> 60 * least(count(*) filter (where state = 'released'), ${REWARDED_SALES_PER_PAIR_PER_DAY})`,
   'a total that is not the sum of its events': `
     select id from users where points <> (select coalesce(sum(points), 0) from point_events where member_id = users.id)`,
   'an ad past its total cap, or counted other than once for each token': `

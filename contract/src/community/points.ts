@@ -20,6 +20,8 @@ export type Deed = keyof PointValues;
 export const DEEDS = Object.keys(DEFAULT_POINT_VALUES) as Deed[];
 
 export const REWARDED_LISTINGS_PER_DAY = 5;
+/** Between the same two members, whoever sells, so that trading back and forth cannot farm the leaderboard. */
+export const REWARDED_SALES_PER_PAIR_PER_DAY = 5;
 export const MAX_POINT_VALUE = 10_000;
 export const MAX_POINT_ADJUSTMENT = 100_000;
 

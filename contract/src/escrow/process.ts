@@ -40,6 +40,8 @@ export const ESCROW_PROCESS: readonly EscrowStep[] = [
   { state: 'funded', action: 'dispute', actor: 'buyer', next: 'disputed' },
   { state: 'delivered', action: 'release', actor: 'buyer', next: 'released' },
   { state: 'delivered', action: 'dispute', actor: 'buyer', next: 'disputed' },
+  // Takes the place of the next row while the buyer is suspended, since they cannot dispute.
+  { state: 'delivered', action: 'dispute', actor: 'system', next: 'disputed' },
   { state: 'delivered', action: 'release', actor: 'clock', next: 'released', afterHours: 7 * 24 },
   { state: 'disputed', action: 'release', actor: 'admin', next: 'released' },
   { state: 'disputed', action: 'refund', actor: 'admin', next: 'refunded' },

@@ -107,3 +107,19 @@ describe('thousands of members with few different totals', () => {
     }
   });
 });
+
+describe('a member hidden from Discover', () => {
+  const server = useServer();
+
+  it('is on no board that others see, and keeps their own place', async () => {
+    const [ana, ben] = [await server.member('Ana', { discoverable: false }), await server.member('Ben')];
+    await adjustPoints(server.ctx, ana.id, 30);
+    await adjustPoints(server.ctx, ben.id, 10);
+    for (const period of ['week', 'all']) {
+      expect(rows(await board(ben, period))).toEqual([[2, 'Ben', 10]]);
+      expect(rows(await board(ana, period))[0]).toEqual([1, 'Ana', 30]);
+    }
+    await ana.call('updateMe', { body: { discoverable: true } });
+    expect(rows(await board(ben, 'all'))).toHaveLength(2);
+  });
+});

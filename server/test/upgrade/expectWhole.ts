@@ -6,7 +6,10 @@ import { fingerprint } from './story';
  * What today's server says differently on purpose: `[path, fields left out of the comparison]`.
  * New fields need no row. Add one only for a change that users gain from, with its reason.
  */
-const CHANGED_ON_PURPOSE = [];
+const CHANGED_ON_PURPOSE = [
+  // A member hidden from Discover has left it. upgrade.test.ts checks the rest.
+  [/leaderboard/, 'items'],
+];
 
 function withoutChanges(path, body) {
   const changed = CHANGED_ON_PURPOSE.flatMap(([where, ...fields]) => (where.test(path) ? fields : []));

@@ -29,6 +29,12 @@ test.skipIf(onPostgres)("PGlite is still the PostgreSQL that wrote format 1's fo
   expect(readFileSync(join(storage.DATA_DIR, 'database/PG_VERSION'), 'utf8').trim()).toBe('19');
 });
 
+test('the leaderboard is as it was, less the member who hides from Discover', async () => {
+  const { path, body } = recorded.answers.find(({ path }) => path.includes('leaderboard'));
+  const shown = body.items.filter(({ member }) => member.id !== members.hidden.id);
+  expect((await ben.request(path)).body.items).toMatchObject(shown);
+});
+
 test('a member signs in to the account that they had', async () => {
   expect((await server.signIn('ana')).id).toBe(members.ana.id);
 });
@@ -69,9 +75,10 @@ test('an escrow that was funded before the upgrade finishes after it', async () 
 
 test('deadlines that were running still act, and no sweep takes a photo that is in use', async () => {
   await server.advance(8 * DAY);
-  expect(await Promise.all(['requested', 'delivered', 'disputed'].map(stateOf))).toEqual([
+  expect(await Promise.all(['requested', 'delivered', 'disputed', 'ofSuspendedBuyer'].map(stateOf))).toEqual([
     'expired',
     'released',
+    'disputed',
     'disputed',
   ]);
   for (const { as, path, status } of recorded.answers.filter(({ path }) => /(full|thumb)$/.test(path)))

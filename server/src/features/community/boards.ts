@@ -7,3 +7,6 @@ export const FIRST_MONDAY_MS = Date.UTC(1969, 11, 29);
 
 /** The weekly board that a moment belongs to. */
 export const weekOf = (at: Date) => Math.floor((at.getTime() - FIRST_MONDAY_MS) / WEEK_MS);
+
+/** Daily limits start afresh at midnight UTC. */
+export const startOfPointsDay = (moment: Date) => new Date(Math.floor(moment.getTime() / DAY) * DAY);

@@ -13,6 +13,7 @@ import { forgetPastWeeks, showInStandings } from './standings';
 import { foldTallyChanges } from './tallies';
 
 export { adjustPoints, awardPoints };
+export { startOfPointsDay } from './boards';
 export { rebuildStandings } from './standings';
 
 export const community: Feature = () => ({

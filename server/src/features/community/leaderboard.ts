@@ -14,7 +14,7 @@ const leadersQuery = preparedQuery('leaders', (db) =>
     .select({
       ...summaryColumns(users),
       points: standings.points,
-      shown: sql<boolean>`${notBlocked(viewerId, users.id)}`,
+      shown: sql<boolean>`${users.id} = ${viewerId} or (${users.discoverable} and ${notBlocked(viewerId, users.id)})`,
     })
     .from(standings)
     .innerJoin(users, eq(users.id, standings.memberId))
@@ -33,7 +33,7 @@ const ownQuery = preparedQuery('own_rank', (db) =>
     .where(and(onBoard, eq(standings.memberId, viewerId))),
 );
 
-/** Ranks are the same for everyone, so a blocked member leaves a gap. */
+/** Ranks are the same for everyone, so a member who is blocked or hidden from Discover leaves a gap. */
 export async function readLeaderboard(
   ctx: Context,
   memberId: string,

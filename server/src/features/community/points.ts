@@ -11,8 +11,9 @@ import {
 } from '@marketplace/contract';
 import { and, desc, eq, gte, lt, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { DAY, invalidField, readCursor, toPage, type Context } from '../../platform';
+import { invalidField, readCursor, toPage, type Context } from '../../platform';
 import { lockMember, lockUnpurged, savePointTotal } from '../accounts';
+import { startOfPointsDay } from './boards';
 import { addToStandings } from './standings';
 import { pointEvents, pointValues } from './tables';
 
@@ -67,11 +68,10 @@ async function record(
 }
 
 async function reachedDailyLimit(ctx: Context, memberId: string): Promise<boolean> {
-  const midnightUtc = new Date(Math.floor(ctx.clock.now().getTime() / DAY) * DAY);
   const today = and(
     eq(pointEvents.memberId, memberId),
     eq(pointEvents.reason, 'listing_created'),
-    gte(pointEvents.at, midnightUtc),
+    gte(pointEvents.at, startOfPointsDay(ctx.clock.now())),
   );
   return (await ctx.db.$count(pointEvents, today)) >= REWARDED_LISTINGS_PER_DAY;
 }

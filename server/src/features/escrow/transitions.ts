@@ -10,9 +10,9 @@ import {
 import { eq, lte } from 'drizzle-orm';
 import { orNotFound, HOUR, singleRow, Refusal, sendFrames, type Context } from '../../platform';
 import { lockMembers } from '../accounts';
-import { awardPoints } from '../community';
 import { recordSettlement } from './ledger';
 import { wrongState } from './refusals';
+import { rewardSale } from './rewards';
 import { escrows, type EscrowRow } from './tables';
 
 export type Details = Partial<
@@ -54,10 +54,7 @@ export async function takeStep(
       .returning(),
   );
   await recordSettlement(ctx, escrow);
-  if (escrow.state === 'released') {
-    await awardPoints(ctx, escrow.sellerId, 'saleSeller', escrow.id);
-    await awardPoints(ctx, escrow.buyerId, 'saleBuyer', escrow.id);
-  }
+  if (escrow.state === 'released') await rewardSale(ctx, escrow);
   await tellParties(ctx, escrow);
   return escrow;
 }
@@ -72,11 +69,15 @@ export async function lockEscrow(
   { id, buyerId, sellerId }: Pick<EscrowRow, 'id' | 'buyerId' | 'sellerId'>,
 ) {
   // Members come before their escrows. A deletion request takes the same lock, so it never overlaps a step.
-  await lockMembers(ctx, [buyerId, sellerId]);
+  const parties = await lockMembers(ctx, [buyerId, sellerId]);
   const escrow = singleRow(await selectEscrow(ctx, id).for('no key update'));
   const timed = timedEscrowStep(escrow.state);
   const due = timed && escrow.deadline && escrow.deadline <= ctx.clock.now();
-  return due ? takeStep(ctx, escrow, timed.action, 'clock') : escrow;
+  if (!due) return escrow;
+  const buyerIsSuspended = parties.some((party) => party.id === buyerId && party.suspendedAt);
+  return timed.action === 'release' && buyerIsSuspended
+    ? takeStep(ctx, escrow, 'dispute', 'system')
+    : takeStep(ctx, escrow, timed.action, 'clock');
 }
 
 export async function enforceDeadlines(outer: Context): Promise<void> {

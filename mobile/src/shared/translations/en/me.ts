@@ -28,7 +28,8 @@ export const me = {
     mi: 'Miles',
     language: 'Language',
     hide: 'Hide me from Discover',
-    hideHint: 'People can still reach you from your listings.',
+    hideHint:
+      'You also leave the leaderboard that others see, and distances are measured to the centre of your town. People can still reach you from your listings and chats.',
     ads: 'Personalised ads',
     adsHint: 'Ads may be chosen by your interests and city. Advertisers never learn who you are.',
   },

@@ -30,7 +30,8 @@ export const me: typeof english = {
     mi: 'Millas',
     language: 'Idioma',
     hide: 'Ocultarme en Descubrir',
-    hideHint: 'Aún pueden contactarte desde tus publicaciones.',
+    hideHint:
+      'También sales de la clasificación que ven los demás, y las distancias se miden al centro de tu ciudad. Aún pueden contactarte desde tus publicaciones y chats.',
     ads: 'Anuncios personalizados',
     adsHint:
       'Los anuncios pueden elegirse por tus intereses y tu ciudad. Los anunciantes nunca saben quién eres.',
