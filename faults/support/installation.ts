@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { afterAll, beforeAll } from 'vitest';
 import { freePort } from '../../scripts/freePort';
+import { NO_LIMITS } from '../../scripts/noLimits';
 import { startCluster } from '../../scripts/postgres';
 import { ServerProcess } from '../../scripts/serverProcess';
 import { createClient } from '../../server/test/support/client';
@@ -18,7 +19,7 @@ export async function query(url, text) {
 }
 
 /** Server processes on loopback that share a throwaway PostgreSQL and one photo folder. */
-export function useInstallation(processCount) {
+export function useInstallation(processCount, settings = NO_LIMITS) {
   const site = {
     as: (token, server = site.servers[0]) => createClient(server, token),
     async signIn(handle = crypto.randomUUID()) {
@@ -40,8 +41,7 @@ export function useInstallation(processCount) {
     site.cluster = await startCluster();
     site.folder = mkdtempSync(join(tmpdir(), 'marketplace-faults-'));
     site.storage = { DATABASE_URL: site.cluster.url(), DATA_DIR: join(site.folder, 'data') };
-    // Every simulated member comes from one address.
-    const env = { ...site.storage, DEMO_DATA: 'off', RATE_LIMIT_PER_MINUTE: 1_000_000 };
+    const env = { ...site.storage, DEMO_DATA: 'off', ...settings };
     const ports = await Promise.all(Array.from({ length: processCount }, freePort));
     site.servers = ports.map((PORT) => new ServerProcess({ ...env, PORT }));
     await Promise.all(site.servers.map((server) => server.start()));

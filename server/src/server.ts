@@ -1,9 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import { features, photoRules } from './features';
 import { lookUpSession } from './features/accounts';
-import { Clock } from './platform/clock';
+import { Clock, SECOND } from './platform/clock';
 import { readConfig, requireSettings, type Config } from './platform/config';
 import { Context, type Services } from './platform/context';
+import { FairShare } from './platform/database/FairShare';
 import type { Engine } from './platform/database/types';
 import type { FeatureParts } from './platform/feature';
 import { createApp } from './platform/http/app';
@@ -33,7 +34,7 @@ async function openEngine(config: Config, log: Logger): Promise<Engine> {
     return (await import('./platform/database/embedded')).openEmbedded(config.DATA_DIR);
   return (await import('./platform/database/postgres')).openPostgres(
     config.DATABASE_URL,
-    config.DATABASE_POOL_SIZE,
+    { size: config.DATABASE_POOL_SIZE, timeoutMs: config.DATABASE_TIMEOUT_SECONDS * SECOND },
     log,
   );
 }
@@ -52,8 +53,9 @@ async function assemble(services: Services): Promise<Server> {
   const app = await createApp(ctx, viewers);
   const frames = Object.fromEntries(parts.flatMap((part) => Object.entries(part.frames ?? {})));
   await registerSocket(app, ctx, new Hub(ctx, viewers), frames);
+  const shares = new FairShare(ctx.config.DATABASE_POOL_SIZE);
   for (const { routes, plugin, sweeps = [], on = {} } of parts) {
-    routes?.(createRoute(app, ctx));
+    routes?.(createRoute(app, ctx, shares));
     if (plugin) await app.register(async (scope) => plugin(scope));
     sweeper.add(sweeps);
     services.listeners.push(on);
@@ -91,7 +93,11 @@ export async function withDatabase<T>(
   environment: NodeJS.ProcessEnv,
   work: (ctx: Context) => Promise<T>,
 ): Promise<T> {
-  const config = readConfig('local', requireSettings(environment, 'DATABASE_URL'));
+  // A command takes as long as it needs.
+  const config = {
+    ...readConfig('local', requireSettings(environment, 'DATABASE_URL')),
+    DATABASE_TIMEOUT_SECONDS: 0,
+  };
   const log = createLog(config);
   const engine = await openEngine(config, log);
   try {

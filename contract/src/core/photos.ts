@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { endpoint, id, idParams } from './endpoint';
 
-export const MAX_PHOTO_BYTES = 25 * 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
+export const MAX_PHOTO_BYTES = 25 * MEGABYTE;
 export const MAX_PHOTO_PIXELS = 64_000_000;
 /** The long side of a stored photo. The app downscales to it before uploading. */
 export const PHOTO_SIDE = 1600;

@@ -29,7 +29,7 @@ export const systemEndpoints = {
   health: endpoint({
     method: 'GET',
     path: '/health',
-    summary: '204 when the database answers',
+    summary: '204 when the database answers and photos can be stored',
     reads: [],
     access: 'public',
   }),

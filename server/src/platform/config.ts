@@ -16,6 +16,7 @@ const whole = (min: number, max: number) =>
     .int()
     .min(min)
     .max(max);
+const limit = whole(1, 100_000_000);
 const file = text.refine(existsSync, 'names a file that does not exist').transform((path) => resolve(path));
 const list = text.transform((value) => value.split(',').map((item) => item.trim()));
 const databaseUrl = text.regex(/^postgres(ql)?:\/\//, 'must start with postgres://');
@@ -29,7 +30,13 @@ const origin = (protocol: RegExp, example: string) =>
 const shared = z.object({
   PORT: whole(0, 65535).default(3000),
   DATABASE_POOL_SIZE: whole(2, 200).default(10),
-  RATE_LIMIT_PER_MINUTE: whole(1, 100_000_000).default(3000),
+  DATABASE_TIMEOUT_SECONDS: whole(1, 3600).default(10),
+  RATE_LIMIT_PER_MINUTE: limit.default(3000),
+  LISTINGS_PER_DAY: limit.default(100),
+  NEW_CHATS_PER_DAY: limit.default(50),
+  MESSAGES_PER_DAY: limit.default(5000),
+  PHOTO_MB_PER_DAY: limit.default(250),
+  PHOTO_MB_PER_MEMBER: limit.default(2000),
   GOOGLE_IOS_CLIENT_ID: text.optional(),
   PAYMENT_WEBHOOK_SECRET: text
     .regex(/^whsec_[A-Za-z0-9+/]{32,}={0,2}$/, 'must be whsec_ and at least 24 random bytes in base64')

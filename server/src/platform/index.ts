@@ -30,6 +30,8 @@ export {
 export { receivePhoto } from './photos/receive';
 export type { PhotoRules } from './photos/serve';
 export { photos } from './photos/tables';
+export { Allowance } from './quotas/Allowance';
+export { spendQuota } from './quotas/spend';
 export { topic } from './realtime/bus';
 export { sendFrames, type Delivery } from './realtime/hub';
 export type { FrameHandler } from './realtime/socket';

@@ -4,6 +4,7 @@ export interface Reason {
   status: number;
   code: string;
   wording: Wording;
+  retryAfterSeconds?: number;
 }
 
 export const reason = (status: number, code: string, wording: Wording): Reason => ({ status, code, wording });

@@ -3,8 +3,10 @@ import { HOUR } from './clock';
 import type { Context } from './context';
 import { singleRow } from './database/queries';
 import type { FeatureParts } from './feature';
+import { healthCheck } from './health';
 import { expiredKeysSweep, forgetKeysOf, settleAttempt } from './http/idempotency';
 import { rememberOnce } from './installation';
+import { forgetQuotasOf } from './quotas/spend';
 import type { Sweep, Sweeper } from './sweeps';
 import { installation } from './tables';
 import { clockMoves } from './viewers';
@@ -39,9 +41,14 @@ export async function system(root: Context, sweeper: Sweeper): Promise<FeaturePa
 
   return {
     sweeps: config.DATABASE_URL ? [expiredKeysSweep] : [expiredKeysSweep, vacuumSweep],
-    on: { memberPurged: forgetKeysOf },
+    on: {
+      async memberPurged(ctx, event) {
+        await forgetKeysOf(ctx, event);
+        await forgetQuotasOf(ctx, event.memberId);
+      },
+    },
     routes(route) {
-      route('health', async ({ ctx }) => void (await ctx.db.execute(sql`select 1`)));
+      route('health', healthCheck(root));
 
       route('getServerInfo', ({ ctx }) => ({
         mode: config.mode,

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { Conversation, Page, PageQuery } from '@marketplace/contract';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
-import { orNotFound, singleRow, pastCursor, Refusal, toPage, type Context } from '../../platform';
+import { orNotFound, singleRow, pastCursor, Refusal, spendQuota, toPage, type Context } from '../../platform';
 import { mayTalk, notBlocked, summaryColumns, toSummary, users } from '../accounts';
 import { partnerIdFor, requireReader, takesPart } from './access';
 import { requireAttachable } from './attachments';
@@ -104,13 +105,18 @@ export async function openConversation(
   if (listingId) await requireAttachable(ctx, listingId, [memberId, partnerId]);
 
   const [lowId, highId] = memberId < partnerId ? [memberId, partnerId] : [partnerId, memberId];
-  const rows = await ctx.db
-    .insert(conversations)
-    .values({ lowId, highId, listingId })
-    .onConflictDoUpdate({
-      target: [conversations.lowId, conversations.highId],
-      set: { listingId: listingId ?? sql`${conversations.listingId}` },
-    })
-    .returning({ id: conversations.id });
-  return readConversation(ctx, singleRow(rows).id, memberId);
+  const id = await ctx.transaction(async (inner) => {
+    const newId = randomUUID();
+    const rows = await inner.db
+      .insert(conversations)
+      .values({ id: newId, lowId, highId, listingId })
+      .onConflictDoUpdate({
+        target: [conversations.lowId, conversations.highId],
+        set: { listingId: listingId ?? sql`${conversations.listingId}` },
+      })
+      .returning({ id: conversations.id });
+    if (singleRow(rows).id === newId) await spendQuota(inner, memberId, 'firstContacts');
+    return singleRow(rows).id;
+  });
+  return readConversation(ctx, id, memberId);
 }

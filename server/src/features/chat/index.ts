@@ -1,4 +1,4 @@
-import type { Feature } from '../../platform';
+import { Allowance, type Feature } from '../../platform';
 import { eraseMessagesOf } from './purge';
 import { routes } from './routes';
 import { handleSend } from './send';
@@ -14,7 +14,7 @@ export const chat: Feature = (root) => {
   const queueFor = (conversationId: string) => (conversationId.charCodeAt(0) % 2 === 0 ? even : odd);
   return {
     routes,
-    frames: { send: handleSend(root, queueFor) },
+    frames: { send: handleSend(root, new Allowance(root, 'messages'), queueFor) },
     on: { memberPurged: (ctx, { memberId }) => eraseMessagesOf(ctx, memberId) },
     close: async () => void (await Promise.all([even.idle(), odd.idle()])),
   };

@@ -1,6 +1,13 @@
 import { sendFrame, type ChatFrame } from '@marketplace/contract';
 import { z } from 'zod';
-import { accessFault, parseInput, Refusal, type Context, type FrameHandler } from '../../platform';
+import {
+  accessFault,
+  parseInput,
+  Refusal,
+  type Allowance,
+  type Context,
+  type FrameHandler,
+} from '../../platform';
 import { chatPartner } from './access';
 import { findSent } from './history';
 import { cannotMessage } from './refusals';
@@ -10,7 +17,7 @@ const compiledFrame = z.compile(sendFrame);
 
 /** A stored message is acknowledged by the frame that both members get. Only the rest is answered here. */
 export const handleSend =
-  (ctx: Context, queueFor: (conversationId: string) => SendQueue): FrameHandler =>
+  (ctx: Context, allowance: Allowance, queueFor: (conversationId: string) => SendQueue): FrameHandler =>
   async (frame, connection) => {
     const { viewer, language } = connection;
     const fault = accessFault('member', viewer);
@@ -20,7 +27,7 @@ export const handleSend =
 
     let refusal: Refusal | undefined;
     try {
-      if (await queueFor(conversationId).add(draft)) return;
+      if (await allowance.spendOn(viewer.id, () => queueFor(conversationId).add(draft))) return;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       refusal = error;

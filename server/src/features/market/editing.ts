@@ -1,6 +1,6 @@
 import { fold, type ListingDetail, type ListingUpdate, type NewListing } from '@marketplace/contract';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
-import { attachPhotos, orNotFound, singleRow, releasePhotos, type Context } from '../../platform';
+import { attachPhotos, orNotFound, singleRow, releasePhotos, spendQuota, type Context } from '../../platform';
 import { lockMember } from '../accounts';
 import { awardPoints } from '../community';
 import { marketRefusals } from './refusals';
@@ -32,6 +32,7 @@ export function createListing(outer: Context, ownerId: string, input: NewListing
   return outer.transaction(async (ctx) => {
     // Locked, so that a move at the same moment cannot leave the listing at the old place.
     const { lat, lng } = await lockMember(ctx, ownerId);
+    await spendQuota(ctx, ownerId, 'listings');
     const { id } = singleRow(
       await ctx.db
         .insert(listings)

@@ -20,8 +20,12 @@ const lockFolder = (dataDir: string) =>
     lockfilePath: join(dataDir, 'database.lock'),
     stale: 10_000,
     retries: { retries: 24, factor: 1, minTimeout: 500 },
-    // A laptop that slept, or a long query, makes the lock look stale although nobody took it.
-    onCompromised: () => undefined,
+    update: 1000,
+    // Even closing the database would write to files that another server may have opened by now.
+    onCompromised() {
+      console.error(`This server lost its lock on ${dataDir}, and has stopped so as not to damage the data.`);
+      process.exit(1);
+    },
   }).catch(() => {
     throw new SetupError(`Another server is using ${dataDir}. Stop it, or set DATA_DIR to another folder.`);
   });

@@ -9,12 +9,12 @@ function sqlState(error: unknown): string | undefined {
 
 export const isDeadlock = (error: unknown) => sqlState(error) === '40P01';
 
-const OUTAGE_CODES = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH)/;
+const OUTAGE_CODES = /^(08|25P03|53|55P03|57|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH)/;
 // `pg` gives these no code.
 const OUTAGE_MESSAGES =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
-/** The database is down, restarting or out of connections, so the same request may work soon. */
+/** The database is down, restarting, out of connections or out of time, so the same request may work soon. */
 export function isOutage(error: unknown): boolean {
   const cause = causeOf(error);
   return (

@@ -3,7 +3,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { MIGRATIONS_DIR } from '../../paths';
-import { SECOND } from '../clock';
+import { MINUTE, SECOND } from '../clock';
 import { SetupError } from '../config';
 import type { Logger } from '../log';
 import { checkFormat } from './format';
@@ -89,14 +89,37 @@ async function inTransaction<T>(pool: pg.Pool, work: (db: Database) => Promise<T
   }
 }
 
-/** A Memoize step sizes its table for every row that a scan could give, which takes longer than reading a page. */
-const onConnect = (client: pg.ClientBase) => client.query('set enable_memoize = off');
+/** Longer than any transaction waits on its own process, so one that is idle for this long has been abandoned. */
+const IDLE_TRANSACTION_MS = MINUTE;
 
-export async function openPostgres(url: string, poolSize: number, log: Logger): Promise<Engine> {
+function timeLimits(timeoutMs: number) {
+  return `set statement_timeout = ${timeoutMs}; set lock_timeout = ${timeoutMs / 2};
+    set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_MS};`;
+}
+
+interface PoolSettings {
+  size: number;
+  /** The longest that a statement may take, or 0 for no limit. */
+  timeoutMs: number;
+}
+
+export async function openPostgres(
+  url: string,
+  { size, timeoutMs }: PoolSettings,
+  log: Logger,
+): Promise<Engine> {
   const settings = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
   await migrateOnce(settings);
 
-  const pool = new pg.Pool({ ...settings, max: poolSize, idleTimeoutMillis: 0, onConnect })
+  const pool = new pg.Pool({
+    ...settings,
+    max: size,
+    idleTimeoutMillis: 0,
+    // For a database that has frozen, and so keeps no limit of its own.
+    query_timeout: timeoutMs && timeoutMs + CONNECT_TIMEOUT_MS,
+    // A Memoize step sizes its table for every row that a scan could give, which takes longer than reading a page.
+    onConnect: (client) => client.query(`${timeoutMs ? timeLimits(timeoutMs) : ''} set enable_memoize = off`),
+  })
     .on('error', (err) => log.warn({ err }, 'idle database connection lost'))
     // A connection lost between two statements of a transaction fails the next one; unheard, it would end the process.
     .on('connect', (client) => client.on('error', () => undefined));

@@ -27,6 +27,8 @@ export const requestLanguage = (request: FastifyRequest) => languageOf(request.h
 
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toRefusal(error, request.log);
+  const { retryAfterSeconds } = refusal.reason;
+  if (retryAfterSeconds) void reply.header('retry-after', retryAfterSeconds);
   void reply
     .code(refusal.reason.status)
     .header('cache-control', 'no-store')

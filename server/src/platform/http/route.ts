@@ -18,6 +18,7 @@ import { z } from 'zod';
 import { logAdminAction } from '../adminLog';
 import { MINUTE } from '../clock';
 import type { Context } from '../context';
+import type { FairShare } from '../database/FairShare';
 import { orNotFound, Refusal, refusals } from '../refusal';
 import type { Viewer } from '../viewers';
 import { addressOf, callerOf, requireAccess } from './access';
@@ -83,7 +84,7 @@ function readCall(endpoint: Endpoint, request: FastifyRequest, reply: FastifyRep
 
 type Handler = (call: CallBasics & { params?: unknown }) => Promise<unknown>;
 
-export function createRoute(app: FastifyInstance, root: Context): Route {
+export function createRoute(app: FastifyInstance, root: Context, shares: FairShare): Route {
   const readers = new Map<z.ZodType, Handler>();
 
   /** What a change made or changed, as it stands now. */
@@ -130,14 +131,19 @@ export function createRoute(app: FastifyInstance, root: Context): Route {
         const call = readCall(endpoint, request, reply);
         const key = takesKey && request.headers[IDEMPOTENCY_HEADER];
         void reply.code(successStatus(endpoint)).header('cache-control', 'no-store');
-        const answer = await (typeof key === 'string' && call.viewer
-          ? onlyOnce(
-              root,
-              { memberId: call.viewer.id, key, request: [name, call.params, call.body] },
-              (ctx) => run(ctx, call),
-              (ctx, id) => answerAgain?.({ ctx, ...call }) ?? readAgain(endpoint, { ctx, ...call }, id),
-            )
-          : run(root, call));
+        const respond = () =>
+          typeof key === 'string' && call.viewer
+            ? onlyOnce(
+                root,
+                { memberId: call.viewer.id, key, request: [name, call.params, call.body] },
+                (ctx) => run(ctx, call),
+                (ctx, id) => answerAgain?.({ ctx, ...call }) ?? readAgain(endpoint, { ctx, ...call }, id),
+              )
+            : run(root, call);
+        // An upload waits on the network and not on the database, and has limits of its own.
+        const answer = await (call.viewer && !endpoint.upload
+          ? shares.run(call.viewer.id, respond)
+          : respond());
         if (endpoint.produces) void reply.type(endpoint.produces);
         return reply.send(endpoint.response || endpoint.produces ? answer : undefined);
       },

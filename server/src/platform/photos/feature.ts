@@ -4,6 +4,7 @@ import { DAY, MINUTE } from '../clock';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { Refusal, refusals } from '../refusal';
+import { preparePhotoFolder } from './folder';
 import { receivePhoto } from './receive';
 import { refusePhoto } from './refusals';
 import { servePhoto, type PhotoRules } from './serve';
@@ -46,17 +47,20 @@ async function sweepUnused(ctx: Context) {
 
 export const photoFeature =
   (rules: PhotoRules): Feature =>
-  () => ({
-    routes(route) {
-      route('uploadPhoto', ({ ctx, viewer, request }) => receiveUpload(ctx, viewer.id, request), {
-        perMinute: 120,
-      });
-      route('getPhoto', servePhoto(rules), { perMinute: 60_000 });
-    },
-    sweeps: [{ name: 'unused photos', everyMs: 10 * MINUTE, run: sweepUnused }],
-    on: {
-      async memberPurged(ctx, { memberId }) {
-        await removePhotos(ctx, eq(photos.ownerId, memberId));
+  async (root) => {
+    await preparePhotoFolder(root.config);
+    return {
+      routes(route) {
+        route('uploadPhoto', ({ ctx, viewer, request }) => receiveUpload(ctx, viewer.id, request), {
+          perMinute: 120,
+        });
+        route('getPhoto', servePhoto(rules), { perMinute: 60_000 });
       },
-    },
-  });
+      sweeps: [{ name: 'unused photos', everyMs: 10 * MINUTE, run: sweepUnused }],
+      on: {
+        async memberPurged(ctx, { memberId }) {
+          await removePhotos(ctx, eq(photos.ownerId, memberId));
+        },
+      },
+    };
+  };

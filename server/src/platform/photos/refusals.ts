@@ -25,3 +25,11 @@ const reasons = {
 };
 
 export const refusePhoto = (cause: keyof typeof reasons) => new Refusal(reasons[cause], 'file');
+
+export const storageFull = (megabytes: number) =>
+  new Refusal(
+    reason(429, 'quota_reached', {
+      en: `Your photos have reached the limit of ${megabytes} MB. Delete listings that you no longer need, and it lifts within 2 days`,
+      es: `Tus fotos han alcanzado el límite de ${megabytes} MB. Elimina publicaciones que ya no necesites y habrá sitio en 2 días como máximo`,
+    }),
+  );

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { API_PREFIX, type Photo } from '@marketplace/contract';
+import { API_PREFIX, MEGABYTE, type Photo } from '@marketplace/contract';
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
+import { singleRow } from '../database/queries';
+import { spendQuota } from '../quotas/spend';
 import { invalidField, Refusal, refusals } from '../refusal';
 import { convertPhoto } from './convert';
+import { photoFolder } from './folder';
+import { storageFull } from './refusals';
 import { keptPhotos, photos } from './tables';
 
 type PhotoSize = 'full' | 'thumb';
@@ -25,7 +29,7 @@ export const toPhoto = ({ id, width, height, placeholder }: PhotoFacts): Photo =
 });
 
 const photoPath = (ctx: Context, id: string, size: PhotoSize) =>
-  join(ctx.config.DATA_DIR, 'photos', id.slice(0, 2), `${id}.${size}.webp`);
+  join(photoFolder(ctx.config), id.slice(0, 2), `${id}.${size}.webp`);
 
 /** The caller has decided that the reader may see it. */
 export const readPhoto = (ctx: Context, id: string, size: PhotoSize) =>
@@ -33,20 +37,28 @@ export const readPhoto = (ctx: Context, id: string, size: PhotoSize) =>
     throw error.code === 'ENOENT' ? new Refusal(refusals.notFound) : error;
   });
 
-export async function savePhoto(ctx: Context, ownerId: string | null, bytes: Buffer): Promise<Photo> {
-  const { full, thumb, ...facts } = await convertPhoto(bytes);
+async function spendPhotoBytes(ctx: Context, ownerId: string, bytes: number) {
+  // This locks the member's quota, so that two uploads cannot both take the last of their room.
+  await spendQuota(ctx, ownerId, 'photoBytes', bytes);
+  const stored = await ctx.db
+    .select({ bytes: sql<number>`coalesce(sum(${photos.bytes}), 0)` })
+    .from(photos)
+    .where(eq(photos.ownerId, ownerId));
+  const megabytes = ctx.config.PHOTO_MB_PER_MEMBER;
+  if (singleRow(stored).bytes + bytes > megabytes * MEGABYTE) throw storageFull(megabytes);
+}
+
+export async function savePhoto(ctx: Context, ownerId: string | null, original: Buffer): Promise<Photo> {
+  const { full, thumb, ...facts } = await convertPhoto(original);
   const id = randomUUID();
+  const bytes = full.length + thumb.length;
   // The row comes first, so that the sweep finds whatever a crash leaves on disk.
-  await ctx.db
-    .insert(photos)
-    .values({
-      id,
-      ownerId,
-      ...facts,
-      bytes: full.length + thumb.length,
-      fresh: true,
-      createdAt: ctx.clock.now(),
-    });
+  await ctx.transaction(async (inner) => {
+    if (ownerId) await spendPhotoBytes(inner, ownerId, bytes);
+    await inner.db
+      .insert(photos)
+      .values({ id, ownerId, ...facts, bytes, fresh: true, createdAt: ctx.clock.now() });
+  });
   await mkdir(dirname(photoPath(ctx, id, 'full')), { recursive: true });
   await Promise.all([
     writeFile(photoPath(ctx, id, 'full'), full, { flush: true }),

@@ -1,0 +1,55 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit, { type LimitFunction } from 'p-limit';
+import { SECOND } from '../clock';
+import { Refusal, refusals } from '../refusal';
+
+const FIRST_SHARE = 2;
+const SLOW_MS = 100;
+/** More than any screen asks for at once. */
+const LONG_LINE = 10;
+const MAX_REST_MS = SECOND;
+/** By then the app has given up. */
+const MAX_WAIT_MS = 15 * SECOND;
+
+/**
+ * Keeps one member's requests from filling the pool. Their share grows with each quick request, up to half the
+ * connections, and a slow one cuts it to one. The rest wait in the member's own line.
+ */
+export class FairShare {
+  private readonly lines = new Map<string, { inTurn: LimitFunction; calls: number }>();
+  private readonly largestShare: number;
+
+  constructor(poolSize: number) {
+    this.largestShare = Math.floor(poolSize / 2);
+  }
+
+  async run<T>(memberId: string, work: () => Promise<T>): Promise<T> {
+    const line = this.lines.get(memberId) ?? {
+      inTurn: pLimit(Math.min(FIRST_SHARE, this.largestShare)),
+      calls: 0,
+    };
+    this.lines.set(memberId, line);
+    line.calls++;
+    const queuedAt = performance.now();
+    try {
+      return await line.inTurn(() => this.takeTurn(line.inTurn, queuedAt, work));
+    } finally {
+      if (--line.calls === 0) this.lines.delete(memberId);
+    }
+  }
+
+  private async takeTurn<T>(inTurn: LimitFunction, queuedAt: number, work: () => Promise<T>): Promise<T> {
+    const startedAt = performance.now();
+    if (startedAt - queuedAt > MAX_WAIT_MS) throw new Refusal(refusals.unavailable);
+    try {
+      return await work();
+    } finally {
+      const tookMs = performance.now() - startedAt;
+      const slow = tookMs > SLOW_MS;
+      const share = slow ? 1 : Math.min(inTurn.concurrency + 1, this.largestShare);
+      if (share !== inTurn.concurrency) inTurn.concurrency = share;
+      // Even one slow request after another would fill a processor, or the whole of the embedded database.
+      if (slow && inTurn.pendingCount >= LONG_LINE) await sleep(Math.min(tookMs, MAX_REST_MS));
+    }
+  }
+}
