@@ -1,5 +1,16 @@
 import { z } from 'zod';
-import { geoInput, id, instant, photo, problem, problems, typedText, cleanLine, fold } from '../core';
+import {
+  ifUnchanged,
+  geoInput,
+  id,
+  instant,
+  photo,
+  problem,
+  problems,
+  typedText,
+  cleanLine,
+  fold,
+} from '../core';
 
 export const PROFILE_LIMITS = {
   name: { min: 2, max: 40, maxBytes: 2048 },
@@ -40,8 +51,6 @@ export const profileFields = z.strictObject({
   photoId: id.nullable(),
   discoverable: z.boolean(),
 });
-export const profileUpdate = profileFields.partial();
-export type ProfileUpdate = z.output<typeof profileUpdate>;
 
 /** What earns the points for a complete profile. None of it needs a permission. */
 export const PROFILE_STEPS = ['displayName', 'profession', 'city', 'interests'] as const;
@@ -88,3 +97,6 @@ export const me = memberSummary.extend({
   deletionRequestedAt: instant.nullable(),
 });
 export type Me = z.output<typeof me>;
+
+export const profileUpdate = profileFields.partial().extend({ ifUnchanged: ifUnchanged(me) });
+export type ProfileUpdate = z.output<typeof profileUpdate>;

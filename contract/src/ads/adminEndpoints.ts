@@ -39,7 +39,7 @@ export const adAdminEndpoints = {
   updateAd: endpoint({
     method: 'PATCH',
     path: '/admin/ads/:id',
-    summary: 'Edit an ad. Refused with 409 if it was saved since `version`',
+    summary: 'Edit an ad. With `version`, refused with 409 if it was saved since',
     changes: ['ads'],
     access: 'admin',
     params: idParams,

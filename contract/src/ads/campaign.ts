@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { STARTER_INTERESTS } from '../accounts';
-import { currencyCode, id, instant, instantInput, problem, problems, typedText, type Wording } from '../core';
+import {
+  currencyCode,
+  id,
+  ifUnchanged,
+  instant,
+  instantInput,
+  problem,
+  problems,
+  typedText,
+  type Wording,
+} from '../core';
 import { CATEGORIES, LISTING_TYPES } from '../market';
 import { AD_TARGET_KINDS, MAX_AD_LINK_LENGTH } from './link';
 import { AD_STATES, AD_STATUSES, EVERY_WEEKDAY, MINUTES_PER_DAY, type AdState } from './schedule';
@@ -127,10 +137,6 @@ export const newAd = adFields
   .extend({ state: z.enum(['live', 'draft']).optional() });
 export type NewAd = z.output<typeof newAd>;
 
-/** `version` is the one that the editor loaded. */
-export const adUpdate = adFields.partial().extend({ version: z.int32().positive() });
-export type AdUpdate = z.output<typeof adUpdate>;
-
 type Terms = Partial<Omit<AdFields, 'categories' | 'listingTypes' | 'interests'>>;
 
 /** Faults that lie between fields, each with the field to blame. */
@@ -201,3 +207,9 @@ export const adminAd = z.object({
   openReports: z.number(),
 });
 export type AdminAd = z.output<typeof adminAd>;
+
+/** With `version`, any edit since that version refuses this one. `ifUnchanged` lets edits of other fields pass. */
+export const adUpdate = adFields
+  .extend({ version: z.int32().positive(), ifUnchanged: ifUnchanged(adminAd) })
+  .partial();
+export type AdUpdate = z.output<typeof adUpdate>;

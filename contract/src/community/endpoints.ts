@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { memberSummary } from '../accounts';
-import { endpoint, idParams, instant, pageOf, pageQuery, problem } from '../core';
+import { ifUnchanged, endpoint, idParams, instant, pageOf, pageQuery, problem } from '../core';
 import { LEADERBOARD_PERIODS, MAX_POINT_ADJUSTMENT, MAX_POINT_VALUE, POINT_REASONS } from './points';
 
 const leaderboardEntry = z.object({ rank: z.number(), points: z.number(), member: memberSummary });
@@ -78,7 +78,7 @@ export const communityEndpoints = {
     summary: 'Change what deeds earn from now on',
     changes: ['points'],
     access: 'admin',
-    body: pointValues.partial(),
+    body: pointValues.partial().extend({ ifUnchanged: ifUnchanged(pointValues) }),
     response: pointValues,
   }),
   adjustPoints: endpoint({

@@ -1,4 +1,5 @@
 export * from './counts';
+export * from './edits';
 export * from './endpoint';
 export * from './geo';
 export * from './money';

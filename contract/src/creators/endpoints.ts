@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint, id, idParams, pageOf, pageQuery } from '../core';
 import {
+  programmeUpdate,
   creatorRecordInput,
   memberProgramme,
   programme,
@@ -72,11 +73,21 @@ export const creatorEndpoints = {
   updateProgramme: endpoint({
     method: 'PUT',
     path: '/admin/programmes/:id',
-    summary: 'Edit a programme',
+    summary: 'Replace every field of a programme',
     changes: ['programmes'],
     access: 'admin',
     params: idParams,
     body: programmeInput,
+    response: programme,
+  }),
+  editProgramme: endpoint({
+    method: 'PATCH',
+    path: '/admin/programmes/:id',
+    summary: 'Change some fields of a programme',
+    changes: ['programmes'],
+    access: 'admin',
+    params: idParams,
+    body: programmeUpdate,
     response: programme,
   }),
   listProgrammeParticipants: endpoint({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { memberSummary } from '../accounts';
-import { currencyCode, id, instant, instantInput, problem, problems, typedText } from '../core';
+import { ifUnchanged, currencyCode, id, instant, instantInput, problem, problems, typedText } from '../core';
 
 export const PROGRAMME_STATUSES = ['draft', 'open', 'closed'] as const;
 
@@ -63,6 +63,11 @@ export const programme = z.object({
   phase: programmePhases,
 });
 export type Programme = z.output<typeof programme>;
+
+export const programmeUpdate = z
+  .strictObject({ ...programmeInput.shape, ifUnchanged: ifUnchanged(programme) })
+  .partial();
+export type ProgrammeUpdate = z.output<typeof programmeUpdate>;
 
 export const memberProgramme = programme.extend({
   joinedAt: instant.nullable(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { memberSummary } from '../accounts';
-import { currencyCode, id, instant, photo, problem, problems, typedText } from '../core';
+import { ifUnchanged, currencyCode, id, instant, photo, problem, problems, typedText } from '../core';
 
 export const CATEGORIES = [
   'electronics',
@@ -57,13 +57,6 @@ const listingFields = z.strictObject({
 export const newListing = listingFields.partial({ description: true, photoIds: true });
 export type NewListing = z.output<typeof newListing>;
 
-export const listingUpdate = listingFields
-  .extend({ status: listingStatus.exclude(['deleted']) })
-  .partial()
-  // The same number of minor units is another price in another currency.
-  .refine(({ currency, price }) => !currency || price !== undefined, problem(problems.required, ['price']));
-export type ListingUpdate = z.output<typeof listingUpdate>;
-
 /** How a listing appears inside a chat or an escrow. A deleted one has no title or picture. */
 const listingSummary = z.object({
   id,
@@ -97,3 +90,10 @@ export const listingDetail = listingCard.extend({
   createdAt: instant,
 });
 export type ListingDetail = z.output<typeof listingDetail>;
+
+export const listingUpdate = listingFields
+  .extend({ status: listingStatus.exclude(['deleted']), ifUnchanged: ifUnchanged(listingDetail) })
+  .partial()
+  // The same number of minor units is another price in another currency.
+  .refine(({ currency, price }) => !currency || price !== undefined, problem(problems.required, ['price']));
+export type ListingUpdate = z.output<typeof listingUpdate>;

@@ -1,4 +1,5 @@
 export { logAdminAction } from './adminLog';
+export { refuseClash } from './clashes';
 export { DAY, HOUR, MINUTE, SECOND } from './clock';
 export { GOOGLE_ISSUER, SetupError, type Config } from './config';
 export type { Context } from './context';

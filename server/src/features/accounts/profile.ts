@@ -1,6 +1,14 @@
 import { missingProfileSteps, type Me, type ProfileUpdate } from '@marketplace/contract';
 import { eq, or } from 'drizzle-orm';
-import { accountChanged, attachPhotos, Refusal, refusals, releasePhotos, type Context } from '../../platform';
+import {
+  accountChanged,
+  attachPhotos,
+  Refusal,
+  refusals,
+  releasePhotos,
+  refuseClash,
+  type Context,
+} from '../../platform';
 import { lockMember } from './changes';
 import { geoOf, readMe } from './members';
 import { resolvePlace } from './place';
@@ -38,6 +46,7 @@ export function saveProfile(outer: Context, memberId: string, update: ProfileUpd
   return outer.transaction(async (ctx) => {
     const before = await lockMember(ctx, memberId);
     if (before.purgedAt) throw new Refusal(refusals.signedOut);
+    await refuseClash(update.ifUnchanged, () => readMe(ctx, memberId));
     const {
       displayName = before.displayName,
       profession = before.profession,

@@ -11,7 +11,7 @@ import {
 } from '@marketplace/contract';
 import { and, desc, eq, gte, lt, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { invalidField, readCursor, toPage, type Context } from '../../platform';
+import { invalidField, readCursor, toPage, refuseClash, type Context } from '../../platform';
 import { lockMember, lockUnpurged, savePointTotal } from '../accounts';
 import { startOfPointsDay } from './boards';
 import { addToStandings } from './standings';
@@ -41,7 +41,14 @@ export async function readPointValues(ctx: Context): Promise<PointValues> {
   };
 }
 
-export async function savePointValues(ctx: Context, values: Partial<PointValues>): Promise<PointValues> {
+/** Call inside a transaction. */
+export async function savePointValues(
+  ctx: Context,
+  { ifUnchanged, ...values }: Partial<PointValues> & { ifUnchanged?: object },
+): Promise<PointValues> {
+  // A deed at its default has no row to lock. This mode lets readers through.
+  await ctx.db.execute(sql`lock table ${pointValues} in exclusive mode`);
+  await refuseClash(ifUnchanged, () => readPointValues(ctx));
   const rows = Object.entries(values).map(([deed, points]) => ({ deed, points }));
   if (rows.length > 0) {
     await ctx.db

@@ -1,12 +1,16 @@
 import {
+  problems,
   programmePhase,
   type MemberProgramme,
   type PageQuery,
   type Programme,
   type ProgrammeInput,
+  type ProgrammeUpdate,
 } from '@marketplace/contract';
 import { and, desc, eq, ne } from 'drizzle-orm';
 import {
+  invalidField,
+  refuseClash,
   orNotFound,
   singleRow,
   pastCursor,
@@ -90,13 +94,22 @@ export async function createProgramme(ctx: Context, input: ProgrammeInput) {
   return toProgramme(ctx, singleRow(await ctx.db.insert(programmes).values(input).returning()));
 }
 
-/** Call inside a transaction: the update waits for joins in progress, and a refusal undoes it. */
-export async function updateProgramme(ctx: Context, programmeId: string, input: ProgrammeInput) {
-  const [row] = await ctx.db.update(programmes).set(input).where(eq(programmes.id, programmeId)).returning();
+/** Call inside a transaction. The lock waits for joins in progress. */
+export async function updateProgramme(
+  ctx: Context,
+  programmeId: string,
+  { ifUnchanged, ...changes }: ProgrammeUpdate,
+) {
+  const withId = eq(programmes.id, programmeId);
+  const [before] = await ctx.db.select().from(programmes).where(withId).for('no key update');
+  const after = { ...orNotFound(before), ...changes };
+  await refuseClash(ifUnchanged, () => readProgramme(ctx, programmeId));
+  if (after.endsAt <= after.startsAt) throw invalidField('endsAt', problems.endsTooEarly);
   if (
-    input.status === 'draft' &&
+    changes.status === 'draft' &&
     (await ctx.db.$count(participations, eq(participations.programmeId, programmeId)))
   )
     throw new Refusal(hasParticipants);
-  return toProgramme(ctx, orNotFound(row));
+  await ctx.db.update(programmes).set(after).where(withId);
+  return toProgramme(ctx, after);
 }

@@ -22,6 +22,7 @@ export function routes(route: Route) {
   route('getAdminProgramme', ({ ctx, params }) => readProgramme(ctx, params.id));
   route('createProgramme', ({ ctx, body }) => createProgramme(ctx, body));
   route('updateProgramme', ({ ctx, params, body }) => updateProgramme(ctx, params.id, body));
+  route('editProgramme', ({ ctx, params, body }) => updateProgramme(ctx, params.id, body));
   route('listProgrammeParticipants', ({ ctx, params, query }) => listParticipants(ctx, params.id, query));
   route('setCreatorRecord', ({ ctx, params, body }) =>
     setCreatorRecord(ctx, params.memberId, params.id, body),

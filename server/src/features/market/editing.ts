@@ -1,6 +1,14 @@
 import { fold, type ListingDetail, type ListingUpdate, type NewListing } from '@marketplace/contract';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
-import { attachPhotos, orNotFound, singleRow, releasePhotos, spendQuota, type Context } from '../../platform';
+import {
+  attachPhotos,
+  orNotFound,
+  singleRow,
+  releasePhotos,
+  spendQuota,
+  refuseClash,
+  type Context,
+} from '../../platform';
 import { lockMember } from '../accounts';
 import { awardPoints } from '../community';
 import { marketRefusals } from './refusals';
@@ -56,10 +64,11 @@ export function updateListing(
   outer: Context,
   ownerId: string,
   id: string,
-  { photoIds, ...fields }: ListingUpdate,
+  { photoIds, ifUnchanged, ...fields }: ListingUpdate,
 ): Promise<ListingDetail> {
   return outer.transaction(async (ctx) => {
     const before = await lockOwnListing(ctx, ownerId, id);
+    await refuseClash(ifUnchanged, () => readListing(ctx, ownerId, id));
     const photos = photoIds && (await photoColumns(ctx, ownerId, photoIds));
     if (photos) await releasePhotos(ctx, photoIdsOf(before));
     await ctx.db

@@ -9,7 +9,7 @@ import {
   type NewAd,
 } from '@marketplace/contract';
 import { and, eq, inArray, ne } from 'drizzle-orm';
-import { orNotFound, invalidField, singleRow, Refusal, type Context } from '../../../platform';
+import { orNotFound, invalidField, singleRow, Refusal, refuseClash, type Context } from '../../../platform';
 import { findCity } from '../../accounts';
 import { renameAdvertiserReach } from '../counting/reach';
 import { adsChanged } from '../serving/changes';
@@ -109,11 +109,17 @@ async function moveViewsTo(ctx: Context, ad: AdCampaignRow, advertiserKey: strin
   await renameAdvertiserReach(ctx, ad.advertiserKey, advertiserKey);
 }
 
-export function updateAd(outer: Context, id: string, { version, ...changes }: AdUpdate, editor: Editor) {
+export function updateAd(
+  outer: Context,
+  id: string,
+  { version, ifUnchanged, ...changes }: AdUpdate,
+  editor: Editor,
+) {
   return outer.transaction(async (ctx) => {
     const before = await lockAd(ctx, id);
     if (before.state === 'archived') throw new Refusal(archivedAd);
-    if (before.version !== version) throw new Refusal(staleAd);
+    if (version && version !== before.version) throw new Refusal(staleAd);
+    await refuseClash(ifUnchanged, () => readAd(ctx, id));
 
     const [first, ...others] = await currentVersions(ctx, id);
     const { text, altText, photoId, colour, button } = { ...orNotFound(first), ...changes };
@@ -136,7 +142,7 @@ export function updateAd(outer: Context, id: string, { version, ...changes }: Ad
         ...words,
         ...link,
         ...(after.cityId !== before.cityId && placeColumns(after.cityId)),
-        version: version + 1,
+        version: before.version + 1,
         updatedAt: ctx.clock.now(),
       })
       .where(withId(id));
