@@ -240,19 +240,17 @@ test('at 320×568 less a keyboard, with doubled text and the bio focused, Save w
   expect((await member.api('getMe')).bio).toBe('Typed with the keyboard open');
 });
 
-test('Edit profile asks before dropping changes, and saves only what changed', async ({ app }) => {
+test('Edit profile keeps a draft until it is discarded, and saves only what changed', async ({ app }) => {
   const ana = await app.member('Ana', COMPLETE);
   const page = await ana.open('/me');
   const form = profileForm(page);
   await form.button('Edit profile').click();
   await form.bio.fill('Dropped');
   await form.button('Back').click();
-  await form.button('Keep editing').click();
-  await expect(form.bio).toHaveValue('Dropped');
-  await form.button('Back').click();
-  await form.button('Discard').click();
-
   await form.button('Edit profile').click();
+  await expect(form.bio).toHaveValue('Dropped');
+  await form.button('Discard').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
   await expect(form.bio).toHaveValue('');
   await page.getByRole('switch', { name: 'Show me in Discover' }).press(' ');
   await page.reload();

@@ -2,35 +2,24 @@ import { PROFILE_LIMITS } from '@marketplace/contract';
 import type { ComponentProps } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FormError, FormField, Screen, SwitchRow } from '@/shared/ui';
+import { EditorScreen } from '@/features/editing';
+import { Card, FormField, type Screen, SwitchRow } from '@/shared/ui';
 import { InterestsField } from './fields/InterestsField';
 import { PlaceField } from './fields/PlaceField';
 import { ProfessionField } from './fields/ProfessionField';
 import { LiveCard, LiveChecklist } from './ProfilePreview';
 import type { ProfileEditor } from './useProfileEditor';
-import { useSaveProfile } from './useSaveProfile';
 
 interface ProfileFormScreenProps extends ComponentProps<typeof Screen> {
   editor: ProfileEditor;
-  onSaved?: () => void;
 }
 
 /** Every field of a profile over a pinned Save. `children` come before them. */
-export function ProfileFormScreen({ editor, onSaved, children, ...screen }: ProfileFormScreenProps) {
-  const { t } = useTranslation(['profile', 'common']);
+export function ProfileFormScreen({ editor, children, ...screen }: ProfileFormScreenProps) {
+  const { t } = useTranslation('profile');
   const { form } = editor;
-  const { save, saving } = useSaveProfile({ ...editor, onSaved });
   return (
-    <Screen
-      {...screen}
-      scroll
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label={t('common:save')} busy={saving} onPress={save} />
-        </>
-      }
-    >
+    <EditorScreen {...screen} editor={editor}>
       {children}
       <LiveCard {...editor} />
       <FormField
@@ -73,6 +62,6 @@ export function ProfileFormScreen({ editor, onSaved, children, ...screen }: Prof
           )}
         />
       </Card>
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { signOut } from '@/services/api';
 import { Column, confirmDiscard, IconButton, Row, Text } from '@/shared/ui';
-import { useTextDraft } from './draft';
+import { usePhotoDraft } from './draft';
 import { ProfileFormScreen } from './ProfileFormScreen';
 import { useProfileEditor } from './useProfileEditor';
 
@@ -12,13 +12,13 @@ export function SetupScreen() {
   const editor = useProfileEditor();
 
   async function switchAccount() {
-    const typedNothing = Object.keys(useTextDraft.getState().edits).length === 0 && !editor.photo.changed;
+    const typedNothing = !editor.hasDraft() && !usePhotoDraft.getState().unsent;
     if (typedNothing || (await confirmDiscard())) await signOut();
   }
 
   // The title scrolls away with the form, which leaves a small phone room for the keyboard.
   return (
-    <ProfileFormScreen editor={editor}>
+    <ProfileFormScreen editor={{ ...editor, restored: false }}>
       <Column gap="xs">
         <Row>
           <Text variant="title" heading={1} style={styles.title}>

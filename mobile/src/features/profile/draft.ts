@@ -1,12 +1,13 @@
 import type { Photo } from '@marketplace/contract';
+import { createDrafts } from '@/features/editing';
 import type { LocalPhoto } from '@/shared/photos';
 import { createAccountStore } from '@/store/accountStore';
 import type { ProfileValues } from './profileForm';
 
-/** What has been typed and not saved. */
-export const useTextDraft = createAccountStore<{ edits: Partial<ProfileValues> }>('profileDraft', () => ({
-  edits: {},
-}));
+export const profileDrafts = createDrafts<ProfileValues, { edits: Partial<ProfileValues> }>(
+  'profileDraft',
+  ({ edits }) => (Object.keys(edits).length > 0 ? { only: { edits } } : {}),
+);
 
 /** A new photo on its way, step by step, so that it resumes wherever the app was killed. */
 interface PhotoDraft {
@@ -16,16 +17,21 @@ interface PhotoDraft {
   uncropped?: LocalPhoto;
   /** Cropped, and not yet on the server. */
   unsent?: LocalPhoto;
-  /** On the server and waiting for Save; null once the member has removed their photo. */
-  chosen?: { photo: Photo; source?: LocalPhoto } | null;
+  /** The file behind the form's photo, to show at once and to send again if the server has swept it. */
+  sent?: { id: string; source?: LocalPhoto };
+}
+
+type FirstPhotoDraft = PhotoDraft & { chosen?: { photo: Photo; source?: LocalPhoto } | null };
+
+function upgrade({ chosen, ...steps }: FirstPhotoDraft): PhotoDraft {
+  if (chosen === undefined) return steps;
+  void profileDrafts.setState(({ only }) => ({
+    only: { edits: { ...only?.edits, photo: chosen && chosen.photo } },
+  }));
+  return { ...steps, ...(chosen && { sent: { id: chosen.photo.id, source: chosen.source } }) };
 }
 
 // Apart from the text, since in a browser it holds the picture itself and must not be rewritten at every key.
-export const usePhotoDraft = createAccountStore<PhotoDraft>('profilePhotoDraft', () => ({}));
+export const usePhotoDraft = createAccountStore('profilePhotoDraft', (): PhotoDraft => ({}), upgrade);
 
 export const updatePhotoDraft = (change: PhotoDraft) => void usePhotoDraft.setState(change);
-
-export function clearDraft(keep: PhotoDraft = {}): void {
-  void useTextDraft.setState({ edits: {} });
-  void usePhotoDraft.setState(keep, true);
-}

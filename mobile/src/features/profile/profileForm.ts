@@ -2,6 +2,7 @@ import {
   cleanLine,
   cleanTag,
   mergeTags,
+  photo,
   problem,
   problems,
   PROFILE_LIMITS,
@@ -16,9 +17,10 @@ import { z } from 'zod';
 const allInterests = (values: { interests: string[]; typedInterest: string }) =>
   mergeTags([...values.interests, values.typedInterest]);
 
-export const profileForm = profileFields
+const profileInputs = profileFields
   .omit({ photoId: true })
   .extend({
+    photo: photo.nullable(),
     typedInterest: z
       .string()
       .transform(cleanTag)
@@ -29,11 +31,18 @@ export const profileForm = profileFields
     problem(problems.tooMany(PROFILE_LIMITS.interests), ['typedInterest']),
   );
 
-export type ProfileValues = z.output<typeof profileForm>;
-export type ProfileForm = UseFormReturn<ProfileValues, unknown, ProfileValues>;
+export const profileForm = profileInputs.transform(({ typedInterest, photo, ...fields }) => ({
+  ...fields,
+  interests: allInterests({ ...fields, typedInterest }),
+  photoId: photo && photo.id,
+}));
+
+export type ProfileValues = z.output<typeof profileInputs>;
+export type ProfileForm = UseFormReturn<ProfileValues, unknown, z.output<typeof profileForm>>;
 export type Place = Pick<ProfileValues, 'city' | 'cityId' | 'geo'>;
 
 export const valuesOf = (me: Me): ProfileValues => ({
+  photo: me.photo,
   displayName: me.displayName,
   profession: me.profession,
   interests: me.interests,
@@ -46,28 +55,6 @@ export const valuesOf = (me: Me): ProfileValues => ({
 });
 
 export const placeOf = ({ city, cityId, geo }: Place): Place => ({ city, cityId, geo });
-
-/** Only what differs from the saved profile, so that a change made on another device is not undone. */
-export function editsOf(values: ProfileValues, saved: ProfileValues): Partial<ProfileValues> {
-  const before = new Map(Object.entries(saved));
-  const edits = Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(before.get(name)),
-    ),
-  );
-  // A city, its id and a position only make sense together.
-  const moved = Object.keys(placeOf(values)).some((name) => name in edits);
-  return { ...edits, ...(moved && placeOf(values)) };
-}
-
-/** The body of the save. */
-export function updateOf(values: ProfileValues, saved: ProfileValues) {
-  const { typedInterest: _merged, ...update } = editsOf(
-    { ...values, interests: allInterests(values) },
-    saved,
-  );
-  return update;
-}
 
 /** The fields as they will be saved, for the preview and the checklist. */
 export const previewOf = (values: ProfileValues) => ({

@@ -1,32 +1,81 @@
-import { useEffect, useState } from 'react';
-import { useContractForm } from '@/shared/ui';
-import { useMe } from '@/store/session';
-import { useTextDraft } from './draft';
+import { missingProfileSteps, type Me } from '@marketplace/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEditor } from '@/features/editing';
+import { call, toApiError, type ApiRequest } from '@/services/api';
+import { showToast } from '@/shared/ui';
+import { setMe, useMe } from '@/store/session';
+import { celebrate } from './celebrate';
+import { profileDrafts, updatePhotoDraft, usePhotoDraft } from './draft';
 import { useProfilePhoto } from './photo/useProfilePhoto';
-import { editsOf, profileForm, valuesOf } from './profileForm';
+import { profileForm, valuesOf, type ProfileValues } from './profileForm';
 
-/** The form and photo behind both profile screens, opened from the draft and written back to it. */
-export function useProfileEditor() {
+/** A photo must not keep a newcomer out. */
+const SETUP_PHOTO_WAIT_MS = 8000;
+
+/** The form and photo behind both profile screens. */
+export function useProfileEditor(leave?: () => void) {
+  const { t } = useTranslation('profile');
   const me = useMe();
   const [before] = useState(me);
-  const form = useContractForm(profileForm, {
-    defaultValues: {
-      ...valuesOf(before),
-      displayName: before.displayName || (before.suggestedName ?? ''),
-      ...useTextDraft.getState().edits,
-    },
+
+  const clashes = (theirs: ProfileValues) => ({
+    photoId: { label: t('photo.title') },
+    displayName: { label: t('name.label'), theirs: theirs.displayName },
+    profession: { label: t('profession.label'), theirs: theirs.profession },
+    city: { label: t('city.label'), theirs: theirs.city },
+    interests: { label: t('interests.label'), theirs: theirs.interests.join(', ') },
+    bio: { label: t('bio.label'), theirs: theirs.bio },
+    discoverable: { label: t('discoverable.label') },
   });
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values }) => void useTextDraft.setState({ edits: editsOf(values, valuesOf(before)) }),
-      }),
-    [form, before],
-  );
+  const editor = useEditor({
+    drafts: profileDrafts,
+    record: me,
+    valuesOf: (record = me) => valuesOf(record),
+    suggested: me.setupDone ? {} : { displayName: me.suggestedName ?? '' },
+    schema: profileForm,
+    together: { photoId: ['photo'], city: ['cityId', 'geo'] },
+    pictureWaitMs: before.setupDone ? undefined : SETUP_PHOTO_WAIT_MS,
+    reread: () => call('getMe'),
+    update,
+    clashes,
+    onSaved,
+    leave,
+  });
+  const photo = useProfilePhoto(me, editor.form, editor.uploads);
 
-  return { before, form, photo: useProfilePhoto(before) };
+  async function update(body: ApiRequest<'updateMe'>['body']): Promise<Me> {
+    try {
+      return await call('updateMe', { body });
+    } catch (error) {
+      const { code, fields } = toApiError(error);
+      if (code !== 'invalid' || !fields.photoId) throw error;
+      // The server sweeps uploads that wait too long for a profile.
+      editor.form.setValues({ photo: me.photo });
+      updatePhotoDraft({ unsent: usePhotoDraft.getState().sent?.source });
+      throw new Error(t('photo.expired'), { cause: error });
+    }
+  }
+
+  function onSaved(saved: Me): void {
+    // A photo that may still get through stays in the draft for Edit profile.
+    const unsent = photo.error?.refused ? undefined : usePhotoDraft.getState().unsent;
+    const earned = saved.points - before.points;
+    const completed = missingProfileSteps(me).length > 0 && missingProfileSteps(saved).length === 0;
+    void usePhotoDraft.setState({ unsent }, true);
+    setMe(saved);
+    if (completed && earned > 0) celebrate(earned);
+    if (unsent) showToast(t('savedWithoutPhoto'), { tone: 'warning' });
+    else if (before.setupDone) showToast(t('saved'));
+  }
+
+  function discard() {
+    void usePhotoDraft.setState({}, true);
+    editor.discard();
+  }
+
+  return { ...editor, before, photo, discard };
 }
 
 export type ProfileEditor = ReturnType<typeof useProfileEditor>;

@@ -15,4 +15,4 @@ export { fetchAfresh, refreshScreen, refreshTopics } from './freshness';
 export { OnScreen } from './OnScreen';
 export { checkConnection } from './reachability';
 export { saveQueriesPerAccount } from './savedQueries';
-export { usePhotoUpload } from './usePhotoUpload';
+export { type Uploads, usePhotoUpload } from './usePhotoUpload';

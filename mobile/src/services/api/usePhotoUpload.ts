@@ -1,5 +1,5 @@
 import type { Photo } from '@marketplace/contract';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { type ApiError, toApiError } from './ApiError';
 import { uploadPhoto } from './call';
 
@@ -9,17 +9,23 @@ interface Report {
   error?: ApiError;
 }
 
+/** The uploads that an editor's Save waits for. Each resolves to its error, if it has one. */
+export type Uploads = Set<Promise<ApiError | undefined>>;
+
 const STARTING: Report = { progress: 0 };
 
 /**
  * Uploads `file` whenever it changes, and stops if it is taken away.
  * For several pictures, give each tile its own hook.
  */
-export function usePhotoUpload(file: { uri: string } | null | undefined, onUploaded: (photo: Photo) => void) {
+export function usePhotoUpload(
+  file: { uri: string } | null | undefined,
+  onUploaded: (photo: Photo) => void,
+  uploads?: Uploads,
+) {
   const uri = file?.uri;
   const [attempt, setAttempt] = useState(0);
   const [report, setReport] = useState(STARTING);
-  const running = useRef(Promise.resolve());
   const deliver = useEffectEvent(onUploaded);
 
   useEffect(() => {
@@ -29,18 +35,25 @@ export function usePhotoUpload(file: { uri: string } | null | undefined, onUploa
     const tell = (news: Report) => {
       if (!signal.aborted) setReport(news);
     };
-    running.current = uploadPhoto({ uri }, (progress) => tell({ progress }), { signal, quiet: true }).then(
+    const running = uploadPhoto({ uri }, (progress) => tell({ progress }), { signal, quiet: true }).then(
       (photo) => {
         tell({ progress: 1, done: true });
         if (!signal.aborted) deliver(photo);
+        return undefined;
       },
-      (error: unknown) => tell({ progress: 0, error: toApiError(error) }),
+      (cause: unknown) => {
+        const error = toApiError(cause);
+        tell({ progress: 0, error });
+        return signal.aborted ? undefined : error;
+      },
     );
+    uploads?.add(running);
     return () => {
+      uploads?.delete(running);
       upload.abort();
       setReport(STARTING);
     };
-  }, [uri, attempt]);
+  }, [uri, attempt, uploads]);
 
   return {
     busy: Boolean(uri) && !report.error && !report.done,
@@ -49,7 +62,5 @@ export function usePhotoUpload(file: { uri: string } | null | undefined, onUploa
     /** Its `message` is the server's reason. If it is `refused`, a retry will not help. */
     error: report.error,
     retry: () => setAttempt((count) => count + 1),
-    /** Resolves when the upload now running has ended, well or badly. */
-    settled: () => running.current,
   };
 }

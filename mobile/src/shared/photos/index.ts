@@ -1,3 +1,4 @@
 export { cropPhoto, prepareCropper } from './cropPhoto';
-export { type LocalPhoto, scale } from './localPhoto';
+export { keepAcrossReload } from './keepAcrossReload';
+export type { LocalPhoto } from './localPhoto';
 export { choosePhotos, recoverPickedPhotos } from './pickPhotos';

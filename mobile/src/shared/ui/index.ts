@@ -43,7 +43,7 @@ export { Column, Row } from './layout/stacks';
 export { Motion, useReducedMotion } from './motion/Motion';
 export { easeOut } from './motion/pose';
 
-export { confirm } from './overlays/Dialog';
+export { confirm, Dialog } from './overlays/Dialog';
 export { useCovered } from './overlays/Layer';
 export { Overlays } from './overlays/Overlays';
 export { present } from './overlays/present';

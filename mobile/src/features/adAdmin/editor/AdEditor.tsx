@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { DraftNotice } from '@/features/editing';
 import { useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
 import {
@@ -25,17 +26,18 @@ import { LiveBanner, MarketPreview } from './Preview';
 import { ScheduleFields } from './ScheduleFields';
 import { useAdEditor } from './useAdEditor';
 
-function AdEditor({ ad }: { ad?: AdminAd }) {
+function AdEditor({ loaded }: { loaded?: AdminAd }) {
   const { t } = useTranslation(['adAdmin', 'common']);
   const desk = useIsDesk();
   const [previewing, setPreviewing] = useState(false);
-  const { form, save, picture } = useAdEditor(ad);
-  const busy = form.formState.isSubmitting;
+  const editor = useAdEditor(loaded);
+  const { form, save, picture, record: ad, saving: busy } = editor;
   const banner = <LiveBanner form={form} picture={picture} />;
   const buttonStyle = desk ? styles.deskButton : styles.phoneButton;
 
   const fields = (
     <>
+      <DraftNotice editor={editor} />
       <CreativeFields form={form} picture={picture} />
       <ScheduleFields form={form} />
       <DeliveryFields form={form} />
@@ -52,14 +54,14 @@ function AdEditor({ ad }: { ad?: AdminAd }) {
             variant="secondary"
             label={t('editor.saveDraft')}
             disabled={busy}
-            onPress={() => save('draft')}
+            onPress={() => void save('draft')}
             style={buttonStyle}
           />
         )}
         <Button
           label={t(ad ? 'common:save' : 'actions.publish')}
           busy={busy}
-          onPress={() => save('live')}
+          onPress={() => void save('live')}
           style={buttonStyle}
         />
       </Row>
@@ -104,8 +106,7 @@ export function EditAdScreen() {
   const { t } = useTranslation('adAdmin');
   const { id } = useLocalSearchParams<{ id: string }>();
   const ad = useApiQuery('getAdminAd', { params: { id } });
-  // Starting from a remembered copy would make the first save stale.
-  if (ad.data && ad.isFetchedAfterMount) return <AdEditor ad={ad.data} />;
+  if (ad.data) return <AdEditor loaded={ad.data} />;
   return (
     <Screen scroll closes title={t('editor.edit')}>
       <QueryFallback query={ad} />

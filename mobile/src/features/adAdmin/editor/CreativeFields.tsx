@@ -2,7 +2,7 @@ import { AD_IMAGE_ASPECT, AD_LIMITS, firstCharacters } from '@marketplace/contra
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/services/api';
-import { choosePhotos, cropPhoto } from '@/shared/photos';
+import { choosePhotos, cropPhoto, keepAcrossReload } from '@/shared/photos';
 import {
   Button,
   Chip,
@@ -25,7 +25,9 @@ function PictureField({ form, picture: { setPicked, upload } }: { form: AdForm; 
   const choose = () =>
     choosePhotos({
       onPicked: ([photo]) =>
-        void cropPhoto(photo, { shape: AD_IMAGE_ASPECT }).then((cropped) => cropped && setPicked(cropped)),
+        void cropPhoto(photo, { shape: AD_IMAGE_ASPECT, keep: keepAcrossReload }).then(
+          (cropped) => cropped && setPicked(cropped),
+        ),
     });
   return (
     <FieldFrame
@@ -44,6 +46,7 @@ function PictureField({ form, picture: { setPicked, upload } }: { form: AdForm; 
         {upload.error && !upload.error.refused && (
           <Button variant="link" label={t('common:retry')} onPress={upload.retry} />
         )}
+        {upload.error && <Button variant="link" label={t('picture.drop')} onPress={() => setPicked(null)} />}
       </Row>
       {upload.busy && <ProgressBar value={upload.progress} label={t('common:photo.uploading')} />}
     </FieldFrame>

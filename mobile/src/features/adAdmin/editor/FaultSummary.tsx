@@ -9,12 +9,13 @@ const FIELDS_BY_GROUP: (keyof AdBody)[][] = [
   ['totalCap', 'dailyCap', 'memberDailyCap', 'weight', 'paced'],
   ['cityId', 'radiusKm', 'interests', 'categories', 'listingTypes'],
 ];
+export const FIELDS_IN_ORDER = FIELDS_BY_GROUP.flat();
 
 /** Names the refused fields in the form's order beside the Save button, since they may have scrolled out of sight. */
 export function FaultSummary({ form }: { form: AdForm }) {
   const { t } = useTranslation('adAdmin');
   const { errors, submitCount } = useFormState({ control: form.control });
-  const names = FIELDS_BY_GROUP.flat().flatMap((field) => (errors[field] ? t(`fields.${field}`) : []));
+  const names = FIELDS_IN_ORDER.flatMap((field) => (errors[field] ? t(`fields.${field}`) : []));
   if (submitCount === 0 || names.length === 0) return null;
   return <Notice tone="danger" message={t('editor.check', { fields: names.join(', ') })} />;
 }

@@ -14,6 +14,7 @@ import {
 import { getCalendars } from 'expo-localization';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import type { LocalPhoto } from '@/shared/photos';
 import { serverUrl } from '@/shared/serverUrl';
 import { currentLanguage, i18n } from '@/shared/translations';
 import { UNFINISHED_DATE_TIME } from '@/shared/ui';
@@ -36,6 +37,8 @@ type Typed = (typeof COUNTS)[number] | (typeof CLOCKS)[number];
 export type AdValues = Omit<AdBody, Typed> &
   Record<Typed, string> & {
     imageUrl: string;
+    /** Cropped, and not yet on the server. */
+    unsentPicture: LocalPhoto | null;
     linkKind: AdTargetKind | 'web';
     targetTitle: string;
     cityName: string;
@@ -48,6 +51,7 @@ export const blankValues = (): AdValues => ({
   altText: '',
   photoId: '',
   imageUrl: '',
+  unsentPicture: null,
   link: '',
   linkKind: 'web',
   targetTitle: '',
@@ -81,6 +85,7 @@ export function valuesOf(ad: AdminAd): AdValues {
   const allDay = ad.toMinute - ad.fromMinute === MINUTES_PER_DAY;
   return {
     ...{ advertiser, text, altText, photoId, imageUrl, link, timeZone, weekdays, paced, cityId, radiusKm },
+    unsentPicture: null,
     linkKind: ad.target?.kind ?? 'web',
     targetTitle: ad.target?.title ?? '',
     startsAt: ad.startsAt ? toZonedClock(ad.startsAt, timeZone) : '',
@@ -98,7 +103,7 @@ export function valuesOf(ad: AdminAd): AdValues {
   };
 }
 
-export function bodyOf({ imageUrl, linkKind, targetTitle, cityName, ...values }: AdValues): AdBody {
+function bodyOf({ imageUrl, unsentPicture, linkKind, targetTitle, cityName, ...values }: AdValues): AdBody {
   const moment = (clock: string) => (isSet(clock) ? fromZonedClock(clock, values.timeZone) : null);
   return {
     ...values,

@@ -1,62 +1,74 @@
 import type { AdminAd } from '@marketplace/contract';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { call, toApiError, usePhotoUpload } from '@/services/api';
+import { createDrafts, useEditor } from '@/features/editing';
+import { call, usePhotoUpload } from '@/services/api';
 import type { LocalPhoto } from '@/shared/photos';
-import { haptic, showRefusal, showToast, useContractForm, useUnsavedGuard } from '@/shared/ui';
-import { adFormSchema, blankValues, valuesOf, type AdBody } from './adForm';
-import { explainMerge } from './explainMerge';
-import { changesTo, mergeEdits } from './merge';
+import { haptic, showToast } from '@/shared/ui';
+import { adFormSchema, blankValues, valuesOf, type AdValues } from './adForm';
+import { FIELDS_IN_ORDER } from './FaultSummary';
+
+const drafts = createDrafts<AdValues>('adDrafts');
+
+function quote(field: keyof AdValues, values: AdValues) {
+  const value = values[field === 'cityId' ? 'cityName' : field];
+  if (typeof value !== 'string' || field === 'photoId') return undefined;
+  return field === 'startsAt' || field === 'endsAt' ? value.replace('T', ' ') : value;
+}
 
 /** The state of an editor, for a new ad or for the one loaded. */
 export function useAdEditor(loaded: AdminAd | undefined) {
   const { t } = useTranslation('adAdmin');
-  const [base, setBase] = useState(loaded);
-  const [picked, setPicked] = useState<LocalPhoto>();
-  const form = useContractForm(adFormSchema, { defaultValues: loaded ? valuesOf(loaded) : blankValues() });
-  const allowLeaving = useUnsavedGuard(form.formState.isDirty || picked !== undefined);
-  const upload = usePhotoUpload(picked, ({ id, url }) => {
-    form.setValue('imageUrl', url);
-    form.setValue('photoId', id, { shouldDirty: true, shouldValidate: true });
-    setPicked(undefined);
+  const firstState = useRef<'live' | 'draft'>('live');
+  const editor = useEditor({
+    drafts,
+    record: loaded,
+    idOf: ({ id }) => id,
+    valuesOf: (ad) => (ad ? valuesOf(ad) : blankValues()),
+    schema: adFormSchema,
+    together: {
+      photoId: ['imageUrl', 'unsentPicture'],
+      link: ['linkKind', 'targetTitle'],
+      cityId: ['cityName'],
+    },
+    create: (body) => call('createAd', { body: { ...body, state: firstState.current } }),
+    update: (body, { id }) => call('updateAd', { params: { id }, body }),
+    reread: ({ id }) => call('getAdminAd', { params: { id } }),
+    clashes: (theirs) =>
+      Object.fromEntries(
+        FIELDS_IN_ORDER.map((field) => [
+          field,
+          { label: t(`fields.${field}`), theirs: quote(field, theirs) },
+        ]),
+      ),
+    onSaved(_, wasNew) {
+      haptic('success');
+      showToast(t(wasNew ? `done.${firstState.current}` : 'done.saved'));
+    },
+    leave: ({ id }) => router.dismissTo(`/admin/ads/${id}`),
   });
+  const { form } = editor;
 
-  async function catchUp(stale: AdminAd) {
-    const latest = await call('getAdminAd', { params: { id: stale.id } });
-    const merged = mergeEdits(valuesOf(stale), form.getValues(), valuesOf(latest));
-    form.reset(valuesOf(latest));
-    form.reset(merged.values, { keepDefaultValues: true });
-    setBase(latest);
-    explainMerge(merged);
-  }
-
-  async function update(ad: AdminAd, body: AdBody) {
-    try {
-      const changes = changesTo(valuesOf(ad), body);
-      return await call('updateAd', { params: { id: ad.id }, body: { ...changes, version: ad.version } });
-    } catch (error) {
-      if (toApiError(error).code !== 'stale_ad') throw error;
-      await catchUp(ad);
-    }
-  }
-
-  async function send(body: AdBody, state: 'live' | 'draft') {
-    const saved = await (base ? update(base, body) : call('createAd', { body: { ...body, state } }));
-    if (!saved) return;
-    haptic('success');
-    showToast(t(base ? 'done.saved' : `done.${state}`));
-    allowLeaving();
-    router.dismissTo(`/admin/ads/${saved.id}`);
-  }
+  const picked = useWatch({ control: form.control, name: 'unsentPicture' });
+  const setPicked = (unsentPicture: LocalPhoto | null) => form.setValues({ unsentPicture });
+  const upload = usePhotoUpload(
+    picked,
+    ({ id, url }) => {
+      form.setValue('photoId', id, { shouldValidate: true });
+      form.setValues({ imageUrl: url, unsentPicture: null });
+    },
+    editor.uploads,
+  );
 
   /** `state` is for a new ad; an edit never changes it. */
   function save(state: 'live' | 'draft') {
-    if (upload.busy) return showToast(t('picture.wait'), { tone: 'info' });
-    void form.handleSubmit((body) => send(body, state).catch((error: unknown) => showRefusal(form, error)))();
+    firstState.current = state;
+    return editor.save();
   }
 
-  return { form, save, picture: { picked, setPicked, upload } };
+  return { ...editor, save, picture: { picked, setPicked, upload } };
 }
 
 export type AdPicture = ReturnType<typeof useAdEditor>['picture'];

@@ -1,10 +1,12 @@
 import type { Me, Photo } from '@marketplace/contract';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation, usePhotoUpload } from '@/services/api';
+import { useApiMutation, usePhotoUpload, toApiError, type Uploads } from '@/services/api';
 import {
   choosePhotos,
   cropPhoto,
+  keepAcrossReload,
   prepareCropper,
   recoverPickedPhotos,
   type LocalPhoto,
@@ -12,14 +14,18 @@ import {
 import { announce } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { updatePhotoDraft, usePhotoDraft } from '../draft';
-import { lasting } from './lasting';
+import type { ProfileForm } from '../profileForm';
 
 /** Sharp at the largest size that a portrait is shown. */
 const PORTRAIT_SIDE = 640;
 
 async function frame(picked: LocalPhoto) {
-  updatePhotoDraft({ picking: false, uncropped: await lasting(picked) });
-  const cropped = await cropPhoto(picked, { shape: 'circle', maxSide: PORTRAIT_SIDE, keep: lasting });
+  updatePhotoDraft({ picking: false, uncropped: await keepAcrossReload(picked) });
+  const cropped = await cropPhoto(picked, {
+    shape: 'circle',
+    maxSide: PORTRAIT_SIDE,
+    keep: keepAcrossReload,
+  });
   // The picture stays in the draft, so a reload opens it in the cropper.
   if (cropped === null) return;
   updatePhotoDraft({ uncropped: undefined, ...(cropped && { unsent: cropped }) });
@@ -33,17 +39,18 @@ async function resume() {
 }
 
 /** Takes a profile photo from the picker, or from Google, to the server. */
-export function useProfilePhoto(me: Me) {
+export function useProfilePhoto(me: Me, form: ProfileForm, uploads: Uploads) {
   const { t } = useTranslation('profile');
-  const { unsent, chosen } = usePhotoDraft();
+  const { unsent, sent } = usePhotoDraft();
+  const chosen = useWatch({ control: form.control, name: 'photo' });
   const online = useOnline();
-  const copying = useRef<Promise<unknown>>(undefined);
 
   function keep(photo: Photo, source?: LocalPhoto) {
-    updatePhotoDraft({ unsent: undefined, chosen: { photo, source } });
+    form.setValues({ photo });
+    updatePhotoDraft({ unsent: undefined, sent: { id: photo.id, source } });
     announce(t('photo.added'));
   }
-  const upload = usePhotoUpload(unsent, (photo) => keep(photo, unsent));
+  const upload = usePhotoUpload(unsent, (photo) => keep(photo, unsent), uploads);
   const google = useApiMutation('copyGooglePhoto', { quiet: true, onSuccess: (photo) => keep(photo) });
 
   // A picture that can no longer be read is dropped from the draft; the text stays.
@@ -55,9 +62,7 @@ export function useProfilePhoto(me: Me) {
   }, [online]);
 
   const sentUrl =
-    chosen === undefined
-      ? me.photoUrl
-      : chosen && (chosen.source?.decoded ? chosen.source.uri : chosen.photo.thumbUrl);
+    chosen && (sent?.id === chosen.id && sent.source?.decoded ? sent.source.uri : chosen.thumbUrl);
   const url = unsent?.decoded && !upload.error?.refused ? unsent.uri : sentUrl;
 
   function dropUnsent() {
@@ -67,13 +72,14 @@ export function useProfilePhoto(me: Me) {
 
   function copyFromGoogle() {
     dropUnsent();
-    // The mutation's own state shows a failure.
-    copying.current = google.mutateAsync({}).catch(() => undefined);
+    const copying = google.mutateAsync({}).then(() => undefined, toApiError);
+    uploads.add(copying);
+    void copying.then(() => uploads.delete(copying));
   }
 
   function remove() {
     dropUnsent();
-    updatePhotoDraft({ chosen: me.photoUrl ? null : undefined });
+    form.setValues({ photo: null });
   }
 
   function choose() {
@@ -101,13 +107,11 @@ export function useProfilePhoto(me: Me) {
 
   return {
     url,
-    changed: unsent !== undefined || chosen !== undefined,
     /** From 0 to 1 while a picture is being sent. */
     progress: upload.busy ? upload.progress : undefined,
     copyingFromGoogle: google.isPending,
     error: upload.error ?? google.error,
     retry: upload.error ? upload.retry : copyFromGoogle,
-    settled: () => Promise.all([upload.settled(), copying.current]),
     choose,
     copyFromGoogle,
     dropUnsent,

@@ -107,14 +107,6 @@ export const adAdmin = {
     knownAdvertisers: 'Advertisers with ads',
     noCap: 'No cap',
   },
-  stale: {
-    title: 'Not saved: another admin changed this ad',
-    taken: 'The form now has their changes to: {{fields}}.',
-    clash: '{{field}}: you both changed it, and the form keeps yours.',
-    clashQuoted: '{{field}}: they saved “{{theirs}}”, and the form keeps yours.',
-    next: 'Check it, then save again.',
-    review: 'Review the ad',
-  },
   groups: {
     creative: { title: 'Banner', hint: 'What members see. This is all that an ad needs.' },
     schedule: { title: 'Schedule', hint: 'Left empty, it runs all day from publishing.' },
@@ -168,7 +160,7 @@ export const adAdmin = {
     replace: 'Replace picture',
     hint: 'You crop it to 3:1. 1200 × 400 pixels or more looks sharp.',
     missing: 'Choose a picture',
-    wait: 'The picture is still uploading.',
+    drop: 'Remove it',
   },
   targets: { web: 'Web address', listing: 'Listing', profile: 'Profile', programme: 'Programme' },
   link: {

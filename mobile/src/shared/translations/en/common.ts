@@ -29,6 +29,20 @@ export const common = {
     discard: 'Discard',
     keep: 'Keep editing',
   },
+  editor: {
+    restored: 'Your unsaved changes are back.',
+    draftKept: 'Not saved yet. Your changes are kept as a draft.',
+    typedMeanwhile: "Saved. What you changed after pressing Save isn't saved yet.",
+    pictureFailed: "Not saved: a picture didn't upload. Try it again, or remove it.",
+    clash: {
+      title: '{{label}} was also changed elsewhere',
+      nowSays: 'While you were editing, it was saved as “{{theirs}}”.',
+      nowEmpty: 'While you were editing, it was emptied.',
+      changed: 'While you were editing, another version was saved.',
+      keepMine: 'Replace it with mine',
+      keepTheirs: 'Keep the other version',
+    },
+  },
   permission: {
     photos: {
       title: 'Allow access to your photos',

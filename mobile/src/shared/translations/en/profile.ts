@@ -5,8 +5,6 @@ export const profile = {
   switchAccount: 'Use another account',
   saved: 'Profile saved',
   savedWithoutPhoto: "Profile saved, but the photo didn't upload. Open Edit profile to try it again.",
-  draftRestored: 'Your unsaved changes are back.',
-  discardDraft: 'Discard',
   preview: {
     title: 'Your card in Discover',
     hidden: 'Your card (hidden from Discover)',

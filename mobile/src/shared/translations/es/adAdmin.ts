@@ -110,14 +110,6 @@ export const adAdmin: typeof english = {
     knownAdvertisers: 'Anunciantes con anuncios',
     noCap: 'Sin límite',
   },
-  stale: {
-    title: 'No se guardó: otro administrador cambió este anuncio',
-    taken: 'El formulario ya tiene sus cambios en: {{fields}}.',
-    clash: '{{field}}: hay dos cambios y el formulario conserva el tuyo.',
-    clashQuoted: '{{field}}: guardó «{{theirs}}» y el formulario conserva lo tuyo.',
-    next: 'Revísalo y vuelve a guardar.',
-    review: 'Revisar el anuncio',
-  },
   groups: {
     creative: { title: 'Banner', hint: 'Lo que ven los miembros. Un anuncio no necesita más.' },
     schedule: {
@@ -174,7 +166,7 @@ export const adAdmin: typeof english = {
     replace: 'Cambiar imagen',
     hint: 'La recortas a 3:1. Con 1200 × 400 píxeles o más se ve nítida.',
     missing: 'Elige una imagen',
-    wait: 'La imagen aún se está subiendo.',
+    drop: 'Quitarla',
   },
   targets: { web: 'Dirección web', listing: 'Publicación', profile: 'Perfil', programme: 'Programa' },
   link: {

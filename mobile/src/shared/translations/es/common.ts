@@ -31,6 +31,20 @@ export const common: typeof english = {
     discard: 'Descartar',
     keep: 'Seguir editando',
   },
+  editor: {
+    restored: 'Hemos recuperado tus cambios sin guardar.',
+    draftKept: 'Aún sin guardar. Tus cambios se conservan como borrador.',
+    typedMeanwhile: 'Guardado. Lo que cambiaste después de pulsar Guardar aún no se ha guardado.',
+    pictureFailed: 'No se guardó: una imagen no se ha subido. Vuelve a intentarlo o quítala.',
+    clash: {
+      title: '«{{label}}» también se cambió en otro lugar',
+      nowSays: 'Mientras editabas, se guardó como «{{theirs}}».',
+      nowEmpty: 'Mientras editabas, se dejó en blanco.',
+      changed: 'Mientras editabas, se guardó otra versión.',
+      keepMine: 'Sustituirla por la mía',
+      keepTheirs: 'Conservar la otra versión',
+    },
+  },
   permission: {
     photos: {
       title: 'Permite el acceso a tus fotos',

@@ -8,8 +8,6 @@ export const profile: typeof english = {
   saved: 'Perfil guardado',
   savedWithoutPhoto:
     'Perfil guardado, pero la foto no se subió. Abre Editar perfil para intentarlo de nuevo.',
-  draftRestored: 'Hemos recuperado tus cambios sin guardar.',
-  discardDraft: 'Descartar',
   preview: {
     title: 'Tu tarjeta en Descubrir',
     hidden: 'Tu tarjeta (oculta en Descubrir)',

@@ -22,7 +22,7 @@ interface DialogProps extends DialogWords {
   children: ReactNode;
 }
 
-function Dialog({ title, message, icon, destructive, onClose, children }: DialogProps) {
+export function Dialog({ title, message, icon, destructive, onClose, children }: DialogProps) {
   return (
     <Layer label={title} onClose={onClose} placement="center" style={styles.dialog}>
       <ScrollView style={styles.body} contentContainerStyle={styles.content}>
