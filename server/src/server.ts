@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { features, photoRules } from './features';
-import { lookUpSession } from './features/accounts';
+import { lookUpSession, whySessionEnded } from './features/accounts';
 import { Clock, SECOND } from './platform/clock';
 import { readConfig, requireSettings, type Config } from './platform/config';
 import { Context, type Services } from './platform/context';
@@ -49,7 +49,7 @@ async function assemble(services: Services): Promise<Server> {
   const parts: FeatureParts[] = [await system(ctx, sweeper)];
   for (const feature of [...features, photoFeature(photoRules)]) parts.push(await feature(ctx));
 
-  const viewers = new Viewers(ctx, lookUpSession);
+  const viewers = new Viewers(ctx, lookUpSession, whySessionEnded);
   const app = await createApp(ctx, viewers);
   const frames = Object.fromEntries(parts.flatMap((part) => Object.entries(part.frames ?? {})));
   await registerSocket(app, ctx, new Hub(ctx, viewers), frames);
@@ -60,6 +60,7 @@ async function assemble(services: Services): Promise<Server> {
     sweeper.add(sweeps);
     services.listeners.push(on);
   }
+  for (const part of parts) await part.start?.();
   await registerWebApp(app);
 
   return {

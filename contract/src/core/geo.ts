@@ -9,11 +9,27 @@ export const EARTH_RADIUS_KM = 6371.0088;
 export const KM_PER_MILE = 1.609344;
 export const DISTANCE_CHOICES_KM = [5, 25, 100] as const;
 
+const CELL_HUNDREDTHS = 2;
+
 const toHundredths = (degrees: number) => Math.round(degrees * 100) / 100;
 const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 
 /** Two decimals are about 1 km: enough for a distance filter, too coarse to find a home. */
 export const roundGeo = ({ lat, lng }: Geo): Geo => ({ lat: toHundredths(lat), lng: toHundredths(lng) });
+
+/**
+ * The centre of the cell of about 2 km that holds a rounded position. Cells are whole hundredths of a degree,
+ * and take more of them towards the poles, where meridians close in.
+ */
+export function cellCentre({ lat, lng }: Geo): Geo {
+  const middle = (degrees: number, hundredths: number, limit: number) => {
+    const first = Math.floor(Math.round(degrees * 100) / hundredths) * hundredths;
+    return Math.max(-limit, Math.min(limit, (first + (hundredths - 1) / 2) / 100));
+  };
+  const centreLat = middle(lat, CELL_HUNDREDTHS, 90);
+  const width = Math.min(Math.round(CELL_HUNDREDTHS / Math.cos(toRadians(centreLat))), 36_000);
+  return { lat: centreLat, lng: middle(lng, width, 180) };
+}
 
 export const geoInput = z
   .object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) })

@@ -4,6 +4,7 @@ import { listingQuery } from './filters';
 import { listingCard, listingDetail, listingUpdate, newListing } from './listing';
 
 const MAX_RECEIPT_LENGTH = 32_768;
+const receipt = z.string().trim().min(1).max(MAX_RECEIPT_LENGTH);
 
 export const marketEndpoints = {
   listListings: endpoint({
@@ -57,14 +58,28 @@ export const marketEndpoints = {
     changes: ['listings'],
     params: idParams,
   }),
+  getPromotionCredits: endpoint({
+    method: 'GET',
+    path: '/me/promotion-credits',
+    reads: ['listings'],
+    summary: 'How many promotions you have paid for and not used',
+    response: z.object({ credits: z.number() }),
+  }),
+  addPromotionCredit: endpoint({
+    method: 'POST',
+    path: '/me/promotion-credits',
+    changes: ['listings'],
+    summary: 'Hand over a store receipt, which the server keeps until it is spent',
+    body: z.strictObject({ receipt }),
+  }),
   promoteListing: endpoint({
     method: 'POST',
     path: '/listings/:id/promote',
-    summary: 'Spend a store receipt on 7 more days of promotion',
+    summary: 'Spend a store receipt, or else a credit, on 7 more days of promotion',
     changes: ['listings'],
     access: 'member',
     params: idParams,
-    body: z.strictObject({ receipt: z.string().trim().min(1).max(MAX_RECEIPT_LENGTH) }),
+    body: z.strictObject({ receipt: receipt.optional() }),
     response: listingDetail,
   }),
 };

@@ -10,6 +10,8 @@ export interface FeatureParts {
   plugin?: (app: FastifyInstance) => Promise<void> | void;
   /** Handlers of socket frames, by `type`. */
   frames?: Record<string, FrameHandler>;
+  /** Runs once every feature is listening for events, and before the first request. */
+  start?: () => Promise<void>;
   sweeps?: Sweep[];
   on?: Listeners;
   /** Finishes work in hand. Called after the last request and before the database closes. */

@@ -1,8 +1,8 @@
-import type { Geo } from '@marketplace/contract';
-
 /** Events that let a feature tell those built on it, without importing them. */
 export interface Lifecycle {
-  profileSaved: { memberId: string; complete: boolean; geo: Geo | null; moved: boolean };
+  profileSaved: { memberId: string; complete: boolean };
+  /** The point that distances to them are measured to has changed. Their rows are locked. */
+  membersMoved: { memberIds: string[] };
   memberBlocked: { blockerId: string; blockedId: string };
   /** The member's row is locked. A listener refuses the request by throwing. */
   deletionRequested: { memberId: string };

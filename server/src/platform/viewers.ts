@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { MINUTE } from './clock';
 import type { Context } from './context';
 import { topic } from './realtime/bus';
+import type { Reason } from './refusal';
 
 /** Who is calling. */
 export interface Viewer {
@@ -14,7 +15,11 @@ export interface Viewer {
   visible: boolean;
   personalisedAds: boolean;
   interests: string[];
+  discoverable: boolean;
+  /** Their own saved place, to measure from. */
   geo: Geo | null;
+  /** The point that others measure to. */
+  publicGeo: Geo | null;
 }
 
 type SessionLookUp = (ctx: Context, token: string) => Promise<Viewer | undefined>;
@@ -42,6 +47,7 @@ export class Viewers {
   constructor(
     private readonly ctx: Context,
     private readonly lookUp: SessionLookUp,
+    readonly whyEnded: (ctx: Context, token: string) => Promise<Reason | undefined>,
   ) {
     ctx.bus.subscribe(accountChanges, (memberId) => {
       if (this.changedAt.size >= MAX_REMEMBERED) this.forgetAll();

@@ -77,7 +77,7 @@ describe('sessions', () => {
   test('signing out ends this session only', async () => {
     const [phone, laptop] = [await server.signIn('out'), await server.signIn('out')];
     await phone.call('signOut');
-    expect(await phone.attempt('getMe')).toBeRefused(401, 'signed_out');
+    expect(await phone.attempt('getMe')).toBeRefused(401, 'session_revoked');
     expect((await laptop.attempt('getMe')).status).toBe(200);
   });
 

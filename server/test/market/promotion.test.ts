@@ -47,6 +47,29 @@ describe('a promotion', () => {
     expect((await promote(ana, b, 'kept')).status).toBe(200);
   });
 
+  it('stays on the server as a credit until it is spent, from any device', async () => {
+    const { ana, a, b } = await shop('a', 'b');
+    const credits = async () => (await ana.call('getPromotionCredits')).credits;
+    await ana.call('deleteListing', { params: a });
+    expect(await promote(ana, a, 'refused')).toBeRefused(404, 'listing_gone');
+    for (const receipt of ['refused', 'handed over', 'handed over'])
+      await ana.call('addPromotionCredit', { body: { receipt } });
+    expect(await credits()).toBe(2);
+
+    const answers = await Promise.all([1, 2, 3].map(() => ana.attempt('promoteListing', { params: b })));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 409]);
+    expect(daysLeft(await ana.call('getListing', { params: b }))).toBe(14);
+    await ana.call('addPromotionCredit', { body: { receipt: 'refused' } });
+    expect(await credits()).toBe(0);
+  });
+
+  it("cannot be paid with a receipt that another member's credit came from", async () => {
+    const [{ ana }, { ana: ben, a }] = [await shop(), await shop('a')];
+    await ana.call('addPromotionCredit', { body: { receipt: 'of Ana' } });
+    expect(await promote(ben, a, 'of Ana')).toBeRefused(409, 'receipt_spent');
+    expect(await ana.call('getPromotionCredits')).toEqual({ credits: 1 });
+  });
+
   it('is refused in production until billing is set up', async () => {
     await expect(receiptVerifier({ mode: 'production' }).verify('paid')).rejects.toThrow(
       'billing_not_set_up',

@@ -7,6 +7,8 @@ import { fingerprint } from './story';
  * New fields need no row. Add one only for a change that users gain from, with its reason.
  */
 const CHANGED_ON_PURPOSE = [
+  // Measured to a coarser point. upgrade.test.ts checks which.
+  [/people|listings/, 'distanceKm'],
   // A member hidden from Discover has left it. upgrade.test.ts checks the rest.
   [/leaderboard/, 'items'],
 ];

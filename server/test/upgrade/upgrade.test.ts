@@ -1,5 +1,6 @@
 import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { cellCentre } from '@marketplace/contract';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createStorage, DAY, onPostgres, startServer } from '../support';
 import { expectWhole } from './expectWhole';
@@ -33,6 +34,25 @@ test('the leaderboard is as it was, less the member who hides from Discover', as
   const { path, body } = recorded.answers.find(({ path }) => path.includes('leaderboard'));
   const shown = body.items.filter(({ member }) => member.id !== members.hidden.id);
   expect((await ben.request(path)).body.items).toMatchObject(shown);
+});
+
+test("stored positions are private: distances lead to a cell's centre, or to a hidden member's town", async () => {
+  const porto = (await ben.call('searchCities', { query: { q: 'Porto, Portugal' } })).items[0];
+  const pointsOf = ({ id }) =>
+    server.sql(`select lat, lng from users where id = '${id}'
+      union select lat, lng from listings where owner_id = '${id}' and status <> 'deleted'`);
+  expect(await pointsOf(members.ana)).toEqual([cellCentre({ lat: 41.17, lng: -8.59 })]);
+  expect(await pointsOf(members.hidden)).toEqual([{ lat: porto.lat, lng: porto.lng }]);
+  expect((await ben.call('getListing', { params: { id: things.table } })).distanceKm).toBeCloseTo(275, -1);
+});
+
+test('a receipt that was spent stays spent', async () => {
+  const body = { receipt: 'spent-receipt' };
+  expect(await ana.attempt('promoteListing', { params: { id: things.lamp }, body })).toBeRefused(
+    409,
+    'receipt_spent',
+  );
+  expect(await ana.call('getPromotionCredits')).toEqual({ credits: 0 });
 });
 
 test('a member signs in to the account that they had', async () => {

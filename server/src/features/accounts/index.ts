@@ -6,6 +6,7 @@ import { profileRoutes } from './routes';
 import { expiredSessionsSweep } from './sessions';
 import { expiredNoncesSweep } from './signIn/nonces';
 import { signInRoutes } from './signIn/routes';
+import { placeMigratedMembers } from './unplaced';
 
 export { mayTalk, notBlocked } from './blocks';
 export {
@@ -22,7 +23,7 @@ export { geoOf, readMe, summaryColumns, toSummary } from './members';
 export { photoOwnerIsVisible } from './photoOwner';
 export { saveProfile } from './profile';
 export { matchesMember, searchTextOf } from './search';
-export { endSessionsOf, lookUpSession } from './sessions';
+export { endSessionsOf, lookUpSession, whySessionEnded } from './sessions';
 export { memberColumn, users, type User } from './tables';
 
 export const accounts: Feature = (ctx) => {
@@ -37,6 +38,7 @@ export const accounts: Feature = (ctx) => {
       legalPages(app, ctx.config);
       appLinkFiles(app, ctx.config);
     },
+    start: () => placeMigratedMembers(ctx),
     sweeps: [expiredSessionsSweep, expiredNoncesSweep],
     on: { memberPurged: purgeAccount },
   };

@@ -10,7 +10,6 @@ import {
   type Context,
   type PhotoFacts,
 } from '../../platform';
-import { findCityPlace } from './cities/gazetteer';
 import { users, type User } from './tables';
 
 type SummaryField = 'id' | 'displayName' | 'photoId' | 'demo';
@@ -35,11 +34,8 @@ export const toSummary = ({ id, displayName, photoId, demo }: Pick<User, Summary
 export const geoOf = ({ lat, lng }: { lat: number | null; lng: number | null }) =>
   lat === null || lng === null ? null : { lat, lng };
 
-/** A saved place that is not the city's own came from the device. */
-export function deviceGeoOf(saved: Pick<User, 'cityId' | 'lat' | 'lng'>) {
-  const city = saved.cityId ? findCityPlace(saved.cityId) : undefined;
-  return city?.lat === saved.lat && city.lng === saved.lng ? null : geoOf(saved);
-}
+export const deviceGeoOf = ({ deviceLat, deviceLng }: Pick<User, 'deviceLat' | 'deviceLng'>) =>
+  geoOf({ lat: deviceLat, lng: deviceLng });
 
 const { id, width, height, placeholder } = photos;
 
@@ -54,6 +50,8 @@ const meColumns = {
     cityId: users.cityId,
     lat: users.lat,
     lng: users.lng,
+    deviceLat: users.deviceLat,
+    deviceLng: users.deviceLng,
     role: users.role,
     creatorEligible: users.creatorEligible,
     discoverable: users.discoverable,
@@ -76,7 +74,7 @@ interface MeRow {
 const toMe = ({ user, photo }: MeRow): Me =>
   Object.assign(user, toSummary(user), {
     photo: photo && toPhoto(photo),
-    geo: geoOf(user),
+    geo: deviceGeoOf(user) ?? geoOf(user),
     geoFromDevice: deviceGeoOf(user) !== null,
     setupDone: user.displayName !== '',
     createdAt: new Date(user.createdAt).toISOString(),

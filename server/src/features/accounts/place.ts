@@ -1,10 +1,10 @@
-import { fold, type City, type ProfileUpdate } from '@marketplace/contract';
+import { cellCentre, fold, type City, type Geo, type ProfileUpdate } from '@marketplace/contract';
 import { invalidField } from '../../platform';
-import { cityNamed, findCity } from './cities/gazetteer';
+import { cityNamed, findCity, nearestCity } from './cities/gazetteer';
 import { deviceGeoOf } from './members';
 import type { User } from './tables';
 
-type Place = Pick<User, 'city' | 'cityId' | 'lat' | 'lng'>;
+type Place = Pick<User, 'city' | 'cityId' | 'lat' | 'lng' | 'deviceLat' | 'deviceLng'>;
 type PlaceUpdate = Pick<ProfileUpdate, 'city' | 'cityId' | 'geo'>;
 
 const unknownCity = { en: 'Choose the city again', es: 'Vuelve a elegir la ciudad' };
@@ -21,14 +21,25 @@ function knownCity(saved: Place, { city, cityId }: PlaceUpdate): City | undefine
   return city ? cityNamed(city) : undefined;
 }
 
-/** A chosen city wins over a typed name, and the device's position over the city's. */
-export function resolvePlace(saved: Place, update: PlaceUpdate): Place {
-  const known = knownCity(saved, update);
-  const geo = (update.geo === undefined ? deviceGeoOf(saved) : update.geo) ?? known;
+/**
+ * Distances from three places reveal the point that they are measured to. So that point is the centre of the
+ * device's cell, and for a member hidden from Discover the centre of their town.
+ */
+export function placeFor(town: Geo | undefined, device: Geo | null, discoverable: boolean) {
+  const shown = device && discoverable ? cellCentre(device) : (town ?? (device && nearestCity(device, 'en')));
   return {
-    city: known?.name ?? update.city ?? saved.city,
-    cityId: known?.id ?? null,
-    lat: geo?.lat ?? null,
-    lng: geo?.lng ?? null,
+    lat: shown?.lat ?? null,
+    lng: shown?.lng ?? null,
+    deviceLat: device?.lat ?? null,
+    deviceLng: device?.lng ?? null,
   };
+}
+
+/** A chosen city wins over a typed name. A position saved in one town does not follow the member to the next. */
+export function resolvePlace(saved: Place, update: PlaceUpdate, discoverable: boolean): Place {
+  const known = knownCity(saved, update);
+  const [city, cityId] = [known?.name ?? update.city ?? saved.city, known?.id ?? null];
+  const sameTown = cityId === saved.cityId && (cityId !== null || fold(city) === fold(saved.city));
+  const device = update.geo === undefined && sameTown ? deviceGeoOf(saved) : (update.geo ?? null);
+  return { city, cityId, ...placeFor(known, device, discoverable) };
 }

@@ -10,7 +10,7 @@ import {
   type Context,
 } from '../../platform';
 import { lockMember } from './changes';
-import { geoOf, readMe } from './members';
+import { readMe } from './members';
 import { resolvePlace } from './place';
 import { searchTextOf } from './search';
 import { endSessionsOf } from './sessions';
@@ -28,6 +28,8 @@ const EMPTIED = {
   cityId: null,
   lat: null,
   lng: null,
+  deviceLat: null,
+  deviceLng: null,
   role: 'member',
   creatorEligible: false,
   searchText: '',
@@ -55,7 +57,7 @@ export function saveProfile(outer: Context, memberId: string, update: ProfileUpd
       photoId = before.photoId,
       discoverable = before.discoverable,
     } = update;
-    const place = resolvePlace(before, update);
+    const place = resolvePlace(before, update, discoverable);
     const after = { displayName, profession, interests, bio, photoId, discoverable, ...place };
 
     await swapPhoto(ctx, before, photoId);
@@ -63,11 +65,11 @@ export function saveProfile(outer: Context, memberId: string, update: ProfileUpd
       .update(users)
       .set({ ...after, searchText: searchTextOf(after) })
       .where(eq(users.id, memberId));
+    if (after.lat !== before.lat || after.lng !== before.lng)
+      await ctx.announce('membersMoved', { memberIds: [memberId] });
     await ctx.announce('profileSaved', {
       memberId,
       complete: missingProfileSteps(after).length === 0,
-      geo: geoOf(after),
-      moved: after.lat !== before.lat || after.lng !== before.lng,
     });
     await accountChanged(ctx, memberId);
     const me = await readMe(ctx, memberId);

@@ -42,3 +42,15 @@ export const accountRefusals = {
     es: 'Tu lista de bloqueos está llena. Desbloquea a alguien primero',
   }),
 };
+
+export const sessionEndings = {
+  revoked: reason(401, 'session_revoked', {
+    en: 'This device was signed out',
+    es: 'Se cerró la sesión de este dispositivo',
+  }),
+  erased: reason(401, 'account_erased', { en: 'This account was deleted', es: 'Esta cuenta se eliminó' }),
+  suspended: reason(401, 'account_suspended', {
+    en: 'This account is suspended',
+    es: 'Esta cuenta está suspendida',
+  }),
+};

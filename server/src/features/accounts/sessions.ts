@@ -12,11 +12,14 @@ import {
   type Sweep,
   type Viewer,
 } from '../../platform';
-import { geoOf } from './members';
-import { sessions, users } from './tables';
+import { deviceGeoOf, geoOf } from './members';
+import { sessionEndings } from './refusals';
+import { endedSessions, sessions, users } from './tables';
 
 const MAX_SESSIONS = 100;
 const SESSION_LIFE_MS = 90 * DAY;
+const ENDING_KEPT_MS = 365 * DAY;
+const SWEEP_BATCH = 500;
 /** A use is written down at most this often, so that reading stays a read. */
 const TOUCH_EVERY_MS = 10 * MINUTE;
 
@@ -45,6 +48,9 @@ const findAndTouch = preparedQuery('look_up_session', (db) => {
       interests: users.interests,
       lat: users.lat,
       lng: users.lng,
+      deviceLat: users.deviceLat,
+      deviceLng: users.deviceLng,
+      discoverable: users.discoverable,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.memberId))
@@ -60,8 +66,20 @@ export async function lookUpSession(ctx: Context, token: string): Promise<Viewer
     touchedAt: ctx.clock.after(-TOUCH_EVERY_MS).toISOString(),
   });
   if (!row) return undefined;
-  const { lat, lng, ...viewer } = row;
-  return { ...viewer, geo: geoOf({ lat, lng }) };
+  const { lat, lng, deviceLat, deviceLng, ...viewer } = row;
+  const publicGeo = geoOf({ lat, lng });
+  return { ...viewer, publicGeo, geo: deviceGeoOf({ deviceLat, deviceLng }) ?? publicGeo };
+}
+
+export async function whySessionEnded(ctx: Context, token: string) {
+  const [ended] = await ctx.db
+    .select({ revoked: endedSessions.revoked, suspendedAt: users.suspendedAt, purgedAt: users.purgedAt })
+    .from(endedSessions)
+    .innerJoin(users, eq(users.id, endedSessions.memberId))
+    .where(eq(endedSessions.tokenHash, hashToken(token)));
+  if (ended?.purgedAt) return sessionEndings.erased;
+  if (ended?.revoked) return sessionEndings.revoked;
+  return ended?.suspendedAt ? sessionEndings.suspended : undefined;
 }
 
 export async function listDevices(ctx: Context, viewer: Viewer): Promise<Device[]> {
@@ -80,9 +98,16 @@ export async function listDevices(ctx: Context, viewer: Viewer): Promise<Device[
 }
 
 /** Every process hears of it in the same commit, forgets the sessions and closes their sockets. */
-const endSessions = (outer: Context, which: SQL | undefined) =>
+const endSessions = (outer: Context, which: SQL | undefined, { revoked = false } = {}) =>
   outer.transaction(async (ctx) => {
-    const ended = await ctx.db.delete(sessions).where(which).returning({ memberId: sessions.memberId });
+    const ended = await ctx.db
+      .delete(sessions)
+      .where(which)
+      .returning({ memberId: sessions.memberId, tokenHash: sessions.tokenHash });
+    if (ended.length > 0)
+      await ctx.db
+        .insert(endedSessions)
+        .values(ended.map((each) => ({ ...each, revoked, at: ctx.clock.now() })));
     for (const memberId of new Set(ended.map((session) => session.memberId)))
       await accountChanged(ctx, memberId);
     return ended;
@@ -106,7 +131,8 @@ export async function openSession(ctx: Context, memberId: string, deviceName: st
 }
 
 export async function endSession(ctx: Context, memberId: string, sessionId: string): Promise<void> {
-  orNotFound((await endSessions(ctx, and(eq(sessions.memberId, memberId), eq(sessions.id, sessionId))))[0]);
+  const own = and(eq(sessions.memberId, memberId), eq(sessions.id, sessionId));
+  orNotFound((await endSessions(ctx, own, { revoked: true }))[0]);
 }
 
 /** Signs a member out everywhere. */
@@ -117,5 +143,13 @@ export async function endSessionsOf(ctx: Context, memberId: string): Promise<voi
 export const expiredSessionsSweep: Sweep = {
   name: 'sessions',
   everyMs: HOUR,
-  run: (ctx) => endSessions(ctx, lte(sessions.lastUsedAt, ctx.clock.after(-SESSION_LIFE_MS))),
+  async run(ctx) {
+    const expired = ctx.db
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(lte(sessions.lastUsedAt, ctx.clock.after(-SESSION_LIFE_MS)))
+      .limit(SWEEP_BATCH);
+    while ((await endSessions(ctx, inArray(sessions.id, expired))).length === SWEEP_BATCH);
+    await ctx.db.delete(endedSessions).where(lt(endedSessions.at, ctx.clock.after(-ENDING_KEPT_MS)));
+  },
 };

@@ -28,8 +28,12 @@ export const users = pgTable(
     interests: text().array().notNull().default([]),
     city: text().notNull().default(''),
     cityId: integer(),
+    /** The point that others' distances are measured to, which they can work out. See `placeFor`. */
     lat: doublePrecision(),
     lng: doublePrecision(),
+    /** The device's rounded position, for the member's own searches alone. */
+    deviceLat: doublePrecision(),
+    deviceLng: doublePrecision(),
     role: text({ enum: ['member', 'admin'] })
       .notNull()
       .default('member'),
@@ -109,6 +113,19 @@ export const sessions = pgTable(
     lastUsedAt: momentColumn().notNull(),
   },
   (table) => [index().on(table.memberId)],
+);
+
+/** Lets a device learn why its session is over, and so what to erase. */
+export const endedSessions = pgTable(
+  'ended_sessions',
+  {
+    tokenHash: text().primaryKey(),
+    memberId: memberColumn(),
+    /** The member ended it themselves. */
+    revoked: boolean().notNull(),
+    at: momentColumn().notNull(),
+  },
+  (table) => [index().on(table.at)],
 );
 
 export const blocks = pgTable('blocks', { blockerId: memberColumn(), blockedId: memberColumn() }, (table) => [

@@ -11,7 +11,6 @@ import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import {
   areaAround,
   orNotFound,
-  singleRow,
   pastCursor,
   reason,
   Refusal,
@@ -48,9 +47,7 @@ const toCard = (row: Pick<User, keyof typeof cardColumns>, near: Geo | null): Pe
 });
 
 const NEWEST_FIRST = sql`created_at desc, id desc`;
-const RECENT_MEMBERS = 1000;
-/** The sample is small, so a walk may need to be this many times as long as it suggests. */
-const WALK_MARGIN = 3;
+const RECENT_MEMBERS = 3000;
 
 const readCards = (ctx: Context, members: SQL, count: number) =>
   ctx.db
@@ -59,36 +56,14 @@ const readCards = (ctx: Context, members: SQL, count: number) =>
     .where(sql`id = any (array(select id from ${members} order by ${NEWEST_FIRST} limit ${count}))`)
     .orderBy(NEWEST_FIRST);
 
-/** As the planner's statistics have it, or -1 before the first are taken. */
-async function roughMemberCount(ctx: Context): Promise<number> {
-  const { rows } = await ctx.db.execute<{ members: number }>(
-    sql`select reltuples as members from pg_class where oid = 'users'::regclass`,
-  );
-  return singleRow(rows).members;
-}
-
 /**
- * A common filter fills its page by walking back from the newest member. A rare one has few matches in the
- * indexes on words and place. The planner cannot tell which a word's start or an area will be, so the most
- * recent members serve as a sample.
+ * A common filter fills its page from the newest members. One that does not is rare, so the indexes on words
+ * and place give few rows to sort. The planner cannot tell which a word's start or an area will be.
  */
 async function findCards(ctx: Context, listed: SQL | undefined, matches: SQL | undefined, count: number) {
-  const walk = (length: number) =>
-    readCards(
-      ctx,
-      sql`(select * from users where ${listed} order by ${NEWEST_FIRST} limit ${length}) users where ${matches}`,
-      count,
-    );
-  const recent = await walk(RECENT_MEMBERS);
+  const newest = sql`(select * from users where ${listed} order by ${NEWEST_FIRST} limit ${RECENT_MEMBERS}) users`;
+  const recent = await readCards(ctx, sql`${newest} where ${matches}`, count);
   if (recent.length === count) return recent;
-
-  // Either way costs about the same for each row that it reads, and a walk stops once the page is full.
-  const share = recent.length / RECENT_MEMBERS;
-  const likelyWalk = count / share;
-  if (share > 0 && likelyWalk < share * (await roughMemberCount(ctx))) {
-    const further = await walk(Math.ceil(likelyWalk * WALK_MARGIN));
-    if (further.length === count) return further;
-  }
   // `offset 0` keeps the planner from walking every member by age instead.
   return readCards(
     ctx,

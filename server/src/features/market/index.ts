@@ -1,6 +1,7 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Feature } from '../../platform';
 import { eraseListings } from './editing';
+import { moveListings } from './moving';
 import { forgetEndedPromotions } from './promotion';
 import { routes } from './routes';
 import { listings } from './tables';
@@ -14,13 +15,7 @@ export const market: Feature = () => ({
   routes,
   sweeps: [forgetEndedPromotions],
   on: {
-    async profileSaved(ctx, { memberId, geo, moved }) {
-      if (!moved) return;
-      await ctx.db
-        .update(listings)
-        .set(geo ?? { lat: null, lng: null })
-        .where(and(eq(listings.ownerId, memberId), ne(listings.status, 'deleted')));
-    },
+    membersMoved: moveListings,
     memberPurged: (ctx, { memberId }) => eraseListings(ctx, eq(listings.ownerId, memberId)),
   },
 });

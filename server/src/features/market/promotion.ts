@@ -1,5 +1,5 @@
 import { PROMOTION_DAYS, type ListingDetail } from '@marketplace/contract';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import { DAY, HOUR, Refusal, type Context, type Sweep } from '../../platform';
 import { lockOwnListing } from './editing';
 import { marketRefusals } from './refusals';
@@ -20,21 +20,42 @@ export async function extendPromotion(ctx: Context, listingId: string): Promise<
     .where(eq(listings.id, listingId));
 }
 
-export function spendPurchase(
+const creditsOf = (ownerId: string) =>
+  and(eq(promotionPurchases.ownerId, ownerId), isNull(promotionPurchases.listingId));
+
+export const countCredits = async (ctx: Context, ownerId: string) => ({
+  credits: await ctx.db.$count(promotionPurchases, creditsOf(ownerId)),
+});
+
+/** A purchase belongs to whoever brings it first, and bringing it again changes nothing. */
+export async function addCredit(ctx: Context, ownerId: string, purchaseId: string): Promise<void> {
+  await ctx.db
+    .insert(promotionPurchases)
+    .values({ id: purchaseId, ownerId, at: ctx.clock.now() })
+    .onConflictDoNothing();
+}
+
+/** Spends that purchase, or else any of the member's. */
+export function spendCredit(
   outer: Context,
   ownerId: string,
   listingId: string,
-  purchaseId: string,
+  purchaseId?: string,
 ): Promise<ListingDetail> {
   return outer.transaction(async (ctx) => {
     const { status } = await lockOwnListing(ctx, ownerId, listingId);
-    const [unspent] = await ctx.db
-      .insert(promotionPurchases)
-      .values({ id: purchaseId, listingId, at: ctx.clock.now() })
-      .onConflictDoNothing()
-      .returning();
-    if (!unspent) throw new Refusal(marketRefusals.receiptSpent);
+    const [credit] = await ctx.db
+      .select({ id: promotionPurchases.id })
+      .from(promotionPurchases)
+      .where(and(creditsOf(ownerId), purchaseId ? eq(promotionPurchases.id, purchaseId) : undefined))
+      .limit(1)
+      .for('update');
+    if (!credit) throw new Refusal(purchaseId ? marketRefusals.receiptSpent : marketRefusals.noCredit);
     if (status !== 'active') throw new Refusal(marketRefusals.notActive);
+    await ctx.db
+      .update(promotionPurchases)
+      .set({ listingId, at: ctx.clock.now() })
+      .where(eq(promotionPurchases.id, credit.id));
     await extendPromotion(ctx, listingId);
     return readListing(ctx, ownerId, listingId);
   });

@@ -13,6 +13,10 @@ export const marketRefusals = {
     en: 'This purchase has already been used',
     es: 'Esta compra ya se ha utilizado',
   }),
+  noCredit: reason(409, 'no_promotion_credit', {
+    en: 'You have no unused purchase',
+    es: 'No tienes ninguna compra sin usar',
+  }),
   notActive: reason(409, 'listing_not_active', {
     en: 'Relist this listing before you promote it',
     es: 'Reactiva esta publicación antes de promocionarla',

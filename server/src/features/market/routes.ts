@@ -1,9 +1,15 @@
-import type { Route } from '../../platform';
+import type { Context, Route } from '../../platform';
 import { receiptVerifier } from './billing';
 import { browseListings, listOwnListings } from './browsing';
 import { createListing, deleteOwnListing, updateListing } from './editing';
-import { spendPurchase } from './promotion';
+import { addCredit, countCredits, spendCredit } from './promotion';
 import { readListing } from './views';
+
+async function takeReceipt(ctx: Context, ownerId: string, receipt: string): Promise<string> {
+  const purchaseId = await receiptVerifier(ctx.config).verify(receipt);
+  await addCredit(ctx, ownerId, purchaseId);
+  return purchaseId;
+}
 
 export function routes(route: Route): void {
   route('listListings', ({ ctx, viewer, query, near }) => browseListings(ctx, viewer.id, query, near));
@@ -12,7 +18,11 @@ export function routes(route: Route): void {
   route('createListing', ({ ctx, viewer, body }) => createListing(ctx, viewer.id, body));
   route('updateListing', ({ ctx, viewer, params, body }) => updateListing(ctx, viewer.id, params.id, body));
   route('deleteListing', ({ ctx, viewer, params }) => deleteOwnListing(ctx, viewer.id, params.id));
-  route('promoteListing', async ({ ctx, viewer, params, body }) =>
-    spendPurchase(ctx, viewer.id, params.id, await receiptVerifier(ctx.config).verify(body.receipt)),
+  route('getPromotionCredits', ({ ctx, viewer }) => countCredits(ctx, viewer.id));
+  route('addPromotionCredit', async ({ ctx, viewer, body }) => {
+    await takeReceipt(ctx, viewer.id, body.receipt);
+  });
+  route('promoteListing', async ({ ctx, viewer, params, body: { receipt } }) =>
+    spendCredit(ctx, viewer.id, params.id, receipt && (await takeReceipt(ctx, viewer.id, receipt))),
   );
 }

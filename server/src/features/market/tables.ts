@@ -24,7 +24,7 @@ export const listings = pgTable(
     status: text({ enum: LISTING_STATUSES }).notNull().default('active'),
     price: bigint({ mode: 'number' }).notNull(),
     currency: text().notNull(),
-    /** The seller's rounded place. */
+    /** The seller's public point. */
     lat: doublePrecision(),
     lng: doublePrecision(),
     promotedUntil: momentColumn(),
@@ -59,11 +59,15 @@ export const listings = pgTable(
 );
 export type Listing = typeof listings.$inferSelect;
 
-/** Each store purchase that has been spent. */
-export const promotionPurchases = pgTable('promotion_purchases', {
-  id: text().primaryKey(),
-  listingId: uuid()
-    .notNull()
-    .references(() => listings.id),
-  at: momentColumn().notNull(),
-});
+/** Every store purchase, from the moment that its receipt arrives. */
+export const promotionPurchases = pgTable(
+  'promotion_purchases',
+  {
+    id: text().primaryKey(),
+    ownerId: memberColumn(),
+    /** What it was spent on. Until then it is a credit. */
+    listingId: uuid().references(() => listings.id),
+    at: momentColumn().notNull(),
+  },
+  (table) => [index().on(table.ownerId)],
+);

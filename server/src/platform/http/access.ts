@@ -7,6 +7,8 @@ import type { Viewer } from '../viewers';
 declare module 'fastify' {
   interface FastifyRequest {
     viewer: Viewer | undefined;
+    /** Why the token that it brought no longer works, if there is more to say than that. */
+    sessionEnd: Reason | undefined;
   }
 }
 
@@ -35,5 +37,5 @@ export const requireAccess =
   (access: Access): preParsingHookHandler =>
   (request, _reply, payload, done) => {
     const fault = accessFault(access, request.viewer);
-    done(fault ? new Refusal(fault) : null, payload);
+    done(fault ? new Refusal(request.sessionEnd ?? fault) : null, payload);
   };

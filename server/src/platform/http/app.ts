@@ -56,8 +56,11 @@ export async function createApp(ctx: Context, viewers: Viewers): Promise<Fastify
 
   registerSecurity(app, ctx.config);
   app.decorateRequest('viewer');
+  app.decorateRequest('sessionEnd');
   app.addHook('onRequest', async (request) => {
-    request.viewer = await viewers.identify(tokenOf(request));
+    const token = tokenOf(request);
+    request.viewer = await viewers.identify(token);
+    if (token && !request.viewer) request.sessionEnd = await viewers.whyEnded(ctx, token);
   });
   await app.register(rateLimit, {
     max: ctx.config.RATE_LIMIT_PER_MINUTE,

@@ -1,10 +1,17 @@
-import { singlePage, type Route } from '../../../platform';
+import { cellCentre, type Geo } from '@marketplace/contract';
+import { singlePage, type Route, type Viewer } from '../../../platform';
 import { countEvents, type Counters } from '../counting/events';
 import type { AdServer } from './AdServer';
 import { hideAd, reportAd, unhideAd } from './feedback';
 
+/** Figures by area would reveal where a member is, so ads know them no better than other members can. */
+const placeForAds = ({ discoverable, geo, publicGeo }: Viewer, near: Geo | null) =>
+  discoverable && near && near !== geo ? cellCentre(near) : publicGeo;
+
 export function servingRoutes(route: Route, server: AdServer, counters: Counters): void {
-  route('listAds', async ({ viewer, near, query }) => singlePage(await server.serve(viewer, near, query)));
+  route('listAds', async ({ viewer, near, query }) =>
+    singlePage(await server.serve(viewer, placeForAds(viewer, near), query)),
+  );
   route('sendAdEvents', ({ ctx, viewer, body }) => countEvents(ctx, counters, viewer, body.events), {
     ignoresKey: true,
   });
