@@ -108,7 +108,7 @@ describe('place', () => {
   });
 
   test("the device's position is rounded, wins over the city, and can be undone", async () => {
-    const member = await server.member('Ana', { city: 'Madrid', geo: { lat: 48.20123, lng: 11.49876 } });
+    const member = await server.member('Ana', { city: 'Munich', geo: { lat: 48.20123, lng: 11.49876 } });
     expect(await save(member, { bio: 'Away for a while' })).toMatchObject({
       geo: { lat: 48.2, lng: 11.5 },
     });
