@@ -16,7 +16,6 @@ export function useOpenChat() {
   const open = useApiMutation('openConversation');
 
   return ({ memberId, listingId, toBuy }: Opening) => {
-    if (open.isPending) return;
     open.mutate(
       { body: { memberId, listingId } },
       {

@@ -1,9 +1,10 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, space } from '@/shared/tokens';
+import { colors, radii, shadows, sizes, space } from '@/shared/tokens';
 import { announce, IconDisc, ReadOnly, Row, Text } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useSession } from '@/store/session';
@@ -11,7 +12,7 @@ import { useSession } from '@/store/session';
 /** The cached screen needs most of the height, however large the text. */
 const MAX_TEXT_SCALE = 1.3;
 
-function Reconnecting() {
+function Reconnecting({ changing }: { changing: boolean }) {
   const { t } = useTranslation('connection');
   const spoken = t('spoken');
   useEffect(() => announce(spoken), [spoken]);
@@ -27,7 +28,7 @@ function Reconnecting() {
           <ActivityIndicator aria-hidden color={colors.onFill} />
         </Row>
         <Text variant="small" tone="onFill" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-          {t('readOnly')}
+          {t(changing ? 'inquiring' : 'readOnly')}
         </Text>
       </View>
     </Row>
@@ -41,6 +42,8 @@ function Reconnecting() {
 export function ConnectionRecovery({ children }: { children: ReactNode }) {
   const signedIn = useSession((session) => session.me !== null);
   const recovering = !useOnline() && signedIn;
+  const { t } = useTranslation('connection');
+  const changing = useIsMutating() > 0;
   const insets = useSafeAreaInsets();
   const innerInsets = useMemo(() => (recovering ? { ...insets, top: 0 } : insets), [insets, recovering]);
 
@@ -51,12 +54,20 @@ export function ConnectionRecovery({ children }: { children: ReactNode }) {
       style={[styles.fill, recovering && [styles.screen, { paddingTop: insets.top }]]}
     >
       <StatusBar style={recovering ? 'light' : 'dark'} />
-      {recovering && <Reconnecting />}
+      {recovering && <Reconnecting changing={changing} />}
       <View style={styles.fill}>
         <SafeAreaInsetsContext value={innerInsets}>
           <ReadOnly value={recovering}>{children}</ReadOnly>
         </SafeAreaInsetsContext>
       </View>
+      {/* An action from a menu has no button left to show that it is under way. */}
+      {changing && !recovering && (
+        <ActivityIndicator
+          aria-label={t('working')}
+          color={colors.accent}
+          style={[styles.working, { top: insets.top + space.sm }]}
+        />
+      )}
     </View>
   );
 }
@@ -64,6 +75,15 @@ export function ConnectionRecovery({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   screen: { backgroundColor: colors.navy },
+  working: {
+    position: 'absolute',
+    alignSelf: 'center',
+    padding: space.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+    ...shadows.raised,
+  },
   panel: {
     width: '100%',
     maxWidth: sizes.column,

@@ -30,11 +30,14 @@ export class ApiError extends Error {
 }
 
 /** A fault that the server had no chance to word. */
-export const localError = (code: 'unreachable' | 'unexpected' | 'cancelled', status = 0) =>
+export const localError = (
+  code: 'unreachable' | 'unconfirmed' | 'not_done' | 'already_done' | 'unexpected' | 'cancelled',
+  status = 0,
+) =>
   new ApiError(
     status,
     code,
-    code === 'unreachable' ? i18n.t('unreachable', { ns: 'connection' }) : i18n.t('unexpected'),
+    code === 'unexpected' || code === 'cancelled' ? i18n.t('unexpected') : i18n.t(code, { ns: 'connection' }),
   );
 
 export function toApiError(error: unknown): ApiError {

@@ -15,7 +15,7 @@ import {
 import type { AxiosRequestConfig } from 'axios';
 import { usePreferences } from '@/store/preferences';
 import { endSession, useSession } from '@/store/session';
-import { randomId } from '@/shared/randomId';
+import { actOnce } from './actOnce';
 import { localError, toApiError } from './ApiError';
 import { learnFrom } from './freshness';
 import { http } from './http';
@@ -72,22 +72,6 @@ async function send<Answer>(endpoint: Endpoint, config: AxiosRequestConfig, opti
   }
 }
 
-/** Keys of creating calls whose outcome is unknown. Repeating such a call reuses its key. */
-const unsettledKeys = new Map<string, string>();
-
-async function createOnce<Answer>(fingerprint: string, create: (key: string) => Promise<Answer>) {
-  const key = unsettledKeys.get(fingerprint) ?? randomId();
-  unsettledKeys.set(fingerprint, key);
-  try {
-    const answer = await create(key);
-    unsettledKeys.delete(fingerprint);
-    return answer;
-  } catch (error) {
-    if (toApiError(error).refused) unsettledKeys.delete(fingerprint);
-    throw error;
-  }
-}
-
 function sendRequest<Name extends EndpointName>(
   name: Name,
   request: RequestParts,
@@ -102,9 +86,21 @@ function sendRequest<Name extends EndpointName>(
   };
   // Without this, axios gives a call with no body a form's content type, which the server refuses.
   const headers = request.body === undefined ? { 'content-type': false } : {};
-  if (!endpoint.creates) return send(endpoint, { ...config, headers }, options);
-  return createOnce(JSON.stringify([useSession.getState().me?.id, name, request]), (key) =>
-    send(endpoint, { ...config, headers: { ...headers, [IDEMPOTENCY_HEADER]: key } }, options),
+  if (endpoint.method === 'GET' || endpoint.access === 'public')
+    return send(endpoint, { ...config, headers }, options);
+  // Checked at every step, since finding out what happened can outlast the session.
+  const { token } = useSession.getState();
+  const sendNow = <Answer>(to: Endpoint, what: AxiosRequestConfig) =>
+    token === useSession.getState().token
+      ? send<Answer>(to, what, options)
+      : Promise.reject(localError('cancelled'));
+  return actOnce<ApiResponse<Name>>(
+    {
+      send: (key) => sendNow(endpoint, { ...config, headers: { ...headers, [IDEMPOTENCY_HEADER]: key } }),
+      settle: (key) => sendNow(endpoints.settleAttempt, { data: { key } }),
+      quiet: options.quiet,
+    },
+    endpoint.creates && JSON.stringify([name, request]),
   );
 }
 

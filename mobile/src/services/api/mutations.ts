@@ -1,5 +1,5 @@
 import type { EndpointName } from '@marketplace/contract';
-import { useMutation } from '@tanstack/react-query';
+import { hashKey, useMutation, useQueryClient } from '@tanstack/react-query';
 import { showToast } from '@/shared/ui';
 import { endSession } from '@/store/session';
 import type { ApiError } from './ApiError';
@@ -15,18 +15,27 @@ interface MutationOptions<Name extends EndpointName> {
 /** Shows why a call failed. An ended session has its own notice on the sign-in screen. */
 export function toastError(error: ApiError) {
   if (error.status === 401 || error.code === 'cancelled') return;
-  showToast(error.message, { tone: 'danger' });
+  showToast(error.message, { tone: error.code === 'already_done' ? 'success' : 'danger' });
 }
 
+/** `mutate` ignores a request that repeats the one still under way. */
 export function useApiMutation<Name extends EndpointName>(
   name: Name,
   { onSuccess, onError, quiet }: MutationOptions<Name> = {},
 ) {
-  return useMutation<ApiResponse<Name>, ApiError, ApiRequest<Name>>({
+  const cache = useQueryClient().getMutationCache();
+  const mutation = useMutation<ApiResponse<Name>, ApiError, ApiRequest<Name>>({
+    mutationKey: [name],
     mutationFn: (request) => callEndpoint(name, request as RequestParts, { quiet }),
     onSuccess,
     onError: onError ?? (quiet ? undefined : toastError),
   });
+  const mutate: typeof mutation.mutate = (...args) => {
+    const running = cache.findAll({ mutationKey: [name], status: 'pending' }).at(-1);
+    if (!running || hashKey([running.state.variables]) !== hashKey([args[0]]))
+      mutation.mutate(...args);
+  };
+  return { ...mutation, mutate };
 }
 
 /** Signs out on this device even when the server cannot be told. */

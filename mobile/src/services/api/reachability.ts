@@ -29,3 +29,15 @@ async function askServer(): Promise<void> {
 
 /** Asks the server whether it is there, so that one slow or lost request does not pass for an outage. */
 export const checkConnection = (): Promise<void> => (probe ??= askServer().finally(() => (probe = null)));
+
+/** Resolves once the server answers, to whether there was an outage to wait out. */
+export async function whenReachable(): Promise<boolean> {
+  await checkConnection();
+  if (useConnection.getState().online) return false;
+  return new Promise((resolve) => {
+    const stop = useConnection.subscribe(() => {
+      stop();
+      resolve(true);
+    });
+  });
+}

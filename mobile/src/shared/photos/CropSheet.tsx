@@ -60,6 +60,7 @@ export function CropSheet({ photo, shape, maxSide, keep, finish }: CropSheetProp
           <IconButton
             key={name}
             variant="inset"
+            repeatable
             icon={icon}
             label={t(`photo.crop.${name}`)}
             onPress={() => framing.set(reframe(framing.get(), change, photo.decoded, aspect))}

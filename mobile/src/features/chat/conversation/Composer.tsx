@@ -83,6 +83,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
         </View>
         <IconButton
           icon="send"
+          repeatable
           variant={ready ? 'primary' : 'muted'}
           label={t('composer.send')}
           disabled={!ready}

@@ -26,6 +26,7 @@ export function PhotoPager({ photos }: { photos: Photo[] }) {
     <IconButton
       icon={step > 0 ? 'chevron-forward' : 'chevron-back'}
       variant="overlay"
+      repeatable
       label={t(step > 0 ? 'detail.next' : 'detail.previous')}
       onPress={() => pager.current?.setPage((page + step + total) % total)}
       style={[styles.arrow, step > 0 ? styles.next : styles.previous]}

@@ -1,5 +1,10 @@
 export const connection = {
   unreachable: "Can't reach the server. Check your connection and try again.",
+  unconfirmed: "We couldn't find out whether that went through. Check before you try again.",
+  not_done: "That didn't go through, so nothing changed. Try again.",
+  already_done: 'That went through.',
+  working: 'Working on it',
+  inquiring: "You're offline. We'll tell you whether your last change went through.",
   reconnecting: 'Reconnecting…',
   readOnly: "You're offline. Browse what was last loaded; nothing you typed is lost.",
   title: 'Connection recovery',

@@ -2,6 +2,11 @@ import type { connection as english } from '../en/connection';
 
 export const connection: typeof english = {
   unreachable: 'No se puede conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',
+  unconfirmed: 'No pudimos saber si se completó. Compruébalo antes de volver a intentarlo.',
+  not_done: 'No se completó, así que nada cambió. Inténtalo de nuevo.',
+  already_done: 'Se completó.',
+  working: 'En curso',
+  inquiring: 'Sin conexión. Te diremos si tu último cambio se completó.',
   reconnecting: 'Reconectando…',
   readOnly: 'Sin conexión. Puedes ver lo último que se cargó; no se pierde lo que escribiste.',
   title: 'Recuperación de la conexión',

@@ -33,7 +33,6 @@ export function Button({ label, variant = 'primary', size = 'regular', icon, bus
       aria-busy={busy}
       {...props}
       disabled={disabled}
-      onPress={() => !busy && props.onPress()}
       style={[
         styles.button,
         small && styles.small,

@@ -1,18 +1,30 @@
 import { Platform, Pressable, StyleSheet } from 'react-native';
-import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import type { GestureResponderEvent, PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { haptic, type Haptic } from '../haptics';
+import { acceptTap } from './doubleTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   feedback?: Haptic | false;
+  /** Takes taps in quick succession, as a stepper must. A choice or a tab does by default. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-const SPACE_BAR_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+const CHOICE_ROLES = ['checkbox', 'radio', 'tab'];
+const SPACE_BAR_ROLES = [...CHOICE_ROLES, 'switch'];
 
-/** The base of everything that can be pressed: a button by default, with a pressed look and a haptic. */
-export function Tappable({ onPress, feedback = 'tap', role = 'button', style, ...props }: TappableProps) {
-  function press() {
+/** The base of everything that can be pressed: a button by default, with a pressed look and a haptic. A double tap counts once. */
+export function Tappable({
+  onPress,
+  feedback = 'tap',
+  role = 'button',
+  repeatable = CHOICE_ROLES.includes(role),
+  style,
+  ...props
+}: TappableProps) {
+  function press(event?: GestureResponderEvent) {
+    if (props['aria-busy'] || !acceptTap(event, repeatable)) return;
     if (feedback) haptic(feedback);
     onPress();
   }

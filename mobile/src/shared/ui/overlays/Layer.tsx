@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 import { colors, space } from '../../tokens';
+import { acceptTap } from '../controls/doubleTap';
 import { GestureHandlerRootView, KeyboardAvoidingView } from '../layout/inputViews';
 import { Motion } from '../motion/Motion';
 import { easeOut } from '../motion/pose';
@@ -72,7 +73,12 @@ export function Layer({ label, onClose, placement, style, children }: LayerProps
           </Motion>
           {/* After the panel, so that the focus starts inside the panel. */}
           <Motion aria-hidden pose={fading} ms={ARRIVAL_MS} style={[StyleSheet.absoluteFill, styles.scrim]}>
-            <Pressable accessible={false} tabIndex={-1} onPress={leave} style={styles.fill} />
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onPress={(tap) => acceptTap(tap) && leave()}
+              style={styles.fill}
+            />
           </Motion>
         </View>
       </KeyboardAvoidingView>
