@@ -69,19 +69,30 @@ export async function loseAnswer(page: Page, name: EndpointName, { times = 1 } =
   return { statuses, stop: () => devtools.detach() };
 }
 
-/** Two taps at one point, whatever is under it by the second. Like a finger, it does not wait for the app. */
+/**
+ * Two taps at one point, whatever is under it by the second. Like a finger, it does not wait for the app.
+ * Resolves to a way to land one more, which the device dates 300 ms after the first however late the app hears it.
+ */
 export async function doubleTap(target: Locator, { gapMs = 150 } = {}) {
   await target.click({ trial: true });
   const box = (await target.boundingBox())!;
   const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   const devtools = await target.page().context().newCDPSession(target.page());
-  const tap = () =>
+  const start = Date.now();
+  const tap = (afterMs: number) =>
     (['mousePressed', 'mouseReleased'] as const).map((type) =>
-      devtools.send('Input.dispatchMouseEvent', { type, ...point, button: 'left', clickCount: 1 }),
+      devtools.send('Input.dispatchMouseEvent', {
+        type,
+        ...point,
+        button: 'left',
+        clickCount: 1,
+        timestamp: (start + afterMs) / 1000,
+      }),
     );
-  const first = tap();
+  const first = tap(0);
   await pause(gapMs);
-  await Promise.all([...first, ...tap()]);
+  await Promise.all([...first, ...tap(gapMs)]);
+  return () => Promise.all(tap(300));
 }
 
 /** Ways to be interrupted halfway and come back. `back` needs a screen that was reached from another. */

@@ -27,12 +27,23 @@ export const scrollerOf = (row: Locator) =>
     return parent;
   });
 
+/** Resolves once the page has drawn and has no work queued, even while its clock is stopped. */
+export const caughtUp = (page: Page) =>
+  page.evaluate(async () => {
+    // Measuring a new layout causes another, and that one a last render.
+    for (let frame = 0; frame < 3; frame++) {
+      await new Promise((drawn) =>
+        new IntersectionObserver((_, self) => drawn(self.disconnect())).observe(document.body),
+      );
+      await scheduler.postTask(() => undefined, { priority: 'background' });
+    }
+  });
+
 const PHONES = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
 const DESK = { width: 1280, height: 800 };
-const SETTLE_MS = 600;
 
 /** With SCREENSHOTS set to a folder, saves the page there as a small and a usual phone show it, and with `desk` a laptop. */
 export async function screenshot(page: Page, name: string, { desk = false } = {}) {
@@ -41,7 +52,16 @@ export async function screenshot(page: Page, name: string, { desk = false } = {}
   if (!folder || !viewport) return;
   for (const size of desk ? [...PHONES, DESK] : PHONES) {
     await page.setViewportSize(size);
-    await page.waitForTimeout(SETTLE_MS);
+    await caughtUp(page);
+    await page.waitForFunction(
+      () =>
+        [...document.images].every((image) => image.complete || image.loading === 'lazy') &&
+        document
+          .getAnimations()
+          .every(
+            ({ playState, effect }) => playState !== 'running' || effect?.getTiming().iterations === Infinity,
+          ),
+    );
     await page.screenshot({ path: join(folder, `${name}-${size.width}.png`) });
   }
   await page.setViewportSize(viewport);

@@ -17,7 +17,11 @@ interface Change<Answer> {
 const unsettledKeys = createAccountStore<Partial<Record<string, string>>>('unsettled', () => ({}));
 
 /** Gives the answer if the server acted, and else the fault to report. It never makes the change late. */
-async function findOut<Answer>({ send, settle, quiet }: Change<Answer>, key: string, fault: ApiError): Promise<{ answer: Answer } | { fault: ApiError }> {
+async function findOut<Answer>(
+  { send, settle, quiet }: Change<Answer>,
+  key: string,
+  fault: ApiError,
+): Promise<{ answer: Answer } | { fault: ApiError }> {
   let done = false;
   for (let left = quiet ? 1 : MAX_INQUIRIES; left > 0; left--) {
     if (!quiet && (await whenReachable())) fault = localError('not_done');

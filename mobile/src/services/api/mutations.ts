@@ -32,8 +32,7 @@ export function useApiMutation<Name extends EndpointName>(
   });
   const mutate: typeof mutation.mutate = (...args) => {
     const running = cache.findAll({ mutationKey: [name], status: 'pending' }).at(-1);
-    if (!running || hashKey([running.state.variables]) !== hashKey([args[0]]))
-      mutation.mutate(...args);
+    if (!running || hashKey([running.state.variables]) !== hashKey([args[0]])) mutation.mutate(...args);
   };
   return { ...mutation, mutate };
 }
