@@ -54,8 +54,9 @@ async function assemble(services: Services): Promise<Server> {
   const frames = Object.fromEntries(parts.flatMap((part) => Object.entries(part.frames ?? {})));
   await registerSocket(app, ctx, new Hub(ctx, viewers), frames);
   const shares = new FairShare(ctx.config.DATABASE_POOL_SIZE);
+  const route = createRoute(app, ctx, shares);
   for (const { routes, plugin, sweeps = [], on = {} } of parts) {
-    routes?.(createRoute(app, ctx, shares));
+    routes?.(route);
     if (plugin) await app.register(async (scope) => plugin(scope));
     sweeper.add(sweeps);
     services.listeners.push(on);
