@@ -6,10 +6,7 @@ interface Destination {
   href: string;
   /** Whose screen it was, when an expired session interrupted it. A link is for whoever signs in. */
   accountId?: string;
-  at: number;
 }
-
-const KEPT_MS = 60 * 60 * 1000;
 
 /** Saved, since a phone may end the app while the member is in Google's window or the photo picker. */
 export const destinationStore = create<{ destination: Destination | null }>()(
@@ -21,14 +18,14 @@ export const destinationStore = create<{ destination: Destination | null }>()(
 );
 
 export function rememberDestination(href: string, accountId?: string) {
-  void destinationStore.setState({ destination: { href, accountId, at: Date.now() } });
+  void destinationStore.setState({ destination: { href, accountId } });
 }
 
-/** Where this member was heading before the gate stopped them. It is given out once. */
+/** Where this member was heading before the gate stopped them. It is given out once, however long that took. */
 export function takeDestination(memberId: string): string | undefined {
   const { destination } = destinationStore.getState();
   if (!destination) return undefined;
   void destinationStore.setState({ destination: null });
   const theirs = (destination.accountId ?? memberId) === memberId;
-  return theirs && Date.now() - destination.at < KEPT_MS ? destination.href : undefined;
+  return theirs ? destination.href : undefined;
 }

@@ -1,5 +1,4 @@
 import type { ChatMessage } from '@marketplace/contract';
-import { useEffect } from 'react';
 import { type ApiPages, fetchAfresh, pagesKey, queryClient, useApiPages } from '@/services/api';
 
 type History = ApiPages<'listMessages'>;
@@ -10,18 +9,7 @@ const requestFor = (id: string) => ({ params: { id }, query: { limit: PAGE_SIZE 
 const keyFor = (id: string) => pagesKey('listMessages', requestFor(id));
 
 /** A conversation's messages, newest first. */
-export function useHistory(conversationId: string) {
-  // Catching up fetches every page that is held, so only the newest outlives the screen.
-  useEffect(
-    () => () =>
-      void queryClient.setQueryData<History>(
-        keyFor(conversationId),
-        (held) => held && { pages: held.pages.slice(0, 1), pageParams: held.pageParams.slice(0, 1) },
-      ),
-    [conversationId],
-  );
-  return useApiPages('listMessages', requestFor(conversationId));
-}
+export const useHistory = (conversationId: string) => useApiPages('listMessages', requestFor(conversationId));
 
 /** Frames can repeat, and those from two server processes can overtake each other. */
 function withMessage(history: History, message: ChatMessage): History {

@@ -1,5 +1,6 @@
-import { type EndpointName, formatNear, type Page } from '@marketplace/contract';
+import { type Endpoint, type EndpointName, endpoints, formatNear, type Page } from '@marketplace/contract';
 import {
+  hashKey,
   type InfiniteData,
   keepPreviousData,
   type QueryKey,
@@ -8,6 +9,7 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { use, useEffect, useMemo, useRef } from 'react';
+import { Platform } from 'react-native';
 import { setMe, useSession } from '@/store/session';
 import type { ApiError } from './ApiError';
 import {
@@ -20,6 +22,7 @@ import {
 } from './call';
 import { fetchAfresh } from './freshness';
 import { OnScreen } from './OnScreen';
+import { readingPlace } from './readingPlace';
 
 export type ApiPages<Name extends EndpointName> = InfiniteData<ApiResponse<Name>, string | undefined>;
 
@@ -41,6 +44,14 @@ interface SharedOptions extends Pick<CallOptions, 'quiet' | 'near'> {
 
 type QueryOptions<Data> = SharedOptions & Omit<UseQueryOptions<Data, ApiError>, 'queryKey' | 'queryFn'>;
 
+const BROWSER_REFRESH_MS = 30_000;
+
+/** A browser has no pull to refresh, so there the screen in front also catches up by itself. */
+const useCatchingUp = ({ reads }: Endpoint) => ({
+  subscribed: use(OnScreen),
+  refetchInterval: Platform.OS === 'web' && reads?.length ? BROWSER_REFRESH_MS : undefined,
+});
+
 /** The position is not part of the key, so that saved answers show before the device has found itself. */
 function useRefetchOnMove(key: QueryKey, near: CallOptions['near']) {
   const place = near ? formatNear(near) : null;
@@ -60,7 +71,7 @@ export function useApiQuery<Name extends EndpointName>(
   const key = queryKey(name, request);
   const query = useQuery<ApiResponse<Name>, ApiError>({
     queryKey: key,
-    subscribed: use(OnScreen),
+    ...useCatchingUp(endpoints[name]),
     queryFn: ({ signal }) => callEndpoint(name, request as RequestParts | undefined, { signal, quiet, near }),
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     ...rest,
@@ -82,13 +93,17 @@ export function useApiPages<Name extends PagedName>(
   const { quiet, near, keepPrevious, ...rest } = options ?? {};
   const key = pagesKey(name, request);
   const parts = request as RequestParts | undefined;
+  const hash = hashKey(key);
+  const place = useMemo(() => readingPlace<ApiResponse<Name>>(JSON.parse(hash) as QueryKey), [hash]);
   const query = useInfiniteQuery<ApiResponse<Name>, ApiError, ApiPages<Name>, QueryKey, string | undefined>({
     queryKey: key,
-    subscribed: use(OnScreen),
+    ...useCatchingUp(endpoints[name]),
     queryFn: ({ signal, pageParam: cursor }) =>
+      place.pageAbove(cursor) ??
       callEndpoint(name, { ...parts, query: { ...parts?.query, cursor } }, { signal, quiet, near }),
     initialPageParam: undefined,
-    getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+    getNextPageParam: (page, { length }) =>
+      place.isCaughtUp(length) ? null : (page as Page<unknown>).nextCursor,
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     ...rest,
   });
@@ -96,10 +111,13 @@ export function useApiPages<Name extends PagedName>(
 
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => (page as Page<ItemOf<Name>>).items) ?? [], [pages]);
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  };
-  return { ...query, items, loadMore };
+  async function loadMore() {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // A list asks only once, so its request waits for a catching up and is not dropped.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+  return { ...query, items, loadMore: () => void loadMore(), followReader: place.follow };
 }
 
 /** What the server says of itself, such as its mode. Undefined until it has answered once. */

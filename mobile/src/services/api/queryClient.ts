@@ -8,8 +8,8 @@ declare module '@tanstack/react-query' {
 }
 
 const MAX_RETRIES = 2;
-/** How long an answer that no screen shows is kept, in memory and on the device. */
-export const KEEP_MS = 24 * 60 * 60 * 1000;
+/** How long an answer that no screen shows is kept, unless it is one of the saved ones. */
+const KEEP_MS = 24 * 60 * 60 * 1000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -88,6 +88,7 @@ export function MessageList({ conversationId, history, partnerName, hidden }: Me
       initialNumToRender={15}
       onEndReached={history.isFetchNextPageError ? undefined : history.loadMore}
       onEndReachedThreshold={1}
+      onViewableItemsChanged={history.followReader}
       ListFooterComponent={<NextPage query={history} />}
       maintainVisibleContentPosition={HOLD_POSITION}
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useInsertionEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../tokens';
@@ -11,6 +11,7 @@ import { usePullToRefresh } from './usePullToRefresh';
 interface PagedQuery<Item> extends QueryState<unknown> {
   items: Item[];
   loadMore: () => void;
+  followReader?: (rows: { viewableItems: { item: unknown }[] }) => void;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
 }
@@ -22,13 +23,14 @@ type PagedListProps<Row> = Omit<
   /** Shown when the query has answered with nothing. */
   empty: ReactElement;
   skeleton?: ReactNode;
-  ref?: Ref<FlashListRef<Row>>;
+  ref?: RefObject<FlashListRef<Row> | null>;
 } & (
     | { query: PagedQuery<Row>; data?: undefined }
     // Rows of the caller's own making, such as listings with banners between them.
     | { query: PagedQuery<unknown>; data: readonly Row[] }
   );
 
+const AT_ONCE = { minimumViewTime: 0 };
 const Gap = () => <View style={styles.gap} />;
 
 export function NextPage({ query }: { query: PagedQuery<unknown> }) {
@@ -43,19 +45,30 @@ export function NextPage({ query }: { query: PagedQuery<unknown> }) {
 
 /** A list over an infinite query, with a gutter and gaps that `contentContainerStyle` and a separator replace. */
 export function PagedList<Row>(props: PagedListProps<Row>) {
-  const { query, data, empty, skeleton, contentContainerStyle, ...list } = props;
+  const { query, data, empty, skeleton, contentContainerStyle, ref, ...list } = props;
+  const rows = props.data === undefined ? props.query.items : data;
+  const ownRef = useRef<FlashListRef<Row>>(null);
+  const listRef = ref ?? ownRef;
+  // FlashList holds the reader's row in place when rows change. At the top, a new row would arrive out of sight,
+  // and this is the one way to skip that hold for a single change. It must run before the list's own effects.
+  useInsertionEffect(() => {
+    const shown = listRef.current;
+    if (shown && shown.getAbsoluteLastScrollOffset() <= shown.getFirstItemOffset() + space.lg)
+      shown.prepareForLayoutAnimationRender();
+  }, [rows, listRef]);
   const refresh = usePullToRefresh(query.refetch);
 
   return (
     <FlashList
-      data={props.data === undefined ? props.query.items : data}
+      ref={listRef}
+      data={rows}
       ItemSeparatorComponent={Gap}
       ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={<NextPage query={query} />}
       onEndReached={query.isFetchNextPageError ? undefined : query.loadMore}
       onEndReachedThreshold={1}
-      // Otherwise a new first item would arrive above the top edge, out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
+      onViewableItemsChanged={query.followReader}
+      viewabilityConfig={AT_ONCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={StyleSheet.flatten([styles.content, contentContainerStyle])}
       {...refresh}
