@@ -1,5 +1,6 @@
 export * from './counts';
 export * from './edits';
+export * from './currencies';
 export * from './endpoint';
 export * from './geo';
 export * from './money';

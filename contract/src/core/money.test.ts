@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { CURRENCIES, editableMoney, formatMoney, parseMoney } from './money';
+import { CURRENCIES, currencyCode } from './currencies';
+import { editableMoney, formatMoney, parseMoney } from './money';
 
 describe('prices as people type them', () => {
   test.each([
@@ -43,6 +44,85 @@ describe('prices as people type them', () => {
       expect(parseMoney(typed, 'EUR', 'en-US').problem).toBeDefined();
     },
   );
+
+  test.each([
+    ['$ 20', 'USD', 2000],
+    ['$.50', 'USD', 50],
+    ['US$20', 'USD', 2000],
+    ['$20 usd', 'USD', 2000],
+    ['20 Dólares.', 'USD', 2000],
+    ['$1,500 MXN', 'MXN', 150000],
+    ['200 pesos', 'COP', 20000],
+    ['R$ 12,50', 'BRL', 1250],
+    ['S/. 20', 'PEN', 2000],
+    ['Rs.500/-', 'INR', 50000],
+    ['₨ 500', 'PKR', 50000],
+    ['￥500', 'JPY', 500],
+    ['500円', 'JPY', 500],
+    ['99,- kr.', 'NOK', 9900],
+    ['20 ZŁ', 'PLN', 2000],
+    ['500 руб.', 'RUB', 50000],
+    ['20 BGN', 'BGN', 2000],
+  ])('%s fits %s', (typed, currency, amount) => {
+    expect(parseMoney(typed, currency, 'en-US')).toEqual({ amount });
+  });
+
+  test.each([
+    ['£50', 'USD', 'GBP'],
+    ['€ 20', 'USD', 'EUR'],
+    ['50 USD', 'EUR', 'USD'],
+    ['$50 CAD', 'USD', 'CAD'],
+    ['$50 mxn', 'EUR', 'MXN'],
+    ['R$50', 'USD', 'BRL'],
+    ['US$50', 'MXN', 'USD'],
+    ['50 dólares', 'MXN', 'USD'],
+    ['500円', 'CNY', 'JPY'],
+  ])('%s with %s chosen names both, and points to %s', (typed, chosen, meant) => {
+    const parsed = parseMoney(typed, chosen, 'en-US');
+    expect(parsed).toMatchObject({ meant });
+    expect(parsed.problem.en).toMatch(new RegExp(`${meant}.*${chosen}`));
+    expect(parseMoney(typed, meant, 'en-US').amount).toBeGreaterThan(0);
+  });
+
+  test.each([
+    ['50¢', '¢'],
+    ['50 cts', 'cts'],
+    ['2 lac', 'lac'],
+    ['2 mln', 'mln'],
+    ['$2M', 'M'],
+    ['2万', '万'],
+    ['fee 500', 'fee'],
+    ['$20 obo', 'obo'],
+    ['€20 USD', '€'],
+  ])('%s is refused for its %s', (typed, word) => {
+    expect(parseMoney(typed, 'USD', 'en-US').problem.en).toContain(`“${word}”`);
+  });
+
+  test("another currency's code is never read as the chosen one", () => {
+    const currency = fc.constantFrom(...CURRENCIES.map(({ code }) => code));
+    fc.assert(
+      fc.property(currency, currency, fc.boolean(), (typed, chosen, first) => {
+        const parsed = parseMoney(first ? `${typed}7` : `7 ${typed.toLowerCase()}`, chosen, 'en-US');
+        expect(parsed.amount === undefined ? parsed.meant : chosen).toBe(typed);
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+
+  test('an amount formatted for its own country is read back', () => {
+    const homes = { USD: 'en-US', EUR: 'es-ES', GBP: 'en-GB', MXN: 'es-MX', PEN: 'es-PE', BRL: 'pt-BR' };
+    for (const [code, locale] of Object.entries(homes))
+      expect(parseMoney(formatMoney(1234567, code, locale), code, locale)).toEqual({ amount: 1234567 });
+  });
+
+  test('only currencies in use are offered, and stored ones stay valid', () => {
+    const offered = CURRENCIES.map(({ code }) => code);
+    expect(offered).toContain('XCG');
+    for (const code of ['ANG', 'BGN', 'USN', 'CLF']) {
+      expect(offered).not.toContain(code);
+      expect(currencyCode.parse(code)).toBe(code);
+    }
+  });
 
   test('an amount put in a field is read back unchanged', () => {
     const currency = fc.constantFrom(...CURRENCIES.map(({ code }) => code));

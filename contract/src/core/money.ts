@@ -1,26 +1,21 @@
-import { data as currencies } from 'currency-codes';
-import { z } from 'zod';
-import { problem } from './problems';
-import type { Wording } from './wording';
+import { currencyExponent, isInUse } from './currencies';
+import { currenciesMeantBy } from './currencySigns';
 import { normalise } from './text';
-
-// Intl disagrees with ISO 4217 on some currencies (HUF, IDR, COP), so exponents come from the standard's list.
-const EXPONENTS = new Map(currencies.map(({ code, digits }) => [code, digits]));
-const isSpendable = (code: string) => !code.startsWith('X') || ['XAF', 'XCD', 'XOF', 'XPF'].includes(code);
-
-export const CURRENCIES = currencies
-  .filter(({ code }) => isSpendable(code))
-  .map(({ code, currency }) => ({ code, name: currency }));
+import type { Wording } from './wording';
 
 export const MIN_AMOUNT = 100;
 export const MAX_AMOUNT = 10_000_000;
 
 const moneyProblems = {
-  unknownCurrency: {
-    en: 'Use a three-letter currency code, such as EUR',
-    es: 'Usa un código de moneda de tres letras, como EUR',
-  },
   unreadable: { en: 'Type an amount, such as 12.50', es: 'Escribe un importe, como 12,50' },
+  otherCurrency: (sign: string, meant: string, chosen: string) => ({
+    en: `“${sign}” looks like ${meant}, but this amount is in ${chosen}`,
+    es: `«${sign}» parece ${meant}, pero este importe va en ${chosen}`,
+  }),
+  strayWord: (word: string, currency: string) => ({
+    en: `Leave out “${word}”, and type the whole amount in ${currency} in digits`,
+    es: `Quita «${word}» y escribe el importe completo en ${currency} con cifras`,
+  }),
   noDecimals: (currency: string) => ({
     en: `${currency} has no decimals`,
     es: `${currency} no tiene decimales`,
@@ -38,14 +33,6 @@ const moneyProblems = {
     es: `Usa un importe entre ${formatMoney(MIN_AMOUNT, currency, 'es')} y ${formatMoney(MAX_AMOUNT, currency, 'es')}`,
   }),
 };
-
-export const currencyCode = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .refine((code) => EXPONENTS.has(code) && isSpendable(code), problem(moneyProblems.unknownCurrency));
-
-const currencyExponent = (currency: string) => EXPONENTS.get(currency) ?? 2;
 
 /** Why an amount in minor units cannot be paid through escrow, if it cannot. */
 export const amountProblem = (amount: number, currency: string): Wording | undefined =>
@@ -77,14 +64,18 @@ export function editableMoney(minorUnits: number, currency: string, locale: stri
   return (minorUnits / 10 ** digits).toFixed(digits).replace('.', decimalMarkOf(locale));
 }
 
-export type ParsedMoney = { amount: number; problem?: undefined } | { amount?: undefined; problem: Wording };
+/** `meant` is the currency that a typed sign points to, when that is not the chosen one. */
+export type ParsedMoney =
+  | { amount: number; problem?: undefined; meant?: undefined }
+  | { amount?: undefined; problem: Wording; meant?: string };
 
 const ZERO_OF_EACH_SCRIPT = [0x660, 0x6f0, 0x966];
 const MAX_TYPED_LENGTH = 40;
 const MAX_WHOLE_DIGITS = 12;
-// A sign or code may stand on either side. A lone letter may not, since "5k" is not 5.
-const SIGN = String.raw`(?:[a-z]{0,3}\p{Sc}|[a-z]{3}|kr\.?|zł|kč|ft|rp|rs\.?|円|元|원|euros?)`;
-const TYPED_AMOUNT = new RegExp(String.raw`^${SIGN}? ?([\d.,][\d.,' ]*?)(?:[.,]-)? ?${SIGN}?$`, 'iu');
+const WORD = String.raw`[\p{L}\p{Sc}][\p{L}\p{M}\p{Sc}/]*(?:\.\p{L}+)?`;
+// A dot ends a word such as "Rs." or "S/.", but after a sign it starts the number, as in "$.50".
+const WORDS = String.raw`((?:${WORD}(?:(?<=[\p{L}/])\.)?(?: |(?![\p{L}\p{M}\p{Sc}/])))*)`;
+const TYPED_AMOUNT = new RegExp(String.raw`^${WORDS}([\d.,][\d.,' ]*?)(?:[.,/]-)? ?${WORDS}\.?$`, 'u');
 const GROUPED = /^(?:\d*|[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3})$/;
 
 function withPlainDigits(typed: string): string {
@@ -100,12 +91,30 @@ function withPlainDigits(typed: string): string {
     .trim();
 }
 
+/** Only signs and words of the chosen currency may stand beside an amount, since any other changes its meaning. */
+function signProblem(signs: string[], currency: string): ParsedMoney | undefined {
+  const stray = signs.find((sign) => currenciesMeantBy(sign).length === 0);
+  if (stray) return { problem: moneyProblems.strayWord(stray, currency) };
+  const foreign = signs.find((sign) => !currenciesMeantBy(sign).includes(currency));
+  if (!foreign) return undefined;
+  const meant = currenciesMeantBy(foreign).find(
+    (code) => isInUse(code) && signs.every((sign) => currenciesMeantBy(sign).includes(code)),
+  );
+  return meant
+    ? { problem: moneyProblems.otherCurrency(foreign, meant, currency), meant }
+    : { problem: moneyProblems.strayWord(foreign, currency) };
+}
+
 /** Reads a price as people type it. In `1.234` the locale says which mark is the decimal one. */
 export function parseMoney(typed: string, currency: string, locale: string): ParsedMoney {
-  const number = typed.length > MAX_TYPED_LENGTH ? undefined : TYPED_AMOUNT.exec(withPlainDigits(typed))?.[1];
-  if (!number || !/\d/.test(number) || /\bmil$/i.test(typed.trim()))
-    return { problem: moneyProblems.unreadable };
+  const [, before, number, after] =
+    (typed.length <= MAX_TYPED_LENGTH && TYPED_AMOUNT.exec(withPlainDigits(typed))) || [];
+  if (!number || !/\d/.test(number)) return { problem: moneyProblems.unreadable };
+  const signs = `${before} ${after}`.split(' ').filter(Boolean);
+  return signProblem(signs, currency) ?? parseNumber(number, currency, locale);
+}
 
+function parseNumber(number: string, currency: string, locale: string): ParsedMoney {
   const digits = currencyExponent(currency);
   let [, whole = number, mark = '', fraction = ''] = /^(.*)([.,])(\d*)$/.exec(number) ?? [];
   if (mark && GROUPED.test(number)) {

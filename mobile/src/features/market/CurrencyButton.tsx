@@ -1,4 +1,4 @@
-import { CURRENCIES, currencyCode, fold } from '@marketplace/contract';
+import { CURRENCIES, fold, isInUse } from '@marketplace/contract';
 import countryToCurrency from 'country-to-currency';
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
@@ -12,8 +12,8 @@ const COMMON = ['EUR', 'USD', 'GBP', 'MXN', 'CAD', 'BRL', 'INR', 'JPY'];
 /** Phones name their currency; browsers only their region. */
 export function deviceCurrency(): string {
   const [locale] = getLocales();
-  const code = locale?.currencyCode ?? CURRENCY_OF_REGION[locale?.regionCode ?? ''];
-  return currencyCode.safeParse(code).data ?? 'USD';
+  const codes = [locale?.currencyCode, CURRENCY_OF_REGION[locale?.regionCode ?? '']];
+  return codes.find((code) => code && isInUse(code)) ?? 'USD';
 }
 
 /** "euros" or "dólares estadounidenses". Hermes has no Intl.DisplayNames, so the name is cut from an amount. */

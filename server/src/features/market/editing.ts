@@ -1,4 +1,11 @@
-import { fold, type ListingDetail, type ListingUpdate, type NewListing } from '@marketplace/contract';
+import {
+  fold,
+  isInUse,
+  notInUse,
+  type ListingDetail,
+  type ListingUpdate,
+  type NewListing,
+} from '@marketplace/contract';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import {
   attachPhotos,
@@ -7,6 +14,7 @@ import {
   releasePhotos,
   spendQuota,
   refuseClash,
+  invalidField,
   type Context,
 } from '../../platform';
 import { lockMember } from '../accounts';
@@ -26,6 +34,11 @@ async function photoColumns(ctx: Context, ownerId: string, ids: string[]) {
   return { photos, coverId: photos[0]?.id ?? null, coverPlaceholder: photos[0]?.placeholder ?? null };
 }
 
+/** A listing keeps the currency that it has, but takes no other that is out of use. */
+function checkCurrency(chosen?: string, stored?: string): void {
+  if (chosen && chosen !== stored && !isInUse(chosen)) throw invalidField('currency', notInUse(chosen));
+}
+
 export async function lockOwnListing(ctx: Context, ownerId: string, id: string): Promise<Listing> {
   const [listing] = await ctx.db
     .select()
@@ -37,6 +50,7 @@ export async function lockOwnListing(ctx: Context, ownerId: string, id: string):
 
 export function createListing(outer: Context, ownerId: string, input: NewListing): Promise<ListingDetail> {
   const { photoIds = [], ...fields } = input;
+  checkCurrency(fields.currency);
   return outer.transaction(async (ctx) => {
     // Locked, so that a move at the same moment cannot leave the listing at the old place.
     const { lat, lng } = await lockMember(ctx, ownerId);
@@ -69,6 +83,7 @@ export function updateListing(
   return outer.transaction(async (ctx) => {
     const before = await lockOwnListing(ctx, ownerId, id);
     await refuseClash(ifUnchanged, () => readListing(ctx, ownerId, id));
+    checkCurrency(fields.currency, before.currency);
     const photos = photoIds && (await photoColumns(ctx, ownerId, photoIds));
     if (photos) await releasePhotos(ctx, photoIdsOf(before));
     await ctx.db

@@ -27,7 +27,11 @@ export function RecordSheet({ programmeId, participant: { member, record }, onCl
   const form = useContractForm(recordForm, { defaultValues: valuesOf(record) });
   const { isDirty } = form.formState;
   const earnings = useController({ control: form.control, name: 'earnings' });
-  const currency = useController({ control: form.control, name: 'currency' }).field;
+  const currency = useController({
+    control: form.control,
+    name: 'currency',
+    rules: { deps: 'earnings' },
+  }).field;
   const enter = useApiMutation('setCreatorRecord', {
     onError: (error) => showRefusal(form, error),
     onSuccess() {
@@ -69,6 +73,7 @@ export function RecordSheet({ programmeId, participant: { member, record }, onCl
         hint={t('admin.totalsHint')}
         placeholder="0"
         currency={currency.value}
+        onCurrencyChange={currency.onChange}
         value={earnings.field.value}
         onChangeText={earnings.field.onChange}
         error={earnings.fieldState.error?.message}

@@ -19,7 +19,11 @@ export function FilterSheet({ applied, usualCurrency, onApply, onClose }: Filter
   const form = useContractForm(refinementsForm, { defaultValues: typedRefinements(applied, usualCurrency) });
   const { control } = form;
   const { field: type } = useController({ control, name: 'type' });
-  const { field: currency } = useController({ control, name: 'currency' });
+  const { field: currency } = useController({
+    control,
+    name: 'currency',
+    rules: { deps: ['minPrice', 'maxPrice'] },
+  });
   const { field: km } = useController({ control, name: 'km' });
   const apply = () => void form.handleSubmit(onApply)();
 
@@ -47,6 +51,7 @@ export function FilterSheet({ applied, usualCurrency, onApply, onClose }: Filter
                 <MoneyField
                   label={t(`filters.${name}`)}
                   currency={currency.value}
+                  onCurrencyChange={currency.onChange}
                   value={field.value}
                   onChangeText={field.onChange}
                   onSubmitEditing={apply}

@@ -11,7 +11,7 @@ import { PhotosField } from './PhotosField';
 function PriceField({ form: { control } }: { form: ListingForm }) {
   const { t } = useTranslation('market');
   const { field: price, fieldState } = useController({ control, name: 'price' });
-  const { field: picker } = useController({ control, name: 'currency' });
+  const { field: picker } = useController({ control, name: 'currency', rules: { deps: 'price' } });
   const { ref, value, onChange, onBlur } = price;
   const currency = picker.value;
   const { amount } = readMoney(value, currency);
@@ -28,6 +28,7 @@ function PriceField({ form: { control } }: { form: ListingForm }) {
       ref={ref}
       label={t('fields.price')}
       currency={currency}
+      onCurrencyChange={picker.onChange}
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}

@@ -17,6 +17,7 @@ export const common = {
   points_one: '{{count, number}} point',
   points_other: '{{count, number}} points',
   clearSearch: 'Clear search',
+  switchCurrency: 'Switch to {{currency}}',
   counter: '{{used}} of {{max}} characters',
   loadFailed: "This didn't load",
   moreFailed: "The rest of the list didn't load",

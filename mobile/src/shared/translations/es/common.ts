@@ -19,6 +19,7 @@ export const common: typeof english = {
   points_one: '{{count, number}} punto',
   points_other: '{{count, number}} puntos',
   clearSearch: 'Borrar la búsqueda',
+  switchCurrency: 'Cambiar a {{currency}}',
   counter: '{{used}} de {{max}} caracteres',
   loadFailed: 'No se pudo cargar',
   moreFailed: 'No se pudo cargar el resto de la lista',
