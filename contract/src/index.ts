@@ -1,4 +1,4 @@
-import { accountEndpoints } from './accounts';
+import { accountEndpoints, joiningEndpoints } from './accounts';
 import { adminEndpoints } from './admin';
 import { adEndpoints } from './ads';
 import { chatEndpoints } from './chat';
@@ -25,6 +25,7 @@ export const endpoints = {
   ...systemEndpoints,
   ...photoEndpoints,
   ...accountEndpoints,
+  ...joiningEndpoints,
   ...discoverEndpoints,
   ...marketEndpoints,
   ...adEndpoints,

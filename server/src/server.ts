@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { features, photoRules } from './features';
-import { lookUpSession, whySessionEnded } from './features/accounts';
+import { describeAppPage, lookUpSession, whySessionEnded } from './features/accounts';
 import { Clock, SECOND } from './platform/clock';
 import { readConfig, requireSettings, type Config } from './platform/config';
 import { Context, type Services } from './platform/context';
@@ -62,7 +62,7 @@ async function assemble(services: Services): Promise<Server> {
     services.listeners.push(on);
   }
   for (const part of parts) await part.start?.();
-  await registerWebApp(app);
+  await registerWebApp(app, (request) => describeAppPage(ctx, request));
 
   return {
     app,

@@ -41,11 +41,18 @@ export const accountEndpoints = {
     body: z.object({ idToken: z.string().min(1).max(8192), deviceName: typedText({ max: 60 }).optional() }),
     response: z.object({ token: z.string(), user: me }),
   }),
-  signOut: endpoint({ method: 'POST', path: '/auth/sign-out', summary: 'End this session', changes: [] }),
+  signOut: endpoint({
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'End this session',
+    access: 'account',
+    changes: [],
+  }),
   getMe: endpoint({
     method: 'GET',
     path: '/me',
     summary: 'The signed-in member',
+    access: 'account',
     reads: ['members', 'points'],
     response: me,
   }),
@@ -53,6 +60,7 @@ export const accountEndpoints = {
     method: 'PATCH',
     path: '/me',
     summary: 'Change profile fields; the first saved name finishes setup',
+    access: 'account',
     changes: ['members', 'points'],
     body: profileUpdate,
     response: me,
@@ -68,6 +76,7 @@ export const accountEndpoints = {
   copyGooglePhoto: endpoint({
     method: 'POST',
     path: '/me/google-photo',
+    access: 'account',
     summary: "Copy the member's Google picture to this server, as an upload of theirs",
     changes: [],
     response: photo,
@@ -89,6 +98,7 @@ export const accountEndpoints = {
   searchCities: endpoint({
     method: 'GET',
     path: '/cities',
+    access: 'account',
     summary: 'Cities whose name starts with `q` in any script, best first',
     reads: [],
     query: z.object({ q: searchText.default('') }),
@@ -97,6 +107,7 @@ export const accountEndpoints = {
   findNearestCity: endpoint({
     method: 'GET',
     path: '/cities/nearest',
+    access: 'account',
     summary: 'The city nearest to the X-Near header',
     reads: [],
     response: city,
@@ -104,6 +115,7 @@ export const accountEndpoints = {
   suggestTags: endpoint({
     method: 'GET',
     path: '/suggestions/:kind',
+    access: 'account',
     summary: 'Professions or interests, from the starter list and from what several members use',
     reads: [],
     params: z.object({ kind: z.enum(['professions', 'interests']) }),

@@ -11,6 +11,8 @@ import {
   cleanLine,
   fold,
 } from '../core';
+import { phoneField, websiteField } from './contacts';
+import { ADMISSIONS, JOINING_LIMITS } from './joining';
 
 export const PROFILE_LIMITS = {
   name: { min: 2, max: 40, maxBytes: 2048 },
@@ -19,6 +21,7 @@ export const PROFILE_LIMITS = {
   interests: 10,
   city: { max: 80 },
   bio: { max: 500, multiline: true },
+  openingHours: { max: 120 },
 } as const;
 
 export const cleanTag = (typed: string) => cleanLine(cleanLine(typed).replace(/^[#＃]+/, ''));
@@ -50,6 +53,11 @@ export const profileFields = z.strictObject({
   bio: typedText(PROFILE_LIMITS.bio),
   photoId: id.nullable(),
   discoverable: z.boolean(),
+  isBusiness: z.boolean(),
+  website: websiteField,
+  phone: phoneField,
+  openingHours: typedText(PROFILE_LIMITS.openingHours),
+  applicationNote: typedText(JOINING_LIMITS.note),
 });
 
 /** What earns the points for a complete profile. None of it needs a permission. */
@@ -67,8 +75,14 @@ export const memberSummary = z.object({
   photoUrl: z.string().nullable(),
   /** Part of the demo community, not a person. */
   demo: z.boolean(),
+  admin: z.boolean(),
+  /** An admin vouches for this name. */
+  verified: z.boolean(),
 });
 export type MemberSummary = z.output<typeof memberSummary>;
+
+export const businessDetails = z.object({ website: z.string(), phone: z.string(), openingHours: z.string() });
+export type BusinessDetails = z.output<typeof businessDetails>;
 
 /** The signed-in member's own record. */
 export const me = memberSummary.extend({
@@ -82,6 +96,12 @@ export const me = memberSummary.extend({
   geo: z.object({ lat: z.number(), lng: z.number() }).nullable(),
   /** Whether `geo` is the device's position and not the city's. */
   geoFromDevice: z.boolean(),
+  isBusiness: z.boolean(),
+  ...businessDetails.shape,
+  admission: z.enum(ADMISSIONS),
+  /** What an applicant tells the admins, and what they answer with a refusal. */
+  applicationNote: z.string(),
+  refusalReason: z.string(),
   role: z.enum(['member', 'admin']),
   creatorEligible: z.boolean(),
   discoverable: z.boolean(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { memberSummary } from '../accounts';
+import { memberSummary, PROFILE_LIMITS } from '../accounts';
 import { instant } from '../core';
 
 export const DELETION_DAYS = 30;
@@ -23,7 +23,13 @@ export const managedMember = memberSummary.extend({
 export type ManagedMember = z.output<typeof managedMember>;
 
 export const memberStanding = z
-  .strictObject({ creatorEligible: z.boolean(), suspended: z.boolean() })
+  .strictObject({
+    creatorEligible: z.boolean(),
+    suspended: z.boolean(),
+    verified: z.boolean(),
+    /** The name that the admin saw. Verifying is refused if the member has another by now. */
+    verifiedName: z.string().max(PROFILE_LIMITS.name.maxBytes),
+  })
   .partial();
 export type MemberStanding = z.output<typeof memberStanding>;
 

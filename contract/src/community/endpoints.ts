@@ -68,6 +68,7 @@ export const communityEndpoints = {
   getProfileReward: endpoint({
     method: 'GET',
     path: '/me/profile-reward',
+    access: 'account',
     summary: 'What a complete profile would still earn the caller: nothing once it has',
     reads: ['points'],
     response: z.object({ points: z.number() }),

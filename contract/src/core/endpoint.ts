@@ -3,11 +3,12 @@ import type { Topic } from './topics';
 
 /**
  * - `public`: anyone
- * - `session`: any signed-in account, even before setup or while its deletion is pending
+ * - `account`: any signed-in account, an applicant's too
+ * - `session`: an admitted account, even before setup or while its deletion is pending
  * - `member`: an account that others can see: set up, and not being deleted
  * - `admin`: an admin
  */
-export type Access = 'public' | 'session' | 'member' | 'admin';
+export type Access = 'public' | 'account' | 'session' | 'member' | 'admin';
 
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -25,6 +25,7 @@ export const photoEndpoints = {
     path: '/photos',
     summary: 'Upload a JPEG, PNG, WebP, AVIF or HEIC picture',
     changes: [],
+    access: 'account',
     upload: true,
     response: photo,
   }),

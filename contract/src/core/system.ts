@@ -44,6 +44,7 @@ export const systemEndpoints = {
   settleAttempt: endpoint({
     method: 'POST',
     path: '/attempts/settle',
+    access: 'account',
     summary: 'Whether a change was made with this Idempotency-Key. If not, none will be',
     changes: [],
     body: z.object({ key: z.string().max(1000) }),

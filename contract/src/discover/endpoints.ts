@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { memberSummary } from '../accounts';
-import { endpoint, idParams, pageOf, pageQuery, radiusKm, searchText } from '../core';
+import { businessDetails, memberSummary } from '../accounts';
+import { endpoint, idParams, instant, pageOf, pageQuery, radiusKm, searchText } from '../core';
 
 /** A member as Discover lists them. Of their place, others learn only the city and a rounded distance. */
 const personCard = memberSummary.extend({
@@ -12,7 +12,12 @@ const personCard = memberSummary.extend({
 });
 export type PersonCard = z.output<typeof personCard>;
 
-const person = personCard.extend({ bio: z.string() });
+const person = personCard.extend({
+  bio: z.string(),
+  business: businessDetails.nullable(),
+  completedSales: z.number(),
+  createdAt: instant,
+});
 export type Person = z.output<typeof person>;
 
 const peopleQuery = pageQuery.extend({

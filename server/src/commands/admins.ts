@@ -31,7 +31,7 @@ async function setRole(ctx: Context, memberId: string, isAdmin: boolean) {
   const [member] = await lockMembers(ctx, [memberId]);
   if (!member || member.purgedAt) throw new SetupError(`No member has the id ${memberId}.`);
   await logAdminAction(ctx, null, isAdmin ? 'grantAdmin' : 'revokeAdmin', memberId);
-  return changeMember(ctx, member, { role: isAdmin ? 'admin' : 'member' });
+  return changeMember(ctx, member, isAdmin ? { role: 'admin', admission: 'admitted' } : { role: 'member' });
 }
 
 /** Takes an id and not a name, since anyone can sign up under any name. */

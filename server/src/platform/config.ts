@@ -41,6 +41,8 @@ const shared = z.object({
   PAYMENT_WEBHOOK_SECRET: text
     .regex(/^whsec_[A-Za-z0-9+/]{32,}={0,2}$/, 'must be whsec_ and at least 24 random bytes in base64')
     .optional(),
+  TERMS_FILE_ES: file.optional(),
+  PRIVACY_FILE_ES: file.optional(),
   APP_ID: text.default('org.communitymarketplace.app'),
   ANDROID_CERT_SHA256: list.default([]),
   APPLE_TEAM_ID: text.optional(),

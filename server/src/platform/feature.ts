@@ -4,6 +4,9 @@ import type { Route } from './http/route';
 import type { FrameHandler } from './realtime/socket';
 import type { Sweep } from './sweeps';
 
+/** A feature's part of a member's data archive. */
+export type ExportPart = NonNullable<Listeners['memberExported']>;
+
 export interface FeatureParts {
   routes?: (route: Route) => void;
   /** For the few addresses outside the contract: pages, well-known files, webhooks. */

@@ -1,3 +1,8 @@
+export interface MemberArchive {
+  /** Becomes the file `name.json`. */
+  add(name: string, data: unknown): void;
+}
+
 /** Events that let a feature tell those built on it, without importing them. */
 export interface Lifecycle {
   profileSaved: { memberId: string; complete: boolean };
@@ -10,4 +15,6 @@ export interface Lifecycle {
   visibilityChanged: { memberId: string; visible: boolean };
   /** Each feature removes everything that the member typed or uploaded. */
   memberPurged: { memberId: string };
+  /** Each feature adds everything that the member typed. Their uploads are added for it. */
+  memberExported: { memberId: string; archive: MemberArchive };
 }

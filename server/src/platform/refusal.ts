@@ -58,6 +58,10 @@ export const refusals = {
     en: 'Only admins can do this',
     es: 'Solo los administradores pueden hacer esto',
   }),
+  notAdmitted: reason(403, 'not_admitted', {
+    en: 'You can do this once an admin lets you in',
+    es: 'Podrás hacer esto cuando un administrador te deje entrar',
+  }),
   setupUnfinished: reason(403, 'setup_unfinished', {
     en: 'Save your name first',
     es: 'Guarda primero tu nombre',

@@ -10,6 +10,8 @@ export interface Viewer {
   id: string;
   sessionId: string;
   role: 'member' | 'admin';
+  /** False for an applicant. */
+  admitted: boolean;
   setupDone: boolean;
   /** Set up, and neither suspended nor being deleted. */
   visible: boolean;

@@ -9,10 +9,13 @@ describe('with the settings given', () => {
   const [TERMS_FILE, PRIVACY_FILE] = [join(folder, 'terms.txt'), join(folder, 'privacy.txt')];
   writeFileSync(TERMS_FILE, 'Be kind.\n<script>alert(1)</script>');
   writeFileSync(PRIVACY_FILE, 'We keep little.');
+  const TERMS_FILE_ES = join(folder, 'condiciones.txt');
+  writeFileSync(TERMS_FILE_ES, '\ufeff# Normas\r\nSé amable:\r\n- Saluda\r\n- Paga');
   afterAll(() => rmSync(folder, { recursive: true }));
   const server = useServer({
     env: {
       TERMS_FILE,
+      TERMS_FILE_ES,
       PRIVACY_FILE,
       CONTACT_EMAIL: 'help@example.org',
       APP_ID: 'org.example.app',
@@ -28,6 +31,12 @@ describe('with the settings given', () => {
     expect(terms).toContain('mailto:help@example.org');
     expect(await read('/privacy', { 'accept-language': 'es' })).toMatch(
       /Política de privacidad[^]*We keep little/,
+    );
+  });
+
+  test("a page follows the app's language over the browser's, and leads back to the app", async () => {
+    expect(await read('/terms?language=es', { 'accept-language': 'en' })).toMatch(
+      /href="\/">← Volver a la app[^]*Condiciones de uso[^]*>Normas<\/h2>.*Sé amable:[^]*<li>Saluda<\/li><li>Paga<\/li>/,
     );
   });
 

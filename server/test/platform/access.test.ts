@@ -8,7 +8,16 @@ let scene;
 
 beforeAll(async () => (scene = await createScene(server)));
 
-const OPEN_TO_STRANGERS = ['health', 'getServerInfo', 'getPhoto', 'createNonce', 'signIn'];
+const OPEN_TO_STRANGERS = [
+  'health',
+  'getServerInfo',
+  'getPhoto',
+  'createNonce',
+  'signIn',
+  'getCommunity',
+  'checkInvite',
+  'getInviteQr',
+];
 /** Addresses of things that every member may see or act on. Any other `:id` is private to its owners. */
 const OPEN_TO_MEMBERS = [
   'getPerson',

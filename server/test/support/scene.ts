@@ -25,6 +25,10 @@ export async function createScene(server, mark = 'Zyxwv') {
       interests: [`${mark} hobby`],
       city: `${mark} town`,
       bio: `${mark} bio`,
+      isBusiness: true,
+      website: `example.org/${mark}`,
+      openingHours: `${mark} hours`,
+      applicationNote: `${mark} note`,
       geo: { lat: 47.77, lng: 13.33 },
       photoId: avatar.id,
     },
@@ -79,6 +83,7 @@ export async function createScene(server, mark = 'Zyxwv') {
   const report = await owner.call('createReport', {
     body: { targetType: 'member', targetId: partner.id, reason: `${mark} complaint` },
   });
+  const invite = await admin.call('createInvite', { body: {} });
   const [device] = (await owner.call('listDevices')).items;
 
   const photos = [avatar, cover, chatPhoto, unusedPhoto];
@@ -96,6 +101,7 @@ export async function createScene(server, mark = 'Zyxwv') {
     ad,
     report,
     device,
+    invite,
   };
 }
 
@@ -107,6 +113,8 @@ export function paramsIn(scene, path) {
     people: scene.owner,
     members: scene.owner,
     deletions: scene.owner,
+    applications: scene.owner,
+    invites: scene.invite,
     listings: scene.listing,
     conversations: scene.conversation,
     escrows: scene.escrow,
@@ -122,6 +130,7 @@ export function paramsIn(scene, path) {
     memberId: scene.owner.id,
     seq: scene.image.seq,
     size: 'full',
+    code: scene.invite.code,
     kind: 'interests',
   };
 }

@@ -59,6 +59,20 @@ test('a member signs in to the account that they had', async () => {
   expect((await server.signIn('ana')).id).toBe(members.ana.id);
 });
 
+test('members stay admitted, with their sales, also once joining needs approval', async () => {
+  const admin = await server.admin();
+  await admin.call('updateCommunity', { body: { joining: 'approval' } });
+  expect(
+    await server.sql(`select id from users where display_name <> '' and admission <> 'admitted'`),
+  ).toEqual([]);
+  const [{ sales }] = await server.sql(
+    `select count(*)::int as sales from escrows where state = 'released' and seller_id = '${members.ana.id}'`,
+  );
+  expect(sales).toBeGreaterThan(0);
+  expect((await ben.call('getPerson', { params: { id: members.ana.id } })).completedSales).toBe(sales);
+  await admin.call('updateCommunity', { body: { joining: 'open' } });
+});
+
 test('a retry from before the upgrade makes nothing twice', async () => {
   const body = { title: 'Wool rug', type: 'product', category: 'home', price: 5000, currency: 'EUR' };
   const again = await ana.call('createListing', { body, headers: { 'idempotency-key': 'listing-8-5000' } });

@@ -29,7 +29,8 @@ export async function blockMember(outer: Context, blockerId: string, blockedId: 
   await outer.transaction(async (ctx) => {
     // Whatever the two are doing together, or a purge of either, finishes first or sees the block.
     const pair = await lockMembers(ctx, [blockerId, blockedId]);
-    if (pair.filter(({ purgedAt }) => !purgedAt).length < 2) throw new Refusal(refusals.notFound);
+    if (pair.filter(({ purgedAt, admission }) => !purgedAt && admission === 'admitted').length < 2)
+      throw new Refusal(refusals.notFound);
 
     const added = await ctx.db
       .insert(blocks)

@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { accountChanged, orNotFound, singleRow, type Context } from '../../platform';
 import { users, type User } from './tables';
 
@@ -17,7 +17,17 @@ export async function lockUnpurged(ctx: Context, memberId: string): Promise<User
   return orNotFound(member.purgedAt ? null : member);
 }
 
-type Standing = Pick<User, 'role' | 'creatorEligible' | 'suspendedAt' | 'deletionRequestedAt'>;
+type Standing = Pick<
+  User,
+  | 'role'
+  | 'verified'
+  | 'admission'
+  | 'refusalReason'
+  | 'inviteId'
+  | 'creatorEligible'
+  | 'suspendedAt'
+  | 'deletionRequestedAt'
+>;
 
 /** Changes a locked member, and tells the other features if that hides or reveals them. */
 export async function changeMember(ctx: Context, before: User, changes: Partial<Standing>): Promise<User> {
@@ -31,6 +41,13 @@ export async function changeMember(ctx: Context, before: User, changes: Partial<
 /** For a locked member. */
 export async function savePointTotal(ctx: Context, memberId: string, points: number): Promise<void> {
   await ctx.db.update(users).set({ points }).where(eq(users.id, memberId));
+}
+
+export async function countCompletedSale(ctx: Context, sellerId: string): Promise<void> {
+  await ctx.db
+    .update(users)
+    .set({ completedSales: sql`${users.completedSales} + 1` })
+    .where(eq(users.id, sellerId));
 }
 
 /** Has every feature erase a locked member. */

@@ -1,6 +1,10 @@
 import type { Feature } from '../../platform';
 import { gazetteer } from './cities/gazetteer';
-import { appLinkFiles, legalPages } from './pages';
+import { appLinkFiles } from './appLinks';
+import { iconAndManifest } from './community/icon';
+import { legalPages } from './community/legalPages';
+import { exportAccount } from './export';
+import { joiningRoutes } from './joining/routes';
 import { purgeAccount } from './profile';
 import { profileRoutes } from './routes';
 import { expiredSessionsSweep } from './sessions';
@@ -11,6 +15,7 @@ import { placeMigratedMembers } from './unplaced';
 export { mayTalk, notBlocked } from './blocks';
 export {
   changeMember,
+  countCompletedSale,
   enrolMember,
   lockMember,
   lockMembers,
@@ -19,8 +24,11 @@ export {
   savePointTotal,
 } from './changes';
 export { findCity, searchCities } from './cities/gazetteer';
-export { geoOf, readMe, summaryColumns, toSummary } from './members';
+export { businessOf, geoOf, readMe, summaryColumns, toSummary } from './members';
 export { photoOwnerIsVisible } from './photoOwner';
+export { describeAppPage } from './community/appPage';
+export { readCommunity, saveCommunity } from './community/settings';
+export { acceptInvite, createInvite } from './joining/invites';
 export { saveProfile } from './profile';
 export { matchesMember, searchTextOf } from './search';
 export { endSessionsOf, lookUpSession, whySessionEnded } from './sessions';
@@ -33,13 +41,15 @@ export const accounts: Feature = (ctx) => {
     routes(route) {
       signInRoutes(route, ctx);
       profileRoutes(route);
+      joiningRoutes(route);
     },
     plugin(app) {
-      legalPages(app, ctx.config);
+      legalPages(app, ctx);
+      iconAndManifest(app, ctx);
       appLinkFiles(app, ctx.config);
     },
     start: () => placeMigratedMembers(ctx),
     sweeps: [expiredSessionsSweep, expiredNoncesSweep],
-    on: { memberPurged: purgeAccount },
+    on: { memberExported: exportAccount, memberPurged: purgeAccount },
   };
 };

@@ -1,4 +1,4 @@
-import type { Me, MemberSummary } from '@marketplace/contract';
+import type { BusinessDetails, Me, MemberSummary } from '@marketplace/contract';
 import { eq, sql, type AnyColumn } from 'drizzle-orm';
 import {
   columnsAsJson,
@@ -12,7 +12,7 @@ import {
 } from '../../platform';
 import { users, type User } from './tables';
 
-type SummaryField = 'id' | 'displayName' | 'photoId' | 'demo';
+type SummaryField = 'id' | 'displayName' | 'photoId' | 'demo' | 'role' | 'verified';
 
 /** The columns that `toSummary` needs, of `users` or an alias of it. */
 export const summaryColumns = <Table extends Record<SummaryField, AnyColumn>>(
@@ -22,14 +22,33 @@ export const summaryColumns = <Table extends Record<SummaryField, AnyColumn>>(
   displayName: table.displayName,
   photoId: table.photoId,
   demo: table.demo,
+  role: table.role,
+  verified: table.verified,
 });
 
-export const toSummary = ({ id, displayName, photoId, demo }: Pick<User, SummaryField>): MemberSummary => ({
+export const toSummary = ({
+  id,
+  displayName,
+  photoId,
+  demo,
+  role,
+  verified,
+}: Pick<User, SummaryField>): MemberSummary => ({
   id,
   displayName,
   photoUrl: photoId && photoUrl(photoId, 'thumb'),
   demo,
+  admin: role === 'admin',
+  verified,
 });
+
+export const businessOf = ({
+  isBusiness,
+  website,
+  phone,
+  openingHours,
+}: Pick<User, 'isBusiness' | keyof BusinessDetails>) =>
+  isBusiness ? { website, phone, openingHours } : null;
 
 export const geoOf = ({ lat, lng }: { lat: number | null; lng: number | null }) =>
   lat === null || lng === null ? null : { lat, lng };
@@ -52,7 +71,13 @@ const meColumns = {
     lng: users.lng,
     deviceLat: users.deviceLat,
     deviceLng: users.deviceLng,
-    role: users.role,
+    isBusiness: users.isBusiness,
+    website: users.website,
+    phone: users.phone,
+    openingHours: users.openingHours,
+    admission: users.admission,
+    applicationNote: users.applicationNote,
+    refusalReason: users.refusalReason,
     creatorEligible: users.creatorEligible,
     discoverable: users.discoverable,
     personalisedAds: users.personalisedAds,

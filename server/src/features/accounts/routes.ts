@@ -1,6 +1,7 @@
 import { orNotFound, singlePage, type Route } from '../../platform';
 import { blockMember, listBlocked, unblockMember } from './blocks';
 import { nearestCity, searchCities } from './cities/gazetteer';
+import { exportMember } from './export';
 import { copyGooglePhoto } from './googlePhoto';
 import { readMe } from './members';
 import { savePreferences, saveProfile } from './profile';
@@ -15,6 +16,15 @@ export function profileRoutes(route: Route): void {
     perMinute: 10,
     ignoresKey: true,
   });
+  route(
+    'exportMyData',
+    async ({ ctx, viewer, reply }) => {
+      const archive = await exportMember(ctx, viewer.id);
+      void reply.header('content-disposition', 'attachment; filename="my-data.zip"');
+      return archive;
+    },
+    { perMinute: 5 },
+  );
 
   route('searchCities', ({ query, language }) => singlePage(searchCities(query.q, language)));
   route('findNearestCity', ({ near, language }) =>

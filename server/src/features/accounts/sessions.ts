@@ -42,6 +42,7 @@ const findAndTouch = preparedQuery('look_up_session', (db) => {
       id: users.id,
       sessionId: sessions.id,
       role: users.role,
+      admitted: sql<boolean>`${users.admission} = 'admitted'`,
       setupDone: sql<boolean>`${users.displayName} <> ''`,
       visible: users.visible,
       personalisedAds: users.personalisedAds,

@@ -1,6 +1,7 @@
 import { DELETION_DAYS } from '@marketplace/contract';
 import type { FastifyInstance } from 'fastify';
-import { html, requestLanguage, sendPage, type Config } from '../../platform';
+import { html, requestLanguage, sendPage, type Context } from '../../platform';
+import { readCommunity } from '../accounts';
 
 const WORDS = {
   en: {
@@ -9,7 +10,7 @@ const WORDS = {
     action: 'Sign in and request deletion',
     removed: `Your profile, listings and rank are hidden at once. Within ${DELETION_DAYS} days we erase your name, your link to Google, your place, your photos and everything you typed. Until then, signing in offers to restore the account.`,
     kept: 'People you traded with keep the amounts and dates, shown against "Deleted member". A request is refused while a payment of yours is held in escrow.',
-    contact: "If you can't sign in, write to",
+    contact: "If you can't sign in, use the contact below.",
   },
   es: {
     title: 'Elimina tus datos',
@@ -17,20 +18,21 @@ const WORDS = {
     action: 'Iniciar sesión y pedir la eliminación',
     removed: `Tu perfil, tus publicaciones y tu puesto se ocultan al instante. En un plazo de ${DELETION_DAYS} días borramos tu nombre, tu vínculo con Google, tu ubicación, tus fotos y todo lo que escribiste. Hasta entonces, al iniciar sesión podrás restaurar la cuenta.`,
     kept: 'Quienes comerciaron contigo conservan los importes y las fechas, a nombre de «Miembro eliminado». La solicitud se rechaza mientras haya un pago tuyo en custodia.',
-    contact: 'Si no puedes iniciar sesión, escribe a',
+    contact: 'Si no puedes iniciar sesión, usa el contacto de abajo.',
   },
 };
 
 /** The public address that Google Play asks for. */
-export function serveDeletionPage(app: FastifyInstance, { CONTACT_EMAIL }: Config): void {
-  app.get('/data-deletion', (request, reply) => {
+export function serveDeletionPage(app: FastifyInstance, ctx: Context): void {
+  app.get('/data-deletion', async (request, reply) => {
     const language = requestLanguage(request);
     const words = WORDS[language];
+    const community = await readCommunity(ctx, language);
     const body = html`<p>${words.how}</p>
       <p><a href="/delete-account">${words.action}</a></p>
       <p>${words.removed}</p>
       <p>${words.kept}</p>
-      ${CONTACT_EMAIL ? html`<p>${words.contact} <a href="mailto:${CONTACT_EMAIL}">${CONTACT_EMAIL}</a>.</p>` : ''}`;
-    return sendPage(reply, { language, title: words.title, body });
+      ${community.contact && html`<p>${words.contact}</p>`}`;
+    return sendPage(reply, { language, title: words.title, body, community });
   });
 }

@@ -1,4 +1,5 @@
 import type { Feature } from '../../platform';
+import { exportReports } from './export';
 import { purgeSweep } from './deletion';
 import { serveDeletionPage } from './deletionPage';
 import { forgetReports } from './reports';
@@ -7,9 +8,9 @@ import { routes } from './routes';
 export { setStanding } from './members';
 export { createReport } from './reports';
 
-export const admin: Feature = ({ config }) => ({
+export const admin: Feature = (ctx) => ({
   routes,
-  plugin: (app) => serveDeletionPage(app, config),
+  plugin: (app) => serveDeletionPage(app, ctx),
   sweeps: [purgeSweep],
-  on: { memberPurged: forgetReports },
+  on: { memberExported: exportReports, memberPurged: forgetReports },
 });

@@ -1,5 +1,5 @@
 import { type ManagedMember, type MemberStanding, type PageQuery } from '@marketplace/contract';
-import { and, desc, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import { pastCursor, Refusal, toPage, type Context } from '../../platform';
 import {
   changeMember,
@@ -32,6 +32,7 @@ export async function listMembers(
     .where(
       and(
         ne(users.displayName, ''),
+        eq(users.admission, 'admitted'),
         query.only && FILTERS[query.only],
         matchesMember({ q: query.q }),
         pastCursor(query.cursor, [users.createdAt, users.id], '<'),
@@ -51,8 +52,16 @@ export function setStanding(
     const member = await lockUnpurged(ctx, memberId);
     const { creatorEligible = member.creatorEligible, suspended = member.suspendedAt !== null } = standing;
     if (standing.suspended && member.role === 'admin') throw new Refusal(adminRefusals.adminNotSuspended);
+    const { verified = member.verified, verifiedName = member.displayName } = standing;
+    if (standing.verified && verifiedName !== member.displayName) throw new Refusal(adminRefusals.renamed);
     if (suspended) await endSessionsOf(ctx, memberId);
     const suspendedAt = suspended ? (member.suspendedAt ?? ctx.clock.now()) : null;
-    return toManagedMember(await changeMember(ctx, member, { creatorEligible, suspendedAt }));
+    return toManagedMember(
+      await changeMember(ctx, member, {
+        creatorEligible,
+        suspendedAt,
+        verified: verified && member.displayName !== '',
+      }),
+    );
   });
 }

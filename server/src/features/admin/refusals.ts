@@ -1,6 +1,10 @@
 import { reason } from '../../platform';
 
 export const adminRefusals = {
+  renamed: reason(409, 'renamed', {
+    en: 'This member has changed their name. Check the new one first',
+    es: 'Este miembro ha cambiado de nombre. Comprueba primero el nuevo',
+  }),
   ownReport: reason(400, 'own_report', {
     en: "You can't report yourself or your own listing",
     es: 'No puedes denunciarte a ti ni a tu propia publicación',

@@ -21,7 +21,7 @@ async function subjectOf(ctx: Context, { targetType, targetId }: NewReport): Pro
     ? ctx.db
         .select({ id: users.id })
         .from(users)
-        .where(and(eq(users.id, targetId), ne(users.displayName, '')))
+        .where(and(eq(users.id, targetId), ne(users.displayName, ''), eq(users.admission, 'admitted')))
     : ctx.db
         .select({ id: listings.ownerId })
         .from(listings)

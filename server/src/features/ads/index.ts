@@ -1,4 +1,5 @@
 import { signingKey, type Feature } from '../../platform';
+import { exportAdActivity } from './export';
 import { forgetMember, forgetOldViews } from './counting/retention';
 import { Tally } from './counting/Tally';
 import { SlotTokens } from './counting/tokens';
@@ -21,7 +22,7 @@ export const ads: Feature = async (ctx) => {
       manageRoutes(route, tally);
     },
     sweeps: [forgetOldViews, forgetUnseenVersions],
-    on: { memberPurged: forgetMember },
+    on: { memberExported: exportAdActivity, memberPurged: forgetMember },
     close: () => tally.flush(),
   };
 };

@@ -58,7 +58,9 @@ type Row = Awaited<ReturnType<typeof selectConversations>>[number];
 const toConversation = ({ partner, canMessage, senderId, kind, body, ...row }: Row): Conversation => ({
   id: row.id,
   participantIds: [row.lowId, row.highId],
-  partner: toSummary(canMessage ? partner : { ...partner, displayName: '', photoId: null }),
+  partner: toSummary(
+    canMessage ? partner : { ...partner, displayName: '', photoId: null, role: 'member', verified: false },
+  ),
   canMessage,
   listingId: row.listingId,
   lastMessage: senderId && kind ? { senderId, kind, body: body ?? '' } : null,

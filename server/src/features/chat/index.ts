@@ -1,4 +1,5 @@
 import { Allowance, type Feature } from '../../platform';
+import { exportMessages } from './export';
 import { eraseMessagesOf } from './purge';
 import { routes } from './routes';
 import { handleSend } from './send';
@@ -15,7 +16,10 @@ export const chat: Feature = (root) => {
   return {
     routes,
     frames: { send: handleSend(root, new Allowance(root, 'messages'), queueFor) },
-    on: { memberPurged: (ctx, { memberId }) => eraseMessagesOf(ctx, memberId) },
+    on: {
+      memberExported: exportMessages,
+      memberPurged: (ctx, { memberId }) => eraseMessagesOf(ctx, memberId),
+    },
     close: async () => void (await Promise.all([even.idle(), odd.idle()])),
   };
 };

@@ -1,4 +1,5 @@
 import { HOUR, type Feature } from '../../platform';
+import { exportPoints } from './export';
 import { lockMember } from '../accounts';
 import { readLeaderboard } from './leaderboard';
 import {
@@ -36,6 +37,7 @@ export const community: Feature = () => ({
     { name: 'past weeks', everyMs: 6 * HOUR, run: forgetPastWeeks },
   ],
   on: {
+    memberExported: exportPoints,
     async profileSaved(ctx, { memberId, complete }) {
       // The first saved name makes a member visible, and an admin may have given points before it.
       const { points, visible } = await lockMember(ctx, memberId);

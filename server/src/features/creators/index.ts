@@ -1,4 +1,5 @@
 import type { Feature } from '../../platform';
+import { exportParticipations } from './export';
 import { forgetParticipant } from './participations';
 import { routes } from './routes';
 
@@ -6,4 +7,7 @@ export { joinProgramme, setCreatorRecord } from './participations';
 export { createProgramme } from './programmes';
 export { programmes } from './tables';
 
-export const creators: Feature = () => ({ routes, on: { memberPurged: forgetParticipant } });
+export const creators: Feature = () => ({
+  routes,
+  on: { memberExported: exportParticipations, memberPurged: forgetParticipant },
+});

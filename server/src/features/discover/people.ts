@@ -19,7 +19,16 @@ import {
   withinKm,
   type Context,
 } from '../../platform';
-import { geoOf, matchesMember, notBlocked, summaryColumns, toSummary, users, type User } from '../accounts';
+import {
+  businessOf,
+  geoOf,
+  matchesMember,
+  notBlocked,
+  summaryColumns,
+  toSummary,
+  users,
+  type User,
+} from '../accounts';
 
 // One answer for hidden, deleted and blocked, so that it does not tell which.
 const unavailable = reason(404, 'not_found', {
@@ -102,12 +111,24 @@ export async function readPerson(
   near: Geo | null,
 ): Promise<Person> {
   const [row] = await ctx.db
-    .select({ ...cardColumns, bio: users.bio })
+    .select({
+      ...cardColumns,
+      bio: users.bio,
+      isBusiness: users.isBusiness,
+      website: users.website,
+      phone: users.phone,
+      openingHours: users.openingHours,
+      completedSales: users.completedSales,
+      createdAt: users.createdAt,
+    })
     .from(users)
     .where(and(eq(users.id, memberId), users.visible, notBlocked(viewerId, users.id)));
   const member = orNotFound(row, unavailable);
   return {
     ...toCard(member, memberId === viewerId ? null : near),
     bio: member.bio,
+    business: businessOf(member),
+    completedSales: member.completedSales,
+    createdAt: member.createdAt.toISOString(),
   };
 }

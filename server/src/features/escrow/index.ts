@@ -1,4 +1,5 @@
 import type { Context, Feature, Sweep } from '../../platform';
+import { exportEscrows } from './export';
 import { deletionRequested, memberBlocked, memberPurged, visibilityChanged } from './lifecycle';
 import { localProvider } from './payments/localProvider';
 import type { PaymentProvider } from './payments/provider';
@@ -22,7 +23,7 @@ export const escrow: Feature = (root) => {
     routes: (route) => registerRoutes(route, provider),
     plugin: (app) => registerWebhook(app, root),
     sweeps,
-    on: { memberBlocked, visibilityChanged, deletionRequested, memberPurged },
+    on: { memberExported: exportEscrows, memberBlocked, visibilityChanged, deletionRequested, memberPurged },
     close: () => provider?.close?.(),
   };
 };

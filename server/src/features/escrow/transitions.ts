@@ -9,7 +9,7 @@ import {
 } from '@marketplace/contract';
 import { eq, lte } from 'drizzle-orm';
 import { orNotFound, HOUR, singleRow, Refusal, sendFrames, type Context } from '../../platform';
-import { lockMembers } from '../accounts';
+import { countCompletedSale, lockMembers } from '../accounts';
 import { recordSettlement } from './ledger';
 import { wrongState } from './refusals';
 import { rewardSale } from './rewards';
@@ -54,7 +54,10 @@ export async function takeStep(
       .returning(),
   );
   await recordSettlement(ctx, escrow);
-  if (escrow.state === 'released') await rewardSale(ctx, escrow);
+  if (escrow.state === 'released') {
+    await countCompletedSale(ctx, escrow.sellerId);
+    await rewardSale(ctx, escrow);
+  }
   await tellParties(ctx, escrow);
   return escrow;
 }

@@ -27,7 +27,11 @@ type Selected = Awaited<ReturnType<typeof selectEscrows>>[number];
 
 /** A suspended member keeps their name here, since money may still be held with them. */
 const toParty = (party: Parameters<typeof toSummary>[0] & Pick<User, 'deletionRequestedAt'>) =>
-  toSummary(party.deletionRequestedAt ? { ...party, displayName: '', photoId: null } : party);
+  toSummary(
+    party.deletionRequestedAt
+      ? { ...party, displayName: '', photoId: null, role: 'member', verified: false }
+      : party,
+  );
 
 function toEscrow({ row: { resolvedBy, changedAt, ...row }, buyer, seller, refundOwed }: Selected): Escrow {
   return {

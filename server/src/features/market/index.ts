@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Feature } from '../../platform';
+import { exportListings } from './export';
 import { eraseListings } from './editing';
 import { moveListings } from './moving';
 import { forgetEndedPromotions } from './promotion';
@@ -16,6 +17,7 @@ export const market: Feature = () => ({
   sweeps: [forgetEndedPromotions],
   on: {
     membersMoved: moveListings,
+    memberExported: exportListings,
     memberPurged: (ctx, { memberId }) => eraseListings(ctx, eq(listings.ownerId, memberId)),
   },
 });

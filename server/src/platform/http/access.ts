@@ -27,6 +27,7 @@ export const callerOf = (request: FastifyRequest) => request.viewer?.id ?? addre
 export function accessFault(access: Access, viewer: Viewer | undefined): Reason | undefined {
   if (access === 'public') return undefined;
   if (!viewer) return refusals.signedOut;
+  if (access !== 'account' && !viewer.admitted) return refusals.notAdmitted;
   if (access === 'admin' && viewer.role !== 'admin') return refusals.adminsOnly;
   if (access !== 'member' || viewer.visible) return undefined;
   return viewer.setupDone ? refusals.accountInactive : refusals.setupUnfinished;

@@ -23,7 +23,9 @@ export function toRefusal(error: unknown, log: Pick<Logger, 'error' | 'warn'>): 
   return new Refusal(refusals.fault);
 }
 
-export const requestLanguage = (request: FastifyRequest) => languageOf(request.headers['accept-language']);
+/** Where the app cannot set a header, as for a page or a socket, it names its language in the address. */
+export const requestLanguage = ({ url, headers }: FastifyRequest) =>
+  languageOf(/[?&]language=([\w-]+)/.exec(url)?.[1] ?? headers['accept-language']);
 
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toRefusal(error, request.log);

@@ -1,7 +1,16 @@
-import type { Language } from '@marketplace/contract';
+import {
+  communityIconPath,
+  contactLink,
+  LANGUAGES,
+  shownContact,
+  UNNAMED_COMMUNITY,
+  type Community,
+  type Language,
+  type Wording,
+} from '@marketplace/contract';
 import type { FastifyReply } from 'fastify';
 
-class Markup {
+export class Markup {
   constructor(readonly source: string) {}
 }
 
@@ -17,45 +26,91 @@ function render(content: Content): string {
 export const html = (parts: TemplateStringsArray, ...values: Content[]) =>
   new Markup(String.raw({ raw: parts }, ...values.map(render)));
 
+/** The app's own colours, for what the server draws. */
+export const PAGE_COLORS = {
+  canvas: '#F0F2F8',
+  card: '#FFFFFF',
+  text: '#111111',
+  secondary: '#5A6472',
+  link: '#1765CC',
+};
+
+const STYLE = `
+body { max-width: 44rem; margin: 0 auto; padding: 0.5rem 1rem 2rem; background: ${PAGE_COLORS.canvas};
+  color: ${PAGE_COLORS.text}; font: 1rem/1.6 Inter, system-ui, sans-serif; overflow-wrap: anywhere }
+a { color: ${PAGE_COLORS.link}; font-weight: 600 }
+nav { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 1rem }
+nav a, footer a { display: inline-flex; align-items: center; min-height: 44px }
+nav a { text-decoration: none }
+header p { display: flex; align-items: center; gap: 0.75rem; margin: 0.5rem 0 1rem; font-size: 1.125rem; font-weight: 700 }
+header img { border-radius: 12px }
+main { padding: 1.25rem; border-radius: 16px; background: ${PAGE_COLORS.card}; box-shadow: 0 2px 6px #1118270f }
+h1 { margin: 0 0 1rem; font-size: 1.75rem; font-weight: 800; line-height: 1.2; letter-spacing: -0.02em }
+h2 { margin: 1.5rem 0 0.5rem; font-size: 1.125rem }
+footer, .aside { color: ${PAGE_COLORS.secondary} }
+footer { margin-top: 1rem }
+.as-typed { white-space: pre-wrap }
+@media print { nav { display: none } body { background: none } main { padding: 0; box-shadow: none } }`;
+
+const WORDS = {
+  back: { en: 'Back to the app', es: 'Volver a la app' },
+  contact: { en: 'Contact', es: 'Contacto' },
+  language: { en: 'English', es: 'Español' },
+} satisfies Record<string, Wording>;
+
 interface Page {
   language: Language;
   title: string;
   body: Content;
+  /** Puts the community's name and a way back above the text, and its contact below. */
+  community?: Community;
 }
 
-/** A plain page that needs neither the app nor a sign-in, as the app stores ask for. */
-export function sendPage(reply: FastifyReply, { language, title, body }: Page) {
+function header(community: Community, language: Language) {
+  const translations = LANGUAGES.filter((other) => other !== language).map(
+    (other) => html`<a href="?language=${other}" lang="${other}">${WORDS.language[other]}</a>`,
+  );
+  return html`<header>
+    <nav><a href="/">← ${WORDS.back[language]}</a>${translations}</nav>
+    <p>
+      <img src="${communityIconPath(community, 192)}" alt="" width="44" height="44" /><bdi
+        >${community.name}</bdi
+      >
+    </p>
+  </header>`;
+}
+
+const footer = ({ contact }: Community, language: Language) =>
+  contact &&
+  html`<footer>
+    ${WORDS.contact[language]}: <a href="${contactLink(contact)}">${shownContact(contact)}</a>
+  </footer>`;
+
+/** A page that needs neither the app nor a sign-in, as the app stores ask for. */
+export function sendPage(reply: FastifyReply, { language, title, body, community }: Page) {
   const page = html`<!doctype html>
     <html lang="${language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta name="color-scheme" content="light dark" />
-        <title>${title} · Community Marketplace</title>
-        <style>
-          body {
-            max-width: 42rem;
-            margin: 0 auto;
-            padding: 1.5rem;
-            font:
-              1rem/1.6 system-ui,
-              sans-serif;
-            overflow-wrap: anywhere;
-          }
-          .as-typed {
-            white-space: pre-wrap;
-          }
-        </style>
+        <title>${title} · ${community?.name ?? UNNAMED_COMMUNITY}</title>
+        ${community ? html`<link rel="icon" href="${communityIconPath(community, 64)}" />` : ''}
+        ${new Markup(`<style>${STYLE}</style>`)}
       </head>
       <body>
+        ${community ? header(community, language) : ''}
         <main>
           <h1>${title}</h1>
           ${body}
         </main>
+        ${community ? footer(community, language) : ''}
       </body>
     </html>`;
-  return reply
+  return sendHtml(reply, page.source);
+}
+
+export const sendHtml = (reply: FastifyReply, source: string) =>
+  reply
     .type('text/html; charset=utf-8')
     .headers({ 'cache-control': 'no-cache', vary: 'accept-language' })
-    .send(page.source);
-}
+    .send(source);

@@ -113,8 +113,8 @@ export class Hub {
   private async recheck(connection: Connection): Promise<void> {
     try {
       const viewer = await this.viewers.identify(connection.token);
-      if (viewer) connection.viewer = viewer;
-      else connection.close(CLOSE_SIGNED_OUT);
+      if (viewer?.admitted) connection.viewer = viewer;
+      else connection.close(viewer ? CLOSE_TRY_AGAIN : CLOSE_SIGNED_OUT);
     } catch {
       connection.close(CLOSE_TRY_AGAIN);
     }

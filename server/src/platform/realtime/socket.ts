@@ -2,7 +2,6 @@ import websocket from '@fastify/websocket';
 import {
   API_PREFIX,
   BEARER_SUBPROTOCOL,
-  languageOf,
   MAX_FRAME_BYTES,
   SOCKET_PATH,
   type SocketFrame,
@@ -12,7 +11,7 @@ import { z } from 'zod';
 import { MINUTE } from '../clock';
 import type { Context } from '../context';
 import { requireAccess, tokenOf } from '../http/access';
-import { toRefusal } from '../http/errors';
+import { requestLanguage, toRefusal } from '../http/errors';
 import { orNotFound, Refusal, refusals } from '../refusal';
 import { Connection, type Hub } from './hub';
 
@@ -92,10 +91,7 @@ export async function registerSocket(
     API_PREFIX + SOCKET_PATH,
     { websocket: true, schema: { hide: true }, preParsing: requireAccess('session') },
     (socket, request) => {
-      const language = languageOf(
-        z.object({ language: z.string() }).safeParse(request.query).data?.language ??
-          request.headers['accept-language'],
-      );
+      const language = requestLanguage(request);
       const connection = new Connection(
         socket,
         request.socket,

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { Refusal, type Context } from '../../../platform';
 import { enrolMember } from '../changes';
+import { admissionOfNewcomers } from '../joining/applications';
 import { readMe } from '../members';
 import { accountRefusals } from '../refusals';
 import { openSession } from '../sessions';
@@ -20,7 +21,8 @@ export function admit(outer: Context, identity: Identity, deviceName: string) {
   const { googleSub, nonce, whenNew, ...suggestions } = identity;
   return outer.transaction(async (ctx) => {
     if (nonce !== undefined) await spendNonce(ctx, nonce);
-    const { id, suspendedAt } = await enrolMember(ctx, { ...suggestions, ...whenNew, googleSub });
+    const admission = await admissionOfNewcomers(ctx);
+    const { id, suspendedAt } = await enrolMember(ctx, { admission, ...suggestions, ...whenNew, googleSub });
     if (suspendedAt) throw new Refusal(accountRefusals.suspended);
     // Only what is offered follows Google. The profile itself is the member's own.
     await ctx.db.update(users).set(suggestions).where(eq(users.id, id));

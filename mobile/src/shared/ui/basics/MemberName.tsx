@@ -1,0 +1,49 @@
+import type { MemberSummary } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { memberName } from '../../format';
+import { space } from '../../tokens';
+import { i18n } from '../../translations';
+import { Badge } from './Badge';
+import { Text, type TextProps } from './Text';
+
+type Named = Pick<MemberSummary, 'displayName' | 'admin' | 'verified'>;
+
+/** For the label of a control that shows a `MemberName`, since a label replaces what is inside it. */
+export const spokenName = (member: Named) =>
+  [memberName(member), member.admin && i18n.t('badges.admin'), member.verified && i18n.t('badges.verified')]
+    .filter(Boolean)
+    .join(', ');
+
+interface MemberNameProps extends Omit<TextProps, 'children' | 'style'> {
+  member: Named;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A name with its badges. They are drawn pills, which no typed text can look like, and a long name never hides them. */
+export function MemberName({ member, style, ...text }: MemberNameProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.row, text.align === 'center' && styles.centred, style]}>
+      <Text {...text} style={styles.name}>
+        {memberName(member)}
+      </Text>
+      {member.admin && <Badge label={t('badges.admin')} icon="shield-checkmark" tone="success" />}
+      {member.verified && <Badge label={t('badges.verified')} icon="checkmark-circle" tone="info" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    flexShrink: 1,
+    columnGap: space.xs,
+    rowGap: space.xxs,
+    maxWidth: '100%',
+  },
+  centred: { justifyContent: 'center' },
+  name: { flexShrink: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,15 @@
+import { eq } from 'drizzle-orm';
+import type { ExportPart } from '../../platform';
+import { reports } from './tables';
+
+/** Reports that the member made. Those about them would reveal who made them. */
+export const exportReports: ExportPart = async (ctx, { memberId, archive }) => {
+  const { targetType, targetId, reason, at } = reports;
+  archive.add(
+    'reports',
+    await ctx.db
+      .select({ targetType, targetId, reason, at })
+      .from(reports)
+      .where(eq(reports.reporterId, memberId)),
+  );
+};

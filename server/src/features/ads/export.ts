@@ -1,0 +1,10 @@
+import { eq } from 'drizzle-orm';
+import type { ExportPart } from '../../platform';
+import { adHides, adReports, adViewers } from './tables';
+
+export const exportAdActivity: ExportPart = async (ctx, { memberId, archive }) =>
+  archive.add('ads', {
+    seen: await ctx.db.select().from(adViewers).where(eq(adViewers.memberId, memberId)),
+    hidden: await ctx.db.select().from(adHides).where(eq(adHides.memberId, memberId)),
+    reported: await ctx.db.select().from(adReports).where(eq(adReports.memberId, memberId)),
+  });

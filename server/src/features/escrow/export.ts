@@ -1,0 +1,45 @@
+import { eq, or } from 'drizzle-orm';
+import type { ExportPart } from '../../platform';
+import { escrows } from './tables';
+
+export const exportEscrows: ExportPart = async (ctx, { memberId, archive }) => {
+  const {
+    id,
+    buyerId,
+    sellerId,
+    title,
+    description,
+    amount,
+    fee,
+    currency,
+    state,
+    events,
+    disputeReason,
+    resolutionNote,
+  } = escrows;
+  const own = await ctx.db
+    .select({
+      id,
+      buyerId,
+      sellerId,
+      title,
+      description,
+      amount,
+      fee,
+      currency,
+      state,
+      events,
+      disputeReason,
+      resolutionNote,
+    })
+    .from(escrows)
+    .where(or(eq(buyerId, memberId), eq(sellerId, memberId)))
+    .orderBy(escrows.createdAt);
+  archive.add('transactions', own);
+
+  const resolved = await ctx.db
+    .select({ id, resolutionNote })
+    .from(escrows)
+    .where(eq(escrows.resolvedBy, memberId));
+  if (resolved.length > 0) archive.add('disputes-resolved', resolved);
+};
