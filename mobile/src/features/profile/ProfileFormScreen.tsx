@@ -1,9 +1,11 @@
-import { PROFILE_LIMITS } from '@marketplace/contract';
+import { isApplicant, JOINING_LIMITS, PROFILE_LIMITS } from '@marketplace/contract';
 import type { ComponentProps } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '@/features/editing';
 import { Card, FormField, type Screen, SwitchRow } from '@/shared/ui';
+import { useMe } from '@/store/session';
+import { BusinessFields } from './fields/BusinessFields';
 import { InterestsField } from './fields/InterestsField';
 import { PlaceField } from './fields/PlaceField';
 import { ProfessionField } from './fields/ProfessionField';
@@ -18,8 +20,10 @@ interface ProfileFormScreenProps extends ComponentProps<typeof Screen> {
 export function ProfileFormScreen({ editor, children, ...screen }: ProfileFormScreenProps) {
   const { t } = useTranslation('profile');
   const { form } = editor;
+  const me = useMe();
+  const applies = isApplicant(me);
   return (
-    <EditorScreen {...screen} editor={editor}>
+    <EditorScreen {...screen} editor={editor} saveLabel={applies && !me.setupDone ? t('note.send') : undefined}>
       {children}
       <LiveCard {...editor} />
       <FormField
@@ -27,6 +31,7 @@ export function ProfileFormScreen({ editor, children, ...screen }: ProfileFormSc
         name="displayName"
         label={t('name.label')}
         placeholder={t('name.placeholder')}
+        hint={me.verified ? t('name.verifiedHint') : undefined}
         max={PROFILE_LIMITS.name.max}
         aria-required
         autoComplete="name"
@@ -36,6 +41,7 @@ export function ProfileFormScreen({ editor, children, ...screen }: ProfileFormSc
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('profession')}
       />
+      {applies && <FormField form={form} name="applicationNote" label={t('note.label')} hint={t('note.hint')} max={JOINING_LIMITS.note.max} multiline />}
       <LiveChecklist {...editor} />
       <ProfessionField form={form} />
       <PlaceField form={form} />
@@ -48,6 +54,7 @@ export function ProfileFormScreen({ editor, children, ...screen }: ProfileFormSc
         max={PROFILE_LIMITS.bio.max}
         multiline
       />
+      <BusinessFields form={form} />
       <Card>
         <Controller
           control={form.control}

@@ -52,6 +52,11 @@ export const valuesOf = (me: Me): ProfileValues => ({
   geo: me.geoFromDevice ? me.geo : null,
   bio: me.bio,
   discoverable: me.discoverable,
+  isBusiness: me.isBusiness,
+  website: me.website,
+  phone: me.phone,
+  openingHours: me.openingHours,
+  applicationNote: me.applicationNote,
 });
 
 export const placeOf = ({ city, cityId, geo }: Place): Place => ({ city, cityId, geo });

@@ -26,6 +26,10 @@ export function useProfileEditor(leave?: () => void) {
     city: { label: t('city.label'), theirs: theirs.city },
     interests: { label: t('interests.label'), theirs: theirs.interests.join(', ') },
     bio: { label: t('bio.label'), theirs: theirs.bio },
+    website: { label: t('business.website'), theirs: theirs.website },
+    phone: { label: t('business.phone'), theirs: theirs.phone },
+    openingHours: { label: t('business.openingHours'), theirs: theirs.openingHours },
+    applicationNote: { label: t('note.label'), theirs: theirs.applicationNote },
     discoverable: { label: t('discoverable.label') },
   });
 

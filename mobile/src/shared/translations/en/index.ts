@@ -9,6 +9,7 @@ export { creators } from './creators';
 export { deletion } from './deletion';
 export { discover } from './discover';
 export { escrow } from './escrow';
+export { joining } from './joining';
 export { market } from './market';
 export { me } from './me';
 export { profile } from './profile';

@@ -7,11 +7,13 @@ import { i18n } from '../../translations';
 import { Badge } from './Badge';
 import { Text, type TextProps } from './Text';
 
+const translate = i18n.getFixedT(null, 'joining');
+
 type Named = Pick<MemberSummary, 'displayName' | 'admin' | 'verified'>;
 
 /** For the label of a control that shows a `MemberName`, since a label replaces what is inside it. */
 export const spokenName = (member: Named) =>
-  [memberName(member), member.admin && i18n.t('badges.admin'), member.verified && i18n.t('badges.verified')]
+  [memberName(member), member.admin && translate('badges.admin'), member.verified && translate('badges.verified')]
     .filter(Boolean)
     .join(', ');
 
@@ -22,7 +24,7 @@ interface MemberNameProps extends Omit<TextProps, 'children' | 'style'> {
 
 /** A name with its badges. They are drawn pills, which no typed text can look like, and a long name never hides them. */
 export function MemberName({ member, style, ...text }: MemberNameProps) {
-  const { t } = useTranslation();
+  const { t } = useTranslation('joining');
   return (
     <View style={[styles.row, text.align === 'center' && styles.centred, style]}>
       <Text {...text} style={styles.name}>
