@@ -17,6 +17,7 @@ const texts = (n) => `Text ${n}`;
 
 describe.each([
   { edit: 'updateMe', read: 'getMe', fields: ['bio', 'profession'] },
+  { edit: 'updateCommunity', read: 'getCommunity', fields: ['name', 'welcome'] },
   { edit: 'updateListing', read: 'getListing', create: list, fields: ['title', 'description'] },
   { edit: 'updateAd', read: 'getAdminAd', create: createAd, fields: ['text', 'altText'] },
   { edit: 'editProgramme', read: 'getAdminProgramme', create: createProgramme, fields: ['title', 'rules'] },
