@@ -8,7 +8,8 @@ export type JoiningMode = (typeof JOINING_MODES)[number];
 export const ADMISSIONS = ['admitted', 'waiting', 'refused'] as const;
 export type Admission = (typeof ADMISSIONS)[number];
 
-export const isApplicant = ({ admission }: { admission: Admission }) => admission === 'waiting' || admission === 'refused';
+export const isApplicant = ({ admission }: { admission: Admission }) =>
+  admission === 'waiting' || admission === 'refused';
 
 export const JOINING_LIMITS = {
   note: { max: 500, multiline: true },

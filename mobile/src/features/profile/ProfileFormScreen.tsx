@@ -23,7 +23,11 @@ export function ProfileFormScreen({ editor, children, ...screen }: ProfileFormSc
   const me = useMe();
   const applies = isApplicant(me);
   return (
-    <EditorScreen {...screen} editor={editor} saveLabel={applies && !me.setupDone ? t('note.send') : undefined}>
+    <EditorScreen
+      {...screen}
+      editor={editor}
+      saveLabel={applies && !me.setupDone ? t('note.send') : undefined}
+    >
       {children}
       <LiveCard {...editor} />
       <FormField
@@ -41,7 +45,16 @@ export function ProfileFormScreen({ editor, children, ...screen }: ProfileFormSc
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('profession')}
       />
-      {applies && <FormField form={form} name="applicationNote" label={t('note.label')} hint={t('note.hint')} max={JOINING_LIMITS.note.max} multiline />}
+      {applies && (
+        <FormField
+          form={form}
+          name="applicationNote"
+          label={t('note.label')}
+          hint={t('note.hint')}
+          max={JOINING_LIMITS.note.max}
+          multiline
+        />
+      )}
       <LiveChecklist {...editor} />
       <ProfessionField form={form} />
       <PlaceField form={form} />

@@ -1,8 +1,15 @@
-import { missingProfileSteps, type Me, type ProfileUpdate } from '@marketplace/contract';
+import {
+  imitatedBadge,
+  imitatesBadge,
+  missingProfileSteps,
+  type Me,
+  type ProfileUpdate,
+} from '@marketplace/contract';
 import { eq, or } from 'drizzle-orm';
 import {
   accountChanged,
   attachPhotos,
+  invalidField,
   Refusal,
   refusals,
   releasePhotos,
@@ -11,6 +18,7 @@ import {
 } from '../../platform';
 import { lockMember } from './changes';
 import { readMe } from './members';
+import { forgetInvitesOf } from './joining/invites';
 import { resolvePlace } from './place';
 import { searchTextOf } from './search';
 import { endSessionsOf } from './sessions';
@@ -30,6 +38,14 @@ const EMPTIED = {
   lng: null,
   deviceLat: null,
   deviceLng: null,
+  isBusiness: false,
+  website: '',
+  phone: '',
+  openingHours: '',
+  verified: false,
+  applicationNote: '',
+  refusalReason: '',
+  inviteId: null,
   role: 'member',
   creatorEligible: false,
   searchText: '',
@@ -41,6 +57,12 @@ async function swapPhoto(ctx: Context, member: User, photoId: string | null) {
   if (photoId === member.photoId) return;
   if (photoId) await attachPhotos(ctx, { ownerId: member.id, ids: [photoId], field: 'photoId' });
   if (member.photoId) await releasePhotos(ctx, [member.photoId]);
+}
+
+/** Until there is an admin there is none to imitate, and the operator may call themselves one. */
+async function refuseImitatedBadge(ctx: Context, member: User, name: string) {
+  if (member.role === 'admin' || !imitatesBadge(name)) return;
+  if (await ctx.db.$count(users, eq(users.role, 'admin'))) throw invalidField('displayName', imitatedBadge);
 }
 
 /** Changes the given fields and leaves the others. */
@@ -57,13 +79,25 @@ export function saveProfile(outer: Context, memberId: string, update: ProfileUpd
       photoId = before.photoId,
       discoverable = before.discoverable,
     } = update;
+    const { isBusiness, website, phone, openingHours, applicationNote } = update;
+    const renamed = displayName !== before.displayName;
+    if (renamed) await refuseImitatedBadge(ctx, before, displayName);
     const place = resolvePlace(before, update, discoverable);
     const after = { displayName, profession, interests, bio, photoId, discoverable, ...place };
 
     await swapPhoto(ctx, before, photoId);
     await ctx.db
       .update(users)
-      .set({ ...after, searchText: searchTextOf(after) })
+      .set({
+        ...after,
+        isBusiness,
+        website,
+        phone,
+        openingHours,
+        applicationNote,
+        verified: before.verified && !renamed,
+        searchText: searchTextOf(after),
+      })
       .where(eq(users.id, memberId));
     if (after.lat !== before.lat || after.lng !== before.lng)
       await ctx.announce('membersMoved', { memberIds: [memberId] });
@@ -99,6 +133,7 @@ export async function purgeAccount(ctx: Context, { memberId }: { memberId: strin
     .set({ ...EMPTIED, purgedAt: before.purgedAt ?? ctx.clock.now() })
     .where(eq(users.id, memberId));
   await ctx.db.delete(blocks).where(or(eq(blocks.blockerId, memberId), eq(blocks.blockedId, memberId)));
+  await forgetInvitesOf(ctx, memberId);
   await endSessionsOf(ctx, memberId);
   await recountTags(ctx, before, EMPTIED);
 }

@@ -102,7 +102,7 @@ export async function openConversation(
   const [partner] = await ctx.db
     .select({ open: mayTalk(memberId, partnerId) })
     .from(users)
-    .where(eq(users.id, partnerId));
+    .where(and(eq(users.id, partnerId), eq(users.admission, 'admitted')));
   if (!orNotFound(partner).open) throw new Refusal(cannotMessage);
   if (listingId) await requireAttachable(ctx, listingId, [memberId, partnerId]);
 

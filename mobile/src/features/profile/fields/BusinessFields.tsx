@@ -20,12 +20,33 @@ export function BusinessFields({ form }: { form: ProfileForm }) {
 
   return (
     <Card>
-      <SwitchRow icon="storefront-outline" label={t('label')} hint={t('hint')} value={field.value} onChange={(on) => void toggle(on)} />
+      <SwitchRow
+        icon="storefront-outline"
+        label={t('label')}
+        hint={t('hint')}
+        value={field.value}
+        onChange={(on) => void toggle(on)}
+      />
       {field.value && (
         <>
-          <FormField form={form} name="website" label={t('website')} placeholder="example.com" inputMode="url" autoComplete="url" autoCapitalize="none" autoCorrect={false} />
+          <FormField
+            form={form}
+            name="website"
+            label={t('website')}
+            placeholder="example.com"
+            inputMode="url"
+            autoComplete="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
           <FormField form={form} name="phone" label={t('phone')} inputMode="tel" autoComplete="tel" />
-          <FormField form={form} name="openingHours" label={t('openingHours')} placeholder={t('hoursExample')} max={PROFILE_LIMITS.openingHours.max} />
+          <FormField
+            form={form}
+            name="openingHours"
+            label={t('openingHours')}
+            placeholder={t('hoursExample')}
+            max={PROFILE_LIMITS.openingHours.max}
+          />
         </>
       )}
     </Card>

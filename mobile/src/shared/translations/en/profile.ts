@@ -24,9 +24,24 @@ export const profile = {
     chooseAnother: 'Choose a photo',
     expired: 'Your photo had waited too long, so it is being sent again. Press Save once more.',
   },
-  business: { label: "I'm a business", hint: 'Adds your website, phone and opening hours, which all members can see.', website: 'Website', phone: 'Phone', openingHours: 'Opening hours', hoursExample: 'Mon–Sat 9:00–18:00' },
-  note: { label: 'Note to the admins', hint: 'They approve each new member. Tell them how you belong here.', send: 'Ask to join' },
-  name: { verifiedHint: 'Changing your name removes your Verified badge.', label: 'Display name', placeholder: 'What should people call you?' },
+  business: {
+    label: "I'm a business",
+    hint: 'Adds your website, phone and opening hours, which all members can see.',
+    website: 'Website',
+    phone: 'Phone',
+    openingHours: 'Opening hours',
+    hoursExample: 'Mon–Sat 9:00–18:00',
+  },
+  note: {
+    label: 'Note to the admins',
+    hint: 'They approve each new member. Tell them how you belong here.',
+    send: 'Ask to join',
+  },
+  name: {
+    verifiedHint: 'Changing your name removes your Verified badge.',
+    label: 'Display name',
+    placeholder: 'What should people call you?',
+  },
   profession: {
     label: 'Profession',
     placeholder: 'What do you do?',

@@ -70,7 +70,8 @@ export const joining: typeof english = {
     modes: { open: 'Cualquiera', approval: 'Con aprobación' },
     modeHints: {
       open: 'Cualquiera con una cuenta de Google entra al instante.',
-      approval: 'Quien llega espera a un administrador, salvo que tenga invitación. Los miembros actuales se quedan.',
+      approval:
+        'Quien llega espera a un administrador, salvo que tenga invitación. Los miembros actuales se quedan.',
     },
     letsIn_one: 'Al guardar también se admite a la persona que espera.',
     letsIn_other: 'Al guardar también se admite a las {{count, number}} personas que esperan.',

@@ -28,9 +28,24 @@ export const profile: typeof english = {
     expired:
       'Tu foto llevaba demasiado tiempo esperando y se está enviando de nuevo. Pulsa Guardar otra vez.',
   },
-  business: { label: 'Soy un negocio', hint: 'Añade tu web, tu teléfono y tu horario, que verán todos los miembros.', website: 'Sitio web', phone: 'Teléfono', openingHours: 'Horario', hoursExample: 'L–S 9:00–18:00' },
-  note: { label: 'Nota para los administradores', hint: 'Aprueban a cada miembro nuevo. Cuéntales qué te une a esta comunidad.', send: 'Pedir unirme' },
-  name: { verifiedHint: 'Si cambias tu nombre, pierdes la insignia de Verificado.', label: 'Nombre visible', placeholder: '¿Cómo quieres que te llamen?' },
+  business: {
+    label: 'Soy un negocio',
+    hint: 'Añade tu web, tu teléfono y tu horario, que verán todos los miembros.',
+    website: 'Sitio web',
+    phone: 'Teléfono',
+    openingHours: 'Horario',
+    hoursExample: 'L–S 9:00–18:00',
+  },
+  note: {
+    label: 'Nota para los administradores',
+    hint: 'Aprueban a cada miembro nuevo. Cuéntales qué te une a esta comunidad.',
+    send: 'Pedir unirme',
+  },
+  name: {
+    verifiedHint: 'Si cambias tu nombre, pierdes la insignia de Verificado.',
+    label: 'Nombre visible',
+    placeholder: '¿Cómo quieres que te llamen?',
+  },
   profession: {
     label: 'Profesión',
     placeholder: '¿A qué te dedicas?',

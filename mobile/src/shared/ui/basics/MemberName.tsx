@@ -13,7 +13,11 @@ type Named = Pick<MemberSummary, 'displayName' | 'admin' | 'verified'>;
 
 /** For the label of a control that shows a `MemberName`, since a label replaces what is inside it. */
 export const spokenName = (member: Named) =>
-  [memberName(member), member.admin && translate('badges.admin'), member.verified && translate('badges.verified')]
+  [
+    memberName(member),
+    member.admin && translate('badges.admin'),
+    member.verified && translate('badges.verified'),
+  ]
     .filter(Boolean)
     .join(', ');
 
