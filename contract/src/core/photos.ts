@@ -4,6 +4,8 @@ import { endpoint, id, idParams } from './endpoint';
 export const MEGABYTE = 1024 * 1024;
 export const MAX_PHOTO_BYTES = 25 * MEGABYTE;
 export const MAX_PHOTO_PIXELS = 64_000_000;
+/** Twice a phone's longest panorama. */
+export const MAX_PHOTO_SIDE = 32_000;
 /** The long side of a stored photo. The app downscales to it before uploading. */
 export const PHOTO_SIDE = 1600;
 export const THUMB_SIDE = 480;
@@ -23,7 +25,7 @@ export const photoEndpoints = {
   uploadPhoto: endpoint({
     method: 'POST',
     path: '/photos',
-    summary: 'Upload a JPEG, PNG, WebP, AVIF or HEIC picture',
+    summary: 'Upload a JPEG, PNG, WebP, GIF, AVIF or HEIC picture',
     changes: [],
     access: 'account',
     upload: true,

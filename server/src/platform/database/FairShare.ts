@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import pLimit, { type LimitFunction } from 'p-limit';
+import type { LimitFunction } from 'p-limit';
 import { SECOND } from '../clock';
+import { Lines } from '../Lines';
 import { Refusal, refusals } from '../refusal';
 
 const FIRST_SHARE = 2;
@@ -16,26 +17,17 @@ const MAX_WAIT_MS = 15 * SECOND;
  * connections, and a slow one cuts it to one. The rest wait in the member's own line.
  */
 export class FairShare {
-  private readonly lines = new Map<string, { inTurn: LimitFunction; calls: number }>();
+  private readonly lines: Lines;
   private readonly largestShare: number;
 
   constructor(poolSize: number) {
     this.largestShare = Math.floor(poolSize / 2);
+    this.lines = new Lines(Math.min(FIRST_SHARE, this.largestShare));
   }
 
-  async run<T>(memberId: string, work: () => Promise<T>): Promise<T> {
-    const line = this.lines.get(memberId) ?? {
-      inTurn: pLimit(Math.min(FIRST_SHARE, this.largestShare)),
-      calls: 0,
-    };
-    this.lines.set(memberId, line);
-    line.calls++;
+  run<T>(memberId: string, work: () => Promise<T>): Promise<T> {
     const queuedAt = performance.now();
-    try {
-      return await line.inTurn(() => this.takeTurn(line.inTurn, queuedAt, work));
-    } finally {
-      if (--line.calls === 0) this.lines.delete(memberId);
-    }
+    return this.lines.run(memberId, (line) => this.takeTurn(line, queuedAt, work));
   }
 
   private async takeTurn<T>(inTurn: LimitFunction, queuedAt: number, work: () => Promise<T>): Promise<T> {

@@ -1,18 +1,23 @@
-import { MAX_PHOTO_PIXELS, PHOTO_SIDE, THUMB_SIDE } from '@marketplace/contract';
+import { MAX_PHOTO_PIXELS, MAX_PHOTO_SIDE, PHOTO_SIDE, THUMB_SIDE } from '@marketplace/contract';
 import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
+import { Refusal } from '../refusal';
+import { fromProfile, onSolidGround, unappliedProfile } from './colour';
 import { decodeHeic } from './heic';
+import { decodingCost } from './memory';
 import { refusePhoto } from './refusals';
 
 // Every picture is read once, so a cache would only hold memory.
 sharp.cache(false);
 
-/** Half of Node's four pool threads, which leaves the rest free to serve files. */
-const inTurn = pLimit(2);
+/** Heavy pictures have a lane of their own, so that no ordinary photo waits for one. That leaves one of Node's four pool threads to serve files. */
+const [lightLane, heavyLane] = [pLimit(2), pLimit(1)];
+const TIME_LIMIT = { seconds: 60 };
 
-/** JPEG, PNG, WebP, and the HEIF family of AVIF and HEIC. No other decoder ever sees a member's bytes. */
-const SIGNATURES = /^(\xff\xd8\xff|\x89PNG\r\n|RIFF.{4}WEBP|\0.{3}ftyp(avi[fs]|hei[cx]|hev[cx]|mif1|msf1))/s;
+/** JPEG, PNG, WebP, GIF, and the HEIF family of AVIF and HEIC. No other decoder ever sees a member's bytes. */
+const SIGNATURES =
+  /^(\xff\xd8\xff|\x89PNG\r\n|GIF8[79]a|RIFF.{4}WEBP|\0.{3}ftyp(avi[fs]|hei[cx]|hev[cx]|mif1|msf1))/s;
 const SIGNATURE_LENGTH = 12;
 
 const PLACEHOLDER_SIDE = 32;
@@ -24,7 +29,7 @@ const within = (side: number) => ({
 });
 
 async function makeCopies(picture: Sharp) {
-  const full = await picture.resize(within(PHOTO_SIDE)).webp().toBuffer({ resolveWithObject: true });
+  const full = await picture.webp().toBuffer({ resolveWithObject: true });
   const thumb = await sharp(full.data).resize(within(THUMB_SIDE)).webp().toBuffer();
   const tiny = await sharp(thumb)
     .resize(within(PLACEHOLDER_SIDE))
@@ -37,18 +42,40 @@ async function makeCopies(picture: Sharp) {
   return { full: full.data, thumb, width: full.info.width, height: full.info.height, placeholder };
 }
 
-function asDamaged(): never {
-  throw refusePhoto('damaged');
+function asDamaged(error: unknown): never {
+  throw error instanceof Refusal ? error : refusePhoto('damaged');
 }
 
-/** Upright WebP copies with no metadata. Format and size are judged from the header, without waiting in line. */
-export async function convertPhoto(bytes: Buffer) {
-  if (!SIGNATURES.test(bytes.toString('latin1', 0, SIGNATURE_LENGTH))) throw refusePhoto('otherFormat');
-  const header = await sharp(bytes, { limitInputPixels: false, failOn: 'error' }).metadata().catch(asDamaged);
+async function readHeader(file: Buffer): Promise<Metadata> {
+  if (!SIGNATURES.test(file.toString('latin1', 0, SIGNATURE_LENGTH))) throw refusePhoto('otherFormat');
+  const header = await sharp(file, { limitInputPixels: false, failOn: 'error' }).metadata().catch(asDamaged);
   if (header.width * header.height > MAX_PHOTO_PIXELS) throw refusePhoto('tooManyPixels');
+  if (Math.max(header.width, header.height) > MAX_PHOTO_SIDE) throw refusePhoto('tooLong');
+  if (!decodingCost(header).fits) throw refusePhoto('tooLargeForFormat');
+  return header;
+}
 
-  // Some phones write JPEGs that draw a harmless warning, which sharp would refuse by default.
-  const open = () =>
-    header.compression === 'hevc' ? decodeHeic(bytes) : sharp(bytes, { failOn: 'error' }).autoOrient();
-  return inTurn(async () => makeCopies(await open())).catch(asDamaged);
+async function convert(file: Buffer, header: Metadata) {
+  const size = within(PHOTO_SIDE);
+  const resized =
+    header.compression === 'hevc'
+      ? await decodeHeic(file, decodingCost(header).maxTilePixels, size)
+      : // Some phones write JPEGs that draw a harmless warning, which sharp would refuse by default.
+        sharp(file, { failOn: 'error' }).autoOrient().resize(size).timeout(TIME_LIMIT);
+  const profile = await unappliedProfile(file, header);
+  const picture = profile ? await fromProfile(resized, profile) : resized;
+  return makeCopies(header.hasAlpha ? await onSolidGround(picture) : picture);
+}
+
+/** Upright, opaque sRGB copies in WebP, with no metadata. The file is in memory only while it has a turn. */
+export async function convertPhoto(read: () => Promise<Buffer>) {
+  const { header, copies } = await lightLane(async () => {
+    const file = await read();
+    const header = await readHeader(file);
+    return {
+      header,
+      copies: decodingCost(header).heavy ? null : await convert(file, header).catch(asDamaged),
+    };
+  });
+  return copies ?? heavyLane(async () => convert(await read(), header).catch(asDamaged));
 }

@@ -1,20 +1,25 @@
+import { MAX_PHOTO_PIXELS } from '@marketplace/contract';
 import { Piscina } from 'piscina';
-import sharp from 'sharp';
-import { MINUTE, SECOND } from '../clock';
+import sharp, { type ResizeOptions } from 'sharp';
+import { MINUTE } from '../clock';
+import { refusePhoto } from './refusals';
 
 interface Pixels {
   width: number;
   height: number;
-  data: Uint8ClampedArray;
+  channels: 3 | 4;
+  data: Uint8Array;
+  mirrored: boolean;
+  angle: number;
 }
 
-// sharp has no HEVC decoder, and heic-decode blocks its thread, so it runs in a worker.
-// The worker ends when idle, which is the only way that WebAssembly gives memory back.
-const decoder = new Piscina<Uint8Array, Pixels>({
+// sharp has no HEVC decoder, and libheif blocks its thread, so it runs in a worker.
+// The worker ends as soon as it is idle, which is the only way that WebAssembly gives memory back.
+const decoder = new Piscina<{ file: Uint8Array; maxPixels: number; maxTilePixels: number }, Pixels | null>({
   filename: new URL('heicWorker.js', import.meta.url).href,
   minThreads: 0,
   maxThreads: 1,
-  idleTimeout: 10 * SECOND,
+  idleTimeout: 0,
 });
 
 const BOX_HEADER_BYTES = 16;
@@ -31,9 +36,15 @@ function isCutShort(file: Buffer): boolean {
   return false;
 }
 
-/** Already upright: the decoder applies the file's rotation and mirroring. */
-export async function decodeHeic(buffer: Buffer) {
-  if (isCutShort(buffer)) throw new Error('The file ends before its pixels do');
-  const { data, width, height } = await decoder.run(buffer, { signal: AbortSignal.timeout(MINUTE) });
-  return sharp(data, { raw: { width, height, channels: 4 } });
+/** With room for the tiles that hang over the edges. */
+const MAX_STORED_PIXELS = 1.25 * MAX_PHOTO_PIXELS;
+
+/** Resized first and then set upright, since turning makes a copy. */
+export async function decodeHeic(file: Buffer, maxTilePixels: number, size: ResizeOptions) {
+  if (isCutShort(file)) throw new Error('The file ends before its pixels do');
+  const job = { file, maxPixels: MAX_STORED_PIXELS, maxTilePixels };
+  const pixels = await decoder.run(job, { signal: AbortSignal.timeout(MINUTE) });
+  if (!pixels) throw refusePhoto('tooLargeForFormat');
+  const { data, width, height, channels, mirrored, angle } = pixels;
+  return sharp(data, { raw: { width, height, channels } }).resize(size).flop(mirrored).rotate(angle);
 }

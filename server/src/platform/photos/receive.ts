@@ -1,44 +1,58 @@
+import type { FileHandle } from 'node:fs/promises';
 import { MAX_PHOTO_BYTES, type Photo } from '@marketplace/contract';
+import { SECOND } from '../clock';
 import type { Context } from '../context';
+import { Lines } from '../Lines';
 import { Refusal, refusals, type Reason } from '../refusal';
+import { within } from '../within';
+import { openScratchFile } from './folder';
 import { refusePhoto } from './refusals';
 import { savePhoto } from './store';
 
-/** What this process holds of photos that are arriving or waiting their turn. Past it, callers are told to retry. */
-const MAX_HELD_BYTES = 8 * MAX_PHOTO_BYTES;
-/** Counted for each photo on top of its size, so that the number of tiny ones is bounded too. */
-const BYTES_PER_PLACE = 1024 * 1024;
+const MAX_SILENCE_MS = 30 * SECOND;
 
-let heldBytes = 0;
+/** Bounds the disk that one member's uploads hold, and leaves room for all of a listing's photos. */
+const arriving = new Lines(8);
+/** A member has one place in the queue for conversion, so nobody waits behind all of their photos. */
+const converting = new Lines(1);
 
 type Source = AsyncIterable<Uint8Array> & { truncated?: boolean };
 
-/** Reads a photo from the network within the limits, and saves it. `ifBroken` is for a source that fails midway. */
-export async function receivePhoto(
+/** Gives the size. */
+async function copy(source: Source, file: FileHandle, ifBroken: Reason): Promise<number> {
+  const chunks = source[Symbol.asyncIterator]();
+  for (let size = 0; ;) {
+    const next = await within(MAX_SILENCE_MS, chunks.next()).catch(() => {
+      throw new Refusal(ifBroken);
+    });
+    if (source.truncated || size > MAX_PHOTO_BYTES) throw refusePhoto('tooHeavy');
+    if (next.done) return size;
+    await file.appendFile(next.value);
+    size += next.value.length;
+  }
+}
+
+/**
+ * Reads a photo from the network within the limits, and saves it. It waits on disk, so a slow or stalled one holds
+ * nothing that other members need. `ifBroken` is for a source that fails or falls silent midway.
+ */
+export const receivePhoto = (
   ctx: Context,
   ownerId: string,
   source: Source,
   ifBroken: Reason,
-): Promise<Photo> {
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  heldBytes += BYTES_PER_PLACE;
-  try {
+): Promise<Photo> =>
+  arriving.run(ownerId, async () => {
+    const file = await openScratchFile(ctx.config).catch((err: unknown) => {
+      ctx.log.error({ err }, 'photos cannot be stored');
+      throw new Refusal(refusals.unavailable);
+    });
     try {
-      for await (const chunk of source) {
-        chunks.push(chunk);
-        size += chunk.length;
-        heldBytes += chunk.length;
-        if (size > MAX_PHOTO_BYTES) throw refusePhoto('tooHeavy');
-        if (heldBytes > MAX_HELD_BYTES) throw new Refusal(refusals.unavailable);
-      }
-    } catch (error) {
-      throw error instanceof Refusal ? error : new Refusal(ifBroken);
+      const size = await copy(source, file, ifBroken);
+      if (size === 0) throw refusePhoto('missing');
+      const read = async () => (await file.read(Buffer.alloc(size), 0, size, 0)).buffer;
+      return await converting.run(ownerId, () => savePhoto(ctx, ownerId, read));
+    } finally {
+      await file.close();
     }
-    if (source.truncated) throw refusePhoto('tooHeavy');
-    if (size === 0) throw refusePhoto('missing');
-    return await savePhoto(ctx, ownerId, Buffer.concat(chunks.splice(0)));
-  } finally {
-    heldBytes -= BYTES_PER_PLACE + size;
-  }
-}
+  });

@@ -1,7 +1,7 @@
-import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from '@marketplace/contract';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS, MAX_PHOTO_SIDE, MEGABYTE } from '@marketplace/contract';
 import { reason, Refusal } from '../refusal';
 
-const MEGABYTES = MAX_PHOTO_BYTES / 1024 / 1024;
+const MEGABYTES = MAX_PHOTO_BYTES / MEGABYTE;
 const MEGAPIXELS = MAX_PHOTO_PIXELS / 1_000_000;
 
 const reasons = {
@@ -18,9 +18,17 @@ const reasons = {
     en: `This photo is over ${MEGAPIXELS} megapixels. Choose a smaller one`,
     es: `Esta foto supera los ${MEGAPIXELS} megapíxeles. Elige una más pequeña`,
   }),
+  tooLong: reason(413, 'photo_too_large', {
+    en: `This photo is over ${MAX_PHOTO_SIDE} pixels long. Choose a smaller one`,
+    es: `Esta foto supera los ${MAX_PHOTO_SIDE} píxeles de largo. Elige una más pequeña`,
+  }),
+  tooLargeForFormat: reason(413, 'photo_too_large', {
+    en: 'This photo has too many pixels for its format. Save it as a standard JPEG, or at 10 megapixels or less',
+    es: 'Esta foto tiene demasiados píxeles para su formato. Guárdala como JPEG estándar o con 10 megapíxeles como máximo',
+  }),
   otherFormat: reason(415, 'photo_format', {
-    en: 'Use a JPEG, PNG, WebP, AVIF or HEIC photo',
-    es: 'Usa una foto JPEG, PNG, WebP, AVIF o HEIC',
+    en: 'Use a JPEG, PNG, WebP, GIF, AVIF or HEIC photo',
+    es: 'Usa una foto JPEG, PNG, WebP, GIF, AVIF o HEIC',
   }),
 };
 

@@ -48,8 +48,14 @@ async function spendPhotoBytes(ctx: Context, ownerId: string, bytes: number) {
   if (singleRow(stored).bytes + bytes > megabytes * MEGABYTE) throw storageFull(megabytes);
 }
 
-export async function savePhoto(ctx: Context, ownerId: string | null, original: Buffer): Promise<Photo> {
-  const { full, thumb, ...facts } = await convertPhoto(original);
+export async function savePhoto(
+  ctx: Context,
+  ownerId: string | null,
+  original: Buffer | (() => Promise<Buffer>),
+): Promise<Photo> {
+  const { full, thumb, ...facts } = await convertPhoto(
+    typeof original === 'function' ? original : () => Promise.resolve(original),
+  );
   const id = randomUUID();
   const bytes = full.length + thumb.length;
   // The row comes first, so that the sweep finds whatever a crash leaves on disk.
