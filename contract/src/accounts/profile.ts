@@ -5,7 +5,7 @@ import {
   id,
   instant,
   photo,
-  problem,
+  isOverStacked, problem,
   problems,
   typedText,
   cleanLine,
@@ -41,6 +41,7 @@ export const profileFields = z.strictObject({
   interests: z
     .array(z.string().max(2048))
     .max(MAX_TYPED_TAGS)
+    .refine((tags) => !isOverStacked(tags.join(' ')), problem(problems.tooHeavy))
     .transform(mergeTags)
     .pipe(z.array(typedText(PROFILE_LIMITS.interest)))
     .refine(

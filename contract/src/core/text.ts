@@ -36,23 +36,24 @@ export function firstCharacters(text: string, count: number): string {
 }
 
 /** The most that any writing stacks on one letter, by Unicode's annex 15. */
-const MAX_STACKED_MARKS = 30;
+const TALLEST_REAL_STACK = 30;
+/** Enough for the most decorated name, and about a millisecond to normalise. */
+const MAX_MARKS_IN_TALL_STACKS = 1024;
 // The two half-width kana marks are letters that decompose into marks.
-const MARK_RUNS = /[\p{M}\uff9e\uff9f]{2,}/gu;
+const STACKS = /[\p{M}\uff9e\uff9f]{2,}/gu;
 
-const isOverStacked = (text: string) =>
-  text.match(MARK_RUNS)?.some((run) => [...run].length > MAX_STACKED_MARKS);
+/** Whether it would be slow to normalise, which takes time by the square of a stack of marks. */
+export function isOverStacked(text: string): boolean {
+  const tall = text.replace(UNSAFE, '').match(STACKS)?.filter((stack) => stack.length > TALLEST_REAL_STACK);
+  return (tall?.join('').length ?? 0) > MAX_MARKS_IN_TALL_STACKS;
+}
 
-/**
- * Use this in place of `String.normalize`, whose time grows with the square of a run of marks.
- * It cuts such a run, though not so short that `typedText` would accept it.
- */
-export const normalise = (text: string, form: 'NFC' | 'NFKC' | 'NFKD') =>
-  text
-    .replace(MARK_RUNS, (run) =>
-      run.length > MAX_STACKED_MARKS ? [...run].slice(0, 2 * MAX_STACKED_MARKS).join('') : run,
-    )
-    .normalize(form);
+/** Use this in place of `String.normalize`. It first cuts stacks that `typedText` would refuse. */
+export function normalise(text: string, form: 'NFC' | 'NFKC' | 'NFKD'): string {
+  const cut = (stack: string) => [...stack].slice(0, TALLEST_REAL_STACK).join('');
+  const tooTall = text.length > MAX_MARKS_IN_TALL_STACKS && isOverStacked(text);
+  return (tooTall ? text.replace(STACKS, cut) : text).normalize(form);
+}
 
 const blankIfInvisible = (text: string) => (VISIBLE.test(text) ? text : '');
 const makeSafe = (text: string) => normalise(text.replace(UNSAFE, ''), 'NFC');
@@ -111,7 +112,7 @@ export function typedText({ min = 0, max, maxBytes = max * BYTES_PER_CHARACTER, 
   }
 
   function faultAtSight(typed: string): Wording | undefined {
-    if (typed.length <= maxBytes && !isOverStacked(typed.replace(UNSAFE, ''))) return undefined;
+    if (typed.length <= maxBytes && !isOverStacked(typed)) return undefined;
     return firstCharacters(typed, max) === typed ? problems.tooHeavy : problems.tooLong(max);
   }
 

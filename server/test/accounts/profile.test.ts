@@ -70,6 +70,11 @@ describe('setup', () => {
     expect(await saved(body)).toMatchObject(body);
   });
 
+  test('interests that together hold too many stacked marks are refused', async () => {
+    const interests = [...'abcd'].map((letter) => letter + '\u0301\u0316'.repeat(200));
+    expect(await (await server.member()).attempt('updateMe', { body: { interests } })).toBeRefused(400, 'interests');
+  });
+
   test('variants of an interest are one tag', async () => {
     expect((await saved({ interests: ['Yoga', 'yoga ', '#yoga'] })).interests).toEqual(['Yoga']);
   });
