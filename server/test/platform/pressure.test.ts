@@ -33,6 +33,27 @@ describe('health', () => {
   });
 });
 
+describe('floods', () => {
+  const server = useServer({ env: { RATE_LIMIT_PER_MINUTE: '30' } });
+
+  test('a body of too many values is refused whole', async () => {
+    const body = { interests: Array(50_000).fill(1) };
+    expect(await (await server.member()).attempt('updateMe', { body })).toBeRefused(413, 'too_large');
+  });
+
+  test("frames count by their size, over all of a member's sockets, and a flood is cut off", async () => {
+    const member = await server.member();
+    const [one, other] = [await member.connect(), await member.connect()];
+    const large = { type: 'ping', padding: 'x'.repeat(100_000) };
+    one.send(large);
+    await one.next('pong');
+    other.send(large);
+    expect(await other.next('error')).toMatchObject({ code: 'too_fast' });
+    other.send(large);
+    expect(await other.closed).toBe(1006);
+  });
+});
+
 function deferred() {
   let resolve;
   return { promise: new Promise((settle) => (resolve = settle)), resolve };

@@ -16,3 +16,16 @@ export function parseInput<Schema extends z.ZodType>(
     ? new InvalidInput({ root: ofWhole })
     : new Refusal(refusals.malformed);
 }
+
+/** A schema words a fault for each bad value, and a full body holds a hundred thousand. */
+const MAX_VALUES = 1000;
+
+export function refuseSprawl(body: unknown): void {
+  const values = [body];
+  for (const value of values) {
+    if (typeof value !== 'object' || value === null) continue;
+    const inner: unknown[] = Object.values(value);
+    if (values.length + inner.length > MAX_VALUES) throw new Refusal(refusals.tooLarge);
+    values.push(...inner);
+  }
+}

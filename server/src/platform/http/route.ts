@@ -24,7 +24,7 @@ import type { Viewer } from '../viewers';
 import { addressOf, callerOf, requireAccess } from './access';
 import { requestLanguage } from './errors';
 import { idOf, onlyOnce } from './idempotency';
-import { parseInput } from './input';
+import { parseInput, refuseSprawl } from './input';
 import { describeEndpoint, successStatus } from './openapi';
 
 interface CallBasics {
@@ -75,6 +75,7 @@ function readCall(endpoint: Endpoint, request: FastifyRequest, reply: FastifyRep
   const { headers, viewer } = request;
   const params = endpoint.params && orNotFound(endpoint.params.safeParse(request.params).data);
   const query = endpoint.query && parseInput(endpoint.query, withoutBlanks(request.query), language);
+  if (endpoint.body) refuseSprawl(request.body);
   const body = endpoint.body && parseInput(endpoint.body, request.body ?? {}, language);
   const near = headers[NEAR_HEADER]
     ? parseInput(nearHeaders, headers, language)[NEAR_HEADER]

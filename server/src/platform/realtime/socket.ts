@@ -8,11 +8,11 @@ import {
 } from '@marketplace/contract';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { MINUTE } from '../clock';
 import type { Context } from '../context';
 import { requireAccess, tokenOf } from '../http/access';
 import { requestLanguage, toRefusal } from '../http/errors';
 import { orNotFound, Refusal, refusals } from '../refusal';
+import { FrameCounter } from './FrameCounter';
 import { Connection, type Hub } from './hub';
 
 /** Gets the frame unchecked. A thrown `Refusal` goes back as an `error` frame with the frame's `clientId`. */
@@ -33,24 +33,20 @@ function parseJson(text: string): unknown {
   }
 }
 
-function serve(ctx: Context, connection: Connection, handlers: Map<string, FrameHandler>) {
+function serve(ctx: Context, connection: Connection, handlers: Map<string, FrameHandler>, counter: FrameCounter) {
   const { socket } = connection;
-  let windowEndsAt = 0;
-  let framesInWindow = 0;
+  const limit = ctx.config.RATE_LIMIT_PER_MINUTE;
   let inHand = 0;
 
-  function countFrame() {
-    const now = performance.now();
-    if (now > windowEndsAt) [windowEndsAt, framesInWindow] = [now + MINUTE, 0];
-    if (++framesInWindow > ctx.config.RATE_LIMIT_PER_MINUTE) throw new Refusal(refusals.tooFast);
-  }
-
-  async function handle(text: string) {
-    const frame = parseJson(text);
+  async function handle(data: Buffer) {
+    const count = counter.add(connection.viewer.id, data.length);
+    // Even a refusal takes reading the frame.
+    if (count > 2 * limit) return socket.terminate();
+    const frame = parseJson(data.toString());
     const { type = '', clientId } = envelope.safeParse(frame).data ?? {};
     if (++inHand === MAX_FRAMES_IN_HAND) socket.pause();
     try {
-      countFrame();
+      if (count > limit) throw new Refusal(refusals.tooFast);
       await orNotFound(handlers.get(type), refusals.malformed)(frame, connection);
     } catch (error) {
       const { code, message } = toRefusal(error, ctx.log).toBody(connection.language).error;
@@ -60,7 +56,7 @@ function serve(ctx: Context, connection: Connection, handlers: Map<string, Frame
   }
 
   socket.on('message', (data: Buffer) => {
-    if (socket.readyState === socket.OPEN) void handle(data.toString());
+    if (socket.readyState === socket.OPEN) void handle(data);
   });
 }
 
@@ -74,6 +70,7 @@ export async function registerSocket(
     connection.reply({ type: 'pong' }),
   );
 
+  const counter = new FrameCounter();
   await app.register(websocket, {
     options: {
       maxPayload: MAX_FRAME_BYTES,
@@ -100,7 +97,7 @@ export async function registerSocket(
         language,
       );
       hub.add(connection);
-      serve(ctx, connection, handlers);
+      serve(ctx, connection, handlers, counter);
     },
   );
 }
