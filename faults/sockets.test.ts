@@ -1,6 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { makeMany, useInstallation } from './support/installation';
+import { makeMany, residentMegabytes, useInstallation } from './support/installation';
 import { Phone } from './support/phone';
 import { seeded } from '../scripts/random';
 
@@ -9,8 +8,6 @@ const MAX_MEGABYTES = 400;
 const BACK_WITHIN_MS = 30_000;
 
 const site = useInstallation(1);
-const residentMegabytes = (pid) =>
-  Math.round(Number(execFileSync('ps', ['-o', 'rss=', '-p', String(pid)])) / 1024);
 
 test(`one process holds ${SOCKETS} sockets in under ${MAX_MEGABYTES} MB, and all are back within 30 s of a restart`, async () => {
   const [server] = site.servers;
@@ -25,7 +22,7 @@ test(`one process holds ${SOCKETS} sockets in under ${MAX_MEGABYTES} MB, and all
 
   for (const phone of phones) phone.connect();
   await untilConnected(SOCKETS, 60_000);
-  const before = residentMegabytes(server.pid);
+  const before = await residentMegabytes(server.pid);
 
   const stoppedAt = performance.now();
   expect(await server.stop()).toBe(0);
@@ -33,7 +30,7 @@ test(`one process holds ${SOCKETS} sockets in under ${MAX_MEGABYTES} MB, and all
   await server.start();
   await untilConnected(SOCKETS, BACK_WITHIN_MS);
   const backAfterMs = performance.now() - stoppedAt;
-  const after = residentMegabytes(server.pid);
+  const after = await residentMegabytes(server.pid);
 
   console.log(
     `${before} MB before the restart and ${after} MB after; all back in ${(backAfterMs / 1000).toFixed(1)} s`,
