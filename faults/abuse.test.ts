@@ -27,7 +27,9 @@ async function ordinaryMembers() {
 
   return makeMany(MEMBERS, async (index) => {
     const member = members[index];
-    const { id: conversationId } = await member.call('openConversation', { body: { memberId: members[index ^ 1].id } });
+    const { id: conversationId } = await member.call('openConversation', {
+      body: { memberId: members[index ^ 1].id },
+    });
     const { socket, send } = await member.connect();
     onTestFinished(() => socket.terminate());
     async function chat() {
@@ -42,7 +44,9 @@ async function ordinaryMembers() {
       send({ type: 'send', conversationId, kind: 'text', body: 'Is it still for sale?', clientId });
       expect(await answered).toBe('message');
     }
-    const reads = ['listListings', 'listPeople', 'listConversations', 'getMe'].map((name) => () => member.call(name));
+    const reads = ['listListings', 'listPeople', 'listConversations', 'getMe'].map(
+      (name) => () => member.call(name),
+    );
     return () => (random.below(50) === 0 ? member.upload(photo) : random.pick([chat, ...reads])());
   });
 }
@@ -52,7 +56,11 @@ async function useFor(ms, members) {
   const times = [];
   const endsAt = performance.now() + ms;
   const use = async (act) => {
-    for (await sleep(random.below(MEAN_PAUSE_MS)); performance.now() < endsAt; await sleep(random.below(2 * MEAN_PAUSE_MS))) {
+    for (
+      await sleep(random.below(MEAN_PAUSE_MS));
+      performance.now() < endsAt;
+      await sleep(random.below(2 * MEAN_PAUSE_MS))
+    ) {
       const startedAt = performance.now();
       await act();
       times.push(performance.now() - startedAt);
@@ -96,7 +104,10 @@ test(`beside one abusive member, ${MEMBERS} others' p99 stays within ${MAX_SLOWD
     [answers] = await once(abuser, 'message');
   }
 
-  console.log(`p99 ${p99(calm).toFixed(0)} ms alone and ${p99(abused).toFixed(0)} ms beside the abuser; at most ${memory.peak} MB`, answers);
+  console.log(
+    `p99 ${p99(calm).toFixed(0)} ms alone and ${p99(abused).toFixed(0)} ms beside the abuser; at most ${memory.peak} MB`,
+    answers,
+  );
   expect(Object.keys(answers)).toEqual(
     expect.arrayContaining(['message invalid', 'profile 400', 'picture 201', 'picture 413', 'search 200']),
   );

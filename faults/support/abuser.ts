@@ -28,11 +28,19 @@ async function keepDoing(kind, pauseMs, act) {
 }
 
 async function sendHugeMessages() {
-  const socket = new WebSocket(`${url.replace('http', 'ws')}/api/ws`, { headers: { authorization: `Bearer ${token}` } })
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/api/ws`, {
+    headers: { authorization: `Bearer ${token}` },
+  })
     .on('error', () => undefined)
     .on('message', (data) => note(`message ${JSON.parse(data).code}`));
   for (let turn = 0; abusing; turn++) {
-    const frame = { type: 'send', conversationId, kind: 'text', body: HUGE_TEXTS[turn % 2], clientId: `${turn}` };
+    const frame = {
+      type: 'send',
+      conversationId,
+      kind: 'text',
+      body: HUGE_TEXTS[turn % 2],
+      clientId: `${turn}`,
+    };
     if (socket.readyState === WebSocket.OPEN) socket.send(JSON.stringify(frame));
     await sleep(100);
   }

@@ -44,7 +44,10 @@ const STACKS = /[\p{M}\uff9e\uff9f]{2,}/gu;
 
 /** Whether it would be slow to normalise, which takes time by the square of a stack of marks. */
 export function isOverStacked(text: string): boolean {
-  const tall = text.replace(UNSAFE, '').match(STACKS)?.filter((stack) => stack.length > TALLEST_REAL_STACK);
+  const tall = text
+    .replace(UNSAFE, '')
+    .match(STACKS)
+    ?.filter((stack) => stack.length > TALLEST_REAL_STACK);
   return (tall?.join('').length ?? 0) > MAX_MARKS_IN_TALL_STACKS;
 }
 

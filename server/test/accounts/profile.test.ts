@@ -72,7 +72,10 @@ describe('setup', () => {
 
   test('interests that together hold too many stacked marks are refused', async () => {
     const interests = [...'abcd'].map((letter) => letter + '\u0301\u0316'.repeat(200));
-    expect(await (await server.member()).attempt('updateMe', { body: { interests } })).toBeRefused(400, 'interests');
+    expect(await (await server.member()).attempt('updateMe', { body: { interests } })).toBeRefused(
+      400,
+      'interests',
+    );
   });
 
   test('variants of an interest are one tag', async () => {

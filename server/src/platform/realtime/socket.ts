@@ -33,7 +33,12 @@ function parseJson(text: string): unknown {
   }
 }
 
-function serve(ctx: Context, connection: Connection, handlers: Map<string, FrameHandler>, counter: FrameCounter) {
+function serve(
+  ctx: Context,
+  connection: Connection,
+  handlers: Map<string, FrameHandler>,
+  counter: FrameCounter,
+) {
   const { socket } = connection;
   const limit = ctx.config.RATE_LIMIT_PER_MINUTE;
   let inHand = 0;
