@@ -4,6 +4,7 @@ import {
   banners,
   card,
   gridOf,
+  letPass,
   LISTINGS,
   stopClock,
   test,
@@ -129,12 +130,12 @@ test('no view at 49% for 5 s, whole for 0.9 s, on a hidden tab, in the backgroun
 
 test('scrolling to and fro over one banner is one view', async ({ app, ads }) => {
   const id = await ads.create('Bakery');
-  const { page, scrollTo, approachBanner } = await openMarket(app);
+  const { page, scrollTo, approachBanner } = await openMarket(app, (page) => page.clock.install());
   const offsetFor = await approachBanner();
   const sent = watchEvents(page);
   for (const top of [offsetFor(2), 0, offsetFor(2), offsetFor(6), offsetFor(2)]) {
     await scrollTo(top);
-    await page.waitForTimeout(1300);
+    await letPass(page, 2000);
   }
   await expect.poll(() => ads.totals(id)).toMatchObject({ views: 1 });
   expect(sent).toEqual(['view']);
@@ -197,7 +198,7 @@ test('an ad reached after its end is neither shown nor counted', async ({ app, a
   await page.clock.fastForward(240_000);
   await expect(banners(page)).toHaveCount(0);
   await scrollTo(offsetFor(2));
-  await page.waitForTimeout(3500);
+  await letPass(page, 4000);
   await expectNoGap(page, rowHeight);
   expect(sent).toEqual([]);
 });
@@ -207,17 +208,18 @@ for (const [what, url] of Object.entries({ call: AD_CALL, picture: AD_PICTURE })
     const id = await ads.create('Bakery');
     let release = () => {};
     const released = new Promise<void>((resolve) => (release = resolve));
-    const { page, scrollTo, rowHeight } = await openMarket(app, (page) =>
-      page.route(url, (route) => released.then(() => route.continue())),
-    );
+    const { page, scrollTo, rowHeight } = await openMarket(app, async (page) => {
+      await page.clock.install();
+      await page.route(url, (route) => released.then(() => route.continue()));
+    });
     await scrollTo(4 * rowHeight);
     await expect(card(page, 11)).toBeInViewport();
     const shift = await watchShifts(page);
-    await page.waitForTimeout(3000);
+    await letPass(page, 3000);
     const picture = page.waitForResponse(AD_PICTURE);
     release();
     await picture;
-    await page.waitForTimeout(1500);
+    await letPass(page, 2000);
     await expectNoGap(page, rowHeight);
     expect([await shift(), (await ads.totals(id)).views]).toEqual([0, 0]);
     await scrollTo(9 * rowHeight);

@@ -2,7 +2,7 @@ import type { Endpoints, RequestOf } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
 import { expect, picture, test as base } from '.';
 import { membersOf } from './members';
-import { scrollerOf } from './page';
+import { caughtUp, scrollerOf } from './page';
 
 type NewAd = Partial<RequestOf<Endpoints['createAd']>['body']>;
 type Desk = Awaited<ReturnType<typeof openDesk>>;
@@ -110,10 +110,17 @@ export async function watchShifts(page: Page) {
 export async function stopClock(page: Page) {
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 10_000);
-  return async (ms: number) => {
-    await page.waitForTimeout(300);
-    await page.clock.runFor(ms);
-  };
+  return (ms: number) => letPass(page, ms);
+}
+
+/** Runs the page's installed clock forward in steps, so that what one timer starts can set the next. */
+export async function letPass(page: Page, ms: number) {
+  const steps = 4;
+  await caughtUp(page);
+  for (let step = 0; step < steps; step++) {
+    await page.clock.runFor(ms / steps);
+    await caughtUp(page);
+  }
 }
 
 /** The kinds of the events that the page sends from now on. */
