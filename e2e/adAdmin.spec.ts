@@ -133,7 +133,8 @@ test('the list says why ads are not running, and pauses, duplicates and archives
 }) => {
   const admin = await app.admin();
   await createAd(admin, 'Harbour Cycles', { totalCap: 5000, dailyCap: 200 });
-  await createAd(admin, 'Winter Fair', { endsAt: '2026-01-02T10:00:00Z' });
+  const { id } = await createAd(admin, 'Winter Fair');
+  await admin.api('updateAd', { params: { id }, body: { endsAt: '2026-01-02T10:00:00Z' } });
   await createAd(admin, 'Quiet Books', { state: 'draft' });
 
   const page = await admin.open('/admin/ads');
@@ -228,7 +229,7 @@ test('a report for one ad and one week has a CSV that equals the screen', async 
     lines
       .slice(1)
       .reverse()
-      .map((line) => line.split(',').slice(-7)),
+      .map((line) => line.split(',').slice(-8, -1)),
   ).toEqual(onScreen);
   expect(onScreen[0]).toEqual(['48', '34', '6', '17.65%', '2', '0', '0']);
   expect(lines[0]).toMatch(/^\ufeffAdvertiser,/);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint, idParams, pageOf, pageQuery, searchText } from '../core';
-import { adAudienceFields, adminAd, adUpdate, newAd } from './campaign';
+import { adAudienceFields, adForecastTerms, adminAd, adUpdate, newAd } from './campaign';
+import { adForecast } from './delivery';
 import { adRange, adReport, advertiserRange, advertiserSummary, reportedAd } from './reports';
 import { AD_STATES } from './schedule';
 
@@ -66,6 +67,16 @@ export const adAdminEndpoints = {
     params: idParams,
     response: adminAd,
   }),
+  forecastAd: endpoint({
+    method: 'POST',
+    path: '/admin/ad-forecast',
+    summary:
+      "The views that an ad's dates and audience should bring, and how many are unsold. It changes nothing",
+    reads: ['ads'],
+    access: 'admin',
+    body: adForecastTerms,
+    response: adForecast,
+  }),
   estimateAdAudience: endpoint({
     method: 'GET',
     path: '/admin/ad-audience',
@@ -88,7 +99,9 @@ export const adAdminEndpoints = {
   listTimeZones: endpoint({
     method: 'GET',
     path: '/admin/time-zones',
-    summary: 'The time zones that a campaign can run in',
+    summary:
+      'The time zones that a campaign can run in. `q` searches their names, countries and largest cities',
+    query: z.object({ q: searchText.optional() }),
     reads: [],
     access: 'admin',
     response: pageOf(z.string()),

@@ -12,6 +12,7 @@ import {
   type Wording,
 } from '../core';
 import { CATEGORIES, LISTING_TYPES } from '../market';
+import { adOutlook } from './delivery';
 import { AD_TARGET_KINDS, MAX_AD_LINK_LENGTH } from './link';
 import { AD_STATES, AD_STATUSES, EVERY_WEEKDAY, MINUTES_PER_DAY, type AdState } from './schedule';
 import { adLook } from './serving';
@@ -137,6 +138,15 @@ export const newAd = adFields
   .extend({ state: z.enum(['live', 'draft']).optional() });
 export type NewAd = z.output<typeof newAd>;
 
+/** An ad's schedule, audience and caps. With `adId`, that ad's own booking and views are allowed for. */
+export const adForecastTerms = adFields
+  .pick({ startsAt: true, endsAt: true, timeZone: true, weekdays: true, fromMinute: true, toMinute: true })
+  .extend(adFields.pick({ categories: true, listingTypes: true }).shape)
+  .extend({ ...adAudienceFields.shape, totalCap: cap, dailyCap: cap, memberDailyCap: cap, adId: id })
+  .partial()
+  .strip();
+export type AdForecastTerms = z.output<typeof adForecastTerms>;
+
 type Terms = Partial<Omit<AdFields, 'categories' | 'listingTypes' | 'interests'>>;
 
 /** Faults that lie between fields, each with the field to blame. */
@@ -168,6 +178,10 @@ export const adminAd = z.object({
   state: z.enum(AD_STATES),
   /** `running`, or why not. */
   status: z.enum(AD_STATUSES),
+  /** For a published booking that is still owed views. The answer to a change may leave it null. */
+  outlook: adOutlook.nullable(),
+  /** Market has too few listings to reach its first slot. */
+  marketTooShort: z.boolean(),
   demo: z.boolean(),
 
   advertiser: z.string(),

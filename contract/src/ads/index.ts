@@ -1,4 +1,5 @@
 export * from './campaign';
+export * from './delivery';
 export * from './endpoints';
 export * from './link';
 export * from './reports';

@@ -71,7 +71,7 @@ const linkProblems = {
 // Digits after the colon are a port, as in example.com:8443.
 const SCHEME = /^([a-z][a-z\d+.-]{0,30}):(?!\d)/i;
 const PUBLIC_HOST = /^(?:[\w-]+\.)+[a-z][a-z\d-]+\.?$/;
-const PHONE_SIGNS = /^[(\s]*\+?[\d\s()./\p{Pd}]+$/u;
+const PHONE_SIGNS = /^[+\d\s()./\p{Pd}]+$/u;
 const IP_ADDRESS = /^\d{1,3}(?:\.\d{1,3}){3}(?:\/|$)/;
 /** From a short service number to the longest that E.164 allows, with 00 before it. */
 const PHONE = /^\+?\d{3,17}$/;

@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { adDay, adRunsUntil, adScheduleGap, adStatus, EVERY_WEEKDAY } from './schedule';
+import {
+  adDay,
+  adHasHoursLeft,
+  adRunsUntil,
+  adScheduleGap,
+  adStatus,
+  adWeek,
+  EVERY_WEEKDAY,
+} from './schedule';
 
 const HOUR = 3_600_000;
 const always = {
@@ -14,7 +22,7 @@ const always = {
 const live = { ...always, state: 'live', totalCap: null, dailyCap: null, paced: false };
 const at = (text) => new Date(`2030-${text}Z`);
 const status = (plan, moment, facts) =>
-  adStatus({ ...live, ...plan }, { totalViews: 0, viewsToday: 0, targetGone: false, ...facts }, at(moment));
+  adStatus({ ...live, ...plan }, { totalViews: 0, viewsToday: 0, ...facts }, at(moment));
 
 describe('adStatus', () => {
   it.each([
@@ -43,12 +51,35 @@ describe('adStatus', () => {
     ]);
   });
 
-  it('paces over running hours only, and makes up for a slow start', () => {
-    const weekends = { paced: true, totalCap: 400, weekdays: [6, 7], endsAt: at('01-21T00:00') };
-    const lateOn = (day, views) => status(weekends, `${day}T23:30`, { totalViews: views, viewsToday: views });
-    expect([lateOn('01-12', 99), lateOn('01-12', 100)]).toEqual(['running', 'aheadOfPace']);
-    expect([lateOn('01-19', 199), lateOn('01-19', 200)]).toEqual(['running', 'aheadOfPace']);
+  it('holds a booking to what its plan allows', () => {
+    const booking = { paced: true, totalCap: 400, endsAt: at('01-21T00:00') };
+    const withViews = (totalViews) => status(booking, '01-12T12:00', { totalViews, allowed: 100 });
+    expect([withViews(99), withViews(100)]).toEqual(['running', 'aheadOfPace']);
   });
+});
+
+it("agrees with the schedule on a week's hours, and on whether any are left", () => {
+  const QUARTER = HOUR / 4;
+  const schedules = fc.record({
+    timeZone: fc.constantFrom('UTC', 'Pacific/Auckland', 'America/Sao_Paulo', 'Asia/Kathmandu'),
+    weekdays: fc.subarray(EVERY_WEEKDAY, { minLength: 1, maxLength: 3 }),
+    fromMinute: fc.nat(95).map((quarter) => quarter * 15),
+    toMinute: fc.nat(95).map((quarter) => quarter * 15 + 15),
+  });
+  fc.assert(
+    fc.property(schedules, fc.nat(168), fc.integer({ min: 1, max: 30 }), (drawn, later, hours) => {
+      fc.pre(drawn.fromMinute !== drawn.toMinute);
+      const now = new Date(at('06-01T00:00').getTime() + later * HOUR);
+      const schedule = { ...always, ...drawn, endsAt: new Date(now.getTime() + hours * HOUR) };
+      const quarters = Array.from({ length: hours * 4 }, (_, index) => now.getTime() + index * QUARTER);
+      const running = quarters.filter((moment) => !adScheduleGap(schedule, new Date(moment)));
+      const week = adWeek(schedule, now);
+      const planned = quarters.reduce((sum, moment) => sum + week[Math.floor(moment / HOUR) % 168], 0);
+      expect(planned).toBe(running.length);
+      expect(adHasHoursLeft(schedule, now)).toBe(running.length > 0);
+    }),
+    { seed: 4, numRuns: 100 },
+  );
 });
 
 it("names the campaign's own day", () => {

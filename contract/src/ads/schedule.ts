@@ -6,10 +6,11 @@ export type AdState = (typeof AD_STATES)[number];
 /** Numbered as in ISO 8601: Monday is 1 and Sunday is 7. */
 export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
 export const MINUTES_PER_DAY = 1440;
+export const HOURS_PER_WEEK = 168;
 
 const MINUTE_MS = 60_000;
 const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
-/** A paced ad may run this far ahead, so that a small budget is not served one view at a time. */
+/** A paced filler may run this far ahead, so that a small daily cap is not served one view at a time. */
 const PACING_LEAD_MINUTES = 60;
 
 export interface AdSchedule {
@@ -26,14 +27,19 @@ export interface AdPlan extends AdSchedule {
   state: AdState;
   totalCap: number | null;
   dailyCap: number | null;
-  /** Spreads the total cap over the days up to `endsAt`, and each day's share or cap over its hours. */
+  /** Spreads a booking over its dates, and a filler's daily cap over the day's hours. */
   paced: boolean;
 }
 
-type Promised = Pick<AdPlan, 'totalCap' | 'endsAt'>;
+interface Promised {
+  totalCap: number | null;
+  endsAt: Date | string | null;
+}
 
 /** A booking is a promise of so many views by an end. Any other ad is a filler. */
-export const isBooking = <Ad extends Promised>(ad: Ad): ad is Ad & { totalCap: number; endsAt: Date } =>
+export const isBooking = <Ad extends Promised>(
+  ad: Ad,
+): ad is Ad & { totalCap: number; endsAt: NonNullable<Ad['endsAt']> } =>
   ad.totalCap !== null && ad.endsAt !== null;
 
 export const BOOKING_MEMBER_DAILY_CAP = 10;
@@ -45,9 +51,15 @@ export const memberDailyLimit = (ad: Promised & { memberDailyCap: number | null 
 export interface AdDelivery {
   totalViews: number;
   viewsToday: number;
+  /** The most views that the plan lets a booking have had by now. */
+  allowed?: number;
 }
 
 export type AdScheduleGap = 'notStarted' | 'ended' | 'offDay' | 'offHours';
+/** What keeps an ad from ever being shown, until someone changes something. */
+export const AD_OBSTACLES = ['targetGone', 'noHours', 'noAudience', 'fewListings'] as const;
+export type AdObstacle = (typeof AD_OBSTACLES)[number];
+
 export const AD_STATUSES = [
   'running',
   'draft',
@@ -60,7 +72,7 @@ export const AD_STATUSES = [
   'totalCapReached',
   'dailyCapReached',
   'aheadOfPace',
-  'targetGone',
+  ...AD_OBSTACLES,
 ] as const;
 export type AdStatus = (typeof AD_STATUSES)[number];
 
@@ -118,45 +130,59 @@ export function adRunsUntil(schedule: AdSchedule, now: Date, latest: Date): Date
 const minutesWithin = (spans: Span[], from = 0, to = MINUTES_PER_DAY) =>
   spans.reduce((sum, span) => sum + Math.max(0, Math.min(to, span[1]) - Math.max(from, span[0])), 0);
 
-function minutesOfDays(schedule: AdSchedule, firstDay: number, days: number): number {
-  const weeks = Math.floor(days / 7);
-  return EVERY_WEEKDAY.reduce(
-    (sum, _, index) =>
-      sum + minutesWithin(hoursOn(schedule, firstDay + index)) * (weeks + Number(index < days % 7)),
-    0,
-  );
+/** The part of each hour of a week in which an ad runs, at its zone's offset of `now`. Hour 0 began 1970 in UTC. */
+export function adWeek(schedule: AdSchedule, now: Date): number[] {
+  const offset = tzOffset(schedule.timeZone, now);
+  return Array.from({ length: HOURS_PER_WEEK }, (_, hour) => {
+    const start = (hour + HOURS_PER_WEEK) * 60 + offset;
+    const [day, minute] = [Math.floor(start / MINUTES_PER_DAY), start % MINUTES_PER_DAY];
+    const pastMidnight = minutesWithin(hoursOn(schedule, day + 1), 0, minute + 60 - MINUTES_PER_DAY);
+    return (minutesWithin(hoursOn(schedule, day), minute, minute + 60) + pastMidnight) / 60;
+  });
 }
 
-/** The views that a paced ad may have had today. What earlier days fell short by is spread over those left. */
-function pacedViewsToday(plan: AdPlan, { totalViews, viewsToday }: AdDelivery, now: Date): number {
+/** When the campaign's next day begins. */
+export const nextAdDay = (now: Date, timeZone: string) =>
+  new Date(new TZDate(1970, 0, 2 + wallClock(now, timeZone).day, timeZone).getTime());
+
+/** Whether any of an ad's days and hours still lie within its dates. */
+export function adHasHoursLeft(schedule: AdSchedule, now: Date): boolean {
+  const { startsAt, endsAt, timeZone } = schedule;
+  if (!endsAt) return true;
+  const [start, end] = [
+    wallClock(startsAt && startsAt > now ? startsAt : now, timeZone),
+    wallClock(endsAt, timeZone),
+  ];
+  for (let { day, minute } = start; day <= end.day; day++, minute = 0) {
+    if (minutesWithin(hoursOn(schedule, day), minute, day === end.day ? end.minute : undefined) > 0)
+      return true;
+  }
+  return false;
+}
+
+/** The part of its daily cap that a paced filler may have used by now. */
+function pacedViewsToday(plan: AdPlan, now: Date): number {
   const { day, minute } = wallClock(now, plan.timeZone);
   const start = plan.startsAt && wallClock(plan.startsAt, plan.timeZone);
   const end = plan.endsAt && wallClock(plan.endsAt, plan.timeZone);
   const from = start?.day === day ? start.minute : 0;
-  const to = end?.day === day ? end.minute : MINUTES_PER_DAY;
   const spans = hoursOn(plan, day);
-  const today = minutesWithin(spans, from, to);
-
-  let budget = plan.dailyCap ?? Infinity;
-  if (end && plan.totalCap !== null) {
-    const later =
-      end.day === day
-        ? 0
-        : minutesOfDays(plan, day + 1, end.day - day - 1) +
-          minutesWithin(hoursOn(plan, end.day), 0, end.minute);
-    budget = Math.min(budget, ((plan.totalCap - totalViews + viewsToday) * today) / (today + later));
-  }
-  return Math.ceil(budget * Math.min(1, (minutesWithin(spans, from, minute) + PACING_LEAD_MINUTES) / today));
+  const today = minutesWithin(spans, from, end?.day === day ? end.minute : MINUTES_PER_DAY);
+  const passed = Math.min(1, (minutesWithin(spans, from, minute) + PACING_LEAD_MINUTES) / today);
+  return Math.ceil((plan.dailyCap ?? Infinity) * passed);
 }
 
 /** Whether an ad is running now, and if not, the reason that lasts longest. */
-export function adStatus(plan: AdPlan, facts: AdDelivery & { targetGone: boolean }, now: Date): AdStatus {
+export function adStatus(plan: AdPlan, facts: AdDelivery & { obstacle?: AdObstacle }, now: Date): AdStatus {
   if (plan.state !== 'live') return plan.state;
   const gap = adScheduleGap(plan, now);
   if (gap === 'ended') return gap;
   if (facts.totalViews >= (plan.totalCap ?? Infinity)) return 'totalCapReached';
-  if (facts.targetGone) return 'targetGone';
+  if (facts.obstacle) return facts.obstacle;
   if (gap) return gap;
   if (facts.viewsToday >= (plan.dailyCap ?? Infinity)) return 'dailyCapReached';
-  return plan.paced && facts.viewsToday >= pacedViewsToday(plan, facts, now) ? 'aheadOfPace' : 'running';
+  const isAhead = isBooking(plan)
+    ? facts.totalViews >= (facts.allowed ?? Infinity)
+    : plan.paced && facts.viewsToday >= pacedViewsToday(plan, now);
+  return isAhead ? 'aheadOfPace' : 'running';
 }

@@ -19,6 +19,13 @@ export const adSlotQuery = z.object({
   category: z.enum(CATEGORIES).optional(),
   type: z.enum(LISTING_TYPES).optional(),
   after: id.optional(),
+  again: z.coerce
+    .number<number>()
+    .int()
+    .min(0)
+    .max(MAX_ADS_PER_CALL)
+    .describe('How many of these slots were asked for before, so that the forecast counts each once')
+    .optional(),
   held: z
     .string()
     .max(1000)

@@ -36,7 +36,8 @@ export interface Endpoint {
   localOnly?: true;
 }
 
-type Reading = { method: 'GET'; reads: readonly Topic[] };
+/** A POST reads where its question needs a body. */
+type Reading = { method: 'GET' | 'POST'; reads: readonly Topic[] };
 type Changing = { method: Exclude<Endpoint['method'], 'GET'>; changes: readonly Topic[] };
 
 export const endpoint = <const E extends Endpoint & (Reading | Changing)>(definition: E) => definition;

@@ -223,6 +223,20 @@ describe('the list', () => {
   });
 });
 
+it.each([
+  ['Kyiv', 'Europe/Kyiv'],
+  ['kiev', 'Europe/Kyiv'],
+  ['Kolkata', 'Asia/Kolkata'],
+  ['Delhi', 'Asia/Kolkata'],
+  ['Beijing', 'Asia/Shanghai'],
+  [' são paulo', 'America/Sao_Paulo'],
+  ['España', 'Europe/Madrid'],
+  ['Graz', 'Europe/Vienna'],
+  ['utc', 'UTC'],
+])('finds a time zone searched as %j', async (q, zone) => {
+  expect((await admin.call('listTimeZones', { query: { q } })).items.slice(0, 3)).toContain(zone);
+});
+
 describe('the audience estimate', () => {
   const estimate = (query) => admin.call('estimateAdAudience', { query });
 

@@ -86,8 +86,7 @@ function sendRequest<Name extends EndpointName>(
   };
   // Without this, axios gives a call with no body a form's content type, which the server refuses.
   const headers = request.body === undefined ? { 'content-type': false } : {};
-  if (endpoint.method === 'GET' || endpoint.access === 'public')
-    return send(endpoint, { ...config, headers }, options);
+  if (endpoint.reads || endpoint.access === 'public') return send(endpoint, { ...config, headers }, options);
   // Checked at every step, since finding out what happened can outlast the session.
   const { token } = useSession.getState();
   const sendNow = <Answer>(to: Endpoint, what: AxiosRequestConfig) =>

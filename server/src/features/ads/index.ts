@@ -5,6 +5,7 @@ import { Tally } from './counting/Tally';
 import { SlotTokens } from './counting/tokens';
 import { manageRoutes } from './manage/routes';
 import { forgetUnseenVersions } from './manage/versions';
+import { TrafficReader } from './planning/TrafficReader';
 import { AdServer } from './serving/AdServer';
 import { servingRoutes } from './serving/routes';
 
@@ -15,11 +16,12 @@ export { createAd } from './manage/editing';
 export const ads: Feature = async (ctx) => {
   const tally = new Tally(ctx);
   const counters = { tokens: new SlotTokens(await signingKey(ctx, 'ads')), tally };
-  const server = new AdServer(ctx, counters);
+  const traffic = new TrafficReader();
+  const server = new AdServer(ctx, counters, traffic);
   return {
     routes(route) {
       servingRoutes(route, server, counters);
-      manageRoutes(route, tally);
+      manageRoutes(route, tally, traffic);
     },
     sweeps: [forgetOldViews, forgetUnseenVersions],
     on: { memberExported: exportAdActivity, memberPurged: forgetMember },

@@ -102,7 +102,7 @@ export function createRoute(app: FastifyInstance, root: Context, shares: FairSha
     if (endpoint.localOnly && root.config.mode !== 'local') return;
     const handler = typedHandler as Handler;
     const answerAgain = again as Handler | undefined;
-    const isChange = endpoint.method !== 'GET' && !endpoint.localOnly;
+    const isChange = !endpoint.reads && !endpoint.localOnly;
     const isAdminChange = isChange && endpoint.access === 'admin';
     const takesKey = isChange && endpoint.access !== 'public' && !endpoint.upload && !ignoresKey;
     if (endpoint.method === 'GET' && endpoint.response && !endpoint.query && !readers.has(endpoint.response))

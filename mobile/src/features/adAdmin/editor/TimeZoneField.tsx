@@ -1,28 +1,31 @@
-import { currentZoneName, fold, isTimeZone } from '@marketplace/contract';
+import { currentZoneName, firstCharacters, isTimeZone } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/services/api';
 import { formatTime } from '@/shared/format';
-import { FieldFrame, MenuRow, QueryView, RowGroup, SearchField, Sheet } from '@/shared/ui';
+import { FieldFrame, MenuRow, QueryView, RowGroup, SearchField, Sheet, useDebounced } from '@/shared/ui';
 import { zoneText } from '../words';
 import type { AdForm } from './adForm';
 import { usePicked } from './controls';
 import { PickList } from './PickList';
 
 const SHOWN_ZONES = 20;
-
-const searchable = (text: string) => fold(text.replaceAll('_', ' '));
+const LONGEST_SEARCH = 100;
 
 export function TimeZoneField({ form }: { form: AdForm }) {
   const { t } = useTranslation('adAdmin');
   const { value, onChange, error } = usePicked(form, 'timeZone');
   /** Undefined while the picker is closed. */
   const [search, setSearch] = useState<string>();
-  const zones = useApiQuery('listTimeZones', {}, { enabled: search !== undefined, staleTime: Infinity });
+  const q = useDebounced(firstCharacters(search?.trim() ?? '', LONGEST_SEARCH));
+  const zones = useApiQuery(
+    'listTimeZones',
+    { query: { q } },
+    { enabled: search !== undefined, keepPrevious: true },
+  );
 
   const matching = (names: string[]) =>
-    [value, ...names.filter((name) => currentZoneName(name) !== currentZoneName(value))]
-      .filter((name) => searchable(`${name} ${currentZoneName(name)}`).includes(searchable(search ?? '')))
+    (q ? names : [value, ...names.filter((name) => currentZoneName(name) !== currentZoneName(value))])
       .slice(0, SHOWN_ZONES)
       // An older phone may not know the server's newest zones.
       .filter(isTimeZone)

@@ -24,6 +24,7 @@ export class AdFeed {
   private request?: symbol;
   /** After a call that fell short, the next one waits until the member has scrolled on. */
   private restsAt?: number;
+  private askedUpTo = -1;
   private nextEnd?: ReturnType<typeof setTimeout>;
 
   want(demand: Demand): void {
@@ -37,6 +38,7 @@ export class AdFeed {
   }
 
   restart(position: Position): void {
+    this.askedUpTo = -1;
     this.abandonRequest();
     this.update((current) => board.restart(current, position));
   }
@@ -95,8 +97,10 @@ export class AdFeed {
 
     const request = (this.request = Symbol());
     const after = board.adBefore(current, slots[0]);
+    const again = slots.filter((slot) => slot <= this.askedUpTo).length || undefined;
+    this.askedUpTo = Math.max(this.askedUpTo, ...slots);
     const ads = await fetchAds(
-      { count: slots.length, category, type, after, held: this.held(current) },
+      { count: slots.length, again, category, type, after, held: this.held(current) },
       near,
     );
     if (this.request !== request) return;

@@ -69,7 +69,6 @@ export const adAdmin = {
     totalCapReached: 'It reached its total cap.',
     dailyCapReached: "It reached today's cap. The next day begins at midnight ({{zone}}).",
     aheadOfPace: 'Ahead of its even pace. It resumes by itself.',
-    targetGone: "Members can't open what it links to. Edit the link.",
   },
   progress: {
     ofCap_one: '{{views, number}} of {{count, number}} view',
@@ -174,9 +173,9 @@ export const adAdmin = {
     choose: { listing: 'Choose a listing', profile: 'Choose a profile', programme: 'Choose a programme' },
   },
   zone: {
-    search: 'Search by city or region',
+    search: 'Search by city or country',
     now: 'Now {{time}}',
-    none: 'No zone has that name. Try the capital or a region, such as Europe.',
+    none: 'Nothing found. Try the country, or its largest city.',
   },
   estimate: {
     exact_one: 'Audience: {{members, number}} of {{count, number}} member',

@@ -71,7 +71,6 @@ export const adAdmin: typeof english = {
     totalCapReached: 'Alcanzó su límite total.',
     dailyCapReached: 'Alcanzó el límite de hoy. El día siguiente empieza a medianoche ({{zone}}).',
     aheadOfPace: 'Va por delante de su ritmo. Se reanuda solo.',
-    targetGone: 'Los miembros no pueden abrir su destino. Edita el enlace.',
   },
   progress: {
     ofCap_one: '{{views, number}} de {{count, number}} vista',
@@ -180,9 +179,9 @@ export const adAdmin: typeof english = {
     choose: { listing: 'Elige una publicación', profile: 'Elige un perfil', programme: 'Elige un programa' },
   },
   zone: {
-    search: 'Buscar por ciudad o región',
+    search: 'Buscar por ciudad o país',
     now: 'Ahora: {{time}}',
-    none: 'Ninguna zona se llama así. Prueba con la capital o una región en inglés, como Europe.',
+    none: 'No hay resultados. Prueba con el país o con su ciudad más grande.',
   },
   estimate: {
     exact_one: 'Público: {{members, number}} de {{count, number}} miembro',

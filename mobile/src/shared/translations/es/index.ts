@@ -1,4 +1,5 @@
 export { adAdmin } from './adAdmin';
+export { adDelivery } from './adDelivery';
 export { admin } from './admin';
 export { ads } from './ads';
 export { chat } from './chat';

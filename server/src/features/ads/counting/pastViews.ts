@@ -4,6 +4,7 @@ import { orNotFound, type Context } from '../../../platform';
 import { adCampaigns, adVersions } from '../tables';
 import { addFigures } from './figures';
 import { recordReach } from './reach';
+import { addTraffic, hourOf } from './traffic';
 
 /** What one member did with one ad on one day. */
 export interface PastViews {
@@ -27,6 +28,17 @@ export async function addPastViews(ctx: Context, history: PastViews[]): Promise<
   await addFigures(
     ctx,
     rows.map(({ counts, day }) => ({ ...counts, day })),
+  );
+  const anyone = { category: '', listingType: '', interests: '', place: '' };
+  await addTraffic(
+    ctx,
+    history.map(({ at, served, views }) => ({
+      ...anyone,
+      hour: hourOf(at),
+      slots: served,
+      filled: served,
+      views,
+    })),
   );
   for (const memberId of new Set(history.map((row) => row.memberId))) {
     const seen = rows.filter(({ counts }) => counts.memberId === memberId && counts.views > 0);

@@ -16,7 +16,11 @@ const toSquare = (degrees: number) => Math.round(degrees * SQUARES_PER_DEGREE) /
 export const hourOf = (moment: Date) => Math.floor(moment.getTime() / HOUR);
 
 /** The row that a member's slots fall in. The device's position is never stored, so the saved place stands for it. */
-export function trafficRow({ personalisedAds, interests, geo }: Viewer, view: View, at: Date): TrafficChange {
+export function trafficRow(
+  { personalisedAds, interests, publicGeo: geo }: Viewer,
+  view: View,
+  at: Date,
+): TrafficChange {
   return {
     hour: hourOf(at),
     category: view.category ?? '',

@@ -29,7 +29,7 @@ export interface Editor {
 
 const withId = (id: string) => eq(adCampaigns.id, id);
 
-function checkTerms(terms: Parameters<typeof adConflicts>[0]): void {
+export function checkTerms(terms: Parameters<typeof adConflicts>[0]): void {
   const [conflict] = adConflicts(terms);
   if (conflict) throw invalidField(...conflict);
 }

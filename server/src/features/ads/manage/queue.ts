@@ -3,7 +3,7 @@ import { and, count, desc, eq, inArray, isNull, min } from 'drizzle-orm';
 import { orNotFound, pastCursor, toPage, type Context } from '../../../platform';
 import { adCampaigns, adReports } from '../tables';
 import { pauseIfLive } from './editing';
-import { readAd, selectAds, toAdminAd } from './views';
+import { describeAds, readAd, selectAds } from './views';
 
 const isOpen = isNull(adReports.handledAt);
 
@@ -20,6 +20,7 @@ export async function listReportedAds(ctx: Context, { cursor, limit }: PageQuery
 
   const ids = waiting.map(({ adId }) => adId);
   const ads = await selectAds(ctx, inArray(adCampaigns.id, ids));
+  const describe = await describeAds(ctx, ads);
   const reasons = await ctx.db
     .select({ adId: adReports.adId, reason: adReports.reason, count: count() })
     .from(adReports)
@@ -32,7 +33,7 @@ export async function listReportedAds(ctx: Context, { cursor, limit }: PageQuery
     limit,
     (row) => [row.since?.getTime(), row.adId],
     (row): ReportedAd => ({
-      ad: toAdminAd(ctx, orNotFound(ads.find(({ ad }) => ad.id === row.adId))),
+      ad: describe(orNotFound(ads.find(({ ad }) => ad.id === row.adId))),
       firstReportedAt: orNotFound(row.since).toISOString(),
       reasons: reasons.filter(({ adId }) => adId === row.adId),
     }),

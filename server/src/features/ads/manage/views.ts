@@ -3,34 +3,30 @@ import {
   adminAd,
   adStatus,
   fold,
+  isBooking,
   type AdCreative,
   type AdminAd,
   type AdState,
   type PageQuery,
 } from '@marketplace/contract';
-import { and, desc, eq, gte, isNull, like, ne, sql, type SQL } from 'drizzle-orm';
-import {
-  columnsAsJson,
-  DAY,
-  escapeLike,
-  orNotFound,
-  pastCursor,
-  toPage,
-  type Context,
-} from '../../../platform';
+import { and, desc, eq, isNull, like, ne, sql, type SQL } from 'drizzle-orm';
+import { columnsAsJson, escapeLike, orNotFound, pastCursor, toPage, type Context } from '../../../platform';
 import { users } from '../../accounts';
 import { programmes } from '../../creators';
 import { listings } from '../../market';
+import { readBookings, recentViews } from '../planning/bookings';
+import { blockedOutlook, outlookOf } from '../planning/outlook';
+import { paceOf } from '../planning/pace';
+import { planBookings } from '../planning/plan';
+import type { TrafficReader } from '../planning/TrafficReader';
 import { targetGone } from '../serving/targets';
 import { adCampaigns, adDays, adReports, adVersions } from '../tables';
+import { needsFilter, readObstacles } from './obstacles';
 import { isCurrent, lookOf } from './versions';
 
 /** Ads with everything that their status and progress are worked out from. */
 export function selectAds(ctx: Context, where: SQL | undefined) {
   const { text, altText, photoId, placeholder, colour, button } = adVersions;
-  const ofThisAd = eq(adDays.adId, adCampaigns.id);
-  // No time zone's date is further behind UTC's than this.
-  const recent = gte(adDays.day, adDay(ctx.clock.after(-DAY), 'UTC'));
   return ctx.db
     .select({
       ad: adCampaigns,
@@ -39,13 +35,9 @@ export function selectAds(ctx: Context, where: SQL | undefined) {
         select json_agg(${columnsAsJson({ text, altText, photoId, placeholder, colour, button })} order by ${adVersions.position})
         from ${adVersions} where ${eq(adVersions.adId, adCampaigns.id)} and ${isCurrent})`,
       targetTitle: sql<string>`coalesce(${listings.title}, ${users.displayName}, ${programmes.title}, '')`,
-      recentViews: sql<Record<
-        string,
-        number
-      > | null>`(select json_object_agg(${adDays.day}, ${adDays.views}) from ${adDays} where ${ofThisAd} and ${recent})`,
-      totalClicks: sql`(select coalesce(sum(${adDays.clicks}), 0) from ${adDays} where ${ofThisAd})`.mapWith(
-        Number,
-      ),
+      recent: recentViews(ctx),
+      totalClicks: sql`(select coalesce(sum(${adDays.clicks}), 0) from ${adDays}
+        where ${eq(adDays.adId, adCampaigns.id)})`.mapWith(Number),
       openReports: ctx.db.$count(
         adReports,
         and(eq(adReports.adId, adCampaigns.id), isNull(adReports.handledAt)),
@@ -62,34 +54,67 @@ const targeting = adminAd.pick({ categories: true, listingTypes: true, interests
 
 type Selected = Awaited<ReturnType<typeof selectAds>>[number];
 
-export function toAdminAd(
-  ctx: Context,
-  { ad, gone, versions, targetTitle, recentViews, ...counts }: Selected,
-): AdminAd {
+async function readPlans(ctx: Context, reader: TrafficReader) {
+  const [traffic, bookings, now] = [
+    await reader.read(ctx),
+    await readBookings(ctx),
+    ctx.clock.now().getTime(),
+  ];
+  return new Map(
+    planBookings(bookings, traffic, now).map((plan) => [
+      plan.booking.id,
+      {
+        outlook: outlookOf(plan, traffic, now),
+        ...paceOf(plan, traffic, now),
+        isSeen: traffic.known && plan.matching > 0,
+      },
+    ]),
+  );
+}
+
+/** Gives the function that describes these rows. With `traffic`, bookings are planned and get their outlook. */
+export async function describeAds(ctx: Context, rows: Selected[], traffic?: TrafficReader) {
   const now = ctx.clock.now();
-  const viewsToday = recentViews?.[adDay(now, ad.timeZone)] ?? 0;
-  const [first, ...otherVersions] = versions.map((version) => ({
-    ...lookOf(version),
-    photoId: version.photoId,
-  }));
-  return {
-    ...ad,
-    ...orNotFound(first),
-    otherVersions,
-    ...counts,
-    ...targeting.parse(ad),
-    viewsToday,
-    status: adStatus(ad, { totalViews: ad.totalViews, viewsToday, targetGone: gone }, now),
-    target:
-      ad.targetKind && ad.targetId ? { kind: ad.targetKind, id: ad.targetId, title: targetTitle } : null,
-    startsAt: ad.startsAt?.toISOString() ?? null,
-    endsAt: ad.endsAt?.toISOString() ?? null,
+  const ads = rows.map(({ ad }) => ad);
+  const owing = ads.filter(
+    (ad) => isBooking(ad) && ad.state === 'live' && ad.endsAt > now && ad.totalViews < ad.totalCap,
+  );
+  const plans = traffic && owing.length > 0 ? await readPlans(ctx, traffic) : undefined;
+  const obstacleOf = await readObstacles(ctx, ads);
+
+  return ({ ad, gone, versions, targetTitle, recent, ...counts }: Selected): AdminAd => {
+    const viewsToday = recent?.[adDay(now, ad.timeZone)] ?? 0;
+    const plan = plans?.get(ad.id);
+    const found = gone ? 'targetGone' : plan?.isSeen ? undefined : obstacleOf(ad);
+    // A Market that is too short holds up every ad alike, and says nothing about this one.
+    const marketTooShort = found === 'fewListings' && !needsFilter(ad);
+    const obstacle = marketTooShort ? undefined : found;
+    const [first, ...otherVersions] = versions.map((version) => ({
+      ...lookOf(version),
+      photoId: version.photoId,
+    }));
+    return {
+      ...ad,
+      ...counts,
+      ...targeting.parse(ad),
+      ...orNotFound(first),
+      otherVersions,
+      viewsToday,
+      marketTooShort,
+      status: adStatus(ad, { totalViews: ad.totalViews, viewsToday, obstacle, allowed: plan?.allowed }, now),
+      outlook:
+        obstacle && owing.includes(ad) ? blockedOutlook(ad.totalViews, obstacle) : (plan?.outlook ?? null),
+      target:
+        ad.targetKind && ad.targetId ? { kind: ad.targetKind, id: ad.targetId, title: targetTitle } : null,
+      startsAt: ad.startsAt?.toISOString() ?? null,
+      endsAt: ad.endsAt?.toISOString() ?? null,
+    };
   };
 }
 
-export async function readAd(ctx: Context, adId: string): Promise<AdminAd> {
-  const [row] = await selectAds(ctx, eq(adCampaigns.id, adId));
-  return toAdminAd(ctx, orNotFound(row));
+export async function readAd(ctx: Context, adId: string, traffic?: TrafficReader): Promise<AdminAd> {
+  const row = orNotFound((await selectAds(ctx, eq(adCampaigns.id, adId)))[0]);
+  return (await describeAds(ctx, [row], traffic))(row);
 }
 
 export const containing = (q: string) => `%${escapeLike(fold(q))}%`;
@@ -97,6 +122,7 @@ export const containing = (q: string) => `%${escapeLike(fold(q))}%`;
 export async function listAds(
   ctx: Context,
   { state, q, cursor, limit }: PageQuery & { state?: AdState; q?: string },
+  traffic: TrafficReader,
 ) {
   const rows = await selectAds(
     ctx,
@@ -112,6 +138,6 @@ export async function listAds(
     rows,
     limit,
     ({ ad }) => [ad.createdAt.getTime(), ad.id],
-    (row) => toAdminAd(ctx, row),
+    await describeAds(ctx, rows, traffic),
   );
 }

@@ -18,18 +18,25 @@ const history = preparedQuery('ad_history', (db) => {
   return unionAll(turnedDown(adHides), turnedDown(adReports), viewed);
 });
 
-/** Gives how many more times today an ad may be shown to the member: none once hidden or reported. */
-export async function readAllowance(ctx: Context, memberId: string, held: string[] = []) {
+/** `held` are the ads on the member's device whose views may still come. */
+export async function readMemberHistory(ctx: Context, memberId: string, held: string[] = []) {
+  const rows = await history(ctx.db, {}).execute({ memberId });
   const turnedDown = new Set<string>();
   const viewedOn = new Map<string, string[]>();
-  for (const row of await history(ctx.db, {}).execute({ memberId })) {
+  for (const row of rows) {
     if (row.viewedOn === null) turnedDown.add(row.adId);
-    else viewedOn.set(row.adId, [...(viewedOn.get(row.adId) ?? []), row.viewedOn]);
+    else if (viewedOn.has(row.adId)) viewedOn.get(row.adId)?.push(row.viewedOn);
+    else viewedOn.set(row.adId, [row.viewedOn]);
   }
-  return ({ id, today, memberDailyCap }: PooledAd) => {
-    if (turnedDown.has(id)) return 0;
-    if (memberDailyCap === Infinity) return Infinity;
-    const views = viewedOn.get(id)?.filter((day) => day === today).length ?? 0;
-    return memberDailyCap - views - held.filter((other) => other === id).length;
+  return {
+    bannersOn: (day: string) => rows.filter((row) => row.viewedOn === day).length + held.length,
+    /** How many more slots an ad may fill for this member: none once hidden or reported. */
+    roomFor({ id, today, memberDailyCap, turn, totalViews }: PooledAd): number {
+      if (turnedDown.has(id)) return 0;
+      if (memberDailyCap === Infinity) return Infinity;
+      const views = viewedOn.get(id)?.filter((day) => day === today).length ?? 0;
+      const room = Math.min(memberDailyCap - views, turn ? turn.allowed - totalViews : Infinity);
+      return held.includes(id) ? room - held.filter((other) => other === id).length : room;
+    },
   };
 }

@@ -1,15 +1,26 @@
-import { adDay, adRunsUntil, adStatus, AD_TOKEN_LIFE_MS, memberDailyLimit } from '@marketplace/contract';
+import {
+  adDay,
+  adRunsUntil,
+  adStatus,
+  AD_TOKEN_LIFE_MS,
+  isBooking,
+  memberDailyLimit,
+} from '@marketplace/contract';
 import { and, eq, gt, gte, isNull, or } from 'drizzle-orm';
 import { DAY, MINUTE, SECOND, type Context } from '../../../platform';
-import { adCampaigns, adDays, adVersions, type AdCampaignRow, type AdVersionRow } from '../tables';
 import { isCurrent } from '../manage/versions';
+import { readBookings } from '../planning/bookings';
+import type { Traffic } from '../planning/traffic';
+import { adCampaigns, adDays, adVersions, type AdCampaignRow, type AdVersionRow } from '../tables';
 import { campaignChanges, campaignProgress, type Progress } from './changes';
 import { fitsView, type View } from './targeting';
+import { planTurns, type Turn } from './turns';
 
 /** Every call scans the fields up to `radiusKm`. A literal gives all ads one shape, which V8 reads far faster than a row. */
 const toPooled = (
   campaign: AdCampaignRow,
   versions: AdVersionRow[],
+  turn: Turn | undefined,
   today: string,
   viewsToday: number,
   showUntil: Date,
@@ -24,6 +35,7 @@ const toPooled = (
   lng: campaign.lng,
   radiusKm: campaign.radiusKm,
   totalViews: campaign.totalViews,
+  turn,
   viewsToday,
   today,
   showUntil,
@@ -37,18 +49,18 @@ interface Snapshot {
   /** The running ads that fit each view asked for so far. */
   byView: Map<string, PooledAd[]>;
   readAt: number;
-  /** The first moment at which the clock alone could start or stop an ad. */
+  /** The first moment at which the clock alone could start or stop an ad, or the bookings are planned again. */
   goodUntil: number;
 }
 
 /** Leaves a view made at the last moment as long again to be delivered. */
 const LONGEST_SHOWING_MS = AD_TOKEN_LIFE_MS / 2;
 
-// Targets are checked for each member as an ad is chosen.
-const isRunning = ({ campaign, totalViews, viewsToday }: PooledAd, now: Date) =>
-  adStatus(campaign, { totalViews, viewsToday, targetGone: false }, now) === 'running';
+// A booking with no turn is finished, or its target is gone. Targets are also checked as an ad is chosen.
+const isRunning = ({ campaign, totalViews, viewsToday, turn }: PooledAd, now: Date) =>
+  adStatus(campaign, { totalViews, viewsToday, allowed: turn?.allowed ?? 0 }, now) === 'running';
 
-async function readSnapshot(ctx: Context): Promise<Snapshot> {
+async function readSnapshot(ctx: Context, readTraffic: () => Promise<Traffic>): Promise<Snapshot> {
   const now = ctx.clock.now();
   const readAt = now.getTime();
   const live = and(
@@ -70,6 +82,9 @@ async function readSnapshot(ctx: Context): Promise<Snapshot> {
   const campaigns = [...new Map(rows.map(({ ad_campaigns: ad }) => [ad.id, ad])).values()];
   const versions = new Map<string, AdVersionRow[]>();
   for (const { ad_versions: row } of rows) versions.set(row.adId, [...(versions.get(row.adId) ?? []), row]);
+  const turns = campaigns.some(isBooking)
+    ? planTurns(await readBookings(ctx), await readTraffic(), readAt)
+    : undefined;
   const views = new Map(days.map((row) => [row.adId + row.day, row.views]));
   const latest = new Date(readAt + LONGEST_SHOWING_MS);
   const running = campaigns
@@ -78,6 +93,7 @@ async function readSnapshot(ctx: Context): Promise<Snapshot> {
       return toPooled(
         ad,
         versions.get(ad.id) ?? [],
+        turns?.get(ad.id),
         today,
         views.get(ad.id + today) ?? 0,
         adRunsUntil(ad, now, latest),
@@ -108,7 +124,10 @@ function applyProgress(snapshot: Snapshot, news: Progress[], now: Date): void {
 export class AdPool {
   private snapshot?: Promise<Snapshot>;
 
-  constructor(private readonly ctx: Context) {
+  constructor(
+    private readonly ctx: Context,
+    private readonly readTraffic: () => Promise<Traffic>,
+  ) {
     const forget = () => (this.snapshot = undefined);
     ctx.bus.subscribe(campaignChanges, forget);
     ctx.bus.onGap(forget);
@@ -131,7 +150,7 @@ export class AdPool {
     if (snapshot && this.holds(snapshot)) return snapshot;
     // Calls that find it outdated together share one read.
     if (this.snapshot === known) this.snapshot = undefined;
-    return (this.snapshot ??= readSnapshot(this.ctx));
+    return (this.snapshot ??= readSnapshot(this.ctx, this.readTraffic));
   }
 
   private holds({ readAt, goodUntil }: Snapshot): boolean {

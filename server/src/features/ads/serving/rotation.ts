@@ -11,12 +11,25 @@ export function evenSequence(start: number): () => number {
   return () => (last = (last + GOLDEN_RATIO) % 1);
 }
 
-/** The ad at `draw`, from 0 to 1, along the ads' weights. The one before repeats only if it is alone. */
-export function pickAd<Ad extends Weighted>(ads: Ad[], previousId: string | undefined, draw: number) {
-  const previous = previousId && ads.find(({ id }) => id === previousId);
-  let total = 0;
-  for (const ad of ads) if (ad !== previous) total += ad.weight;
-  let left = Math.floor(draw * total);
-  for (const ad of ads) if (ad !== previous && (left -= ad.weight) < 0) return ad;
-  return ads[0];
+/**
+ * The ads lie on a wheel, each on an arc as long as its weight. After an ad, the wheel turns from a point on its
+ * arc by half a turn, give or take what the longest arc allows. Every slot then follows the weights, and an ad
+ * follows itself only if it weighs more than all the others together. `draw` and `sway` are from 0 to 1.
+ */
+export function pickByWeight<Ad extends Weighted>(
+  ads: Ad[],
+  previousId: string | undefined,
+  draw: number,
+  sway: number,
+) {
+  let [total, heaviest] = [0, 0];
+  let onPrevious: number | undefined;
+  for (const { id, weight } of ads) {
+    if (id === previousId) onPrevious = total + draw * weight;
+    total += weight;
+    heaviest = Math.max(heaviest, weight);
+  }
+  const turn = total / 2 + (sway - 0.5) * Math.max(0, total - 2 * heaviest);
+  let left = onPrevious === undefined ? draw * total : (onPrevious + turn) % total;
+  return ads.find(({ weight }) => (left -= weight) < 0);
 }

@@ -13,7 +13,7 @@ export interface Audience extends View {
   place: Geo | null;
 }
 
-type Targeting = Pick<
+export type Targeting = Pick<
   AdCampaignRow,
   'categories' | 'listingTypes' | 'interests' | 'lat' | 'lng' | 'radiusKm'
 >;

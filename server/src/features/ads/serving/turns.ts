@@ -1,0 +1,56 @@
+import { paceOf, type Pace } from '../planning/pace';
+import { EQUAL_LOAD, planBookings, scarcestFirst } from '../planning/plan';
+import type { Booking } from '../planning/supply';
+import type { Traffic } from '../planning/traffic';
+
+/** What serving needs of a booking's plan. */
+export interface Turn extends Pace {
+  load: number;
+  /** Below this many views it may follow itself: where traffic is unknown, lost time may never be made up. */
+  repeatsBelow: number;
+  /** 0 for the booking with the scarcest audience. */
+  rank: number;
+}
+
+export function planTurns(bookings: Booking[], traffic: Traffic, now: number): Map<string, Turn> {
+  return new Map(
+    planBookings(bookings, traffic, now)
+      .sort((one, other) => scarcestFirst(one, other) || one.to - other.to)
+      .map((plan, rank) => {
+        const pace = paceOf(plan, traffic, now);
+        return [
+          plan.booking.id,
+          { ...pace, load: plan.load, rank, repeatsBelow: traffic.known ? 0 : pace.due - 1 },
+        ];
+      }),
+  );
+}
+
+interface Booked {
+  id: string;
+  totalViews: number;
+  turn: Turn;
+}
+
+function least<Ad>(ads: Ad[], figure: (ad: Ad) => number): Ad | undefined {
+  return ads.reduce<Ad | undefined>(
+    (best, ad) => (best && figure(best) <= figure(ad) ? best : ad),
+    undefined,
+  );
+}
+
+/**
+ * The booking that needs a slot most: the most pressed, and of those the scarcest; or else the one furthest
+ * behind. One with time to spare lets another ad come between two of its slots.
+ */
+export function pickBooking<Ad extends Booked>(ads: Ad[], previousId: string | undefined): Ad | undefined {
+  const highest = ads.reduce((most, { turn }) => (turn.pressed ? Math.max(most, turn.load) : most), 0);
+  const pressed = ads.filter(({ turn }) => turn.pressed && turn.load >= highest * EQUAL_LOAD);
+  return (
+    least(pressed, ({ turn }) => turn.rank) ??
+    least(
+      ads.filter(({ id, totalViews, turn }) => id !== previousId || totalViews < turn.repeatsBelow),
+      ({ totalViews, turn }) => (totalViews + 1) / (turn.due + 1),
+    )
+  );
+}
