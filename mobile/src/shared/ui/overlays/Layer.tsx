@@ -1,5 +1,6 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import {
+  Animated,
   Keyboard,
   Modal,
   Platform,
@@ -12,12 +13,13 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
-import { colors, space } from '../../tokens';
+import { colors, radii, space } from '../../tokens';
 import { acceptTap } from '../controls/doubleTap';
 import { GestureHandlerRootView, KeyboardAvoidingView } from '../layout/inputViews';
 import { Motion } from '../motion/Motion';
 import { easeOut } from '../motion/pose';
 import { Toasts } from './Toasts';
+import { useSwipeDown } from './useSwipeDown';
 
 const ARRIVAL_MS = 220;
 // react-native-web takes the role off a modal that another one covers, which leaves invalid ARIA behind.
@@ -38,11 +40,13 @@ interface LayerProps {
   onClose: () => void;
   placement: 'bottom' | 'center';
   style: StyleProp<ViewStyle>;
+  /** The top of the panel. At the bottom of the screen it has a handle, and a swipe down from it closes. */
+  header?: ReactNode;
   children: ReactNode;
 }
 
 /** A panel over a scrim, above everything else. The scrim, Escape and Android's back button close it. */
-export function Layer({ label, onClose, placement, style, children }: LayerProps) {
+export function Layer({ label, onClose, placement, style, header, children }: LayerProps) {
   const insets = useSafeAreaInsets();
   const id = useId();
   const onTop = useOpenLayers((open) => open.at(-1) === id);
@@ -61,6 +65,7 @@ export function Layer({ label, onClose, placement, style, children }: LayerProps
     onClose();
   }
 
+  const { panHandlers, following } = useSwipeDown(leave);
   const content = (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
@@ -68,8 +73,18 @@ export function Layer({ label, onClose, placement, style, children }: LayerProps
           onAccessibilityEscape={leave}
           style={[styles.fill, styles[placement], { paddingTop: insets.top + space.xl }]}
         >
-          <Motion pose={rising} ms={ARRIVAL_MS} style={[styles.panel, style]}>
-            {children}
+          <Motion pose={rising} ms={ARRIVAL_MS} style={styles.lane}>
+            <Animated.View style={[styles.panel, style, following]}>
+              {placement === 'bottom' ? (
+                <View testID="sheet-grip" style={styles.grip} {...panHandlers}>
+                  <View style={styles.handle} />
+                  {header}
+                </View>
+              ) : (
+                header
+              )}
+              {children}
+            </Animated.View>
           </Motion>
           {/* After the panel, so that the focus starts inside the panel. */}
           <Motion aria-hidden pose={fading} ms={ARRIVAL_MS} style={[StyleSheet.absoluteFill, styles.scrim]}>
@@ -106,6 +121,18 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   bottom: { alignItems: 'center', justifyContent: 'flex-end' },
   center: { alignItems: 'center', justifyContent: 'center', padding: space.xl },
-  panel: { zIndex: 1, flexShrink: 1, width: '100%', backgroundColor: colors.card },
+  lane: { zIndex: 1, flexShrink: 1, width: '100%', alignItems: 'center', pointerEvents: 'box-none' },
+  panel: { flexShrink: 1, width: '100%', backgroundColor: colors.card },
+  // A browser would otherwise select the title, or pull the page down to reload it.
+  grip: { userSelect: 'none', touchAction: 'none' },
+  handle: {
+    position: 'absolute',
+    top: space.sm,
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
   scrim: { backgroundColor: colors.scrim },
 });

@@ -44,14 +44,16 @@ export function Sheet({
       onClose={onClose}
       placement={floats ? 'center' : 'bottom'}
       style={floats ? styles.floating : [styles.docked, { paddingBottom: insets.bottom }]}
+      header={
+        <View style={styles.header}>
+          <Text variant="subheading" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          {action && <Button variant="link" {...action} />}
+          <IconButton icon="close" label={t('close')} onPress={onClose} />
+        </View>
+      }
     >
-      <View style={styles.header}>
-        <Text variant="subheading" numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
-        {action && <Button variant="link" {...action} />}
-        <IconButton icon="close" label={t('close')} onPress={onClose} />
-      </View>
       {scroll ? (
         <ScrollView
           tabIndex={0}
@@ -77,7 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     padding: space.sm,
-    paddingTop: space.md,
+    paddingTop: space.lg,
     paddingLeft: space.lg,
   },
   title: { flex: 1 },
