@@ -7,6 +7,7 @@ import { rememberDestination, takeDestination } from './destination';
 import { MemberServices } from './MemberServices';
 import { screenLayout } from './screenLayout';
 import { HOME_OF, mayOpen, stageOf, stageOfRoute } from './stages';
+import { transitionTo } from './transitions';
 
 const useStage = () => useSession((session) => stageOf(session.me));
 
@@ -48,11 +49,15 @@ function Detours() {
 
 export function SessionGate() {
   const stage = useStage();
-  const animation = useReducedMotion() || stage !== 'member' ? 'fade' : 'slide_from_right';
+  const fades = useReducedMotion() || stage !== 'member';
   return (
     <>
       <Stack
-        screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.canvas } }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: fades ? 'fade' : transitionTo(route.name),
+          contentStyle: { backgroundColor: colors.canvas },
+        })}
         screenLayout={({ route, children }) => (
           <Guarded route={route.name}>{screenLayout({ children })}</Guarded>
         )}
