@@ -3,10 +3,9 @@ import * as Location from 'expo-location';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { i18n } from '@/shared/translations';
-import { confirm, promptSettings } from '@/shared/ui';
+import { promptSettings } from '@/shared/ui';
 
-/** Why there is no position: never asked or "Not now", refused, switched off, or no fix in time. */
+/** Why there is no position: never asked, refused, switched off, or no fix in time. */
 export type LocationFailure = 'unasked' | 'denied' | 'off' | 'noFix';
 export type Located = { position: Geo; failure?: undefined } | { position: null; failure: LocationFailure };
 
@@ -51,14 +50,6 @@ async function askThenFix(): Promise<Located> {
     await promptSettings('location');
     return failed('denied');
   }
-  const agreed = await confirm({
-    icon: 'location-outline',
-    title: i18n.t('location.title'),
-    message: i18n.t('location.message'),
-    confirmLabel: i18n.t('location.continue'),
-    cancelLabel: i18n.t('notNow'),
-  });
-  if (!agreed) return failed('unasked');
   return fixIfAllowed(await within(PROMPT_TIMEOUT_MS, Location.requestForegroundPermissionsAsync()));
 }
 
@@ -68,7 +59,7 @@ async function remember(attempt: Promise<Located>): Promise<Located> {
   return located;
 }
 
-/** For a tap on "Use my location": explains itself before the system's prompt. It never rejects. */
+/** For a tap on "Use my location", which may open the system's prompt. It never rejects. */
 export const requestLocation = () => remember(askThenFix());
 
 const locateQuietly = () => void remember(Location.getForegroundPermissionsAsync().then(fixIfAllowed));

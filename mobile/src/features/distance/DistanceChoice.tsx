@@ -4,7 +4,8 @@ import { requestLocation, useDeviceLocation } from '@/services/location';
 import { usePreferences } from '@/store/preferences';
 import { useMe } from '@/store/session';
 import { formatDistance } from '@/shared/format';
-import { Button, ChoiceChips, Column, Notice } from '@/shared/ui';
+import { ChoiceChips, Column, Notice } from '@/shared/ui';
+import { LocateButton } from './LocateButton';
 
 interface DistanceChoiceProps {
   /** In kilometres, whatever unit is shown. Null for any distance. */
@@ -18,12 +19,17 @@ export function DistanceChoice({ value, onChange }: DistanceChoiceProps) {
   const unit = usePreferences((preferences) => preferences.unit);
   const { near, failure } = useDeviceLocation();
   const { geo, city } = useMe();
-  const locate = { label: t('useLocation'), onPress: () => void requestLocation() };
+  const locate = <LocateButton onPress={() => void requestLocation()} />;
   const trouble = failure && failure !== 'unasked' ? t(`trouble.${failure}`) : undefined;
 
   if (!near && !geo) {
     const reasons = [trouble, city && t('unknownCity', { city: isolate(city) }), t('noPlace')];
-    return <Notice icon="location-outline" message={reasons.filter(Boolean).join(' ')} action={locate} />;
+    return (
+      <Column gap="xs">
+        <Notice icon="location-outline" message={reasons.filter(Boolean).join(' ')} />
+        {locate}
+      </Column>
+    );
   }
 
   const fromProfile = city ? t('fromCity', { city: isolate(city) }) : t('fromProfile');
@@ -39,7 +45,7 @@ export function DistanceChoice({ value, onChange }: DistanceChoiceProps) {
         value={value}
         onChange={onChange}
       />
-      {!near && <Button variant="link" icon="locate-outline" {...locate} />}
+      {!near && locate}
     </Column>
   );
 }

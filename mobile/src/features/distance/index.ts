@@ -1,1 +1,2 @@
 export { DistanceChoice } from './DistanceChoice';
+export { LocateButton } from './LocateButton';

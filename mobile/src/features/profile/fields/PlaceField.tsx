@@ -2,10 +2,10 @@ import { PROFILE_LIMITS, type City } from '@marketplace/contract';
 import { useRef, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { LocateButton } from '@/features/distance';
 import { call } from '@/services/api';
 import { requestLocation, type LocationFailure } from '@/services/location';
-import { announce, Button, Column, errorMessage, Notice, promptSettings } from '@/shared/ui';
+import { announce, Column, errorMessage, Notice, promptSettings } from '@/shared/ui';
 import { placeOf, type Place, type ProfileForm } from '../profileForm';
 import { CityPicker, regionOf } from './CityPicker';
 
@@ -91,17 +91,8 @@ export function PlaceField({ form }: { form: ProfileForm }) {
       {geo ? (
         <Notice icon="navigate" message={t('location.used')} action={takeBack} />
       ) : (
-        <Button
-          variant="link"
-          icon="navigate-outline"
-          label={t('location.use')}
-          busy={locating?.step === 'waiting'}
-          onPress={() => void locate()}
-          style={styles.locate}
-        />
+        <LocateButton busy={locating?.step === 'waiting'} onPress={() => void locate()} />
       )}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ locate: { alignSelf: 'flex-start' } });

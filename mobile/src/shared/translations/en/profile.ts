@@ -72,7 +72,6 @@ export const profile = {
     searchFailed: "Suggestions didn't load.",
   },
   location: {
-    use: 'Use my location',
     used: 'Set from your location, rounded to about 1 km.',
     forget: 'Use only the city',
     undo: 'Undo',

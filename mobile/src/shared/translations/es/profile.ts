@@ -76,7 +76,6 @@ export const profile: typeof english = {
     searchFailed: 'No se cargaron las sugerencias.',
   },
   location: {
-    use: 'Usar mi ubicación',
     used: 'Según tu ubicación, redondeada a cerca de 1 km.',
     forget: 'Usar solo la ciudad',
     undo: 'Deshacer',
