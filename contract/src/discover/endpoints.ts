@@ -32,7 +32,7 @@ export const discoverEndpoints = {
   listPeople: endpoint({
     method: 'GET',
     path: '/people',
-    summary: 'Other members who are in Discover, newest first',
+    summary: 'Other members who are in Discover, newest first, with blank profiles last',
     reads: ['members', 'points'],
     query: peopleQuery,
     response: pageOf(personCard),

@@ -64,6 +64,12 @@ export const users = pgTable(
     deletionRequestedAt: momentColumn(),
     suspendedAt: momentColumn(),
     purgedAt: momentColumn(),
+    /** Has more to show than a name and a town. */
+    introduced: boolean()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`photo_id is not null or profession <> '' or bio <> '' or cardinality(interests) > 0`,
+      ),
     visible: boolean()
       .notNull()
       .generatedAlwaysAs(
@@ -74,7 +80,9 @@ export const users = pgTable(
     const inDiscover = sql`${table.visible} and ${table.discoverable}`;
     return [
       index('users_by_term').using('gin', table.searchTerms).with({ fastupdate: false }),
-      index('users_newest').on(table.createdAt, table.id, table.lat, table.lng).where(inDiscover),
+      index('users_newest')
+        .on(table.introduced, table.createdAt, table.id, table.lat, table.lng)
+        .where(inDiscover),
       index('users_by_place').on(table.lat, table.lng, table.createdAt, table.id).where(inDiscover),
       index('users_joined').on(table.createdAt, table.id),
       index('users_creators')

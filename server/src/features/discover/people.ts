@@ -1,5 +1,6 @@
 import {
   cleanTag,
+  id,
   shownDistanceKm,
   type Geo,
   type Page,
@@ -8,10 +9,12 @@ import {
   type PersonCard,
 } from '@marketplace/contract';
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
 import {
   areaAround,
   orNotFound,
-  pastCursor,
+  cursorMoment,
+  readCursor,
   reason,
   Refusal,
   refusals,
@@ -55,28 +58,30 @@ const toCard = (row: Pick<User, keyof typeof cardColumns>, near: Geo | null): Pe
   distanceKm: shownDistanceKm(near, geoOf(row)),
 });
 
-const NEWEST_FIRST = sql`created_at desc, id desc`;
+/** Newest first, but blank profiles after all others. */
+const LISTED_ORDER = sql`introduced desc, created_at desc, id desc`;
+const listedKey = z.tuple([z.boolean(), cursorMoment, id]);
 const RECENT_MEMBERS = 3000;
 
 const readCards = (ctx: Context, members: SQL, count: number) =>
   ctx.db
-    .select({ ...cardColumns, createdAt: users.createdAt })
+    .select({ ...cardColumns, introduced: users.introduced, createdAt: users.createdAt })
     .from(users)
-    .where(sql`id = any (array(select id from ${members} order by ${NEWEST_FIRST} limit ${count}))`)
-    .orderBy(NEWEST_FIRST);
+    .where(sql`id = any (array(select id from ${members} order by ${LISTED_ORDER} limit ${count}))`)
+    .orderBy(LISTED_ORDER);
 
 /**
  * A common filter fills its page from the newest members. One that does not is rare, so the indexes on words
  * and place give few rows to sort. The planner cannot tell which a word's start or an area will be.
  */
 async function findCards(ctx: Context, listed: SQL | undefined, matches: SQL | undefined, count: number) {
-  const newest = sql`(select * from users where ${listed} order by ${NEWEST_FIRST} limit ${RECENT_MEMBERS}) users`;
+  const newest = sql`(select * from users where ${listed} order by ${LISTED_ORDER} limit ${RECENT_MEMBERS}) users`;
   const recent = await readCards(ctx, sql`${newest} where ${matches}`, count);
   if (recent.length === count) return recent;
   // `offset 0` keeps the planner from walking every member by age instead.
   return readCards(
     ctx,
-    sql`(select id, created_at from users where ${listed} and ${matches} offset 0) users`,
+    sql`(select id, introduced, created_at from users where ${listed} and ${matches} offset 0) users`,
     count,
   );
 }
@@ -88,7 +93,10 @@ export async function listPeople(
   near: Geo | null,
 ): Promise<Page<PersonCard>> {
   if (km && !near) throw new Refusal(refusals.noPlace, 'km');
-  const listed = and(users.visible, users.discoverable, pastCursor(cursor, [users.createdAt, users.id], '<'));
+  const last = readCursor(cursor, listedKey);
+  const afterLast =
+    last && sql`(introduced, created_at, id) < (${last[0]}, ${last[1].toISOString()}, ${last[2]})`;
+  const listed = and(users.visible, users.discoverable, afterLast);
   const matches = and(
     ne(users.id, viewerId),
     notBlocked(viewerId, users.id),
@@ -99,7 +107,7 @@ export async function listPeople(
   return toPage(
     rows,
     limit,
-    (row) => [row.createdAt.getTime(), row.id],
+    (row) => [row.introduced, row.createdAt.getTime(), row.id],
     (row) => toCard(row, near),
   );
 }
