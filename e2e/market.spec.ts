@@ -132,7 +132,7 @@ test('bad input is named beside its field, and the draft outlives a restart', as
     'Fill in this field',
     'Type an amount',
     'Choose a category',
-    'remove any that failed',
+    "a picture didn't upload",
   ]) {
     await expect(shown(page, message)).toBeVisible();
   }
@@ -141,8 +141,8 @@ test('bad input is named beside its field, and the draft outlives a restart', as
   await page.reload();
   await expect(field(page, 'Price')).toHaveValue('5k');
   await expect(field(page, 'Description')).toHaveValue('Barely used');
-  await button(page, 'Start over').click();
   await button(page, 'Discard').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
   await expect(field(page, 'Description')).toHaveValue('');
 });
 
@@ -158,8 +158,6 @@ test('an owner edits, pauses, relists, marks sold and deletes', async ({ app }) 
   await expect(field(page, 'Price')).toHaveValue('25.00');
   await field(page, 'Title').fill('Standing desk');
   await button(page, 'Make photo 2 the cover').click();
-  await button(page, 'Close').click();
-  await button(page, 'Keep editing').click();
   await inspect(page, 'edit');
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Standing desk' })).toBeVisible();

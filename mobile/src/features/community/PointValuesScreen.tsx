@@ -4,23 +4,14 @@ import {
   problem,
   problems,
   REWARDED_LISTINGS_PER_DAY,
+  type Deed,
   type PointValues,
 } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useApiMutation, useApiQuery } from '@/services/api';
-import {
-  Button,
-  FormError,
-  FormField,
-  QueryFallback,
-  Screen,
-  showRefusal,
-  showToast,
-  Text,
-  useContractForm,
-  useUnsavedGuard,
-} from '@/shared/ui';
+import { createDrafts, EditorScreen, useEditor } from '@/features/editing';
+import { call, useApiQuery } from '@/services/api';
+import { FormField, QueryFallback, Screen, showToast, Text } from '@/shared/ui';
 
 const typedValue = z
   .string()
@@ -30,51 +21,38 @@ const typedValue = z
   .pipe(pointValue);
 const typedValues = z.record(z.enum(DEEDS), typedValue);
 
-const asTyped = (values: PointValues) =>
-  Object.fromEntries(DEEDS.map((deed) => [deed, String(values[deed])]));
+const drafts = createDrafts<z.input<typeof typedValues>>('pointValueDrafts');
+
+const byDeed = <Value,>(valueOf: (deed: Deed) => Value) =>
+  Object.fromEntries(DEEDS.map((deed) => [deed, valueOf(deed)])) as Record<Deed, Value>;
 
 function ValuesForm({ values }: { values: PointValues }) {
-  const { t } = useTranslation(['community', 'common']);
-  const form = useContractForm(typedValues, { defaultValues: asTyped(values) });
-  useUnsavedGuard(form.formState.isDirty);
-  const save = useApiMutation('updatePointValues', {
-    onSuccess(saved) {
-      form.reset(asTyped(saved));
-      showToast(t('values.saved'));
-    },
-    onError: (error) => showRefusal(form, error),
+  const { t } = useTranslation('community');
+  const labelOf = (deed: Deed) => t(`values.${deed}`, { limit: REWARDED_LISTINGS_PER_DAY });
+  const editor = useEditor({
+    drafts,
+    record: values,
+    valuesOf: (saved = values) => byDeed((deed) => String(saved[deed])),
+    schema: typedValues,
+    update: (body) => call('updatePointValues', { body }),
+    reread: () => call('getPointValues'),
+    clashes: (theirs) => byDeed((deed) => ({ label: labelOf(deed), theirs: theirs[deed] })),
+    onSaved: () => showToast(t('values.saved')),
   });
-  const submit = form.handleSubmit((body) => save.mutate({ body }));
 
   return (
-    <Screen
-      scroll
-      title={t('values.title')}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label={t('common:save')} busy={save.isPending} onPress={() => void submit()} />
-        </>
-      }
-    >
+    <EditorScreen editor={editor} title={t('values.title')}>
       <Text tone="secondary">{t('values.hint')}</Text>
       {DEEDS.map((deed) => (
-        <FormField
-          key={deed}
-          form={form}
-          name={deed}
-          inputMode="numeric"
-          label={t(`values.${deed}`, { limit: REWARDED_LISTINGS_PER_DAY })}
-        />
+        <FormField key={deed} form={editor.form} name={deed} inputMode="numeric" label={labelOf(deed)} />
       ))}
-    </Screen>
+    </EditorScreen>
   );
 }
 
 export function PointValuesScreen() {
   const { t } = useTranslation('community');
-  // Never from the cache, since saving would put back what another admin has changed.
-  const values = useApiQuery('getPointValues', {}, { gcTime: 0 });
+  const values = useApiQuery('getPointValues');
   if (values.data) return <ValuesForm values={values.data} />;
   return (
     <Screen scroll title={t('values.title')}>

@@ -1,8 +1,7 @@
 export { MarketScreen } from './browse/MarketScreen';
 export { CurrencyButton, deviceCurrency } from './CurrencyButton';
 export { ListingScreen } from './detail/ListingScreen';
-export { EditListingScreen } from './editor/EditListingScreen';
-export { NewListingScreen } from './editor/NewListingScreen';
+export { EditListingScreen, NewListingScreen } from './editor/ListingEditor';
 export { ListingCard } from './ListingCard';
 export { MemberListings } from './MemberListings';
 export { MyListingsScreen } from './owner/MyListingsScreen';

@@ -28,7 +28,7 @@ export { FieldFrame, inputStyles } from './forms/FieldFrame';
 export { MoneyField, readMoney, typedMoney } from './forms/MoneyField';
 export { SearchField } from './forms/SearchField';
 export { useDebounced } from './forms/useDebounced';
-export { confirmDiscard, useUnsavedGuard } from './forms/useUnsavedGuard';
+export { confirmDiscard } from './forms/confirmDiscard';
 
 export { Card, Divider, RowGroup } from './layout/Card';
 export { KeyValueRow, StatTile } from './layout/figures';

@@ -2,57 +2,39 @@ import { PROGRAMME_LIMITS, PROGRAMME_STATUSES, type Programme } from '@marketpla
 import { useLocalSearchParams } from 'expo-router';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation, useApiQuery } from '@/services/api';
-import {
-  Button,
-  ChoiceChips,
-  DateTimeField,
-  FormError,
-  FormField,
-  goBack,
-  QueryFallback,
-  Screen,
-  showRefusal,
-  showToast,
-  useContractForm,
-  useUnsavedGuard,
-} from '@/shared/ui';
+import { createDrafts, EditorScreen, useEditor } from '@/features/editing';
+import { call, useApiQuery } from '@/services/api';
+import { ChoiceChips, DateTimeField, FormField, goBack, QueryFallback, Screen, showToast } from '@/shared/ui';
 import { programmeForm, valuesOf } from './programmeForm';
 
+const drafts = createDrafts<ReturnType<typeof valuesOf>>('programmeDrafts');
+
 function ProgrammeEditor({ programme }: { programme?: Programme }) {
-  const { t } = useTranslation(['creators', 'common']);
-  const form = useContractForm(programmeForm, { defaultValues: valuesOf(programme) });
-  const allowLeaving = useUnsavedGuard(form.formState.isDirty);
-  const outcome = {
-    onError: (error: unknown) => showRefusal(form, error),
-    onSuccess() {
-      showToast(t('admin.saved'));
-      allowLeaving();
-      goBack();
-    },
-  };
-  const create = useApiMutation('createProgramme', outcome);
-  const update = useApiMutation('updateProgramme', outcome);
-  const save = form.handleSubmit((body) =>
-    programme ? update.mutate({ params: { id: programme.id }, body }) : create.mutate({ body }),
-  );
+  const { t } = useTranslation('creators');
+  const editor = useEditor({
+    drafts,
+    record: programme,
+    idOf: ({ id }) => id,
+    valuesOf,
+    schema: programmeForm,
+    create: (body) => call('createProgramme', { body }),
+    update: (body, { id }) => call('editProgramme', { params: { id }, body }),
+    reread: ({ id }) => call('getAdminProgramme', { params: { id } }),
+    clashes: ({ title, description, rules, startsAt, endsAt, status }) => ({
+      title: { label: t('fields.title'), theirs: title },
+      description: { label: t('fields.description'), theirs: description },
+      rules: { label: t('fields.rules'), theirs: rules },
+      startsAt: { label: t('fields.startsAt'), theirs: startsAt.replace('T', ' ') },
+      endsAt: { label: t('fields.endsAt'), theirs: endsAt.replace('T', ' ') },
+      status: { label: t('fields.status'), theirs: t(`phases.${status}`) },
+    }),
+    onSaved: () => showToast(t('admin.saved')),
+    leave: goBack,
+  });
+  const { form } = editor;
 
   return (
-    <Screen
-      scroll
-      closes
-      title={t(programme ? 'admin.edit' : 'admin.new')}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button
-            label={t('common:save')}
-            busy={create.isPending || update.isPending}
-            onPress={() => void save()}
-          />
-        </>
-      }
-    >
+    <EditorScreen closes editor={editor} title={t(editor.record ? 'admin.edit' : 'admin.new')}>
       {(['title', 'description', 'rules'] as const).map((name) => (
         <FormField
           key={name}
@@ -91,7 +73,7 @@ function ProgrammeEditor({ programme }: { programme?: Programme }) {
           />
         )}
       />
-    </Screen>
+    </EditorScreen>
   );
 }
 

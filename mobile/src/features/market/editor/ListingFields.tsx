@@ -1,6 +1,7 @@
 import { amountProblem, LISTING_LIMITS, MAX_AMOUNT, MIN_AMOUNT } from '@marketplace/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { Uploads } from '@/services/api';
 import { formatPrice } from '@/shared/format';
 import { ChoiceChips, FormField, MoneyField, readMoney, SegmentedControl } from '@/shared/ui';
 import { CurrencyButton } from '../CurrencyButton';
@@ -39,7 +40,7 @@ function PriceField({ form: { control } }: { form: ListingForm }) {
   );
 }
 
-export function ListingFields({ form }: { form: ListingForm }) {
+export function ListingFields({ form, uploads }: { form: ListingForm; uploads: Uploads }) {
   const { t } = useTranslation('market');
   const { field: type } = useController({ control: form.control, name: 'type' });
   const category = useController({ control: form.control, name: 'category' });
@@ -51,7 +52,7 @@ export function ListingFields({ form }: { form: ListingForm }) {
         value={type.value}
         onChange={type.onChange}
       />
-      <PhotosField form={form} />
+      <PhotosField form={form} uploads={uploads} />
       <FormField
         form={form}
         name="title"

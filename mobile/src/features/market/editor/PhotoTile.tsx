@@ -2,7 +2,7 @@ import type { Photo } from '@marketplace/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoUpload } from '@/services/api';
+import { usePhotoUpload, type Uploads } from '@/services/api';
 import { colors, radii, sizes, space } from '@/shared/tokens';
 import { Badge, Icon, Picture, ProgressBar, showToast, Tappable } from '@/shared/ui';
 import type { DraftPhoto } from './listingForm';
@@ -11,14 +11,15 @@ interface PhotoTileProps {
   photo: DraftPhoto;
   /** From 1, which is the cover. */
   number: number;
+  uploads: Uploads;
   onUploaded: (photo: Photo) => void;
   onMakeCover: () => void;
   onRemove: () => void;
 }
 
-export function PhotoTile({ photo, number, onUploaded, onMakeCover, onRemove }: PhotoTileProps) {
+export function PhotoTile({ photo, number, uploads, onUploaded, onMakeCover, onRemove }: PhotoTileProps) {
   const { t } = useTranslation(['market', 'common']);
-  const { busy, progress, error, retry } = usePhotoUpload(photo.id ? null : photo, onUploaded);
+  const { busy, progress, error, retry } = usePhotoUpload(photo.id ? null : photo, onUploaded, uploads);
   useEffect(() => error && showToast(error.message, { tone: 'danger' }), [error]);
   const picture = <Picture uri={photo.uri} recyclingKey={photo.key} style={StyleSheet.absoluteFill} />;
 

@@ -2,6 +2,7 @@ import { LISTING_LIMITS } from '@marketplace/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Uploads } from '@/services/api';
 import { randomId } from '@/shared/randomId';
 import { choosePhotos, type LocalPhoto } from '@/shared/photos';
 import { colors, radii, sizes, space } from '@/shared/tokens';
@@ -11,7 +12,7 @@ import { PhotoTile } from './PhotoTile';
 
 const { photos: max } = LISTING_LIMITS;
 
-export function PhotosField({ form }: { form: ListingForm }) {
+export function PhotosField({ form, uploads }: { form: ListingForm; uploads: Uploads }) {
   const { t } = useTranslation('market');
   const { field, fieldState } = useController({ control: form.control, name: 'photoIds' });
   const used = field.value.length;
@@ -38,6 +39,7 @@ export function PhotosField({ form }: { form: ListingForm }) {
               <PhotoTile
                 photo={photo}
                 number={index + 1}
+                uploads={uploads}
                 onUploaded={({ id, thumbUrl: uri }) =>
                   change((photos) => photos.map((other) => (other.key === key ? { key, id, uri } : other)))
                 }

@@ -5,10 +5,6 @@ import { readMoney, typedMoney } from '@/shared/ui';
 
 const formProblems = {
   noCategory: { en: 'Choose a category', es: 'Elige una categoría' },
-  unfinishedPhotos: {
-    en: 'Wait for the photos to upload, or remove any that failed',
-    es: 'Espera a que se suban las fotos o quita las que hayan fallado',
-  },
 };
 
 /** A file on the device until it has an `id`, and from then on a thumbnail on the server. */
@@ -25,10 +21,8 @@ const details = z.object({
     .refine((chosen) => chosen !== null, problem(formProblems.noCategory))
     .pipe(category),
   description,
-  photoIds: z
-    .array(draftPhoto)
-    .refine((photos) => photos.every(({ id }) => id), problem(formProblems.unfinishedPhotos))
-    .transform((photos) => photos.flatMap(({ id }) => id ?? [])),
+  promote: z.boolean(),
+  photoIds: z.array(draftPhoto).transform((photos) => photos.flatMap(({ id }) => id ?? [])),
 });
 
 // Apart from the details, so that a fault in one of them does not hide a fault in the price.
@@ -41,7 +35,7 @@ const money = z
   })
   .pipe(z.object({ price: listingPrice, currency: z.string() }));
 
-export const listingForm = z.intersection(details, money);
+export const listingForm = z.intersection(details, money).transform(({ promote, ...listing }) => listing);
 export type ListingDraft = z.input<typeof listingForm>;
 export type ListingForm = UseFormReturn<ListingDraft, unknown, z.output<typeof listingForm>>;
 
@@ -53,6 +47,7 @@ export const blankDraft = (currency: string): ListingDraft => ({
   currency,
   description: '',
   photoIds: [],
+  promote: false,
 });
 
 export const draftOf = (listing: ListingDetail): ListingDraft => ({
@@ -63,4 +58,5 @@ export const draftOf = (listing: ListingDetail): ListingDraft => ({
   currency: listing.currency,
   description: listing.description,
   photoIds: listing.gallery.map(({ id, thumbUrl }) => ({ key: id, id, uri: thumbUrl })),
+  promote: false,
 });

@@ -96,8 +96,6 @@ export const market = {
     descriptionExample: 'Condition, size, when and where you can meet…',
     priceHint: 'Type 0 to offer it for free.',
     outsideEscrow: 'Escrow takes payments from {{min}} to {{max}}.',
-    draftKept: 'We kept your draft.',
-    startOver: 'Start over',
   },
   photos: {
     hint: 'The first photo is the cover. Tap another to put it first.',

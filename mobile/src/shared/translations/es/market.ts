@@ -99,8 +99,6 @@ export const market: typeof english = {
     descriptionExample: 'Estado, tamaño, cuándo y dónde puedes quedar…',
     priceHint: 'Escribe 0 para ofrecerlo gratis.',
     outsideEscrow: 'El pago en garantía admite importes entre {{min}} y {{max}}.',
-    draftKept: 'Hemos guardado tu borrador.',
-    startOver: 'Empezar de nuevo',
   },
   photos: {
     hint: 'La primera foto es la portada. Toca otra para ponerla primero.',

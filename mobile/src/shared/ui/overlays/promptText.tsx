@@ -4,7 +4,7 @@ import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
 import { errorMessage } from '../errorMessage';
 import { FormError, FormField, useContractForm } from '../forms/contractForm';
-import { confirmDiscard } from '../forms/useUnsavedGuard';
+import { confirmDiscard } from '../forms/confirmDiscard';
 import { present } from './present';
 import { Sheet } from './Sheet';
 
