@@ -11,6 +11,7 @@ const KINDS: Record<string, keyof typeof PAGES | undefined> = {
   settleReportedAd: 'ad',
   createProgramme: 'programme',
   updateProgramme: 'programme',
+  editProgramme: 'programme',
   setCreatorRecord: 'programme',
   adjustPoints: 'member',
   updateMemberStanding: 'member',

@@ -90,6 +90,7 @@ export const admin = {
       resolveDispute: 'Decided a dispute',
       createProgramme: 'Created a programme',
       updateProgramme: 'Edited a programme',
+      editProgramme: 'Edited a programme',
       setCreatorRecord: "Entered a creator's figures",
       createAd: 'Created an ad',
       updateAd: 'Edited an ad',

@@ -93,6 +93,7 @@ export const admin: typeof english = {
       resolveDispute: 'Resolvió una disputa',
       createProgramme: 'Creó un programa',
       updateProgramme: 'Editó un programa',
+      editProgramme: 'Editó un programa',
       setCreatorRecord: 'Registró las cifras de un creador',
       createAd: 'Creó un anuncio',
       updateAd: 'Editó un anuncio',
