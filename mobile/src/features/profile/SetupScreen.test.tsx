@@ -36,6 +36,7 @@ const NEWCOMER = member(1, {
   suggestedName: 'Ana María',
   suggestedPhotoUrl: 'https://lh3.googleusercontent.com/a/ana',
 });
+const NAME_ALONE = { displayName: 'Ana María', ifUnchanged: { displayName: '' } };
 const PICKED = { canceled: false, assets: [{ uri: 'file:///cache/picked.heic', width: 4032, height: 3024 }] };
 const photo = (id) => [
   200,
@@ -95,7 +96,7 @@ afterEach(async () => {
 
 test('Save alone finishes setup with the name from Google, and copies no picture', async () => {
   open();
-  expect(await save()).toEqual({ displayName: 'Ana María' });
+  expect(await save()).toEqual(NAME_ALONE);
   expect(sent('POST /me/google-photo')).toEqual([]);
 });
 
@@ -136,7 +137,7 @@ test('an upload that hangs holds Save for a moment only', async () => {
   await pickAndCrop();
   await press('Save');
   await act(() => jest.advanceTimersByTimeAsync(10_000));
-  expect(sent('PATCH /me').map(({ body }) => body)).toEqual([{ displayName: 'Ana María' }]);
+  expect(sent('PATCH /me').map(({ body }) => body)).toEqual([NAME_ALONE]);
 });
 
 test('a photo that the server has swept is sent again', async () => {

@@ -53,8 +53,7 @@ export function useProfileEditor(leave?: () => void) {
     try {
       return await call('updateMe', { body });
     } catch (error) {
-      const { code, fields } = toApiError(error);
-      if (code !== 'invalid' || !fields.photoId) throw error;
+      if (!toApiError(error).fields.photoId) throw error;
       // The server sweeps uploads that wait too long for a profile.
       editor.form.setValues({ photo: me.photo });
       updatePhotoDraft({ unsent: usePhotoDraft.getState().sent?.source });

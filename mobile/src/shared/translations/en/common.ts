@@ -36,7 +36,7 @@ export const common = {
     typedMeanwhile: "Saved. What you changed after pressing Save isn't saved yet.",
     pictureFailed: "Not saved: a picture didn't upload. Try it again, or remove it.",
     clash: {
-      title: '{{label}} was also changed elsewhere',
+      title: '“{{label}}” was also changed elsewhere',
       nowSays: 'While you were editing, it was saved as “{{theirs}}”.',
       nowEmpty: 'While you were editing, it was emptied.',
       changed: 'While you were editing, another version was saved.',
