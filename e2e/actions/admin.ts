@@ -76,8 +76,8 @@ export const actions: Actions = {
     await fill(page, { Title: 'Repair stories', Description: 'Film a repair.', Terms: 'Your own work.' });
     return [button(page, 'Save'), page.getByRole('link', { name: /Repair stories/ })];
   },
-  editProgramme: 'The app does not call it',
-  async updateProgramme(app) {
+  updateProgramme: 'The app does not call it',
+  async editProgramme(app) {
     const { admin, id } = await programme(app);
     const page = await admin.open(`/admin/programmes/${id}/edit`);
     await fill(page, { Title: 'Menders' });
