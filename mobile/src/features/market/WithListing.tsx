@@ -12,7 +12,7 @@ const PHOTO_HEIGHT = 280;
 interface WithListingProps {
   /** Of the screen that stands in while there is no listing to show. */
   title: string;
-  children: (listing: ListingDetail, refresh: () => Promise<unknown>) => ReactNode;
+  children: (listing: ListingDetail) => ReactNode;
 }
 
 /** Loads the listing that the address names. One that has gone says so, even if a copy is cached. */
@@ -22,7 +22,7 @@ export function WithListing({ title, children }: WithListingProps) {
   const { near } = useDeviceLocation();
   const listing = useApiQuery('getListing', { params: { id } }, { near });
   const gone = listing.error?.status === 404;
-  if (listing.data && !gone) return children(listing.data, listing.refetch);
+  if (listing.data && !gone) return children(listing.data);
 
   const skeleton = (
     <Column>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ReportSheet } from '@/features/reports';
+import { refreshScreen } from '@/services/api';
 import { formatRelative } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import { Badge, Card, Column, IconButton, Notice, Row, Screen, Section, Text } from '@/shared/ui';
@@ -45,7 +46,7 @@ function Headline({ listing, own }: { listing: ListingDetail; own: boolean }) {
   );
 }
 
-function Listing({ listing, onRefresh }: { listing: ListingDetail; onRefresh: () => Promise<unknown> }) {
+function Listing({ listing }: { listing: ListingDetail }) {
   const { t } = useTranslation('market');
   const own = useMe().id === listing.ownerId;
   const [reporting, setReporting] = useState(false);
@@ -55,7 +56,7 @@ function Listing({ listing, onRefresh }: { listing: ListingDetail; onRefresh: ()
     <Screen
       scroll
       title={t('detail.title')}
-      onRefresh={onRefresh}
+      onRefresh={refreshScreen}
       actions={
         <>
           {status !== 'paused' && (
@@ -95,11 +96,7 @@ function Listing({ listing, onRefresh }: { listing: ListingDetail; onRefresh: ()
 
 export function ListingScreen() {
   const { t } = useTranslation('market');
-  return (
-    <WithListing title={t('detail.title')}>
-      {(listing, refresh) => <Listing listing={listing} onRefresh={refresh} />}
-    </WithListing>
-  );
+  return <WithListing title={t('detail.title')}>{(listing) => <Listing listing={listing} />}</WithListing>;
 }
 
 const styles = StyleSheet.create({
