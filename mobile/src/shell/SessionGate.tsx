@@ -47,6 +47,7 @@ function Detours() {
   return null;
 }
 
+/** Not `Stack.Protected`, which leaves an unlisted route open and does not tell which link it stopped. */
 export function SessionGate() {
   const stage = useStage();
   const fades = useReducedMotion() || stage !== 'member';
