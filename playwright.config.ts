@@ -3,7 +3,7 @@ import { findChromium } from './scripts/programs';
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './server/test/support/cities.ts',
+  globalSetup: './e2e/support/emptyData.ts',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   workers: 2,

@@ -2,7 +2,7 @@ import { execSync } from 'node:child_process';
 import { findChromium, findPostgresPrograms } from './programs';
 
 const missing = [
-  ...(findChromium() ? [] : ['chromium']),
+  ...(findChromium() ? [] : ['chromium-headless-shell']),
   ...(findPostgresPrograms() ? [] : ['postgresql']),
 ].join(' ');
 

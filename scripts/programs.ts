@@ -8,8 +8,9 @@ function find(names: string[], alsoIn: string[] = []): string | undefined {
   return names.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
 }
 
+/** The headless shell draws no browser window around each page, which makes it the lightest. */
 export const findChromium = () =>
-  process.env.CHROMIUM_PATH ?? find(['chromium', 'chromium-browser', 'google-chrome']);
+  process.env.CHROMIUM_PATH ?? find(['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']);
 
 /** The folder of PostgreSQL's server programs, which Debian keeps off the PATH. */
 export function findPostgresPrograms(): string | undefined {

@@ -1,27 +1,24 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { freePort } from '../../scripts/freePort';
 import { ServerProcess } from '../../scripts/serverProcess';
 
-const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-const FROM_SOURCE = [process.execPath, '--import', 'tsx', 'server/src/cli.ts', 'demo'];
-
 export type ServerEnv = Record<string, string>;
 
-/** The real server in local mode, serving the app's web build. It keeps its port and its data over a restart. */
+/** The built server in local mode, serving the app's web build. It keeps its port and its data over a restart. */
 export class TestServer extends ServerProcess {
   private constructor(
     readonly dataDir: string,
     port: number,
     env: ServerEnv,
   ) {
-    super({ PORT: port, DATA_DIR: dataDir, DEMO_DATA: 'off', ...env }, FROM_SOURCE, ROOT);
+    super({ PORT: port, DATA_DIR: dataDir, DEMO_DATA: 'off', ...env });
   }
 
   static async create(env: ServerEnv = {}) {
     const server = new TestServer(await mkdtemp(join(tmpdir(), 'marketplace-e2e-')), await freePort(), env);
+    if (process.env.EMPTY_DATA_DIR) await cp(process.env.EMPTY_DATA_DIR, server.dataDir, { recursive: true });
     await server.start();
     return server;
   }
