@@ -42,7 +42,7 @@ test('signing out another device ends its session at once', async ({ app }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByRole('button', { name: /^Sign out ./ })).toHaveCount(0);
-  await expect(other.getByText('Your session has ended')).toBeVisible();
+  await expect(other.getByText('This device was signed out')).toBeVisible();
 });
 
 test('a blocked member is listed and can be unblocked', async ({ app }) => {

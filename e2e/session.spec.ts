@@ -60,7 +60,7 @@ test('an ended session asks for sign-in once, and returns only that member to th
     await expect(page.getByRole('switch', { name: 'Hide me from Discover' })).toBeVisible();
     await seller.api('signOut');
 
-    await expect(page.getByText('Your session has ended')).toHaveCount(1);
+    await expect(page.getByText('This device was signed out')).toHaveCount(1);
     await expect(page.getByRole('alert')).toHaveCount(0);
     await page.getByRole('button', { name: entry }).click();
     await expect(page).toHaveURL(landing);

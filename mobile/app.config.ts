@@ -19,7 +19,7 @@ const PURPOSES = {
     NSCameraUsageDescription: 'Take photos for your profile, your listings and your chats.',
     NSPhotoLibraryUsageDescription: 'Choose photos for your profile, your listings and your chats.',
     NSLocationWhenInUseUsageDescription:
-      'Find people and listings near you. Your position is rounded, and members see only your city and a distance.',
+      'Find people and listings near you. If you save your position in your profile, members can work out your area, about 2 km across.',
     // expo-location links Core Motion, and the App Store refuses an upload that links it without this text.
     NSMotionUsageDescription:
       'The part of the app that finds your position can also detect motion. The app never uses or stores it.',
@@ -28,7 +28,7 @@ const PURPOSES = {
     NSCameraUsageDescription: 'Haz fotos para tu perfil, tus publicaciones y tus chats.',
     NSPhotoLibraryUsageDescription: 'Elige fotos para tu perfil, tus publicaciones y tus chats.',
     NSLocationWhenInUseUsageDescription:
-      'Encuentra personas y publicaciones cerca de ti. Tu posición se redondea, y los miembros solo ven tu ciudad y una distancia.',
+      'Encuentra personas y publicaciones cerca de ti. Si guardas tu posición en tu perfil, los miembros pueden deducir tu zona, de unos 2 km.',
     NSMotionUsageDescription:
       'La parte de la app que obtiene tu posición también puede detectar el movimiento. La app nunca lo usa ni lo guarda.',
   },

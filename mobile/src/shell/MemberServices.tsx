@@ -1,5 +1,6 @@
 import { AdEventSender } from '@/features/ads';
 import { ChatUpdates } from '@/features/chat';
+import { PositionConsent } from '@/features/distance';
 import { EscrowUpdates } from '@/features/escrow';
 import { PurchaseDelivery } from '@/features/market';
 import { Notifications } from '@/services/push';
@@ -10,6 +11,7 @@ export function MemberServices() {
   return (
     <>
       <PurchaseDelivery />
+      <PositionConsent />
       <EscrowUpdates />
       <AdEventSender />
       <LiveUpdates />

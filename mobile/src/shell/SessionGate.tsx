@@ -28,7 +28,7 @@ function useDetour() {
     if (stageOfRoute(route) === 'member' && href !== HOME_OF.member) {
       const followedLink = lastStage.current === stage;
       if (followedLink) rememberDestination(href, me?.id);
-      else if (ended?.by === 'expiry') rememberDestination(href, ended.accountId);
+      else if (ended?.by === 'expiry' || ended?.by === 'revoked') rememberDestination(href, ended.accountId);
     }
     if (router.canDismiss()) router.dismissAll();
     router.replace(HOME_OF[stage]);

@@ -1,20 +1,27 @@
 import { loadAsync } from 'expo-font';
+import { Image } from 'expo-image';
 import { watchConnection } from '@/features/connection';
-import { saveQueriesPerAccount } from '@/services/api';
+import { resumeSignOuts, saveQueriesPerAccount } from '@/services/api';
 import { reportCrash, startCrashReports } from '@/shared/crashReports';
 import { fontAssets } from '@/shared/fonts';
 import { usePreferences } from '@/store/preferences';
-import { restoreSession } from '@/store/session';
+import { restoreSession, useSession } from '@/store/session';
 import { destinationStore } from './destination';
+
+/** A chat's pictures are private, and the image cache is shared by every account. */
+const forgetPictures = () =>
+  void Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]).catch(reportCrash);
 
 /** All that the first screen needs. None of it waits for the server, and no failure keeps the app shut. */
 export async function startApp() {
   startCrashReports();
   saveQueriesPerAccount();
   watchConnection();
+  useSession.subscribe(({ me }, before) => before.me && !me && forgetPictures());
   const steps = [
     loadAsync(fontAssets),
     restoreSession(),
+    resumeSignOuts(),
     usePreferences.persist.rehydrate(),
     destinationStore.persist.rehydrate(),
   ];

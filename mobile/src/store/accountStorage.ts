@@ -10,13 +10,13 @@ export interface AccountStorage {
 
 type Listener = (storage: AccountStorage | null) => void | Promise<void>;
 
-/** The one name that Sign out leaves alone, since it holds what the member has paid for. */
-export const PURCHASES = 'promotionPurchases';
-
 const listeners = new Set<Listener>();
 let opened: AccountStorage | null = null;
 
 const prefixOf = (accountId: string) => `account.${accountId}.`;
+
+/** Holds what the member has paid for, so it outlasts Sign out. */
+export const receiptsKeyOf = (accountId: string) => `${prefixOf(accountId)}promotionPurchases`;
 
 const keysOf = async (accountId: string) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(accountId)));
@@ -47,13 +47,9 @@ export async function openAccountStorage(accountId: string) {
 
 export const closeAccountStorage = () => announce(null);
 
-/** For what must be kept although its account is no longer the open one. */
-export const leaveForAccount = (accountId: string, name: string, value: string) =>
-  AsyncStorage.setItem(prefixOf(accountId) + name, value);
-
-export async function wipeAccountStorage(accountId: string) {
+export async function wipeAccountStorage(accountId: string, { receiptsToo }: { receiptsToo: boolean }) {
   const keys = await keysOf(accountId);
-  await AsyncStorage.multiRemove(keys.filter((key) => key !== prefixOf(accountId) + PURCHASES));
+  await AsyncStorage.multiRemove(keys.filter((key) => receiptsToo || key !== receiptsKeyOf(accountId)));
 }
 
 /** Calls the listener with the storage that is open now, if any, and again whenever the account changes. */

@@ -5,11 +5,13 @@ import { reportCrash } from '@/shared/crashReports';
 import { tokenVault } from './tokenVault';
 import { closeAccountStorage, openAccountStorage, wipeAccountStorage } from './accountStorage';
 
+export type Ending = 'signOut' | 'revoked' | 'erased' | 'suspended' | 'expiry';
+
 interface Session {
   token: string | null;
   me: Me | null;
   /** How the last session of this run ended, and whose it was. */
-  ended: { by: 'expiry' | 'signOut'; accountId: string } | null;
+  ended: { by: Ending; accountId: string } | null;
 }
 
 /**
@@ -51,14 +53,14 @@ export async function startSession(token: string, me: Me) {
   await enter(token, me);
 }
 
-/** An expiry keeps the account's drafts and outbox for its next sign-in. Sign out keeps only unspent purchases. */
-export async function endSession(by: 'expiry' | 'signOut') {
+/** Drafts and the outbox wait for the account's next sign-in, unless the member meant to leave this device. */
+export async function endSession(by: Ending) {
   const { me, ended } = useSession.getState();
   // A 401 can end the session while Sign out is still telling the server.
-  const overtaken = by === 'signOut' && ended?.by === 'expiry';
-  const accountId = overtaken ? ended.accountId : me?.id;
+  const accountId = me?.id ?? (by === 'signOut' ? ended?.accountId : undefined);
   if (!accountId) return;
   useSession.setState({ token: null, me: null, ended: { by, accountId } });
   await Promise.all([closeAccountStorage(), tokenVault.erase(), AsyncStorage.removeItem(RECORD_KEY)]);
-  if (by === 'signOut') await wipeAccountStorage(accountId);
+  if (by !== 'expiry' && by !== 'suspended')
+    await wipeAccountStorage(accountId, { receiptsToo: by === 'erased' });
 }

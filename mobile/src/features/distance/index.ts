@@ -1,2 +1,3 @@
 export { DistanceChoice } from './DistanceChoice';
 export { LocateButton } from './LocateButton';
+export { PositionConsent } from './PositionConsent';

@@ -180,7 +180,11 @@ test('the first pages of allowed lists are saved for their own account, and noth
   queryClient.setQueryData(queryKey('getListing'), 'x'.repeat(600_000));
   await waitFor(async () => expect(await AsyncStorage.getItem(SAVED_KEY)).toContain('listListings'), PATIENT);
 
+  const saved = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await endSession('expiry');
+  expect((await AsyncStorage.getAllKeys()).join()).not.toContain('queries');
+
+  await AsyncStorage.multiSet(saved);
   await startSession('token-2', member(2));
   expect(queryClient.getQueryCache().getAll()).toEqual([]);
 
@@ -198,7 +202,9 @@ test.each([3, 90])('a cold start after %i days still has the saved lists', async
   const list = { pages: [{ items: [{ id: 'lamp' }], nextCursor: null }], pageParams: [null] };
   queryClient.setQueryData(pagesKey('listListings'), list);
   await waitFor(async () => expect(await AsyncStorage.getItem(SAVED_KEY)).toContain('lamp'), PATIENT);
+  const saved = await AsyncStorage.getItem(SAVED_KEY);
   await endSession('expiry');
+  await AsyncStorage.setItem(SAVED_KEY, saved);
 
   const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + days * 86_400_000);
   await startSession('token-1', member(1));

@@ -14,7 +14,7 @@ import {
 } from '@marketplace/contract';
 import type { AxiosRequestConfig } from 'axios';
 import { usePreferences } from '@/store/preferences';
-import { endSession, useSession } from '@/store/session';
+import { type Ending, endSession, useSession } from '@/store/session';
 import { actOnce } from './actOnce';
 import { localError, toApiError } from './ApiError';
 import { learnFrom } from './freshness';
@@ -44,6 +44,12 @@ export interface RequestParts {
   body?: unknown;
 }
 
+const ENDINGS: Partial<Record<string, Ending>> = {
+  session_revoked: 'revoked',
+  account_erased: 'erased',
+  account_suspended: 'suspended',
+};
+
 async function send<Answer>(endpoint: Endpoint, config: AxiosRequestConfig, options: CallOptions) {
   const { token } = useSession.getState();
   const bearer = endpoint.access === 'public' ? null : token;
@@ -67,7 +73,7 @@ async function send<Answer>(endpoint: Endpoint, config: AxiosRequestConfig, opti
   } catch (cause) {
     const error = sessionChanged() ? localError('cancelled') : toApiError(cause);
     if (error.unreachable && !options.quiet) void checkConnection();
-    if (error.status === 401 && bearer) await endSession('expiry');
+    if (error.status === 401 && bearer) await endSession(ENDINGS[error.code] ?? 'expiry');
     throw error;
   }
 }

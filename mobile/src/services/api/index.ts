@@ -1,6 +1,6 @@
 export { ApiError, toApiError } from './ApiError';
 export { type ApiRequest, type ApiResponse, call, uploadPhoto } from './call';
-export { signOut, toastError, useApiMutation } from './mutations';
+export { toastError, useApiMutation } from './mutations';
 export {
   type ApiPages,
   pagesKey,
@@ -15,4 +15,5 @@ export { fetchAfresh, refreshScreen, refreshTopics } from './freshness';
 export { OnScreen } from './OnScreen';
 export { checkConnection } from './reachability';
 export { saveQueriesPerAccount } from './savedQueries';
+export { resumeSignOuts, signOut, useSignOutPending } from './signOut';
 export { type Uploads, usePhotoUpload } from './usePhotoUpload';

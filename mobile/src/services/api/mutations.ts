@@ -1,9 +1,8 @@
 import type { EndpointName } from '@marketplace/contract';
 import { hashKey, useMutation, useQueryClient } from '@tanstack/react-query';
 import { showToast } from '@/shared/ui';
-import { endSession } from '@/store/session';
 import type { ApiError } from './ApiError';
-import { type ApiRequest, type ApiResponse, call, callEndpoint, type RequestParts } from './call';
+import { type ApiRequest, type ApiResponse, callEndpoint, type RequestParts } from './call';
 
 interface MutationOptions<Name extends EndpointName> {
   onSuccess?: (answer: ApiResponse<Name>, request: ApiRequest<Name>) => unknown;
@@ -35,10 +34,4 @@ export function useApiMutation<Name extends EndpointName>(
     if (!running || hashKey([running.state.variables]) !== hashKey([args[0]])) mutation.mutate(...args);
   };
   return { ...mutation, mutate };
-}
-
-/** Signs out on this device even when the server cannot be told. */
-export async function signOut() {
-  await call('signOut', {}, { quiet: true }).catch(() => undefined);
-  await endSession('signOut');
 }

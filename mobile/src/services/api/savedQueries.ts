@@ -26,6 +26,7 @@ const SAVED_ENDPOINTS: readonly EndpointName[] = [
   'getProgramme',
 ];
 
+const STORAGE_NAME = 'queries';
 const MAX_SAVED_PAGES = 2;
 /** Well under the 2 MB that Android can read back from one row. */
 const MAX_SAVED_CHARACTERS = 500_000;
@@ -61,23 +62,27 @@ function serialize({ clientState, ...saved }: PersistedClient) {
   return JSON.stringify({ ...saved, clientState: { queries, mutations: [] } });
 }
 
-/** Gives each account a query cache of its own, restored before its first screen renders. */
+/** Gives each account a query cache of its own, restored before its first screen and erased with its session. */
 export function saveQueriesPerAccount() {
   for (const name of SAVED_ENDPOINTS) queryClient.setQueryDefaults([name], { gcTime: Infinity });
   let stopSaving: (() => void) | undefined;
   followAccountStorage(async (storage) => {
     stopSaving?.();
+    stopSaving = undefined;
     queryClient.clear();
     if (!storage) return;
     const [stop, restored] = persistQueryClient({
       queryClient,
-      persister: createAsyncStoragePersister({ storage, key: 'queries', serialize, throttleTime: 500 }),
+      persister: createAsyncStoragePersister({ storage, key: STORAGE_NAME, serialize, throttleTime: 500 }),
       maxAge: Infinity,
       // Another version of the app may expect answers of another shape.
       buster: Constants.expoConfig?.version,
       dehydrateOptions: { shouldDehydrateQuery },
     });
-    stopSaving = stop;
+    stopSaving = () => {
+      stop();
+      storage.removeItem(STORAGE_NAME);
+    };
     // A cache that cannot be read has been removed, and must not keep the member out.
     await restored.catch(() => undefined);
   });

@@ -1,5 +1,6 @@
-import { and, eq, gt, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../platform';
+import { lockMembers } from './changes';
 import { findCityPlace } from './cities/gazetteer';
 import { deviceGeoOf } from './members';
 import { placeFor } from './place';
@@ -7,17 +8,11 @@ import { users } from './tables';
 
 const BATCH = 100;
 
-/** Gives the last id, if there were any. */
-async function placeBatch(ctx: Context, afterId: string | undefined) {
-  const members = await ctx.db
-    .select()
-    .from(users)
-    .where(and(isNull(users.lat), isNotNull(users.deviceLat), afterId ? gt(users.id, afterId) : undefined))
-    .orderBy(users.id)
-    .limit(BATCH)
-    .for('no key update');
-  if (members.length === 0) return undefined;
+const isUnplaced = and(isNull(users.lat), isNotNull(users.deviceLat));
 
+async function placeBatch(ctx: Context, memberIds: string[]) {
+  // Another process that is starting may have placed them meanwhile.
+  const members = (await lockMembers(ctx, memberIds)).filter(({ lat }) => lat === null);
   const places = members.map((member) => {
     const town = member.cityId ? findCityPlace(member.cityId) : undefined;
     const isTownCentre = town?.lat === member.deviceLat && town.lng === member.deviceLng;
@@ -33,14 +28,13 @@ async function placeBatch(ctx: Context, afterId: string | undefined) {
       sql`json_to_recordset(${JSON.stringify(places)}::text::json)
         p (id uuid, lat float, lng float, "deviceLat" float, "deviceLng" float)`,
     )
-    .where(eq(users.id, sql`p.id`));
-  await ctx.announce('membersMoved', { memberIds: members.map(({ id }) => id) });
-  return members.at(-1)?.id;
+    .where(and(inArray(users.id, memberIds), eq(users.id, sql`p.id`)));
+  await ctx.announce('membersMoved', { memberIds });
 }
 
 /** Finishes the migration that made stored positions private, which needs the gazetteer and so cannot be SQL. */
 export async function placeMigratedMembers(root: Context): Promise<void> {
-  let afterId: string | undefined;
-  do afterId = await root.transaction((ctx) => placeBatch(ctx, afterId));
-  while (afterId);
+  const unplaced = (await root.db.select({ id: users.id }).from(users).where(isUnplaced)).map(({ id }) => id);
+  for (let start = 0; start < unplaced.length; start += BATCH)
+    await root.transaction((ctx) => placeBatch(ctx, unplaced.slice(start, start + BATCH)));
 }

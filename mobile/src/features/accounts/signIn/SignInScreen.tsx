@@ -4,10 +4,10 @@ import { useServerInfo } from '@/services/api';
 import { sizes, space } from '@/shared/tokens';
 import { Button, Column, Notice, Row, Screen, Text, Wordmark } from '@/shared/ui';
 import { setPreferences, usePreferences } from '@/store/preferences';
-import { useSession } from '@/store/session';
 import { openLegalPage } from '../openLegalPage';
 import { clientIdFor } from './attempt';
 import { DemoEntries } from './DemoEntries';
+import { EndingNotice } from './EndingNotice';
 import { GoogleButton } from './GoogleButton';
 import { Promises } from './Promises';
 import { useSignIn } from './useSignIn';
@@ -19,7 +19,6 @@ export function SignInScreen() {
   const { t } = useTranslation(['signIn', 'common']);
   const info = useServerInfo();
   const { signIn, busyWith, failure } = useSignIn();
-  const expired = useSession((session) => session.ended?.by === 'expiry');
   const language = usePreferences((preferences) => preferences.language);
   const { height, fontScale } = useWindowDimensions();
   const roomy = height / fontScale >= ROOMY_HEIGHT;
@@ -34,7 +33,7 @@ export function SignInScreen() {
       </Column>
 
       {roomy && <Promises />}
-      {expired && !failure && <Notice icon="time" message={t('expired')} />}
+      {!failure && <EndingNotice />}
       {failure && (
         <Notice
           tone="danger"

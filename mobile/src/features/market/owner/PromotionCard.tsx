@@ -2,16 +2,18 @@ import { PROMOTION_DAYS as days, type ListingCard } from '@marketplace/contract'
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useServerInfo } from '@/services/api';
+import { useApiQuery, useServerInfo } from '@/services/api';
 import { formatDate } from '@/shared/format';
 import { Button, Card, IconDisc, Row, SwitchRow, Text } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
-import { promoteListing, usePurchases } from './purchases';
+import { useMe } from '@/store/session';
+import { promoteListing } from './purchases';
+import { useReceipts } from './receipts';
 
 function useOffer(): string {
   const { t } = useTranslation('market');
   const simulated = useServerInfo()?.mode === 'local';
-  const hasSpare = usePurchases(({ unspent }) => unspent.some(({ listingId }) => listingId === null));
+  const hasSpare = Boolean(useApiQuery('getPromotionCredits', {}, { quiet: true }).data?.credits);
   return [t('promotion.pitch'), hasSpare ? t('promotion.credit') : simulated && t('promotion.simulated')]
     .filter(Boolean)
     .join(' ');
@@ -32,7 +34,8 @@ export function PromotionCard({ listing: { id, status, promotedUntil } }: { list
   const online = useOnline();
   const offer = useOffer();
   const purchase = useMutation({ mutationFn: () => promoteListing(id) });
-  const unconfirmed = usePurchases(({ unspent }) => unspent.some(({ listingId }) => listingId === id));
+  const me = useMe();
+  const unconfirmed = useReceipts((receipts) => receipts[me.id]?.some(({ listingId }) => listingId === id));
   const waiting = unconfirmed && !purchase.isPending;
   if (status !== 'active') return null;
 

@@ -1,21 +1,23 @@
 import { useEffect } from 'react';
+import { reportCrash } from '@/shared/crashReports';
 import { useOnline } from '@/store/connection';
-import { leaveNoEmptyRecord, sendPurchases, usePurchases } from './purchases';
+import { useMe } from '@/store/session';
+import { sendReceipts } from './purchases';
 
 const RETRY_MS = 30_000;
 
-/** Keeps sending receipts that the server has not answered, after a restart too. */
+/** Keeps sending the receipts that the server does not hold yet, after a restart too. */
 export function PurchaseDelivery() {
+  const { id } = useMe();
   const online = useOnline();
-  const waiting = usePurchases(({ unspent }) => unspent.some(({ listingId }) => listingId !== null));
 
-  useEffect(leaveNoEmptyRecord, []);
   useEffect(() => {
-    if (!online || !waiting) return;
-    void sendPurchases();
-    const timer = setInterval(() => void sendPurchases(), RETRY_MS);
+    if (!online) return;
+    const send = () => void sendReceipts(id).catch(reportCrash);
+    send();
+    const timer = setInterval(send, RETRY_MS);
     return () => clearInterval(timer);
-  }, [online, waiting]);
+  }, [id, online]);
 
   return null;
 }

@@ -1,89 +1,72 @@
-import { call, toApiError, toastError, type ApiError } from '@/services/api';
+import { call, toApiError, toastError } from '@/services/api';
 import { billing } from '@/services/billing';
 import { formatDate } from '@/shared/format';
 import { i18n } from '@/shared/translations';
 import { showToast } from '@/shared/ui';
-import { leaveForAccount, PURCHASES } from '@/store/accountStorage';
-import { createAccountStore } from '@/store/accountStore';
 import { useSession } from '@/store/session';
-
-interface Purchase {
-  receipt: string;
-  /** Null once its listing can no longer be promoted: the next promotion uses it instead of buying. */
-  listingId: string | null;
-}
-
-/** Paid for, and not yet accepted by the server. */
-export const usePurchases = createAccountStore<{ unspent: Purchase[] }>(PURCHASES, () => ({
-  unspent: [],
-}));
+import { changeReceipts, type Receipt } from './receipts';
 
 const t = i18n.getFixedT(null, 'market');
-const LISTING_REFUSALS = ['listing_gone', 'listing_not_active'];
-const RECEIPT_STATUSES = [400, 409];
-const sending = new Set<string>();
+/** Answers that say nothing about the receipt or the listing. */
+const TRY_AGAIN = [401, 408, 429];
+/** Receipts being sent, and listings being bought for. */
+const underWay = new Set<string>();
 
-const without = (receipt: string) =>
-  usePurchases.getState().unspent.filter((kept) => kept.receipt !== receipt);
-const keep = (purchase: Purchase) =>
-  usePurchases.setState({ unspent: [...without(purchase.receipt), purchase] });
-
-/** Even an empty record would outlive Sign out, and show who had used the device. */
-export function leaveNoEmptyRecord(): void {
-  if (usePurchases.getState().unspent.length === 0) usePurchases.persist.clearStorage();
+async function alone(name: string, work: () => Promise<void>) {
+  if (underWay.has(name)) return;
+  underWay.add(name);
+  await work().finally(() => underWay.delete(name));
 }
 
-function forget(receipt: string) {
-  usePurchases.setState({ unspent: without(receipt) });
-  leaveNoEmptyRecord();
+const isSignedIn = (accountId: string) => useSession.getState().me?.id === accountId;
+
+async function spend(id: string, receipt?: string) {
+  const quiet = receipt !== undefined;
+  const { promotedUntil } = await call('promoteListing', { params: { id }, body: { receipt } }, { quiet });
+  if (promotedUntil) showToast(t('promotion.until', { date: formatDate(promotedUntil) }));
 }
 
-function settleFailure(receipt: string, error: ApiError) {
-  if (LISTING_REFUSALS.includes(error.code)) {
-    keep({ receipt, listingId: null });
-    showToast(t('promotion.kept'), { tone: 'warning' });
-  } else if (RECEIPT_STATUSES.includes(error.status)) {
-    forget(receipt);
-    // A spent receipt means that an earlier attempt got through, and only its answer was lost.
-    if (error.code !== 'receipt_spent') toastError(error);
-  }
-}
-
-async function send({ receipt, listingId: id }: Purchase) {
-  if (id === null || sending.has(receipt)) return;
-  sending.add(receipt);
+/** The device lets go of a receipt only once the server holds it. */
+async function send(accountId: string, { receipt, listingId }: Receipt) {
+  let handedOver = false;
   try {
-    const listing = await call('promoteListing', { params: { id }, body: { receipt } }, { quiet: true });
-    forget(receipt);
-    if (listing.promotedUntil) showToast(t('promotion.until', { date: formatDate(listing.promotedUntil) }));
-  } catch (error) {
-    settleFailure(receipt, toApiError(error));
-  } finally {
-    sending.delete(receipt);
+    await call('addPromotionCredit', { body: { receipt } }, { quiet: true });
+    handedOver = true;
+    if (listingId) await spend(listingId, receipt);
+  } catch (cause) {
+    const error = toApiError(cause);
+    if (!error.refused || TRY_AGAIN.includes(error.status)) return;
+    if (listingId && !handedOver) toastError(error);
+    // A spent receipt means that an earlier attempt got through, and only its answer was lost.
+    if (handedOver && error.code !== 'receipt_spent') showToast(t('promotion.kept'), { tone: 'warning' });
   }
+  await changeReceipts(accountId, (receipts) => [
+    ...receipts.filter((each) => each.receipt !== receipt),
+    ...(handedOver ? [] : [{ receipt, listingId: null }]),
+  ]);
 }
 
-export const sendPurchases = () => Promise.all(usePurchases.getState().unspent.map(send));
+export async function sendReceipts(accountId: string): Promise<void> {
+  for (const each of await changeReceipts(accountId))
+    if (isSignedIn(accountId)) await alone(each.receipt, () => send(accountId, each));
+}
 
-async function receiptFor(listingId: string): Promise<string | undefined> {
-  const spare = usePurchases.getState().unspent.find((purchase) => purchase.listingId === null);
-  if (spare) return spare.receipt;
+async function buy(accountId: string, listingId: string) {
   const outcome = await billing.purchasePromotion(listingId);
   if (outcome.result === 'failed') showToast(t('promotion.failed'), { tone: 'danger' });
-  return outcome.result === 'purchased' ? outcome.receipt : undefined;
+  if (outcome.result !== 'purchased') return;
+  await changeReceipts(accountId, (receipts) => [...receipts, { receipt: outcome.receipt, listingId }]);
+  await sendReceipts(accountId);
 }
 
-/** The receipt is saved on the device before it is sent, so that no failure can lose it. */
-export async function promoteListing(listingId: string): Promise<void> {
-  const buyer = useSession.getState().me;
-  const earlier = usePurchases.getState().unspent;
-  const receipt = await receiptFor(listingId);
-  if (!receipt) return;
-  // The session can end while the store's own sheet is open.
-  if (buyer && buyer.id !== useSession.getState().me?.id) {
-    const state = { unspent: [...earlier, { receipt, listingId }] };
-    return leaveForAccount(buyer.id, PURCHASES, JSON.stringify({ state }));
-  }
-  keep({ receipt, listingId });
-  await send({ receipt, listingId });
-}
+/** Uses a purchase that the member has already made, and otherwise buys one. It never rejects. */
+export const promoteListing = (listingId: string): Promise<void> =>
+  alone(listingId, async () => {
+    const accountId = useSession.getState().me?.id;
+    if (!accountId) return;
+    const paidFor = (await changeReceipts(accountId)).some((each) => each.listingId === listingId);
+    await sendReceipts(accountId);
+    if (paidFor) return;
+    const { credits } = await call('getPromotionCredits');
+    await (credits > 0 ? spend(listingId) : buy(accountId, listingId));
+  }).catch((error: unknown) => toastError(toApiError(error)));

@@ -63,7 +63,7 @@ export const common = {
   location: {
     title: 'Use your location?',
     message:
-      'It is rounded to about 1 km on this device. Other members see only your city and a rough distance, never where you are.',
+      'Your position is rounded to about 1 km. If you save it in your profile, others can work out your area, about 2 km across, from the distances they see, or only your town if you hide from Discover.',
     continue: 'Continue',
   },
   distance: {

@@ -72,7 +72,7 @@ export const profile = {
     searchFailed: "Suggestions didn't load.",
   },
   location: {
-    used: 'Set from your location, rounded to about 1 km.',
+    used: 'Set from your location. Others can work out your area, about 2 km across.',
     forget: 'Use only the city',
     undo: 'Undo',
     denied: 'Location is not allowed for this app. Type your city instead.',

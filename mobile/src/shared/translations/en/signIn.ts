@@ -12,7 +12,14 @@ export const signIn = {
   terms: 'Terms',
   privacy: 'Privacy',
   otherLanguage: 'Español',
-  expired: 'Your session has ended. Sign in again; your drafts are kept.',
+  ended: {
+    expiry: 'Your session has ended. Sign in again; your drafts are kept.',
+    suspended: 'An admin has suspended your account, so you were signed out.',
+    revoked: 'This device was signed out of your account, and its chats and drafts were erased.',
+    erased: 'Your account has been deleted, and its data was erased from this device.',
+    pending:
+      "You're signed out here, but the server hasn't heard yet. The app keeps trying. You can also end this session under Devices on another device.",
+  },
   failure: {
     title: "Couldn't sign you in",
     denied: "Google didn't allow this sign-in. Try again, or choose another account.",

@@ -67,7 +67,7 @@ export const common: typeof english = {
   location: {
     title: '¿Usar tu ubicación?',
     message:
-      'Se redondea a cerca de 1 km en este dispositivo. Los demás solo ven tu ciudad y una distancia aproximada, nunca dónde estás.',
+      'Tu ubicación se redondea a cerca de 1 km. Si la guardas en tu perfil, los demás pueden deducir tu zona, de unos 2 km, por las distancias que ven, o solo tu ciudad si te ocultas en Descubrir.',
     continue: 'Continuar',
   },
   distance: {

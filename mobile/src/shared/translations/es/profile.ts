@@ -76,7 +76,7 @@ export const profile: typeof english = {
     searchFailed: 'No se cargaron las sugerencias.',
   },
   location: {
-    used: 'Según tu ubicación, redondeada a cerca de 1 km.',
+    used: 'Según tu ubicación. Los demás pueden deducir tu zona, de unos 2 km.',
     forget: 'Usar solo la ciudad',
     undo: 'Deshacer',
     denied: 'Esta app no tiene permiso de ubicación. Escribe tu ciudad.',

@@ -14,7 +14,14 @@ export const signIn: typeof english = {
   terms: 'Términos',
   privacy: 'Privacidad',
   otherLanguage: 'English',
-  expired: 'Tu sesión terminó. Vuelve a entrar; tus borradores siguen guardados.',
+  ended: {
+    expiry: 'Tu sesión terminó. Vuelve a entrar; tus borradores siguen guardados.',
+    suspended: 'Un administrador suspendió tu cuenta, así que se cerró tu sesión.',
+    revoked: 'Se cerró la sesión de este dispositivo y se borraron sus chats y borradores.',
+    erased: 'Tu cuenta se eliminó y sus datos se borraron de este dispositivo.',
+    pending:
+      'Cerraste sesión aquí, pero el servidor aún no lo sabe. La app lo sigue intentando. También puedes cerrar esta sesión en Dispositivos, desde otro dispositivo.',
+  },
   failure: {
     title: 'No se pudo iniciar sesión',
     denied: 'Google no permitió este inicio de sesión. Inténtalo de nuevo o elige otra cuenta.',

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { useSignOutPending } from '@/services/api';
+import { Notice } from '@/shared/ui';
+import { useSession } from '@/store/session';
+
+/** Says why the member is back at sign-in, and what became of the things on this device. */
+export function EndingNotice() {
+  const { t } = useTranslation('signIn', { keyPrefix: 'ended' });
+  const ending = useSession((session) => session.ended?.by);
+  if (useSignOutPending()) return <Notice tone="warning" message={t('pending')} />;
+  if (!ending || ending === 'signOut') return null;
+  return <Notice icon={ending === 'expiry' ? 'time' : 'log-out-outline'} message={t(ending)} />;
+}
