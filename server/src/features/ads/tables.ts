@@ -66,6 +66,8 @@ export const adCampaigns = pgTable(
 
     /** Written only by counting, which holds this row's lock to keep the caps exact. */
     totalViews: counter(),
+    /** The member whose proposal this ad is, or was copied from. Their purge erases its words and pictures. */
+    proposerId: uuid(),
     demo: boolean().notNull().default(false),
     createdAt: momentColumn().notNull(),
     updatedAt: momentColumn().notNull(),
@@ -225,8 +227,37 @@ export const adReports = pgTable(
   },
   (table) => [
     unique().on(table.memberId, table.adId),
+    index().on(table.adId),
     index('ad_reports_open')
       .on(table.adId, table.createdAt)
       .where(sql`${table.handledAt} is null`),
   ],
 );
+
+/** The secret in the address of an advertiser's own report. Revoking deletes the row. */
+export const adReportLinks = pgTable('ad_report_links', {
+  advertiserKey: text().primaryKey(),
+  secret: text().notNull().unique(),
+  createdAt: momentColumn().notNull(),
+});
+
+/** A banner as a member proposed it. Its ad is the admins' copy, whose state gives the answer. */
+export const adRequests = pgTable(
+  'ad_requests',
+  {
+    id: idColumn(),
+    adId: adColumn().unique(),
+    memberId: memberColumn(),
+    advertiser: text().notNull(),
+    text: text().notNull(),
+    photoId: uuid().notNull(),
+    placeholder: text().notNull(),
+    colour: text(),
+    button: text(),
+    note: text().notNull(),
+    declineReason: text().notNull().default(''),
+    createdAt: momentColumn().notNull(),
+  },
+  (table) => [index().on(table.memberId, table.createdAt)],
+);
+export type AdRequestRow = typeof adRequests.$inferSelect;
