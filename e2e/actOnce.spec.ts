@@ -61,7 +61,8 @@ for (const [acted, news, status] of [
     const page = await seller.open(`/listing/${params.id}`);
     await press(page, 'Manage listing');
 
-    const { promise: held, resolve: hold } = Promise.withResolvers();
+    let hold;
+    const held = new Promise((resolve) => (hold = resolve));
     await page.route('**/api/**', (route) =>
       route.request().method() === 'PATCH' ? hold(route) : route.abort(),
     );

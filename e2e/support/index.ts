@@ -1,4 +1,5 @@
 import { test as base, type BrowserContext, expect } from '@playwright/test';
+import { NO_LIMITS } from '../../scripts/noLimits';
 import { membersOf, type OpenPage } from './members';
 import { type ServerEnv, TestServer } from './server';
 
@@ -24,7 +25,7 @@ export const test = base.extend<TestFixtures, { sharedServer: TestServer }>({
   sharedServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
-      const server = await TestServer.create();
+      const server = await TestServer.create(NO_LIMITS);
       await provide(server);
       await server.remove();
     },
