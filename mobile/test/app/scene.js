@@ -1,0 +1,48 @@
+export const PICTURE = require.resolve('../../assets/icon.png');
+
+export const listForSale = (seller, title, more) =>
+  seller.api('createListing', {
+    body: { type: 'product', category: 'home', title, price: 5000, currency: 'EUR', ...more },
+  });
+
+export async function runAd(admin) {
+  const words = { advertiser: 'Corner Bakery', text: 'Warm bread from seven', altText: 'A loaf' };
+  const { id: photoId } = await admin.upload(PICTURE);
+  return admin.api('createAd', { body: { ...words, photoId, link: 'https://bakery.example/' } });
+}
+
+/** Gives every screen something to show the admin. The ids are named after the folders of their routes. */
+export async function setScene(server, admin) {
+  const profile = { displayName: 'Bea', profession: 'Baker', interests: ['bread'], city: 'Porto, Portugal' };
+  const buyer = await server.signIn('buyer', profile);
+  const { id: memberId } = await buyer.api('getMe');
+  const { id: listingId } = await listForSale(admin, 'Oak table', {
+    photoIds: [(await admin.upload(PICTURE)).id],
+  });
+  await listForSale(buyer, 'Bread basket');
+  await buyer.api('createReport', {
+    body: { targetType: 'listing', targetId: listingId, reason: 'Not oak' },
+  });
+
+  const { id: conversationId } = await admin.api('openConversation', { body: { memberId, listingId } });
+  const escrow = await admin.api('requestPayment', {
+    body: { conversationId, listingId, amount: 5000, description: 'The table' },
+  });
+
+  const words = { title: 'Local makers', description: 'Show how you work.', rules: 'Anyone may join.' };
+  const dates = { startsAt: new Date(), endsAt: new Date(Date.now() + 30 * 86_400_000) };
+  const { id: programme } = await admin.api('createProgramme', {
+    body: { ...words, ...dates, status: 'open' },
+  });
+  await buyer.api('joinProgramme', { params: { id: programme } });
+
+  return {
+    listing: listingId,
+    people: memberId,
+    chat: conversationId,
+    escrow: escrow.id,
+    programme,
+    programmes: programme,
+    ads: (await runAd(admin)).id,
+  };
+}
