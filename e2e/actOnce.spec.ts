@@ -10,7 +10,7 @@ const tables = await Promise.all(readdirSync(folder).map((file) => import(new UR
 const rows = tables.flatMap(({ actions }) =>
   Object.entries(actions).map(([title, arrange]) => ({ title, name: title.split(':')[0], arrange })),
 );
-const changes = Object.keys(endpoints).filter((name) => endpoints[name].method !== 'GET');
+const changes = Object.keys(endpoints).filter((name) => !endpoints[name].reads);
 const actionNames = rows.filter(({ arrange }) => typeof arrange === 'function').map(({ name }) => name);
 const FAILURE = /reach the server|went wrong|went through|go through|already/i;
 
