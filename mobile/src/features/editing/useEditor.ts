@@ -69,7 +69,10 @@ export function useEditor<Saved extends object, Values extends FieldValues, Body
 
     const theirs = valuesOf(record);
     // Requests are compared, since 25 and 25.00 are one price. A record may fail its form, as a nameless profile does.
-    const changed = differing(schema.safeParse(theirs).data ?? theirs, body);
+    const stored = schema.safeParse(theirs).data;
+    const changed = stored
+      ? differing(stored, body)
+      : differing({ ...body, ...theirs }, { ...typed, ...body });
     const clash = differing(from, theirs).find((field) => changed.includes(field));
     if (clash) {
       const winner = await askAboutClash(clashes(theirs)[clash] ?? { label: clash });

@@ -2,13 +2,13 @@ import {
   cleanLine,
   cleanTag,
   mergeTags,
-  photo,
   problem,
   problems,
   PROFILE_LIMITS,
   profileFields,
   typedText,
   type Me,
+  type Photo,
 } from '@marketplace/contract';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -20,7 +20,7 @@ const allInterests = (values: { interests: string[]; typedInterest: string }) =>
 const profileInputs = profileFields
   .omit({ photoId: true })
   .extend({
-    photo: photo.nullable(),
+    photo: z.custom<Photo | null>(),
     typedInterest: z
       .string()
       .transform(cleanTag)
