@@ -24,7 +24,9 @@ function watchEmptyModules(phone, onError) {
   };
   let define;
   Object.defineProperty(phone, '__d', {
-    set: (given) => (define = given),
+    set(given) {
+      define = given;
+    },
     get: () =>
       define &&
       ((factory, ...rest) =>
