@@ -9,7 +9,7 @@ import { sumOf } from './week';
 
 /** Until slots have been filled, half of them are taken to be seen. The guess weighs as much as ten slots. */
 const GUESS = { filled: 10, views: 5 };
-const MOST_AUDIENCES = 500;
+const MOST_AUDIENCES = 300;
 const REREAD_MS = 10 * MINUTE;
 
 type AudienceRow = Pick<typeof adTraffic.$inferSelect, 'category' | 'listingType' | 'interests' | 'place'>;

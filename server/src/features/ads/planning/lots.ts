@@ -1,5 +1,5 @@
-import { sharedBy, type Supply } from './supply';
-import type { Traffic } from './traffic';
+import type { Supply } from './supply';
+import { sharedBy, type Traffic } from './traffic';
 import { adder, at, eachHour, sumOf } from './week';
 
 /** Future views that the same bookings could have. */
@@ -18,7 +18,7 @@ interface Part<Item, Claim> {
 }
 
 /** Lots times bookings. Some dozens of bookings stay under it, and more are planned on a sample of the lots. */
-const MOST_PAIRS = 1_000_000;
+const MOST_PAIRS = 400_000;
 
 function partsOf<Item, Claim>(
   items: Item[],

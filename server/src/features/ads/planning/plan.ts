@@ -25,6 +25,8 @@ interface Claim extends Supply {
 }
 
 const ROUNDS = 100;
+/** The rounds end early once no load changes by more than this share. */
+const SETTLED = 0.0001;
 /** Keeps a weight within what a number can hold after all the rounds. */
 const LARGEST_STEP = 30;
 /** Loads this close count as equal, and the scarcer audience then goes first. */
@@ -46,6 +48,12 @@ function balance(claims: Claim[], lots: Lot<Claim>[]): void {
       for (const claim of lot.claims) weights += claim.weight;
       for (const claim of lot.claims) claim.received += lot.views * (claim.weight / weights);
     }
+    if (
+      claims.every(
+        ({ demand, received, load }) => Math.abs((demand / received || 0) - load) <= load * SETTLED,
+      )
+    )
+      return;
     for (const claim of claims) {
       claim.load = claim.demand / claim.received || 0;
       claim.weight *= Math.min(Math.max(claim.load, 1 / LARGEST_STEP), LARGEST_STEP);

@@ -1,7 +1,7 @@
 import { adWeek, nextAdDay, type AdSchedule } from '@marketplace/contract';
 import { DAY } from '../../../platform';
-import { fitsMember, fitsView, type Audience, type Targeting } from '../serving/targeting';
-import type { Traffic } from './traffic';
+import type { Targeting } from '../serving/targeting';
+import type { AudienceShare, Traffic } from './traffic';
 import { adder, at, eachHour, sumOf, type Week } from './week';
 
 export interface Booking extends AdSchedule, Targeting {
@@ -24,7 +24,7 @@ export interface Supply {
   to: number;
   /** The part of each hour in which it runs. */
   running: Week;
-  audiences: Set<Traffic['audiences'][number]>;
+  audiences: Set<AudienceShare>;
   /** The views in each hour that fit its days, hours and audience. */
   hourly: Week;
   matching: number;
@@ -34,35 +34,12 @@ export interface Supply {
   reachable: number;
 }
 
-/** A stored place is the centre of a square, up to this far from the member. */
-const SQUARE_KM = 4;
-
-function audiencesOf(
-  { categories, listingTypes, interests, lat, lng, radiusKm }: Targeting,
-  traffic: Traffic,
-) {
-  const wide = {
-    categories,
-    listingTypes,
-    interests,
-    lat,
-    lng,
-    radiusKm: radiusKm && Math.max(radiusKm, SQUARE_KM),
-  };
-  const fits = (audience: Audience) => fitsView(wide, audience) && fitsMember(wide, audience);
-  const fitting = traffic.audiences.filter(({ audience }) => fits(audience));
-  return { audiences: new Set(fitting), share: sharedBy(fitting) };
-}
-
-export const sharedBy = (audiences: Traffic['audiences']) =>
-  Array.from({ length: 24 }, (_, hour) => sumOf(audiences, ({ share }) => at(share, hour)));
-
 /**
  * A booking that fits a part of Market meets fewer of each member's views, so its cap bites later: no later if
  * members keep to one part, and in proportion if they roam. This takes the middle.
  */
 function shareWithinMemberCap(booking: Booking, running: Week, traffic: Traffic): number {
-  const { share } = audiencesOf({ ...booking, interests: [], radiusKm: null }, traffic);
+  const { share } = traffic.fitting({ ...booking, interests: [], lat: null, lng: null, radiusKm: null });
   const met = eachHour((hour) => at(traffic.views, hour) * at(running, hour) * at(share, hour));
   const part = sumOf(met, Number) / sumOf(traffic.views, Number) || 1;
   return traffic.shareWithin(Math.round(booking.memberDailyCap / Math.sqrt(part)));
@@ -81,7 +58,7 @@ function withinDailyCap(booking: Booking, now: number, viewsUntil: (from: number
 export function supplyOf(booking: Booking, traffic: Traffic, now: number): Supply {
   const [from, to] = [Math.max(now, booking.startsAt?.getTime() ?? now), booking.endsAt.getTime()];
   const running = adWeek(booking, new Date(now));
-  const { audiences, share } = audiencesOf(booking, traffic);
+  const { audiences, share } = traffic.fitting(booking);
   const hourly = eachHour((hour) => at(traffic.views, hour) * at(running, hour) * at(share, hour));
   const between = adder(hourly);
   const memberShare = shareWithinMemberCap(booking, running, traffic);

@@ -1,6 +1,6 @@
 import { HOURS_PER_WEEK } from '@marketplace/contract';
 import { HOUR } from '../../../platform';
-import type { Audience } from '../serving/targeting';
+import { fitsMember, fitsView, type Audience, type Targeting } from '../serving/targeting';
 import { at, eachHour, sumOf, type Week } from './week';
 
 /** The views that Market's slots brought, or would have brought had all been filled. */
@@ -12,14 +12,21 @@ export interface History {
   depths: { depth: number; slots: number }[];
 }
 
+export interface AudienceShare {
+  audience: Audience;
+  /** Of each hour of the day's views. */
+  share: number[];
+}
+
 /** What Market is expected to bring. */
 export interface Traffic {
   hoursSeen: number;
   /** Whether there is enough history to quote figures from. */
   known: boolean;
   views: Week;
-  /** `share` is of each hour of the day's views. */
-  audiences: { audience: Audience; share: number[] }[];
+  audiences: AudienceShare[];
+  /** The audiences that an ad fits, and their share together. */
+  fitting(ad: Targeting): { audiences: Set<AudienceShare>; share: number[] };
   /** The share of views that are among a member's first so many of the day. */
   shareWithin(depth: number): number;
 }
@@ -30,6 +37,8 @@ const FEWEST_VIEWS_KNOWN = 20;
 const DOUBT = 30;
 /** A weekday's level is judged from this many hours on either side. */
 const NEARBY_HOURS = 5;
+/** A stored place is the centre of a square, up to this far from the member. */
+const SQUARE_KM = 4;
 
 const hoursOfDay = Array.from({ length: HOURS_PER_DAY }, (_, hour) => hour);
 
@@ -73,7 +82,7 @@ function expectedViews(seen: Seen[], now: number): Week {
   const hasWeek = seen.length > HOURS_PER_WEEK - HOURS_PER_DAY;
   const recentFrom = Math.floor(now / HOUR) - (hasWeek ? 2 : 1) * HOURS_PER_DAY;
   // Hours of the day that have not come round yet may well be the night.
-  const day = byPlace(seen, HOURS_PER_DAY, recentFrom).map((hours) =>
+  const day = byPlace(seen, HOURS_PER_DAY, hasWeek ? recentFrom : Infinity).map((hours) =>
     hours.length > 0 ? rateOf(hours) : rateOf(seen) / 2,
   );
   const week = byPlace(seen, HOURS_PER_WEEK, recentFrom);
@@ -89,7 +98,7 @@ function expectedViews(seen: Seen[], now: number): Week {
   return usual.map((views) => views * trend);
 }
 
-function sharesOf({ audiences }: History): Traffic['audiences'] {
+function sharesOf({ audiences }: History): AudienceShare[] {
   const everyone = hoursOfDay.map((hour) => sumOf(audiences, ({ views }) => at(views, hour)));
   const total = sumOf(everyone, Number) || 1;
   return audiences.map(({ audience, views }) => {
@@ -102,14 +111,45 @@ function sharesOf({ audiences }: History): Traffic['audiences'] {
   });
 }
 
+export function sharedBy(audiences: AudienceShare[]): number[] {
+  const sum = hoursOfDay.map(() => 0);
+  for (const { share } of audiences)
+    for (const hour of hoursOfDay) sum[hour] = (sum[hour] ?? 0) + (share[hour] ?? 0);
+  return sum;
+}
+
+/** Every plan asks this again of the same ads, so the answers are kept. */
+function fittingAmong(audiences: AudienceShare[]): Traffic['fitting'] {
+  const answers = new Map<string, ReturnType<Traffic['fitting']>>();
+  return ({ categories, listingTypes, interests, lat, lng, radiusKm }) => {
+    const ad = {
+      categories,
+      listingTypes,
+      interests,
+      lat,
+      lng,
+      radiusKm: radiusKm && Math.max(radiusKm, SQUARE_KM),
+    };
+    const key = JSON.stringify(ad);
+    let answer = answers.get(key);
+    if (!answer) {
+      const fitting = audiences.filter(({ audience }) => fitsView(ad, audience) && fitsMember(ad, audience));
+      answers.set(key, (answer = { audiences: new Set(fitting), share: sharedBy(fitting) }));
+    }
+    return answer;
+  };
+}
+
 export function learnTraffic(history: History, now: number): Traffic {
   const seen = everyHour(history, now);
+  const audiences = sharesOf(history);
   const slots = sumOf(history.depths, (row) => row.slots);
   return {
     hoursSeen: seen.length,
     known: seen.length >= HOURS_PER_DAY && viewsOf(seen) >= FEWEST_VIEWS_KNOWN,
     views: expectedViews(seen, now),
-    audiences: sharesOf(history),
+    audiences,
+    fitting: fittingAmong(audiences),
     shareWithin: (depth) =>
       1 - sumOf(history.depths, (row) => (row.depth < depth ? 0 : row.slots)) / (slots || 1),
   };

@@ -4,8 +4,9 @@ import { HOUR } from '../../../platform';
 /** A figure for each hour of a week that repeats. Hour 0 began on 1 January 1970, in UTC. */
 export type Week = number[];
 
-export const eachHour = (figure: (hour: number) => number): Week =>
-  Array.from({ length: HOURS_PER_WEEK }, (_, hour) => figure(hour));
+const HOURS = Array.from({ length: HOURS_PER_WEEK }, (_, hour) => hour);
+
+export const eachHour = (figure: (hour: number) => number): Week => HOURS.map(figure);
 
 /** The hour may be of any week, and a list of 24 stands for a day that repeats. */
 export const at = (figures: number[], hour: number) => figures[hour % figures.length] ?? 0;
