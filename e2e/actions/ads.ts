@@ -39,8 +39,7 @@ export const actions: Actions = {
     await fill(page, {
       Advertiser: 'Cycles',
       Text: 'Quick repairs',
-      'Picture description': 'A wheel',
-      'Web address': 'example.com',
+      'Address or number': 'example.com',
     });
     return [button(page, 'Publish'), shown(page, 'Ad published')];
   },

@@ -147,16 +147,21 @@ export const adForecastTerms = adFields
   .strip();
 export type AdForecastTerms = z.output<typeof adForecastTerms>;
 
-type Terms = Partial<Omit<AdFields, 'categories' | 'listingTypes' | 'interests'>>;
+type Terms = Partial<Omit<AdFields, 'otherVersions' | 'categories' | 'listingTypes' | 'interests'>>;
+
+export const canBePaced = (terms: {
+  dailyCap?: number | null;
+  totalCap?: number | null;
+  endsAt?: Date | string | null;
+}) => Boolean(terms.dailyCap || (terms.totalCap && terms.endsAt));
 
 /** Faults that lie between fields, each with the field to blame. */
 export function adConflicts(terms: Terms): [field: keyof AdFields, wording: Wording][] {
   const { startsAt, endsAt, fromMinute = 0, toMinute = MINUTES_PER_DAY, cityId, radiusKm } = terms;
-  const canBePaced = terms.dailyCap || (terms.totalCap && endsAt);
   const checks: [boolean, keyof AdFields, Wording][] = [
     [Boolean(startsAt && endsAt && endsAt <= startsAt), 'endsAt', problems.endsTooEarly],
     [fromMinute === toMinute, 'toMinute', campaignProblems.noHours],
-    [Boolean(terms.paced && !canBePaced), 'paced', campaignProblems.nothingToPace],
+    [Boolean(terms.paced && !canBePaced(terms)), 'paced', campaignProblems.nothingToPace],
     [typeof terms.price === 'number' && !terms.currency, 'currency', campaignProblems.noCurrency],
     [Boolean(radiusKm && !cityId), 'cityId', campaignProblems.noCity],
     [Boolean(cityId && !radiusKm), 'radiusKm', campaignProblems.noRadius],

@@ -62,6 +62,20 @@ export const memberColors = [
   ['#0E7490', '#4DB6D1'],
 ] as const;
 
+/** Offered for a banner made from a logo. */
+export const bannerColors = {
+  navy: '#1B3A5C',
+  blue: '#1765CC',
+  teal: '#0F766E',
+  green: '#1B7332',
+  yellow: '#F9C846',
+  orange: '#F28C28',
+  red: '#C81E25',
+  pink: '#BE185D',
+  purple: '#6D28D9',
+  cream: '#F6E7CB',
+} as const;
+
 /** Fixed by Google's branding rules for its sign-in button, so they never follow the theme. */
 export const googleColors = {
   border: '#747775',

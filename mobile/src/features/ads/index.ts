@@ -3,3 +3,4 @@ export { AdSlot } from './banner/AdSlot';
 export { AdEventSender } from './counting/AdEventSender';
 export type { FeedRow } from './feed/slots';
 export { useAdFeed } from './feed/useAdFeed';
+export { inkOn } from './banner/ink';

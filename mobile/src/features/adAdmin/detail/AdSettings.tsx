@@ -1,6 +1,6 @@
-import { EVERY_WEEKDAY, type AdminAd } from '@marketplace/contract';
+import { EVERY_WEEKDAY, isBooking, memberDailyLimit, type AdminAd } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { formatDateTime, formatDistance, formatNumber } from '@/shared/format';
+import { formatDateTime, formatDistance, formatNumber, formatPrice } from '@/shared/format';
 import { Card, KeyValueRow, Section } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
 import { hoursText, interestChoices, weekdayText, zoneText } from '../words';
@@ -14,15 +14,16 @@ export function AdSettings({ ad }: { ad: AdminAd }) {
 
   const lines = [
     ['link', ad.target ? `${t(`targets.${ad.target.kind}`)}: ${ad.target.title}` : ad.link],
+    ['price', ad.price !== null && ad.currency && formatPrice(ad.price, ad.currency)],
     ['timeZone', zoneText(ad.timeZone)],
     ['startsAt', moment(ad.startsAt)],
     ['endsAt', moment(ad.endsAt)],
     ['weekdays', ad.weekdays.length < EVERY_WEEKDAY.length && ad.weekdays.map(weekdayText).join(', ')],
     ['hours', hoursText(ad)],
-    ['weight', number(ad.weight)],
+    ['weight', !isBooking(ad) && number(ad.weight)],
     ['totalCap', number(ad.totalCap)],
     ['dailyCap', number(ad.dailyCap)],
-    ['memberDailyCap', number(ad.memberDailyCap)],
+    ['memberDailyCap', memberDailyLimit(ad) < Infinity && number(memberDailyLimit(ad))],
     ['paced', ad.paced && t('settings.on')],
     [
       'cityId',

@@ -20,8 +20,10 @@ import {
 import { SIDE_WIDTH, useIsDesk } from '../desk';
 import { AudienceFields } from './AudienceFields';
 import { CreativeFields } from './CreativeFields';
-import { DeliveryFields } from './DeliveryFields';
+import { BookingFields, DeliveryFields, PriceFields } from './DeliveryFields';
 import { FaultSummary } from './FaultSummary';
+import { Forecast } from './Forecast';
+import { OtherVersions } from './OtherVersions';
 import { LiveBanner, MarketPreview } from './Preview';
 import { ScheduleFields } from './ScheduleFields';
 import { useAdEditor } from './useAdEditor';
@@ -31,17 +33,23 @@ function AdEditor({ loaded }: { loaded?: AdminAd }) {
   const desk = useIsDesk();
   const [previewing, setPreviewing] = useState(false);
   const editor = useAdEditor(loaded);
-  const { form, save, picture, record: ad, saving: busy } = editor;
-  const banner = <LiveBanner form={form} picture={picture} />;
+  const { form, save, uploads, record: ad, saving: busy } = editor;
+  const banner = <LiveBanner form={form} />;
+  const forecast = <Forecast form={form} adId={ad?.id} />;
   const buttonStyle = desk ? styles.deskButton : styles.phoneButton;
 
   const fields = (
     <>
       <DraftNotice editor={editor} />
-      <CreativeFields form={form} picture={picture} />
-      <ScheduleFields form={form} />
-      <DeliveryFields form={form} />
-      <AudienceFields form={form} />
+      <CreativeFields form={form} uploads={uploads} />
+      <BookingFields form={form} forecast={forecast} />
+      <Section title={t('editor.more')}>
+        <PriceFields form={form} />
+        <OtherVersions form={form} uploads={uploads} />
+        <ScheduleFields form={form} />
+        <DeliveryFields form={form} />
+        <AudienceFields form={form} forecast={forecast} />
+      </Section>
     </>
   );
   const footer = (

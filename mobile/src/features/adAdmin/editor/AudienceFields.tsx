@@ -1,4 +1,5 @@
 import { CATEGORIES, LISTING_TYPES, type City } from '@marketplace/contract';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CityPicker } from '@/features/profile';
@@ -8,7 +9,7 @@ import { ChoiceChips, Divider, Notice } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
 import { interestChoices } from '../words';
 import type { AdForm } from './adForm';
-import { FieldGroup, Several, usePicked } from './controls';
+import { Fold, Several, usePicked } from './controls';
 
 const USUAL_RADIUS_KM = 25;
 const RADII_KM = [5, 10, USUAL_RADIUS_KM, 50, 100, 250];
@@ -86,10 +87,10 @@ function Estimate({ form }: { form: AdForm }) {
   );
 }
 
-export function AudienceFields({ form }: { form: AdForm }) {
+export function AudienceFields({ form, forecast }: { form: AdForm; forecast: ReactNode }) {
   const { t } = useTranslation(['adAdmin', 'market']);
   return (
-    <FieldGroup name="audience">
+    <Fold form={form} name="audience">
       <PlaceFields form={form} />
       <Several form={form} name="interests" hint={t('hints.interests')} options={interestChoices()} />
       <Estimate form={form} />
@@ -106,6 +107,7 @@ export function AudienceFields({ form }: { form: AdForm }) {
         hint={t('hints.listingTypes')}
         options={LISTING_TYPES.map((value) => ({ value, label: t(`market:types.${value}`) }))}
       />
-    </FieldGroup>
+      {forecast}
+    </Fold>
   );
 }

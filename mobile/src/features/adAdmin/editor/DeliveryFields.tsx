@@ -1,34 +1,86 @@
+import { BOOKING_MEMBER_DAILY_CAP } from '@marketplace/contract';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField, Notice, SwitchRow } from '@/shared/ui';
+import { CurrencyButton } from '@/features/market';
+import { FormField, MoneyField, SwitchRow } from '@/shared/ui';
+import { zoneText } from '../words';
 import type { AdForm } from './adForm';
-import { FieldGroup, Pair, usePicked } from './controls';
+import { FieldGroup, Fold, Pair, usePicked } from './controls';
+import { When } from './ScheduleFields';
 
-export function DeliveryFields({ form }: { form: AdForm }) {
+interface CountProps {
+  form: AdForm;
+  name: 'weight' | 'totalCap' | 'dailyCap' | 'memberDailyCap';
+  /** What an empty field stands for. */
+  usual?: number;
+}
+
+function Count({ form, name, usual }: CountProps) {
   const { t } = useTranslation('adAdmin');
-  const { error, ...paced } = usePicked(form, 'paced');
-  const count = (name: 'weight' | 'totalCap' | 'dailyCap' | 'memberDailyCap') => (
+  return (
     <FormField
       form={form}
       name={name}
       inputMode="numeric"
       label={t(`fields.${name}`)}
       hint={t(`hints.${name}`)}
-      placeholder={name === 'weight' ? '1' : t('editor.noCap')}
-      onChange={() => error && form.clearErrors('paced')}
+      placeholder={usual ? String(usual) : t('editor.noCap')}
     />
   );
+}
+
+export function BookingFields({ form, forecast }: { form: AdForm; forecast: ReactNode }) {
+  const zone = zoneText(useWatch({ control: form.control, name: 'timeZone' }));
   return (
-    <FieldGroup name="delivery">
+    <FieldGroup name="booking" zone={zone}>
       <Pair>
-        {count('totalCap')}
-        {count('dailyCap')}
+        <When form={form} name="startsAt" />
+        <When form={form} name="endsAt" />
       </Pair>
-      <Pair>
-        {count('memberDailyCap')}
-        {count('weight')}
-      </Pair>
-      <SwitchRow label={t('fields.paced')} hint={t('hints.paced')} {...paced} />
-      {error && <Notice tone="danger" message={error} />}
+      <Count form={form} name="totalCap" />
+      {forecast}
     </FieldGroup>
+  );
+}
+
+export function PriceFields({ form }: { form: AdForm }) {
+  const { t } = useTranslation('adAdmin');
+  const price = usePicked(form, 'price');
+  const currency = usePicked(form, 'currency', 'price');
+  return (
+    <Fold form={form} name="price">
+      <MoneyField
+        label={t('fields.price')}
+        hint={t('hints.price')}
+        value={price.value}
+        error={price.error}
+        onChangeText={price.onChange}
+        currency={currency.value}
+        trailing={<CurrencyButton value={currency.value} onChange={currency.onChange} />}
+      />
+    </Fold>
+  );
+}
+
+export function DeliveryFields({ form }: { form: AdForm }) {
+  const { t } = useTranslation('adAdmin');
+  const { value, onChange } = usePicked(form, 'paced');
+  const [totalCap, endsAt, dailyCap] = useWatch({
+    control: form.control,
+    name: ['totalCap', 'endsAt', 'dailyCap'],
+  });
+  const isBooking = totalCap.trim() !== '' && endsAt !== '';
+  return (
+    <Fold form={form} name="delivery">
+      <Pair>
+        <Count form={form} name="dailyCap" />
+        <Count form={form} name="memberDailyCap" usual={isBooking ? BOOKING_MEMBER_DAILY_CAP : undefined} />
+      </Pair>
+      <Count form={form} name="weight" usual={1} />
+      {(isBooking || dailyCap.trim() !== '') && (
+        <SwitchRow label={t('fields.paced')} hint={t('hints.paced')} value={value} onChange={onChange} />
+      )}
+    </Fold>
   );
 }

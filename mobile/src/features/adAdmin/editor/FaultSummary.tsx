@@ -1,15 +1,7 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/shared/ui';
-import type { AdBody, AdForm } from './adForm';
-
-const FIELDS_BY_GROUP: (keyof AdBody)[][] = [
-  ['photoId', 'advertiser', 'text', 'altText', 'link'],
-  ['timeZone', 'startsAt', 'endsAt', 'weekdays', 'fromMinute', 'toMinute'],
-  ['totalCap', 'dailyCap', 'memberDailyCap', 'weight', 'paced'],
-  ['cityId', 'radiusKm', 'interests', 'categories', 'listingTypes'],
-];
-export const FIELDS_IN_ORDER = FIELDS_BY_GROUP.flat();
+import { FIELDS_IN_ORDER, type AdForm } from './adForm';
 
 /** Names the refused fields in the form's order beside the Save button, since they may have scrolled out of sight. */
 export function FaultSummary({ form }: { form: AdForm }) {

@@ -29,6 +29,8 @@ export function LinkField({ form }: { form: AdForm }) {
 
   function hint() {
     if (reading.target) return t('link.inApp');
+    const [scheme, to] = reading.link?.split(/[:?]/) ?? [];
+    if (scheme === 'tel' || scheme === 'mailto') return t(`link.${scheme}`, { to });
     return reading.link && reading.link !== link.value
       ? t('link.opens', { link: reading.link })
       : t('link.hint');
@@ -49,10 +51,9 @@ export function LinkField({ form }: { form: AdForm }) {
         <FormField
           form={form}
           name="link"
-          label={t('targets.web')}
+          label={t('link.address')}
           hint={hint()}
-          placeholder="https://"
-          inputMode="url"
+          placeholder="example.com"
           autoCapitalize="none"
           autoCorrect={false}
         />

@@ -1,4 +1,4 @@
-import { cleanLine } from '@marketplace/contract';
+import { adCreativeFields, cleanLine } from '@marketplace/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,18 +6,20 @@ import { StyleSheet, View } from 'react-native';
 import { AdBanner } from '@/features/ads';
 import { ListingCard } from '@/features/market';
 import { useApiQuery } from '@/services/api';
-import { colors, radii } from '@/shared/tokens';
+import { bannerColors, colors, radii } from '@/shared/tokens';
 import { Column, Row, Text } from '@/shared/ui';
-import type { AdForm } from './adForm';
-import type { AdPicture } from './useAdEditor';
+import { versionIn, type AdForm } from './adForm';
 
-export function LiveBanner({ form, picture }: { form: AdForm; picture: AdPicture }) {
+/** The first version as it stands in the form, or with `index` one of the others. */
+export function LiveBanner({ form, index }: { form: AdForm; index?: number }) {
   const { t } = useTranslation('adAdmin');
-  const [advertiser, text, altText, imageUrl] = useWatch({
+  const { advertiser, text, altText, button, colour, imageUrl, unsentPicture } = useWatch({
     control: form.control,
-    name: ['advertiser', 'text', 'altText', 'imageUrl'],
+    compute: (values) => ({
+      advertiser: values.advertiser,
+      ...versionIn((index !== undefined && values.otherVersions[index]) || values),
+    }),
   });
-  const uploading = picture.upload.busy && picture.picked?.decoded ? picture.picked.uri : undefined;
   return (
     <AdBanner
       ad={{
@@ -25,9 +27,12 @@ export function LiveBanner({ form, picture }: { form: AdForm; picture: AdPicture
         text: cleanLine(text) || t('preview.text'),
         altText,
         placeholder: '',
-        colour: null,
-        button: null,
-        imageUrl: uploading ?? (imageUrl || null),
+        colour:
+          colour === null
+            ? null
+            : (adCreativeFields.shape.colour.safeParse(colour).data ?? bannerColors.navy),
+        button: cleanLine(button) || null,
+        imageUrl: unsentPicture?.decoded ? unsentPicture.uri : imageUrl || null,
       }}
     />
   );

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '@/shared/ui';
 import { weekdayText } from '../words';
 import type { AdForm } from './adForm';
-import { FieldGroup, Pair, Several, usePicked } from './controls';
+import { Fold, Pair, Several, usePicked } from './controls';
 import { TimeZoneField } from './TimeZoneField';
 
-const MENDS = { startsAt: 'endsAt', endsAt: 'paced', fromMinute: 'toMinute', toMinute: undefined } as const;
+const MENDS = { startsAt: 'endsAt', endsAt: undefined, fromMinute: 'toMinute', toMinute: undefined } as const;
 
-function When({ form, name, mode }: { form: AdForm; name: keyof typeof MENDS; mode?: 'time' }) {
+export function When({ form, name, mode }: { form: AdForm; name: keyof typeof MENDS; mode?: 'time' }) {
   const { t } = useTranslation('adAdmin');
   const field = usePicked(form, name, MENDS[name]);
   return (
@@ -18,12 +18,8 @@ function When({ form, name, mode }: { form: AdForm; name: keyof typeof MENDS; mo
 
 export function ScheduleFields({ form }: { form: AdForm }) {
   return (
-    <FieldGroup name="schedule">
+    <Fold form={form} name="schedule">
       <TimeZoneField form={form} />
-      <Pair>
-        <When form={form} name="startsAt" />
-        <When form={form} name="endsAt" />
-      </Pair>
       <Several
         form={form}
         name="weekdays"
@@ -33,6 +29,6 @@ export function ScheduleFields({ form }: { form: AdForm }) {
         <When form={form} name="fromMinute" mode="time" />
         <When form={form} name="toMinute" mode="time" />
       </Pair>
-    </FieldGroup>
+    </Fold>
   );
 }

@@ -53,6 +53,15 @@ describe('the form', () => {
     },
   );
 
+  it('paces a booking unless told not to, and leaves a filler unpaced', () => {
+    const booking = { totalCap: '500', endsAt: '2099-01-01T00:00' };
+    expect([booking, { ...booking, paced: false }, {}].map((terms) => read(terms).data.paced)).toEqual([
+      true,
+      false,
+      false,
+    ]);
+  });
+
   it('reads hours up to 00:00 as the end of the day', () => {
     expect(read({ fromMinute: '12:00', toMinute: '00:00' }).data).toMatchObject({
       fromMinute: 720,
@@ -63,6 +72,9 @@ describe('the form', () => {
   it.each([
     ['totalCap', { totalCap: '1.5' }],
     ['dailyCap', { dailyCap: '5k' }],
+    ['price', { price: 'a lot' }],
+    ['colour', { colour: '#12' }],
+    ['advertiser', { advertiser: '', altText: '' }],
     ['weight', { weight: '0' }],
     ['endsAt', { endsAt: 'unfinished' }],
     ['endsAt', { endsAt: '0002-01-01T10:00' }],

@@ -1,6 +1,9 @@
 import {
   adConflicts,
   adFields,
+  adForecastTerms,
+  canBePaced,
+  cleanLine,
   EVERY_WEEKDAY,
   fieldMessages,
   inLanguage,
@@ -9,36 +12,53 @@ import {
   problems,
   readAdLink,
   type AdminAd,
+  type AdLook,
   type AdTargetKind,
 } from '@marketplace/contract';
 import { getCalendars } from 'expo-localization';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { deviceCurrency } from '@/features/market';
 import type { LocalPhoto } from '@/shared/photos';
 import { serverUrl } from '@/shared/serverUrl';
 import { currentLanguage, i18n } from '@/shared/translations';
-import { UNFINISHED_DATE_TIME } from '@/shared/ui';
+import { readMoney, typedMoney, UNFINISHED_DATE_TIME } from '@/shared/ui';
 import { fromZonedClock, toZonedClock } from './zonedTime';
 
-const editedFields = adFields.omit({
-  colour: true,
-  button: true,
-  otherVersions: true,
-  price: true,
-  currency: true,
-});
-export type AdBody = z.input<typeof editedFields>;
+export type AdBody = z.input<typeof adFields>;
+
+export const FIELDS_BY_GROUP = {
+  creative: ['photoId', 'colour', 'advertiser', 'text', 'button', 'link'],
+  booking: ['startsAt', 'endsAt', 'totalCap'],
+  price: ['price'],
+  versions: ['altText', 'otherVersions'],
+  schedule: ['timeZone', 'weekdays', 'fromMinute', 'toMinute'],
+  delivery: ['dailyCap', 'memberDailyCap', 'weight', 'paced'],
+  audience: ['cityId', 'radiusKm', 'interests', 'categories', 'listingTypes'],
+} as const satisfies Record<string, (keyof AdBody)[]>;
+export const FIELDS_IN_ORDER = Object.values(FIELDS_BY_GROUP).flat();
 
 const COUNTS = ['weight', 'totalCap', 'dailyCap', 'memberDailyCap'] as const;
 const CLOCKS = ['startsAt', 'endsAt', 'fromMinute', 'toMinute'] as const;
 type Typed = (typeof COUNTS)[number] | (typeof CLOCKS)[number];
 
+export interface VersionValues {
+  text: string;
+  altText: string;
+  button: string;
+  /** Null for a photo. */
+  colour: string | null;
+  photoId: string;
+  imageUrl: string;
+  /** Chosen, and not yet on the server. */
+  unsentPicture: LocalPhoto | null;
+}
+
 /** The API's fields as they stand in the inputs, under the same names, and what is shown beside them. */
-export type AdValues = Omit<AdBody, Typed> &
-  Record<Typed, string> & {
-    imageUrl: string;
-    /** Cropped, and not yet on the server. */
-    unsentPicture: LocalPhoto | null;
+export type AdValues = Omit<AdBody, Typed | keyof VersionValues | 'otherVersions' | 'price' | 'currency'> &
+  Record<Typed | 'price' | 'currency', string> &
+  VersionValues & {
+    otherVersions: VersionValues[];
     linkKind: AdTargetKind | 'web';
     targetTitle: string;
     cityName: string;
@@ -49,6 +69,11 @@ export const blankValues = (): AdValues => ({
   advertiser: '',
   text: '',
   altText: '',
+  button: '',
+  colour: null,
+  otherVersions: [],
+  price: '',
+  currency: deviceCurrency(),
   photoId: '',
   imageUrl: '',
   unsentPicture: null,
@@ -65,7 +90,7 @@ export const blankValues = (): AdValues => ({
   totalCap: '',
   dailyCap: '',
   memberDailyCap: '',
-  paced: false,
+  paced: true,
   categories: [],
   listingTypes: [],
   interests: [],
@@ -74,18 +99,46 @@ export const blankValues = (): AdValues => ({
   radiusKm: null,
 });
 
+export function versionIn({
+  text,
+  altText,
+  button,
+  colour,
+  photoId,
+  imageUrl,
+  unsentPicture,
+}: VersionValues) {
+  return { text, altText, button, colour, photoId, imageUrl, unsentPicture };
+}
+
+/** Whether any of these fields says more than a new ad's would. Every ad has a zone and a pace. */
+export function narrowsAnything(values: AdValues, fields: readonly (keyof AdValues)[]): boolean {
+  const blank = { ...blankValues(), timeZone: values.timeZone, paced: values.paced };
+  return fields.some((field) => JSON.stringify(values[field]) !== JSON.stringify(blank[field]));
+}
+
 const isSet = (clock: string) => clock !== '' && clock !== UNFINISHED_DATE_TIME;
 const clockOf = (minute: number) => new Date(minute * 60_000).toISOString().slice(11, 16);
 const minuteOf = (clock: string) =>
   isSet(clock) ? Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5)) : 0;
 
 export function valuesOf(ad: AdminAd): AdValues {
-  const { advertiser, text, altText, photoId, imageUrl, link, timeZone, weekdays, paced, cityId, radiusKm } =
-    ad;
+  const { advertiser, link, timeZone, weekdays, cityId, radiusKm, price } = ad;
   const allDay = ad.toMinute - ad.fromMinute === MINUTES_PER_DAY;
+  const currency = ad.currency ?? deviceCurrency();
+  const versionOf = (version: AdLook & { photoId: string }) =>
+    versionIn({
+      ...version,
+      altText: version.altText === advertiser ? '' : version.altText,
+      button: version.button ?? '',
+      unsentPicture: null,
+    });
   return {
-    ...{ advertiser, text, altText, photoId, imageUrl, link, timeZone, weekdays, paced, cityId, radiusKm },
-    unsentPicture: null,
+    ...{ advertiser, link, timeZone, weekdays, cityId, radiusKm, currency },
+    ...versionOf(ad),
+    otherVersions: ad.otherVersions.map(versionOf),
+    price: price === null ? '' : typedMoney(price, currency),
+    paced: ad.paced || !canBePaced(ad),
     linkKind: ad.target?.kind ?? 'web',
     targetTitle: ad.target?.title ?? '',
     startsAt: ad.startsAt ? toZonedClock(ad.startsAt, timeZone) : '',
@@ -105,16 +158,36 @@ export function valuesOf(ad: AdminAd): AdValues {
 
 function bodyOf({ imageUrl, unsentPicture, linkKind, targetTitle, cityName, ...values }: AdValues): AdBody {
   const moment = (clock: string) => (isSet(clock) ? fromZonedClock(clock, values.timeZone) : null);
+  const creativeOf = ({
+    text,
+    altText,
+    button,
+    colour,
+    photoId,
+  }: Omit<VersionValues, 'imageUrl' | 'unsentPicture'>) => ({
+    ...{ text, colour, photoId },
+    altText: cleanLine(altText) || values.advertiser,
+    button: cleanLine(button) || null,
+  });
+  const price = readMoney(values.price, values.currency).amount ?? null;
+  const limits = {
+    endsAt: moment(values.endsAt),
+    totalCap: parseCount(values.totalCap) ?? null,
+    dailyCap: parseCount(values.dailyCap) ?? null,
+  };
   return {
     ...values,
+    ...creativeOf(values),
+    ...limits,
+    otherVersions: values.otherVersions.map(creativeOf),
+    price,
+    currency: price === null ? null : values.currency,
     startsAt: moment(values.startsAt),
-    endsAt: moment(values.endsAt),
     fromMinute: minuteOf(values.fromMinute),
     toMinute: minuteOf(values.toMinute) || MINUTES_PER_DAY,
     weight: parseCount(values.weight) ?? 1,
-    totalCap: parseCount(values.totalCap) ?? null,
-    dailyCap: parseCount(values.dailyCap) ?? null,
     memberDailyCap: parseCount(values.memberDailyCap) ?? null,
+    paced: values.paced && canBePaced(limits),
   };
 }
 
@@ -122,7 +195,7 @@ function bodyOf({ imageUrl, unsentPicture, linkKind, targetTitle, cityName, ...v
 function faultsOf(values: AdValues): Record<string, string> {
   const language = currentLanguage();
   const body = bodyOf(values);
-  const { error } = editedFields.safeParse(body, inLanguage(language));
+  const { error } = adFields.safeParse(body, inLanguage(language));
   const faults = error ? fieldMessages(error) : {};
   const dateOf = (moment: string | null) => (moment ? new Date(moment) : null);
   const conflicts = adConflicts({ ...body, startsAt: dateOf(body.startsAt), endsAt: dateOf(body.endsAt) });
@@ -137,13 +210,30 @@ function faultsOf(values: AdValues): Record<string, string> {
   for (const field of CLOCKS) {
     if (values[field] === UNFINISHED_DATE_TIME) faults[field] = i18n.t('dateTime.unfinished');
   }
-  if (!values.photoId) faults.photoId = i18n.t('picture.missing', { ns: 'adAdmin' });
+  const unreadable = values.price.trim() && readMoney(values.price, values.currency).problem;
+  if (unreadable) faults.price = unreadable[language];
+  for (const [index, { photoId, altText }] of [values, ...values.otherVersions].entries()) {
+    const at = index === 0 ? '' : `otherVersions.${index - 1}.`;
+    if (!photoId) faults[`${at}photoId`] = i18n.t('picture.missing', { ns: 'adAdmin' });
+    // An empty description borrows the advertiser's name, whose fault is shown there.
+    if (!cleanLine(altText)) delete faults[`${at}altText`];
+  }
   return faults;
+}
+
+/** What to ask the forecast, or null while one of its fields is at fault. */
+export function forecastTermsOf(values: AdValues) {
+  const isAsked = (field: string) => field in adForecastTerms.shape;
+  if (Object.keys(faultsOf(values)).some(isAsked)) return null;
+  const asked: Partial<AdBody> = Object.fromEntries(
+    Object.entries(bodyOf(values)).filter(([field]) => isAsked(field)),
+  );
+  return asked;
 }
 
 export const adFormSchema = z.custom<AdValues>().transform((values, context) => {
   for (const [field, message] of Object.entries(faultsOf(values))) {
-    context.addIssue({ code: 'custom', path: [field], message });
+    context.addIssue({ code: 'custom', path: field.split('.'), message });
   }
   return bodyOf(values);
 });

@@ -1,19 +1,57 @@
-import type { ReactNode } from 'react';
-import { useController, type FieldPathByValue } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/shared/tokens';
-import { Card, ChoiceChips, Section, type Choice } from '@/shared/ui';
-import type { AdForm, AdValues } from './adForm';
+import { Card, ChoiceChips, Icon, Section, Tappable, Text, type Choice } from '@/shared/ui';
+import { FIELDS_BY_GROUP, narrowsAnything, type AdForm, type AdValues } from './adForm';
 
-type GroupName = 'creative' | 'schedule' | 'delivery' | 'audience';
+type OpenGroup = 'creative' | 'booking';
 
-export function FieldGroup({ name, children }: { name: GroupName; children: ReactNode }) {
+export function FieldGroup({
+  name,
+  zone,
+  children,
+}: {
+  name: OpenGroup;
+  zone?: string;
+  children: ReactNode;
+}) {
   const { t } = useTranslation('adAdmin');
   return (
-    <Section title={t(`groups.${name}.title`)} hint={t(`groups.${name}.hint`)}>
+    <Section title={t(`groups.${name}.title`)} hint={t(`groups.${name}.hint`, { zone })}>
       <Card style={styles.card}>{children}</Card>
     </Section>
+  );
+}
+
+interface FoldProps {
+  form: AdForm;
+  name: Exclude<keyof typeof FIELDS_BY_GROUP, OpenGroup>;
+  children: ReactNode;
+}
+
+/** Settings that most ads leave alone. It starts open if one is set, and opens for a fault. */
+export function Fold({ form, name, children }: FoldProps) {
+  const { t } = useTranslation('adAdmin');
+  const fields = FIELDS_BY_GROUP[name];
+  const [open, setOpen] = useState(() => narrowsAnything(form.getValues(), fields));
+  const { errors } = useFormState({ control: form.control });
+  if (!open && fields.some((field) => errors[field])) setOpen(true);
+  return (
+    <Card flush>
+      <Tappable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.foldHead}>
+        <View style={styles.foldWords}>
+          <Text variant="strong">{t(`groups.${name}.title`)}</Text>
+          <Text variant="small" tone="secondary">
+            {t(`groups.${name}.hint`)}
+          </Text>
+        </View>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="secondary" />
+      </Tappable>
+      {/* Hidden and not removed, so that a picture goes on uploading. */}
+      <View style={open ? styles.foldBody : styles.hidden}>{children}</View>
+    </Card>
   );
 }
 
@@ -39,7 +77,7 @@ export function usePicked<Name extends keyof AdValues>(form: AdForm, name: Name,
 
 interface SeveralProps {
   form: AdForm;
-  name: FieldPathByValue<AdValues, string[] | number[]>;
+  name: 'weekdays' | 'interests' | 'categories' | 'listingTypes';
   options: Choice<string | number>[];
   hint?: string;
 }
@@ -61,6 +99,10 @@ export function Several({ form, name, ...props }: SeveralProps) {
 
 const styles = StyleSheet.create({
   card: { gap: space.lg },
+  foldHead: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
+  foldWords: { flex: 1, gap: space.xxs },
+  foldBody: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  hidden: { display: 'none' },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
 });

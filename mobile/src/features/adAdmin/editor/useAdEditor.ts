@@ -1,14 +1,11 @@
 import type { AdminAd } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useRef } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createDrafts, useEditor } from '@/features/editing';
-import { call, usePhotoUpload } from '@/services/api';
-import type { LocalPhoto } from '@/shared/photos';
+import { call } from '@/services/api';
 import { haptic, showToast } from '@/shared/ui';
-import { adFormSchema, blankValues, valuesOf, type AdValues } from './adForm';
-import { FIELDS_IN_ORDER } from './FaultSummary';
+import { adFormSchema, blankValues, FIELDS_IN_ORDER, valuesOf, type AdValues } from './adForm';
 
 const drafts = createDrafts<AdValues>('adDrafts');
 
@@ -32,6 +29,7 @@ export function useAdEditor(loaded: AdminAd | undefined) {
       photoId: ['imageUrl', 'unsentPicture'],
       link: ['linkKind', 'targetTitle'],
       cityId: ['cityName'],
+      price: ['currency'],
     },
     create: (body) => call('createAd', { body: { ...body, state: firstState.current } }),
     update: (body, { id }) => call('updateAd', { params: { id }, body }),
@@ -49,18 +47,6 @@ export function useAdEditor(loaded: AdminAd | undefined) {
     },
     leave: ({ id }) => router.dismissTo(`/admin/ads/${id}`),
   });
-  const { form } = editor;
-
-  const picked = useWatch({ control: form.control, name: 'unsentPicture' });
-  const setPicked = (unsentPicture: LocalPhoto | null) => form.setValues({ unsentPicture });
-  const upload = usePhotoUpload(
-    picked,
-    ({ id, url }) => {
-      form.setValue('photoId', id, { shouldValidate: true });
-      form.setValues({ imageUrl: url, unsentPicture: null });
-    },
-    editor.uploads,
-  );
 
   /** `state` is for a new ad; an edit never changes it. */
   function save(state: 'live' | 'draft') {
@@ -68,7 +54,5 @@ export function useAdEditor(loaded: AdminAd | undefined) {
     return editor.save();
   }
 
-  return { ...editor, save, picture: { picked, setPicked, upload } };
+  return { ...editor, save };
 }
-
-export type AdPicture = ReturnType<typeof useAdEditor>['picture'];

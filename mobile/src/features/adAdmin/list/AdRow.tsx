@@ -17,7 +17,11 @@ export function AdRow({ ad }: { ad: AdminAd }) {
     <Card flush>
       <Tappable role="link" onPress={() => openAd(ad.id)} style={[styles.body, desk && styles.line]}>
         <Row gap="md" style={desk ? styles.subject : styles.clearOfMenu}>
-          <Picture uri={ad.imageUrl} style={[styles.picture, desk && styles.widePicture]} />
+          <Picture
+            uri={ad.imageUrl}
+            contentFit={ad.colour ? 'contain' : 'cover'}
+            style={[styles.picture, desk && styles.widePicture]}
+          />
           <View style={styles.part}>
             <Text variant="strong" numberOfLines={2}>
               {ad.advertiser}

@@ -1,4 +1,4 @@
-import { AD_FIGURES, type AdRange, type AdReport } from '@marketplace/contract';
+import { AD_FIGURES, AD_REACH_DAYS, type AdRange, type AdReport } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +9,7 @@ import { DailyChart } from './DailyChart';
 import { FigureTable } from './FigureTable';
 import { RangePicker } from './RangePicker';
 import { useReport, type ReportSubject } from './useReport';
+import { Versions } from './Versions';
 
 const TILE_ROWS = [AD_FIGURES.slice(0, 4), AD_FIGURES.slice(4)];
 
@@ -32,7 +33,11 @@ function Figures({ report, byAd }: { report: AdReport; byAd: boolean }) {
                 key={name}
                 label={t(`figures.${name}`)}
                 value={figureText(name, totals[name])}
-                hint={t(`meanings.${name}`)}
+                hint={
+                  name === 'reach' && totals.reach === null
+                    ? t('report.noReach', { days: AD_REACH_DAYS })
+                    : t(`meanings.${name}`)
+                }
               />
             ))}
           </Row>
@@ -43,6 +48,7 @@ function Figures({ report, byAd }: { report: AdReport; byAd: boolean }) {
       ) : (
         <Notice message={t('report.notShown')} />
       )}
+      {!byAd && report.versions.length > 1 && <Versions report={report} />}
       {byAd && (
         <FigureTable
           title={t('report.byAd')}

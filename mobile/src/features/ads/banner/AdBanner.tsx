@@ -16,8 +16,8 @@ interface AdBannerProps {
 const SHORT_UP_TO = 44;
 const CAPTION = { short: { variant: 'strong', lines: 2 }, long: { variant: 'label', lines: 3 } } as const;
 const BESIDE_LOGO = {
-  short: { variant: 'subheading', lines: 4 },
-  long: { variant: 'label', lines: 6 },
+  short: { variant: 'subheading', lines: 4, logoWidth: '34%' },
+  long: { variant: 'label', lines: 5, logoWidth: '22%' },
 } as const;
 const MAX_TEXT_SCALE = 2;
 const SHADE = [colors.navy, colors.tabBar] as const;
@@ -109,7 +109,7 @@ function PhotoBanner(props: AdBannerProps) {
 
 function LogoBanner({ colour, ...props }: AdBannerProps & { colour: string }) {
   const { ad } = props;
-  const { variant, lines } = BESIDE_LOGO[lengthOf(ad.text)];
+  const { variant, lines, logoWidth } = BESIDE_LOGO[lengthOf(ad.text)];
   const ink = inkOn(colour);
   return (
     <View style={[styles.banner, { backgroundColor: colour }]}>
@@ -118,7 +118,7 @@ function LogoBanner({ colour, ...props }: AdBannerProps & { colour: string }) {
       <View style={[StyleSheet.absoluteFill, styles.logoLayout]}>
         <Byline advertiser={ad.advertiser} ink={ink} />
         <View style={styles.logoRow}>
-          <View style={styles.logo}>
+          <View style={[styles.logo, { width: logoWidth }]}>
             <Artwork {...props} />
           </View>
           <View style={styles.words}>
@@ -172,7 +172,6 @@ const styles = StyleSheet.create({
   logoLayout: { paddingVertical: space.md, paddingLeft: space.lg, paddingRight: sizes.touch - space.sm },
   logoRow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   logo: {
-    width: '34%',
     aspectRatio: 1,
     padding: space.sm,
     borderRadius: radii.lg,
