@@ -29,6 +29,7 @@ const DATE = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
 export const formatDate = dateFormatter(DATE);
+export const formatMonth = dateFormatter({ month: 'short', year: 'numeric' });
 export const formatTime = dateFormatter(TIME);
 export const formatDateTime = dateFormatter({ ...DATE, ...TIME });
 

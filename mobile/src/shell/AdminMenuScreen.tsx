@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { MenuRow, RowGroup, Screen, Section } from '@/shared/ui';
+import { useApiQuery } from '@/services/api';
+import { CountBadge, MenuRow, RowGroup, Screen, Section } from '@/shared/ui';
 
 const MENU = [
   {
     title: 'queues',
     rows: [
+      ['applications', 'person-add-outline'],
       ['disputes', 'alert-circle-outline'],
       ['reports', 'flag-outline'],
       ['reportedAds', 'eye-off-outline'],
@@ -15,6 +17,8 @@ const MENU = [
   {
     title: 'manage',
     rows: [
+      ['community', 'settings-outline'],
+      ['invites', 'ticket-outline'],
       ['ads', 'megaphone-outline'],
       ['programmes', 'sparkles-outline'],
       ['members', 'people-outline'],
@@ -28,13 +32,14 @@ const hrefOf = (page: string) => `/admin/${page === 'reportedAds' ? 'ads?show=re
 
 export function AdminMenuScreen() {
   const { t } = useTranslation('me', { keyPrefix: 'admin' });
+  const waiting = useApiQuery('getCommunitySettings').data?.waiting ?? 0;
   return (
     <Screen title={t('title')} scroll>
       {MENU.map(({ title, rows }) => (
         <Section key={title} quiet title={t(title)}>
           <RowGroup>
             {rows.map(([page, icon]) => (
-              <MenuRow key={page} icon={icon} label={t(page)} onPress={() => router.push(hrefOf(page))} />
+              <MenuRow key={page} icon={icon} label={t(page)} trailing={page === 'applications' && <CountBadge count={waiting} />} onPress={() => router.push(hrefOf(page))} />
             ))}
           </RowGroup>
         </Section>

@@ -3,6 +3,7 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { ConnectionRecovery } from '@/features/connection';
+import { useFreshCommunity, useHeldInvite } from '@/features/joining';
 import { queryClient, useFreshMe } from '@/services/api';
 import { colors } from '@/shared/tokens';
 import { GestureHandlerRootView, KeyboardProvider, Overlays, PictureSession } from '@/shared/ui';
@@ -18,6 +19,8 @@ function App() {
   const language = usePreferences((preferences) => preferences.language);
   const token = useSession((session) => session.token);
   useFreshMe();
+  useFreshCommunity();
+  useHeldInvite();
   useEffect(() => void hideAsync(), []);
   useEffect(() => {
     // A browser's screen reader takes its voice from the page.

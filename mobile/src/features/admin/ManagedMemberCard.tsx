@@ -34,6 +34,7 @@ export function ManagedMemberCard({ member }: { member: ManagedMember }) {
     showMenu({
       title: member.displayName,
       actions: [
+        { label: t(member.verified ? 'members.unverify' : 'members.verify'), icon: member.verified ? 'close-circle-outline' : 'checkmark-circle-outline', onPress: () => change({ verified: !member.verified, verifiedName: member.displayName }) },
         {
           label: t('members.adjustPoints'),
           icon: 'trophy-outline',
@@ -71,7 +72,6 @@ export function ManagedMemberCard({ member }: { member: ManagedMember }) {
       />
       <Row wrap>
         <Badge label={t('common:points', { count: member.points })} icon="trophy" tone="warning" />
-        {member.role === 'admin' && <Badge label={t('members.admin')} tone="info" />}
         {member.suspended && <Badge label={t('members.suspended')} tone="danger" />}
         {member.deletionRequestedAt && <Badge label={t('members.leaving')} tone="danger" />}
       </Row>

@@ -1,7 +1,7 @@
 import type { MemberSummary } from '@marketplace/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Column, Row, Text } from '@/shared/ui';
+import { Avatar, Column, MemberName, Row, Text } from '@/shared/ui';
 
 interface MemberHeadingProps {
   member: MemberSummary;
@@ -15,7 +15,7 @@ export function MemberHeading({ member, name = member.displayName, detail, trail
     <Row gap="md">
       <Avatar member={member} />
       <Column gap="xxs" style={styles.words}>
-        <Text variant="bodyStrong">{name}</Text>
+        {name === member.displayName ? <MemberName member={member} variant="bodyStrong" /> : <Text variant="bodyStrong">{name}</Text>}
         {detail && (
           <Text variant="small" tone="secondary">
             {detail}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/shared/format';
 import { radii, sizes, space, tints } from '@/shared/tokens';
-import { Avatar, Badge, Card, Row, Text } from '@/shared/ui';
+import { Avatar, Badge, Card, MemberName, Row, spokenName, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
 
 const PODIUM = [tints.gold, { ...tints.neutral, fill: tints.neutral.border }, tints.warning];
@@ -13,7 +13,7 @@ export function LeaderRow({ entry: { rank, points, member } }: { entry: Leaderbo
   const { t } = useTranslation(['community', 'common']);
   const isOwn = member.id === useMe().id;
   const { fill, text } = PODIUM[rank - 1] ?? tints.neutral;
-  const name = isolate(member.displayName);
+  const name = isolate(spokenName(member));
 
   return (
     <Card
@@ -29,9 +29,7 @@ export function LeaderRow({ entry: { rank, points, member } }: { entry: Leaderbo
       </View>
       <Avatar member={member} size="xs" />
       <Row wrap gap="xs" style={styles.fill}>
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.shrink}>
-          {member.displayName}
-        </Text>
+        <MemberName member={member} variant="bodyStrong" numberOfLines={1} style={styles.shrink} />
         {isOwn && <Badge label={t('you')} tone="gold" />}
         {member.demo && <Badge label={t('common:demo')} />}
       </Row>

@@ -1,2 +1,3 @@
 export { DeleteAccountScreen } from './DeleteAccountScreen';
+export { DownloadDataRow } from './DownloadDataRow';
 export { RestoreScreen } from './RestoreScreen';

@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MemberCard, ProfileChecklistCard } from '@/features/profile';
+import { inviteSomeone, NextSteps } from '@/features/joining';
+import { MemberCard } from '@/features/profile';
 import { useApiPages } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
 import { space } from '@/shared/tokens';
@@ -16,7 +17,7 @@ const renderCard = ({ item }: { item: PersonCard }) => (
 );
 
 export function DiscoverScreen() {
-  const { t } = useTranslation('discover');
+  const { t } = useTranslation(['discover', 'joining']);
   const { near } = useDeviceLocation();
   const { geo } = useMe();
   const [search, setSearch] = useState('');
@@ -40,7 +41,7 @@ export function DiscoverScreen() {
       action={{ label: t('noMatch.clear'), onPress: clearAll }}
     />
   ) : (
-    <EmptyState icon="people-outline" title={t('empty.title')} hint={t('empty.hint')} />
+    <EmptyState icon="people-outline" title={t('empty.title')} hint={t('empty.hint')} action={{ label: t('joining:share.action'), onPress: inviteSomeone }} />
   );
 
   return (
@@ -55,7 +56,7 @@ export function DiscoverScreen() {
         query={people}
         keyExtractor={(person) => person.id}
         renderItem={renderCard}
-        ListHeaderComponent={narrowed ? null : <ProfileChecklistCard style={styles.checklist} />}
+        ListHeaderComponent={narrowed ? null : <NextSteps style={styles.checklist} />}
         empty={empty}
       />
     </Screen>

@@ -2,12 +2,37 @@ import { isolate, type Person } from '@marketplace/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatDistance } from '@/shared/format';
+import { formatDistance, formatMonth, formatNumber } from '@/shared/format';
 import { colors, radii, sizes, space } from '@/shared/tokens';
-import { Avatar, Badge, Card, colorsOfMember, Column, Row, Section, Skeleton, Text } from '@/shared/ui';
+import { Avatar, Badge, Card, colorsOfMember, Column, Divider, MemberName, Row, Section, Skeleton, Text } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
+import { BusinessContacts, BusinessHeader } from './BusinessHeader';
 
 const COVER_HEIGHT = 88;
+
+function PersonalHeader({ person, place }: { person: Person; place: string }) {
+  return (
+    <>
+      <LinearGradient colors={colorsOfMember(person.id)} end={{ x: 1, y: 1 }} style={styles.cover} />
+      <Column gap="xs" style={styles.introduction}>
+        <View style={styles.ring}>
+          <Avatar member={person} size="xl" />
+        </View>
+        <MemberName member={person} variant="heading" align="center" />
+        {person.profession !== '' && <Text variant="bodyStrong" align="center">{person.profession}</Text>}
+        {place !== '' && <Text tone="secondary" align="center">{place}</Text>}
+      </Column>
+      <Divider />
+    </>
+  );
+}
+
+const Figure = ({ value, label }: { value: string; label: string }) => (
+  <View accessible style={styles.figure}>
+    <Text variant="strong" align="center">{value}</Text>
+    <Text variant="small" tone="secondary" align="center">{label}</Text>
+  </View>
+);
 
 function Introduction({ person }: { person: Person }) {
   const { t } = useTranslation(['discover', 'common']);
@@ -15,27 +40,18 @@ function Introduction({ person }: { person: Person }) {
   const place = [
     person.city && isolate(person.city),
     person.distanceKm && t('person.away', { distance: formatDistance(person.distanceKm, unit) }),
-  ].filter(Boolean);
+  ].filter(Boolean).join(' · ');
+  const Header = person.business ? BusinessHeader : PersonalHeader;
 
   return (
     <Card flush>
-      <LinearGradient colors={colorsOfMember(person.id)} end={{ x: 1, y: 1 }} style={styles.cover} />
-      <Column gap="xs" style={styles.introduction}>
-        <View style={styles.ring}>
-          <Avatar member={person} size="xl" />
-        </View>
-        <Text variant="heading" align="center">
-          {person.displayName}
-        </Text>
-        {person.profession ? (
-          <Text variant="bodyStrong" align="center">
-            {person.profession}
-          </Text>
-        ) : null}
-        {place.length > 0 && (
-          <Text tone="secondary" align="center">
-            {place.join(' · ')}
-          </Text>
+      <Header person={person} place={place} />
+      <Column style={styles.standing}>
+        {person.createdAt && (
+          <Row style={styles.figures}>
+            <Figure value={formatMonth(person.createdAt)} label={t('person.since')} />
+            <Figure value={formatNumber(person.completedSales)} label={t('person.sales')} />
+          </Row>
         )}
         <Row wrap style={styles.badges}>
           <Badge icon="trophy" tone="warning" label={t('common:points', { count: person.points })} />
@@ -52,6 +68,7 @@ export function PersonDetails({ person }: { person: Person }) {
   return (
     <>
       <Introduction person={person} />
+      {person.business && <BusinessContacts business={person.business} />}
       {person.bio ? (
         <Section title={t('about')}>
           <Card>
@@ -92,6 +109,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
-  badges: { justifyContent: 'center', marginTop: space.xs },
+  standing: { padding: space.md },
+  figures: { alignItems: 'flex-start' },
+  figure: { flex: 1 },
+  badges: { justifyContent: 'center' },
   skeleton: { alignItems: 'center', paddingVertical: space.xl },
 });

@@ -2,8 +2,7 @@ import type { Escrow, EscrowParty } from '@marketplace/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { memberName } from '@/shared/format';
-import { Avatar, Column, Row, Text } from '@/shared/ui';
+import { Avatar, Column, MemberName, Row, Text } from '@/shared/ui';
 
 export function PartyRow({
   escrow,
@@ -19,9 +18,7 @@ export function PartyRow({
     <Row gap="md">
       <Avatar member={escrow[party]} />
       <View accessible style={styles.fill}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {memberName(escrow[party])}
-        </Text>
+        <MemberName member={escrow[party]} variant="bodyStrong" numberOfLines={2} />
         <Text variant="small" tone="secondary">
           {t(party)}
         </Text>

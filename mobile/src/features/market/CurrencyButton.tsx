@@ -5,14 +5,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '@/shared/format';
 import { Chip, Column, Icon, MenuRow, SearchField, Sheet, Text } from '@/shared/ui';
+import { communityStore } from '@/store/community';
 
 const CURRENCY_OF_REGION: Record<string, string> = countryToCurrency;
 const COMMON = ['EUR', 'USD', 'GBP', 'MXN', 'CAD', 'BRL', 'INR', 'JPY'];
 
-/** Phones name their currency; browsers only their region. */
+/** The community's, or else the device's. Phones name their currency; browsers only their region. */
 export function deviceCurrency(): string {
   const [locale] = getLocales();
-  const codes = [locale?.currencyCode, CURRENCY_OF_REGION[locale?.regionCode ?? '']];
+  const codes = [communityStore.getState().community?.currency, locale?.currencyCode, CURRENCY_OF_REGION[locale?.regionCode ?? '']];
   return codes.find((code) => code && isInUse(code)) ?? 'USD';
 }
 

@@ -7,7 +7,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '@/services/api';
 import { colors, space } from '@/shared/tokens';
 import { Button, Card, Icon, IconButton, ProgressBar, Row, Text } from '@/shared/ui';
@@ -17,12 +17,11 @@ import { useMe } from '@/store/session';
 interface ChecklistProps {
   missing: ProfileStep[];
   onDismiss?: () => void;
-  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** What still stands between the member and the points for a complete profile. */
-export function Checklist({ missing, onDismiss, style, children }: ChecklistProps) {
+export function Checklist({ missing, onDismiss, children }: ChecklistProps) {
   const { t } = useTranslation('profile');
   const total = PROFILE_STEPS.length;
   const done = total - missing.length;
@@ -30,7 +29,7 @@ export function Checklist({ missing, onDismiss, style, children }: ChecklistProp
   const reward = useApiQuery('getProfileReward', {}, { quiet: true }).data;
   const points = reward?.points ?? DEFAULT_POINT_VALUES.profileComplete;
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <Row>
         <Icon name="trophy" tone={complete ? 'success' : 'warning'} />
         <Text variant="bodyStrong" aria-live="polite" style={styles.title}>
@@ -84,8 +83,8 @@ export function Checklist({ missing, onDismiss, style, children }: ChecklistProp
 
 const useChecklist = createAccountStore('profileChecklist', () => ({ dismissed: false }));
 
-/** The checklist as a reminder on other screens, until it is finished or dismissed. */
-export function ProfileChecklistCard({ style }: Pick<ChecklistProps, 'style'>) {
+/** The checklist as a reminder on Me, until it is finished or dismissed. */
+export function ProfileChecklistCard() {
   const { t } = useTranslation('profile');
   const missing = missingProfileSteps(useMe());
   const { dismissed } = useChecklist();
@@ -94,7 +93,6 @@ export function ProfileChecklistCard({ style }: Pick<ChecklistProps, 'style'>) {
     <Checklist
       missing={missing}
       onDismiss={() => void useChecklist.setState({ dismissed: true })}
-      style={style}
     >
       <Button
         variant="outline"

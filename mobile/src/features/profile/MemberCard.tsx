@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDistance } from '@/shared/format';
 import { colors, radii, space } from '@/shared/tokens';
-import { Avatar, Badge, Card, colorsOfMember, Icon, Row, Text } from '@/shared/ui';
+import { Avatar, Badge, Card, colorsOfMember, Icon, MemberName, Row, Text } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
 
 const SHOWN_INTERESTS = 3;
@@ -48,9 +48,7 @@ export function MemberCard({ member, onPress, portrait, blanks }: MemberCardProp
       <View style={styles.top}>
         <View style={styles.ring}>{portrait ?? <Avatar member={member} size="md" />}</View>
         <View style={styles.words}>
-          <Text variant="strong" tone={member.displayName ? 'default' : 'secondary'} numberOfLines={2}>
-            {member.displayName || blanks?.name}
-          </Text>
+          <MemberName member={{ ...member, displayName: member.displayName || (blanks?.name ?? '') }} variant="strong" tone={member.displayName ? 'default' : 'secondary'} numberOfLines={2} />
           {profession ? (
             <Text variant="label" tone={member.profession ? 'default' : 'secondary'} numberOfLines={1}>
               {profession}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditor } from '@/features/editing';
 import { call, toApiError, type ApiRequest } from '@/services/api';
-import { showToast } from '@/shared/ui';
+import { showToast, WordedError } from '@/shared/ui';
 import { setMe, useMe } from '@/store/session';
 import { celebrate } from './celebrate';
 import { profileDrafts, updatePhotoDraft, usePhotoDraft } from './draft';
@@ -57,7 +57,7 @@ export function useProfileEditor(leave?: () => void) {
       // The server sweeps uploads that wait too long for a profile.
       editor.form.setValues({ photo: me.photo });
       updatePhotoDraft({ unsent: usePhotoDraft.getState().sent?.source });
-      throw new Error(t('photo.expired'), { cause: error });
+      throw new WordedError(t('photo.expired'), { cause: error });
     }
   }
 

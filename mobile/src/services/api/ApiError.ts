@@ -1,11 +1,12 @@
 import { refusalBody } from '@marketplace/contract';
 import { isAxiosError, isCancel } from 'axios';
 import { i18n } from '@/shared/translations';
+import { WordedError } from '@/shared/ui/errorMessage';
 
 /** What a proxy answers for a server that is down. */
 const GATEWAY_STATUSES = [502, 503, 504];
 
-export class ApiError extends Error {
+export class ApiError extends WordedError {
   override name = 'ApiError';
 
   constructor(

@@ -124,12 +124,13 @@ export function useApiPages<Name extends PagedName>(
 export const useServerInfo = () => useApiQuery('getServerInfo', {}, { quiet: true, staleTime: 30_000 }).data;
 
 /** Keeps `useMe()` true to the server. A screen that shows what others can change, such as points, calls it too. */
-export function useFreshMe() {
+export function useFreshMe({ everyMs }: { everyMs?: number } = {}) {
   const accountId = useSession((session) => session.me?.id);
   useQuery({
     queryKey: ['getMe', 'session', accountId],
     subscribed: use(OnScreen),
     enabled: accountId !== undefined,
+    ...(everyMs && { refetchInterval: everyMs }),
     async queryFn({ signal }) {
       const before = useSession.getState().me;
       const me = await callEndpoint('getMe', {}, { signal });

@@ -1,5 +1,8 @@
 import { i18n } from '../translations';
 
-/** The words for a failure. The API client's errors already carry the server's, in the member's language. */
+/** A failure whose message is meant for the member, and is in their language. */
+export class WordedError extends Error {}
+
+/** The words for a failure. What a library or the system throws is in English, and is not shown. */
 export const errorMessage = (error: unknown) =>
-  error instanceof Error && error.message ? error.message : i18n.t('unexpected');
+  error instanceof WordedError ? error.message : i18n.t('unexpected');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiMutation, useApiPages } from '@/services/api';
 import { memberName } from '@/shared/format';
-import { Avatar, Button, Card, EmptyState, PagedList, Row, Screen, showToast, Text } from '@/shared/ui';
+import { Avatar, Button, Card, EmptyState, MemberName, PagedList, Row, Screen, showToast } from '@/shared/ui';
 
 function BlockedMember({ member }: { member: MemberSummary }) {
   const { t } = useTranslation('me');
@@ -18,9 +18,7 @@ function BlockedMember({ member }: { member: MemberSummary }) {
     <Card style={styles.row}>
       <Row gap="md" style={styles.member}>
         <Avatar member={member} />
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
+        <MemberName member={member} variant="bodyStrong" numberOfLines={2} style={styles.name} />
       </Row>
       <Button
         label={t('blocked.unblock')}

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@/shared/tokens';
-import { Avatar, Badge, Button, Card, Column, Row, Text } from '@/shared/ui';
+import { Avatar, Badge, Button, Card, Column, MemberName, Row, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
 
 export function MeHeader() {
@@ -14,10 +14,8 @@ export function MeHeader() {
   return (
     <Card style={styles.card}>
       <Avatar member={me} size="lg" />
-      <Column gap="xxs">
-        <Text variant="heading" align="center">
-          {me.displayName}
-        </Text>
+      <Column gap="xxs" style={styles.words}>
+        <MemberName member={me} variant="heading" align="center" />
         {subline ? (
           <Text tone="secondary" align="center">
             {subline}
@@ -26,7 +24,6 @@ export function MeHeader() {
       </Column>
       <Row wrap style={styles.centred}>
         <Badge tone="warning" icon="trophy" label={t('common:points', { count: me.points })} />
-        {me.role === 'admin' && <Badge tone="info" icon="shield-checkmark" label={t('adminRole')} />}
         {me.creatorEligible && <Badge tone="success" icon="sparkles" label={t('creatorRole')} />}
         {me.demo && <Badge label={t('common:demo')} />}
       </Row>
@@ -52,6 +49,7 @@ export function MeHeader() {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingTop: space.xl },
+  words: { alignSelf: 'stretch' },
   centred: { justifyContent: 'center' },
   actions: { alignSelf: 'stretch', marginTop: space.xs },
   action: { flexGrow: 1 },

@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DownloadDataRow } from '@/features/deletion';
+import { ContactRow, inviteSomeone } from '@/features/joining';
 import { ProfileChecklistCard } from '@/features/profile';
 import { refreshScreen, signOut, useFreshMe } from '@/services/api';
 import { Button, confirm, type IconName, MenuRow, RowGroup, Screen, Section } from '@/shared/ui';
+import { useCommunity } from '@/store/community';
 import { useMe } from '@/store/session';
 import { openLegalPage } from '../openLegalPage';
 import { MeHeader } from './MeHeader';
@@ -35,8 +38,9 @@ function SignOutButton() {
 }
 
 export function MeScreen() {
-  const { t } = useTranslation('me');
+  const { t } = useTranslation(['me', 'joining']);
   const me = useMe();
+  const community = useCommunity();
   useFreshMe();
 
   return (
@@ -58,11 +62,14 @@ export function MeScreen() {
           {rowTo('/preferences', 'options-outline', t('preferences.title'))}
           {rowTo('/devices', 'phone-portrait-outline', t('devices.title'))}
           {rowTo('/blocked', 'ban-outline', t('blocked.title'))}
+          <DownloadDataRow />
           {rowTo('/delete-account', 'trash-outline', t('requestDeletion'))}
         </RowGroup>
       </Section>
-      <Section quiet title={t('sections.about')}>
+      <Section quiet title={community?.name ?? t('sections.about')}>
         <RowGroup>
+          <MenuRow icon="person-add-outline" label={t('joining:share.action')} onPress={inviteSomeone} />
+          {community?.contact ? <ContactRow contact={community.contact} /> : null}
           <MenuRow icon="document-text-outline" label={t('terms')} onPress={() => openLegalPage('terms')} />
           <MenuRow icon="lock-closed-outline" label={t('privacy')} onPress={() => openLegalPage('privacy')} />
         </RowGroup>

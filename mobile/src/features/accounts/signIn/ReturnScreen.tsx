@@ -4,8 +4,9 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { CommunityBrand } from '@/features/joining';
 import { useApiQuery } from '@/services/api';
-import { EmptyState, QueryView, Screen, Wordmark } from '@/shared/ui';
+import { EmptyState, QueryView, Screen } from '@/shared/ui';
 import { ANDROID_STATE, androidReturnLink } from './returnAddress';
 
 /** Android shows this page only when it has not verified the App Link, which would open the app itself. */
@@ -46,7 +47,7 @@ export function ReturnScreen() {
   const forAndroid = new URLSearchParams(answer).get('state')?.startsWith(ANDROID_STATE);
   return (
     <Screen scroll contentStyle={styles.content}>
-      <Wordmark />
+      <CommunityBrand />
       {forAndroid ? <BackToAndroid answer={answer} /> : <BackToOpener />}
     </Screen>
   );

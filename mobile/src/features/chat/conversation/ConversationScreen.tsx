@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PaymentRequestSheet } from '@/features/escrow';
 import { useApiQuery } from '@/services/api';
 import { memberName } from '@/shared/format';
-import { Avatar, IconButton, Notice, Screen, showMenu } from '@/shared/ui';
+import { Avatar, IconButton, MemberBadges, Notice, Screen, showMenu } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
 import { useHistory } from '../history';
@@ -55,6 +55,7 @@ function Conversation({ id }: { id: string }) {
   return (
     <Screen
       title={name}
+      badges={partner && <MemberBadges member={partner} />}
       leading={partner && <Avatar member={partner} size="xs" />}
       actions={
         partner &&

@@ -2,9 +2,8 @@ import { type Conversation, isolate } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { memberName } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Avatar, Card, Column, CountBadge, Row, Text } from '@/shared/ui';
+import { Avatar, Card, Column, CountBadge, MemberName, Row, spokenName, Text } from '@/shared/ui';
 import { useOutbox } from '@/store/outbox';
 import { useMe } from '@/store/session';
 import { previewOf, timeOrDate } from '../words';
@@ -25,7 +24,7 @@ export function ChatRow({ conversation }: { conversation: Conversation }) {
     return lastMessage.senderId === me.id ? t('fromYou', { text: isolate(text) }) : text;
   }
   const when = lastMessageAt ? timeOrDate(lastMessageAt) : '';
-  const spoken = [memberName(partner), unread > 0 && t('unread', { count: unread }), preview(), when];
+  const spoken = [spokenName(partner), unread > 0 && t('unread', { count: unread }), preview(), when];
 
   return (
     <Card
@@ -36,9 +35,7 @@ export function ChatRow({ conversation }: { conversation: Conversation }) {
       <Avatar member={partner} size="md" />
       <Column gap="xxs" style={styles.grow}>
         <Row>
-          <Text variant="strong" numberOfLines={1} style={styles.grow}>
-            {memberName(partner)}
-          </Text>
+          <MemberName member={partner} variant="strong" numberOfLines={1} style={styles.grow} />
           <Text variant="caption" tone="secondary">
             {when}
           </Text>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiPages, useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
-import { Badge, Button, Card, Column, EmptyState, PagedList, Row, Screen, Section, Text } from '@/shared/ui';
+import { Badge, Button, Card, Column, EmptyState, MemberName, PagedList, Row, Screen, Section, Text } from '@/shared/ui';
 import { ProgrammeHeading } from '../ProgrammeHeading';
 import { RecordRows } from '../RecordRows';
 import { RecordSheet } from './RecordSheet';
@@ -22,9 +22,7 @@ function ParticipantCard({
   return (
     <Card>
       <Row wrap>
-        <Text variant="strong" style={styles.name}>
-          {member.displayName}
-        </Text>
+        <MemberName member={member} variant="strong" style={styles.name} />
         <Badge
           tone={creatorEligible ? 'success' : 'neutral'}
           label={t(creatorEligible ? 'admin.eligible' : 'admin.notEligible')}

@@ -40,7 +40,7 @@ export function MarketScreen() {
         action={{ label: t('noMatch.clear'), onPress: clearAll }}
       />
     ) : (
-      <EmptyState icon="storefront-outline" title={t('empty.title')} hint={t('empty.hint')} />
+      <EmptyState icon="storefront-outline" title={t('empty.title')} hint={t('empty.hint')} action={{ label: t('empty.action'), onPress: () => router.push('/listing/new') }} />
     );
 
   return (

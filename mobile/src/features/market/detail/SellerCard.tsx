@@ -2,7 +2,7 @@ import type { ListingDetail } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Badge, Card, Icon, Row, Text } from '@/shared/ui';
+import { Avatar, Badge, Card, Icon, MemberName, Row, Text } from '@/shared/ui';
 
 export function SellerCard({ seller }: Pick<ListingDetail, 'seller'>) {
   const { t } = useTranslation();
@@ -11,9 +11,7 @@ export function SellerCard({ seller }: Pick<ListingDetail, 'seller'>) {
       <Row gap="md">
         <Avatar member={seller} size="md" />
         <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
-            {seller.displayName}
-          </Text>
+          <MemberName member={seller} variant="strong" numberOfLines={2} />
           {seller.profession !== '' && (
             <Text variant="small" tone="secondary" numberOfLines={2}>
               {seller.profession}

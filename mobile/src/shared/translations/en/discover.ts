@@ -15,6 +15,9 @@ export const discover = {
   person: {
     title: 'Profile',
     away: '{{distance}} away',
+    business: 'Business',
+    since: 'Member since',
+    sales: 'Completed sales',
     about: 'About',
     interests: 'Interests',
     message: 'Message',

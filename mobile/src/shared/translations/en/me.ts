@@ -1,7 +1,6 @@
 export const me = {
   tabs: { index: 'Discover', market: 'Market', chats: 'Chats', community: 'Community', me: 'Me' },
   unread: '{{tab}}, {{unread, number}} unread',
-  adminRole: 'Admin',
   creatorRole: 'Creator',
   sections: { activity: 'Your activity', account: 'Account', about: 'About' },
   editProfile: 'Edit profile',
@@ -57,6 +56,9 @@ export const me = {
     title: 'Admin',
     queues: 'Needs a decision',
     manage: 'Manage',
+    applications: 'Applications',
+    community: 'Community settings',
+    invites: 'Invites',
     disputes: 'Disputes',
     reports: 'Reports',
     reportedAds: 'Reported ads',

@@ -17,6 +17,9 @@ export const discover: typeof english = {
   person: {
     title: 'Perfil',
     away: 'a {{distance}}',
+    business: 'Negocio',
+    since: 'Miembro desde',
+    sales: 'Ventas completadas',
     about: 'Biografía',
     interests: 'Intereses',
     message: 'Enviar mensaje',

@@ -3,7 +3,6 @@ import type { me as english } from '../en/me';
 export const me: typeof english = {
   tabs: { index: 'Descubrir', market: 'Mercado', chats: 'Chats', community: 'Comunidad', me: 'Yo' },
   unread: '{{tab}}, {{unread, number}} sin leer',
-  adminRole: 'Administrador',
   creatorRole: 'Creador',
   sections: { activity: 'Tu actividad', account: 'Cuenta', about: 'Información' },
   editProfile: 'Editar perfil',
@@ -60,6 +59,9 @@ export const me: typeof english = {
     title: 'Administración',
     queues: 'Pendiente de decisión',
     manage: 'Gestionar',
+    applications: 'Solicitudes',
+    community: 'Ajustes de la comunidad',
+    invites: 'Invitaciones',
     disputes: 'Disputas',
     reports: 'Denuncias',
     reportedAds: 'Anuncios denunciados',

@@ -21,6 +21,14 @@ export const spokenName = (member: Named) =>
     .filter(Boolean)
     .join(', ');
 
+export function MemberBadges({ member }: { member: Named }) {
+  const { t } = useTranslation('joining');
+  return (<>
+      {member.admin && <Badge label={t('badges.admin')} icon="shield-checkmark" tone="success" />}
+      {member.verified && <Badge label={t('badges.verified')} icon="checkmark-circle" tone="info" />}
+</>);
+}
+
 interface MemberNameProps extends Omit<TextProps, 'children' | 'style'> {
   member: Named;
   style?: StyleProp<ViewStyle>;
@@ -28,14 +36,12 @@ interface MemberNameProps extends Omit<TextProps, 'children' | 'style'> {
 
 /** A name with its badges. They are drawn pills, which no typed text can look like, and a long name never hides them. */
 export function MemberName({ member, style, ...text }: MemberNameProps) {
-  const { t } = useTranslation('joining');
   return (
     <View style={[styles.row, text.align === 'center' && styles.centred, style]}>
       <Text {...text} style={styles.name}>
         {memberName(member)}
       </Text>
-      {member.admin && <Badge label={t('badges.admin')} icon="shield-checkmark" tone="success" />}
-      {member.verified && <Badge label={t('badges.verified')} icon="checkmark-circle" tone="info" />}
+      <MemberBadges member={member} />
     </View>
   );
 }

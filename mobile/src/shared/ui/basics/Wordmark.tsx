@@ -1,20 +1,22 @@
-import { View } from 'react-native';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Text } from './Text';
 
-/** The product's name on two lines, the last word in red. */
-export function Wordmark() {
-  const { t } = useTranslation();
-  const name = t('appName');
-  const lastSpace = name.lastIndexOf(' ');
+/** Past these lengths, the display size would break a word or fill a small screen. */
+const LONGEST_LARGE = { word: 12, name: 26 };
+
+/** A community's name, with the last of several words in red. */
+export function Wordmark({ name }: { name: string }) {
+  const words = name.split(' ');
+  const isShort = name.length <= LONGEST_LARGE.name && words.every(({ length }) => length <= LONGEST_LARGE.word);
+  const look = { variant: isShort ? 'display' : 'title', align: 'center', allowFontScaling: false } as const;
   return (
-    <View accessible role="heading" aria-level={1} aria-label={name}>
-      <Text variant="display" align="center" allowFontScaling={false}>
-        {name.slice(0, lastSpace)}
+    <Text {...look} heading={1} style={styles.name}>
+      {words.length > 1 && `${words.slice(0, -1).join(' ')} `}
+      <Text {...look} heading={false} tone={words.length > 1 ? 'primary' : 'default'}>
+        {words.at(-1)}
       </Text>
-      <Text variant="display" align="center" tone="primary" allowFontScaling={false}>
-        {name.slice(lastSpace + 1)}
-      </Text>
-    </View>
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });

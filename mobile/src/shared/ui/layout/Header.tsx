@@ -22,11 +22,13 @@ export interface HeaderProps {
   onBack?: () => void;
   /** Shown before the title, such as an avatar. */
   leading?: ReactNode;
+  /** Shown under the title. */
+  badges?: ReactNode;
   /** Icon buttons after the title. */
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, large, closes, onBack = goBack, leading, actions }: HeaderProps) {
+export function Header({ title, subtitle, large, closes, onBack = goBack, leading, badges, actions }: HeaderProps) {
   const { t } = useTranslation();
   return (
     <View style={[styles.header, large && styles.large]}>
@@ -42,6 +44,7 @@ export function Header({ title, subtitle, large, closes, onBack = goBack, leadin
         <Text heading={1} variant={large ? 'title' : 'subheading'} numberOfLines={large ? 2 : 1}>
           {title}
         </Text>
+        {badges && <View style={styles.badges}>{badges}</View>}
         {subtitle ? (
           <Text variant="small" tone="secondary" numberOfLines={large ? 2 : 1}>
             {subtitle}
@@ -69,4 +72,5 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   words: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

@@ -1,0 +1,1 @@
+export { InviteDetailScreen as default } from '@/features/joining';

@@ -1,0 +1,34 @@
+import { UNNAMED_COMMUNITY, type Photo } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, radii, sizes } from '@/shared/tokens';
+import { Column, Picture, Text, Wordmark } from '@/shared/ui';
+import { useCommunity } from '@/store/community';
+import { useFreshCommunity } from './useFreshCommunity';
+
+export const Logo = ({ logo }: { logo: Photo }) => (
+  <Picture uri={logo.thumbUrl} placeholder={logo.placeholder} contentFit="contain" style={styles.logo} />
+);
+
+/** The community's logo, name and welcome. */
+export function CommunityBrand() {
+  const { t } = useTranslation('signIn');
+  const { isPending } = useFreshCommunity();
+  const community = useCommunity();
+  if (!community && isPending) return null;
+  return (
+    <Column gap="sm" style={styles.brand}>
+      {community?.logo && <Logo logo={community.logo} />}
+      <Wordmark name={community?.name ?? UNNAMED_COMMUNITY} />
+      <Text tone="secondary" align="center" style={styles.welcome}>
+        {community?.welcome || t('tagline')}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { alignItems: 'center' },
+  welcome: { maxWidth: '100%' },
+  logo: { width: sizes.avatar.lg, height: sizes.avatar.lg, borderRadius: radii.xl, backgroundColor: colors.card },
+});

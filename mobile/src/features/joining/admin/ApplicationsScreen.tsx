@@ -1,0 +1,106 @@
+import { isolate, JOINING_LIMITS, shownContact, type Application } from '@marketplace/contract';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MemberHeading } from '@/features/admin';
+import { call, useApiMutation, useApiPages } from '@/services/api';
+import { formatRelative } from '@/shared/format';
+import { space } from '@/shared/tokens';
+import { Button, Card, Column, EmptyState, PagedList, promptText, Row, Screen, SegmentedControl, showToast, Text } from '@/shared/ui';
+import { useCommunity } from '@/store/community';
+
+const QUEUES = ['waiting', 'refused'] as const;
+
+const listed = (parts: string[]) => parts.filter(Boolean).map(isolate).join(' · ');
+
+const Detail = ({ label, text }: { label: string; text: string }) =>
+  text !== '' && (
+    <Column gap="xxs">
+      <Text variant="label" tone="secondary">
+        {label}
+      </Text>
+      <Text selectable>{text}</Text>
+    </Column>
+  );
+
+function ApplicationCard({ application }: { application: Application }) {
+  const { t } = useTranslation('joining', { keyPrefix: 'applications' });
+  const { id, profession, city, business, refusalReason } = application;
+  const name = isolate(application.displayName);
+  const approve = useApiMutation('approveApplication', { onSuccess: () => showToast(t('approved', { name })) });
+
+  const refuse = () =>
+    void promptText({
+      title: t('refuseTitle', { name }),
+      message: t('refuseHint'),
+      label: t('reason'),
+      limits: JOINING_LIMITS.reason,
+      submitLabel: t('refuse'),
+      destructive: true,
+      onSubmit: (reason) =>
+        call('refuseApplication', { params: { id }, body: { reason } }).then(() => showToast(t('refused', { name }))),
+    });
+
+  return (
+    <Card role="group" aria-label={application.displayName}>
+      <MemberHeading member={application} detail={listed([profession, city, formatRelative(application.createdAt)])} />
+      <Detail label={t('note')} text={application.note} />
+      <Detail label={t('about')} text={[application.bio, listed(application.interests)].filter(Boolean).join('\n')} />
+      {business && (
+        <Detail label={t('business')} text={listed([shownContact(business.website), business.phone, business.openingHours])} />
+      )}
+      <Detail label={t('reason')} text={refusalReason} />
+      <Row wrap>
+        {!refusalReason && <Button label={t('refuse')} variant="danger" size="small" onPress={refuse} style={styles.action} />}
+        <Button
+          label={t('approve')}
+          variant="outline"
+          size="small"
+          busy={approve.isPending}
+          onPress={() => approve.mutate({ params: { id } })}
+          style={styles.action}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function ApplicationsScreen() {
+  const { t } = useTranslation('joining', { keyPrefix: 'applications' });
+  const [admission, setAdmission] = useState<(typeof QUEUES)[number]>('waiting');
+  const applications = useApiPages('listApplications', { query: { admission } });
+  const isOpen = useCommunity()?.joining === 'open';
+  const toSettings = { label: t('toSettings'), onPress: () => router.push('/admin/community') };
+  return (
+    <Screen title={t('title')}>
+      <View style={styles.queues}>
+        <SegmentedControl
+          label={t('title')}
+          options={QUEUES.map((value) => ({ value, label: t(`queues.${value}`) }))}
+          value={admission}
+          onChange={setAdmission}
+        />
+      </View>
+      <PagedList
+        key={admission}
+        query={applications}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ApplicationCard key={item.id} application={item} />}
+        empty={
+          <EmptyState
+            icon="person-add-outline"
+            title={t(`empty.${admission}`)}
+            hint={t(isOpen ? 'openHint' : 'emptyHint')}
+            action={isOpen ? toSettings : undefined}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  queues: { paddingHorizontal: space.lg, paddingTop: space.md },
+  action: { flexGrow: 1 },
+});

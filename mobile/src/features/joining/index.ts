@@ -1,0 +1,13 @@
+export { ApplicationsScreen } from './admin/ApplicationsScreen';
+export { CommunitySettingsScreen } from './admin/CommunitySettingsScreen';
+export { CommunityBrand } from './CommunityBrand';
+export { ContactRow } from './ContactRow';
+export { InviteDetailScreen } from './invites/InviteDetailScreen';
+export { InviteNotice } from './invites/InviteNotice';
+export { InviteScreen } from './invites/InviteScreen';
+export { InvitesScreen } from './invites/InvitesScreen';
+export { inviteSomeone } from './invites/shareLink';
+export { useHeldInvite } from './invites/useHeldInvite';
+export { NextSteps } from './NextSteps';
+export { useFreshCommunity } from './useFreshCommunity';
+export { WaitingScreen } from './WaitingScreen';

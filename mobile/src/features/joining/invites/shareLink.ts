@@ -1,0 +1,26 @@
+import { isolate, UNNAMED_COMMUNITY } from '@marketplace/contract';
+import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
+import { Platform, Share } from 'react-native';
+import { serverUrl } from '@/shared/serverUrl';
+import { i18n } from '@/shared/translations';
+import { showToast } from '@/shared/ui';
+import { communityStore } from '@/store/community';
+import { useSession } from '@/store/session';
+
+const t = i18n.getFixedT(null, 'joining', 'share');
+const sayFailed = () => showToast(t('failed'), { tone: 'danger' });
+
+/** Many browsers have no share sheet, so there the link is copied. */
+export function shareLink(path: string): void {
+  const link = serverUrl(path);
+  const name = isolate(communityStore.getState().community?.name ?? UNNAMED_COMMUNITY);
+  if (Platform.OS !== 'web') Share.share({ message: `${t('message', { name })}\n${link}` }).catch(sayFailed);
+  else void setStringAsync(link).then((copied) => (copied ? showToast(t('copied')) : sayFailed()));
+}
+
+/** Invites are an admin's to make. Any member can pass on the community's address. */
+export function inviteSomeone(): void {
+  if (useSession.getState().me?.role === 'admin') router.push('/admin/invites');
+  else shareLink('/');
+}
