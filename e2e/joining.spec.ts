@@ -2,7 +2,16 @@ import { readFile } from 'node:fs/promises';
 import { inviteProblems } from '@marketplace/contract';
 import * as en from '../mobile/src/shared/translations/en';
 import * as es from '../mobile/src/shared/translations/es';
-import { doubleTap, expect, expectAccessible, loseAnswer, picture, screenshot, slowNetwork, test } from './support';
+import {
+  doubleTap,
+  expect,
+  expectAccessible,
+  loseAnswer,
+  picture,
+  screenshot,
+  slowNetwork,
+  test,
+} from './support';
 import { startProduction } from './support/production';
 
 const [SMALL, USUAL] = [
@@ -25,7 +34,8 @@ for (const { language, locale, words, adminSize, memberSize } of RUNS) {
     test.setTimeout(480_000);
     const { joining, common, profile, me, signIn } = words;
     const production = await startProduction(openPage);
-    const visit = (name, path = '/', viewport = memberSize) => production.visit(name, path, { locale, viewport });
+    const visit = (name, path = '/', viewport = memberSize) =>
+      production.visit(name, path, { locale, viewport });
     const enter = (page) => button(page, signIn.google).click();
     const save = (page) => button(page, common.save).click();
     const expectInside = (page) => expect(page.getByRole('tab', { name: me.tabs.market })).toBeVisible();
@@ -55,7 +65,9 @@ for (const { language, locale, words, adminSize, memberSize } of RUNS) {
         await input(admin, joining.settings.welcome).fill('Vecinos de la Ribera, bienvenidos.');
         await input(admin, joining.settings.contact).fill('hola@example.org');
         await input(admin, joining.settings.homeTown).fill('Zaragoza');
-        await button(admin, /^Zaragoza/).first().click();
+        await button(admin, /^Zaragoza/)
+          .first()
+          .click();
         await admin.getByRole('radio', { name: joining.settings.modes.approval }).click();
         await look(admin, 'settings');
         await loseAnswer(admin, 'updateCommunity');
@@ -132,7 +144,9 @@ for (const { language, locale, words, adminSize, memberSize } of RUNS) {
 
         await button(card('Rex Refused'), joining.applications.refuse).click();
         await input(admin, joining.applications.reason).fill('Neighbours only');
-        await button(admin.getByRole('dialog'), joining.applications.refuse).click();
+        await loseAnswer(admin, 'refuseApplication');
+        await doubleTap(button(admin.getByRole('dialog'), joining.applications.refuse));
+        await expect(shown(admin, joining.applications.empty.waiting)).toBeVisible();
         await expect(shown(stranger, 'Neighbours only')).toBeVisible();
         await look(stranger, 'refused');
         const download = stranger.waitForEvent('download');

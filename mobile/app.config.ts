@@ -11,7 +11,7 @@ if (server && !secureHost && process.env.NODE_ENV === 'production') {
 
 const CANVAS = '#F0F2F8';
 /** The server's own pages, such as its terms, stay in the browser. */
-const PATHS_OPENED_BY_THE_APP = ['/oauthredirect', '/listing/', '/people/', '/programme/'];
+const PATHS_OPENED_BY_THE_APP = ['/oauthredirect', '/listing/', '/people/', '/programme/', '/invite/'];
 
 /** What iOS shows when it asks for a permission. */
 const PURPOSES = {

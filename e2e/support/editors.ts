@@ -135,6 +135,21 @@ export const EDITORS: EditorRow[] = [
     },
   },
   {
+    name: 'community',
+    opener: 'Community settings',
+    saves: 'updateCommunity',
+    field: { label: 'Welcome', name: 'welcome' },
+    elsewhere: { name: 'Renamed elsewhere' },
+    picture: { name: 'logo', choose: (page) => pickWith(page, 'Choose a logo') },
+    async arrange(app) {
+      const editor = await app.admin();
+      const read = () => editor.api('getCommunity');
+      const change = (body: Fields) => editor.api('updateCommunity', { body });
+      const cleanUp = () => change({ name: '', welcome: '', logoId: null, currency: null });
+      return { editor, path: '/admin', read, change, cleanUp };
+    },
+  },
+  {
     name: 'point values',
     opener: 'Point values',
     saves: 'updatePointValues',

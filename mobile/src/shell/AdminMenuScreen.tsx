@@ -39,7 +39,13 @@ export function AdminMenuScreen() {
         <Section key={title} quiet title={t(title)}>
           <RowGroup>
             {rows.map(([page, icon]) => (
-              <MenuRow key={page} icon={icon} label={t(page)} trailing={page === 'applications' && <CountBadge count={waiting} />} onPress={() => router.push(hrefOf(page))} />
+              <MenuRow
+                key={page}
+                icon={icon}
+                label={t(page)}
+                trailing={page === 'applications' && <CountBadge count={waiting} />}
+                onPress={() => router.push(hrefOf(page))}
+              />
             ))}
           </RowGroup>
         </Section>

@@ -10,7 +10,13 @@ export function stageOf(me: Me | null): Stage {
   return isApplicant(me) ? 'waiting' : 'member';
 }
 
-export const HOME_OF = { signedOut: '/sign-in', leaving: '/restore', setup: '/setup', waiting: '/waiting', member: '/' } as const;
+export const HOME_OF = {
+  signedOut: '/sign-in',
+  leaving: '/restore',
+  setup: '/setup',
+  waiting: '/waiting',
+  member: '/',
+} as const;
 
 const STAGE_OF_ROUTE: Record<string, Stage | 'any'> = {
   '(auth)/sign-in': 'signedOut',
@@ -26,4 +32,6 @@ const ALSO_FOR_APPLICANTS = ['profile/edit', 'delete-account'];
 /** A route is for members unless it is listed above, so a new screen is guarded from the start. */
 export const stageOfRoute = (route: string) => STAGE_OF_ROUTE[route] ?? 'member';
 
-export const mayOpen = (route: string, stage: Stage) => [stage, 'any'].includes(stageOfRoute(route)) || (stage === 'waiting' && ALSO_FOR_APPLICANTS.includes(route));
+export const mayOpen = (route: string, stage: Stage) =>
+  [stage, 'any'].includes(stageOfRoute(route)) ||
+  (stage === 'waiting' && ALSO_FOR_APPLICANTS.includes(route));

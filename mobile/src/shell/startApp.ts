@@ -4,6 +4,7 @@ import { watchConnection } from '@/features/connection';
 import { resumeSignOuts, saveQueriesPerAccount } from '@/services/api';
 import { reportCrash, startCrashReports } from '@/shared/crashReports';
 import { fontAssets } from '@/shared/fonts';
+import { communityStore } from '@/store/community';
 import { usePreferences } from '@/store/preferences';
 import { restoreSession, useSession } from '@/store/session';
 import { destinationStore } from './destination';
@@ -23,6 +24,7 @@ export async function startApp() {
     restoreSession(),
     resumeSignOuts(),
     usePreferences.persist.rehydrate(),
+    communityStore.persist.rehydrate(),
     destinationStore.persist.rehydrate(),
   ];
   await Promise.all(steps.map((step) => Promise.resolve(step).catch(reportCrash)));

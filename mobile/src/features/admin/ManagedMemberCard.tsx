@@ -34,7 +34,11 @@ export function ManagedMemberCard({ member }: { member: ManagedMember }) {
     showMenu({
       title: member.displayName,
       actions: [
-        { label: t(member.verified ? 'members.unverify' : 'members.verify'), icon: member.verified ? 'close-circle-outline' : 'checkmark-circle-outline', onPress: () => change({ verified: !member.verified, verifiedName: member.displayName }) },
+        {
+          label: t(member.verified ? 'members.unverify' : 'members.verify'),
+          icon: member.verified ? 'close-circle-outline' : 'checkmark-circle-outline',
+          onPress: () => change({ verified: !member.verified, verifiedName: member.displayName }),
+        },
         {
           label: t('members.adjustPoints'),
           icon: 'trophy-outline',

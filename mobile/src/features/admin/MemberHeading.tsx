@@ -15,7 +15,11 @@ export function MemberHeading({ member, name = member.displayName, detail, trail
     <Row gap="md">
       <Avatar member={member} />
       <Column gap="xxs" style={styles.words}>
-        {name === member.displayName ? <MemberName member={member} variant="bodyStrong" /> : <Text variant="bodyStrong">{name}</Text>}
+        {name === member.displayName ? (
+          <MemberName member={member} variant="bodyStrong" />
+        ) : (
+          <Text variant="bodyStrong">{name}</Text>
+        )}
         {detail && (
           <Text variant="small" tone="secondary">
             {detail}

@@ -15,6 +15,7 @@ const KINDS: Record<string, keyof typeof PAGES | undefined> = {
   setCreatorRecord: 'programme',
   adjustPoints: 'member',
   updateMemberStanding: 'member',
+  approveApplication: 'member',
   grantAdmin: 'member',
   revokeAdmin: 'member',
 };

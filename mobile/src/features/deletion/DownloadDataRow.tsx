@@ -14,7 +14,11 @@ export function DownloadDataRow() {
   const token = useSession((session) => session.token);
   const download = useMutation({
     mutationFn: () =>
-      saveArchive(serverUrl(API_PREFIX + endpoints.exportMyData.path), { authorization: `Bearer ${token}` }, t('fileName')),
+      saveArchive(
+        serverUrl(API_PREFIX + endpoints.exportMyData.path),
+        { authorization: `Bearer ${token}` },
+        t('fileName'),
+      ),
     onError: () => showToast(t('failed'), { tone: 'danger' }),
   });
   return (

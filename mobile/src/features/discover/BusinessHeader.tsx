@@ -3,13 +3,29 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '@/shared/tokens';
-import { Avatar, colorsOfMember, Column, Icon, MemberName, MenuRow, openContact, Row, RowGroup, Text } from '@/shared/ui';
+import {
+  Avatar,
+  colorsOfMember,
+  Column,
+  Icon,
+  MemberName,
+  MenuRow,
+  openContact,
+  Row,
+  RowGroup,
+  Text,
+} from '@/shared/ui';
 
 /** Both ends of the gradient are dark, so that white text keeps its contrast all over it. */
 export function BusinessHeader({ person, place }: { person: Person; place: string }) {
   const { t } = useTranslation('discover', { keyPrefix: 'person' });
   return (
-    <LinearGradient colors={[colors.navy, colorsOfMember(person.id)[0]]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.header}>
+    <LinearGradient
+      colors={[colors.navy, colorsOfMember(person.id)[0]]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.header}
+    >
       <View style={styles.ring}>
         <Avatar member={person} size="lg" />
       </View>
@@ -29,13 +45,26 @@ export function BusinessHeader({ person, place }: { person: Person; place: strin
   );
 }
 
-export function BusinessContacts({ business: { website, phone, openingHours } }: { business: BusinessDetails }) {
+export function BusinessContacts({
+  business: { website, phone, openingHours },
+}: {
+  business: BusinessDetails;
+}) {
   const { t } = useTranslation('profile', { keyPrefix: 'business' });
   if (!website && !phone && !openingHours) return null;
   return (
     <RowGroup>
-      {website !== '' && <MenuRow icon="globe-outline" label={t('website')} hint={shownContact(website)} onPress={() => openContact(website)} />}
-      {phone !== '' && <MenuRow icon="call-outline" label={t('phone')} hint={phone} onPress={() => openContact(phone)} />}
+      {website !== '' && (
+        <MenuRow
+          icon="globe-outline"
+          label={t('website')}
+          hint={shownContact(website)}
+          onPress={() => openContact(website)}
+        />
+      )}
+      {phone !== '' && (
+        <MenuRow icon="call-outline" label={t('phone')} hint={phone} onPress={() => openContact(phone)} />
+      )}
       {openingHours !== '' && (
         <Row gap="md" style={styles.hours}>
           <Icon name="time-outline" size={22} tone="secondary" />

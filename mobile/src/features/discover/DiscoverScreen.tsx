@@ -41,7 +41,12 @@ export function DiscoverScreen() {
       action={{ label: t('noMatch.clear'), onPress: clearAll }}
     />
   ) : (
-    <EmptyState icon="people-outline" title={t('empty.title')} hint={t('empty.hint')} action={{ label: t('joining:share.action'), onPress: inviteSomeone }} />
+    <EmptyState
+      icon="people-outline"
+      title={t('empty.title')}
+      hint={t('empty.hint')}
+      action={{ label: t('joining:share.action'), onPress: inviteSomeone }}
+    />
   );
 
   return (

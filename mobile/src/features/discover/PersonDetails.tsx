@@ -4,7 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDistance, formatMonth, formatNumber } from '@/shared/format';
 import { colors, radii, sizes, space } from '@/shared/tokens';
-import { Avatar, Badge, Card, colorsOfMember, Column, Divider, MemberName, Row, Section, Skeleton, Text } from '@/shared/ui';
+import {
+  Avatar,
+  Badge,
+  Card,
+  colorsOfMember,
+  Column,
+  Divider,
+  MemberName,
+  Row,
+  Section,
+  Skeleton,
+  Text,
+} from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
 import { BusinessContacts, BusinessHeader } from './BusinessHeader';
 
@@ -19,8 +31,16 @@ function PersonalHeader({ person, place }: { person: Person; place: string }) {
           <Avatar member={person} size="xl" />
         </View>
         <MemberName member={person} variant="heading" align="center" />
-        {person.profession !== '' && <Text variant="bodyStrong" align="center">{person.profession}</Text>}
-        {place !== '' && <Text tone="secondary" align="center">{place}</Text>}
+        {person.profession !== '' && (
+          <Text variant="bodyStrong" align="center">
+            {person.profession}
+          </Text>
+        )}
+        {place !== '' && (
+          <Text tone="secondary" align="center">
+            {place}
+          </Text>
+        )}
       </Column>
       <Divider />
     </>
@@ -29,8 +49,12 @@ function PersonalHeader({ person, place }: { person: Person; place: string }) {
 
 const Figure = ({ value, label }: { value: string; label: string }) => (
   <View accessible style={styles.figure}>
-    <Text variant="strong" align="center">{value}</Text>
-    <Text variant="small" tone="secondary" align="center">{label}</Text>
+    <Text variant="strong" align="center">
+      {value}
+    </Text>
+    <Text variant="small" tone="secondary" align="center">
+      {label}
+    </Text>
   </View>
 );
 
@@ -40,7 +64,9 @@ function Introduction({ person }: { person: Person }) {
   const place = [
     person.city && isolate(person.city),
     person.distanceKm && t('person.away', { distance: formatDistance(person.distanceKm, unit) }),
-  ].filter(Boolean).join(' · ');
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const Header = person.business ? BusinessHeader : PersonalHeader;
 
   return (

@@ -30,5 +30,10 @@ export function CommunityBrand() {
 const styles = StyleSheet.create({
   brand: { alignItems: 'center' },
   welcome: { maxWidth: '100%' },
-  logo: { width: sizes.avatar.lg, height: sizes.avatar.lg, borderRadius: radii.xl, backgroundColor: colors.card },
+  logo: {
+    width: sizes.avatar.lg,
+    height: sizes.avatar.lg,
+    borderRadius: radii.xl,
+    backgroundColor: colors.card,
+  },
 });

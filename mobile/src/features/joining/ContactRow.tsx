@@ -5,6 +5,11 @@ import { MenuRow, openContact } from '@/shared/ui';
 export function ContactRow({ contact }: { contact: string }) {
   const { t } = useTranslation('joining');
   return (
-    <MenuRow icon="help-buoy-outline" label={t('contact')} hint={shownContact(contact)} onPress={() => openContact(contact)} />
+    <MenuRow
+      icon="help-buoy-outline"
+      label={t('contact')}
+      hint={shownContact(contact)}
+      onPress={() => openContact(contact)}
+    />
   );
 }

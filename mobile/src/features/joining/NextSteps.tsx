@@ -38,9 +38,19 @@ function StepsCard({ of, steps, style }: Placed & { of: 'admin' | 'member'; step
         <Text variant="strong" heading={2} style={styles.title}>
           {t(of)}
         </Text>
-        <IconButton icon="close" variant="muted" label={t('dismiss')} onPress={() => void useDismissed.setState({ [of]: true })} style={styles.dismiss} />
+        <IconButton
+          icon="close"
+          variant="muted"
+          label={t('dismiss')}
+          onPress={() => void useDismissed.setState({ [of]: true })}
+          style={styles.dismiss}
+        />
       </Row>
-      <ProgressBar value={done / steps.length} label={t('progress', { done, total: steps.length })} color={colors.success} />
+      <ProgressBar
+        value={done / steps.length}
+        label={t('progress', { done, total: steps.length })}
+        color={colors.success}
+      />
       <Column style={styles.rows}>
         {left.map(({ label, icon, href }) => (
           <MenuRow key={label} icon={icon} label={label} onPress={() => router.navigate(href)} />
@@ -57,7 +67,12 @@ function MemberSteps({ style }: Placed) {
   const chats = useApiQuery('listConversations', FIRST, QUIET).data;
   if (!listings || !chats) return null;
   const steps: Step[] = [
-    { label: t('profile'), icon: 'person-circle-outline', href: '/profile/edit', done: missingProfileSteps(me).length === 0 },
+    {
+      label: t('profile'),
+      icon: 'person-circle-outline',
+      href: '/profile/edit',
+      done: missingProfileSteps(me).length === 0,
+    },
     { label: t('listing'), icon: 'pricetag-outline', href: '/listing/new', done: listings.items.length > 0 },
     { label: t('market'), icon: 'storefront-outline', href: '/market', done: chats.items.length > 0 },
   ];

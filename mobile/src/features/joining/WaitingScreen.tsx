@@ -5,7 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DownloadDataRow } from '@/features/deletion';
 import { call, signOut, useApiMutation, useFreshMe } from '@/services/api';
-import { Button, Card, Column, IconDisc, MenuRow, promptText, RowGroup, Screen, showToast, Text } from '@/shared/ui';
+import {
+  Button,
+  Card,
+  Column,
+  IconDisc,
+  MenuRow,
+  promptText,
+  RowGroup,
+  Screen,
+  showToast,
+  Text,
+} from '@/shared/ui';
 import { i18n } from '@/shared/translations';
 import { useCommunity } from '@/store/community';
 import { setMe, useMe, useSession } from '@/store/session';
@@ -49,7 +60,11 @@ export function WaitingScreen() {
     <Screen large scroll title={community?.name ?? UNNAMED_COMMUNITY}>
       <Card>
         <Column gap="sm" aria-live="polite" style={styles.status}>
-          <IconDisc icon={refused ? 'hand-left-outline' : 'hourglass-outline'} tone={refused ? 'danger' : 'info'} size="lg" />
+          <IconDisc
+            icon={refused ? 'hand-left-outline' : 'hourglass-outline'}
+            tone={refused ? 'danger' : 'info'}
+            size="lg"
+          />
           <Text variant="heading" align="center">
             {t(`${state}.title`)}
           </Text>
@@ -69,15 +84,28 @@ export function WaitingScreen() {
       </Card>
       <InviteNotice />
       <RowGroup>
-        <MenuRow icon="create-outline" label={t('editApplication')} onPress={() => router.push('/profile/edit')} />
+        <MenuRow
+          icon="create-outline"
+          label={t('editApplication')}
+          onPress={() => router.push('/profile/edit')}
+        />
         <MenuRow icon="ticket-outline" label={t('code.title')} onPress={enterCode} />
         {community?.contact ? <ContactRow contact={community.contact} /> : null}
       </RowGroup>
       <RowGroup>
         <DownloadDataRow />
-        <MenuRow icon="trash-outline" label={t('me:requestDeletion')} onPress={() => router.push('/delete-account')} />
+        <MenuRow
+          icon="trash-outline"
+          label={t('me:requestDeletion')}
+          onPress={() => router.push('/delete-account')}
+        />
       </RowGroup>
-      <Button label={t('me:signOut.action')} variant="danger" icon="log-out-outline" onPress={() => void signOut()} />
+      <Button
+        label={t('me:signOut.action')}
+        variant="danger"
+        icon="log-out-outline"
+        onPress={() => void signOut()}
+      />
     </Screen>
   );
 }

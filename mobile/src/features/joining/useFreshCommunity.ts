@@ -15,7 +15,9 @@ export function useFreshCommunity() {
     void communityStore.setState({ community });
     if (Platform.OS !== 'web') return;
     document.title = community.name;
-    document.querySelector('link[rel=icon]')?.setAttribute('href', communityIconPath(community, TAB_ICON_SIDE));
+    document
+      .querySelector('link[rel=icon]')
+      ?.setAttribute('href', communityIconPath(community, TAB_ICON_SIDE));
   }, [community]);
   return query;
 }

@@ -11,9 +11,13 @@ const CURRENCY_OF_REGION: Record<string, string> = countryToCurrency;
 const COMMON = ['EUR', 'USD', 'GBP', 'MXN', 'CAD', 'BRL', 'INR', 'JPY'];
 
 /** The community's, or else the device's. Phones name their currency; browsers only their region. */
-export function deviceCurrency(): string {
+export function defaultCurrency(): string {
   const [locale] = getLocales();
-  const codes = [communityStore.getState().community?.currency, locale?.currencyCode, CURRENCY_OF_REGION[locale?.regionCode ?? '']];
+  const codes = [
+    communityStore.getState().community?.currency,
+    locale?.currencyCode,
+    CURRENCY_OF_REGION[locale?.regionCode ?? ''],
+  ];
   return codes.find((code) => code && isInUse(code)) ?? 'USD';
 }
 
@@ -29,7 +33,7 @@ const currencyName = (currency: string) =>
 
 function currenciesFor(search: string, chosen: string) {
   const wanted = fold(search);
-  const likely = [...new Set([chosen, deviceCurrency(), ...COMMON])].flatMap((first) =>
+  const likely = [...new Set([chosen, defaultCurrency(), ...COMMON])].flatMap((first) =>
     CURRENCIES.filter(({ code }) => code === first),
   );
   if (!wanted) return likely;

@@ -1,5 +1,5 @@
 export { MarketScreen } from './browse/MarketScreen';
-export { CurrencyButton, deviceCurrency } from './CurrencyButton';
+export { CurrencyButton, defaultCurrency } from './CurrencyButton';
 export { ListingScreen } from './detail/ListingScreen';
 export { EditListingScreen, NewListingScreen } from './editor/ListingEditor';
 export { ListingCard } from './ListingCard';

@@ -90,10 +90,7 @@ export function ProfileChecklistCard() {
   const { dismissed } = useChecklist();
   if (dismissed || missing.length === 0) return null;
   return (
-    <Checklist
-      missing={missing}
-      onDismiss={() => void useChecklist.setState({ dismissed: true })}
-    >
+    <Checklist missing={missing} onDismiss={() => void useChecklist.setState({ dismissed: true })}>
       <Button
         variant="outline"
         size="small"

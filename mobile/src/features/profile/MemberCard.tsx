@@ -48,7 +48,12 @@ export function MemberCard({ member, onPress, portrait, blanks }: MemberCardProp
       <View style={styles.top}>
         <View style={styles.ring}>{portrait ?? <Avatar member={member} size="md" />}</View>
         <View style={styles.words}>
-          <MemberName member={{ ...member, displayName: member.displayName || (blanks?.name ?? '') }} variant="strong" tone={member.displayName ? 'default' : 'secondary'} numberOfLines={2} />
+          <MemberName
+            member={{ ...member, displayName: member.displayName || (blanks?.name ?? '') }}
+            variant="strong"
+            tone={member.displayName ? 'default' : 'secondary'}
+            numberOfLines={2}
+          />
           {profession ? (
             <Text variant="label" tone={member.profession ? 'default' : 'secondary'} numberOfLines={1}>
               {profession}

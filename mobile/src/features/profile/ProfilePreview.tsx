@@ -18,7 +18,12 @@ interface OwnCardProps extends Pick<ProfileEditor, 'before' | 'photo'> {
 
 const OwnCard = memo(function OwnCard({ before, photo, preview }: OwnCardProps) {
   const { t } = useTranslation('profile');
-  const member = { ...before, ...preview, photoUrl: photo.url, verified: before.verified && preview.displayName === before.displayName };
+  const member = {
+    ...before,
+    ...preview,
+    photoUrl: photo.url,
+    verified: before.verified && preview.displayName === before.displayName,
+  };
   return (
     <Section quiet title={t(member.discoverable ? 'preview.title' : 'preview.hidden')}>
       <MemberCard

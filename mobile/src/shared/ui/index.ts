@@ -1,5 +1,6 @@
 export { announce } from './announce';
-export { errorMessage } from './errorMessage';
+export { errorMessage, WordedError } from './errorMessage';
+export { openContact } from './openContact';
 export { haptic } from './haptics';
 export { ReadOnly } from './readOnly';
 
@@ -8,6 +9,7 @@ export { Badge, CountBadge } from './basics/Badge';
 export { Icon, type IconName } from './basics/Icon';
 export { IconDisc } from './basics/IconDisc';
 export { Picture, PictureSession } from './basics/Picture';
+export { MemberBadges, MemberName, spokenName } from './basics/MemberName';
 export { ProgressBar } from './basics/ProgressBar';
 export { Text } from './basics/Text';
 export { Wordmark } from './basics/Wordmark';

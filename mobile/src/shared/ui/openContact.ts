@@ -5,4 +5,6 @@ import { showToast } from './overlays/Toasts';
 
 /** Opens a website, or starts a call or an email. A tablet may have nothing to call with. */
 export const openContact = (contact: string) =>
-  void Linking.openURL(contactLink(contact)).catch(() => showToast(i18n.t('cannotOpen', { ns: 'joining' }), { tone: 'danger' }));
+  void Linking.openURL(contactLink(contact)).catch(() =>
+    showToast(i18n.t('cannotOpen', { ns: 'joining' }), { tone: 'danger' }),
+  );

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { CommunityBrand, InviteNotice } from '@/features/joining';
 import { useServerInfo } from '@/services/api';
 import { sizes, space } from '@/shared/tokens';
-import { Button, Column, Notice, Row, Screen, Text, Wordmark } from '@/shared/ui';
+import { Button, Column, Notice, Row, Screen, Text } from '@/shared/ui';
+import { useCommunity } from '@/store/community';
 import { setPreferences, usePreferences } from '@/store/preferences';
 import { openLegalPage } from '../openLegalPage';
 import { clientIdFor } from './attempt';
@@ -21,19 +23,18 @@ export function SignInScreen() {
   const { signIn, busyWith, failure } = useSignIn();
   const language = usePreferences((preferences) => preferences.language);
   const { height, fontScale } = useWindowDimensions();
-  const roomy = height / fontScale >= ROOMY_HEIGHT;
+  // A community's own welcome takes the place of the promises.
+  const roomy = !useCommunity()?.welcome && height / fontScale >= ROOMY_HEIGHT;
 
   return (
     <Screen scroll contentStyle={styles.content}>
       <Column gap="sm" style={styles.brand}>
-        <Wordmark />
-        <Text tone="secondary" align="center">
-          {t('tagline')}
-        </Text>
+        <CommunityBrand />
       </Column>
 
       {roomy && <Promises />}
       {!failure && <EndingNotice />}
+      <InviteNotice />
       {failure && (
         <Notice
           tone="danger"

@@ -5,7 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiPages, useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
-import { Badge, Button, Card, Column, EmptyState, MemberName, PagedList, Row, Screen, Section, Text } from '@/shared/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  MemberName,
+  PagedList,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '@/shared/ui';
 import { ProgrammeHeading } from '../ProgrammeHeading';
 import { RecordRows } from '../RecordRows';
 import { RecordSheet } from './RecordSheet';

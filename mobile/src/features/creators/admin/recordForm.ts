@@ -7,7 +7,7 @@ import {
   type ProgrammeParticipant,
 } from '@marketplace/contract';
 import { z } from 'zod';
-import { deviceCurrency } from '@/features/market';
+import { defaultCurrency } from '@/features/market';
 import { readMoney, typedMoney } from '@/shared/ui';
 
 const count = z.string().transform((typed, context) => {
@@ -34,5 +34,5 @@ export const valuesOf = (record: ProgrammeParticipant['record']) => ({
     CREATOR_METRICS.map((metric) => [metric, String(record?.metrics[metric] ?? '')]),
   ),
   earnings: record ? typedMoney(record.earnings, record.currency) : '',
-  currency: record?.currency ?? deviceCurrency(),
+  currency: record?.currency ?? defaultCurrency(),
 });

@@ -7,7 +7,19 @@ import { MemberHeading } from '@/features/admin';
 import { call, useApiMutation, useApiPages } from '@/services/api';
 import { formatRelative } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Button, Card, Column, EmptyState, PagedList, promptText, Row, Screen, SegmentedControl, showToast, Text } from '@/shared/ui';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  PagedList,
+  promptText,
+  Row,
+  Screen,
+  SegmentedControl,
+  showToast,
+  Text,
+} from '@/shared/ui';
 import { useCommunity } from '@/store/community';
 
 const QUEUES = ['waiting', 'refused'] as const;
@@ -28,7 +40,9 @@ function ApplicationCard({ application }: { application: Application }) {
   const { t } = useTranslation('joining', { keyPrefix: 'applications' });
   const { id, profession, city, business, refusalReason } = application;
   const name = isolate(application.displayName);
-  const approve = useApiMutation('approveApplication', { onSuccess: () => showToast(t('approved', { name })) });
+  const approve = useApiMutation('approveApplication', {
+    onSuccess: () => showToast(t('approved', { name })),
+  });
 
   const refuse = () =>
     void promptText({
@@ -39,20 +53,33 @@ function ApplicationCard({ application }: { application: Application }) {
       submitLabel: t('refuse'),
       destructive: true,
       onSubmit: (reason) =>
-        call('refuseApplication', { params: { id }, body: { reason } }).then(() => showToast(t('refused', { name }))),
+        call('refuseApplication', { params: { id }, body: { reason } }).then(() =>
+          showToast(t('refused', { name })),
+        ),
     });
 
   return (
     <Card role="group" aria-label={application.displayName}>
-      <MemberHeading member={application} detail={listed([profession, city, formatRelative(application.createdAt)])} />
+      <MemberHeading
+        member={application}
+        detail={listed([profession, city, formatRelative(application.createdAt)])}
+      />
       <Detail label={t('note')} text={application.note} />
-      <Detail label={t('about')} text={[application.bio, listed(application.interests)].filter(Boolean).join('\n')} />
+      <Detail
+        label={t('about')}
+        text={[application.bio, listed(application.interests)].filter(Boolean).join('\n')}
+      />
       {business && (
-        <Detail label={t('business')} text={listed([shownContact(business.website), business.phone, business.openingHours])} />
+        <Detail
+          label={t('business')}
+          text={listed([shownContact(business.website), business.phone, business.openingHours])}
+        />
       )}
       <Detail label={t('reason')} text={refusalReason} />
       <Row wrap>
-        {!refusalReason && <Button label={t('refuse')} variant="danger" size="small" onPress={refuse} style={styles.action} />}
+        {!refusalReason && (
+          <Button label={t('refuse')} variant="danger" size="small" onPress={refuse} style={styles.action} />
+        )}
         <Button
           label={t('approve')}
           variant="outline"

@@ -2,11 +2,26 @@ import { COMMUNITY_LIMITS, JOINING_MODES, type Community } from '@marketplace/co
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createDrafts, EditorScreen, useEditor } from '@/features/editing';
-import { CurrencyButton, deviceCurrency } from '@/features/market';
+import { CurrencyButton, defaultCurrency } from '@/features/market';
 import { CityPicker } from '@/features/profile';
 import { call, useApiQuery } from '@/services/api';
-import { ChoiceChips, FieldFrame, FormField, goBack, QueryFallback, Row, Screen, showToast } from '@/shared/ui';
-import { communityForm, townLabel, valuesOf, type CommunityForm, type CommunityValues } from './communityForm';
+import {
+  ChoiceChips,
+  FieldFrame,
+  FormField,
+  goBack,
+  QueryFallback,
+  Row,
+  Screen,
+  showToast,
+} from '@/shared/ui';
+import {
+  communityForm,
+  townLabel,
+  valuesOf,
+  type CommunityForm,
+  type CommunityValues,
+} from './communityForm';
 import { LogoField } from './LogoField';
 
 const drafts = createDrafts<CommunityValues>('communityDraft');
@@ -44,7 +59,7 @@ function Choices({ form, waiting }: { form: CommunityForm; waiting: number }) {
     <>
       <FieldFrame label={t('currency')} hint={t('currencyHint')}>
         <Row>
-          <CurrencyButton value={currency.value ?? deviceCurrency()} onChange={currency.onChange} />
+          <CurrencyButton value={currency.value ?? defaultCurrency()} onChange={currency.onChange} />
         </Row>
       </FieldFrame>
       <ChoiceChips
@@ -64,7 +79,7 @@ function SettingsForm({ community, waiting }: { community: Community; waiting: n
     drafts,
     record: community,
     valuesOf: (record = community) => valuesOf(record),
-    suggested: community.currency ? {} : { currency: deviceCurrency() },
+    suggested: community.currency ? {} : { currency: defaultCurrency() },
     schema: communityForm,
     together: { logoId: ['logo'], homeTownId: ['homeTown', 'typedTown'] },
     reread: () => call('getCommunity'),
@@ -84,10 +99,31 @@ function SettingsForm({ community, waiting }: { community: Community; waiting: n
 
   return (
     <EditorScreen title={t('title')} editor={editor}>
-      <FormField form={form} name="name" label={t('name')} placeholder={t('nameExample')} max={COMMUNITY_LIMITS.name.max} autoCapitalize="words" />
+      <FormField
+        form={form}
+        name="name"
+        label={t('name')}
+        placeholder={t('nameExample')}
+        max={COMMUNITY_LIMITS.name.max}
+        autoCapitalize="words"
+      />
       <LogoField form={form} uploads={editor.uploads} />
-      <FormField form={form} name="welcome" label={t('welcome')} hint={t('welcomeHint')} max={COMMUNITY_LIMITS.welcome.max} multiline />
-      <FormField form={form} name="contact" label={t('contact')} hint={t('contactHint')} autoCapitalize="none" autoCorrect={false} />
+      <FormField
+        form={form}
+        name="welcome"
+        label={t('welcome')}
+        hint={t('welcomeHint')}
+        max={COMMUNITY_LIMITS.welcome.max}
+        multiline
+      />
+      <FormField
+        form={form}
+        name="contact"
+        label={t('contact')}
+        hint={t('contactHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <HomeTownField form={form} />
       <Choices form={form} waiting={waiting} />
     </EditorScreen>

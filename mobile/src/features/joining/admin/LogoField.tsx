@@ -22,16 +22,26 @@ export function LogoField({ form, uploads }: { form: CommunityForm; uploads: Upl
   return (
     <FieldFrame label={t('settings.logo')} hint={t('settings.logoHint')} error={upload.error?.message}>
       <Row wrap gap="md">
-        {field.value ? <Logo logo={field.value} /> : <IconDisc icon="image-outline" tone="neutral" size="lg" />}
+        {field.value ? (
+          <Logo logo={field.value} />
+        ) : (
+          <IconDisc icon="image-outline" tone="neutral" size="lg" />
+        )}
         <Button
           size="small"
           variant="outline"
           label={t(field.value ? 'settings.replaceLogo' : 'settings.chooseLogo')}
           onPress={() => choosePhotos({ onPicked: ([photo]) => setPicked(photo) })}
         />
-        {upload.error && !upload.error.refused && <Button variant="link" label={t('common:retry')} onPress={upload.retry} />}
+        {upload.error && !upload.error.refused && (
+          <Button variant="link" label={t('common:retry')} onPress={upload.retry} />
+        )}
         {(field.value ?? upload.error) && (
-          <Button variant="link" label={t(upload.error ? 'common:cancel' : 'settings.removeLogo')} onPress={remove} />
+          <Button
+            variant="link"
+            label={t(upload.error ? 'common:cancel' : 'settings.removeLogo')}
+            onPress={remove}
+          />
         )}
       </Row>
       {upload.busy && <ProgressBar value={upload.progress} label={t('common:photo.uploading')} />}

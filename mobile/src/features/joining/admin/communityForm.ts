@@ -7,7 +7,10 @@ const pickTheTown = { en: 'Choose the town from the list', es: 'Elige la localid
 export const communityForm = communityFields
   .omit({ logoId: true })
   .extend({ logo: photo.nullable(), typedTown: z.string() })
-  .refine(({ typedTown, homeTownId }) => homeTownId !== null || typedTown.trim() === '', problem(pickTheTown, ['typedTown']))
+  .refine(
+    ({ typedTown, homeTownId }) => homeTownId !== null || typedTown.trim() === '',
+    problem(pickTheTown, ['typedTown']),
+  )
   .transform(({ logo, typedTown, ...fields }) => ({ ...fields, logoId: logo && logo.id }));
 
 export type CommunityValues = z.input<typeof communityForm>;
@@ -16,7 +19,15 @@ export type CommunityForm = UseFormReturn<CommunityValues, unknown, z.output<typ
 export const townLabel = ({ name, region, country }: NonNullable<Community['homeTown']>) =>
   [...new Set([name, region, country])].filter(Boolean).join(', ');
 
-export const valuesOf = ({ name, logo, welcome, contact, homeTown, currency, joining }: Community): CommunityValues => ({
+export const valuesOf = ({
+  name,
+  logo,
+  welcome,
+  contact,
+  homeTown,
+  currency,
+  joining,
+}: Community): CommunityValues => ({
   name: name === UNNAMED_COMMUNITY ? '' : name,
   logo,
   welcome,

@@ -1,10 +1,32 @@
-import { API_PREFIX, endpoints, fillPath, invitePath, spacedInviteCode, type Invite } from '@marketplace/contract';
+import {
+  API_PREFIX,
+  endpoints,
+  fillPath,
+  invitePath,
+  spacedInviteCode,
+  type Invite,
+} from '@marketplace/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useApiMutation, useApiPages, useApiQuery } from '@/services/api';
 import { serverUrl } from '@/shared/serverUrl';
-import { Avatar, Button, Card, confirm, Divider, MemberName, NextPage, Picture, QueryView, Row, Screen, Section, showToast, Text } from '@/shared/ui';
+import {
+  Avatar,
+  Button,
+  Card,
+  confirm,
+  Divider,
+  MemberName,
+  NextPage,
+  Picture,
+  QueryView,
+  Row,
+  Screen,
+  Section,
+  showToast,
+  Text,
+} from '@/shared/ui';
 import { InviteSummary } from './InviteSummary';
 import { shareLink } from './shareLink';
 
@@ -15,7 +37,11 @@ function Handout({ invite: { code } }: { invite: Invite }) {
   return (
     <>
       <Divider />
-      <Picture uri={API_PREFIX + fillPath(endpoints.getInviteQr.path, { code })} label={t('qr')} style={styles.qr} />
+      <Picture
+        uri={API_PREFIX + fillPath(endpoints.getInviteQr.path, { code })}
+        label={t('qr')}
+        style={styles.qr}
+      />
       <Text variant="subheading" heading={false} align="center" selectable>
         {spacedInviteCode(code)}
       </Text>
@@ -43,10 +69,15 @@ function Arrivals({ id }: { id: string }) {
             {invited.items.map((member) => (
               <Row key={member.id} gap="md">
                 <Avatar member={member} size="xs" />
-                <MemberName member={{ ...member, displayName: member.displayName || t('inSetup') }} variant="bodyStrong" />
+                <MemberName
+                  member={{ ...member, displayName: member.displayName || t('inSetup') }}
+                  variant="bodyStrong"
+                />
               </Row>
             ))}
-            {invited.hasNextPage && <Button variant="link" label={t('moreArrivals')} onPress={invited.loadMore} />}
+            {invited.hasNextPage && (
+              <Button variant="link" label={t('moreArrivals')} onPress={invited.loadMore} />
+            )}
             <NextPage query={invited} />
           </Card>
         )}
@@ -77,7 +108,12 @@ export function InviteDetailScreen() {
             </Card>
             <Arrivals id={id} />
             {invite.state === 'valid' && (
-              <Button variant="danger" label={t('revoke')} busy={revoke.isPending} onPress={() => void askToRevoke()} />
+              <Button
+                variant="danger"
+                label={t('revoke')}
+                busy={revoke.isPending}
+                onPress={() => void askToRevoke()}
+              />
             )}
           </>
         )}

@@ -13,7 +13,11 @@ export function InviteNotice() {
   const code = useInviteCode();
   const signedOut = useSession((session) => session.me === null);
   const byApproval = useCommunity()?.joining === 'approval';
-  const check = useApiQuery('checkInvite', { params: { code: code ?? '' } }, { enabled: code !== null, quiet: true });
+  const check = useApiQuery(
+    'checkInvite',
+    { params: { code: code ?? '' } },
+    { enabled: code !== null, quiet: true },
+  );
   const state = check.error?.status === 404 ? 'unknown' : check.data?.state;
 
   if (code && state && state !== 'valid') {

@@ -4,7 +4,11 @@ import { StyleSheet } from 'react-native';
 import { formatDateTime } from '@/shared/format';
 import { Badge, Column, Row, Text } from '@/shared/ui';
 
-export function InviteSummary({ invite: { label, code, state, uses, maxUses, expiresAt } }: { invite: Invite }) {
+export function InviteSummary({
+  invite: { label, code, state, uses, maxUses, expiresAt },
+}: {
+  invite: Invite;
+}) {
   const { t } = useTranslation('joining', { keyPrefix: 'invites' });
   return (
     <Column gap="xxs">

@@ -5,7 +5,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useApiMutation, useServerInfo } from '@/services/api';
-import { Button, ChoiceChips, FormError, FormField, present, Sheet, showRefusal, useContractForm } from '@/shared/ui';
+import {
+  Button,
+  ChoiceChips,
+  FormError,
+  FormField,
+  present,
+  Sheet,
+  showRefusal,
+  useContractForm,
+} from '@/shared/ui';
 
 const LIFETIMES_IN_DAYS = [1, 7, 30, null];
 
@@ -49,17 +58,31 @@ function NewInviteSheet({ onClose }: { onClose: () => void }) {
         </>
       }
     >
-      <FormField form={form} name="label" label={t('label')} placeholder={t('labelExample')} max={JOINING_LIMITS.label.max} />
-      <FormField form={form} name="maxUses" label={t('maxUses')} placeholder={t('noLimit')} inputMode="numeric" />
+      <FormField
+        form={form}
+        name="label"
+        label={t('label')}
+        placeholder={t('labelExample')}
+        max={JOINING_LIMITS.label.max}
+      />
+      <FormField
+        form={form}
+        name="maxUses"
+        label={t('maxUses')}
+        placeholder={t('noLimit')}
+        inputMode="numeric"
+      />
       <ChoiceChips
         label={t('lifetime')}
         value={days}
         onChange={setDays}
-        options={LIFETIMES_IN_DAYS.map((value) => ({ value, label: value ? t('days', { count: value }) : t('never') }))}
+        options={LIFETIMES_IN_DAYS.map((value) => ({
+          value,
+          label: value ? t('days', { count: value }) : t('never'),
+        }))}
       />
     </Sheet>
   );
 }
 
-export const askForNewInvite = () =>
-  void present<void>((close) => <NewInviteSheet onClose={close} />);
+export const askForNewInvite = () => void present<void>((close) => <NewInviteSheet onClose={close} />);

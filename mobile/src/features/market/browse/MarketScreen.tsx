@@ -40,7 +40,12 @@ export function MarketScreen() {
         action={{ label: t('noMatch.clear'), onPress: clearAll }}
       />
     ) : (
-      <EmptyState icon="storefront-outline" title={t('empty.title')} hint={t('empty.hint')} action={{ label: t('empty.action'), onPress: () => router.push('/listing/new') }} />
+      <EmptyState
+        icon="storefront-outline"
+        title={t('empty.title')}
+        hint={t('empty.hint')}
+        action={{ label: t('empty.action'), onPress: () => router.push('/listing/new') }}
+      />
     );
 
   return (

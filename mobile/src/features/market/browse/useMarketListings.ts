@@ -1,7 +1,7 @@
 import type { ListingFilters } from '@marketplace/contract';
 import { type ApiPages, pagesKey, queryClient, useApiPages } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
-import { deviceCurrency } from '../CurrencyButton';
+import { defaultCurrency } from '../CurrencyButton';
 
 export function useMarketListings(filters: ListingFilters) {
   const { near } = useDeviceLocation();
@@ -13,5 +13,5 @@ export function usualCurrency(filters: ListingFilters): string {
   const shown = queryClient.getQueryData<ApiPages<'listListings'>>(
     pagesKey('listListings', { query: filters }),
   );
-  return shown?.pages[0]?.items[0]?.currency ?? deviceCurrency();
+  return shown?.pages[0]?.items[0]?.currency ?? defaultCurrency();
 }

@@ -5,7 +5,7 @@ import { createDrafts, useEditor } from '@/features/editing';
 import { call } from '@/services/api';
 import { goBack, haptic, showToast } from '@/shared/ui';
 import { createAccountStore } from '@/store/accountStore';
-import { deviceCurrency } from '../CurrencyButton';
+import { defaultCurrency } from '../CurrencyButton';
 import { promoteListing } from '../owner/purchases';
 import { blankDraft, draftOf, listingForm, type ListingDraft } from './listingForm';
 
@@ -31,7 +31,7 @@ export function useListingEditor(loaded: ListingDetail | undefined) {
     record: loaded,
     idOf: ({ id }) => id,
     valuesOf: (listing) =>
-      listing ? draftOf(listing) : blankDraft(habits.getState().lastCurrency ?? deviceCurrency()),
+      listing ? draftOf(listing) : blankDraft(habits.getState().lastCurrency ?? defaultCurrency()),
     schema: listingForm,
     together: { price: ['currency'], photoIds: ['photos'] },
     async create(body): Promise<ListingDetail> {

@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Community Marketplace',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

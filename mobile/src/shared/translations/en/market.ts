@@ -29,7 +29,11 @@ export const market = {
     description: 'Description',
     photos: 'Photos',
   },
-  empty: { title: 'Nothing is listed yet', hint: 'Be the first to offer a product or a service.' },
+  empty: {
+    action: 'Publish the first listing',
+    title: 'Nothing is listed yet',
+    hint: 'Be the first to offer a product or a service.',
+  },
   noMatch: {
     title: 'No listings match',
     hint: 'Try other words or wider filters.',

@@ -1,7 +1,6 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
-  appName: 'Community Marketplace',
   back: 'Atrás',
   cancel: 'Cancelar',
   close: 'Cerrar',

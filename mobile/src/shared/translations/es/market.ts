@@ -31,7 +31,11 @@ export const market: typeof english = {
     description: 'Descripción',
     photos: 'Fotos',
   },
-  empty: { title: 'Aún no hay publicaciones', hint: 'Estrena el Mercado con un producto o un servicio.' },
+  empty: {
+    action: 'Crea la primera publicación',
+    title: 'Aún no hay publicaciones',
+    hint: 'Estrena el Mercado con un producto o un servicio.',
+  },
   noMatch: {
     title: 'Ninguna publicación coincide',
     hint: 'Prueba con otras palabras o amplía los filtros.',

@@ -23,10 +23,12 @@ export const spokenName = (member: Named) =>
 
 export function MemberBadges({ member }: { member: Named }) {
   const { t } = useTranslation('joining');
-  return (<>
+  return (
+    <>
       {member.admin && <Badge label={t('badges.admin')} icon="shield-checkmark" tone="success" />}
       {member.verified && <Badge label={t('badges.verified')} icon="checkmark-circle" tone="info" />}
-</>);
+    </>
+  );
 }
 
 interface MemberNameProps extends Omit<TextProps, 'children' | 'style'> {

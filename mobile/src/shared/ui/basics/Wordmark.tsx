@@ -7,7 +7,8 @@ const LONGEST_LARGE = { word: 12, name: 26 };
 /** A community's name, with the last of several words in red. */
 export function Wordmark({ name }: { name: string }) {
   const words = name.split(' ');
-  const isShort = name.length <= LONGEST_LARGE.name && words.every(({ length }) => length <= LONGEST_LARGE.word);
+  const isShort =
+    name.length <= LONGEST_LARGE.name && words.every(({ length }) => length <= LONGEST_LARGE.word);
   const look = { variant: isShort ? 'display' : 'title', align: 'center', allowFontScaling: false } as const;
   return (
     <Text {...look} heading={1} style={styles.name}>

@@ -28,7 +28,16 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, large, closes, onBack = goBack, leading, badges, actions }: HeaderProps) {
+export function Header({
+  title,
+  subtitle,
+  large,
+  closes,
+  onBack = goBack,
+  leading,
+  badges,
+  actions,
+}: HeaderProps) {
   const { t } = useTranslation();
   return (
     <View style={[styles.header, large && styles.large]}>
