@@ -145,6 +145,7 @@ export const EDITORS: EditorRow[] = [
       const editor = await app.admin();
       const read = () => editor.api('getCommunity');
       const change = (body: Fields) => editor.api('updateCommunity', { body });
+      await change({ currency: 'USD' });
       const cleanUp = () => change({ name: '', welcome: '', logoId: null, currency: null });
       return { editor, path: '/admin', read, change, cleanUp };
     },
