@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { inviteProblems } from '@marketplace/contract';
-import * as en from '../mobile/src/shared/translations/en';
-import * as es from '../mobile/src/shared/translations/es';
+import { require as requireTs } from 'tsx/cjs/api';
 import {
   doubleTap,
   expect,
@@ -14,6 +13,10 @@ import {
 } from './support';
 import { startProduction } from './support/production';
 
+// The app's package is not an ES module, so Playwright cannot import its words.
+const [en, es] = ['en', 'es'].map((language) =>
+  requireTs(`../mobile/src/shared/translations/${language}/index.ts`, import.meta.url),
+);
 const [SMALL, USUAL] = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },

@@ -6,13 +6,13 @@ import { fileURLToPath } from 'node:url';
 import type { BrowserContextOptions, Page } from '@playwright/test';
 import { freePort } from '../../scripts/freePort';
 import { startCluster } from '../../scripts/postgres';
-import { ServerProcess } from '../../scripts/serverProcess';
+import { BUILT_CLI, ServerProcess } from '../../scripts/serverProcess';
 import { startGoogle } from './google';
 import type { OpenPage } from './members';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 const GOOGLE = 'https://accounts.google.com';
-const CLI = ['--import', 'tsx', '--import', './e2e/support/loopbackGoogleKeys.ts', 'server/src/cli.ts'];
+const CLI = ['--import', './e2e/support/loopbackGoogleKeys.js', BUILT_CLI];
 const SELF_SIGNED = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
 
 /** An empty production server on https and PostgreSQL. Google's part is played by an OpenID server on loopback. */

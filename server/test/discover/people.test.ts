@@ -115,9 +115,24 @@ describe('who is shown', () => {
     const photo = await ana.upload();
     const typed = { displayName: 'Ana', profession: 'Potter', interests: ['Art'], city: 'Madrid' };
     await ana.call('updateMe', { body: { ...typed, bio: 'Hello', photoId: photo.id } });
-    const card = { ...typed, id: ana.id, photoUrl: photo.thumbUrl, demo: false, points: 20, distanceKm: 12 };
+    const card = {
+      ...typed,
+      id: ana.id,
+      photoUrl: photo.thumbUrl,
+      demo: false,
+      admin: false,
+      verified: false,
+      points: 20,
+      distanceKm: 12,
+    };
     expect((await viewer.call('listPeople', { query: { q: 'potter' } })).items).toEqual([card]);
-    expect((await profileOf(viewer, ana)).body).toEqual({ ...card, bio: 'Hello' });
+    expect((await profileOf(viewer, ana)).body).toEqual({
+      ...card,
+      bio: 'Hello',
+      business: null,
+      completedSales: 0,
+      createdAt: expect.any(String),
+    });
   });
 
   test('a member hidden from Discover can still be reached', async () => {

@@ -3,6 +3,6 @@ const realFetch = globalThis.fetch;
 
 globalThis.fetch = (address, options) =>
   realFetch(
-    address === 'https://www.googleapis.com/oauth2/v3/certs' ? `${process.env.KEYS_URL}` : address,
+    address === 'https://www.googleapis.com/oauth2/v3/certs' ? process.env.KEYS_URL : address,
     options,
   );
