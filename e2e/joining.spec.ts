@@ -162,23 +162,23 @@ for (const { language, locale, words, adminSize, memberSize } of RUNS) {
         const card = admin.getByRole('group', { name: 'Panadería Sol' });
         await button(card, /Panadería Sol/).click();
         await button(admin, words.admin.members.verify).click();
-        await expect(shown(card, common.badges.verified)).toBeVisible();
+        await expect(shown(card, joining.badges.verified)).toBeVisible();
 
         await admin.goto('/');
         await button(admin, /Panadería Sol/).click();
-        await expect(shown(admin, common.badges.verified)).toBeVisible();
+        await expect(shown(admin, joining.badges.verified)).toBeVisible();
         await expect(button(admin, /example\.org\/pan/)).toBeVisible();
         await look(admin, 'business');
 
         await bakery.getByRole('tab', { name: me.tabs.me, exact: true }).click();
-        await expect(shown(bakery, common.badges.verified)).toBeVisible();
+        await expect(shown(bakery, joining.badges.verified)).toBeVisible();
         await button(bakery, me.editProfile).click();
         await expect(bakery.getByText(profile.name.verifiedHint)).toBeVisible();
         const longName = 'Hornodeleñaypasteleríaartesanadelaribera';
         await input(bakery, profile.name.label).fill(longName);
         await save(bakery);
         await expect(bakery).toHaveURL('/me');
-        await expect(shown(bakery, common.badges.verified)).toHaveCount(0);
+        await expect(shown(bakery, joining.badges.verified)).toHaveCount(0);
         const { x, width } = await shown(bakery, longName).boundingBox();
         expect(x, 'a long name wraps').toBeGreaterThan(0);
         expect(x + width).toBeLessThan(memberSize.width);
