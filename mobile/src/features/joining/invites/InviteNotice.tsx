@@ -21,7 +21,8 @@ export function InviteNotice() {
   const state = check.error?.status === 404 ? 'unknown' : check.data?.state;
 
   if (code && state && state !== 'valid') {
-    const message = `${inviteProblems[state][currentLanguage()]}. ${t(byApproval ? 'invite.orApply' : 'invite.orJoin')}`;
+    const otherWay = signedOut ? t(byApproval ? 'invite.orApply' : 'invite.orJoin') : '';
+    const message = `${inviteProblems[state][currentLanguage()]}. ${otherWay}`.trim();
     return <Notice tone="warning" message={message} onDismiss={dropInviteCode} />;
   }
   if (!signedOut) return null;

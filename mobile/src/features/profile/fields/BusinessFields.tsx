@@ -20,13 +20,7 @@ export function BusinessFields({ form }: { form: ProfileForm }) {
 
   return (
     <Card>
-      <SwitchRow
-        icon="storefront-outline"
-        label={t('label')}
-        hint={t('hint')}
-        value={field.value}
-        onChange={(on) => void toggle(on)}
-      />
+      <SwitchRow label={t('label')} hint={t('hint')} value={field.value} onChange={(on) => void toggle(on)} />
       {field.value && (
         <>
           <FormField
