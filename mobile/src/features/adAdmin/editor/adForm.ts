@@ -18,7 +18,7 @@ import {
 import { getCalendars } from 'expo-localization';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { deviceCurrency } from '@/features/market';
+import { defaultCurrency } from '@/features/market';
 import type { LocalPhoto } from '@/shared/photos';
 import { serverUrl } from '@/shared/serverUrl';
 import { currentLanguage, i18n } from '@/shared/translations';
@@ -73,7 +73,7 @@ export const blankValues = (): AdValues => ({
   colour: null,
   otherVersions: [],
   price: '',
-  currency: deviceCurrency(),
+  currency: defaultCurrency(),
   photoId: '',
   imageUrl: '',
   unsentPicture: null,
@@ -125,7 +125,7 @@ const minuteOf = (clock: string) =>
 export function valuesOf(ad: AdminAd): AdValues {
   const { advertiser, link, timeZone, weekdays, cityId, radiusKm, price } = ad;
   const allDay = ad.toMinute - ad.fromMinute === MINUTES_PER_DAY;
-  const currency = ad.currency ?? deviceCurrency();
+  const currency = ad.currency ?? defaultCurrency();
   const versionOf = (version: AdLook & { photoId: string }) =>
     versionIn({
       ...version,
