@@ -3,7 +3,7 @@ import { adminEndpoints } from './admin';
 import { adEndpoints } from './ads';
 import { chatEndpoints } from './chat';
 import { communityEndpoints } from './community';
-import { photoEndpoints, systemEndpoints } from './core';
+import { photoEndpoints, pushEndpoints, systemEndpoints } from './core';
 import { creatorEndpoints } from './creators';
 import { discoverEndpoints } from './discover';
 import { escrowEndpoints } from './escrow';
@@ -24,6 +24,7 @@ export * from './market';
 export const endpoints = {
   ...systemEndpoints,
   ...photoEndpoints,
+  ...pushEndpoints,
   ...accountEndpoints,
   ...joiningEndpoints,
   ...discoverEndpoints,

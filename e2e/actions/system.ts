@@ -9,5 +9,6 @@ export const actions: Actions = {
   signIn: 'A token that was lost cannot be given again, so the member is asked to try again',
   signOut: 'It ends the session that would ask what happened',
   sendAdEvents: 'No tap sends it, and the server counts each token once',
+  setPushToken: 'The app sends it at every connection, and a repeat changes nothing',
   markConversationRead: 'No tap sends it, and a repeat changes nothing',
 };

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
-import { features, photoRules } from './features';
+import { adaptersFor } from './adapters';
+import { featuresWith, photoRules } from './features';
 import { describeAppPage, lookUpSession, whySessionEnded } from './features/accounts';
 import { Clock, SECOND } from './platform/clock';
 import { readConfig, requireSettings, type Config } from './platform/config';
@@ -39,15 +40,16 @@ async function openEngine(config: Config, log: Logger): Promise<Engine> {
   );
 }
 
-async function assemble(services: Services): Promise<Server> {
+async function assemble(services: Services, plugIn: typeof adaptersFor): Promise<Server> {
   const { engine } = services;
   const ctx = new Context(services, engine.db);
   await claimForMode(ctx);
   await ctx.bus.connect(engine);
 
   const sweeper = new Sweeper(ctx);
-  const parts: FeatureParts[] = [await system(ctx, sweeper)];
-  for (const feature of [...features, photoFeature(photoRules)]) parts.push(await feature(ctx));
+  const adapters = plugIn(ctx);
+  const parts: FeatureParts[] = [await system(ctx, sweeper, { payments: Boolean(adapters.payment) })];
+  for (const feature of [...featuresWith(adapters), photoFeature(photoRules)]) parts.push(await feature(ctx));
 
   const viewers = new Viewers(ctx, lookUpSession, whySessionEnded);
   const app = await createApp(ctx, viewers);
@@ -80,9 +82,12 @@ async function assemble(services: Services): Promise<Server> {
 }
 
 /** Opens and migrates the database and puts the server together, without listening or starting its timers. */
-export async function createServer(config: Config, { clock = new Clock(), log = createLog(config) } = {}) {
+export async function createServer(
+  config: Config,
+  { clock = new Clock(), log = createLog(config), adapters = adaptersFor } = {},
+) {
   const engine = await openEngine(config, log);
-  return assemble({ engine, config, clock, log, bus: new Bus(log), listeners: [] }).catch(
+  return assemble({ engine, config, clock, log, bus: new Bus(log), listeners: [] }, adapters).catch(
     async (error: unknown) => {
       await engine.close();
       throw error;

@@ -2,6 +2,7 @@ export * from './badges';
 export * from './community';
 export * from './communityEndpoints';
 export * from './contacts';
+export * from './counterpart';
 export * from './endpoints';
 export * from './joining';
 export * from './profile';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { memberSummary } from '../accounts';
+import { counterpart } from '../accounts';
 import { id, instant, photo, typedText } from '../core';
+import { ESCROW_STATES } from '../escrow';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 const MESSAGE_KINDS = ['text', 'image', 'paymentRequest'] as const;
@@ -25,15 +26,27 @@ export const chatMessage = z.object({
 });
 export type ChatMessage = z.output<typeof chatMessage>;
 
+const escrowNews = z.object({
+  escrowId: id,
+  /** The state that it entered, or the reminder that it will soon be released. */
+  event: z.enum([...ESCROW_STATES, 'reminder']),
+  at: instant,
+  /** Its place in the history: after the message with this `seq`. */
+  afterSeq: z.number(),
+});
+export type EscrowNews = z.output<typeof escrowNews>;
+
 export const conversation = z.object({
   id,
   participantIds: z.array(id),
-  /** Has no name or photo while the account is deleted or hidden. */
-  partner: memberSummary,
+  /** Has no name or photo once the member has asked for deletion. */
+  partner: counterpart,
   canMessage: z.boolean(),
   /** The listing attached last. */
   listingId: id.nullable(),
-  lastMessage: chatMessage.pick({ senderId: true, kind: true, body: true }).nullable(),
+  lastMessage: chatMessage.pick({ senderId: true, seq: true, kind: true, body: true }).nullable(),
+  /** The latest change to an escrow between the two. It counts as unread, as a message does. */
+  escrowNews: escrowNews.nullable(),
   lastMessageAt: instant.nullable(),
   /** By member id. */
   unread: z.record(z.string(), z.number()),

@@ -11,3 +11,4 @@ export * from './system';
 export * from './text';
 export * from './wording';
 export * from './topics';
+export * from './push';

@@ -9,6 +9,8 @@ const serverInfo = z.object({
   /** In `local`, sign-in has a stand-in, and payment, promotion and push are simulated. */
   mode: z.enum(['local', 'production']),
   demoCommunity: z.boolean(),
+  /** Whether a request can be paid. In production that takes an adapter. */
+  payments: z.boolean(),
   /** The server's clock, which local mode can move. */
   now: instant,
   publicUrl: z.string().nullable(),

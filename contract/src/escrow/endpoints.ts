@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { memberSummary } from '../accounts';
-import { endpoint, id, idParams, instant, pageOf, pageQuery, typedText } from '../core';
+import { counterpart } from '../accounts';
+import { currencyCode, endpoint, id, idParams, instant, pageOf, pageQuery, typedText } from '../core';
 import { ESCROW_ACTORS, ESCROW_STATES, type EscrowState } from './process';
 
 export const ESCROW_DESCRIPTION = { max: 500 };
@@ -17,8 +17,8 @@ export const escrow = z.object({
   listingId: id,
   buyerId: id,
   sellerId: id,
-  buyer: memberSummary,
-  seller: memberSummary,
+  buyer: counterpart,
+  seller: counterpart,
   title: z.string(),
   description: z.string(),
   amount: z.number(),
@@ -43,6 +43,7 @@ export const paymentRequest = z.object({
   conversationId: id,
   listingId: id,
   amount: z.int().describe("100 to 10,000,000 minor units of the listing's currency"),
+  currency: currencyCode.optional().describe("If given, it must still be the listing's currency"),
   description: typedText(ESCROW_DESCRIPTION).default(''),
 });
 export type PaymentRequest = z.output<typeof paymentRequest>;
@@ -76,6 +77,15 @@ export const escrowEndpoints = {
     creates: true,
     body: paymentRequest,
     response: escrow,
+  }),
+  countOtherBuyers: endpoint({
+    method: 'GET',
+    path: '/listings/:id/other-buyers',
+    summary: "How many members outside a conversation have paid for the caller's product. A service has none",
+    reads: ['escrows'],
+    params: idParams,
+    query: z.object({ conversationId: id.optional() }),
+    response: z.object({ count: z.number() }),
   }),
   listEscrows: endpoint({
     method: 'GET',

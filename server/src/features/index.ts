@@ -1,3 +1,4 @@
+import type { Adapters } from '../adapters';
 import type { Feature, PhotoRules } from '../platform';
 import { accounts, photoOwnerIsVisible } from './accounts';
 import { admin } from './admin';
@@ -7,17 +8,19 @@ import { community } from './community';
 import { creators } from './creators';
 import { discover } from './discover';
 import { escrow } from './escrow';
-import { market, photoUsesInPausedListings } from './market';
+import { market, photoIsInListingPaidBy, photoUsesInPausedListings } from './market';
+import { push } from './push';
 
 /** A feature imports only those before it, and hears of their events through `on`. */
-export const features: Feature[] = [
+export const featuresWith = (adapters: Adapters): Feature[] => [
   accounts,
+  push(adapters.push),
   community,
   discover,
   creators,
   market,
   chat,
-  escrow,
+  escrow(adapters.payment),
   ads,
   admin,
 ];
@@ -25,4 +28,5 @@ export const features: Feature[] = [
 export const photoRules: PhotoRules = {
   ownerIsVisible: photoOwnerIsVisible,
   hiddenUses: [photoUsesInPausedListings, photoUsesInStoppedAds],
+  isShownTo: photoIsInListingPaidBy,
 };

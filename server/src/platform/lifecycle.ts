@@ -1,3 +1,5 @@
+import type { Language, PushNotice } from '@marketplace/contract';
+
 export interface MemberArchive {
   /** Becomes the file `name.json`. */
   add(name: string, data: unknown): void;
@@ -8,6 +10,8 @@ export interface Lifecycle {
   profileSaved: { memberId: string; complete: boolean };
   /** The point that distances to them are measured to has changed. Their rows are locked. */
   membersMoved: { memberIds: string[] };
+  /** Something that the member's devices should show even while the app is closed. */
+  memberNotified: { memberId: string; notice: (language: Language) => PushNotice };
   memberBlocked: { blockerId: string; blockedId: string };
   /** The member's row is locked. A listener refuses the request by throwing. */
   deletionRequested: { memberId: string };

@@ -1,3 +1,4 @@
+import type { ServerInfo } from '@marketplace/contract';
 import { eq, sql } from 'drizzle-orm';
 import { HOUR } from './clock';
 import type { Context } from './context';
@@ -35,7 +36,11 @@ async function advanceClock(ctx: Context, advanceMs: number) {
   await ctx.bus.publish(ctx, clockMoves, Number(singleRow(moved).value));
 }
 
-export async function system(root: Context, sweeper: Sweeper): Promise<FeatureParts> {
+export async function system(
+  root: Context,
+  sweeper: Sweeper,
+  offers: Pick<ServerInfo, 'payments'>,
+): Promise<FeatureParts> {
   const { config } = root;
   if (config.mode === 'local') await followLocalClock(root);
 
@@ -51,6 +56,7 @@ export async function system(root: Context, sweeper: Sweeper): Promise<FeaturePa
       route('health', healthCheck(root));
 
       route('getServerInfo', ({ ctx }) => ({
+        ...offers,
         mode: config.mode,
         demoCommunity: config.DEMO_DATA,
         now: ctx.clock.now().toISOString(),

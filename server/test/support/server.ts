@@ -30,7 +30,7 @@ export async function createStorage() {
 }
 
 /** A real server on loopback with an empty database of its own, on the engine of this test project. */
-export async function startServer({ env, mode = 'local', storage, time } = {}) {
+export async function startServer({ env, mode = 'local', storage, time, adapters } = {}) {
   const ownStorage = storage ?? (await createStorage());
   const startedAt = Date.now();
   const source = time ?? (() => START + Date.now() - startedAt);
@@ -42,13 +42,14 @@ export async function startServer({ env, mode = 'local', storage, time } = {}) {
       if (line.includes('"level":50')) console.error(line);
     },
   });
-  const running = await createServer(config, { clock: new Clock(source), log });
+  const running = await createServer(config, { clock: new Clock(source), log, adapters });
   const url = await running.app.listen({ host: '127.0.0.1', port: 0 });
 
   const server = {
     url,
     app: running.app,
     ctx: running.ctx,
+    sweeper: running.sweeper,
     storage: ownStorage,
     logLines,
     as: (token) => createClient(server, token),
@@ -68,7 +69,7 @@ export async function startServer({ env, mode = 'local', storage, time } = {}) {
     advance: async (advanceMs) => (await server.admin()).call('advanceClock', { body: { advanceMs } }),
     sql: async (text) => (await running.ctx.db.execute(text)).rows,
     /** Another process on the same database: beside this one on PostgreSQL, or after `stop` on either engine. */
-    sibling: () => startServer({ env, mode, storage: ownStorage, time: source }),
+    sibling: () => startServer({ env, mode, storage: ownStorage, time: source, adapters }),
     stop: () => (server.stopping ??= running.close()),
     async close() {
       await server.stop();

@@ -24,6 +24,7 @@ export {
   savePointTotal,
 } from './changes';
 export { findCity, searchCities } from './cities/gazetteer';
+export { counterpartColumns, toCounterpart } from './counterpart';
 export { businessOf, geoOf, readMe, summaryColumns, toSummary } from './members';
 export { photoOwnerIsVisible } from './photoOwner';
 export { describeAppPage } from './community/appPage';
@@ -32,7 +33,7 @@ export { acceptInvite, createInvite } from './joining/invites';
 export { saveProfile } from './profile';
 export { matchesMember, searchTextOf } from './search';
 export { endSessionsOf, lookUpSession, whySessionEnded } from './sessions';
-export { memberColumn, users, type User } from './tables';
+export { memberColumn, sessions, users, type User } from './tables';
 
 export const accounts: Feature = (ctx) => {
   // Read now, so that a missing file stops the start and not a member's first search.

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Conversation, Page, PageQuery } from '@marketplace/contract';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { orNotFound, singleRow, pastCursor, Refusal, spendQuota, toPage, type Context } from '../../platform';
-import { mayTalk, notBlocked, summaryColumns, toSummary, users } from '../accounts';
+import { counterpartColumns, mayTalk, notBlocked, toCounterpart, users } from '../accounts';
 import { partnerIdFor, requireReader, takesPart } from './access';
 import { requireAttachable } from './attachments';
 import { cannotMessage, ownChat } from './refusals';
@@ -23,7 +23,7 @@ function selectConversations(ctx: Context, memberId: string, { where, limit }: S
     .limit(limit)
     .as('page');
   const latest = ctx.db
-    .select({ senderId: messages.senderId, kind: messages.kind, body: messages.body })
+    .select({ senderId: messages.senderId, seq: messages.seq, kind: messages.kind, body: messages.body })
     .from(messages)
     .where(eq(messages.conversationId, page.id))
     .orderBy(desc(messages.seq))
@@ -38,9 +38,11 @@ function selectConversations(ctx: Context, memberId: string, { where, limit }: S
       highUnread: page.highUnread,
       listingId: page.listingId,
       lastMessageAt: page.lastMessageAt,
-      partner: summaryColumns(users),
+      escrowNews: page.escrowNews,
+      partner: counterpartColumns(users),
       canMessage: users.visible,
       senderId: latest.senderId,
+      seq: latest.seq,
       kind: latest.kind,
       body: latest.body,
     })
@@ -55,15 +57,14 @@ function selectConversations(ctx: Context, memberId: string, { where, limit }: S
 
 type Row = Awaited<ReturnType<typeof selectConversations>>[number];
 
-const toConversation = ({ partner, canMessage, senderId, kind, body, ...row }: Row): Conversation => ({
+const toConversation = ({ partner, canMessage, senderId, seq, kind, body, ...row }: Row): Conversation => ({
   id: row.id,
   participantIds: [row.lowId, row.highId],
-  partner: toSummary(
-    canMessage ? partner : { ...partner, displayName: '', photoId: null, role: 'member', verified: false },
-  ),
+  partner: toCounterpart(partner),
   canMessage,
   listingId: row.listingId,
-  lastMessage: senderId && kind ? { senderId, kind, body: body ?? '' } : null,
+  lastMessage: senderId && seq && kind ? { senderId, seq, kind, body: body ?? '' } : null,
+  escrowNews: row.escrowNews,
   lastMessageAt: row.lastMessageAt?.toISOString() ?? null,
   unread: { [row.lowId]: row.lowUnread, [row.highId]: row.highUnread },
 });
@@ -114,7 +115,11 @@ export async function openConversation(
       .values({ id: newId, lowId, highId, listingId })
       .onConflictDoUpdate({
         target: [conversations.lowId, conversations.highId],
-        set: { listingId: listingId ?? sql`${conversations.listingId}` },
+        // Opening says nothing to the other member, so it only fills a blank conversation.
+        set: {
+          listingId: sql`coalesce(${conversations.listingId},
+            case when ${conversations.lastSeq} = 0 then excluded.listing_id end)`,
+        },
       })
       .returning({ id: conversations.id });
     if (singleRow(rows).id === newId) await spendQuota(inner, memberId, 'firstContacts');

@@ -8,6 +8,7 @@ import { SendQueue } from './sendQueue';
 export { chatPartner } from './access';
 export { appendMessage } from './append';
 export { openConversation } from './conversations';
+export { postEscrowNews } from './escrowNews';
 
 export const chat: Feature = (root) => {
   // With two, the database commits for one while this process delivers for the other.

@@ -1,5 +1,16 @@
+import type { EscrowNews } from '@marketplace/contract';
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { idColumn, momentColumn } from '../../platform';
 import { memberColumn } from '../accounts';
 
@@ -15,6 +26,7 @@ export const conversations = pgTable(
     listingId: uuid(),
     lastSeq: integer().notNull().default(0),
     lastMessageAt: momentColumn(),
+    escrowNews: jsonb().$type<EscrowNews>(),
   },
   (table) => [
     uniqueIndex().on(table.lowId, table.highId),

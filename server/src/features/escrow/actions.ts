@@ -14,7 +14,15 @@ import { orNotFound, invalidField, singleRow, Refusal, type Context } from '../.
 import { lockMembers } from '../accounts';
 import { appendMessage, chatPartner } from '../chat';
 import { listings } from '../market';
-import { listingSold, notYourListing, notYourStep, ownDispute, wrongState } from './refusals';
+import { pushNews } from './news';
+import {
+  currencyChanged,
+  listingSold,
+  notYourListing,
+  notYourStep,
+  ownDispute,
+  wrongState,
+} from './refusals';
 import { escrows, type EscrowRow } from './tables';
 import { entering, findEscrow, lockEscrow, takeStep, tellParties, type Details } from './transitions';
 
@@ -35,12 +43,13 @@ export function requestPayment(
   return outer.transaction(async (ctx) => {
     const buyerId = await chatPartner(ctx, conversationId, sellerId);
     const { title, currency } = await listingForSale(ctx, listingId, sellerId);
+    if (request.currency && request.currency !== currency) throw new Refusal(currencyChanged);
     const fault = amountProblem(amount, currency);
     if (fault) throw invalidField('amount', fault);
 
     // A block or deletion that commits before this lock makes `appendMessage` refuse; a later one cancels.
     await lockMembers(ctx, [buyerId, sellerId]);
-    const start = entering(ctx, 'requested', 'seller');
+    const start = entering(ctx.clock.now(), 'requested', 'seller');
     const escrow = singleRow(
       await ctx.db
         .insert(escrows)
@@ -64,29 +73,19 @@ export function requestPayment(
       listingId,
       escrowId: escrow.id,
     });
+    await pushNews(ctx, escrow, 'requested', buyerId);
     await tellParties(ctx, escrow);
     return escrow;
   });
 }
 
 /** The escrow and the member's part in it. An outsider gets a 404. */
-async function findOwnEscrow(ctx: Context, escrowId: string, memberId: string, action: PartyAction) {
+export async function findOwnEscrow(ctx: Context, escrowId: string, memberId: string, action: PartyAction) {
   const escrow = await findEscrow(ctx, escrowId);
   const party = orNotFound(partyOf(escrow, memberId));
   if (!ESCROW_PROCESS.some((step) => step.action === action && step.actor === party))
     throw new Refusal(notYourStep);
   return { escrow, party };
-}
-
-export async function findPayableEscrow(
-  outer: Context,
-  escrowId: string,
-  memberId: string,
-): Promise<EscrowRow> {
-  const { escrow, party } = await findOwnEscrow(outer, escrowId, memberId, 'pay');
-  const current = await outer.transaction((ctx) => lockEscrow(ctx, escrow));
-  if (!findEscrowStep(current.state, 'pay', party)) throw new Refusal(wrongState);
-  return current;
 }
 
 export async function actOnEscrow(

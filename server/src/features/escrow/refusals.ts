@@ -44,3 +44,18 @@ export const wrongAmount = reason(422, 'wrong_amount', {
   en: "The amount or currency differs from the escrow's",
   es: 'El importe o la moneda no coinciden con los de la transacción',
 });
+
+export const currencyChanged = reason(409, 'currency_changed', {
+  en: "This listing's currency has changed. Choose it again and check the amount",
+  es: 'La moneda de esta publicación ha cambiado. Elígela de nuevo y revisa el importe',
+});
+
+export const soldToAnother = reason(409, 'sold_to_another', {
+  en: "This product has been sold to someone else. You weren't charged",
+  es: 'Este producto se ha vendido a otra persona. No se te ha cobrado nada',
+});
+
+export const paymentUnknown = reason(409, 'payment_unknown', {
+  en: "The payment provider didn't answer. Try again; you won't be charged twice",
+  es: 'El proveedor de pagos no ha respondido. Vuelve a intentarlo; no se te cobrará dos veces',
+});

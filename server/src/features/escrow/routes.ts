@@ -1,11 +1,15 @@
 import { partyOf } from '@marketplace/contract';
 import { orNotFound, type Route } from '../../platform';
-import { actOnEscrow, findPayableEscrow, requestPayment, resolveDispute } from './actions';
+import { actOnEscrow, requestPayment, resolveDispute } from './actions';
+import { otherBuyers } from './otherBuyers';
+import { beginCharge, finishCharge } from './payments/charging';
 import type { PaymentProvider } from './payments/provider';
 import { paymentsNotSetUp } from './refusals';
 import { listDisputes, listEscrows, readEscrow } from './views';
 
 export function registerRoutes(route: Route, provider: PaymentProvider | undefined): void {
+  const requireProvider = () => orNotFound(provider, paymentsNotSetUp);
+
   route('requestPayment', async ({ ctx, viewer, body }) =>
     readEscrow(ctx, (await requestPayment(ctx, viewer.id, body)).id),
   );
@@ -15,18 +19,21 @@ export function registerRoutes(route: Route, provider: PaymentProvider | undefin
     return orNotFound(partyOf(escrow, viewer.id) && escrow);
   });
 
+  route('countOtherBuyers', ({ ctx, viewer, params, query }) =>
+    otherBuyers(ctx, { ...query, sellerId: viewer.id, listingId: params.id }),
+  );
+
   route(
     'payEscrow',
-    async ({ ctx, viewer, params, body }) => {
-      const escrow = await findPayableEscrow(ctx, params.id, viewer.id);
-      const result = await orNotFound(provider, paymentsNotSetUp).charge(ctx, escrow, body.simulate);
+    async ({ ctx, params, body, begunId }) => {
+      const result = await finishCharge(ctx, requireProvider(), { id: orNotFound(begunId), ...body });
       return { ...(await readEscrow(ctx, params.id)), result };
     },
     {
-      again: async ({ ctx, params, body }) => ({
-        ...(await readEscrow(ctx, params.id)),
-        result: body.simulate ?? 'paid',
-      }),
+      begin({ ctx, viewer, params }) {
+        requireProvider();
+        return beginCharge(ctx, params.id, viewer.id);
+      },
     },
   );
   for (const action of ['deliver', 'release', 'cancel'] as const) {

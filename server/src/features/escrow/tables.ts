@@ -1,6 +1,6 @@
-import { ESCROW_STATES, type EscrowEvent } from '@marketplace/contract';
+import { ESCROW_STATES, type EscrowEvent, type PaymentResult } from '@marketplace/contract';
 import { sql } from 'drizzle-orm';
-import { check, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, momentColumn } from '../../platform';
 import { memberColumn } from '../accounts';
 
@@ -22,6 +22,8 @@ export const escrows = pgTable(
     /** The provider's name for the payment that funded it. */
     providerRef: text(),
     deadline: momentColumn(),
+    /** Whether the buyer has been told that the release is near. */
+    reminded: boolean().notNull().default(false),
     events: jsonb().$type<EscrowEvent[]>().notNull(),
     disputeReason: text().notNull().default(''),
     resolutionNote: text().notNull().default(''),
@@ -77,6 +79,24 @@ export const ledgerEntries = pgTable(
   ],
 );
 export type LedgerKind = (typeof ledgerEntries.$inferSelect)['kind'];
+
+/** A charge is recorded before the provider hears of it. Only a failed one makes way for another. */
+export const charges = pgTable(
+  'charges',
+  {
+    id: idColumn(),
+    escrowId: uuid()
+      .notNull()
+      .references(() => escrows.id),
+    /** Null until the provider has answered. */
+    result: text().$type<PaymentResult>(),
+  },
+  (table) => [
+    uniqueIndex('charges_one_standing')
+      .on(table.escrowId)
+      .where(sql`result is null or result = 'paid'`),
+  ],
+);
 
 /** Local mode's payments that await their confirmation. */
 export const simulatedPayments = pgTable('simulated_payments', {

@@ -10,18 +10,19 @@ import {
 import { eq, lte } from 'drizzle-orm';
 import { orNotFound, HOUR, singleRow, Refusal, sendFrames, type Context } from '../../platform';
 import { countCompletedSale, lockMembers } from '../accounts';
+import { recordBuyer } from '../market';
 import { recordSettlement } from './ledger';
+import { tellOfStep } from './news';
 import { wrongState } from './refusals';
 import { rewardSale } from './rewards';
 import { escrows, type EscrowRow } from './tables';
 
 export type Details = Partial<
-  Pick<EscrowRow, 'providerRef' | 'disputeReason' | 'resolutionNote' | 'resolvedBy'>
+  Pick<EscrowRow, 'providerRef' | 'disputeReason' | 'resolutionNote' | 'resolvedBy' | 'changedAt'>
 >;
 
-/** The columns that follow from entering a state now. */
-export function entering(ctx: Context, state: EscrowState, by: EscrowActor, earlier: EscrowEvent[] = []) {
-  const changedAt = ctx.clock.now();
+/** The columns that follow from entering a state. */
+export function entering(changedAt: Date, state: EscrowState, by: EscrowActor, earlier: EscrowEvent[] = []) {
   const timed = timedEscrowStep(state);
   return {
     state,
@@ -36,7 +37,7 @@ export const tellParties = (ctx: Context, { id, conversationId, state, buyerId, 
     { to: [buyerId, sellerId], frame: { type: 'escrowState', escrowId: id, conversationId, state } },
   ]);
 
-/** Takes one step of the process on a locked escrow, with its ledger entries, points and frames. */
+/** Takes one step of the process on a locked escrow, with its ledger entries, points and news. */
 export async function takeStep(
   ctx: Context,
   before: EscrowRow,
@@ -49,15 +50,17 @@ export async function takeStep(
   const escrow = singleRow(
     await ctx.db
       .update(escrows)
-      .set({ ...details, ...entering(ctx, step.next, actor, before.events) })
+      .set({ ...details, ...entering(details.changedAt ?? ctx.clock.now(), step.next, actor, before.events) })
       .where(eq(escrows.id, before.id))
       .returning(),
   );
   await recordSettlement(ctx, escrow);
+  if (escrow.state === 'funded') await recordBuyer(ctx, escrow.listingId, escrow.buyerId);
   if (escrow.state === 'released') {
     await countCompletedSale(ctx, escrow.sellerId);
     await rewardSale(ctx, escrow);
   }
+  await tellOfStep(ctx, escrow, actor);
   await tellParties(ctx, escrow);
   return escrow;
 }
@@ -75,12 +78,13 @@ export async function lockEscrow(
   const parties = await lockMembers(ctx, [buyerId, sellerId]);
   const escrow = singleRow(await selectEscrow(ctx, id).for('no key update'));
   const timed = timedEscrowStep(escrow.state);
-  const due = timed && escrow.deadline && escrow.deadline <= ctx.clock.now();
-  if (!due) return escrow;
+  if (!timed || !escrow.deadline || escrow.deadline > ctx.clock.now()) return escrow;
+  // It took effect at the deadline, however much later that was noticed.
+  const atDeadline = { changedAt: escrow.deadline };
   const buyerIsSuspended = parties.some((party) => party.id === buyerId && party.suspendedAt);
   return timed.action === 'release' && buyerIsSuspended
-    ? takeStep(ctx, escrow, 'dispute', 'system')
-    : takeStep(ctx, escrow, timed.action, 'clock');
+    ? takeStep(ctx, escrow, 'dispute', 'system', atDeadline)
+    : takeStep(ctx, escrow, timed.action, 'clock', atDeadline);
 }
 
 export async function enforceDeadlines(outer: Context): Promise<void> {

@@ -2,7 +2,7 @@ import type { Escrow, Page, PageQuery } from '@marketplace/contract';
 import { and, desc, eq, inArray, sql, type AnyColumn } from 'drizzle-orm';
 import { alias, unionAll } from 'drizzle-orm/pg-core';
 import { orNotFound, pastCursor, toPage, type Context } from '../../platform';
-import { summaryColumns, toSummary, users, type User } from '../accounts';
+import { counterpartColumns, toCounterpart, users } from '../accounts';
 import { escrows, ledgerEntries } from './tables';
 
 const buyers = alias(users, 'buyers');
@@ -12,8 +12,8 @@ const selectEscrows = (ctx: Context) =>
   ctx.db
     .select({
       row: escrows,
-      buyer: { ...summaryColumns(buyers), deletionRequestedAt: buyers.deletionRequestedAt },
-      seller: { ...summaryColumns(sellers), deletionRequestedAt: sellers.deletionRequestedAt },
+      buyer: counterpartColumns(buyers),
+      seller: counterpartColumns(sellers),
       refundOwed: sql`(select coalesce(sum(${ledgerEntries.amount}), 0) from ${ledgerEntries}
         where ${ledgerEntries.escrowId} = ${escrows.id} and ${ledgerEntries.kind} = 'refund_owed')`.mapWith(
         Number,
@@ -25,19 +25,11 @@ const selectEscrows = (ctx: Context) =>
 
 type Selected = Awaited<ReturnType<typeof selectEscrows>>[number];
 
-/** A suspended member keeps their name here, since money may still be held with them. */
-const toParty = (party: Parameters<typeof toSummary>[0] & Pick<User, 'deletionRequestedAt'>) =>
-  toSummary(
-    party.deletionRequestedAt
-      ? { ...party, displayName: '', photoId: null, role: 'member', verified: false }
-      : party,
-  );
-
 function toEscrow({ row: { resolvedBy, changedAt, ...row }, buyer, seller, refundOwed }: Selected): Escrow {
   return {
     ...row,
-    buyer: toParty(buyer),
-    seller: toParty(seller),
+    buyer: toCounterpart(buyer),
+    seller: toCounterpart(seller),
     payout: row.amount - row.fee,
     refundOwed,
     deadline: row.deadline?.toISOString() ?? null,

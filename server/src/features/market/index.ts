@@ -7,6 +7,7 @@ import { forgetEndedPromotions } from './promotion';
 import { routes } from './routes';
 import { listings } from './tables';
 
+export { photoIsInListingPaidBy, recordBuyer } from './buyers';
 export { createListing, removeListing } from './editing';
 export { photoUsesInPausedListings } from './hiddenPhotos';
 export { extendPromotion } from './promotion';

@@ -1,6 +1,16 @@
 import { CATEGORIES, LISTING_STATUSES, LISTING_TYPES } from '@marketplace/contract';
 import { sql } from 'drizzle-orm';
-import { bigint, customType, doublePrecision, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  customType,
+  doublePrecision,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { idColumn, momentColumn, type PhotoFacts } from '../../platform';
 import { memberColumn } from '../accounts';
 
@@ -70,4 +80,11 @@ export const promotionPurchases = pgTable(
     at: momentColumn().notNull(),
   },
   (table) => [index().on(table.ownerId)],
+);
+
+/** Who has paid for a listing. */
+export const listingBuyers = pgTable(
+  'listing_buyers',
+  { memberId: memberColumn(), listingId: uuid().notNull() },
+  (table) => [primaryKey({ columns: [table.memberId, table.listingId] })],
 );

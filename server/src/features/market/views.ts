@@ -8,6 +8,7 @@ import {
 import { and, eq, ne, or } from 'drizzle-orm';
 import { orNotFound, photoUrl, toPhoto, type Context } from '../../platform';
 import { geoOf, notBlocked, summaryColumns, toSummary, users } from '../accounts';
+import { isPaidBy } from './buyers';
 import { marketRefusals } from './refusals';
 import { listings, type Listing } from './tables';
 
@@ -64,7 +65,7 @@ export const toCard = (row: CardRow, now: Date, near: Geo | null): ListingCard =
     distanceKm: shownDistanceKm(near, geoOf(row)),
   });
 
-/** Others see an active or sold listing, unless its seller is hidden or a block stands between them. */
+/** A paused listing is open only to those who paid for it. A hidden seller or a block closes any listing. */
 export async function readListing(
   ctx: Context,
   viewerId: string,
@@ -72,7 +73,7 @@ export async function readListing(
   near: Geo | null = null,
 ): Promise<ListingDetail> {
   const openToViewer = and(
-    ne(listings.status, 'paused'),
+    or(ne(listings.status, 'paused'), isPaidBy(viewerId)),
     eq(users.visible, true),
     notBlocked(viewerId, listings.ownerId),
   );

@@ -32,6 +32,8 @@ interface CallBasics {
   ctx: Context;
   /** The rounded position in the X-Near header, or else the member's saved place. */
   near: Geo | null;
+  /** What the route's `begin` recorded. */
+  begunId?: string | null;
   language: Language;
   request: FastifyRequest;
   reply: FastifyReply;
@@ -53,6 +55,11 @@ interface RouteOptions<E extends Endpoint> {
   byAddress?: boolean;
   /** Answers a change that is repeated with its key. By default, the GET with the same `response` does. */
   again?: (call: Call<E>) => Promise<Answer<E>>;
+  /**
+   * For a change that calls an outside service. Only this part, which records the intent, runs in the key's
+   * transaction. The handler follows its commit with `begunId`, and so does every repeat.
+   */
+  begin?: (call: Call<E>) => Promise<{ id: string }>;
   /** For a change that does no harm if repeated, and is too frequent or too slow to hold a transaction. */
   ignoresKey?: true;
 }
@@ -97,11 +104,12 @@ export function createRoute(app: FastifyInstance, root: Context, shares: FairSha
     throw new Refusal(refusals.alreadyDone);
   }
 
-  return (name, typedHandler, { perMinute, byAddress, again, ignoresKey } = {}) => {
+  return (name, typedHandler, { perMinute, byAddress, again, begin, ignoresKey } = {}) => {
     const endpoint: Endpoint = endpoints[name];
     if (endpoint.localOnly && root.config.mode !== 'local') return;
     const handler = typedHandler as Handler;
     const answerAgain = again as Handler | undefined;
+    const recordIntent = begin as Handler | undefined;
     const isChange = !endpoint.reads && !endpoint.localOnly;
     const isAdminChange = isChange && endpoint.access === 'admin';
     const takesKey = isChange && endpoint.access !== 'public' && !endpoint.upload && !ignoresKey;
@@ -132,15 +140,28 @@ export function createRoute(app: FastifyInstance, root: Context, shares: FairSha
         const call = readCall(endpoint, request, reply);
         const key = takesKey && request.headers[IDEMPOTENCY_HEADER];
         void reply.code(successStatus(endpoint)).header('cache-control', 'no-store');
-        const respond = () =>
+        const once = (act: Parameters<typeof onlyOnce>[2], repeat: Parameters<typeof onlyOnce>[3]) =>
           typeof key === 'string' && call.viewer
             ? onlyOnce(
                 root,
                 { memberId: call.viewer.id, key, request: [name, call.params, call.body] },
-                (ctx) => run(ctx, call),
-                (ctx, id) => answerAgain?.({ ctx, ...call }) ?? readAgain(endpoint, { ctx, ...call }, id),
+                act,
+                repeat,
               )
-            : run(root, call);
+            : act(root);
+        async function respond() {
+          if (!recordIntent) {
+            return once(
+              (ctx) => run(ctx, call),
+              (ctx, id) => answerAgain?.({ ctx, ...call }) ?? readAgain(endpoint, { ctx, ...call }, id),
+            );
+          }
+          const begun = await once(
+            (ctx) => recordIntent({ ctx, ...call }),
+            (_, id) => Promise.resolve({ id }),
+          );
+          return handler({ ctx: root, ...call, begunId: idOf(begun) });
+        }
         // An upload waits on the network and not on the database, and has limits of its own.
         const answer = await (call.viewer && !endpoint.upload
           ? shares.run(call.viewer.id, respond)

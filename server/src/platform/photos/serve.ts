@@ -13,6 +13,8 @@ export interface PhotoRules {
   ownerIsVisible: SQL;
   /** Each counts those of its uses that others may not see, such as a paused listing. */
   hiddenUses: SQL[];
+  /** Whether this member may see one of those uses all the same. */
+  isShownTo: (viewerId: SQL) => SQL;
 }
 
 /** Only the uploader has been told a fresh photo's address, so for this long the address is proof enough. */
@@ -24,7 +26,7 @@ const PREVIEW_MS = 15 * MINUTE;
  */
 const CACHE_BRIEFLY = 'private, max-age=300, stale-while-revalidate=86400';
 
-const audienceQuery = ({ ownerIsVisible, hiddenUses }: PhotoRules) =>
+const audienceQuery = ({ ownerIsVisible, hiddenUses, isShownTo }: PhotoRules) =>
   preparedQuery('photo_audience', (db) => {
     const { id, ownerId, uses, fresh, createdAt } = photos;
     const viewerId = sql`${sql.placeholder('viewerId')}::uuid`;
@@ -34,7 +36,8 @@ const audienceQuery = ({ ownerIsVisible, hiddenUses }: PhotoRules) =>
         audience: sql<'anyone' | 'viewer' | null>`case
           when ${uses} > 0 and not ${photos.private} and (${ownerId} is null or ${ownerIsVisible})
             and ${uses} > ${sql.join(hiddenUses, sql` + `)} then 'anyone'
-          when ${uses} > 0 and not ${photos.private} and (${isAdmin} or ${ownerId} = ${viewerId}) then 'viewer'
+          when ${uses} > 0 and not ${photos.private} and (${isAdmin} or ${ownerId} = ${viewerId}
+            or (${ownerIsVisible} and ${isShownTo(viewerId)})) then 'viewer'
           when ${uses} = 0 and ${fresh}
             and (${ownerId} = ${viewerId} or ${createdAt} > ${sql.placeholder('previewSince')}) then 'viewer'
           when ${sql`exists (select from ${keptPhotos} where ${keptPhotos.photoId} = ${id}

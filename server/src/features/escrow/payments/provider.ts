@@ -14,8 +14,15 @@ export interface Transfer {
 }
 
 export interface PaymentProvider {
-  /** Starts taking the buyer's payment. Even `paid` funds nothing: only the provider's confirmation does. */
-  charge(ctx: Context, escrow: EscrowRow, simulate?: PaymentResult): Promise<PaymentResult>;
+  /**
+   * Starts taking the buyer's payment, and must act once for each `id`. It rejects if the outcome is unknown.
+   * Even `paid` funds nothing: only the provider's confirmation does.
+   */
+  charge(
+    ctx: Context,
+    escrow: EscrowRow,
+    charge: { id: string; simulate?: PaymentResult },
+  ): Promise<PaymentResult>;
   /** Sends money out. It is called again until it succeeds, and must act once for each `id`. */
   send(transfer: Transfer): Promise<void>;
   sweeps?: Sweep[];
