@@ -11,6 +11,8 @@ const CHANGED_ON_PURPOSE = [
   [/people|listings/, 'distanceKm'],
   // A member hidden from Discover has left it. upgrade.test.ts checks the rest.
   [/leaderboard/, 'items'],
+  // A suspended partner keeps their name. upgrade.test.ts checks the names.
+  [/conversations/, 'displayName'],
 ];
 
 function withoutChanges(path, body) {
