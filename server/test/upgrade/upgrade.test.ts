@@ -130,3 +130,12 @@ test('a database of a newer format is refused, and left as it was', async () => 
   await expect(newer.sibling()).rejects.toThrow('a format that this version does not know');
   await expect(newer.sibling()).rejects.toThrow('a format that this version does not know');
 });
+
+test('chat partners keep their names, and those who have paid count as buyers', async () => {
+  const names = (await ana.call('listConversations')).items.map(({ partner }) => partner.displayName);
+  expect(names).toEqual(expect.arrayContaining(['Ben Okafor', 'Suspended Sam']));
+  const paid = await server.sql(`select distinct buyer_id as member_id, listing_id
+    from escrows join ledger_entries on escrow_id = escrows.id where kind = 'funded' order by 1, 2`);
+  expect(paid).not.toEqual([]);
+  expect(await server.sql('select * from listing_buyers order by 1, 2')).toEqual(paid);
+});
