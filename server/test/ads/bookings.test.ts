@@ -64,6 +64,15 @@ describe('delivery with no history', () => {
     expect((await ads.totals(id)).views).toBe(30);
   });
 
+  it('plans again within a sudden rush, so that a paced booking is not used up by it', async () => {
+    await startAfresh();
+    await ads.create();
+    await visit(1, [20], 1);
+    const id = await book(200, 7, { paced: true, memberDailyCap: 200 });
+    await visit(1, Array(12).fill(1), 20);
+    expect((await ads.totals(id)).views).toBeLessThanOrEqual(60);
+  });
+
   it('lets a booking with time to spare come first, and not follow itself', async () => {
     await startAfresh();
     const [filler, id] = [await ads.create({ weight: 1000 }), await book(100, 7)];

@@ -55,6 +55,19 @@ test('a receipt that was spent stays spent', async () => {
   expect(await ana.call('getPromotionCredits')).toEqual({ credits: 0 });
 });
 
+test("an ad's figures are those of its first version, and stay with it after an edit", async () => {
+  const admin = server.as(members.admin.token);
+  const params = { id: things.ads[0] };
+  const { totals, versions } = await admin.call('getAdReport', { params });
+  expect(totals.views).toBeGreaterThan(0);
+  expect(versions).toMatchObject([{ number: 1, current: true, views: totals.views, clicks: totals.clicks }]);
+  await admin.call('updateAd', { params, body: { text: 'New words' } });
+  expect((await admin.call('getAdReport', { params })).versions).toMatchObject([
+    { ...versions[0], current: false },
+    { text: 'New words', views: 0 },
+  ]);
+});
+
 test('a member signs in to the account that they had', async () => {
   expect((await server.signIn('ana')).id).toBe(members.ana.id);
 });

@@ -27,7 +27,7 @@ function startProcess(tokens, random) {
 }
 
 it.runIf(onPostgres).each(SEEDS)(
-  'delivers 99%% of the best allocation in hindsight on mix %i, within every cap and with no empty slot',
+  'mix %i gets 0.99 of the best allocation in hindsight, within every cap and with no empty slot',
   async (seed) => {
     // Long enough after the last mix for its traffic to be forgotten.
     const start = Date.UTC(2030, 0, 14) + (seed - first) * 42 * DAY;

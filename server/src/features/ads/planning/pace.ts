@@ -21,8 +21,6 @@ const SPARE = 0.05;
 const LEAD_MS = HOUR;
 /** Until a whole day has been seen, the last hours before the end may be the night. */
 const NIGHT_MS = 12 * HOUR;
-/** Fewer hours of traffic than this say nothing about a booking's chances. */
-const FEWEST_HOURS_SEEN = 3;
 
 /** The share of its views that is due by a moment: by its traffic where that is known, and else by its hours. */
 function progressOf({ booking, hourly, running, to }: Plan, traffic: Traffic, now: number) {
@@ -40,7 +38,7 @@ export function paceOf(plan: Plan, traffic: Traffic, now: number): Pace {
   const { totalCap, paced } = plan.booking;
   const progress = progressOf(plan, traffic, now);
   const load = plan.load * (1 + CHANCE / Math.sqrt(plan.matching));
-  const pressed = traffic.hoursSeen >= FEWEST_HOURS_SEEN && load > SLUMP;
+  const pressed = traffic.hoursSeen > 0 && load > SLUMP;
   const even = (totalCap * progress(now + LEAD_MS)) / (1 - SPARE);
   const safe = pressed ? totalCap - (Math.min(plan.owed, plan.reachable) * SLUMP) / load : 0;
   return {

@@ -114,6 +114,7 @@ function applyProgress(snapshot: Snapshot, news: Progress[], now: Date): void {
     if (!ad) continue;
     ad.totalViews = Math.max(ad.totalViews, totalViews);
     if (day === ad.today) ad.viewsToday = Math.max(ad.viewsToday, viewsThatDay);
+    if (ad.turn && ad.totalViews >= ad.turn.replanAt) snapshot.goodUntil = 0;
     if (isRunning(ad, now)) continue;
     snapshot.running = snapshot.running.filter((other) => other !== ad);
     snapshot.byView.clear();

@@ -8,20 +8,24 @@ export interface Turn extends Pace {
   load: number;
   /** Below this many views it may follow itself: where traffic is unknown, lost time may never be made up. */
   repeatsBelow: number;
+  /** With this many views the plan is out of date, however young it is. */
+  replanAt: number;
   /** 0 for the booking with the scarcest audience. */
   rank: number;
 }
+
+const REPLAN_AFTER = { views: 10, share: 0.05 };
 
 export function planTurns(bookings: Booking[], traffic: Traffic, now: number): Map<string, Turn> {
   return new Map(
     planBookings(bookings, traffic, now)
       .sort((one, other) => scarcestFirst(one, other) || one.to - other.to)
       .map((plan, rank) => {
+        const { id, totalViews, totalCap } = plan.booking;
         const pace = paceOf(plan, traffic, now);
-        return [
-          plan.booking.id,
-          { ...pace, load: plan.load, rank, repeatsBelow: traffic.known ? 0 : pace.due - 1 },
-        ];
+        const repeatsBelow = traffic.known ? 0 : pace.due - 1;
+        const replanAt = totalViews + Math.max(REPLAN_AFTER.views, totalCap * REPLAN_AFTER.share);
+        return [id, { ...pace, load: plan.load, rank, repeatsBelow, replanAt }];
       }),
   );
 }
