@@ -6,7 +6,15 @@ import { createProxyServer } from 'httpxy';
 import { freePort } from './freePort';
 
 /** What the server answers itself. Every other address is one of the app's screens or files, which Metro serves. */
-const SERVER_PATHS = [`${API_PREFIX}/`, '/terms', '/privacy', '/data-deletion', '/manifest', '/.well-known/'];
+const SERVER_PATHS = [
+  `${API_PREFIX}/`,
+  '/terms',
+  '/privacy',
+  '/data-deletion',
+  '/manifest',
+  '/community-icon/',
+  '/.well-known/',
+];
 
 const port = Number(process.env.PORT ?? 3000);
 const [serverPort, metroPort] = [await freePort(), await freePort()];
