@@ -21,8 +21,8 @@ const p99 = (times) => times.sort((a, b) => a - b)[Math.floor(times.length * 0.9
 async function ordinaryMembers() {
   const members = await makeMany(MEMBERS, (index) => site.member(`Member ${index}`));
   const photo = await flat(400, 300).jpeg().toBuffer();
-  await site.sql(`insert into listings (owner_id, type, category, price, currency, created_at, title, search_text)
-    select users.id, 'product', 'home', n, 'EUR', now(), 'Lamp', repeat(' lamp', 150)
+  await site.sql(`insert into listings (owner_id, type, category, price, currency, created_at, title, title_words, words)
+    select users.id, 'product', 'home', n, 'EUR', now(), 'Lamp', 'lamp:1', to_tsvector('simple', repeat(' lamp', 150))
     from generate_series(1, ${LISTINGS / MEMBERS}) n, users order by n`);
   await site.sql('vacuum analyze');
 

@@ -51,7 +51,7 @@ async function abuse() {
   const start = Buffer.alloc(24 * MEGABYTE);
   // Few enough that the member's own pictures still get a turn.
   const stalled = Array.from({ length: 6 }, () => stallUpload(url, token, start));
-  const slowSearch = () => client.attempt('listListings', { query: { q: '§ ¶' } });
+  const slowSearch = () => client.attempt('listListings', { query: { q: 'lamp '.repeat(20) } });
   await Promise.all([
     sendHugeMessages().then(() => stalled.forEach(({ upload }) => upload.destroy())),
     keepDoing('profile', 200, (turn) => client.attempt('updateMe', { body: { bio: HUGE_TEXTS[turn % 2] } })),

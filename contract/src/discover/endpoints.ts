@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { businessDetails, memberSummary } from '../accounts';
-import { endpoint, idParams, instant, pageOf, pageQuery, radiusKm, searchText } from '../core';
+import { endpoint, idParams, instant, pageQuery, radiusKm, searchedPageOf, searchText } from '../core';
 
 /** A member as Discover lists them. Of their place, others learn only the city and a rounded distance. */
 const personCard = memberSummary.extend({
@@ -35,7 +35,7 @@ export const discoverEndpoints = {
     summary: 'Other members who are in Discover, newest first, with blank profiles last',
     reads: ['members', 'points'],
     query: peopleQuery,
-    response: pageOf(personCard),
+    response: searchedPageOf(personCard),
   }),
   getPerson: endpoint({
     method: 'GET',

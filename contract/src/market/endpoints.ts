@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { endpoint, idParams, pageOf, pageQuery } from '../core';
 import { listingQuery } from './filters';
-import { listingCard, listingDetail, listingUpdate, newListing } from './listing';
+import { listingCard, listingDetail, listingPage, listingUpdate, newListing } from './listing';
 
 const MAX_RECEIPT_LENGTH = 32_768;
 const receipt = z.string().trim().min(1).max(MAX_RECEIPT_LENGTH);
@@ -10,10 +10,10 @@ export const marketEndpoints = {
   listListings: endpoint({
     method: 'GET',
     path: '/listings',
-    summary: 'Active listings: promoted ones first, then the newest',
+    summary: 'Active listings: promoted ones first, then the newest, or with `q` the most relevant',
     reads: ['listings', 'members'],
     query: listingQuery,
-    response: pageOf(listingCard),
+    response: listingPage,
   }),
   listMyListings: endpoint({
     method: 'GET',

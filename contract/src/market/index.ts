@@ -1,3 +1,4 @@
+export * from './categories';
 export * from './endpoints';
 export * from './filters';
 export * from './listing';

@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { memberSummary } from '../accounts';
-import { ifUnchanged, currencyCode, id, instant, photo, problem, problems, typedText } from '../core';
+import {
+  ifUnchanged,
+  currencyCode,
+  id,
+  instant,
+  photo,
+  problem,
+  problems,
+  typedText,
+  searchedPageOf,
+} from '../core';
 
 export const CATEGORIES = [
   'electronics',
@@ -80,6 +90,16 @@ export const listingCard = listingSummary.extend({
   distanceKm: z.number().nullable(),
 });
 export type ListingCard = z.output<typeof listingCard>;
+
+export const listingPage = searchedPageOf(
+  listingCard.extend({
+    closeMatch: z
+      .boolean()
+      .optional()
+      .describe('In a search: it matches only part, and follows all that match in full'),
+  }),
+);
+export type ListingPage = z.output<typeof listingPage>;
 
 export const listingDetail = listingCard.extend({
   description: z.string(),

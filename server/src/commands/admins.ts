@@ -1,17 +1,17 @@
 import { id } from '@marketplace/contract';
 import { eq, type SQL } from 'drizzle-orm';
-import { changeMember, lockMembers, matchesMember, users } from '../features/accounts';
+import { changeMember, lockMembers, searchMembers, users } from '../features/accounts';
 import { logAdminAction, SetupError, type Context } from '../platform';
 import { withDatabase } from '../server';
 
 const MAX_LISTED = 50;
 
-function printMembers(matching: SQL | undefined): Promise<void> {
+function printMembers(matching: (ctx: Context) => Promise<SQL | undefined>): Promise<void> {
   return withDatabase(process.env, async (ctx) => {
     const members = await ctx.db
       .select()
       .from(users)
-      .where(matching)
+      .where(await matching(ctx))
       .orderBy(users.createdAt)
       .limit(MAX_LISTED);
     for (const { id, displayName, city, role, createdAt } of members) {
@@ -23,9 +23,10 @@ function printMembers(matching: SQL | undefined): Promise<void> {
   });
 }
 
-export const findMembers = (name: string) => printMembers(matchesMember({ q: name }));
+export const findMembers = (name: string) =>
+  printMembers(async (ctx) => (await searchMembers(ctx, { q: name })).matches);
 
-export const listAdmins = () => printMembers(eq(users.role, 'admin'));
+export const listAdmins = () => printMembers(() => Promise.resolve(eq(users.role, 'admin')));
 
 async function setRole(ctx: Context, memberId: string, isAdmin: boolean) {
   const [member] = await lockMembers(ctx, [memberId]);

@@ -42,6 +42,12 @@ describe('filters', () => {
     [{ q: 'nurs' }, ['Dee', '李明']],
     [{ q: 'jones madr' }, ['Ana Smith-Jones']],
     [{ q: "o'neil" }, ['Ben O’Neil']],
+    [{ q: 'oneil' }, ['Ben O’Neil']],
+    [{ q: 'neil' }, ['Ben O’Neil']],
+    [{ q: 'designers' }, ['Ben O’Neil']],
+    [{ profession: 'designers' }, ['Ben O’Neil']],
+    [{ q: 'electrcien' }, ['Ana Smith-Jones']],
+    [{ q: 'streetart' }, ['Ana Smith-Jones']],
     [{ q: '明' }, ['李明']],
     [{ q: '%' }, []],
     [{ interest: '#ART' }, ['Ben O’Neil']],
@@ -55,6 +61,20 @@ describe('filters', () => {
     [{ q: '', profession: ' ' }, ['Ana Smith-Jones', 'Ben O’Neil', 'Dee', '李明']],
   ])('%j finds %j', async (query, names) => {
     expect(await namesSeenBy(viewer, query)).toEqual(names);
+  });
+
+  test('a spelling is corrected, but never to a word of a member who hides', async () => {
+    const pat = await server.member('Pat O’Brien', {
+      profession: 'Electrician',
+      interests: ['Plumber jokes'],
+    });
+    for (const q of ['plumbers', 'electrican', 'obrien'])
+      expect(await namesSeenBy(viewer, { q })).toContain('Pat O’Brien');
+    const correction = async () =>
+      (await viewer.call('listPeople', { query: { q: 'electrican' } })).correctedTo;
+    expect(await correction()).toBe('electrician');
+    await pat.call('updateMe', { body: { discoverable: false } });
+    expect(await correction()).not.toBe('electrician');
   });
 
   test("the device's position wins over the city", async () => {
@@ -175,8 +195,8 @@ describe('who is shown', () => {
   test('a filter that matches one in sixty, then none for a long stretch, pages through every match', async () => {
     const viewer = await server.member();
     const isMatch = '(n % 60 = 0 and n <= 3000) or n > 89990';
-    await server.sql(`insert into users (display_name, search_text, created_at)
-      select n, case when ${isMatch} then 'sparse' else 'other' end, timestamptz '2040-01-01' - n * interval '1 second'
+    await server.sql(`insert into users (display_name, words, created_at)
+      select n, case when ${isMatch} then 'sparse' else 'other' end::tsvector, timestamptz '2040-01-01' - n * interval '1 second'
       from generate_series(1, 90000) n`);
     await server.sql('analyze users');
     const names = [];

@@ -152,3 +152,15 @@ test('chat partners keep their names, and those who have paid count as buyers', 
   expect(paid).not.toEqual([]);
   expect(await server.sql('select * from listing_buyers order by 1, 2')).toEqual(paid);
 });
+
+test('stored listings and members are found by a plural and after a typo', async () => {
+  const { title } = await ben.call('getListing', { params: { id: things.lamp } });
+  const idsOf = async (endpoint, q) => (await ben.call(endpoint, { query: { q } })).items.map(({ id }) => id);
+  for (const q of [title, 'lamps', 'lammp']) expect(await idsOf('listListings', q)).toContain(things.lamp);
+  expect(await idsOf('listPeople', 'anna')).toContain(members.ana.id);
+  expect(
+    await server.sql(
+      'select from users where words is null union all select from listings where words is null',
+    ),
+  ).toEqual([]);
+});

@@ -43,7 +43,7 @@ export async function exportAccount(
   { memberId, archive }: { memberId: string; archive: MemberArchive },
 ): Promise<void> {
   const [member] = await ctx.db.select().from(users).where(eq(users.id, memberId));
-  const { searchText, searchTerms, visible, introduced, ...profile } = orNotFound(member);
+  const { words, visible, introduced, ...profile } = orNotFound(member);
   const { deviceName, createdAt, lastUsedAt } = sessions;
   archive.add('profile', profile);
   archive.add(

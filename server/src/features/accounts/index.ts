@@ -7,6 +7,7 @@ import { exportAccount } from './export';
 import { joiningRoutes } from './joining/routes';
 import { purgeAccount } from './profile';
 import { profileRoutes } from './routes';
+import { indexMigratedMembers } from './search';
 import { expiredSessionsSweep } from './sessions';
 import { expiredNoncesSweep } from './signIn/nonces';
 import { signInRoutes } from './signIn/routes';
@@ -31,7 +32,7 @@ export { describeAppPage } from './community/appPage';
 export { readCommunity, saveCommunity } from './community/settings';
 export { acceptInvite, createInvite } from './joining/invites';
 export { saveProfile } from './profile';
-export { matchesMember, searchTextOf } from './search';
+export { searchMembers, wordsOfProfile } from './search';
 export { endSessionsOf, lookUpSession, whySessionEnded } from './sessions';
 export { memberColumn, sessions, users, type User } from './tables';
 
@@ -49,7 +50,10 @@ export const accounts: Feature = (ctx) => {
       iconAndManifest(app, ctx);
       appLinkFiles(app, ctx.config);
     },
-    start: () => placeMigratedMembers(ctx),
+    async start() {
+      await placeMigratedMembers(ctx);
+      await indexMigratedMembers(ctx);
+    },
     sweeps: [expiredSessionsSweep, expiredNoncesSweep],
     on: { memberExported: exportAccount, memberPurged: purgeAccount },
   };

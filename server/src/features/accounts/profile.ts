@@ -10,6 +10,7 @@ import {
   accountChanged,
   attachPhotos,
   invalidField,
+  recountWords,
   Refusal,
   refusals,
   releasePhotos,
@@ -20,7 +21,7 @@ import { lockMember } from './changes';
 import { readMe } from './members';
 import { forgetInvitesOf } from './joining/invites';
 import { resolvePlace } from './place';
-import { searchTextOf } from './search';
+import { wordsOfProfile } from './search';
 import { endSessionsOf } from './sessions';
 import { blocks, users, type User } from './tables';
 import { recountTags } from './tags';
@@ -48,7 +49,7 @@ const EMPTIED = {
   inviteId: null,
   role: 'member',
   creatorEligible: false,
-  searchText: '',
+  words: '',
   suggestedName: null,
   suggestedPhotoUrl: null,
 } satisfies Partial<User>;
@@ -85,6 +86,8 @@ export function saveProfile(outer: Context, memberId: string, update: ProfileUpd
     const place = resolvePlace(before, update, discoverable);
     const after = { displayName, profession, interests, bio, photoId, discoverable, ...place };
 
+    const words = wordsOfProfile(after);
+
     await swapPhoto(ctx, before, photoId);
     await ctx.db
       .update(users)
@@ -96,7 +99,7 @@ export function saveProfile(outer: Context, memberId: string, update: ProfileUpd
         openingHours,
         applicationNote,
         verified: before.verified && !renamed,
-        searchText: searchTextOf(after),
+        words,
       })
       .where(eq(users.id, memberId));
     if (after.lat !== before.lat || after.lng !== before.lng)
@@ -109,6 +112,7 @@ export function saveProfile(outer: Context, memberId: string, update: ProfileUpd
     const me = await readMe(ctx, memberId);
     // Last, since everyone who saves a popular tag waits on its row until this commits.
     await recountTags(ctx, before, after);
+    await recountWords(ctx, 'members', [before], [{ words }]);
     return me;
   });
 }
@@ -136,4 +140,5 @@ export async function purgeAccount(ctx: Context, { memberId }: { memberId: strin
   await forgetInvitesOf(ctx, memberId);
   await endSessionsOf(ctx, memberId);
   await recountTags(ctx, before, EMPTIED);
+  await recountWords(ctx, 'members', [before], []);
 }

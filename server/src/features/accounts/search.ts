@@ -1,20 +1,28 @@
 import { fold, STARTER_PROFESSIONS, starterInterestKeys } from '@marketplace/contract';
-import { sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import {
+  allOf,
+  anyOf,
+  correctedText,
+  indexBacklog,
+  interpret,
+  quoted,
+  recountWords,
+  termsOf,
+  vectorOf,
+  type Context,
+} from '../../platform';
 import { users, type User } from './tables';
 
-// Scripts written without spaces, and emoji, are searched one character at a time.
-const STANDS_ALONE = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{Extended_Pictographic}]/gu;
-const WORD = /[\p{L}\p{M}\p{N}\p{Extended_Pictographic}]{1,60}/gu;
 const MAX_KEY_LENGTH = 200;
-
-const wordsOf = (text: string): string[] => fold(text).replace(STANDS_ALONE, ' $& ').match(WORD) ?? [];
 
 /** Short enough for an index entry, however far folding has expanded the text. */
 export const tagKey = (tag: string) => [...fold(tag)].slice(0, MAX_KEY_LENGTH).join('');
 
 // The marks keep the filters' terms apart from plain words, so that one index serves them all.
-const professionTerms = (profession: string) => wordsOf(profession).map((word) => `@${word}`);
-const interestTerm = (tag: string) => `#${starterInterestKeys([tag])[0] ?? tagKey(tag).replaceAll(' ', '_')}`;
+const professionMark = (word: string) => quoted(`@${word}`);
+const interestMark = (tag: string) =>
+  quoted(`#${starterInterestKeys([tag])[0] ?? tagKey(tag).replaceAll(' ', '_')}`);
 
 const STARTER_NAMES = new Map(
   STARTER_PROFESSIONS.map((wording) => Object.values(wording)).flatMap((names) =>
@@ -24,20 +32,43 @@ const STARTER_NAMES = new Map(
 /** Suggestions are shown in the searcher's language, so a starter profession is found by every name. */
 const namesOf = (profession: string) => STARTER_NAMES.get(fold(profession)) ?? [profession];
 
-type Searchable = Pick<User, 'displayName' | 'profession' | 'interests' | 'city'>;
+type Profile = Pick<User, 'displayName' | 'profession' | 'interests' | 'city'>;
 
-/** The value of `users.searchText` for a profile. */
-export function searchTextOf({ displayName, profession, interests, city }: Searchable): string {
-  const words = wordsOf([displayName, profession, ...interests, city].join(' '));
+/** The value of `users.words` for a profile. */
+export function wordsOfProfile({ displayName, profession, interests, city }: Profile): string {
+  const professions = namesOf(profession);
   return [
-    ...new Set([...words, ...namesOf(profession).flatMap(professionTerms), ...interests.map(interestTerm)]),
+    vectorOf(displayName, ...professions, ...interests, city),
+    ...professions.flatMap(termsOf).map(({ text }) => professionMark(text)),
+    ...interests.map(interestMark),
   ].join(' ');
 }
 
-const quote = (term: string) => `'${term.replace(/['\\]/g, '\\$&')}'`;
+async function indexSome(ctx: Context, which: SQL | undefined, count: number) {
+  const members = await ctx.db
+    .select()
+    .from(users)
+    .where(and(isNull(users.words), which))
+    .limit(count)
+    .for('no key update', { skipLocked: true });
+  const indexed = members.map((member) => ({ id: member.id, words: wordsOfProfile(member) }));
+  await ctx.db
+    .update(users)
+    .set({ words: sql`r.words` })
+    .from(sql`json_to_recordset(${JSON.stringify(indexed)}::text::json) r (id uuid, words tsvector)`)
+    .where(eq(users.id, sql`r.id`));
+  return indexed;
+}
+
+export const indexMigratedMembers = (root: Context) =>
+  indexBacklog(root, 'members', (ctx, count) => indexSome(ctx, undefined, count));
+
+/** For a member who was made with a name. Others are indexed when they save a profile. */
+export const indexNewMember = async (ctx: Context, memberId: string) =>
+  recountWords(ctx, 'members', [], await indexSome(ctx, eq(users.id, memberId), 1));
 
 interface MemberSearch {
-  /** Each word starts a word of the name, profession, interests or city. */
+  /** Each word is, or starts, a word of the name, profession, interests or city. */
   q?: string;
   /** Each word is a word of the profession, so `designer` finds a graphic designer. */
   profession?: string;
@@ -45,14 +76,27 @@ interface MemberSearch {
   interest?: string;
 }
 
-/** An index-backed condition on `users`, or none if nothing was typed. Case and accents make no difference. */
-export function matchesMember({ q = '', profession = '', interest = '' }: MemberSearch): SQL | undefined {
+/**
+ * An index-backed condition on `users`, or none if nothing was typed. A spelling is corrected only to a word of
+ * a member who is `visible`.
+ */
+export async function searchMembers(
+  ctx: Context,
+  { q = '', profession = '', interest = '' }: MemberSearch,
+  visible: SQL = sql`true`,
+): Promise<{ matches?: SQL; correctedTo?: string }> {
+  const matching = (query: SQL) =>
+    sql`select ${visible} as visible from ${users} where ${users.words} @@ ${query}`;
+  const meanings = q ? await interpret(ctx, { scope: 'members', matching, visible: sql`visible` }, q) : [];
   const filters = [
-    q && wordsOf(q).map((word) => `${quote(word)}:*`),
-    profession && professionTerms(profession).map(quote),
-    interest && [quote(interestTerm(interest))],
+    q && meanings.map(({ text, same, akin }) => anyOf([...same, ...akin, `${quoted(text)}:*`])),
+    profession && termsOf(profession).map(({ forms }) => anyOf(forms.map(professionMark))),
+    interest && [interestMark(interest)],
   ].filter((terms) => terms !== '');
-  if (filters.length === 0) return undefined;
-  if (filters.some((terms) => terms.length === 0)) return sql`false`;
-  return sql`${users.searchTerms} @@ ${filters.flat().join(' & ')}::tsquery`;
+  if (filters.length === 0) return {};
+  if (filters.some((terms) => terms.length === 0)) return { matches: sql`false` };
+  return {
+    matches: sql`${users.words} @@ ${allOf(filters.flat())}::tsquery`,
+    correctedTo: correctedText(meanings),
+  };
 }

@@ -2,7 +2,6 @@ import { ADMISSIONS, JOINING_MODES } from '@marketplace/contract';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
-  customType,
   doublePrecision,
   index,
   integer,
@@ -11,9 +10,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, momentColumn } from '../../platform';
-
-const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+import { idColumn, momentColumn, wordsColumn } from '../../platform';
 
 /** A purged member keeps an emptied row, which the other side of their trades still points to. */
 export const users = pgTable(
@@ -53,11 +50,7 @@ export const users = pgTable(
     personalisedAds: boolean().notNull().default(true),
     points: integer().notNull().default(0),
     demo: boolean().notNull().default(false),
-    /** The folded words of the name, profession, interests and city, as `searchTextOf` writes them. */
-    searchText: text().notNull().default(''),
-    searchTerms: tsvector()
-      .notNull()
-      .generatedAlwaysAs(sql`array_to_tsvector(string_to_array(search_text, ' '))`),
+    words: wordsColumn(),
     suggestedName: text(),
     suggestedPhotoUrl: text(),
     createdAt: momentColumn().notNull(),
@@ -79,7 +72,10 @@ export const users = pgTable(
   (table) => {
     const inDiscover = sql`${table.visible} and ${table.discoverable}`;
     return [
-      index('users_by_term').using('gin', table.searchTerms).with({ fastupdate: false }),
+      index('users_by_word').using('gin', table.words).with({ fastupdate: false }),
+      index('users_unindexed')
+        .on(table.id)
+        .where(sql`${table.words} is null`),
       index('users_newest')
         .on(table.introduced, table.createdAt, table.id, table.lat, table.lng)
         .where(inDiscover),

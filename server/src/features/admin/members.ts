@@ -5,7 +5,7 @@ import {
   changeMember,
   endSessionsOf,
   lockUnpurged,
-  matchesMember,
+  searchMembers,
   toSummary,
   users,
   type User,
@@ -26,6 +26,7 @@ export async function listMembers(
   ctx: Context,
   query: PageQuery & { q?: string; only?: keyof typeof FILTERS },
 ) {
+  const { matches } = await searchMembers(ctx, { q: query.q });
   const rows = await ctx.db
     .select()
     .from(users)
@@ -34,7 +35,7 @@ export async function listMembers(
         ne(users.displayName, ''),
         eq(users.admission, 'admitted'),
         query.only && FILTERS[query.only],
-        matchesMember({ q: query.q }),
+        matches,
         pastCursor(query.cursor, [users.createdAt, users.id], '<'),
       ),
     )

@@ -3,7 +3,7 @@ import {
   id,
   shownDistanceKm,
   type Geo,
-  type Page,
+  type SearchedPage,
   type PeopleQuery,
   type Person,
   type PersonCard,
@@ -25,8 +25,8 @@ import {
 import {
   businessOf,
   geoOf,
-  matchesMember,
   notBlocked,
+  searchMembers,
   summaryColumns,
   toSummary,
   users,
@@ -91,25 +91,28 @@ export async function listPeople(
   viewerId: string,
   { cursor, limit, km, q, profession, interest = '' }: PeopleQuery,
   near: Geo | null,
-): Promise<Page<PersonCard>> {
+): Promise<SearchedPage<PersonCard>> {
   if (km && !near) throw new Refusal(refusals.noPlace, 'km');
   const last = readCursor(cursor, listedKey);
   const afterLast =
     last && sql`(introduced, created_at, id) < (${last[0]}, ${last[1].toISOString()}, ${last[2]})`;
   const listed = and(users.visible, users.discoverable, afterLast);
+  const isOther = and(ne(users.id, viewerId), notBlocked(viewerId, users.id));
+  const visible = and(users.visible, users.discoverable, isOther);
+  const search = await searchMembers(ctx, { q, profession, interest: cleanTag(interest) }, visible);
   const matches = and(
-    ne(users.id, viewerId),
-    notBlocked(viewerId, users.id),
-    matchesMember({ q, profession, interest: cleanTag(interest) }),
+    isOther,
+    search.matches,
     km && near ? withinKm(users, areaAround(near, km)) : undefined,
   );
   const rows = await findCards(ctx, listed, matches, limit + 1);
-  return toPage(
+  const page = toPage(
     rows,
     limit,
     (row) => [row.introduced, row.createdAt.getTime(), row.id],
     (row) => toCard(row, near),
   );
+  return { ...page, correctedTo: rows.length ? search.correctedTo : undefined };
 }
 
 export async function readPerson(

@@ -1,6 +1,5 @@
 import {
   DEFAULT_PAGE_SIZE,
-  fold,
   LISTING_LIMITS,
   MAX_PAGE_SIZE,
   type Geo,
@@ -14,7 +13,6 @@ import { z } from 'zod';
 import {
   areaAround,
   cursorMoment,
-  escapeLike,
   singleRow,
   readCursor,
   Refusal,
@@ -28,24 +26,14 @@ import { listings } from './tables';
 import { cardColumns, toCard } from './views';
 
 const NEWEST = Number.MAX_SAFE_INTEGER;
-const MAX_SEARCH_WORDS = 6;
 /** Few, since each is a prepared statement of its own. */
 const FETCH_SIZES = [DEFAULT_PAGE_SIZE, 50];
-const SHORT_WORD = /^[a-z0-9]{1,2}$/;
 
 const seqKey = z.int().min(0);
 /** When the first page was read, and the last card's section and place in it. */
 const marketKey = z.tuple([cursorMoment, z.boolean(), seqKey]);
 
-/** Each word may stand anywhere, but one of a letter or two must start a word, or it would match nearly all. */
-const searchPatterns = (typed: string) =>
-  [...new Set(fold(typed).split(' '))]
-    .filter(Boolean)
-    .sort((a, b) => b.length - a.length)
-    .slice(0, MAX_SEARCH_WORDS)
-    .map((word) => `%${SHORT_WORD.test(word) ? ' ' : ''}${escapeLike(word)}%`);
-
-function areaOf(near: Geo | null, km: number) {
+export function areaOf(near: Geo | null, km: number) {
   if (!near) throw new Refusal(refusals.noPlace, 'km');
   return areaAround(near, km);
 }
@@ -53,26 +41,23 @@ function areaOf(near: Geo | null, km: number) {
 export async function browseListings(
   ctx: Context,
   viewerId: string,
-  { cursor, limit, q, km, ...filters }: ListingQuery,
+  { cursor, limit, km, ...filters }: ListingQuery,
   near: Geo | null,
 ): Promise<Page<ListingCard>> {
   const now = ctx.clock.now();
   const [asOf, amongPromoted, seq] = readCursor(cursor, marketKey) ?? [now, true, NEWEST];
-  const patterns = q ? searchPatterns(q) : [];
   const shape: Shape = {
     ownerId: Boolean(filters.ownerId),
     category: Boolean(filters.category),
     type: Boolean(filters.type),
     currency: Boolean(filters.currency),
     km: Boolean(km),
-    words: patterns.length,
   };
   const values = {
     minPrice: 0,
     maxPrice: LISTING_LIMITS.price,
     ...filters,
     ...(km && areaOf(near, km)),
-    ...Object.fromEntries(patterns.map((pattern, n) => [`word${n}`, pattern])),
     viewerId,
     asOf: asOf.toISOString(),
     promotedBefore: amongPromoted ? seq : 0,

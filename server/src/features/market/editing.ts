@@ -1,5 +1,4 @@
 import {
-  fold,
   isInUse,
   notInUse,
   type ListingDetail,
@@ -11,6 +10,7 @@ import {
   attachPhotos,
   orNotFound,
   singleRow,
+  recountWords,
   releasePhotos,
   spendQuota,
   refuseClash,
@@ -20,12 +20,9 @@ import {
 import { lockMember } from '../accounts';
 import { awardPoints } from '../community';
 import { marketRefusals } from './refusals';
+import { wordsOf } from './search/indexing';
 import { listings, type Listing } from './tables';
 import { readListing } from './views';
-
-/** Starts with a space, so that a space marks the start of every word. */
-const searchTextOf = ({ title, description = '' }: Pick<NewListing, 'title' | 'description'>) =>
-  ` ${fold(`${title} ${description}`)}`;
 
 const photoIdsOf = ({ photos }: Pick<Listing, 'photos'>) => photos.map(({ id }) => id);
 
@@ -51,6 +48,7 @@ export async function lockOwnListing(ctx: Context, ownerId: string, id: string):
 export function createListing(outer: Context, ownerId: string, input: NewListing): Promise<ListingDetail> {
   const { photoIds = [], ...fields } = input;
   checkCurrency(fields.currency);
+  const indexed = wordsOf(fields);
   return outer.transaction(async (ctx) => {
     // Locked, so that a move at the same moment cannot leave the listing at the old place.
     const { lat, lng } = await lockMember(ctx, ownerId);
@@ -64,13 +62,15 @@ export function createListing(outer: Context, ownerId: string, input: NewListing
           lng,
           ...(await photoColumns(ctx, ownerId, photoIds)),
           ownerId,
-          searchText: searchTextOf(fields),
+          ...indexed,
           createdAt: ctx.clock.now(),
         })
         .returning({ id: listings.id }),
     );
     await awardPoints(ctx, ownerId, 'listingCreated', id);
-    return readListing(ctx, ownerId, id);
+    const listing = await readListing(ctx, ownerId, id);
+    await recountWords(ctx, 'listings', [], [indexed]);
+    return listing;
   });
 }
 
@@ -86,10 +86,12 @@ export function updateListing(
     checkCurrency(fields.currency, before.currency);
     const photos = photoIds && (await photoColumns(ctx, ownerId, photoIds));
     if (photos) await releasePhotos(ctx, photoIdsOf(before));
+    const indexed = wordsOf({ ...before, ...fields });
     await ctx.db
       .update(listings)
-      .set({ ...fields, ...photos, searchText: searchTextOf({ ...before, ...fields }) })
+      .set({ ...fields, ...photos, ...indexed })
       .where(eq(listings.id, id));
+    await recountWords(ctx, 'listings', [before], [indexed]);
     return readListing(ctx, ownerId, id);
   });
 }
@@ -98,7 +100,8 @@ const EMPTIED = {
   status: 'deleted',
   title: '',
   description: '',
-  searchText: '',
+  titleWords: '',
+  words: '',
   photos: [],
   coverId: null,
   coverPlaceholder: null,
@@ -111,13 +114,14 @@ export function eraseListings(outer: Context, which: SQL): Promise<void> {
   const remaining = and(which, ne(listings.status, 'deleted'));
   return outer.transaction(async (ctx) => {
     const rows = await ctx.db
-      .select({ photos: listings.photos })
+      .select({ photos: listings.photos, titleWords: listings.titleWords, words: listings.words })
       .from(listings)
       .where(remaining)
       .for('no key update');
     // One listing at a time, since a photo that two of them show is counted twice.
     for (const row of rows) await releasePhotos(ctx, photoIdsOf(row));
     await ctx.db.update(listings).set(EMPTIED).where(remaining);
+    await recountWords(ctx, 'listings', rows, []);
   });
 }
 

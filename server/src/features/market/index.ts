@@ -5,6 +5,7 @@ import { eraseListings } from './editing';
 import { moveListings } from './moving';
 import { forgetEndedPromotions } from './promotion';
 import { routes } from './routes';
+import { indexMigratedListings } from './search/indexing';
 import { listings } from './tables';
 
 export { photoIsInListingPaidBy, recordBuyer } from './buyers';
@@ -13,8 +14,9 @@ export { photoUsesInPausedListings } from './hiddenPhotos';
 export { extendPromotion } from './promotion';
 export { listings } from './tables';
 
-export const market: Feature = () => ({
+export const market: Feature = (root) => ({
   routes,
+  start: () => indexMigratedListings(root),
   sweeps: [forgetEndedPromotions],
   on: {
     membersMoved: moveListings,

@@ -3,7 +3,7 @@
  *
  * - Walk back from the newest until the page is full. This is fastest unless matches are rare, so a
  *   filtered walk gives up after a fixed stretch.
- * - Look up every match in the indexes on place, price and text, and sort them. This is fast exactly
+ * - Look up every match in the indexes on place and price, and sort them. This is fast exactly
  *   when the walk gives up.
  *
  * The planner cannot choose between them: it has no idea how many listings lie near a given place.
@@ -12,7 +12,7 @@ import { and, desc, eq, getTableColumns, sql, type SQL, type Subquery } from 'dr
 import { unionAll } from 'drizzle-orm/pg-core';
 import { areaPlaceholders, preparedQuery, rowsAsJson, withinKm, type Database } from '../../platform';
 import { notBlocked, users } from '../accounts';
-import { isActive, isFindable, listings } from './tables';
+import { isActive, isFindable, listings, wasPromotedAt } from './tables';
 import { cardColumns } from './views';
 
 /** Which filters are in use. Their values come later, by name. */
@@ -22,17 +22,13 @@ export interface Shape {
   type: boolean;
   currency: boolean;
   km: boolean;
-  words: number;
 }
 
-// A word is tested on the row itself, and every other filter inside the index.
-const STRETCH_WITH_WORDS = 8_000;
 const STRETCH = 50_000;
 
 const value = sql.placeholder;
 
-const promotedThen = sql`(${listings.promotedUntil} > ${value('asOf')}
-  and not ${listings.promotionGaps} @> ${value('asOf')}::timestamptz)`;
+const promotedThen = wasPromotedAt(value('asOf'));
 const notPromotedThen = sql`${promotedThen} is not true`;
 const isOlder = (than: string) => sql`${listings.seq} < ${value(than)}`;
 
@@ -40,7 +36,6 @@ function matches(shape: Shape) {
   const exact = ['ownerId', 'category', 'type', 'currency'] as const;
   return and(
     ...exact.filter((name) => shape[name]).map((name) => eq(listings[name], value(name))),
-    ...Array.from({ length: shape.words }, (_, n) => sql`${listings.searchText} like ${value(`word${n}`)}`),
     shape.currency ? sql`${listings.price} between ${value('minPrice')} and ${value('maxPrice')}` : undefined,
     shape.km ? withinKm(listings, areaPlaceholders) : undefined,
     notBlocked(value('viewerId'), listings.ownerId),
@@ -56,9 +51,8 @@ const cards = (db: Database, source: typeof listings | Subquery, promoted: boole
 /** One member's listings are few, and with no filter every listing is a match. */
 export const mayGiveUp = ({ ownerId, ...filters }: Shape) => !ownerId && Object.values(filters).some(Boolean);
 
-const withinStretch = ({ words }: Shape) =>
-  sql`${listings.seq} > (select max(seq) from listings where ${isActive} and seq < ${value('before')})
-    - ${sql.raw(String(words ? STRETCH_WITH_WORDS : STRETCH))}`;
+const withinStretch = sql`${listings.seq} > (select max(seq) from listings where ${isActive} and seq < ${value('before')})
+    - ${sql.raw(String(STRETCH))}`;
 
 // PostgreSQL plans anew on every call when the limit is bound. Drizzle inlines SQL, though its types say number.
 const literal = (rows: number) => sql.raw(String(rows)) as SQL & number;
@@ -73,7 +67,7 @@ export const walk = preparedQuery('market_walk', (db, { rows, ...shape }: Sized)
       .limit(literal(rows));
   const sections = unionAll(
     newest(true, promotedThen, isOlder('promotedBefore')),
-    newest(false, notPromotedThen, isOlder('before'), mayGiveUp(shape) ? withinStretch(shape) : undefined),
+    newest(false, notPromotedThen, isOlder('before'), mayGiveUp(shape) ? withinStretch : undefined),
   );
   return rowsAsJson(db, sections.limit(literal(rows)));
 });

@@ -3,6 +3,7 @@ import { receiptVerifier } from './billing';
 import { browseListings, listOwnListings } from './browsing';
 import { createListing, deleteOwnListing, updateListing } from './editing';
 import { addCredit, countCredits, spendCredit } from './promotion';
+import { searchListings } from './search/searchListings';
 import { readListing } from './views';
 
 async function takeReceipt(ctx: Context, ownerId: string, receipt: string): Promise<string> {
@@ -12,7 +13,9 @@ async function takeReceipt(ctx: Context, ownerId: string, receipt: string): Prom
 }
 
 export function routes(route: Route): void {
-  route('listListings', ({ ctx, viewer, query, near }) => browseListings(ctx, viewer.id, query, near));
+  route('listListings', ({ ctx, viewer, query, near }) =>
+    (query.q ? searchListings : browseListings)(ctx, viewer.id, query, near),
+  );
   route('listMyListings', ({ ctx, viewer, query }) => listOwnListings(ctx, viewer.id, query));
   route('getListing', ({ ctx, viewer, params, near }) => readListing(ctx, viewer.id, params.id, near));
   route('createListing', ({ ctx, viewer, body }) => createListing(ctx, viewer.id, body));

@@ -1,5 +1,5 @@
 import { CATEGORIES, LISTING_STATUSES, LISTING_TYPES } from '@marketplace/contract';
-import { sql } from 'drizzle-orm';
+import { sql, type Placeholder } from 'drizzle-orm';
 import {
   bigint,
   customType,
@@ -11,7 +11,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, momentColumn, type PhotoFacts } from '../../platform';
+import { idColumn, momentColumn, wordsColumn, type PhotoFacts } from '../../platform';
 import { memberColumn } from '../accounts';
 
 const periods = customType<{ data: string }>({ dataType: () => 'tstzmultirange' });
@@ -45,29 +45,37 @@ export const listings = pgTable(
     /** The first of `photos`, apart so that a card reads nothing else. */
     coverId: uuid(),
     coverPlaceholder: text(),
-    /** The folded title and description. */
-    searchText: text().notNull().default(''),
+    titleWords: wordsColumn(),
+    /** Of the title, the description and the category. */
+    words: wordsColumn(),
     description: text().notNull().default(''),
     photos: jsonb().$type<PhotoFacts[]>().notNull().default([]),
   },
-  ({ seq, ownerId, category, type, currency, price, lat, lng, promotedUntil, searchText }) => [
+  ({ seq, ownerId, category, type, currency, price, lat, lng, promotedUntil, titleWords, words }) => [
     // The trailing columns let a scan pass over rows that fail a filter without reading them.
     index('listings_newest').on(seq, type, currency, price, lat, lng).where(isActive),
     index('listings_by_category').on(category, seq, type, currency, price, lat, lng).where(isActive),
     index('listings_promoted')
       .on(seq, promotedUntil, category, type, currency, price, lat, lng)
       .where(hasPromotion),
-    index('listings_promoted_by_text').using('gin', searchText.op('gin_trgm_ops')).where(hasPromotion),
+    index('listings_promoted_by_word').using('gin', words).with({ fastupdate: false }).where(hasPromotion),
     index('listings_by_owner').on(ownerId, seq),
     index('listings_paused')
       .on(ownerId)
       .where(sql`status = 'paused'`),
     index('listings_by_place').on(lat, lng, category, type, currency, price).where(isFindable),
     index('listings_by_price').on(currency, price, category, type).where(isFindable),
-    index('listings_by_text').using('gin', searchText.op('gin_trgm_ops')).where(isFindable),
+    index('listings_by_word').using('gin', words).with({ fastupdate: false }).where(isFindable),
+    index('listings_by_title_word').using('gin', titleWords).with({ fastupdate: false }).where(isFindable),
+    index('listings_unindexed')
+      .on(seq)
+      .where(sql`${words} is null`),
   ],
 );
 export type Listing = typeof listings.$inferSelect;
+
+export const wasPromotedAt = (moment: string | Placeholder) =>
+  sql`(${listings.promotedUntil} > ${moment} and not ${listings.promotionGaps} @> ${moment}::timestamptz)`;
 
 /** Every store purchase, from the moment that its receipt arrives. */
 export const promotionPurchases = pgTable(

@@ -118,7 +118,9 @@ export async function openPostgres(
     // For a database that has frozen, and so keeps no limit of its own.
     query_timeout: timeoutMs && timeoutMs + CONNECT_TIMEOUT_MS,
     // A Memoize step sizes its table for every row that a scan could give, which takes longer than reading a page.
-    onConnect: (client) => client.query(`${timeoutMs ? timeLimits(timeoutMs) : ''} set enable_memoize = off`),
+    // So does compiling a statement, which PostgreSQL would do for a search.
+    onConnect: (client) =>
+      client.query(`${timeoutMs ? timeLimits(timeoutMs) : ''} set enable_memoize = off; set jit = off`),
   })
     .on('error', (err) => log.warn({ err }, 'idle database connection lost'))
     // A connection lost between two statements of a transaction fails the next one; unheard, it would end the process.

@@ -1,3 +1,5 @@
+import { categoryNamesIn } from '@marketplace/contract';
+
 export const market = {
   title: 'Market',
   search: 'Search products and services',
@@ -5,20 +7,7 @@ export const market = {
   all: 'All',
   free: 'Free',
   promoted: 'Promoted',
-  categories: {
-    electronics: 'Electronics',
-    home: 'Home',
-    fashion: 'Fashion',
-    vehicles: 'Vehicles',
-    sports: 'Sports',
-    kids: 'Kids',
-    food: 'Food',
-    art: 'Art',
-    repairs: 'Repairs',
-    lessons: 'Lessons',
-    beauty: 'Beauty',
-    other: 'Other',
-  },
+  categories: categoryNamesIn('en'),
   types: { product: 'Product', service: 'Service' },
   statuses: { active: 'Active', paused: 'Paused', sold: 'Sold', deleted: 'Deleted' },
   fields: {

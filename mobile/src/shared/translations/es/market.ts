@@ -1,3 +1,4 @@
+import { categoryNamesIn } from '@marketplace/contract';
 import type { market as english } from '../en/market';
 
 export const market: typeof english = {
@@ -7,20 +8,7 @@ export const market: typeof english = {
   all: 'Todo',
   free: 'Gratis',
   promoted: 'Promocionado',
-  categories: {
-    electronics: 'Electrónica',
-    home: 'Hogar',
-    fashion: 'Moda',
-    vehicles: 'Vehículos',
-    sports: 'Deportes',
-    kids: 'Niños',
-    food: 'Comida',
-    art: 'Arte',
-    repairs: 'Reparaciones',
-    lessons: 'Clases',
-    beauty: 'Belleza',
-    other: 'Otros',
-  },
+  categories: categoryNamesIn('es'),
   types: { product: 'Producto', service: 'Servicio' },
   statuses: { active: 'Activa', paused: 'En pausa', sold: 'Vendida', deleted: 'Eliminada' },
   fields: {

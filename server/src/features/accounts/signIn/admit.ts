@@ -4,6 +4,7 @@ import { enrolMember } from '../changes';
 import { admissionOfNewcomers } from '../joining/applications';
 import { readMe } from '../members';
 import { accountRefusals } from '../refusals';
+import { indexNewMember } from '../search';
 import { openSession } from '../sessions';
 import { users, type User } from '../tables';
 import { spendNonce } from './nonces';
@@ -26,6 +27,7 @@ export function admit(outer: Context, identity: Identity, deviceName: string) {
     if (suspendedAt) throw new Refusal(accountRefusals.suspended);
     // Only what is offered follows Google. The profile itself is the member's own.
     await ctx.db.update(users).set(suggestions).where(eq(users.id, id));
+    if (whenNew) await indexNewMember(ctx, id);
     return { token: await openSession(ctx, id, deviceName), user: await readMe(ctx, id) };
   });
 }

@@ -1,0 +1,94 @@
+/* The ways to write one word that a stemmer does not know, and the ways to misspell it. */
+import editDistance from 'damerau-levenshtein';
+import { isSpelt } from './words';
+
+const groups = (text: string) => text.split(/,\s*/).map((group) => group.split(' '));
+const groupOf = (all: string[][], word: string) => all.filter((group) => group.includes(word)).flat();
+
+/** Singular and plural endings in English and Spanish. */
+const PLURAL_ENDINGS = [
+  [/(.{3,}|^[^aeiou]{2})$/, '$1s'],
+  [/(.[sxzlrndjo]|[cs]h)$/, '$1es'],
+  [/(..)y$/, '$1ies'],
+  [/(..)fe?$/, '$1ves'],
+  [/(..)z$/, '$1ces'],
+  [/man$/, 'men'],
+] as const;
+
+const pluralsOf = (word: string) =>
+  PLURAL_ENDINGS.filter(([ending]) => ending.test(word)).map(([ending, plural]) =>
+    word.replace(ending, plural),
+  );
+
+function singularsOf(word: string): string[] {
+  const stems = [1, 2, 3].map((length) => word.slice(0, -length));
+  const guesses = stems.flatMap((stem) => ['', 'y', 'f', 'fe', 'z', 'an'].map((ending) => stem + ending));
+  return guesses.filter((guess) => pluralsOf(guess).includes(word));
+}
+
+const SAME_WORDS = groups(`child children, foot feet, mouse mice, tooth teeth, grey gray, colour color,
+  tyre tire, 2 two, 3 three, 4 four, 5 five, 6 six`);
+
+const UNITS = groups(`in inch inches pulgada pulgadas, ft foot feet, yd yard yards, sq square, cu cubic,
+  mm millimeter millimeters millimetre millimetres milimetros, km kilometers kilometres kilometros,
+  cm centimeter centimeters centimetre centimetres centimetros, m meter meters metre metres metro metros,
+  g gr gram grams gramos, kg kgs kilo kilos kilogram kilograms, lb lbs pound pounds, oz ounce ounces,
+  l lt liter liters litre litres litro litros, gal gallon gallons, qt quart quarts, w watt watts vatios,
+  v volt volts voltios, a amp amps, hp horsepower, gb gig gigs giga gigas gigabyte gigabytes,
+  tb tera teras terabyte terabytes, pc pcs piece pieces pieza piezas, pk pack, % percent`);
+
+export const unitNamesOf = (word: string) => groupOf(UNITS, word);
+
+const ARABIC_ARTICLE = 'ال';
+
+/** The word in the singular and the plural, or with and without the Arabic article. */
+export function formsOf(word: string): string[] {
+  const forms = [word, ...groupOf(SAME_WORDS, word)];
+  if (/^[a-z]+$/.test(word)) forms.push(...singularsOf(word), ...pluralsOf(word));
+  if (/^\p{sc=Arabic}{3}/u.test(word))
+    forms.push(word.startsWith(ARABIC_ARTICLE) ? word.slice(ARABIC_ARTICLE.length) : ARABIC_ARTICLE + word);
+  return [...new Set(forms)];
+}
+
+/** They count towards a full match, but a listing that shares no more than these is not close. */
+export const FILLERS = new Set(
+  `an and at by for from in is it my of on or the to with
+   al con de del el en la las los para por que un una`.split(/\s+/),
+);
+
+const SHORTEST_CORRECTED = 3;
+const LONGEST_CORRECTED = 24;
+const TWO_MISTAKES_FROM = 8;
+const START_LENGTH = 5;
+
+/** The first letter and the consonants, which `vynal` and `vinyl` share. */
+const soundOf = (word: string) =>
+  word
+    .replaceAll('ph', 'f')
+    .replace(/c(?=[eiy])|z/g, 's')
+    .replace(/[cq]/g, 'k')
+    .replace(/(.)\1+/gu, '$1')
+    .replace(/(?!^)[aeiouyh]/g, '');
+
+/** Two words that are one mistake apart share a key, and so do most that are two apart. */
+export function spellingKeys(word: string): string[] {
+  const letters = [...word];
+  if (!isSpelt(word) || letters.length < SHORTEST_CORRECTED || letters.length > LONGEST_CORRECTED) return [];
+  const keys = [word, ...letters.map((_, n) => letters.toSpliced(n, 1).join(''))];
+  if (letters.length >= START_LENGTH) keys.push(`~${soundOf(word)}`);
+  if (letters.length >= TWO_MISTAKES_FROM - 1) keys.push(`^${letters.slice(0, START_LENGTH).join('')}`);
+  return [...new Set(keys)];
+}
+
+/** How far `typed` is from `word`, or Infinity if it is too far to be a mistake. Sounding alike brings it nearer. */
+export function distanceAsMistake(typed: string, word: string): number {
+  const { steps } = editDistance(typed, word);
+  const soundsAlike = soundOf(typed) === soundOf(word);
+  if (typed.length < START_LENGTH && typed[0] !== word[0] && !soundsAlike) return Infinity;
+  // Nearly any three letters are one changed letter away from some word.
+  if (typed.length <= SHORTEST_CORRECTED && [...typed].some((letter) => !word.includes(letter)))
+    return Infinity;
+  const allowed =
+    1 + Number(typed.length >= TWO_MISTAKES_FROM) + Number(soundsAlike && typed.length >= START_LENGTH);
+  return steps > allowed ? Infinity : steps - Number(soundsAlike) / 2;
+}
