@@ -5,7 +5,9 @@ export interface PushNotice {
   title: string;
   body: string;
   /** The screen that a tap opens. */
-  path: string;
+  path?: string;
+  /** The conversation that shows the same news. */
+  conversationId?: string;
 }
 
 /** Local mode's stand-in for a push vendor. Only the device that registered `token` shows it. */

@@ -1,9 +1,12 @@
 import type { Photo, SendFrame } from '@marketplace/contract';
+import type { LocalPhoto } from '@/shared/photos';
 import { randomId } from '@/shared/randomId';
 import { createAccountStore } from './accountStore';
 
 /** A message that the server has not confirmed. Its `clientId` never changes, so no retry can double it. */
 export interface Outgoing extends Omit<SendFrame, 'type'> {
+  /** A picture on the device. Its `body` is empty until it is uploaded. */
+  file?: LocalPhoto;
   photo?: Photo;
   /** The server's reason. A refused message waits for the member to retry or discard it. */
   refusal?: string;
@@ -20,8 +23,15 @@ export const queueMessage = (message: Omit<Outgoing, 'clientId' | 'refusal'>) =>
 export const dropMessage = (clientId: string) =>
   change((messages) => messages.filter((message) => message.clientId !== clientId));
 
-const setRefusal = (clientId: string, refusal?: string) =>
-  change((messages) => messages.map((each) => (each.clientId === clientId ? { ...each, refusal } : each)));
+const amend = (clientId: string, news: (message: Outgoing) => Partial<Outgoing>) =>
+  change((messages) =>
+    messages.map((each) => (each.clientId === clientId ? { ...each, ...news(each) } : each)),
+  );
 
-export const refuseMessage = (clientId: string, reason: string) => setRefusal(clientId, reason);
-export const retryMessage = (clientId: string) => setRefusal(clientId, undefined);
+export const markUploaded = (clientId: string, photo: Photo) =>
+  amend(clientId, () => ({ body: photo.id, photo }));
+export const refuseMessage = (clientId: string, refusal: string) => amend(clientId, () => ({ refusal }));
+
+/** A picture is uploaded afresh, since the server does not keep an unsent one for long. */
+export const retryMessage = (clientId: string) =>
+  amend(clientId, ({ file }) => ({ refusal: undefined, ...(file && { body: '', photo: undefined }) }));

@@ -32,7 +32,12 @@ test('each step of a sale is unread for, and pushed to, exactly those who did no
   expect(send.mock.calls).toEqual([
     [
       { memberId: buyer.id, token: 'buyer' },
-      { title: 'Payment request', body: '€50.00 · Oak table', path: `/escrow/${escrow.id}` },
+      {
+        title: 'Payment request',
+        body: '€50.00 · Oak table',
+        path: `/escrow/${escrow.id}`,
+        conversationId: trade.chat.id,
+      },
     ],
   ]);
   expect(await told(trade)).toEqual([['buyer: Payment request'], { seller: 0, buyer: 1 }]);

@@ -1,9 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
+import { AppState } from 'react-native';
+import { useConnection } from '@/store/connection';
 import { keepSocketOpen } from '@/services/socket/client';
-import { queueMessage, retryMessage, useOutbox } from '@/store/outbox';
+import { dropMessage, queueMessage, retryMessage, useOutbox } from '@/store/outbox';
 import { endSession, startSession } from '@/store/session';
 import { installEchoSocket } from '../../../test/echoSocket';
-import { member, serve } from '../../../test/server';
+import { member, refusal, serve } from '../../../test/server';
 import { deliverOutbox } from './deliverOutbox';
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
@@ -91,4 +94,93 @@ test("an outbox waits for its own account, and never leaves under another's name
   await launch(1);
   await pass(10);
   expect(server.stored).toMatchObject([{ body: 'mine', clientId: server.received[0].clientId }]);
+});
+
+test('the outbox of the first release, whose pictures were uploaded already, is still sent', async () => {
+  await quit('expiry');
+  const picture = {
+    conversationId: 'c',
+    kind: 'image',
+    body: 'old-photo',
+    photo: { id: 'old-photo' },
+    clientId: 'a',
+  };
+  const messages = [picture, { conversationId: 'c', kind: 'text', body: 'old text', clientId: 'b' }];
+  await AsyncStorage.setItem(
+    `account.${member(1).id}.outbox`,
+    JSON.stringify({ state: { messages }, version: 0 }),
+  );
+  await launch();
+  await pass(10);
+  expect(stored()).toEqual(['old-photo', 'old text']);
+});
+
+describe('a picture', () => {
+  const file = { uri: 'file:///cache/picked.jpg' };
+  const queuePicture = () =>
+    queueMessage({ conversationId: 'c', kind: 'image', body: '', file, listingId: 'bike' });
+  const serveUploads = (answer) => serve(({ line }) => (line === 'POST /photos' ? answer() : [204]));
+  const uploaded = () => [201, { id: 'photo-1' }];
+
+  afterEach(() => (AppState.currentState = 'active'));
+
+  test('outlasts going to the background during its upload, and keeps its place and its listing', async () => {
+    let cut;
+    serveUploads(() => new Promise((resolve) => (cut = resolve)));
+    queuePicture();
+    queue('after');
+    await pass(1_000);
+
+    AppState.currentState = 'background';
+    serve(() => undefined);
+    cut();
+    await pass(120_000);
+    expect([stored(), onRefused.mock.calls]).toEqual([[], []]);
+
+    AppState.currentState = 'active';
+    serveUploads(uploaded);
+    await pass(5_000);
+    expect(server.stored).toMatchObject([{ body: 'photo-1', listingId: 'bike' }, { body: 'after' }]);
+    expect(server.stored[0]).not.toHaveProperty('file');
+  });
+
+  test('waits out an outage, and a restart', async () => {
+    serve(() => undefined);
+    queuePicture();
+    await pass(120_000);
+    await quit('expiry');
+    serveUploads(uploaded);
+    useConnection.setState({ online: true });
+    await launch();
+    await pass(5_000);
+    expect([stored(), onRefused.mock.calls]).toEqual([['photo-1'], []]);
+  });
+
+  test.each([
+    ['is refused', () => refusal(413, 'Too large')],
+    ['is gone from the device', () => undefined],
+  ])('that %s fails visibly, and holds nothing up', async (_, answer) => {
+    serveUploads(answer);
+    queuePicture();
+    queue('after');
+    await pass(20_000);
+    expect(stored()).toEqual(['after']);
+    expect(onRefused).toHaveBeenCalledTimes(1);
+
+    serveUploads(uploaded);
+    retryMessage(useOutbox.getState().messages[0].clientId);
+    await pass(10);
+    expect(stored()).toEqual(['after', 'photo-1']);
+  });
+
+  test('that is discarded during its upload is never sent', async () => {
+    let finish;
+    serveUploads(() => new Promise((resolve) => (finish = resolve)));
+    queuePicture();
+    await pass(10);
+    dropMessage(useOutbox.getState().messages[0].clientId);
+    finish(uploaded());
+    await pass(20_000);
+    expect([stored(), onRefused.mock.calls]).toEqual([[], []]);
+  });
 });

@@ -1,5 +1,8 @@
+import { toApiError } from '@/services/api';
 import { onSocketFrame, sendOverSocket } from '@/services/socket';
-import { dropMessage, type Outgoing, refuseMessage, useOutbox } from '@/store/outbox';
+import type { LocalPhoto } from '@/shared/photos';
+import { dropMessage, markUploaded, type Outgoing, refuseMessage, useOutbox } from '@/store/outbox';
+import { uploadPatiently } from './uploadPatiently';
 
 const ANSWER_WITHIN_MS = 15_000;
 const RETRY_AFTER_MS = 3_000;
@@ -14,6 +17,7 @@ const RETRIES: Partial<Record<string, number>> = {
 export function deliverOutbox(onRefused: (message: Outgoing, reason: string) => void): () => void {
   let inFlight: Outgoing | undefined;
   let failures = 0;
+  let upload: AbortController | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function resendAfter(delayMs: number) {
@@ -23,18 +27,38 @@ export function deliverOutbox(onRefused: (message: Outgoing, reason: string) => 
 
   // With the socket closed nothing leaves, and its next `resync` sends again.
   function send() {
-    if (!inFlight) return;
-    const { photo, refusal, ...frame } = inFlight;
+    if (!inFlight?.body) return;
+    const { file, photo, refusal, ...frame } = inFlight;
     if (sendOverSocket({ type: 'send', ...frame })) resendAfter(ANSWER_WITHIN_MS);
+  }
+
+  function refuse(message: Outgoing, reason: string) {
+    onRefused(message, reason);
+    refuseMessage(message.clientId, reason);
+  }
+
+  function startUpload(message: Outgoing, file: LocalPhoto) {
+    const { signal } = (upload = new AbortController());
+    uploadPatiently(file, message.clientId, signal).then(
+      (photo) => signal.aborted || markUploaded(message.clientId, photo),
+      (error: unknown) => signal.aborted || refuse(message, toApiError(error).message),
+    );
+  }
+
+  function halt() {
+    clearTimeout(timer);
+    upload?.abort();
   }
 
   function advance() {
     const waiting = useOutbox.getState().messages.filter(({ refusal }) => refusal === undefined);
-    if (waiting.some(({ clientId }) => clientId === inFlight?.clientId)) return;
-    clearTimeout(timer);
-    [inFlight] = waiting;
+    const current = waiting.find(({ clientId }) => clientId === inFlight?.clientId);
+    if (current && current.body === inFlight?.body) return;
+    halt();
+    inFlight = current ?? waiting[0];
     failures = 0;
-    send();
+    if (inFlight?.file && !inFlight.body) startUpload(inFlight, inFlight.file);
+    else send();
   }
 
   const stops = [
@@ -46,10 +70,9 @@ export function deliverOutbox(onRefused: (message: Outgoing, reason: string) => 
     onSocketFrame('error', ({ clientId, code, message: reason }) => {
       if (!inFlight || clientId !== inFlight.clientId) return;
       if (failures++ < (RETRIES[code] ?? 0)) return resendAfter(RETRY_AFTER_MS * (1 + Math.random()));
-      onRefused(inFlight, reason);
-      refuseMessage(clientId, reason);
+      refuse(inFlight, reason);
     }),
-    () => clearTimeout(timer),
+    halt,
   ];
   advance();
   return () => stops.forEach((stop) => stop());

@@ -7,7 +7,7 @@ import { Column, Icon, ProgressBar, Row, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
 
 function Rank({ period, board }: { period: LeaderboardPeriod; board?: Leaderboard }) {
-  const { t } = useTranslation('community');
+  const { t } = useTranslation(['community', 'common']);
   const rank = board?.own.rank;
   const place = rank ? t('rank', { rank }) : t('unranked');
   return (
@@ -18,6 +18,11 @@ function Rank({ period, board }: { period: LeaderboardPeriod; board?: Leaderboar
       <Text variant="strong" tone="onFill">
         {board ? place : '–'}
       </Text>
+      {board && (
+        <Text variant="small" tone="onFill">
+          {t('common:points', { count: board.own.points })}
+        </Text>
+      )}
     </View>
   );
 }

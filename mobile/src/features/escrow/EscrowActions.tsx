@@ -5,6 +5,7 @@ import { useApiQuery } from '@/services/api';
 import { Button, Notice, Row } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useEscrowActions } from './useEscrowActions';
+import { usePayments } from './usePayments';
 
 const SIDE_ACTIONS: PartyAction[] = ['dispute', 'cancel'];
 const CONFIRMATION_POLL_MS = 3000;
@@ -20,16 +21,19 @@ export function EscrowActions({ escrow, party }: { escrow: Escrow; party: Escrow
   const { t } = useTranslation('escrow');
   const online = useOnline();
   const { act, running, payment } = useEscrowActions(escrow, party);
+  const unpayable = !usePayments() && escrow.state === 'requested';
+  const actions = partyActions(escrow.state, party).filter((action) => action !== 'pay' || !unpayable);
   if (payment === 'paid') return <AwaitingConfirmation escrowId={escrow.id} />;
 
   return (
     <>
+      {unpayable && <Notice tone="neutral" message={t('notSetUp')} />}
       {!online && <Notice tone="neutral" icon="cloud-offline" message={t('offline')} />}
       {online && payment && (
         <Notice tone="danger" title={t('payment.notCompleted')} message={t(`payment.${payment}`)} />
       )}
       <Row wrap>
-        {partyActions(escrow.state, party).map((action) => (
+        {actions.map((action) => (
           <Button
             key={action}
             label={t(`actions.${action}`)}

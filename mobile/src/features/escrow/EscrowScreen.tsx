@@ -20,6 +20,7 @@ import { useMe } from '@/store/session';
 import { Breakdown } from './Breakdown';
 import { EscrowActions } from './EscrowActions';
 import { DisputeWords, PartyRow, Subject } from './parts';
+import { ListingLink, SoldQuestion } from './SaleListing';
 import { STATE_LOOKS } from './StateBadge';
 import { Timeline } from './Timeline';
 
@@ -57,9 +58,14 @@ function StatusCard({ escrow: { state, deadline, amount, currency }, party }: Vi
 function Details({ escrow, party }: ViewProps) {
   const { t } = useTranslation('escrow');
   const { refundOwed, currency, disputeReason, resolutionNote } = escrow;
+  const other = party === 'buyer' ? 'seller' : 'buyer';
   return (
     <>
       <StatusCard escrow={escrow} party={party} />
+      {escrow[other].suspended && (escrow.state === 'funded' || escrow.state === 'delivered') && (
+        <Notice tone="warning" message={t(`suspended.${other}`)} />
+      )}
+      <SoldQuestion escrow={escrow} party={party} />
       {refundOwed > 0 && (
         <Notice tone="warning" message={t('refundOwed', { amount: formatPrice(refundOwed, currency) })} />
       )}
@@ -70,13 +76,14 @@ function Details({ escrow, party }: ViewProps) {
       ) : null}
       <Card>
         <Subject escrow={escrow} />
+        <ListingLink escrow={escrow} />
         {!WITHOUT_PAYOUT.includes(escrow.state) && <Breakdown {...escrow} forSeller={party === 'seller'} />}
         <Divider />
-        <PartyRow escrow={escrow} party={party === 'buyer' ? 'seller' : 'buyer'}>
+        <PartyRow escrow={escrow} party={other}>
           <IconButton
             icon="chatbubble-outline"
             label={t('openChat')}
-            onPress={() => router.dismissTo(`/chat/${escrow.conversationId}`)}
+            onPress={() => router.push(`/chat/${escrow.conversationId}`)}
           />
         </PartyRow>
       </Card>

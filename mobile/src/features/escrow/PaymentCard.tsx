@@ -8,6 +8,7 @@ import { space } from '@/shared/tokens';
 import { Card, Column, Divider, errorMessage, Icon, Loading, Row, Skeleton, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { StateBadge } from './StateBadge';
+import { usePayments } from './usePayments';
 
 const CARD_WIDTH = 260;
 
@@ -36,7 +37,7 @@ export function PaymentCard({ escrowId }: { escrowId: string }) {
   const { data: escrow, error } = useApiQuery('getEscrow', { params: { id: escrowId } });
   const { id: ownId } = useMe();
   const party = escrow && partyOf(escrow, ownId);
-  const payable = party && partyActions(escrow.state, party).includes('pay');
+  const payable = usePayments() && party && partyActions(escrow.state, party).includes('pay');
 
   return (
     <Card onPress={() => router.push(`/escrow/${escrowId}`)} style={styles.card}>

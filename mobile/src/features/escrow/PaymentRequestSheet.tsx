@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { call } from '@/services/api';
+import { call, useApiQuery } from '@/services/api';
 import { formatPrice } from '@/shared/format';
 import {
   Button,
@@ -20,6 +20,7 @@ import {
   FormField,
   MenuRow,
   MoneyField,
+  Notice,
   readMoney,
   RowGroup,
   Sheet,
@@ -30,6 +31,7 @@ import {
 import { useOnline } from '@/store/connection';
 import { Breakdown } from './Breakdown';
 import { ListingChoices } from './ListingChoices';
+import { usePayments } from './usePayments';
 
 const typedAmount = (currency: string) =>
   z.string().transform((typed, context) => {
@@ -48,26 +50,38 @@ interface RequestProps {
 export function PaymentRequestSheet({ conversationId, attached, onClose }: RequestProps) {
   const { t } = useTranslation('escrow');
   const online = useOnline();
-  // Null while the member is choosing another.
-  const [chosen, setChosen] = useState<ListingSummary | null>();
-  const listing = chosen === undefined ? attached : chosen;
-  const currency = listing?.currency ?? '';
+  const payments = usePayments();
+  // Taken once, so that nothing the buyer writes changes the terms under the seller's hands.
+  const [chosen, setChosen] = useState(attached);
+  const [choosing, setChoosing] = useState(!attached);
+  const listing = choosing ? undefined : chosen;
+  const currency = chosen?.currency ?? '';
+  const otherBuyers = useApiQuery(
+    'countOtherBuyers',
+    { params: { id: chosen?.id ?? '' }, query: { conversationId } },
+    { enabled: Boolean(chosen), gcTime: 0 },
+  );
 
   const form = useContractForm(
     paymentRequest.pick({ description: true }).extend({ amount: typedAmount(currency) }),
-    {
-      values: { amount: listing ? typedMoney(listing.price, currency) : '', description: '' },
-      resetOptions: { keepDirtyValues: true },
-    },
+    { defaultValues: { amount: chosen ? typedMoney(chosen.price, currency) : '', description: '' } },
   );
   const { field, fieldState } = useController({ control: form.control, name: 'amount' });
   const { dirtyFields, isSubmitting } = form.formState;
   const { data: amount } = typedAmount(currency).safeParse(field.value);
 
+  function choose(next: ListingSummary) {
+    const otherCurrency = chosen && chosen.currency !== next.currency;
+    const defaultValue = otherCurrency ? '' : typedMoney(next.price, next.currency);
+    if (otherCurrency || !dirtyFields.amount) form.resetField('amount', { defaultValue });
+    setChosen(next);
+    setChoosing(false);
+  }
+
   const send = (to: ListingSummary) =>
     form.handleSubmit(async (terms) => {
       try {
-        await call('requestPayment', { body: { ...terms, conversationId, listingId: to.id } });
+        await call('requestPayment', { body: { ...terms, conversationId, listingId: to.id, currency } });
         onClose();
       } catch (error) {
         showRefusal(form, error);
@@ -78,13 +92,22 @@ export function PaymentRequestSheet({ conversationId, attached, onClose }: Reque
     if (!(dirtyFields.amount || dirtyFields.description) || (await confirmDiscard())) onClose();
   }
 
+  if (!payments) {
+    return (
+      <Sheet title={t('request.title')} onClose={onClose}>
+        <Notice tone="neutral" message={t('notSetUp')} />
+      </Sheet>
+    );
+  }
+
   const footer = listing && (
     <>
+      {Boolean(otherBuyers.data?.count) && <Notice tone="warning" message={t('request.alreadyPaid')} />}
       <FormError form={form} />
       <Button
         label={t('request.submit')}
         busy={isSubmitting}
-        disabled={!online}
+        disabled={!online || otherBuyers.isPending}
         onPress={() => void send(listing)}
       />
     </>
@@ -92,7 +115,7 @@ export function PaymentRequestSheet({ conversationId, attached, onClose }: Reque
 
   return (
     <Sheet title={t('request.title')} onClose={() => void close()} footer={footer}>
-      {!listing && <ListingChoices onChoose={setChosen} />}
+      {!listing && <ListingChoices onChoose={choose} />}
       {listing && (
         <>
           <RowGroup>
@@ -100,7 +123,7 @@ export function PaymentRequestSheet({ conversationId, attached, onClose }: Reque
               label={listing.title}
               hint={formatPrice(listing.price, currency)}
               value={t('request.change')}
-              onPress={() => setChosen(null)}
+              onPress={() => setChoosing(true)}
             />
           </RowGroup>
           <MoneyField

@@ -4,3 +4,4 @@ export { EscrowUpdates } from './EscrowUpdates';
 export { PaymentCard } from './PaymentCard';
 export { PaymentRequestSheet } from './PaymentRequestSheet';
 export { TransactionsScreen } from './TransactionsScreen';
+export { usePayments } from './usePayments';

@@ -20,7 +20,7 @@ import { localError, toApiError } from './ApiError';
 import { learnFrom } from './freshness';
 import { http } from './http';
 import { photoForm } from './photoForm';
-import { checkConnection } from './reachability';
+import { checkConnection, doubtUnlessAnswered } from './reachability';
 
 export type ApiRequest<Name extends EndpointName> = RequestOf<Endpoints[Name]>;
 export type ApiResponse<Name extends EndpointName> = ResponseOf<Endpoints[Name]>;
@@ -54,6 +54,7 @@ async function send<Answer>(endpoint: Endpoint, config: AxiosRequestConfig, opti
   const { token } = useSession.getState();
   const bearer = endpoint.access === 'public' ? null : token;
   const sessionChanged = () => bearer !== null && bearer !== useSession.getState().token;
+  const answered = options.quiet ? undefined : doubtUnlessAnswered();
   try {
     const { data } = await http.request<Answer>({
       method: endpoint.method,
@@ -75,6 +76,8 @@ async function send<Answer>(endpoint: Endpoint, config: AxiosRequestConfig, opti
     if (error.unreachable && !options.quiet) void checkConnection();
     if (error.status === 401 && bearer) await endSession(ENDINGS[error.code] ?? 'expiry');
     throw error;
+  } finally {
+    answered?.();
   }
 }
 

@@ -13,7 +13,7 @@ export {
 export { queryClient } from './queryClient';
 export { fetchAfresh, refreshScreen, refreshTopics } from './freshness';
 export { OnScreen } from './OnScreen';
-export { checkConnection } from './reachability';
+export { checkConnection, doubtUnlessAnswered, whenReachable } from './reachability';
 export { saveQueriesPerAccount } from './savedQueries';
 export { resumeSignOuts, signOut, useSignOutPending } from './signOut';
 export { type Uploads, usePhotoUpload } from './usePhotoUpload';

@@ -3,7 +3,8 @@ import { AppState } from 'react-native';
 import { useConnection } from '@/store/connection';
 import { http } from './http';
 
-const PROBE_TIMEOUT_MS = 8_000;
+const PROBE_TIMEOUT_MS = 6_000;
+const PATIENCE_MS = 2_000;
 
 let probe: Promise<void> | null = null;
 
@@ -29,6 +30,12 @@ async function askServer(): Promise<void> {
 
 /** Asks the server whether it is there, so that one slow or lost request does not pass for an outage. */
 export const checkConnection = (): Promise<void> => (probe ??= askServer().finally(() => (probe = null)));
+
+/** A network can go silent without failing. Returns what to call when the awaited answer comes. */
+export function doubtUnlessAnswered(): () => void {
+  const timer = setTimeout(() => void checkConnection(), PATIENCE_MS);
+  return () => clearTimeout(timer);
+}
 
 /** Resolves once the server answers, to whether there was an outage to wait out. */
 export async function whenReachable(): Promise<boolean> {

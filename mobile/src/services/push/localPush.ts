@@ -1,22 +1,27 @@
 import { i18n } from '@/shared/translations';
+import { onSocketFrame } from '../socket';
 import type { PushService } from './pushService';
 
 const INTERVAL_MS = 30 * 60 * 1000;
 
-/** Fires a test notification on a timer, once a token is registered. */
+/** Once a token is registered, passes on the server's notices for it and fires a test one on a timer. */
 export function createLocalPush(): PushService {
-  let registered = false;
+  let registered: string | undefined;
   return {
-    register() {
-      registered = true;
+    register(token) {
+      registered = token;
       return Promise.resolve();
     },
     onNotification(handler) {
+      const stop = onSocketFrame('push', ({ token, notice }) => token === registered && handler(notice));
       const timer = setInterval(() => {
         const t = i18n.getFixedT(null, 'chat');
         if (registered) handler({ title: t('push.title'), body: t('push.body') });
       }, INTERVAL_MS);
-      return () => clearInterval(timer);
+      return () => {
+        stop();
+        clearInterval(timer);
+      };
     },
   };
 }

@@ -7,23 +7,30 @@ import {
 } from '@marketplace/contract';
 import { AppState } from 'react-native';
 import { useConnection } from '@/store/connection';
-import { call, checkConnection } from '../api';
+import { call, checkConnection, doubtUnlessAnswered } from '../api';
 import { serverUrl } from '@/shared/serverUrl';
 import { emitFrame, type ServerFrame } from './frames';
 import { openSocket } from './openSocket';
 
-const PING_AFTER_MS = 25_000;
+const PING_AFTER_MS = 8_000;
 /** For the handshake and for the answer to a ping. */
 const ANSWER_WITHIN_MS = 10_000;
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 30_000;
 
 let socket: WebSocket | null = null;
+let stopDoubting: (() => void) | undefined;
+
+function endDoubt() {
+  stopDoubting?.();
+  stopDoubting = undefined;
+}
 
 /** Whether the frame left. Only the server's answer shows that it arrived. */
 export function sendOverSocket(frame: SendFrame | { type: 'ping' }): boolean {
   if (socket?.readyState !== WebSocket.OPEN) return false;
   socket.send(JSON.stringify(frame));
+  stopDoubting ??= doubtUnlessAnswered();
   return true;
 }
 
@@ -42,6 +49,7 @@ export function keepSocketOpen(token: string, language: Language): () => void {
   // A dead connection may never report its close, so nothing waits for that.
   function hangUp() {
     clearTimeout(timer);
+    endDoubt();
     if (!socket) return;
     const abandoned = socket;
     socket = abandoned.onmessage = abandoned.onclose = null;
@@ -76,6 +84,7 @@ export function keepSocketOpen(token: string, language: Language): () => void {
     socket.onmessage = ({ data }) => {
       // Reset here and not on open, so that a server that accepts and then drops still gets a growing pause.
       retryMs = FIRST_RETRY_MS;
+      endDoubt();
       after(PING_AFTER_MS, ping);
       emitFrame(JSON.parse(String(data)) as ServerFrame);
     };

@@ -1,7 +1,7 @@
-import type { ChatFrame, EscrowStateFrame, SocketFrame } from '@marketplace/contract';
+import type { ChatFrame, EscrowStateFrame, PushFrame, SocketFrame } from '@marketplace/contract';
 import { useEffect, useEffectEvent } from 'react';
 
-export type ServerFrame = SocketFrame | ChatFrame | EscrowStateFrame;
+export type ServerFrame = SocketFrame | ChatFrame | EscrowStateFrame | PushFrame;
 type FrameType = ServerFrame['type'];
 type FrameOf<Type extends FrameType> = Extract<ServerFrame, { type: Type }>;
 

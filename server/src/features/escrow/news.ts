@@ -35,7 +35,7 @@ const MADE_BY: Partial<Record<EscrowActor, EscrowParty>> = {
 
 export function pushNews(
   ctx: Context,
-  { id, title, amount, currency }: EscrowRow,
+  { id, conversationId, title, amount, currency }: EscrowRow,
   event: Event,
   memberId: string,
 ) {
@@ -43,6 +43,7 @@ export function pushNews(
     title: TITLES[event][language],
     body: [formatMoney(amount, currency, language), title].filter(Boolean).join(' · '),
     path: `/escrow/${id}`,
+    conversationId,
   });
   return ctx.announce('memberNotified', { memberId, notice });
 }

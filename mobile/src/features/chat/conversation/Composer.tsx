@@ -1,8 +1,8 @@
-import { inLanguage, messageText, type Photo } from '@marketplace/contract';
+import { inLanguage, messageText } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { choosePhotos, type LocalPhoto } from '@/shared/photos';
+import { choosePhotos, keepAcrossReload, type LocalPhoto } from '@/shared/photos';
 import { colors, radii, sizes, space } from '@/shared/tokens';
 import { currentLanguage } from '@/shared/translations';
 import { IconButton, inputStyles, Notice, Row } from '@/shared/ui';
@@ -11,7 +11,6 @@ import { queueMessage } from '@/store/outbox';
 import { changeDraft, useDraft } from '../drafts';
 import { AttachedListing } from './AttachedListing';
 import { inputBehaviour } from './inputBehaviour';
-import { PhotoUpload } from './PhotoUpload';
 
 const MAX_INPUT_HEIGHT = 120;
 
@@ -19,7 +18,6 @@ export function Composer({ conversationId }: { conversationId: string }) {
   const { t } = useTranslation('chat');
   const online = useOnline();
   const { text, listingId } = useDraft(conversationId);
-  const [picked, setPicked] = useState<LocalPhoto>();
   const [fault, setFault] = useState<string>();
   const [focused, setFocused] = useState(false);
   const ready = online && text.trim() !== '';
@@ -37,9 +35,10 @@ export function Composer({ conversationId }: { conversationId: string }) {
     changeDraft(conversationId, () => ({ text: '', listingId: undefined }));
   }
 
-  function sendPhoto(photo: Photo) {
-    queueMessage({ conversationId, kind: 'image', body: photo.id, photo });
-    setPicked(undefined);
+  async function sendPhoto(picked: LocalPhoto) {
+    const file = await keepAcrossReload(picked).catch(() => picked);
+    queueMessage({ conversationId, kind: 'image', body: '', file, listingId });
+    changeDraft(conversationId, () => ({ listingId: undefined }));
   }
 
   const behaviour = inputBehaviour(sendText);
@@ -56,15 +55,14 @@ export function Composer({ conversationId }: { conversationId: string }) {
           />
         </Row>
       )}
-      {picked && <PhotoUpload file={picked} onUploaded={sendPhoto} onCancel={() => setPicked(undefined)} />}
       {fault && <Notice tone="danger" message={fault} />}
       <Row style={styles.bar}>
         <IconButton
           icon="image-outline"
           label={t('composer.addPhoto')}
-          disabled={!online || picked !== undefined}
+          disabled={!online}
           onPress={() =>
-            choosePhotos({ title: t('composer.addPhoto'), onPicked: ([file]) => setPicked(file) })
+            choosePhotos({ title: t('composer.addPhoto'), onPicked: ([file]) => void sendPhoto(file) })
           }
         />
         <View style={[inputStyles.box, styles.box, focused && inputStyles.focused]}>

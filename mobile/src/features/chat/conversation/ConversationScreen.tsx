@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PaymentRequestSheet } from '@/features/escrow';
+import { PaymentRequestSheet, usePayments } from '@/features/escrow';
 import { useApiQuery } from '@/services/api';
 import { memberName } from '@/shared/format';
 import { Avatar, IconButton, MemberBadges, Notice, Screen, showMenu } from '@/shared/ui';
@@ -25,6 +25,8 @@ function Conversation({ id }: { id: string }) {
   const { t } = useTranslation(['chat', 'common']);
   const online = useOnline();
   const [requesting, setRequesting] = useState(false);
+  const [atEnd, setAtEnd] = useState(true);
+  const payments = usePayments();
   const history = useHistory(id);
   const { data, error } = useApiQuery('getConversation', { params: { id } });
   // After a block, what was loaded before it is not shown either.
@@ -33,8 +35,10 @@ function Conversation({ id }: { id: string }) {
   const listing = useOwnListing(conversation?.listingId);
   const partner = conversation?.partner;
   const name = partner ? memberName(partner) : t('conversation');
-  const closed = barred?.message ?? (conversation?.canMessage === false && t('closed'));
-  useReading(id, history.items, name);
+  const closed =
+    barred?.message ?? (conversation?.canMessage === false && t(partner?.suspended ? 'suspended' : 'closed'));
+  const news = conversation?.escrowNews;
+  useReading(id, { messages: history.items, news, partnerName: name, atEnd });
 
   const requestPayment = () => setRequesting(true);
   const openMenu = (partnerId: string) =>
@@ -69,10 +73,17 @@ function Conversation({ id }: { id: string }) {
       }
       footer={barred?.status !== 404 && footer}
     >
-      {listing && !closed && (
+      {listing && payments && !closed && (
         <SellerBar title={listing.title} onRequest={online ? requestPayment : undefined} />
       )}
-      <MessageList conversationId={id} history={history} partnerName={name} hidden={Boolean(barred)} />
+      <MessageList
+        conversationId={id}
+        history={history}
+        partnerName={name}
+        hidden={Boolean(barred)}
+        news={news}
+        onAtEnd={setAtEnd}
+      />
       {requesting && (
         <PaymentRequestSheet conversationId={id} attached={listing} onClose={() => setRequesting(false)} />
       )}

@@ -1,4 +1,4 @@
-import type { ChatMessage } from '@marketplace/contract';
+import type { ChatMessage, EscrowNews } from '@marketplace/contract';
 import { isSameDay } from 'date-fns/isSameDay';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
@@ -10,9 +10,11 @@ import { type Outgoing, useOutbox } from '@/store/outbox';
 import { useMe } from '@/store/session';
 import type { useHistory } from '../history';
 import { MessageRow, OutgoingRow } from './MessageRow';
+import { NewsRow } from './NewsRow';
 
+const NEAR_END = 100;
 /** Someone reading further up stays there when a message arrives; someone near the end follows it. */
-const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 100 };
+const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_END };
 
 interface MessageListProps {
   conversationId: string;
@@ -20,6 +22,9 @@ interface MessageListProps {
   partnerName: string;
   /** A block hides the history, but not what the member failed to send. */
   hidden: boolean;
+  news?: EscrowNews | null;
+  /** Whether the newest message is in sight. */
+  onAtEnd: (atEnd: boolean) => void;
 }
 
 function NoMessages({ history, hidden }: Pick<MessageListProps, 'history' | 'hidden'>) {
@@ -34,7 +39,14 @@ function NoMessages({ history, hidden }: Pick<MessageListProps, 'history' | 'hid
   return <EmptyState icon="chatbubble-outline" title={t('noMessages.title')} hint={t('noMessages.hint')} />;
 }
 
-export function MessageList({ conversationId, history, partnerName, hidden }: MessageListProps) {
+export function MessageList({
+  conversationId,
+  history,
+  partnerName,
+  hidden,
+  news,
+  onAtEnd,
+}: MessageListProps) {
   const { t } = useTranslation('chat');
   const me = useMe();
   const list = useRef<FlatList<ChatMessage | Outgoing>>(null);
@@ -44,6 +56,8 @@ export function MessageList({ conversationId, history, partnerName, hidden }: Me
     .filter((message) => !stored.some(({ clientId }) => clientId === message.clientId))
     .reverse();
   const rows = [...unsent, ...stored];
+
+  const beforeNews = news && stored.find(({ seq }) => seq <= news.afterSeq);
 
   const justSent = unsent[0]?.clientId;
   useEffect(() => {
@@ -75,16 +89,22 @@ export function MessageList({ conversationId, history, partnerName, hidden }: Me
       keyExtractor={(row) => `${'senderId' in row ? row.senderId : me.id} ${row.clientId}`}
       renderItem={({ item, index }) =>
         'seq' in item ? (
-          <MessageRow
-            message={item}
-            mine={item.senderId === me.id}
-            sender={item.senderId === me.id ? me.displayName : partnerName}
-            startsDay={startsDay(item, index)}
-          />
+          <View>
+            <MessageRow
+              message={item}
+              mine={item.senderId === me.id}
+              sender={item.senderId === me.id ? me.displayName : partnerName}
+              startsDay={startsDay(item, index)}
+            />
+            {news && item === beforeNews && <NewsRow news={news} />}
+          </View>
         ) : (
           <OutgoingRow message={item} />
         )
       }
+      extraData={news}
+      onScroll={({ nativeEvent }) => onAtEnd(nativeEvent.contentOffset.y <= NEAR_END)}
+      scrollEventThrottle={50}
       initialNumToRender={15}
       onEndReached={history.isFetchNextPageError ? undefined : history.loadMore}
       onEndReachedThreshold={1}

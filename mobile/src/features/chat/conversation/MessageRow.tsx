@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { PaymentCard } from '@/features/escrow';
 import { formatDate, formatTime } from '@/shared/format';
 import { colors, radii, sizes, space } from '@/shared/tokens';
-import { Button, Notice, Row, Text } from '@/shared/ui';
+import { Button, Notice, ProgressBar, Row, Text } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { dropMessage, type Outgoing, retryMessage } from '@/store/outbox';
+import { useUploadProgress } from '../uploadPatiently';
 import { AttachedListing } from './AttachedListing';
-import { ChatPhoto, UnsentPhoto } from './ChatPhoto';
+import { ChatPhoto, PHOTO_WIDTH, UnsentPhoto } from './ChatPhoto';
+import { MessageText } from './MessageText';
 
 interface BubbleProps {
   message: Pick<ChatMessage, 'kind' | 'body' | 'listingId'>;
@@ -23,9 +25,7 @@ function Bubble({ message: { kind, body, listingId }, mine, children }: BubblePr
       {listingId && kind !== 'paymentRequest' && <AttachedListing id={listingId} style={styles.card} />}
       {kind === 'text' && (
         <View style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
-          <Text selectable tone={mine ? 'onFill' : 'default'}>
-            {body}
-          </Text>
+          <MessageText body={body} mine={mine} />
         </View>
       )}
       {children}
@@ -66,10 +66,20 @@ export const MessageRow = memo(function MessageRow({ message, mine, sender, star
 export function OutgoingRow({ message }: { message: Outgoing }) {
   const { t } = useTranslation(['chat', 'common']);
   const online = useOnline();
-  const { clientId, photo, refusal } = message;
+  const { clientId, kind, body, file, photo, refusal } = message;
+  const progress = useUploadProgress((uploads) => uploads[clientId] ?? 0);
+  const discard = <Button variant="link" label={t('discard')} onPress={() => dropMessage(clientId)} />;
   return (
     <Bubble message={message} mine>
-      {photo && <UnsentPhoto photo={photo} />}
+      {kind === 'image' && <UnsentPhoto file={file} photo={photo} />}
+      {!body && refusal === undefined && (
+        <Row gap="md" style={styles.upload}>
+          <View style={styles.grow}>
+            <ProgressBar value={progress} label={t('common:photo.uploading')} />
+          </View>
+          {discard}
+        </Row>
+      )}
       {refusal === undefined ? (
         <Text variant="caption" tone="secondary">
           {t('sending')}
@@ -78,7 +88,7 @@ export function OutgoingRow({ message }: { message: Outgoing }) {
         <>
           <Notice tone="danger" title={t('notSent')} message={refusal} style={styles.card} />
           <Row gap="lg" wrap>
-            <Button variant="link" label={t('discard')} onPress={() => dropMessage(clientId)} />
+            {discard}
             <Button
               variant="link"
               label={t('common:retry')}
@@ -97,6 +107,8 @@ const styles = StyleSheet.create({
   rowOfMine: { alignItems: 'flex-end' },
   day: { paddingVertical: space.sm },
   card: { width: 260, maxWidth: '90%' },
+  upload: { width: PHOTO_WIDTH },
+  grow: { flex: 1 },
   bubble: {
     maxWidth: '80%',
     paddingHorizontal: space.md,

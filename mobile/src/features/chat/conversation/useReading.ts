@@ -1,4 +1,4 @@
-import { type ChatMessage, isolate } from '@marketplace/contract';
+import { type ChatMessage, type EscrowNews, isolate } from '@marketplace/contract';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,20 +15,29 @@ function onAppState(listener: () => void) {
   return () => subscription.remove();
 }
 
-/** While the member is looking at a conversation, its messages are marked read and new ones are read out. */
-export function useReading(id: string, messages: ChatMessage[], partnerName: string) {
+interface Reading {
+  messages: ChatMessage[];
+  news?: EscrowNews | null;
+  partnerName: string;
+  atEnd: boolean;
+}
+
+/** While the member is looking at a conversation, new messages are read out, and at its end they are marked read. */
+export function useReading(id: string, { messages, news, partnerName, atEnd }: Reading) {
   const { t } = useTranslation('chat');
   const me = useMe();
   const online = useOnline();
   const inFront = useSyncExternalStore(onAppState, () => AppState.currentState === 'active');
   const looking = useIsFocused() && inFront;
-  const upTo = messages.find(({ senderId }) => senderId !== me.id)?.seq;
+  const newsAt = news?.at;
+  // A seller may have an escrow's news to read, and no message from the buyer.
+  const upTo = messages.find(({ senderId }) => senderId !== me.id)?.seq ?? (newsAt ? 0 : undefined);
 
   useEffect(() => {
-    if (!looking || !online || upTo === undefined) return;
+    if (!looking || !atEnd || !online || upTo === undefined) return;
     // If this fails, the count stays until the next message or visit.
     call('markConversationRead', { params: { id }, body: { upTo } }, { quiet: true }).catch(() => undefined);
-  }, [id, upTo, looking, online]);
+  }, [id, upTo, newsAt, looking, atEnd, online]);
 
   useSocketFrame('message', ({ message }) => {
     if (!looking || message.conversationId !== id || message.senderId === me.id) return;

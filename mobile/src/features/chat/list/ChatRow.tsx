@@ -2,6 +2,7 @@ import { type Conversation, isolate } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
 import { Avatar, Card, Column, CountBadge, MemberName, Row, spokenName, Text } from '@/shared/ui';
 import { useOutbox } from '@/store/outbox';
@@ -11,14 +12,16 @@ import { previewOf, timeOrDate } from '../words';
 export function ChatRow({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation('chat');
   const me = useMe();
-  const { id, partner, lastMessage, lastMessageAt } = conversation;
+  const { id, partner, lastMessage, lastMessageAt, escrowNews } = conversation;
   const unread = conversation.unread[me.id] ?? 0;
-  const failed = useOutbox(({ messages }) =>
-    messages.some((each) => each.conversationId === id && each.refusal),
-  );
+  const unsent = useOutbox(({ messages }) => messages).filter((each) => each.conversationId === id);
+  const failed = unsent.some(({ refusal }) => refusal !== undefined);
+  const sending = unsent.at(-1);
 
   function preview() {
     if (failed) return t('notSent');
+    if (sending) return t('onItsWay', { text: isolate(previewOf(sending)) });
+    if (escrowNews && escrowNews.afterSeq >= (lastMessage?.seq ?? 0)) return t(`news.${escrowNews.event}`);
     if (!lastMessage) return '';
     const text = previewOf(lastMessage);
     return lastMessage.senderId === me.id ? t('fromYou', { text: isolate(text) }) : text;
@@ -54,6 +57,11 @@ export function ChatRow({ conversation }: { conversation: Conversation }) {
       </Column>
     </Card>
   );
+}
+
+export function UnlistedChatRow({ id }: { id: string }) {
+  const { data } = useApiQuery('getConversation', { params: { id } }, { quiet: true });
+  return data ? <ChatRow conversation={data} /> : null;
 }
 
 const styles = StyleSheet.create({

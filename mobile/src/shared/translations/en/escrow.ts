@@ -16,6 +16,16 @@ export const escrow = {
   resolutionNote: "Admin's decision",
   refundOwed: 'A payment of {{amount}} arrived too late or twice. It goes back to the buyer.',
   offline: "You're offline. Money actions return with the connection.",
+  notSetUp: "This community hasn't set up payments in the app yet. Agree how to pay in the chat.",
+  suspended: {
+    seller: "The seller is suspended. If you don't have your order, open a dispute.",
+    buyer: "The buyer is suspended and can't confirm. An admin decides seven days after delivery.",
+  },
+  sold: {
+    question: 'Is this product now sold?',
+    why: 'It is still listed, so someone else could pay for it too.',
+    keep: 'I have more to sell',
+  },
   states: {
     requested: 'Requested',
     funded: 'Funded',
@@ -111,6 +121,7 @@ export const escrow = {
     noneHint: 'A payment request is tied to one of your listings. Create one in Market first.',
     description: 'Description (optional)',
     placeholder: 'What the payment covers',
+    alreadyPaid: 'Another buyer has already paid for this product. Send this only if you have one more.',
     submit: 'Send request',
   },
   transactions: {

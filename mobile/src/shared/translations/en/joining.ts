@@ -1,5 +1,5 @@
 export const joining = {
-  badges: { admin: 'Admin', verified: 'Verified' },
+  badges: { admin: 'Admin', verified: 'Verified', suspended: 'Suspended' },
   cannotOpen: 'This device has no app that opens this',
   byApproval: 'Admins approve each new member. Sign in to apply.',
   welcome: "You're in. Welcome!",

@@ -55,7 +55,7 @@ export const market = {
     buy: 'Request to buy',
     report: 'Report listing',
     sold: 'This listing has been sold.',
-    paused: 'This listing is paused. Only you can see it.',
+    paused: 'This listing is paused. Only its seller and those who paid for it can see it.',
     gone: 'This listing is no longer available',
     browse: 'Browse Market',
     photo: 'Photo {{number}} of {{total}}',

@@ -21,7 +21,7 @@ export const me = {
     device: 'On this device',
     privacy: 'Privacy',
     notifications: 'Notifications',
-    notificationsHint: 'Alerts about messages and payments.',
+    notificationsHint: 'Alerts about your purchases and sales.',
     unit: 'Distance unit',
     km: 'Kilometres',
     mi: 'Miles',

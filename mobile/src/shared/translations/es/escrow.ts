@@ -18,6 +18,17 @@ export const escrow: typeof english = {
   resolutionNote: 'Decisión del administrador',
   refundOwed: 'Un pago de {{amount}} llegó tarde o por duplicado. Se devuelve al comprador.',
   offline: 'Sin conexión. Podrás mover dinero cuando vuelva.',
+  notSetUp: 'Esta comunidad aún no ha activado los pagos en la app. Acuerda la forma de pago en el chat.',
+  suspended: {
+    seller: 'El vendedor está suspendido. Si no tienes tu pedido, abre una disputa.',
+    buyer:
+      'El comprador está suspendido y no puede confirmar. Un administrador decide siete días después de la entrega.',
+  },
+  sold: {
+    question: '¿Ya está vendido este producto?',
+    why: 'Sigue publicado, así que otra persona podría pagarlo también.',
+    keep: 'Tengo más a la venta',
+  },
   states: {
     requested: 'Solicitado',
     funded: 'Pagado',
@@ -118,6 +129,7 @@ export const escrow: typeof english = {
     noneHint: 'Cada solicitud de pago va ligada a una de tus publicaciones. Crea una primero en el Mercado.',
     description: 'Descripción (opcional)',
     placeholder: 'Qué incluye el pago',
+    alreadyPaid: 'Otra persona ya ha pagado este producto. Envía la solicitud solo si tienes otro.',
     submit: 'Enviar solicitud',
   },
   transactions: {

@@ -1,7 +1,7 @@
 import type { joining as english } from '../en/joining';
 
 export const joining: typeof english = {
-  badges: { admin: 'Admin', verified: 'Verificado' },
+  badges: { admin: 'Admin', verified: 'Verificado', suspended: 'Suspendido' },
   cannotOpen: 'Este dispositivo no tiene ninguna app para abrir esto',
   byApproval: 'Los administradores aprueban a cada miembro nuevo. Inicia sesión para solicitarlo.',
   welcome: 'Ya estás dentro. ¡Te damos la bienvenida!',

@@ -56,7 +56,7 @@ export const market: typeof english = {
     buy: 'Solicitar compra',
     report: 'Denunciar publicación',
     sold: 'Esta publicación ya se ha vendido.',
-    paused: 'Esta publicación está en pausa. Solo tú puedes verla.',
+    paused: 'Esta publicación está en pausa. Solo la ven quien la vende y quienes la han pagado.',
     gone: 'Esta publicación ya no está disponible',
     browse: 'Explorar el Mercado',
     photo: 'Foto {{number}} de {{total}}',

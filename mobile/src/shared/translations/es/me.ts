@@ -23,7 +23,7 @@ export const me: typeof english = {
     device: 'En este dispositivo',
     privacy: 'Privacidad',
     notifications: 'Notificaciones',
-    notificationsHint: 'Avisos de mensajes y pagos.',
+    notificationsHint: 'Avisos de tus compras y ventas.',
     unit: 'Unidad de distancia',
     km: 'Kilómetros',
     mi: 'Millas',

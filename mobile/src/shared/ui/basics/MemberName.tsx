@@ -9,7 +9,7 @@ import { Text, type TextProps } from './Text';
 
 const translate = i18n.getFixedT(null, 'joining');
 
-type Named = Pick<MemberSummary, 'displayName' | 'admin' | 'verified'>;
+type Named = Pick<MemberSummary, 'displayName' | 'admin' | 'verified'> & { suspended?: boolean };
 
 /** For the label of a control that shows a `MemberName`, since a label replaces what is inside it. */
 export const spokenName = (member: Named) =>
@@ -17,6 +17,7 @@ export const spokenName = (member: Named) =>
     memberName(member),
     member.admin && translate('badges.admin'),
     member.verified && translate('badges.verified'),
+    member.suspended && translate('badges.suspended'),
   ]
     .filter(Boolean)
     .join(', ');
@@ -27,6 +28,7 @@ export function MemberBadges({ member }: { member: Named }) {
     <>
       {member.admin && <Badge label={t('badges.admin')} icon="shield-checkmark" tone="success" />}
       {member.verified && <Badge label={t('badges.verified')} icon="checkmark-circle" tone="info" />}
+      {member.suspended && <Badge label={t('badges.suspended')} icon="ban" tone="danger" />}
     </>
   );
 }
