@@ -36,9 +36,22 @@ async function traders(app: App) {
 }
 
 /** Writes from another device. */
-async function say(app: App, { token }: Member, conversationId: string, bodies: string[], listingId?: string) {
+async function say(
+  app: App,
+  { token }: Member,
+  conversationId: string,
+  bodies: string[],
+  listingId?: string,
+) {
   const socket = new WebSocket(`${app.server.url.replace('http', 'ws')}/api/ws`, ['bearer', token]);
-  const frames = bodies.map((body) => ({ type: 'send', kind: 'text', conversationId, clientId: crypto.randomUUID(), body, listingId }));
+  const frames = bodies.map((body) => ({
+    type: 'send',
+    kind: 'text',
+    conversationId,
+    clientId: crypto.randomUUID(),
+    body,
+    listingId,
+  }));
   await new Promise<void>((done) => {
     socket.onopen = () => frames.forEach((frame) => socket.send(JSON.stringify(frame)));
     socket.onmessage = ({ data }) => JSON.parse(data).clientId === frames.at(-1)?.clientId && done();
@@ -51,7 +64,9 @@ async function review(page: Page, name: string) {
   await screenshot(page, name);
 }
 
-test('a sale from the first message to the payout, on two devices and a bad network', async ({ freshApp }) => {
+test('a sale from the first message to the payout, on two devices and a bad network', async ({
+  freshApp,
+}) => {
   test.slow();
   const app = await freshApp();
   const { seller, buyer, bike } = await traders(app);
@@ -134,7 +149,9 @@ test("nothing changes under the seller's hands, and another currency clears the 
   await expect(button(page, /Payment request.*¥2,500/)).toBeVisible();
 });
 
-test('a funded product warns its seller, stays open to its buyer, and shows a suspension', async ({ app }) => {
+test('a funded product warns its seller, stays open to its buyer, and shows a suspension', async ({
+  app,
+}) => {
   const { seller, buyer, bike, terms } = await traders(app);
   const params = { id: (await seller.api('requestPayment', { body: terms })).id };
   await buyer.api('payEscrow', { params, body: {} });
@@ -152,7 +169,9 @@ test('a funded product warns its seller, stays open to its buyer, and shows a su
   await button(buying, 'View listing').click();
   await expect(buying.getByText('This listing is paused')).toBeVisible();
 
-  await (await app.admin()).api('updateMemberStanding', { params: { id: seller.id }, body: { suspended: true } });
+  await (
+    await app.admin()
+  ).api('updateMemberStanding', { params: { id: seller.id }, body: { suspended: true } });
   await button(buying, 'Back').click();
   await expect(buying.getByText('The seller is suspended')).toBeVisible();
   await review(buying, 'sale-suspended');
@@ -160,7 +179,9 @@ test('a funded product warns its seller, stays open to its buyer, and shows a su
   await expect(button(buying, /Selma Ortiz, Suspended/)).toBeVisible();
 });
 
-test('a picture waits in the outbox through Back, an outage and a reload, with its listing', async ({ app }) => {
+test('a picture waits in the outbox through Back, an outage and a reload, with its listing', async ({
+  app,
+}) => {
   const { seller, buyer, bike, id, chat } = await traders(app);
   const page = await buyer.open(`/listing/${bike.id}`);
   await button(page, 'Message seller').click();
@@ -191,12 +212,22 @@ test('a picture waits in the outbox through Back, an outage and a reload, with i
   await reader.goto(chat);
   await expect(thread(reader).getByText("The photo didn't load")).toBeVisible();
   await reader.unrouteAll();
-  await expect(thread(reader).getByRole('img', { name: 'Photo' }).last()).toHaveJSProperty('naturalWidth', 480);
+  await expect(thread(reader).getByRole('img', { name: 'Photo' }).last()).toHaveJSProperty(
+    'naturalWidth',
+    480,
+  );
 });
 
-test('what arrives while the reader is scrolled up stays unread, and its links can be tapped', async ({ app }) => {
+test('what arrives while the reader is scrolled up stays unread, and its links can be tapped', async ({
+  app,
+}) => {
   const { seller, buyer, bike, id, chat } = await traders(app);
-  await say(app, seller, id, Array.from({ length: 25 }, (_, n) => `Note ${n}`));
+  await say(
+    app,
+    seller,
+    id,
+    Array.from({ length: 25 }, (_, n) => `Note ${n}`),
+  );
   const page = await buyer.open(chat);
   const unread = async () => (await buyer.api('countUnread')).count;
   await expect.poll(unread).toBe(0);
@@ -218,13 +249,19 @@ test('what arrives while the reader is scrolled up stays unread, and its links c
   await review(page, 'chat-links');
 
   const opened = page.context().waitForEvent('page');
-  await thread(page).getByRole('link', { name: /terms$/ }).click();
+  await thread(page)
+    .getByRole('link', { name: /terms$/ })
+    .click();
   await expect(await opened).toHaveURL(/terms$/);
-  await thread(page).getByRole('link', { name: /listing/ }).click();
+  await thread(page)
+    .getByRole('link', { name: /listing/ })
+    .click();
   await expect(page).toHaveURL(new RegExp(`/listing/${bike.id}`));
 });
 
-test('a message sent into a silent network shows Reconnecting, waits in Chats, and then arrives', async ({ app }) => {
+test('a message sent into a silent network shows Reconnecting, waits in Chats, and then arrives', async ({
+  app,
+}) => {
   const { seller, buyer, id } = await traders(app);
   await say(app, seller, id, ['Hello']);
   const page = await buyer.open('/chats');

@@ -48,7 +48,7 @@ async function production(payment) {
     async advance(ms) {
       skippedMs += ms;
       // The second round sends what the first one's deadlines left owing.
-      for (const _ of [1, 2]) await server.sweeper.runAll();
+      for (let round = 0; round < 2; round++) await server.sweeper.runAll();
     },
   });
 }
@@ -142,7 +142,7 @@ inProduction('no tap, device or lost answer charges twice, and a repeat tells wh
   const trade = await tradeIn(server, 'requested');
 
   provider.charge.mockResolvedValueOnce('refused');
-  for (const _ of [1, 2])
+  for (let round = 0; round < 2; round++)
     expect((await pay(trade, 'declined', { simulate: 'paid' })).body.result).toBe('refused');
   expect(provider.charge).toHaveBeenCalledTimes(1);
 

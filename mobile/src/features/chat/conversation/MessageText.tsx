@@ -11,7 +11,8 @@ const SHARED_LISTING = /^https?:\/\/[^/]+\/listing\/([\da-f-]{36})$/;
 function open(href: string) {
   const listingId = SHARED_LISTING.exec(href)?.[1];
   if (listingId && href === serverUrl(`/listing/${listingId}`)) router.push(`/listing/${listingId}`);
-  else Linking.openURL(href).catch(() => showToast(i18n.t('cannotOpen', { ns: 'joining' }), { tone: 'danger' }));
+  else
+    Linking.openURL(href).catch(() => showToast(i18n.t('cannotOpen', { ns: 'joining' }), { tone: 'danger' }));
 }
 
 export function MessageText({ body, mine }: { body: string; mine: boolean }) {
