@@ -8,7 +8,7 @@ import { MemberCard } from '@/features/profile';
 import { useApiPages } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
 import { space } from '@/shared/tokens';
-import { EmptyState, PagedList, Screen, SearchField, useDebounced } from '@/shared/ui';
+import { Correction, EmptyState, PagedList, Screen, SearchField, useDebounced } from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { FilterBar, type PeopleFilters } from './FilterBar';
 
@@ -61,7 +61,9 @@ export function DiscoverScreen() {
         query={people}
         keyExtractor={(person) => person.id}
         renderItem={renderCard}
-        ListHeaderComponent={narrowed ? null : <NextSteps style={styles.checklist} />}
+        ListHeaderComponent={
+          narrowed ? <Correction pages={people.data?.pages} /> : <NextSteps style={styles.checklist} />
+        }
         empty={empty}
       />
     </Screen>

@@ -55,6 +55,7 @@ export { Sheet } from './overlays/Sheet';
 export { showMenu, type MenuAction } from './overlays/showMenu';
 export { showToast } from './overlays/Toasts';
 
+export { Correction } from './states/Correction';
 export { EmptyState } from './states/EmptyState';
 export { Notice } from './states/Notice';
 export { NextPage, PagedList } from './states/PagedList';

@@ -4,17 +4,21 @@ import { LISTINGS_PER_AD } from '@marketplace/contract';
  * A listing, or a slot's number from 1. Neither is wrapped, so a new page leaves the rows on screen alone.
  * Each slot has its row whether or not an ad fills it, so that no listing ever changes index.
  */
-export type FeedRow<Listing extends object> = Listing | number;
+export type FeedRow<Listing extends object> = Listing | number | 'heading';
 
-export function withSlots<Listing extends object>(listings: readonly Listing[]): FeedRow<Listing>[] {
+/** A heading stands before the listing at `headingAt`, and does not count as a card. */
+export function withSlots<Listing extends object>(
+  listings: readonly Listing[],
+  headingAt = -1,
+): FeedRow<Listing>[] {
   return listings.flatMap((listing, index) => {
     const slot = (index + 1) / LISTINGS_PER_AD;
-    return Number.isInteger(slot) ? [listing, slot] : [listing];
+    const rows: FeedRow<Listing>[] = index === headingAt ? ['heading', listing] : [listing];
+    return Number.isInteger(slot) ? [...rows, slot] : rows;
   });
 }
 
 export const slotCount = (listings: number) => Math.floor(listings / LISTINGS_PER_AD);
-export const rowOfSlot = (slot: number) => slot * (LISTINGS_PER_AD + 1) - 1;
 
 /** A vertical stretch of the list's content. */
 export interface Span {

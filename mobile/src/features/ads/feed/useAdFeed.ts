@@ -7,30 +7,38 @@ import { useMe } from '@/store/session';
 import { SLOT_PADDING } from '../banner/AdSlot';
 import { useInFront } from '../counting/useInFront';
 import { AdFeed, type Demand } from './AdFeed';
-import { type FeedRow, locateSlots, rowOfSlot, slotCount, type Span, withSlots } from './slots';
+import { type FeedRow, locateSlots, slotCount, type Span, withSlots } from './slots';
 
 interface FeedSource<Listing> {
   listings: { items: Listing[]; hasNextPage: boolean; isPlaceholderData: boolean };
   /** A new object starts the list again from its top. */
   filters: Pick<Demand, 'category' | 'type'>;
   near: Demand['near'];
+  /** The index of the listing that a heading stands before. */
+  headingAt?: number;
 }
 
 /** Puts slots among a FlashList's listings and follows where they lie. FlashList's own viewability is too coarse. */
-export function useAdFeed<Listing extends object>({ listings, filters, near }: FeedSource<Listing>) {
+export function useAdFeed<Listing extends object>({
+  listings,
+  filters,
+  near,
+  headingAt,
+}: FeedSource<Listing>) {
   const [feed] = useState(() => new AdFeed());
   const list = useRef<FlashListRef<FeedRow<Listing>>>(null);
   const screen = useRef({ offset: 0, height: 0 });
-  const rows = useMemo(() => withSlots(listings.items), [listings.items]);
+  const rows = useMemo(() => withSlots(listings.items, headingAt), [listings.items, headingAt]);
   const focused = useIsFocused();
   const [inFront, online] = [useInFront(), useOnline()];
   const { personalisedAds } = useMe();
 
   const locate = useCallback(() => {
     const banners: Span[] = [];
-    for (let row; (row = list.current?.getLayout(rowOfSlot(banners.length + 1)));) {
-      banners.push({ top: row.y + SLOT_PADDING, bottom: row.y + row.height - SLOT_PADDING });
-    }
+    list.current?.props.data?.forEach((item, index) => {
+      const row = typeof item === 'number' && list.current?.getLayout(index);
+      if (row) banners.push({ top: row.y + SLOT_PADDING, bottom: row.y + row.height - SLOT_PADDING });
+    });
     const top = screen.current.offset - (list.current?.getFirstItemOffset() ?? 0);
     return locateSlots(banners, { top, bottom: top + screen.current.height });
   }, []);

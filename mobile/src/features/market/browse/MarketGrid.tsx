@@ -1,10 +1,11 @@
 import type { ListingCard as Listing, ListingFilters } from '@marketplace/contract';
 import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AdSlot, useAdFeed, type FeedRow } from '@/features/ads';
 import { useDeviceLocation } from '@/services/location';
 import { space } from '@/shared/tokens';
-import { FAB_CLEARANCE, PagedList } from '@/shared/ui';
+import { Correction, FAB_CLEARANCE, PagedList, Section } from '@/shared/ui';
 import { CELL_PADDING, gridStyles, ListingCard, ListingSkeletons } from '../ListingCard';
 import { useMarketListings } from './useMarketListings';
 
@@ -20,17 +21,23 @@ const COLUMNS = 2;
 /** A page that arrives before its rows are needed costs no frame, and shows no spinner. */
 const SCREENS_AHEAD = 2;
 const isSlot = (row: Row) => typeof row === 'number';
-const keyOf = (row: Row) => (isSlot(row) ? `slot-${row}` : row.id);
-const kindOf = (row: Row) => (isSlot(row) ? 'slot' : 'listing');
+const keyOf = (row: Row) => (typeof row === 'object' ? row.id : `row-${row}`);
+const kindOf = (row: Row) => typeof row;
+
+function CloseMatches() {
+  const { t } = useTranslation('market');
+  return <Section title={t('closeMatches.title')} hint={t('closeMatches.hint')} style={styles.heading} />;
+}
 
 function spanSlots(layout: { span?: number }, row: Row) {
-  layout.span = isSlot(row) ? COLUMNS : 1;
+  layout.span = typeof row !== 'object' ? COLUMNS : 1;
 }
 
 export function MarketGrid({ filters, empty }: MarketGridProps) {
   const listings = useMarketListings(filters);
   const { near } = useDeviceLocation();
-  const { feed, restart, onLayout, listProps } = useAdFeed({ listings, filters, near });
+  const headingAt = listings.items.findIndex(({ closeMatch }) => closeMatch);
+  const { feed, restart, onLayout, listProps } = useAdFeed({ listings, filters, near, headingAt });
 
   function refetch() {
     restart();
@@ -41,6 +48,8 @@ export function MarketGrid({ filters, empty }: MarketGridProps) {
     ({ item }: { item: Row }) =>
       isSlot(item) ? (
         <AdSlot feed={feed} slot={item} />
+      ) : item === 'heading' ? (
+        <CloseMatches />
       ) : (
         <View style={gridStyles.cell}>
           <ListingCard listing={item} />
@@ -64,6 +73,7 @@ export function MarketGrid({ filters, empty }: MarketGridProps) {
         keyboardDismissMode="on-drag"
         skeleton={<ListingSkeletons count={6} />}
         empty={empty}
+        ListHeaderComponent={<Correction pages={listings.data?.pages} style={styles.correction} />}
         contentContainerStyle={styles.content}
       />
     </View>
@@ -71,6 +81,8 @@ export function MarketGrid({ filters, empty }: MarketGridProps) {
 }
 
 const styles = StyleSheet.create({
+  correction: { margin: CELL_PADDING, marginBottom: CELL_PADDING },
+  heading: { padding: CELL_PADDING },
   frame: { flex: 1 },
   content: { paddingHorizontal: space.lg - CELL_PADDING, paddingTop: 0, paddingBottom: FAB_CLEARANCE },
 });

@@ -15,6 +15,7 @@ export const common = {
   deletedMember: 'Deleted member',
   points_one: '{{count, number}} point',
   points_other: '{{count, number}} points',
+  correctedTo: 'Showing results for “{{words}}”',
   clearSearch: 'Clear search',
   switchCurrency: 'Switch to {{currency}}',
   counter: '{{used}} of {{max}} characters',

@@ -23,6 +23,7 @@ export const market = {
     title: 'Nothing is listed yet',
     hint: 'Be the first to offer a product or a service.',
   },
+  closeMatches: { title: 'Close matches', hint: 'These match part of your search.' },
   noMatch: {
     title: 'No listings match',
     hint: 'Try other words or wider filters.',

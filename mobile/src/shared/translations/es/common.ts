@@ -17,6 +17,7 @@ export const common: typeof english = {
   deletedMember: 'Miembro eliminado',
   points_one: '{{count, number}} punto',
   points_other: '{{count, number}} puntos',
+  correctedTo: 'Se muestran resultados de «{{words}}»',
   clearSearch: 'Borrar la búsqueda',
   switchCurrency: 'Cambiar a {{currency}}',
   counter: '{{used}} de {{max}} caracteres',

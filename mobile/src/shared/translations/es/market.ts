@@ -24,6 +24,7 @@ export const market: typeof english = {
     title: 'Aún no hay publicaciones',
     hint: 'Estrena el Mercado con un producto o un servicio.',
   },
+  closeMatches: { title: 'Resultados parecidos', hint: 'Coinciden con parte de tu búsqueda.' },
   noMatch: {
     title: 'Ninguna publicación coincide',
     hint: 'Prueba con otras palabras o amplía los filtros.',
