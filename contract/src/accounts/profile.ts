@@ -110,6 +110,8 @@ export const me = memberSummary.extend({
   /** Whether ads may be chosen by the member's interests and place. */
   personalisedAds: z.boolean(),
   points: z.number(),
+  /** The word filter hides the profile until it is edited or approved. */
+  held: z.boolean(),
   /** False until a name is saved. */
   setupDone: z.boolean(),
   /** What Google offers to start the profile from. */

@@ -1,24 +1,44 @@
 import { z } from 'zod';
 import { me } from '../accounts';
-import { endpoint, id, idParams, pageOf, pageQuery, searchText, TOPICS } from '../core';
-import { adminLogEntry, managedMember, memberStanding } from './members';
-import { newReport, openReport, reportOutcome } from './reports';
+import { endpoint, id, idParams, instantInput, pageOf, pageQuery, searchText, TOPICS } from '../core';
+import { adminLogEntry, managedMember, memberStanding, queueCounts } from './members';
+import { memberNotice, sanctionReason } from './notices';
+import { newReport, profileRemoval, reportDecision, reportDetail, reportSummary } from './reports';
+import { wordFilter, wordFilterUpdate } from './words';
 
 export const adminEndpoints = {
   createReport: endpoint({
     method: 'POST',
     path: '/reports',
-    summary: 'Report a member or a listing to the admins',
+    summary: 'Report a member, a listing or a message to the admins',
     changes: ['reports'],
     access: 'member',
     creates: true,
     body: newReport,
     response: z.object({ id }),
   }),
+  listNotices: endpoint({
+    method: 'GET',
+    path: '/me/notices',
+    summary: "What admins and the word filter did to the caller's content and why, newest first",
+    reads: ['notices'],
+    access: 'account',
+    query: pageQuery,
+    response: pageOf(memberNotice),
+  }),
+  markNoticesRead: endpoint({
+    method: 'POST',
+    path: '/me/notices/read',
+    summary: "Mark the caller's notices up to a moment as read",
+    changes: ['notices'],
+    access: 'account',
+    body: z.object({ upTo: instantInput }),
+  }),
   requestDeletion: endpoint({
     method: 'POST',
     path: '/me/deletion',
-    summary: 'Hide the account now and purge it within 30 days; 409 while money is held',
+    summary:
+      'Hide the account now and purge it within 30 days; 409 while money is held, and for the last admin',
     access: 'account',
     changes: ['members'],
     response: me,
@@ -31,23 +51,57 @@ export const adminEndpoints = {
     changes: ['members'],
     response: me,
   }),
+  getQueueCounts: endpoint({
+    method: 'GET',
+    path: '/admin/queues',
+    summary: 'How much awaits an admin in each queue',
+    reads: ['reports', 'escrows', 'members', 'ads', 'community'],
+    access: 'admin',
+    response: queueCounts,
+  }),
   listOpenReports: endpoint({
     method: 'GET',
     path: '/admin/reports',
-    summary: 'Reports that await a decision, oldest first',
+    summary: 'Reports that await a decision, oldest first; or with state=decided the others, latest first',
     reads: ['reports', 'listings', 'members'],
     access: 'admin',
-    query: pageQuery,
-    response: pageOf(openReport),
+    query: pageQuery.extend({ state: z.enum(['open', 'decided']).default('open') }),
+    response: pageOf(reportSummary),
+  }),
+  getReport: endpoint({
+    method: 'GET',
+    path: '/admin/reports/:id',
+    summary: 'An open or decided report, with its copy of what was reported',
+    reads: ['reports', 'listings', 'members'],
+    access: 'admin',
+    params: idParams,
+    response: reportDetail,
   }),
   resolveReport: endpoint({
     method: 'POST',
     path: '/admin/reports/:id/resolve',
-    summary: 'Dismiss a report, remove its listing or suspend its member',
+    summary: 'Dismiss a report, remove what it is about or suspend its member',
     changes: ['reports', 'listings', 'members'],
     access: 'admin',
     params: idParams,
-    body: z.object({ outcome: reportOutcome }),
+    body: reportDecision,
+  }),
+  getWordFilter: endpoint({
+    method: 'GET',
+    path: '/admin/word-filter',
+    summary: 'The words that hold a listing or a profile back for review',
+    reads: ['words'],
+    access: 'admin',
+    response: wordFilter,
+  }),
+  updateWordFilter: endpoint({
+    method: 'PATCH',
+    path: '/admin/word-filter',
+    summary: 'Replace the list of words, for whatever is saved from now on',
+    changes: ['words'],
+    access: 'admin',
+    body: wordFilterUpdate,
+    response: wordFilter,
   }),
   listManagedMembers: endpoint({
     method: 'GET',
@@ -67,6 +121,15 @@ export const adminEndpoints = {
     params: idParams,
     body: memberStanding,
     response: managedMember,
+  }),
+  removeFromProfile: endpoint({
+    method: 'POST',
+    path: '/admin/members/:id/removals',
+    summary: "Remove a member's photo or bio, and tell them why",
+    changes: ['members', 'reports'],
+    access: 'admin',
+    params: idParams,
+    body: z.object({ outcome: profileRemoval, reason: sanctionReason.default('') }),
   }),
   requestDeletionFor: endpoint({
     method: 'POST',

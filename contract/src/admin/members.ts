@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { memberSummary, PROFILE_LIMITS } from '../accounts';
 import { instant } from '../core';
+import { sanctionReason } from './notices';
 
 export const DELETION_DAYS = 30;
 const HOUR_MS = 60 * 60 * 1000;
@@ -17,6 +18,8 @@ export const managedMember = memberSummary.extend({
   points: z.number(),
   creatorEligible: z.boolean(),
   suspended: z.boolean(),
+  held: z.boolean(),
+  bio: z.string(),
   createdAt: instant,
   deletionRequestedAt: instant.nullable(),
 });
@@ -26,12 +29,37 @@ export const memberStanding = z
   .strictObject({
     creatorEligible: z.boolean(),
     suspended: z.boolean(),
+    /** Why they are suspended, which they read. */
+    reason: sanctionReason,
     verified: z.boolean(),
     /** The name that the admin saw. Verifying is refused if the member has another by now. */
     verifiedName: z.string().max(PROFILE_LIMITS.name.maxBytes),
   })
   .partial();
 export type MemberStanding = z.output<typeof memberStanding>;
+
+export const queueCounts = z.object({
+  applications: z.number(),
+  disputes: z.number(),
+  reports: z.number(),
+  reportedAds: z.number(),
+  deletions: z.number(),
+});
+export type QueueCounts = z.output<typeof queueCounts>;
+
+/** The parts of an admin's request that the log keeps. None is typed text, which the purge would have to find. */
+export const loggedDetails = z
+  .object({
+    outcome: z.string(),
+    state: z.string(),
+    points: z.number(),
+    days: z.number(),
+    suspended: z.boolean(),
+    verified: z.boolean(),
+    creatorEligible: z.boolean(),
+  })
+  .partial();
+export type LoggedDetails = z.output<typeof loggedDetails>;
 
 export const adminLogEntry = z.object({
   id: z.number(),
@@ -40,6 +68,11 @@ export const adminLogEntry = z.object({
   /** The name of the endpoint or command. */
   action: z.string(),
   targetId: z.string().nullable(),
+  /** Empty if the record has no name, or no longer has one. */
+  targetName: z.string(),
+  details: loggedDetails,
+  /** What a dispute was over. */
+  money: z.object({ amount: z.number(), currency: z.string() }).nullable(),
   at: instant,
 });
 export type AdminLogEntry = z.output<typeof adminLogEntry>;

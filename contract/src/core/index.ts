@@ -12,3 +12,4 @@ export * from './text';
 export * from './wording';
 export * from './topics';
 export * from './push';
+export * from './copies';

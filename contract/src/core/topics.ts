@@ -10,8 +10,10 @@ export const TOPICS = [
   'listings',
   'members',
   'messages',
+  'notices',
   'points',
   'programmes',
   'reports',
+  'words',
 ] as const;
 export type Topic = (typeof TOPICS)[number];

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { counterpart } from '../accounts';
-import { currencyCode, endpoint, id, idParams, instant, pageOf, pageQuery, typedText } from '../core';
+import { chatCopy, currencyCode, endpoint, id, idParams, instant, listingCopy, pageOf, pageQuery, typedText } from '../core';
 import { ESCROW_ACTORS, ESCROW_STATES, type EscrowState } from './process';
+import { disputeStatement, newStatement } from './statements';
 
 export const ESCROW_DESCRIPTION = { max: 500 };
 export const DISPUTE_TEXT = { min: 1, max: 1000, multiline: true };
@@ -34,10 +35,19 @@ export const escrow = z.object({
   deliveredAt: instant.nullable(),
   disputeReason: z.string(),
   resolutionNote: z.string(),
+  reference: z.string(),
+  /** Oldest first. Left out of lists, and of an escrow that was never disputed. */
+  statements: z.array(disputeStatement).optional(),
   events: z.array(escrowEvent),
   createdAt: instant,
 });
 export type Escrow = z.output<typeof escrow>;
+
+const dispute = escrow.extend({
+  /** The listing when payment was requested, and the chat up to the dispute. Null where none was kept. */
+  copy: z.object({ listing: listingCopy.nullable(), chat: chatCopy.nullable() }),
+});
+export type Dispute = z.output<typeof dispute>;
 
 export const paymentRequest = z.object({
   conversationId: id,
@@ -129,6 +139,13 @@ export const escrowEndpoints = {
     path: '/escrows/:id/cancel',
     summary: 'Cancel a request or, as the seller, refund a funded escrow',
   }),
+  addStatement: endpoint({
+    ...action,
+    path: '/escrows/:id/statements',
+    summary: 'Add a statement to an open dispute, for the other party and the admins to read',
+    creates: true,
+    body: newStatement,
+  }),
   listDisputes: endpoint({
     method: 'GET',
     path: '/admin/disputes',
@@ -137,6 +154,15 @@ export const escrowEndpoints = {
     access: 'admin',
     query: pageQuery,
     response: pageOf(escrow),
+  }),
+  getDispute: endpoint({
+    method: 'GET',
+    path: '/admin/disputes/:id',
+    summary: 'An open or decided dispute, with its statements and its copies of the listing and the chat',
+    reads: ['escrows'],
+    access: 'admin',
+    params: idParams,
+    response: dispute,
   }),
   resolveDispute: endpoint({
     ...action,

@@ -31,7 +31,8 @@ export type Category = (typeof CATEGORIES)[number];
 export const LISTING_TYPES = ['product', 'service'] as const;
 export type ListingType = (typeof LISTING_TYPES)[number];
 
-export const LISTING_STATUSES = ['active', 'paused', 'sold', 'deleted'] as const;
+/** `held` awaits an admin's review, and only its owner sees it. */
+export const LISTING_STATUSES = ['active', 'paused', 'sold', 'held', 'deleted'] as const;
 export type ListingStatus = (typeof LISTING_STATUSES)[number];
 
 export const PROMOTION_DAYS = 7;
@@ -112,7 +113,7 @@ export const listingDetail = listingCard.extend({
 export type ListingDetail = z.output<typeof listingDetail>;
 
 export const listingUpdate = listingFields
-  .extend({ status: listingStatus.exclude(['deleted']), ifUnchanged: ifUnchanged(listingDetail) })
+  .extend({ status: listingStatus.exclude(['held', 'deleted']), ifUnchanged: ifUnchanged(listingDetail) })
   .partial()
   // The same number of minor units is another price in another currency.
   .refine(({ currency, price }) => !currency || price !== undefined, problem(problems.required, ['price']));

@@ -22,6 +22,7 @@ const MENU = [
       ['ads', 'megaphone-outline'],
       ['programmes', 'sparkles-outline'],
       ['members', 'people-outline'],
+      ['words', 'funnel-outline'],
       ['points', 'trophy-outline'],
       ['log', 'document-text-outline'],
     ],
@@ -32,7 +33,7 @@ const hrefOf = (page: string) => `/admin/${page === 'reportedAds' ? 'ads?show=re
 
 export function AdminMenuScreen() {
   const { t } = useTranslation('me', { keyPrefix: 'admin' });
-  const waiting = useApiQuery('getCommunitySettings').data?.waiting ?? 0;
+  const waiting: Record<string, number | undefined> = useApiQuery('getQueueCounts').data ?? {};
   return (
     <Screen title={t('title')} scroll>
       {MENU.map(({ title, rows }) => (
@@ -43,7 +44,7 @@ export function AdminMenuScreen() {
                 key={page}
                 icon={icon}
                 label={t(page)}
-                trailing={page === 'applications' && <CountBadge count={waiting} />}
+                trailing={<CountBadge count={waiting[page] ?? 0} />}
                 onPress={() => router.push(hrefOf(page))}
               />
             ))}

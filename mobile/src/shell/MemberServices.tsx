@@ -3,6 +3,7 @@ import { ChatUpdates } from '@/features/chat';
 import { PositionConsent } from '@/features/distance';
 import { EscrowUpdates } from '@/features/escrow';
 import { PurchaseDelivery } from '@/features/market';
+import { NoticeUpdates } from '@/features/notices';
 import { Notifications } from '@/services/push';
 import { LiveUpdates } from '@/services/socket';
 
@@ -13,6 +14,7 @@ export function MemberServices() {
       <PurchaseDelivery />
       <PositionConsent />
       <EscrowUpdates />
+      <NoticeUpdates />
       <AdEventSender />
       <LiveUpdates />
       <ChatUpdates />

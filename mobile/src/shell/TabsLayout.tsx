@@ -2,6 +2,7 @@ import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUnreadCount } from '@/features/chat';
+import { useUnreadNotices } from '@/features/notices';
 import { colors, sizes, space } from '@/shared/tokens';
 import { CountBadge, Icon, Tappable, Text } from '@/shared/ui';
 import { screenLayout } from './screenLayout';
@@ -19,7 +20,10 @@ const MAX_LABEL_SCALE = 1.2;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation('me');
-  const unreadChats = useUnreadCount();
+  const unreadIn: Record<string, number | undefined> = {
+    chats: useUnreadCount(),
+    me: useUnreadNotices().length,
+  };
 
   function open(name: string) {
     const target = state.routes.find((route) => route.name === name)?.key;
@@ -34,7 +38,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const selected = state.routes[state.index]?.name === name;
           const color = selected ? colors.tabActive : colors.tabInactive;
           const label = t(`tabs.${name}`);
-          const unread = name === 'chats' ? unreadChats : 0;
+          const unread = unreadIn[name] ?? 0;
           return (
             <Tappable
               key={name}

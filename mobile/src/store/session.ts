@@ -11,7 +11,7 @@ interface Session {
   token: string | null;
   me: Me | null;
   /** How the last session of this run ended, and whose it was. */
-  ended: { by: Ending; accountId: string } | null;
+  ended: { by: Ending; accountId: string; explanation?: string } | null;
 }
 
 /**
@@ -54,12 +54,12 @@ export async function startSession(token: string, me: Me) {
 }
 
 /** Drafts and the outbox wait for the account's next sign-in, unless the member meant to leave this device. */
-export async function endSession(by: Ending) {
+export async function endSession(by: Ending, explanation?: string) {
   const { me, ended } = useSession.getState();
   // A 401 can end the session while Sign out is still telling the server.
   const accountId = me?.id ?? (by === 'signOut' ? ended?.accountId : undefined);
   if (!accountId) return;
-  useSession.setState({ token: null, me: null, ended: { by, accountId } });
+  useSession.setState({ token: null, me: null, ended: { by, accountId, explanation } });
   await Promise.all([closeAccountStorage(), tokenVault.erase(), AsyncStorage.removeItem(RECORD_KEY)]);
   if (by !== 'expiry' && by !== 'suspended')
     await wipeAccountStorage(accountId, { receiptsToo: by === 'erased' });

@@ -1,3 +1,4 @@
+import { loggedDetails } from '@marketplace/contract';
 import type { Context } from './context';
 import { adminLog } from './tables';
 
@@ -7,6 +8,8 @@ export async function logAdminAction(
   adminId: string | null,
   action: string,
   targetId: string | null,
+  body?: unknown,
 ) {
-  await ctx.db.insert(adminLog).values({ adminId, action, targetId, at: ctx.clock.now() });
+  const details = loggedDetails.safeParse(body).data;
+  await ctx.db.insert(adminLog).values({ adminId, action, targetId, details, at: ctx.clock.now() });
 }

@@ -8,6 +8,8 @@ export interface MemberArchive {
 /** Events that let a feature tell those built on it, without importing them. */
 export interface Lifecycle {
   profileSaved: { memberId: string; complete: boolean };
+  /** Created, edited or deleted by its owner, who is locked. */
+  listingSaved: { listingId: string };
   /** The point that distances to them are measured to has changed. Their rows are locked. */
   membersMoved: { memberIds: string[] };
   /** Something that the member's devices should show even while the app is closed. */
@@ -15,7 +17,7 @@ export interface Lifecycle {
   memberBlocked: { blockerId: string; blockedId: string };
   /** The member's row is locked. A listener refuses the request by throwing. */
   deletionRequested: { memberId: string };
-  /** Hidden by a deletion request or a suspension, or back from one. */
+  /** Hidden by a deletion request, a suspension or a hold, or back from one. */
   visibilityChanged: { memberId: string; visible: boolean };
   /** Each feature removes everything that the member typed or uploaded. */
   memberPurged: { memberId: string };

@@ -70,6 +70,10 @@ export const refusals = {
     en: 'Your account is hidden. Restore it to do this',
     es: 'Tu cuenta está oculta. Restáurala para hacer esto',
   }),
+  profileHeld: reason(403, 'profile_held', {
+    en: 'Your profile is held for review. Edit it, or wait for an admin to approve it',
+    es: 'Tu perfil está retenido para revisión. Edítalo o espera a que un administrador lo apruebe',
+  }),
   foreignOrigin: reason(403, 'foreign_origin', {
     en: 'This server answers only at its own address',
     es: 'Este servidor solo responde en su propia dirección',

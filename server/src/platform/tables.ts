@@ -1,4 +1,5 @@
-import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { LoggedDetails } from '@marketplace/contract';
+import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { momentColumn } from './database/columns';
 
 /** Facts about this installation: its mode, its signing keys, the local clock. */
@@ -26,5 +27,6 @@ export const adminLog = pgTable('admin_log', {
   adminId: uuid(),
   action: text().notNull(),
   targetId: text(),
+  details: jsonb().$type<LoggedDetails>().notNull().default({}),
   at: momentColumn().notNull(),
 });

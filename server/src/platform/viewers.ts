@@ -13,8 +13,10 @@ export interface Viewer {
   /** False for an applicant. */
   admitted: boolean;
   setupDone: boolean;
-  /** Set up, and neither suspended nor being deleted. */
+  /** Set up, and not suspended, held or being deleted. */
   visible: boolean;
+  /** By the word filter. */
+  held: boolean;
   personalisedAds: boolean;
   interests: string[];
   discoverable: boolean;

@@ -118,6 +118,7 @@ export function paramsIn(scene, path) {
     listings: scene.listing,
     conversations: scene.conversation,
     escrows: scene.escrow,
+    disputes: scene.escrow,
     programmes: scene.programme,
     ads: scene.ad,
     'reported-ads': scene.ad,

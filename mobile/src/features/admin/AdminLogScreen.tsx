@@ -6,10 +6,12 @@ import { useApiPages } from '@/services/api';
 import { formatDateTime } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import { Button, Card, Column, EmptyState, PagedList, Screen, Text } from '@/shared/ui';
+import { logFacts } from './logFacts';
 import { logTarget } from './logTarget';
 
 function EntryCard({ entry }: { entry: AdminLogEntry }) {
-  const { admin, action, targetId, at } = entry;
+  const { admin, action, targetName, at } = entry;
+  const facts = logFacts(entry);
   const target = logTarget(entry);
   const { t } = useTranslation(['admin', 'common']);
   const actions: Record<string, string | undefined> = t('log.actions', { returnObjects: true });
@@ -18,12 +20,9 @@ function EntryCard({ entry }: { entry: AdminLogEntry }) {
     <Card>
       <Column gap="xxs">
         <Text variant="bodyStrong">{actions[action] ?? action}</Text>
+        {targetName ? <Text>{targetName}</Text> : null}
+        {facts ? <Text>{facts}</Text> : null}
         <Text variant="small" tone="secondary">{`${isolate(who)} · ${formatDateTime(at)}`}</Text>
-        {targetId && (
-          <Text variant="caption" tone="secondary" selectable>
-            {t('log.record', { id: targetId })}
-          </Text>
-        )}
       </Column>
       {target && (
         <Button

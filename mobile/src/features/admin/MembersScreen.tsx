@@ -5,6 +5,7 @@ import { useApiPages } from '@/services/api';
 import { space } from '@/shared/tokens';
 import {
   Column,
+  Divider,
   EmptyState,
   PagedList,
   Screen,
@@ -12,7 +13,7 @@ import {
   SegmentedControl,
   useDebounced,
 } from '@/shared/ui';
-import { ManagedMemberCard } from './ManagedMemberCard';
+import { ManagedMemberRow } from './ManagedMemberRow';
 
 const FILTERS = ['all', 'creators', 'suspended'] as const;
 
@@ -38,11 +39,16 @@ export function MembersScreen() {
         key={JSON.stringify(query)}
         query={members}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ManagedMemberCard member={item} />}
+        renderItem={({ item }) => <ManagedMemberRow member={item} />}
+        ItemSeparatorComponent={Divider}
+        contentContainerStyle={styles.list}
         empty={<EmptyState icon="people-outline" title={t('empty')} hint={t('emptyHint')} />}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ filters: { paddingHorizontal: space.lg, paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  list: { paddingTop: 0 },
+});

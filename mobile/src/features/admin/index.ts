@@ -2,4 +2,6 @@ export { AdminLogScreen } from './AdminLogScreen';
 export { DeletionsScreen } from './DeletionsScreen';
 export { MemberHeading } from './MemberHeading';
 export { MembersScreen } from './MembersScreen';
-export { ReportsScreen } from './ReportsScreen';
+export { ReportScreen } from './reports/ReportScreen';
+export { ReportsScreen } from './reports/ReportsScreen';
+export { WordFilterScreen } from './WordFilterScreen';

@@ -1,6 +1,12 @@
 import type { AdminLogEntry } from '@marketplace/contract';
 
-const PAGES = { ad: '/admin/ads', programme: '/admin/programmes', member: '/people' } as const;
+const PAGES = {
+  ad: '/admin/ads',
+  programme: '/admin/programmes',
+  member: '/people',
+  report: '/admin/reports',
+  dispute: '/admin/disputes',
+} as const;
 
 /** Actions that remove or hide their record are left out, since it then has no page. */
 const KINDS: Record<string, keyof typeof PAGES | undefined> = {
@@ -13,6 +19,9 @@ const KINDS: Record<string, keyof typeof PAGES | undefined> = {
   updateProgramme: 'programme',
   editProgramme: 'programme',
   setCreatorRecord: 'programme',
+  resolveReport: 'report',
+  resolveDispute: 'dispute',
+  removeFromProfile: 'member',
   adjustPoints: 'member',
   updateMemberStanding: 'member',
   approveApplication: 'member',

@@ -4,21 +4,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenChat } from '@/features/chat';
 import { MemberListings } from '@/features/market';
-import { ReportSheet } from '@/features/reports';
+import { ReportSheet, useBlock } from '@/features/reports';
 import { refreshScreen, useApiQuery } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
 import { Button, EmptyState, IconButton, QueryFallback, Screen, showMenu } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
 import { PersonDetails, PersonSkeleton } from './PersonDetails';
-import { useBlock } from './useBlock';
 
 function Profile({ person }: { person: Person }) {
   const { t } = useTranslation(['discover', 'common']);
   const isMe = useMe().id === person.id;
   const online = useOnline();
   const openChat = useOpenChat();
-  const block = useBlock(person);
+  const block = useBlock();
   const [reporting, setReporting] = useState(false);
 
   const openMenu = () =>
@@ -36,7 +35,7 @@ function Profile({ person }: { person: Person }) {
           icon: 'ban-outline',
           destructive: true,
           disabled: !online,
-          onPress: () => void block(),
+          onPress: () => void block(person),
         },
       ],
     });

@@ -1,4 +1,4 @@
-import { partyActions, partyOf, type Escrow, type EscrowParty } from '@marketplace/contract';
+import { escrowReference, partyActions, partyOf, type Escrow, type EscrowParty } from '@marketplace/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,13 +18,13 @@ import {
 } from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { Breakdown } from './Breakdown';
+import { Statements } from './dispute/Statements';
 import { EscrowActions } from './EscrowActions';
 import { DisputeWords, PartyRow, Subject } from './parts';
 import { ListingLink, SoldQuestion } from './SaleListing';
 import { STATE_LOOKS } from './StateBadge';
 import { Timeline } from './Timeline';
 
-const REFERENCE_LENGTH = 8;
 const WITHOUT_PAYOUT: Escrow['state'][] = ['refunded', 'cancelled', 'expired'];
 
 interface ViewProps {
@@ -74,6 +74,7 @@ function Details({ escrow, party }: ViewProps) {
           <DisputeWords escrow={escrow} />
         </Card>
       ) : null}
+      <Statements escrow={escrow} asParty />
       <Card>
         <Subject escrow={escrow} />
         <ListingLink escrow={escrow} />
@@ -111,7 +112,7 @@ export function EscrowScreen() {
     <Screen
       scroll
       title={t('title')}
-      subtitle={escrow && t('reference', { reference: escrow.id.slice(0, REFERENCE_LENGTH).toUpperCase() })}
+      subtitle={escrow && t('reference', { reference: escrowReference(escrow.id) })}
       onRefresh={query.refetch}
       footer={
         party &&

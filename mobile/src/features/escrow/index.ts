@@ -1,4 +1,5 @@
-export { DisputesScreen } from './DisputesScreen';
+export { DisputeScreen } from './dispute/DisputeScreen';
+export { DisputesScreen } from './dispute/DisputesScreen';
 export { EscrowScreen } from './EscrowScreen';
 export { EscrowUpdates } from './EscrowUpdates';
 export { PaymentCard } from './PaymentCard';

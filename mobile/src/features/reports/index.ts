@@ -1,1 +1,3 @@
+export { reportInChat } from './reportInChat';
 export { ReportSheet } from './ReportSheet';
+export { useBlock } from './useBlock';

@@ -74,7 +74,7 @@ async function send<Answer>(endpoint: Endpoint, config: AxiosRequestConfig, opti
   } catch (cause) {
     const error = sessionChanged() ? localError('cancelled') : toApiError(cause);
     if (error.unreachable && !options.quiet) void checkConnection();
-    if (error.status === 401 && bearer) await endSession(ENDINGS[error.code] ?? 'expiry');
+    if (error.status === 401 && bearer) await endSession(ENDINGS[error.code] ?? 'expiry', error.message);
     throw error;
   } finally {
     answered?.();

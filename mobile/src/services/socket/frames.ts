@@ -1,7 +1,14 @@
-import type { ChatFrame, EscrowStateFrame, PushFrame, SocketFrame } from '@marketplace/contract';
+import type {
+  ChatFrame,
+  EscrowStateFrame,
+  NoticeFrame,
+  PushFrame,
+  SocketFrame,
+  StatementFrame,
+} from '@marketplace/contract';
 import { useEffect, useEffectEvent } from 'react';
 
-export type ServerFrame = SocketFrame | ChatFrame | EscrowStateFrame | PushFrame;
+export type ServerFrame = SocketFrame | ChatFrame | EscrowStateFrame | StatementFrame | NoticeFrame | PushFrame;
 type FrameType = ServerFrame['type'];
 type FrameOf<Type extends FrameType> = Extract<ServerFrame, { type: Type }>;
 

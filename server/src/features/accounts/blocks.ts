@@ -15,6 +15,10 @@ export const notBlocked = (viewerId: string | SQLWrapper, memberId: string | SQL
     select blocked_id from blocks where blocker_id = ${viewerId}
     union all select blocker_id from blocks where blocked_id = ${viewerId}))`;
 
+/** No block, suspension or hold hides a member from an admin's work. */
+export const seenByAdmins = sql<boolean>`(${users.displayName} <> '' and ${users.deletionRequestedAt} is null
+  and ${users.admission} = 'admitted')`;
+
 /** The one rule for who may write to whom: both accounts are visible, and neither has blocked the other. */
 export const mayTalk = (one: string | SQLWrapper, other: string | SQLWrapper) =>
   sql<boolean>`((select visible from users where users.id = ${one})

@@ -26,6 +26,8 @@ type Standing = Pick<
   | 'inviteId'
   | 'creatorEligible'
   | 'suspendedAt'
+  | 'suspensionReason'
+  | 'held'
   | 'deletionRequestedAt'
 >;
 

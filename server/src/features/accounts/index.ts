@@ -13,7 +13,7 @@ import { expiredNoncesSweep } from './signIn/nonces';
 import { signInRoutes } from './signIn/routes';
 import { placeMigratedMembers } from './unplaced';
 
-export { mayTalk, notBlocked } from './blocks';
+export { mayTalk, notBlocked, seenByAdmins } from './blocks';
 export {
   changeMember,
   countCompletedSale,
@@ -30,11 +30,12 @@ export { businessOf, geoOf, readMe, summaryColumns, toSummary } from './members'
 export { photoOwnerIsVisible } from './photoOwner';
 export { describeAppPage } from './community/appPage';
 export { readCommunity, saveCommunity } from './community/settings';
+export { countWaiting } from './joining/applications';
 export { acceptInvite, createInvite } from './joining/invites';
 export { saveProfile } from './profile';
 export { searchMembers, wordsOfProfile } from './search';
 export { endSessionsOf, lookUpSession, whySessionEnded } from './sessions';
-export { memberColumn, sessions, users, type User } from './tables';
+export { invites, memberColumn, sessions, users, type User } from './tables';
 
 export const accounts: Feature = (ctx) => {
   // Read now, so that a missing file stops the start and not a member's first search.

@@ -82,6 +82,7 @@ const meColumns = {
     discoverable: users.discoverable,
     personalisedAds: users.personalisedAds,
     points: users.points,
+    held: users.held,
     suggestedName: users.suggestedName,
     suggestedPhotoUrl: users.suggestedPhotoUrl,
     createdAt: users.createdAt,

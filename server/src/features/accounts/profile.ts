@@ -46,6 +46,7 @@ const EMPTIED = {
   verified: false,
   applicationNote: '',
   refusalReason: '',
+  suspensionReason: '',
   inviteId: null,
   role: 'member',
   creatorEligible: false,

@@ -17,10 +17,6 @@ export const accountRefusals = {
     en: 'The local admin can sign in only on the computer that runs the server',
     es: 'El administrador local solo puede entrar desde el equipo que ejecuta el servidor',
   }),
-  suspended: reason(403, 'account_suspended', {
-    en: "This account is suspended. Contact the community's admins",
-    es: 'Esta cuenta está suspendida. Contacta con los administradores de la comunidad',
-  }),
   noGooglePhoto: reason(404, 'no_google_photo', {
     en: "Your Google picture isn't available. Choose another photo",
     es: 'Tu foto de Google no está disponible. Elige otra foto',
@@ -49,8 +45,4 @@ export const sessionEndings = {
     es: 'Se cerró la sesión de este dispositivo',
   }),
   erased: reason(401, 'account_erased', { en: 'This account was deleted', es: 'Esta cuenta se eliminó' }),
-  suspended: reason(401, 'account_suspended', {
-    en: 'This account is suspended',
-    es: 'Esta cuenta está suspendida',
-  }),
 };

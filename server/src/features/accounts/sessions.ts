@@ -14,6 +14,7 @@ import {
 } from '../../platform';
 import { deviceGeoOf, geoOf } from './members';
 import { sessionEndings } from './refusals';
+import { explainSuspension } from './suspension';
 import { endedSessions, sessions, users } from './tables';
 
 const MAX_SESSIONS = 100;
@@ -45,6 +46,7 @@ const findAndTouch = preparedQuery('look_up_session', (db) => {
       admitted: sql<boolean>`${users.admission} = 'admitted'`,
       setupDone: sql<boolean>`${users.displayName} <> ''`,
       visible: users.visible,
+      held: users.held,
       personalisedAds: users.personalisedAds,
       interests: users.interests,
       lat: users.lat,
@@ -74,13 +76,18 @@ export async function lookUpSession(ctx: Context, token: string): Promise<Viewer
 
 export async function whySessionEnded(ctx: Context, token: string) {
   const [ended] = await ctx.db
-    .select({ revoked: endedSessions.revoked, suspendedAt: users.suspendedAt, purgedAt: users.purgedAt })
+    .select({
+      revoked: endedSessions.revoked,
+      suspendedAt: users.suspendedAt,
+      why: users.suspensionReason,
+      purgedAt: users.purgedAt,
+    })
     .from(endedSessions)
     .innerJoin(users, eq(users.id, endedSessions.memberId))
     .where(eq(endedSessions.tokenHash, hashToken(token)));
   if (ended?.purgedAt) return sessionEndings.erased;
   if (ended?.revoked) return sessionEndings.revoked;
-  return ended?.suspendedAt ? sessionEndings.suspended : undefined;
+  return ended?.suspendedAt ? explainSuspension(ctx, 401, ended.why) : undefined;
 }
 
 export async function listDevices(ctx: Context, viewer: Viewer): Promise<Device[]> {

@@ -56,6 +56,9 @@ export const users = pgTable(
     createdAt: momentColumn().notNull(),
     deletionRequestedAt: momentColumn(),
     suspendedAt: momentColumn(),
+    suspensionReason: text().notNull().default(''),
+    /** By the word filter. */
+    held: boolean().notNull().default(false),
     purgedAt: momentColumn(),
     /** Has more to show than a name and a town. */
     introduced: boolean()
@@ -66,7 +69,7 @@ export const users = pgTable(
     visible: boolean()
       .notNull()
       .generatedAlwaysAs(
-        sql`display_name <> '' and deletion_requested_at is null and suspended_at is null and admission = 'admitted'`,
+        sql`display_name <> '' and deletion_requested_at is null and suspended_at is null and admission = 'admitted' and not held`,
       ),
   },
   (table) => {

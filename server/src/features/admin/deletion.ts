@@ -1,16 +1,29 @@
 import { PURGE_DELAY_MS, type PageQuery } from '@marketplace/contract';
-import { and, isNotNull, isNull, lte } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte } from 'drizzle-orm';
 import { pastCursor, Refusal, toPage, type Context, type Sweep } from '../../platform';
 import { changeMember, lockMembers, lockUnpurged, purgeMember, users } from '../accounts';
 import { toManagedMember } from './members';
 import { adminRefusals } from './refusals';
 
-const awaitingPurge = and(isNotNull(users.deletionRequestedAt), isNull(users.purgedAt));
+export const awaitingPurge = and(isNotNull(users.deletionRequestedAt), isNull(users.purgedAt));
+
+/** Locks every admin, so that the last two cannot leave at the same moment. */
+async function refuseLastAdmin(ctx: Context, memberId: string) {
+  const admins = await ctx.db.select({ id: users.id }).from(users).where(eq(users.role, 'admin'));
+  const locked = await lockMembers(
+    ctx,
+    admins.map(({ id }) => id),
+  );
+  const others = locked.filter(({ id, role }) => id !== memberId && role === 'admin');
+  if (others.every((other) => other.deletionRequestedAt ?? other.suspendedAt))
+    throw new Refusal(adminRefusals.lastAdmin);
+}
 
 export function requestDeletion(outer: Context, memberId: string): Promise<void> {
   return outer.transaction(async (ctx) => {
     const member = await lockUnpurged(ctx, memberId);
     if (member.deletionRequestedAt) return;
+    if (member.role === 'admin') await refuseLastAdmin(ctx, memberId);
     await ctx.announce('deletionRequested', { memberId });
     await changeMember(ctx, member, { deletionRequestedAt: ctx.clock.now() });
   });

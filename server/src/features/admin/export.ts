@@ -12,4 +12,9 @@ export const exportReports: ExportPart = async (ctx, { memberId, archive }) => {
       .from(reports)
       .where(eq(reports.reporterId, memberId)),
   );
+  const decided = await ctx.db
+    .select({ id: reports.id, outcome: reports.outcome, reason: reports.outcomeReason })
+    .from(reports)
+    .where(eq(reports.decidedBy, memberId));
+  if (decided.length > 0) archive.add('reports-decided', decided);
 };

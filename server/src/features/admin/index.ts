@@ -2,8 +2,10 @@ import type { Feature } from '../../platform';
 import { exportReports } from './export';
 import { purgeSweep } from './deletion';
 import { serveDeletionPage } from './deletionPage';
+import { exportNotices, forgetNotices } from './notices';
 import { forgetReports } from './reports';
 import { routes } from './routes';
+import { screen } from './screening';
 
 export { setStanding } from './members';
 export { createReport } from './reports';
@@ -12,5 +14,16 @@ export const admin: Feature = (ctx) => ({
   routes,
   plugin: (app) => serveDeletionPage(app, ctx),
   sweeps: [purgeSweep],
-  on: { memberExported: exportReports, memberPurged: forgetReports },
+  on: {
+    profileSaved: (inner, { memberId }) => screen(inner, { targetType: 'member', targetId: memberId }),
+    listingSaved: (inner, { listingId }) => screen(inner, { targetType: 'listing', targetId: listingId }),
+    async memberExported(inner, event) {
+      await exportReports(inner, event);
+      await exportNotices(inner, event);
+    },
+    async memberPurged(inner, { memberId }) {
+      await forgetReports(inner, memberId);
+      await forgetNotices(inner, memberId);
+    },
+  },
 });

@@ -1,8 +1,41 @@
-import type { PageQuery } from '@marketplace/contract';
-import { desc, eq, lt } from 'drizzle-orm';
+import { escrowReference, id, type AdminLogEntry, type PageQuery } from '@marketplace/contract';
+import { desc, eq, inArray, lt, sql, type SQLWrapper } from 'drizzle-orm';
+import { unionAll, type PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { adminLog, readCursor, toPage, type Context } from '../../platform';
-import { summaryColumns, toSummary, users } from '../accounts';
+import { invites, summaryColumns, toSummary, users } from '../accounts';
+import { adCampaigns } from '../ads';
+import { programmes } from '../creators';
+import { escrows } from '../escrow';
+import { listings } from '../market';
+import { reports } from './tables';
+
+/** A creator's figures are logged as programme/member. */
+const idsIn = (targetId: string | null) =>
+  targetId?.split('/').filter((part) => id.safeParse(part).success) ?? [];
+
+/** Names are looked up and not logged, so that the purge takes them out of the log too. */
+async function namesOf(ctx: Context, ids: string[]) {
+  const named = (key: PgColumn, name: SQLWrapper) =>
+    ctx.db
+      .select({ id: sql<string>`${key}`, name: sql<string | null>`${name}` })
+      .from(key.table)
+      .where(inArray(key, ids));
+  const reportedTitle = sql`${reports.copy} #>> '{listing,title}'`;
+  const subjectName = sql`(select display_name from users where users.id = reports.subject_id)`;
+  const rows = await unionAll(
+    // A removed listing has a title only in its report.
+    named(reports.targetId, reportedTitle),
+    named(reports.id, sql`coalesce(${reportedTitle}, ${subjectName})`),
+    named(listings.id, listings.title),
+    named(users.id, users.displayName),
+    named(escrows.id, escrows.title),
+    named(adCampaigns.id, adCampaigns.advertiser),
+    named(programmes.id, programmes.title),
+    named(invites.id, invites.label),
+  );
+  return new Map(rows.filter(({ name }) => name).map((row) => [row.id, row.name]));
+}
 
 export async function listAdminLog(ctx: Context, { cursor, limit }: PageQuery) {
   const before = readCursor(cursor, z.int());
@@ -13,10 +46,21 @@ export async function listAdminLog(ctx: Context, { cursor, limit }: PageQuery) {
     .where(before === undefined ? undefined : lt(adminLog.id, before))
     .orderBy(desc(adminLog.id))
     .limit(limit + 1);
-  return toPage(
-    rows,
-    limit,
-    ({ entry }) => entry.id,
-    ({ entry, admin }) => ({ ...entry, at: entry.at.toISOString(), admin: admin && toSummary(admin) }),
-  );
+  const ids = rows.flatMap(({ entry }) => idsIn(entry.targetId));
+  const names = await namesOf(ctx, ids);
+  const disputes = await ctx.db.select().from(escrows).where(inArray(escrows.id, ids));
+
+  function toEntry({ entry, admin }: (typeof rows)[number]): AdminLogEntry {
+    const dispute = disputes.find((escrow) => escrow.id === entry.targetId);
+    const targetNames = idsIn(entry.targetId).flatMap((part) => names.get(part) ?? []);
+    return {
+      ...entry,
+      at: entry.at.toISOString(),
+      admin: admin && toSummary(admin),
+      targetName: [...targetNames, ...(dispute ? [escrowReference(dispute.id)] : [])].join(' · '),
+      details: dispute ? { outcome: dispute.state } : entry.details,
+      money: dispute ? { amount: dispute.amount, currency: dispute.currency } : null,
+    };
+  }
+  return toPage(rows, limit, ({ entry }) => entry.id, toEntry);
 }

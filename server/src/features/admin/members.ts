@@ -1,15 +1,22 @@
-import { type ManagedMember, type MemberStanding, type PageQuery } from '@marketplace/contract';
+import {
+  type ManagedMember,
+  type MemberStanding,
+  type PageQuery,
+  type ProfileRemoval,
+} from '@marketplace/contract';
 import { and, desc, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import { pastCursor, Refusal, toPage, type Context } from '../../platform';
 import {
   changeMember,
   endSessionsOf,
   lockUnpurged,
+  saveProfile,
   searchMembers,
   toSummary,
   users,
   type User,
 } from '../accounts';
+import { notify } from './notices';
 import { adminRefusals } from './refusals';
 
 export const toManagedMember = (user: User): ManagedMember => ({
@@ -57,12 +64,30 @@ export function setStanding(
     if (standing.verified && verifiedName !== member.displayName) throw new Refusal(adminRefusals.renamed);
     if (suspended) await endSessionsOf(ctx, memberId);
     const suspendedAt = suspended ? (member.suspendedAt ?? ctx.clock.now()) : null;
+    const { reason = member.suspensionReason } = standing;
+    if (suspended !== (member.suspendedAt !== null))
+      await notify(ctx, memberId, suspended ? { kind: 'suspended', reason } : { kind: 'reinstated' });
     return toManagedMember(
       await changeMember(ctx, member, {
         creatorEligible,
         suspendedAt,
+        suspensionReason: suspended ? reason : '',
         verified: verified && member.displayName !== '',
       }),
     );
   });
+}
+
+/** Call inside a transaction. */
+export async function removeFromProfile(
+  ctx: Context,
+  memberId: string,
+  removal: ProfileRemoval,
+  reason: string,
+) {
+  const { photoId, bio } = await lockUnpurged(ctx, memberId);
+  const isPhoto = removal === 'removePhoto';
+  if (!(isPhoto ? photoId : bio)) throw new Refusal(adminRefusals.nothingToRemove);
+  await saveProfile(ctx, memberId, isPhoto ? { photoId: null } : { bio: '' });
+  await notify(ctx, memberId, { kind: isPhoto ? 'photoRemoved' : 'bioRemoved', reason });
 }

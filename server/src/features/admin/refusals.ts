@@ -6,16 +6,28 @@ export const adminRefusals = {
     es: 'Este miembro ha cambiado de nombre. Comprueba primero el nuevo',
   }),
   ownReport: reason(400, 'own_report', {
-    en: "You can't report yourself or your own listing",
-    es: 'No puedes denunciarte a ti ni a tu propia publicación',
+    en: "You can't report yourself, or your own listing or message",
+    es: 'No puedes denunciarte a ti ni tu propia publicación o mensaje',
   }),
   reportDecided: reason(404, 'not_found', {
-    en: 'This report has already been decided',
-    es: 'Esta denuncia ya está resuelta',
+    en: 'This report has already been decided, or what it held back has changed',
+    es: 'Esta denuncia ya está resuelta, o lo que retenía ha cambiado',
   }),
   noListing: reason(409, 'no_listing', {
     en: 'This report is not about a listing',
     es: 'Esta denuncia no es sobre una publicación',
+  }),
+  noProfile: reason(409, 'no_profile', {
+    en: 'This report is not about a profile',
+    es: 'Esta denuncia no es sobre un perfil',
+  }),
+  nothingToRemove: reason(409, 'nothing_to_remove', {
+    en: 'The profile no longer has this',
+    es: 'El perfil ya no tiene esto',
+  }),
+  lastAdmin: reason(409, 'last_admin', {
+    en: "The community's only admin can't be deleted. The operator must make another admin first",
+    es: 'No se puede eliminar al único administrador. El operador debe nombrar antes a otro',
   }),
   adminNotSuspended: reason(409, 'admin_not_suspended', {
     en: "An admin can't be suspended. The operator must revoke the role first",

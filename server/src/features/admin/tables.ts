@@ -1,24 +1,70 @@
-import type { ReportTargetType } from '@marketplace/contract';
-import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type {
+  ListingCopy,
+  MemberNotice,
+  ProfileCopy,
+  ReportOutcome,
+  ReportTargetType,
+} from '@marketplace/contract';
+import { sql } from 'drizzle-orm';
+import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, momentColumn } from '../../platform';
-import { memberColumn } from '../accounts';
+import { memberColumn, users } from '../accounts';
+import type { Excerpt } from '../chat';
 
-/** Only open reports. A decision deletes the report and stands in the admin log. */
+export interface KeptCopy {
+  listing?: ListingCopy;
+  profile?: ProfileCopy;
+  chat?: Excerpt;
+}
+
+export const isOpen = sql`decided_at is null`;
+export const isDecided = sql`decided_at is not null`;
+
 export const reports = pgTable(
   'reports',
   {
     id: idColumn(),
-    reporterId: memberColumn(),
+    /** Null for the word filter. */
+    reporterId: uuid().references(() => users.id),
     targetType: text().$type<ReportTargetType>().notNull(),
     targetId: uuid().notNull(),
-    /** The member reported, or the owner of the listing. */
+    /** The member reported, the owner of the listing or the sender of the message. */
     subjectId: memberColumn(),
     reason: text().notNull(),
     at: momentColumn().notNull(),
+    copy: jsonb().$type<KeptCopy>().notNull().default({}),
+    outcome: text().$type<ReportOutcome>(),
+    outcomeReason: text().notNull().default(''),
+    decidedBy: uuid(),
+    decidedAt: momentColumn(),
   },
   (table) => [
-    uniqueIndex().on(table.reporterId, table.targetId),
-    index().on(table.at, table.id),
+    uniqueIndex('reports_open_once').on(table.reporterId, table.targetId).where(isOpen),
+    index('reports_open').on(table.at, table.id).where(isOpen),
+    index('reports_decided').on(table.decidedAt, table.id).where(isDecided),
     index().on(table.subjectId),
+    index().on(table.targetId),
   ],
 );
+export type Report = typeof reports.$inferSelect;
+
+export const notices = pgTable(
+  'notices',
+  {
+    id: idColumn(),
+    memberId: memberColumn(),
+    kind: text().$type<MemberNotice['kind']>().notNull(),
+    title: text().notNull().default(''),
+    reason: text().notNull().default(''),
+    at: momentColumn().notNull(),
+    read: boolean().notNull().default(false),
+  },
+  (table) => [index().on(table.memberId, table.at, table.id)],
+);
+
+/** Has one row, once an admin has saved a list. */
+export const wordFilter = pgTable('word_filter', {
+  only: boolean().primaryKey().default(true),
+  /** As typed, with a word or phrase on each line. */
+  words: text().notNull().default(''),
+});

@@ -12,6 +12,8 @@ import { servingRoutes } from './serving/routes';
 export { addPastViews, type PastViews } from './counting/pastViews';
 export { photoUsesInStoppedAds } from './hiddenPhotos';
 export { createAd } from './manage/editing';
+export { countReportedAds } from './manage/queue';
+export { adCampaigns } from './tables';
 
 export const ads: Feature = async (ctx) => {
   const tally = new Tally(ctx);

@@ -9,6 +9,7 @@ export { chatPartner } from './access';
 export { appendMessage } from './append';
 export { openConversation } from './conversations';
 export { postEscrowNews } from './escrowNews';
+export { excerptAround, excerptSoFar, keepExcerptPhotos, readExcerpt, type Excerpt } from './excerpts';
 
 export const chat: Feature = (root) => {
   // With two, the database commits for one while this process delivers for the other.

@@ -21,12 +21,14 @@ import {
   toPage,
   withinKm,
   type Context,
+  type Viewer,
 } from '../../platform';
 import {
   businessOf,
   geoOf,
   notBlocked,
   searchMembers,
+  seenByAdmins,
   summaryColumns,
   toSummary,
   users,
@@ -117,7 +119,7 @@ export async function listPeople(
 
 export async function readPerson(
   ctx: Context,
-  viewerId: string,
+  { id: viewerId, role }: Viewer,
   memberId: string,
   near: Geo | null,
 ): Promise<Person> {
@@ -133,7 +135,12 @@ export async function readPerson(
       createdAt: users.createdAt,
     })
     .from(users)
-    .where(and(eq(users.id, memberId), users.visible, notBlocked(viewerId, users.id)));
+    .where(
+      and(
+        eq(users.id, memberId),
+        role === 'admin' ? seenByAdmins : and(users.visible, notBlocked(viewerId, users.id)),
+      ),
+    );
   const member = orNotFound(row, unavailable);
   return {
     ...toCard(member, memberId === viewerId ? null : near),

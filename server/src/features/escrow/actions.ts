@@ -14,6 +14,7 @@ import { orNotFound, invalidField, singleRow, Refusal, type Context } from '../.
 import { lockMembers } from '../accounts';
 import { appendMessage, chatPartner } from '../chat';
 import { listings } from '../market';
+import { keepEvidence } from './evidence';
 import { pushNews } from './news';
 import {
   currencyChanged,
@@ -65,6 +66,7 @@ export function requestPayment(
         })
         .returning(),
     );
+    await keepEvidence(ctx, escrow);
     await appendMessage(ctx, {
       conversationId,
       senderId: sellerId,

@@ -1,5 +1,6 @@
 import { eq, or } from 'drizzle-orm';
 import type { ExportPart } from '../../platform';
+import { exportStatements } from './statements';
 import { escrows } from './tables';
 
 export const exportEscrows: ExportPart = async (ctx, { memberId, archive }) => {
@@ -36,6 +37,7 @@ export const exportEscrows: ExportPart = async (ctx, { memberId, archive }) => {
     .where(or(eq(buyerId, memberId), eq(sellerId, memberId)))
     .orderBy(escrows.createdAt);
   archive.add('transactions', own);
+  await exportStatements(ctx, { memberId, archive });
 
   const resolved = await ctx.db
     .select({ id, resolutionNote })

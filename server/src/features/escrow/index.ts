@@ -12,6 +12,7 @@ export { actOnEscrow, requestPayment } from './actions';
 export { confirmPayment } from './payments/confirmation';
 export { localProvider } from './payments/localProvider';
 export type { PaymentProvider } from './payments/provider';
+export { escrows } from './tables';
 
 export const escrow =
   (provider: PaymentProvider | undefined): Feature =>

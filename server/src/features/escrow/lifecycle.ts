@@ -2,7 +2,9 @@ import { HOLDING_STATES } from '@marketplace/contract';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { Refusal, type Context } from '../../platform';
 import { lockMembers } from '../accounts';
+import { forgetListingsOf } from './evidence';
 import { moneyHeld } from './refusals';
+import { forgetStatementsOf } from './statements';
 import { escrows } from './tables';
 import { takeStep } from './transitions';
 
@@ -45,7 +47,10 @@ export async function deletionRequested(ctx: Context, { memberId }: OfMember) {
 }
 
 /** Amounts and timelines stay. An admin's note goes with either party too, since it may name them. */
-export async function memberPurged({ db }: Context, { memberId }: OfMember) {
+export async function memberPurged(ctx: Context, { memberId }: OfMember) {
+  const { db } = ctx;
+  await forgetListingsOf(ctx, memberId);
+  await forgetStatementsOf(ctx, memberId);
   await db
     .update(escrows)
     .set({ title: '', description: '', resolutionNote: '' })

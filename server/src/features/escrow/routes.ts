@@ -5,7 +5,8 @@ import { otherBuyers } from './otherBuyers';
 import { beginCharge, finishCharge } from './payments/charging';
 import type { PaymentProvider } from './payments/provider';
 import { paymentsNotSetUp } from './refusals';
-import { listDisputes, listEscrows, readEscrow } from './views';
+import { addStatement } from './statements';
+import { listDisputes, listEscrows, readDispute, readEscrow } from './views';
 
 export function registerRoutes(route: Route, provider: PaymentProvider | undefined): void {
   const requireProvider = () => orNotFound(provider, paymentsNotSetUp);
@@ -46,8 +47,13 @@ export function registerRoutes(route: Route, provider: PaymentProvider | undefin
     await actOnEscrow(ctx, params.id, viewer.id, 'dispute', { disputeReason: body.reason });
     return readEscrow(ctx, params.id);
   });
+  route('addStatement', async ({ ctx, viewer, params, body }) => {
+    await addStatement(ctx, params.id, viewer.id, body);
+    return readEscrow(ctx, params.id);
+  });
 
   route('listDisputes', ({ ctx, query }) => listDisputes(ctx, query));
+  route('getDispute', ({ ctx, params }) => readDispute(ctx, params.id));
   route(
     'resolveDispute',
     async ({ ctx, viewer, params, body }) => {

@@ -1,8 +1,9 @@
-import { ESCROW_STATES, type EscrowEvent, type PaymentResult } from '@marketplace/contract';
+import { ESCROW_STATES, type EscrowEvent, type ListingCopy, type PaymentResult } from '@marketplace/contract';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, momentColumn } from '../../platform';
+import { idColumn, momentColumn, type PhotoFacts } from '../../platform';
 import { memberColumn } from '../accounts';
+import type { Excerpt } from '../chat';
 
 /** Keeps its own copy of title, amount, currency and fee, so that editing the listing changes nothing here. */
 export const escrows = pgTable(
@@ -47,6 +48,30 @@ export const escrows = pgTable(
   ],
 );
 export type EscrowRow = typeof escrows.$inferSelect;
+
+/** What an admin would judge a dispute by. */
+export const escrowCopies = pgTable('escrow_copies', {
+  escrowId: uuid()
+    .primaryKey()
+    .references(() => escrows.id),
+  listing: jsonb().$type<ListingCopy>(),
+  chat: jsonb().$type<Excerpt>(),
+});
+
+export const disputeStatements = pgTable(
+  'dispute_statements',
+  {
+    id: idColumn(),
+    escrowId: uuid()
+      .notNull()
+      .references(() => escrows.id),
+    authorId: memberColumn(),
+    text: text().notNull(),
+    photos: jsonb().$type<PhotoFacts[]>().notNull(),
+    at: momentColumn().notNull(),
+  },
+  (table) => [index().on(table.escrowId), index().on(table.authorId)],
+);
 
 /** Every movement of money. The unique indexes let a payment come in once and go out once. */
 export const ledgerEntries = pgTable(

@@ -11,6 +11,7 @@ import { eq, lte } from 'drizzle-orm';
 import { orNotFound, HOUR, singleRow, Refusal, sendFrames, type Context } from '../../platform';
 import { countCompletedSale, lockMembers } from '../accounts';
 import { recordBuyer } from '../market';
+import { keepEvidence } from './evidence';
 import { recordSettlement } from './ledger';
 import { tellOfStep } from './news';
 import { wrongState } from './refusals';
@@ -56,6 +57,7 @@ export async function takeStep(
   );
   await recordSettlement(ctx, escrow);
   if (escrow.state === 'funded') await recordBuyer(ctx, escrow.listingId, escrow.buyerId);
+  await keepEvidence(ctx, escrow);
   if (escrow.state === 'released') {
     await countCompletedSale(ctx, escrow.sellerId);
     await rewardSale(ctx, escrow);

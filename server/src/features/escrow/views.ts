@@ -1,8 +1,17 @@
-import type { Escrow, Page, PageQuery } from '@marketplace/contract';
+import {
+  escrowReference,
+  wasDisputed,
+  type Dispute,
+  type Escrow,
+  type Page,
+  type PageQuery,
+} from '@marketplace/contract';
 import { and, desc, eq, inArray, sql, type AnyColumn } from 'drizzle-orm';
 import { alias, unionAll } from 'drizzle-orm/pg-core';
 import { orNotFound, pastCursor, toPage, type Context } from '../../platform';
 import { counterpartColumns, toCounterpart, users } from '../accounts';
+import { readEvidence } from './evidence';
+import { listStatements } from './statements';
 import { escrows, ledgerEntries } from './tables';
 
 const buyers = alias(users, 'buyers');
@@ -30,6 +39,7 @@ function toEscrow({ row: { resolvedBy, changedAt, ...row }, buyer, seller, refun
     ...row,
     buyer: toCounterpart(buyer),
     seller: toCounterpart(seller),
+    reference: escrowReference(row.id),
     payout: row.amount - row.fee,
     refundOwed,
     deadline: row.deadline?.toISOString() ?? null,
@@ -40,7 +50,13 @@ function toEscrow({ row: { resolvedBy, changedAt, ...row }, buyer, seller, refun
 
 export async function readEscrow(ctx: Context, id: string): Promise<Escrow> {
   const [selected] = await selectEscrows(ctx).where(eq(escrows.id, id));
-  return toEscrow(orNotFound(selected));
+  const escrow = toEscrow(orNotFound(selected));
+  return wasDisputed(escrow) ? { ...escrow, statements: await listStatements(ctx, id) } : escrow;
+}
+
+export async function readDispute(ctx: Context, id: string): Promise<Dispute> {
+  const escrow = await readEscrow(ctx, id);
+  return { ...orNotFound(wasDisputed(escrow) ? escrow : null), copy: await readEvidence(ctx, id) };
 }
 
 export async function listEscrows(

@@ -67,6 +67,7 @@ export function createListing(outer: Context, ownerId: string, input: NewListing
         })
         .returning({ id: listings.id }),
     );
+    await ctx.announce('listingSaved', { listingId: id });
     await awardPoints(ctx, ownerId, 'listingCreated', id);
     const listing = await readListing(ctx, ownerId, id);
     await recountWords(ctx, 'listings', [], [indexed]);
@@ -81,6 +82,7 @@ export function updateListing(
   { photoIds, ifUnchanged, ...fields }: ListingUpdate,
 ): Promise<ListingDetail> {
   return outer.transaction(async (ctx) => {
+    await lockMember(ctx, ownerId);
     const before = await lockOwnListing(ctx, ownerId, id);
     await refuseClash(ifUnchanged, () => readListing(ctx, ownerId, id));
     checkCurrency(fields.currency, before.currency);
@@ -91,6 +93,7 @@ export function updateListing(
       .update(listings)
       .set({ ...fields, ...photos, ...indexed })
       .where(eq(listings.id, id));
+    await ctx.announce('listingSaved', { listingId: id });
     await recountWords(ctx, 'listings', [before], [indexed]);
     return readListing(ctx, ownerId, id);
   });
@@ -130,6 +133,8 @@ export const removeListing = (ctx: Context, id: string) => eraseListings(ctx, eq
 
 export const deleteOwnListing = (outer: Context, ownerId: string, id: string) =>
   outer.transaction(async (ctx) => {
+    await lockMember(ctx, ownerId);
     await lockOwnListing(ctx, ownerId, id);
     await removeListing(ctx, id);
+    await ctx.announce('listingSaved', { listingId: id });
   });

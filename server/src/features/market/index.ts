@@ -12,6 +12,7 @@ export { photoIsInListingPaidBy, recordBuyer } from './buyers';
 export { createListing, removeListing } from './editing';
 export { photoUsesInPausedListings } from './hiddenPhotos';
 export { extendPromotion } from './promotion';
+export { copyListing, holdListing, releaseListing } from './review';
 export { listings } from './tables';
 
 export const market: Feature = (root) => ({

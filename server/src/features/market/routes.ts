@@ -17,7 +17,9 @@ export function routes(route: Route): void {
     (query.q ? searchListings : browseListings)(ctx, viewer.id, query, near),
   );
   route('listMyListings', ({ ctx, viewer, query }) => listOwnListings(ctx, viewer.id, query));
-  route('getListing', ({ ctx, viewer, params, near }) => readListing(ctx, viewer.id, params.id, near));
+  route('getListing', ({ ctx, viewer, params, near }) =>
+    readListing(ctx, viewer.id, params.id, near, viewer.role === 'admin'),
+  );
   route('createListing', ({ ctx, viewer, body }) => createListing(ctx, viewer.id, body));
   route('updateListing', ({ ctx, viewer, params, body }) => updateListing(ctx, viewer.id, params.id, body));
   route('deleteListing', ({ ctx, viewer, params }) => deleteOwnListing(ctx, viewer.id, params.id));

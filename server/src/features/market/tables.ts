@@ -32,6 +32,8 @@ export const listings = pgTable(
     type: text({ enum: LISTING_TYPES }).notNull(),
     category: text({ enum: CATEGORIES }).notNull(),
     status: text({ enum: LISTING_STATUSES }).notNull().default('active'),
+    /** What a held listing goes back to. */
+    statusAfterHold: text({ enum: LISTING_STATUSES }),
     price: bigint({ mode: 'number' }).notNull(),
     currency: text().notNull(),
     /** The seller's public point. */
@@ -62,7 +64,7 @@ export const listings = pgTable(
     index('listings_by_owner').on(ownerId, seq),
     index('listings_paused')
       .on(ownerId)
-      .where(sql`status = 'paused'`),
+      .where(sql`status in ('paused', 'held')`),
     index('listings_by_place').on(lat, lng, category, type, currency, price).where(isFindable),
     index('listings_by_price').on(currency, price, category, type).where(isFindable),
     index('listings_by_word').using('gin', words).with({ fastupdate: false }).where(isFindable),

@@ -7,7 +7,7 @@ import {
 } from '@marketplace/contract';
 import { and, eq, ne, or } from 'drizzle-orm';
 import { orNotFound, photoUrl, toPhoto, type Context } from '../../platform';
-import { geoOf, notBlocked, summaryColumns, toSummary, users } from '../accounts';
+import { geoOf, notBlocked, seenByAdmins, summaryColumns, toSummary, users } from '../accounts';
 import { isPaidBy } from './buyers';
 import { marketRefusals } from './refusals';
 import { listings, type Listing } from './tables';
@@ -65,17 +65,19 @@ export const toCard = (row: CardRow, now: Date, near: Geo | null): ListingCard =
     distanceKm: shownDistanceKm(near, geoOf(row)),
   });
 
-/** A paused listing is open only to those who paid for it. A hidden seller or a block closes any listing. */
+/** A paused listing is open only to those who paid for it. A hold, a hidden seller or a block closes it to all but admins. */
 export async function readListing(
   ctx: Context,
   viewerId: string,
   id: string,
   near: Geo | null = null,
+  isAdmin = false,
 ): Promise<ListingDetail> {
   const openToViewer = and(
     or(ne(listings.status, 'paused'), isPaidBy(viewerId)),
-    eq(users.visible, true),
-    notBlocked(viewerId, listings.ownerId),
+    isAdmin
+      ? seenByAdmins
+      : and(ne(listings.status, 'held'), eq(users.visible, true), notBlocked(viewerId, listings.ownerId)),
   );
   const [row] = await ctx.db
     .select({

@@ -30,6 +30,7 @@ export function accessFault(access: Access, viewer: Viewer | undefined): Reason 
   if (access !== 'account' && !viewer.admitted) return refusals.notAdmitted;
   if (access === 'admin' && viewer.role !== 'admin') return refusals.adminsOnly;
   if (access !== 'member' || viewer.visible) return undefined;
+  if (viewer.held) return refusals.profileHeld;
   return viewer.setupDone ? refusals.accountInactive : refusals.setupUnfinished;
 }
 

@@ -121,7 +121,7 @@ export function createRoute(app: FastifyInstance, root: Context, shares: FairSha
       return ctx.transaction(async (inner) => {
         const answer = await handler({ ctx: inner, ...call });
         const targetId = Object.values(call.params ?? {}).join('/') || idOf(answer);
-        await logAdminAction(inner, orNotFound(call.viewer).id, name, targetId);
+        await logAdminAction(inner, orNotFound(call.viewer).id, name, targetId, call.body);
         return answer;
       });
     }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DownloadDataRow } from '@/features/deletion';
 import { ContactRow, inviteSomeone } from '@/features/joining';
+import { NoticeAlerts } from '@/features/notices';
 import { ProfileChecklistCard } from '@/features/profile';
 import { refreshScreen, signOut, useFreshMe } from '@/services/api';
 import { Button, confirm, type IconName, MenuRow, RowGroup, Screen, Section } from '@/shared/ui';
@@ -38,13 +39,14 @@ function SignOutButton() {
 }
 
 export function MeScreen() {
-  const { t } = useTranslation(['me', 'joining']);
+  const { t } = useTranslation(['me', 'joining', 'moderation']);
   const me = useMe();
   const community = useCommunity();
   useFreshMe();
 
   return (
     <Screen large scroll title={t('tabs.me')} onRefresh={refreshScreen}>
+      <NoticeAlerts />
       <MeHeader />
       <ProfileChecklistCard />
       {me.role === 'admin' && (
@@ -61,6 +63,7 @@ export function MeScreen() {
         <RowGroup>
           {rowTo('/preferences', 'options-outline', t('preferences.title'))}
           {rowTo('/devices', 'phone-portrait-outline', t('devices.title'))}
+          {rowTo('/notices', 'shield-outline', t('moderation:notices.title'))}
           {rowTo('/blocked', 'ban-outline', t('blocked.title'))}
           <DownloadDataRow />
           {rowTo('/delete-account', 'trash-outline', t('requestDeletion'))}

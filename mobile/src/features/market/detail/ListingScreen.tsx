@@ -59,7 +59,7 @@ function Listing({ listing }: { listing: ListingDetail }) {
       onRefresh={refreshScreen}
       actions={
         <>
-          {status !== 'paused' && (
+          {status !== 'paused' && status !== 'held' && (
             <IconButton icon="share-outline" label={t('share.title')} onPress={() => shareListing(listing)} />
           )}
           {!own && (
@@ -74,7 +74,7 @@ function Listing({ listing }: { listing: ListingDetail }) {
           <PhotoPager key={listing.photos.join()} photos={gallery} />
         </View>
       )}
-      {(status === 'paused' || status === 'sold') && (
+      {status !== 'active' && status !== 'deleted' && (
         <Notice tone="warning" message={t(`detail.${status}`)} />
       )}
       <Headline listing={listing} own={own} />

@@ -2,6 +2,7 @@ import { isolate, type ListingCard } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { NoticeAlerts } from '@/features/notices';
 import { useApiPages } from '@/services/api';
 import { radii, sizes, space } from '@/shared/tokens';
 import {
@@ -22,7 +23,13 @@ import { priceLabel } from '../labels';
 import { ListingCover, PromotedBadge } from '../ListingCover';
 import { useOwnerActions } from './useOwnerActions';
 
-const STATUS_TONES = { active: 'success', paused: 'warning', sold: 'neutral', deleted: 'danger' } as const;
+const STATUS_TONES = {
+  active: 'success',
+  paused: 'warning',
+  sold: 'neutral',
+  held: 'danger',
+  deleted: 'danger',
+} as const;
 
 function OwnListing({ listing, onManage }: { listing: ListingCard; onManage: () => void }) {
   const { t } = useTranslation('market');
@@ -61,6 +68,7 @@ export function MyListingsScreen() {
 
   return (
     <Screen title={t('mine.title')}>
+      <NoticeAlerts style={styles.alert} />
       <PagedList
         query={listings}
         keyExtractor={({ id }) => id}
@@ -74,6 +82,7 @@ export function MyListingsScreen() {
 }
 
 const styles = StyleSheet.create({
+  alert: { marginHorizontal: space.lg, marginTop: space.md },
   list: { paddingBottom: FAB_CLEARANCE },
   card: { flexDirection: 'row', alignItems: 'center' },
   link: {

@@ -18,8 +18,8 @@ export function useOwnerActions(onDeleted?: () => void) {
   const { t } = useTranslation('market');
   const disabled = !useOnline();
   const update = useApiMutation('updateListing', {
-    onSuccess(_, { body: { status } }) {
-      if (status) showToast(t(`manage.now.${status}`));
+    onSuccess(listing, { body: { status } }) {
+      if (status === listing.status) showToast(t(`manage.now.${status}`));
     },
   });
   const deletion = useApiMutation('deleteListing', {
@@ -46,7 +46,7 @@ export function useOwnerActions(onDeleted?: () => void) {
       title,
       actions: [
         { label: t('manage.edit'), icon: 'create-outline', onPress: () => editListing(id) },
-        ...STATUSES.filter((status) => status !== current).map((status) => ({
+        ...STATUSES.filter((status) => status !== current && current !== 'held').map((status) => ({
           label: t(`manage.to.${status}`),
           icon: STATUS_ICONS[status],
           disabled,

@@ -95,7 +95,8 @@ export const escrow = {
   },
   dispute: {
     title: 'Open a dispute',
-    message: 'The money stays held until an admin decides. The seller can read what you write.',
+    message:
+      'The money stays held until an admin decides. The seller can read what you write. The admin also reads your chat with the seller up to now.',
     label: 'What went wrong?',
     submit: 'Open dispute',
   },

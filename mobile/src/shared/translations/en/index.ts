@@ -13,5 +13,6 @@ export { escrow } from './escrow';
 export { joining } from './joining';
 export { market } from './market';
 export { me } from './me';
+export { moderation } from './moderation';
 export { profile } from './profile';
 export { signIn } from './signIn';

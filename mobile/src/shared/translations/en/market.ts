@@ -9,7 +9,7 @@ export const market = {
   promoted: 'Promoted',
   categories: categoryNamesIn('en'),
   types: { product: 'Product', service: 'Service' },
-  statuses: { active: 'Active', paused: 'Paused', sold: 'Sold', deleted: 'Deleted' },
+  statuses: { active: 'Active', paused: 'Paused', sold: 'Sold', held: 'Held for review', deleted: 'Deleted' },
   fields: {
     title: 'Title',
     type: 'Type',
@@ -57,6 +57,7 @@ export const market = {
     report: 'Report listing',
     sold: 'This listing has been sold.',
     paused: 'This listing is paused. Only its seller and those who paid for it can see it.',
+    held: "This listing is held for review, since it has a word that the community checks. Others can't see it until an admin approves it or the word is edited out.",
     gone: 'This listing is no longer available',
     browse: 'Browse Market',
     photo: 'Photo {{number}} of {{total}}',

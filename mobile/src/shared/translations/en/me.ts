@@ -61,6 +61,7 @@ export const me = {
     invites: 'Invites',
     disputes: 'Disputes',
     reports: 'Reports',
+    words: 'Word filter',
     reportedAds: 'Reported ads',
     deletions: 'Deletion requests',
     ads: 'Ads',

@@ -14,7 +14,6 @@ export const signIn = {
   otherLanguage: 'Español',
   ended: {
     expiry: 'Your session has ended. Sign in again; your drafts are kept.',
-    suspended: 'An admin has suspended your account, so you were signed out.',
     revoked: 'This device was signed out of your account, and its chats and drafts were erased.',
     erased: 'Your account has been deleted, and its data was erased from this device.',
     pending:

@@ -103,7 +103,7 @@ export const escrow: typeof english = {
   dispute: {
     title: 'Abrir una disputa',
     message:
-      'El dinero queda retenido hasta que decida un administrador. El vendedor podrá leer lo que escribas.',
+      'El dinero queda retenido hasta que decida un administrador. El vendedor podrá leer lo que escribas. El administrador leerá también vuestro chat hasta ahora.',
     label: '¿Qué ha ido mal?',
     submit: 'Enviar disputa',
   },

@@ -10,7 +10,13 @@ export const market: typeof english = {
   promoted: 'Promocionado',
   categories: categoryNamesIn('es'),
   types: { product: 'Producto', service: 'Servicio' },
-  statuses: { active: 'Activa', paused: 'En pausa', sold: 'Vendida', deleted: 'Eliminada' },
+  statuses: {
+    active: 'Activa',
+    paused: 'En pausa',
+    sold: 'Vendida',
+    held: 'En revisión',
+    deleted: 'Eliminada',
+  },
   fields: {
     title: 'Título',
     type: 'Tipo',
@@ -58,6 +64,7 @@ export const market: typeof english = {
     report: 'Denunciar publicación',
     sold: 'Esta publicación ya se ha vendido.',
     paused: 'Esta publicación está en pausa. Solo la ven quien la vende y quienes la han pagado.',
+    held: 'Esta publicación está retenida para revisión, porque tiene una palabra que la comunidad revisa. Los demás no la verán hasta que un administrador la apruebe o se quite esa palabra.',
     gone: 'Esta publicación ya no está disponible',
     browse: 'Explorar el Mercado',
     photo: 'Foto {{number}} de {{total}}',

@@ -64,6 +64,7 @@ export const me: typeof english = {
     invites: 'Invitaciones',
     disputes: 'Disputas',
     reports: 'Denuncias',
+    words: 'Filtro de palabras',
     reportedAds: 'Anuncios denunciados',
     deletions: 'Solicitudes de eliminación',
     ads: 'Anuncios',

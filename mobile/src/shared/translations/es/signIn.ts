@@ -16,7 +16,6 @@ export const signIn: typeof english = {
   otherLanguage: 'English',
   ended: {
     expiry: 'Tu sesión terminó. Vuelve a entrar; tus borradores siguen guardados.',
-    suspended: 'Un administrador suspendió tu cuenta, así que se cerró tu sesión.',
     revoked: 'Se cerró la sesión de este dispositivo y se borraron sus chats y borradores.',
     erased: 'Tu cuenta se eliminó y sus datos se borraron de este dispositivo.',
     pending:

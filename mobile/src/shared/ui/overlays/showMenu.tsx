@@ -18,10 +18,10 @@ export function showMenu({ title, actions }: { title: string; actions: (MenuActi
     <Sheet title={title} onClose={close}>
       <Column gap="xs">
         {actions.map(
-          (action) =>
+          (action, index) =>
             action && (
               <MenuRow
-                key={action.label}
+                key={index}
                 {...action}
                 chevron={false}
                 onPress={() => {

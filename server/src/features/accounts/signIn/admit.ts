@@ -3,9 +3,9 @@ import { Refusal, type Context } from '../../../platform';
 import { enrolMember } from '../changes';
 import { admissionOfNewcomers } from '../joining/applications';
 import { readMe } from '../members';
-import { accountRefusals } from '../refusals';
 import { indexNewMember } from '../search';
 import { openSession } from '../sessions';
+import { explainSuspension } from '../suspension';
 import { users, type User } from '../tables';
 import { spendNonce } from './nonces';
 
@@ -23,8 +23,13 @@ export function admit(outer: Context, identity: Identity, deviceName: string) {
   return outer.transaction(async (ctx) => {
     if (nonce !== undefined) await spendNonce(ctx, nonce);
     const admission = await admissionOfNewcomers(ctx);
-    const { id, suspendedAt } = await enrolMember(ctx, { admission, ...suggestions, ...whenNew, googleSub });
-    if (suspendedAt) throw new Refusal(accountRefusals.suspended);
+    const { id, suspendedAt, suspensionReason } = await enrolMember(ctx, {
+      admission,
+      ...suggestions,
+      ...whenNew,
+      googleSub,
+    });
+    if (suspendedAt) throw new Refusal(await explainSuspension(ctx, 403, suspensionReason));
     // Only what is offered follows Google. The profile itself is the member's own.
     await ctx.db.update(users).set(suggestions).where(eq(users.id, id));
     if (whenNew) await indexNewMember(ctx, id);

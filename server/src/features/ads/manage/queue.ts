@@ -7,6 +7,9 @@ import { describeAds, readAd, selectAds } from './views';
 
 const isOpen = isNull(adReports.handledAt);
 
+export const countReportedAds = (ctx: Context) =>
+  ctx.db.$count(ctx.db.selectDistinct({ adId: adReports.adId }).from(adReports).where(isOpen).as('reported'));
+
 export async function listReportedAds(ctx: Context, { cursor, limit }: PageQuery) {
   const since = min(adReports.createdAt);
   const waiting = await ctx.db

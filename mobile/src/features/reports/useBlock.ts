@@ -2,21 +2,21 @@ import { isolate, type MemberSummary } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/services/api';
+import { memberName } from '@/shared/format';
 import { confirm, showToast } from '@/shared/ui';
 
 /** Asks, blocks, and returns to the tabs, since the screens between may be the blocked member's too. */
-export function useBlock(member: MemberSummary) {
+export function useBlock() {
   const { t } = useTranslation('discover', { keyPrefix: 'block' });
-  const name = isolate(member.displayName);
-  const block = useApiMutation('blockMember', {
-    onSuccess() {
+  const block = useApiMutation('blockMember');
+
+  return async (member: MemberSummary) => {
+    const name = isolate(memberName(member));
+    function onSuccess() {
       showToast(t('done', { name }));
       if (router.canDismiss()) router.dismissAll();
       else router.replace('/');
-    },
-  });
-
-  return async () => {
+    }
     const agreed = await confirm({
       icon: 'ban-outline',
       destructive: true,
@@ -24,6 +24,6 @@ export function useBlock(member: MemberSummary) {
       message: t('message'),
       confirmLabel: t('action'),
     });
-    if (agreed) block.mutate({ params: { memberId: member.id } });
+    if (agreed) block.mutate({ params: { memberId: member.id } }, { onSuccess });
   };
 }

@@ -1,0 +1,1 @@
+export { WordFilterScreen as default } from '@/features/admin';

@@ -1,0 +1,51 @@
+import { escrowReference, isolate, type Escrow } from '@marketplace/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useApiPages } from '@/services/api';
+import { formatPrice, memberName } from '@/shared/format';
+import { Card, EmptyState, PagedList, Row, Screen, Text } from '@/shared/ui';
+import { DisputeWords, Subject } from '../parts';
+import { StateBadge } from '../StateBadge';
+
+export const DisputeSummary = ({ escrow }: { escrow: Escrow }) => (
+  <>
+    <Row wrap>
+      <Text variant="heading" heading={false} tone="primary" style={styles.grow}>
+        {formatPrice(escrow.amount, escrow.currency)}
+      </Text>
+      <StateBadge state={escrow.state} />
+    </Row>
+    <Subject escrow={escrow} />
+    <DisputeWords escrow={escrow} />
+  </>
+);
+
+function DisputeCard({ escrow }: { escrow: Escrow }) {
+  const names = [escrow.buyer, escrow.seller].map((party) => isolate(memberName(party)));
+  return (
+    <Card role="link" onPress={() => router.push(`/admin/disputes/${escrow.id}`)}>
+      <DisputeSummary escrow={escrow} />
+      <Text variant="small" tone="secondary">
+        {[escrowReference(escrow.id), ...names].join(' · ')}
+      </Text>
+    </Card>
+  );
+}
+
+export function DisputesScreen() {
+  const { t } = useTranslation('escrow', { keyPrefix: 'disputes' });
+  const disputes = useApiPages('listDisputes', { query: {} });
+  return (
+    <Screen title={t('title')}>
+      <PagedList
+        query={disputes}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <DisputeCard escrow={item} />}
+        empty={<EmptyState icon="scale-outline" tone="success" title={t('empty')} hint={t('emptyHint')} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

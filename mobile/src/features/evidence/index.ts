@@ -1,0 +1,2 @@
+export { ChatCopyCard, ListingCopyCard, ProfileCopyCard } from './copies';
+export { PhotoStrip } from './PhotoStrip';

@@ -1,0 +1,2 @@
+export { NoticeAlerts, NoticeUpdates, useUnreadNotices } from './alerts';
+export { NoticesScreen } from './NoticesScreen';

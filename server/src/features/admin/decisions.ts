@@ -1,0 +1,56 @@
+import { REPORT_OUTCOMES, type ReportDecision } from '@marketplace/contract';
+import { and, eq } from 'drizzle-orm';
+import { logAdminAction, orNotFound, Refusal, type Context } from '../../platform';
+import { lockMembers } from '../accounts';
+import { copyListing, removeListing } from '../market';
+import { removeFromProfile, setStanding } from './members';
+import { notify } from './notices';
+import { adminRefusals } from './refusals';
+import { approveHeld } from './screening';
+import { isOpen, reports, type Report } from './tables';
+
+async function lockOpenReport(ctx: Context, id: string): Promise<Report> {
+  const find = () =>
+    ctx.db
+      .select()
+      .from(reports)
+      .where(and(eq(reports.id, id), isOpen));
+  // The member comes first, as it does when they edit what is held.
+  await lockMembers(ctx, [orNotFound((await find())[0], adminRefusals.reportDecided).subjectId]);
+  return orNotFound((await find().for('update'))[0], adminRefusals.reportDecided);
+}
+
+async function removeReportedListing(ctx: Context, listingId: string, reason: string) {
+  const listing = await copyListing(ctx, listingId);
+  if (!listing) return;
+  await removeListing(ctx, listingId);
+  await notify(ctx, listing.ownerId, { kind: 'listingRemoved', title: listing.copy.title, reason });
+}
+
+/** Call inside a transaction. */
+export async function resolveReport(
+  ctx: Context,
+  adminId: string,
+  reportId: string,
+  { outcome, reason }: ReportDecision,
+): Promise<void> {
+  const report = await lockOpenReport(ctx, reportId);
+  const { targetType, targetId, subjectId, reporterId } = report;
+  if (!REPORT_OUTCOMES[targetType].includes(outcome))
+    throw new Refusal(outcome === 'removeListing' ? adminRefusals.noListing : adminRefusals.noProfile);
+
+  // A suspension can be lifted, so it settles nothing about a listing or a held profile.
+  const staysOpen = outcome === 'suspendMember' && (targetType === 'listing' || !reporterId);
+  const answered = outcome === 'removeListing' ? eq(reports.targetId, targetId) : eq(reports.id, reportId);
+  if (!staysOpen)
+    await ctx.db
+      .update(reports)
+      .set({ outcome, outcomeReason: reason, decidedBy: adminId, decidedAt: ctx.clock.now() })
+      .where(and(answered, isOpen));
+
+  if (outcome === 'dismiss') return reporterId ? undefined : approveHeld(ctx, report);
+  if (outcome === 'removeListing') await removeReportedListing(ctx, targetId, reason);
+  else if (outcome === 'suspendMember') await setStanding(ctx, subjectId, { suspended: true, reason });
+  else await removeFromProfile(ctx, subjectId, outcome, reason);
+  await logAdminAction(ctx, adminId, outcome, outcome === 'removeListing' ? targetId : subjectId);
+}

@@ -1,0 +1,62 @@
+import type { MemberNotice, NoticeFrame, Page, PageQuery } from '@marketplace/contract';
+import { and, desc, eq, lte } from 'drizzle-orm';
+import { pastCursor, sendFrames, toPage, type Context, type ExportPart } from '../../platform';
+import { readCommunity } from '../accounts';
+import { notices } from './tables';
+
+type News = Pick<typeof notices.$inferInsert, 'kind' | 'title' | 'reason'>;
+
+const PUSHED = {
+  en: { title: 'A notice from the admins', body: 'Open it to read what has changed and why' },
+  es: { title: 'Un aviso de los administradores', body: 'Ábrelo para leer qué ha cambiado y por qué' },
+};
+
+export async function notify(ctx: Context, memberId: string, news: News): Promise<void> {
+  await ctx.db.insert(notices).values({ ...news, memberId, at: ctx.clock.now() });
+  await sendFrames<NoticeFrame>(ctx, [{ to: [memberId], frame: { type: 'notice' } }]);
+  await ctx.announce('memberNotified', { memberId, notice: (language) => ({ ...PUSHED[language], path: '/notices' }) });
+}
+
+export async function listNotices(
+  ctx: Context,
+  memberId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<MemberNotice>> {
+  const rows = await ctx.db
+    .select()
+    .from(notices)
+    .where(and(eq(notices.memberId, memberId), pastCursor(cursor, [notices.at, notices.id], '<')))
+    .orderBy(desc(notices.at), desc(notices.id))
+    .limit(limit + 1);
+  const contact = rows.length > 0 ? (await readCommunity(ctx)).contact : '';
+  return toPage(
+    rows,
+    limit,
+    ({ at, id }) => [at.getTime(), id],
+    (row) => ({ ...row, contact, at: row.at.toISOString() }),
+  );
+}
+
+/** One that came after the newest that the member saw stays unread. */
+export async function markNoticesRead(ctx: Context, memberId: string, upTo: Date): Promise<void> {
+  await ctx.db
+    .update(notices)
+    .set({ read: true })
+    .where(and(eq(notices.memberId, memberId), lte(notices.at, upTo), eq(notices.read, false)));
+}
+
+export const exportNotices: ExportPart = async (ctx, { memberId, archive }) => {
+  const { kind, title, reason, at } = notices;
+  archive.add(
+    'notices',
+    await ctx.db
+      .select({ kind, title, reason, at })
+      .from(notices)
+      .where(eq(notices.memberId, memberId))
+      .orderBy(at),
+  );
+};
+
+export async function forgetNotices(ctx: Context, memberId: string): Promise<void> {
+  await ctx.db.delete(notices).where(eq(notices.memberId, memberId));
+}
