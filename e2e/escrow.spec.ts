@@ -121,9 +121,12 @@ test('acceptance check 7: a dispute reaches the admin queue, and Refund refunds 
   const desk = await (await app.admin()).open('/admin/disputes');
   await expect(desk.getByText('It arrived in two pieces')).toBeVisible();
   await review(desk, 'disputes');
+  await desk.getByText('It arrived in two pieces').click();
   await button(desk, 'Refund').click();
   await desk.getByRole('textbox', { name: 'Note to both members' }).fill('The photos show the break');
   await button(desk, 'Refund the buyer').click();
+  await expect(desk.getByText('Refunded to the buyer').first()).toBeVisible();
+  await button(desk, 'Back').last().click();
   await expect(desk.getByText('No open disputes')).toBeVisible();
 
   await expectState(buying, 'Refunded');

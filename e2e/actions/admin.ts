@@ -8,7 +8,7 @@ const TERMS = {
 };
 
 async function memberCard(app, name) {
-  await app.member(name);
+  await app.member(name, { bio: 'Hello' });
   const page = await (await app.admin()).open('/admin/members');
   return [page, page.getByRole('group', { name })];
 }
@@ -28,17 +28,25 @@ async function programme(app) {
 
 export const actions: Actions = {
   async resolveReport(app) {
-    const reporter = await app.member('Reporter');
-    for (const name of ['First', 'Second']) {
-      const targetId = (await app.member(name)).id;
-      await reporter.api('createReport', { body: { targetType: 'member', targetId, reason: 'Rude' } });
-    }
-    const page = await (await app.admin()).open('/admin/reports');
-    return [page.getByRole('button', { name: 'Dismiss' }).first(), shown(page, 'Report dismissed')];
+    const body = { targetType: 'member', targetId: (await app.member('Rude')).id, reason: 'Rude' } as const;
+    const { id } = await (await app.member('Reporter')).api('createReport', { body });
+    const page = await (await app.admin()).open(`/admin/reports/${id}`);
+    return [button(page, 'Dismiss'), shown(page, 'Report dismissed')];
+  },
+  markNoticesRead: 'The app sends it by itself, and a repeat changes nothing',
+  async removeFromProfile(app) {
+    const page = await memberMenu(app, 'Bibi Bio', 'Remove bio');
+    return [inDialog(page, 'Remove bio'), shown(page, 'Bio removed')];
+  },
+  async updateWordFilter(app) {
+    const page = await (await app.admin()).open('/admin/words');
+    await fill(page, { 'Words and phrases': 'blunderbuss' });
+    return [button(page, 'Save'), shown(page, 'Word filter saved')];
   },
   async 'updateMemberStanding: eligible'(app) {
-    const [, card] = await memberCard(app, 'Elio Eligible');
-    return [card.getByRole('switch'), card.getByRole('switch', { checked: true })];
+    const [page, card] = await memberCard(app, 'Elio Eligible');
+    await button(card, /^Actions for/).click();
+    return [inDialog(page, 'Make an eligible creator'), card.getByText('Creator', { exact: true })];
   },
   async 'updateMemberStanding: suspend'(app) {
     const page = await memberMenu(app, 'Susa Suspect', 'Suspend member');

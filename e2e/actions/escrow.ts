@@ -59,10 +59,17 @@ export const actions: Actions = {
     await fill(tap.page(), { 'What went wrong?': 'It arrived in two pieces' });
     return [tap, done];
   },
+  async addStatement(app) {
+    const { buyer, params, path } = await funded(app);
+    await buyer.api('disputeEscrow', { params, body: { reason: 'The shade is torn' } });
+    const page = await buyer.open(path);
+    await fill(page, { 'Your statement': 'It was torn in the box' });
+    return [button(page, 'Send statement'), shown(page, 'Statement added')];
+  },
   async resolveDispute(app) {
     const { buyer, params } = await funded(app);
     await buyer.api('disputeEscrow', { params, body: { reason: 'The shade is torn' } });
-    const page = await (await app.admin()).open('/admin/disputes');
+    const page = await (await app.admin()).open(`/admin/disputes/${params.id}`);
     await press(page, 'Refund');
     await fill(page, { 'Note to both members': 'The photos show it' });
     return [inDialog(page, 'Refund the buyer'), shown(page, /refunded/i)];

@@ -151,6 +151,18 @@ export const EDITORS: EditorRow[] = [
     },
   },
   {
+    name: 'word filter',
+    opener: 'Word filter',
+    saves: 'updateWordFilter',
+    field: { label: 'Words and phrases', name: 'words' },
+    elsewhere: {},
+    async arrange(app) {
+      const editor = await app.admin();
+      const change = (body: Fields) => editor.api('updateWordFilter', { body });
+      return { editor, path: '/admin', read: () => editor.api('getWordFilter'), change, cleanUp: () => change({ words: '' }) };
+    },
+  },
+  {
     name: 'point values',
     opener: 'Point values',
     saves: 'updatePointValues',

@@ -1,6 +1,17 @@
 import { z } from 'zod';
 import { counterpart } from '../accounts';
-import { chatCopy, currencyCode, endpoint, id, idParams, instant, listingCopy, pageOf, pageQuery, typedText } from '../core';
+import {
+  chatCopy,
+  currencyCode,
+  endpoint,
+  id,
+  idParams,
+  instant,
+  listingCopy,
+  pageOf,
+  pageQuery,
+  typedText,
+} from '../core';
 import { ESCROW_ACTORS, ESCROW_STATES, type EscrowState } from './process';
 import { disputeStatement, newStatement } from './statements';
 

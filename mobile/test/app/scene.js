@@ -20,7 +20,7 @@ export async function setScene(server, admin) {
     photoIds: [(await admin.upload(PICTURE)).id],
   });
   await listForSale(buyer, 'Bread basket');
-  await buyer.api('createReport', {
+  const report = await buyer.api('createReport', {
     body: { targetType: 'listing', targetId: listingId, reason: 'Not oak' },
   });
 
@@ -41,6 +41,7 @@ export async function setScene(server, admin) {
     people: memberId,
     chat: conversationId,
     escrow: escrow.id,
+    reports: report.id,
     programme,
     programmes: programme,
     ads: (await runAd(admin)).id,

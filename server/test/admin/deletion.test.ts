@@ -3,22 +3,10 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { adBody } from '../adAdmin/support';
 import { createScene, DAY, fund, useServer } from '../support';
+import { tablesHolding } from './support';
 
 const server = useServer();
 const idsOf = ({ items }) => items.map((item) => item.member?.id ?? item.id);
-
-async function tablesHolding(pattern) {
-  const holding = [];
-  for (const { tablename } of await server.sql(
-    `select tablename from pg_tables where schemaname = 'public'`,
-  )) {
-    const rows = await server.sql(
-      `select 1 from "${tablename}" line where line::text ~* '${pattern}' limit 1`,
-    );
-    if (rows.length > 0) holding.push(tablename);
-  }
-  return holding;
-}
 
 const filesOf = (photos) =>
   readdirSync(join(server.storage.DATA_DIR, 'photos'), { recursive: true }).filter((file) =>
@@ -80,7 +68,7 @@ test('thirty days on, nothing of the member is left in the database or the photo
     params: { id },
     body: { outcome: 'refunded', note: 'Qwzzk is right' },
   });
-  expect(await tablesHolding('qwzzk')).toEqual(
+  expect(await tablesHolding(server, 'qwzzk')).toEqual(
     expect.arrayContaining(['users', 'listings', 'messages', 'escrows', 'reports']),
   );
   expect(filesOf(photos)).toHaveLength(8);
@@ -88,7 +76,7 @@ test('thirty days on, nothing of the member is left in the database or the photo
   await owner.call('requestDeletion');
   await server.advance(30 * DAY);
 
-  expect(await tablesHolding(['qwzzk', ...photos.map(({ id }) => id)].join('|'))).toEqual([]);
+  expect(await tablesHolding(server, ['qwzzk', ...photos.map(({ id }) => id)].join('|'))).toEqual([]);
   expect(filesOf(photos)).toEqual([]);
   expect(await server.sql(`select lat, lng, city_id from users where id = '${owner.id}'`)).toEqual([
     { lat: null, lng: null, city_id: null },
@@ -108,7 +96,7 @@ test('an admin enters a request, sees it in the queue and purges early, but neve
   expect(idsOf(await admin.call('listDeletionRequests'))).toEqual([member.id]);
   await admin.call('purgeMemberNow', { params });
   expect(idsOf(await admin.call('listDeletionRequests'))).toEqual([]);
-  expect(await tablesHolding('leaver')).toEqual([]);
+  expect(await tablesHolding(server, 'leaver')).toEqual([]);
 });
 
 test("other members' retries keep nothing of a purged member, and still make nothing twice", async () => {
@@ -124,7 +112,7 @@ test("other members' retries keep nothing of a purged member, and still make not
 
   await leaver.call('requestDeletion');
   await admin.call('purgeMemberNow', { params: { id: leaver.id } });
-  expect(await tablesHolding('vxqqj')).toEqual([]);
+  expect(await tablesHolding(server, 'vxqqj')).toEqual([]);
   expect(await once(seller, 'createListing', { ...ware, title: 'Lamp' })).toEqual(listing);
   const again = await once(admin, 'createAd', terms);
   expect(again.id).toBe(ad.id);

@@ -18,6 +18,7 @@ const texts = (n) => `Text ${n}`;
 describe.each([
   { edit: 'updateMe', read: 'getMe', fields: ['bio', 'profession'] },
   { edit: 'updateCommunity', read: 'getCommunity', fields: ['name', 'welcome'] },
+  { edit: 'updateWordFilter', read: 'getWordFilter', fields: ['words'] },
   { edit: 'updateListing', read: 'getListing', create: list, fields: ['title', 'description'] },
   { edit: 'updateAd', read: 'getAdminAd', create: createAd, fields: ['text', 'altText'] },
   { edit: 'editProgramme', read: 'getAdminProgramme', create: createProgramme, fields: ['title', 'rules'] },
@@ -48,7 +49,7 @@ describe.each([
     expect((await reread())[field]).toBe(saved.body[field]);
   });
 
-  it('merges edits of different fields', async () => {
+  it.runIf(other)('merges edits of different fields', async () => {
     const { change, reread } = await open();
     await Promise.all([field, other].map(change));
     expect(await reread()).toMatchObject({ [field]: value(written - 1), [other]: value(written) });

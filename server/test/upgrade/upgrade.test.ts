@@ -132,6 +132,23 @@ test('deadlines that were running still act, and no sweep takes a photo that is 
     expect((await server.as(members[as].token).request(path)).status, path).toBe(status);
 });
 
+test('a report and a dispute that have no copies still open, and can be decided', async () => {
+  const admin = await server.admin();
+  const [{ id }] = (await admin.call('listOpenReports')).items;
+  const report = await admin.call('getReport', { params: { id } });
+  expect([report.copy, Object.keys(report.current).length]).toEqual([{}, 1]);
+  await admin.call('resolveReport', { params: { id }, body: { outcome: 'dismiss' } });
+  expect((await admin.call('getReport', { params: { id } })).decision.outcome).toBe('dismiss');
+
+  const params = { id: things.escrows.disputed };
+  await ana.call('addStatement', { params, body: { text: 'It was whole' } });
+  expect(await admin.call('getDispute', { params })).toMatchObject({
+    statements: [{ text: 'It was whole' }],
+    copy: { listing: null, chat: null },
+  });
+  expect((await admin.call('resolveDispute', { params, body: { outcome: 'refunded' } })).state).toBe('refunded');
+});
+
 test('a database of a newer format is refused, and left as it was', async () => {
   const newer = await startServer();
   onTestFinished(() => newer.close());

@@ -14,7 +14,10 @@ const PUSHED = {
 export async function notify(ctx: Context, memberId: string, news: News): Promise<void> {
   await ctx.db.insert(notices).values({ ...news, memberId, at: ctx.clock.now() });
   await sendFrames<NoticeFrame>(ctx, [{ to: [memberId], frame: { type: 'notice' } }]);
-  await ctx.announce('memberNotified', { memberId, notice: (language) => ({ ...PUSHED[language], path: '/notices' }) });
+  await ctx.announce('memberNotified', {
+    memberId,
+    notice: (language) => ({ ...PUSHED[language], path: '/notices' }),
+  });
 }
 
 export async function listNotices(
