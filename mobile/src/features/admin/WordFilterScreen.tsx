@@ -9,10 +9,10 @@ const schema = wordFilterUpdate.pick({ words: true }).required();
 
 function WordsForm({ filter }: { filter: WordFilter }) {
   const { t } = useTranslation('moderation', { keyPrefix: 'filter' });
-  const editor = useEditor({
+  const editor = useEditor<WordFilter, WordFilter, WordFilter>({
     drafts,
     record: filter,
-    valuesOf: ({ words } = filter) => ({ words }),
+    valuesOf: (saved = filter) => saved,
     schema,
     update: (body) => call('updateWordFilter', { body }),
     reread: () => call('getWordFilter'),
