@@ -1,4 +1,14 @@
-import { doubleTap, expect, expectAccessible, loseAnswer, openTab, picture, screenshot, slowNetwork, test } from './support';
+import {
+  doubleTap,
+  expect,
+  expectAccessible,
+  loseAnswer,
+  openTab,
+  picture,
+  screenshot,
+  slowNetwork,
+  test,
+} from './support';
 import { button, fill, inDialog, listLamp, press, shown } from './support/actions';
 
 async function review(page, name) {
@@ -13,7 +23,14 @@ async function say(page, text) {
 }
 
 const expectLoaded = (picture) =>
-  expect.poll(() => picture.locator('img').last().evaluate((image) => image.naturalWidth)).toBeGreaterThan(100);
+  expect
+    .poll(() =>
+      picture
+        .locator('img')
+        .last()
+        .evaluate((image) => image.naturalWidth),
+    )
+    .toBeGreaterThan(100);
 
 async function pictured(seller, title, description) {
   const params = { id: (await listLamp(seller, title)).id };
@@ -41,7 +58,8 @@ test('a dispute, with the buyer, the seller and the admin each on their own devi
   await expect(shown(buying, 'The admin also reads your chat')).toBeVisible();
   await fill(buying, { 'What went wrong?': 'It is dented' });
   await press(buying, 'Open dispute');
-  for (const page of [buying, selling]) await expect(shown(page, new RegExp(`${reference}.*your chat up to the dispute`))).toBeVisible();
+  for (const page of [buying, selling])
+    await expect(shown(page, new RegExp(`${reference}.*your chat up to the dispute`))).toBeVisible();
 
   await fill(buying, { 'Your statement': 'The base is crushed' });
   const chooser = buying.waitForEvent('filechooser');
@@ -69,7 +87,12 @@ test('a dispute, with the buyer, the seller and the admin each on their own devi
   await review(desk, 'admin-menu');
   await press(desk, /^Disputes/);
   await desk.getByRole('link', { name: reference }).click();
-  for (const text of ['The base is crushed', 'It left my shop whole', 'Solid brass, newly wired', 'It has no dents at all'])
+  for (const text of [
+    'The base is crushed',
+    'It left my shop whole',
+    'Solid brass, newly wired',
+    'It has no dents at all',
+  ])
     await expect(shown(desk, text)).toBeVisible();
   await review(desk, 'dispute-admin');
   await shown(desk, 'It has no dents at all').scrollIntoViewIfNeeded();
@@ -89,7 +112,11 @@ test('a dispute, with the buyer, the seller and the admin each on their own devi
 
 test('a reported listing is judged as it was, and its owner is told why it went', async ({ app }) => {
   test.slow();
-  const [seller, reporter, admin] = [await app.member('Rita Vendor'), await app.member('Ravi Neighbour'), await app.admin()];
+  const [seller, reporter, admin] = [
+    await app.member('Rita Vendor'),
+    await app.member('Ravi Neighbour'),
+    await app.admin(),
+  ];
   await admin.api('updateCommunity', { body: { contact: 'help@example.org' } });
   const params = await pictured(seller, 'Suspicious chandelier', 'No questions asked');
   const reporting = await reporter.open(`/listing/${params.id}`);
@@ -130,11 +157,15 @@ test('a reported listing is judged as it was, and its owner is told why it went'
   for (const text of [/^An admin removed your listing/, 'It was reported stolen', 'help@example.org'])
     await expect(shown(owning, text)).toBeVisible();
   await review(owning, 'notices');
-  await expect.poll(async () => (await seller.api('listNotices', { query: {} })).items).toMatchObject([{ read: true }]);
+  await expect
+    .poll(async () => (await seller.api('listNotices', { query: {} })).items)
+    .toMatchObject([{ read: true }]);
   await admin.api('updateCommunity', { body: { contact: '' } });
 });
 
-test('a message is reported and its sender blocked from the chat, and the suspension says why', async ({ app }) => {
+test('a message is reported and its sender blocked from the chat, and the suspension says why', async ({
+  app,
+}) => {
   test.slow();
   const [pest, member] = [await app.member('Percy Pest'), await app.member('Mina Member')];
   const { id } = await pest.api('openConversation', { body: { memberId: member.id } });
@@ -151,7 +182,10 @@ test('a message is reported and its sender blocked from the chat, and the suspen
   await press(page, 'Send report');
   await expect(shown(page, 'An admin will look at it')).toBeVisible();
   await press(page, 'More', 'Block');
-  await page.getByRole('dialog', { name: /^Block/ }).getByRole('button', { name: 'Block' }).click();
+  await page
+    .getByRole('dialog', { name: /^Block/ })
+    .getByRole('button', { name: 'Block' })
+    .click();
   await expect(shown(page, 'is blocked')).toBeVisible();
 
   const desk = await (await app.admin()).open('/admin/reports');
@@ -165,7 +199,9 @@ test('a message is reported and its sender blocked from the chat, and the suspen
   await review(pestering, 'suspended');
 });
 
-test('a listing with a listed word is held, its owner sees that, and the admin approves it', async ({ app }) => {
+test('a listing with a listed word is held, its owner sees that, and the admin approves it', async ({
+  app,
+}) => {
   const [seller, admin] = [await app.member('Gia Crafter'), await app.admin()];
   const desk = await admin.open('/admin/words');
   await fill(desk, { 'Words and phrases': 'Trabuco\nfake ID' });

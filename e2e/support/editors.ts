@@ -159,7 +159,13 @@ export const EDITORS: EditorRow[] = [
     async arrange(app) {
       const editor = await app.admin();
       const change = (body: Fields) => editor.api('updateWordFilter', { body });
-      return { editor, path: '/admin', read: () => editor.api('getWordFilter'), change, cleanUp: () => change({ words: '' }) };
+      return {
+        editor,
+        path: '/admin',
+        read: () => editor.api('getWordFilter'),
+        change,
+        cleanUp: () => change({ words: '' }),
+      };
     },
   },
   {

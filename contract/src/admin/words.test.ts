@@ -23,10 +23,15 @@ test.each([
   ['toy🔫', '🔫'],
 ])('%j has a listed word', (text, word) => expect(find(text)).toEqual([word]));
 
-test.each(['Work has begun', 'Burgundy gunmetal', 'A classic bass', 'The pen is blue', 'as s', 'A fake idea', ''])(
-  '%j has none',
-  (text) => expect(find(text)).toEqual([]),
-);
+test.each([
+  'Work has begun',
+  'Burgundy gunmetal',
+  'A classic bass',
+  'The pen is blue',
+  'as s',
+  'A fake idea',
+  '',
+])('%j has none', (text) => expect(find(text)).toEqual([]));
 
 test('any word is found alone, and never inside a longer one', () => {
   const letters = fc.stringMatching(/^[a-zñé]{2,12}$/);

@@ -13,7 +13,8 @@ beforeAll(async () => {
 });
 
 const read = ({ id }) => admin.call('getReport', { params: { id } });
-const resolve = ({ id }, outcome, reason) => admin.attempt('resolveReport', { params: { id }, body: { outcome, reason } });
+const resolve = ({ id }, outcome, reason) =>
+  admin.attempt('resolveReport', { params: { id }, body: { outcome, reason } });
 const stand = ({ id }, body) => admin.call('updateMemberStanding', { params: { id }, body });
 
 test('the admin sees a listing as it was reported, pictures included, whatever its owner does next', async () => {
@@ -27,7 +28,11 @@ test('the admin sees a listing as it was reported, pictures included, whatever i
   await server.advance(3 * DAY);
 
   const copy = { listing: { title: 'Stolen bike', description: 'No papers', photos: [{ id: photo.id }] } };
-  expect(await read(made)).toMatchObject({ listingTitle: 'Stolen bike', copy, current: { listing: { title: 'Bike' } } });
+  expect(await read(made)).toMatchObject({
+    listingTitle: 'Stolen bike',
+    copy,
+    current: { listing: { title: 'Bike' } },
+  });
   await seller.call('deleteListing', { params });
   expect(await read(made)).toMatchObject({ copy });
   expect([await photoStatus(admin, photo), await photoStatus(reporter, photo)]).toEqual([200, 404]);
@@ -70,7 +75,9 @@ test('a reported message brings the five on each side and nothing later, even af
 
   const { subject, copy } = await read(made);
   expect(subject.id).toBe(ben.id);
-  expect(copy.chat.messages.map(({ text }) => text)).toEqual([2, 3, 4, 5, 6, 7, 8].map((n) => `Line ${n}`).concat(''));
+  expect(copy.chat.messages.map(({ text }) => text)).toEqual(
+    [2, 3, 4, 5, 6, 7, 8].map((n) => `Line ${n}`).concat(''),
+  );
   expect(await photoStatus(admin, copy.chat.messages.at(-1).photos[0])).toBe(200);
   expect(await resolve(made, 'removeBio')).toBeRefused(409);
 });
@@ -107,7 +114,10 @@ test('an admin removes a photo and a bio, and the member is told what, why and w
   await resolve(await report(reporter, 'member', member), 'removePhoto', 'Not you');
   await socket.next('notice');
   const removeBio = () =>
-    admin.attempt('removeFromProfile', { params: { id: member.id }, body: { outcome: 'removeBio', reason: 'Be kind' } });
+    admin.attempt('removeFromProfile', {
+      params: { id: member.id },
+      body: { outcome: 'removeBio', reason: 'Be kind' },
+    });
   await removeBio();
   expect(await removeBio()).toBeRefused(409, 'nothing_to_remove');
 
@@ -132,7 +142,8 @@ test('a suspended member reads the reason and the contact on their device, and a
   const signIn = await server.as().attempt('signIn', { body: { idToken: 'local:suspect' } });
   expect(device).toBeRefused(401, 'account_suspended');
   expect(signIn).toBeRefused(403, 'account_suspended');
-  for (const { body } of [device, signIn]) expect(body.error.message).toMatch(/Spam in chats.*help@example.org/s);
+  for (const { body } of [device, signIn])
+    expect(body.error.message).toMatch(/Spam in chats.*help@example.org/s);
 
   await stand(member, { suspended: false });
   expect(await noticesOf(await server.signIn('suspect'))).toMatchObject([
@@ -154,7 +165,9 @@ test('queues are counted, a decided report is found again, and the log names wha
   expect(await reportsOn(admin, listing, 'decided')).toMatchObject([
     { id: made.id, decision: { outcome: 'removeListing', reason: 'Counterfeit', by: { id: admin.id } } },
   ]);
-  expect(await noticesOf(seller)).toMatchObject([{ kind: 'listingRemoved', title: 'Odd vase', reason: 'Counterfeit' }]);
+  expect(await noticesOf(seller)).toMatchObject([
+    { kind: 'listingRemoved', title: 'Odd vase', reason: 'Counterfeit' },
+  ]);
   expect((await admin.call('listAdminLog')).items.slice(0, 3)).toMatchObject([
     { action: 'adjustPoints', targetName: 'Lou Logged', details: { points: -3 } },
     { action: 'resolveReport', targetName: 'Odd vase', details: { outcome: 'removeListing' } },
@@ -164,7 +177,10 @@ test('queues are counted, a decided report is found again, and the log names wha
 
 test('the last admin cannot leave, not even when two try at once', async () => {
   expect(await admin.attempt('requestDeletion')).toBeRefused(409, 'last_admin');
-  expect(await admin.attempt('requestDeletionFor', { params: { id: admin.id } })).toBeRefused(409, 'last_admin');
+  expect(await admin.attempt('requestDeletionFor', { params: { id: admin.id } })).toBeRefused(
+    409,
+    'last_admin',
+  );
   const other = await server.member('Second');
   await server.sql(`update users set role = 'admin' where id = '${other.id}'`);
   const answers = await Promise.all([admin, other].map((each) => each.attempt('requestDeletion')));

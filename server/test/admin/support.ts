@@ -9,7 +9,9 @@ export const report = (member, targetType, { id }, reason = 'Not right') =>
   member.call('createReport', { body: { targetType, targetId: id, reason } });
 
 export const reportsOn = async (admin, { id }, state) =>
-  (await admin.call('listOpenReports', { query: { state, limit: 100 } })).items.filter(({ targetId }) => targetId === id);
+  (await admin.call('listOpenReports', { query: { state, limit: 100 } })).items.filter(
+    ({ targetId }) => targetId === id,
+  );
 
 export const noticesOf = async (member) => (await member.call('listNotices')).items;
 
@@ -20,8 +22,12 @@ export async function purge(admin, member) {
 
 export async function tablesHolding(server, pattern) {
   const holding = [];
-  for (const { tablename } of await server.sql(`select tablename from pg_tables where schemaname = 'public'`)) {
-    const rows = await server.sql(`select 1 from "${tablename}" line where line::text ~* '${pattern}' limit 1`);
+  for (const { tablename } of await server.sql(
+    `select tablename from pg_tables where schemaname = 'public'`,
+  )) {
+    const rows = await server.sql(
+      `select 1 from "${tablename}" line where line::text ~* '${pattern}' limit 1`,
+    );
     if (rows.length > 0) holding.push(tablename);
   }
   return holding;

@@ -33,7 +33,10 @@ test('a listing with a listed word is hidden, and its owner told, until an admin
 
   await resolve(hold, 'dismiss');
   expect(await inMarket(listing)).toBe(true);
-  expect(await noticesOf(seller)).toMatchObject([{ kind: 'listingApproved' }, { kind: 'listingHeld', title: 'Glue GUN', reason: 'gun' }]);
+  expect(await noticesOf(seller)).toMatchObject([
+    { kind: 'listingApproved' },
+    { kind: 'listingHeld', title: 'Glue GUN', reason: 'gun' },
+  ]);
   expect((await edit({ price: 400, description: 'With sticks' })).status).toBe('active');
   expect((await edit({ title: 'Real gun' })).status).toBe('held');
 });
@@ -67,7 +70,10 @@ test('a held profile is hidden with its listings, through a suspension too, unti
   expect((await save({ bio: 'Vendo COCAINA' })).held).toBe(true);
   expect(await visitor.attempt('getPerson', { params })).toBeRefused(404);
   expect(await inMarket(listing)).toBe(false);
-  expect(await member.attempt('openConversation', { body: { memberId: visitor.id } })).toBeRefused(403, 'profile_held');
+  expect(await member.attempt('openConversation', { body: { memberId: visitor.id } })).toBeRefused(
+    403,
+    'profile_held',
+  );
   expect(await noticesOf(member)).toMatchObject([{ kind: 'profileHeld', reason: 'cocaína' }]);
 
   const [hold] = await reportsOn(admin, member);

@@ -38,14 +38,18 @@ test('the admin reads both sides beside the listing and the chat up to the dispu
   const dispute = await admin.call('getDispute', { params });
   const { reference } = dispute;
   expect(reference).toMatch(/^[0-9A-F]{8}$/);
-  for (const party of [buyer, seller]) expect(await party.call('getEscrow', { params })).toMatchObject({ statements, reference });
+  for (const party of [buyer, seller])
+    expect(await party.call('getEscrow', { params })).toMatchObject({ statements, reference });
   expect(dispute).toMatchObject({ statements, copy: { listing: { description: 'Qzk solid oak' } } });
   expect(texts(dispute.copy.chat)).toEqual(['Is it solid?', 'Qzk yes', '', 'With delivery']);
-  const seenBy = (member) => Promise.all([cover, sent, later, proof].map((photo) => photoStatus(member, photo)));
+  const seenBy = (member) =>
+    Promise.all([cover, sent, later, proof].map((photo) => photoStatus(member, photo)));
   expect(await seenBy(admin)).toEqual([200, 200, 404, 200]);
   expect(await seenBy(outsider)).toEqual([404, 404, 404, 404]);
   expect(await photoStatus(buyer, proof)).toBe(200);
-  expect((await exportOf(server, seller))['dispute-statements']).toMatchObject([{ text: 'Qzk it left whole', photos: [proof.id] }]);
+  expect((await exportOf(server, seller))['dispute-statements']).toMatchObject([
+    { text: 'Qzk it left whole', photos: [proof.id] },
+  ]);
 
   await admin.call('resolveDispute', { params, body: { outcome: 'refunded' } });
   expect((await admin.call('listAdminLog')).items[0]).toMatchObject({
@@ -63,7 +67,8 @@ test('the admin reads both sides beside the listing and the chat up to the dispu
 
 test('only a party adds a statement, only while it is disputed, and only so many', async () => {
   const { buyer, seller, params } = await tradeIn(server, 'funded');
-  const add = (member, more) => member.attempt('addStatement', { params, body: { text: 'Hear me', ...more } });
+  const add = (member, more) =>
+    member.attempt('addStatement', { params, body: { text: 'Hear me', ...more } });
   expect(await add(buyer)).toBeRefused(409, 'wrong_state');
   await buyer.call('disputeEscrow', { params, body: { reason: 'Broken' } });
   expect(await add(await server.member())).toBeRefused(404);

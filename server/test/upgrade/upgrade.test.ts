@@ -146,7 +146,9 @@ test('a report and a dispute that have no copies still open, and can be decided'
     statements: [{ text: 'It was whole' }],
     copy: { listing: null, chat: null },
   });
-  expect((await admin.call('resolveDispute', { params, body: { outcome: 'refunded' } })).state).toBe('refunded');
+  expect((await admin.call('resolveDispute', { params, body: { outcome: 'refunded' } })).state).toBe(
+    'refunded',
+  );
 });
 
 test('a database of a newer format is refused, and left as it was', async () => {

@@ -1,4 +1,4 @@
-import type { Context, Route } from '../../platform';
+import type { Context, Route, Viewer } from '../../platform';
 import { receiptVerifier } from './billing';
 import { browseListings, listOwnListings } from './browsing';
 import { createListing, deleteOwnListing, updateListing } from './editing';
@@ -12,9 +12,12 @@ async function takeReceipt(ctx: Context, ownerId: string, receipt: string): Prom
   return purchaseId;
 }
 
+/** Whose blocks apply. An admin reads one member's listings as that member would, so that no block hides them. */
+const blocksOf = (viewer: Viewer, ownerId?: string) => (viewer.role === 'admin' && ownerId) || viewer.id;
+
 export function routes(route: Route): void {
   route('listListings', ({ ctx, viewer, query, near }) =>
-    (query.q ? searchListings : browseListings)(ctx, viewer.id, query, near),
+    (query.q ? searchListings : browseListings)(ctx, blocksOf(viewer, query.ownerId), query, near),
   );
   route('listMyListings', ({ ctx, viewer, query }) => listOwnListings(ctx, viewer.id, query));
   route('getListing', ({ ctx, viewer, params, near }) =>
