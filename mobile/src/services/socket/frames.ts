@@ -8,7 +8,8 @@ import type {
 } from '@marketplace/contract';
 import { useEffect, useEffectEvent } from 'react';
 
-export type ServerFrame = SocketFrame | ChatFrame | EscrowStateFrame | StatementFrame | NoticeFrame | PushFrame;
+export type ServerFrame =
+  SocketFrame | ChatFrame | EscrowStateFrame | StatementFrame | NoticeFrame | PushFrame;
 type FrameType = ServerFrame['type'];
 type FrameOf<Type extends FrameType> = Extract<ServerFrame, { type: Type }>;
 
