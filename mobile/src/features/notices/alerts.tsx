@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { refreshTopics, useApiPages } from '@/services/api';
 import { useSocketFrame } from '@/services/socket';
 import { i18n } from '@/shared/translations';
-import { Notice, showToast } from '@/shared/ui';
+import { Notice } from '@/shared/ui';
 import { useMe } from '@/store/session';
 
 const t = i18n.getFixedT(null, 'moderation', 'notices');
@@ -17,10 +17,7 @@ export const useNotices = () => useApiPages('listNotices', { query: {} }, { quie
 export const useUnreadNotices = () => useNotices().items.filter(({ read }) => !read);
 
 export function NoticeUpdates() {
-  useSocketFrame('notice', () => {
-    void refreshTopics('notices', 'listings', 'members');
-    showToast(t('arrived'), { tone: 'warning' });
-  });
+  useSocketFrame('notice', () => void refreshTopics('notices', 'listings', 'members'));
   return null;
 }
 

@@ -1,7 +1,9 @@
+import type { MemberSummary } from '@marketplace/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PaymentRequestSheet, usePayments } from '@/features/escrow';
+import { reportInChat, useBlock } from '@/features/reports';
 import { useApiQuery } from '@/services/api';
 import { memberName } from '@/shared/format';
 import { Avatar, IconButton, MemberBadges, Notice, Screen, showMenu } from '@/shared/ui';
@@ -22,11 +24,12 @@ function useOwnListing(listingId: string | null | undefined) {
 }
 
 function Conversation({ id }: { id: string }) {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation(['chat', 'common', 'moderation']);
   const online = useOnline();
   const [requesting, setRequesting] = useState(false);
   const [atEnd, setAtEnd] = useState(true);
   const payments = usePayments();
+  const block = useBlock();
   const history = useHistory(id);
   const { data, error } = useApiQuery('getConversation', { params: { id } });
   // After a block, what was loaded before it is not shown either.
@@ -41,16 +44,32 @@ function Conversation({ id }: { id: string }) {
   useReading(id, { messages: history.items, news, partnerName: name, atEnd });
 
   const requestPayment = () => setRequesting(true);
-  const openMenu = (partnerId: string) =>
+  const openMenu = (member: MemberSummary) =>
     showMenu({
       title: name,
       actions: [
-        {
+        !closed && {
           label: t('viewProfile'),
           icon: 'person-outline',
-          onPress: () => router.push(`/people/${partnerId}`),
+          onPress: () => router.push(`/people/${member.id}`),
         },
-        { label: t('requestPayment'), icon: 'cash-outline', disabled: !online, onPress: requestPayment },
+        !closed && {
+          label: t('requestPayment'),
+          icon: 'cash-outline',
+          disabled: !online,
+          onPress: requestPayment,
+        },
+        {
+          label: t('moderation:chat.report'),
+          icon: 'flag-outline',
+          onPress: () => reportInChat(member.id, history.items),
+        },
+        {
+          label: t('moderation:chat.block'),
+          icon: 'ban-outline',
+          destructive: true,
+          onPress: () => void block(member),
+        },
       ],
     });
 
@@ -62,13 +81,10 @@ function Conversation({ id }: { id: string }) {
       badges={partner && <MemberBadges member={partner} />}
       leading={partner && <Avatar member={partner} size="xs" />}
       actions={
+        // Hiding an account must not keep its messages from being reported.
         partner &&
-        !closed && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t('common:more')}
-            onPress={() => openMenu(partner.id)}
-          />
+        (!closed || history.items.some(({ senderId }) => senderId === partner.id)) && (
+          <IconButton icon="ellipsis-horizontal" label={t('common:more')} onPress={() => openMenu(partner)} />
         )
       }
       footer={barred?.status !== 404 && footer}

@@ -31,7 +31,6 @@ export const moderation = {
     title: 'Notices',
     empty: 'No notices',
     emptyHint: 'If an admin acts on your listings or your profile, you can read why here.',
-    arrived: 'You have a new notice. Read it under Me.',
     open: 'Read more',
     reason: "Admin's reason",
     words: 'Words that the community checks',

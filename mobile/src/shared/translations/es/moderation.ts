@@ -33,7 +33,6 @@ export const moderation: typeof english = {
     title: 'Avisos',
     empty: 'No hay avisos',
     emptyHint: 'Si un administrador actúa sobre tus publicaciones o tu perfil, aquí podrás leer por qué.',
-    arrived: 'Tienes un aviso nuevo. Léelo en Yo.',
     open: 'Leer más',
     reason: 'Motivo del administrador',
     words: 'Palabras que la comunidad revisa',
