@@ -8,7 +8,9 @@ import { setScene } from './scene';
 
 const routes = readdirSync(ROUTES, { recursive: true })
   .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
-  .map((file) => file.replace(/(\/index)?\.tsx$/, ''));
+  .map((file) => file.replace(/(\/index)?\.tsx$/, ''))
+  // It only leads on to another screen, which joining.test.js follows.
+  .filter((route) => route !== 'invite/[code]');
 
 /** For routes that take what they show from the query. */
 const QUERIES = { '(admin)/admin/advertiser': '?name=Corner Bakery' };

@@ -44,6 +44,7 @@ export async function setScene(server, admin) {
     reports: report.id,
     programme,
     programmes: programme,
+    invites: (await admin.api('createInvite', { body: {} })).id,
     ads: (await runAd(admin)).id,
   };
 }
