@@ -1,8 +1,16 @@
 import { z } from 'zod';
-import { endpoint, idParams, pageOf, pageQuery, searchText } from '../core';
+import { endpoint, id, idParams, pageOf, pageQuery, searchText } from '../core';
 import { adAudienceFields, adForecastTerms, adminAd, adUpdate, newAd } from './campaign';
 import { adForecast } from './delivery';
-import { adRange, adReport, advertiserRange, advertiserSummary, reportedAd } from './reports';
+import {
+  adRange,
+  adReport,
+  adReportReason,
+  advertiserRange,
+  advertiserSummary,
+  MAX_REPORTS_SETTLED,
+  reportedAd,
+} from './reports';
 import { AD_STATES } from './schedule';
 
 const CSV = 'text/csv; charset=utf-8';
@@ -162,6 +170,15 @@ export const adAdminEndpoints = {
     query: pageQuery,
     response: pageOf(reportedAd),
   }),
+  listAdReportReasons: endpoint({
+    method: 'GET',
+    path: '/admin/ads/:id/reasons',
+    summary: 'Why members reported an ad, closed reports included',
+    reads: ['ads'],
+    access: 'admin',
+    params: idParams,
+    response: pageOf(adReportReason),
+  }),
   settleReportedAd: endpoint({
     method: 'POST',
     path: '/admin/reported-ads/:id/settle',
@@ -169,6 +186,13 @@ export const adAdminEndpoints = {
     changes: ['ads'],
     access: 'admin',
     params: idParams,
-    body: z.strictObject({ pause: z.boolean() }),
+    body: z.strictObject({
+      pause: z.boolean(),
+      reportIds: z
+        .array(id)
+        .max(MAX_REPORTS_SETTLED)
+        .describe('The reports that the admin saw. Others stay open')
+        .optional(),
+    }),
   }),
 };

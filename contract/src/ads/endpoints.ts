@@ -1,10 +1,19 @@
 import { z } from 'zod';
-import { endpoint, idParams, pageOf } from '../core';
+import { endpoint, id, idParams, pageOf } from '../core';
 import { adAdminEndpoints } from './adminEndpoints';
-import { AD_REPORT_REASONS, adEvent, adSlotQuery, MAX_AD_EVENTS_PER_CALL, servedAd } from './serving';
+import {
+  AD_REPORT_REASONS,
+  adEvent,
+  adSlotQuery,
+  MAX_AD_EVENTS_PER_CALL,
+  MAX_BANNERS_CHECKED,
+  servedAd,
+} from './serving';
+import { adShopEndpoints } from './shops';
 
 export const adEndpoints = {
   ...adAdminEndpoints,
+  ...adShopEndpoints,
   listAds: endpoint({
     method: 'GET',
     path: '/ads',
@@ -12,6 +21,14 @@ export const adEndpoints = {
     reads: [],
     query: adSlotQuery,
     response: pageOf(servedAd),
+  }),
+  checkBanners: endpoint({
+    method: 'POST',
+    path: '/ads/check',
+    summary: 'Which of the banners on a device may still be shown, and for how long. The rest are recalled',
+    reads: [],
+    body: z.object({ versionIds: z.array(id).max(MAX_BANNERS_CHECKED) }),
+    response: pageOf(servedAd.pick({ versionId: true, showForMs: true })),
   }),
   sendAdEvents: endpoint({
     method: 'POST',

@@ -5,4 +5,5 @@ export * from './link';
 export * from './reports';
 export * from './schedule';
 export * from './serving';
+export * from './shops';
 export * from './timeZones';

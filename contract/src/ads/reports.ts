@@ -74,9 +74,15 @@ export const adReportFileName = ({ advertiser, from, to }: AdReport) =>
 
 export const advertiserSummary = z.object({ name: z.string(), ads: z.number(), views: z.number() });
 
+/** Members' reports of one ad, the commonest reason first. */
+export const adReportReason = z.object({ reason: z.enum(AD_REPORT_REASONS), count: z.number() });
+export const MAX_REPORTS_SETTLED = 500;
+
 export const reportedAd = z.object({
   ad: adminAd,
   firstReportedAt: instant,
-  reasons: z.array(z.object({ reason: z.enum(AD_REPORT_REASONS), count: z.number() })),
+  reasons: z.array(adReportReason),
+  /** The reports that `reasons` counts, up to `MAX_REPORTS_SETTLED`. */
+  reportIds: z.array(id),
 });
 export type ReportedAd = z.output<typeof reportedAd>;

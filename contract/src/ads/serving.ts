@@ -60,6 +60,7 @@ export type AdLook = z.output<typeof adLook>;
 
 export const servedAd = z.object({
   id,
+  versionId: id,
   ...adLook.shape,
   /** An https, `tel:` or `mailto:` address, or a path in the app. */
   link: z.string(),
@@ -72,6 +73,13 @@ export const servedAd = z.object({
   showForMs: z.number(),
 });
 export type ServedAd = z.output<typeof servedAd>;
+
+export const MAX_BANNERS_CHECKED = 500;
+
+/** Sent to everyone when a banner that was served may have to go. A device that holds any calls `checkBanners`. */
+export interface AdsChangedFrame {
+  type: 'adsChanged';
+}
 
 export const adEvent = z.object({
   token: z.string().max(2000),

@@ -25,6 +25,7 @@ export {
   photoUrl,
   readPhoto,
   releasePhotos,
+  removePhotos,
   savePhoto,
   stopKeepingPhotos,
   toPhoto,

@@ -83,6 +83,9 @@ export async function createScene(server, mark = 'Zyxwv') {
   const report = await owner.call('createReport', {
     body: { targetType: 'member', targetId: partner.id, reason: `${mark} complaint` },
   });
+  const adRequest = await owner.call('requestAd', {
+    body: { advertiser: `${mark} shop`, text: `${mark} offer`, note: `${mark} wish`, photoId: cover.id },
+  });
   const invite = await admin.call('createInvite', { body: {} });
   const [device] = (await owner.call('listDevices')).items;
 
@@ -99,6 +102,7 @@ export async function createScene(server, mark = 'Zyxwv') {
     escrow,
     programme,
     ad,
+    adRequest,
     report,
     device,
     invite,
@@ -121,6 +125,7 @@ export function paramsIn(scene, path) {
     disputes: scene.escrow,
     programmes: scene.programme,
     ads: scene.ad,
+    'ad-requests': scene.adRequest,
     'reported-ads': scene.ad,
     reports: scene.report,
   };

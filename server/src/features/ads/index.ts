@@ -6,14 +6,20 @@ import { SlotTokens } from './counting/tokens';
 import { manageRoutes } from './manage/routes';
 import { forgetUnseenVersions } from './manage/versions';
 import { TrafficReader } from './planning/TrafficReader';
+import { eraseProposals } from './requests/erasing';
+import { requestRoutes } from './requests/routes';
 import { AdServer } from './serving/AdServer';
+import { recallForGoneTargets } from './serving/recall';
 import { servingRoutes } from './serving/routes';
+import { serveReportPages } from './shops/page';
+import { shopRoutes } from './shops/routes';
 
 export { addPastViews, type PastViews } from './counting/pastViews';
 export { photoUsesInStoppedAds } from './hiddenPhotos';
 export { createAd } from './manage/editing';
 export { countReportedAds } from './manage/queue';
 export { adCampaigns } from './tables';
+export { requestAd } from './requests/changes';
 
 export const ads: Feature = async (ctx) => {
   const tally = new Tally(ctx);
@@ -24,9 +30,18 @@ export const ads: Feature = async (ctx) => {
     routes(route) {
       servingRoutes(route, server, counters);
       manageRoutes(route, tally, traffic);
+      shopRoutes(route);
+      requestRoutes(route, tally);
     },
-    sweeps: [forgetOldViews, forgetUnseenVersions],
-    on: { memberExported: exportAdActivity, memberPurged: forgetMember },
+    plugin: (app) => serveReportPages(app, ctx, tally),
+    sweeps: [forgetOldViews, forgetUnseenVersions, recallForGoneTargets()],
+    on: {
+      memberExported: exportAdActivity,
+      async memberPurged(purge, { memberId }) {
+        await forgetMember(purge, memberId);
+        await eraseProposals(purge, memberId);
+      },
+    },
     close: () => tally.flush(),
   };
 };

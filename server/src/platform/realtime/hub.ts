@@ -8,7 +8,7 @@ import { topic } from './bus';
 
 export interface Delivery<Frame extends { type: string } = { type: string }> {
   /** Member ids. */
-  to: string[];
+  to: string[] | 'everyone';
   frame: Frame;
 }
 
@@ -103,7 +103,7 @@ export class Hub {
 
   private deliver({ to, frame }: Delivery): void {
     let text: string | undefined;
-    for (const memberId of to) {
+    for (const memberId of to === 'everyone' ? this.byMember.keys() : to) {
       this.byMember
         .get(memberId)
         ?.forEach((connection) => connection.sendText((text ??= JSON.stringify(frame))));

@@ -110,3 +110,10 @@ export async function renameAdvertiserReach(ctx: Context, fromKey: string, toKey
       .where(eq(table.scope, advertiserScope(fromKey)));
   }
 }
+
+/** A scope holds the advertiser's name, so it goes when the name must. */
+export async function forgetAdvertiserReach(ctx: Context, key: string): Promise<void> {
+  for (const table of [adViewers, adReach]) {
+    await ctx.db.delete(table).where(eq(table.scope, advertiserScope(key)));
+  }
+}

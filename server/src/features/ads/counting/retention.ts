@@ -21,7 +21,7 @@ export const forgetOldViews: Sweep = {
 };
 
 /** The figures stay, since they name nobody. */
-export async function forgetMember(ctx: Context, { memberId }: { memberId: string }): Promise<void> {
+export async function forgetMember(ctx: Context, memberId: string): Promise<void> {
   for (const table of [adSpentTokens, adViewers, adHides, adReports]) {
     await ctx.db.delete(table).where(eq(table.memberId, memberId));
   }

@@ -13,7 +13,9 @@ import { orNotFound, invalidField, singleRow, Refusal, refuseClash, type Context
 import { findCity } from '../../accounts';
 import { renameAdvertiserReach } from '../counting/reach';
 import { adsChanged } from '../serving/changes';
+import { recallBanners } from '../serving/recall';
 import { targetGone } from '../serving/targets';
+import { leaveAdvertiser } from '../shops/links';
 import { adCampaigns, type AdCampaignRow } from '../tables';
 import { archivedAd, endedAd, fieldFaults, staleAd, wrongState } from './refusals';
 import { currentVersions, saveVersions, type WantedVersion } from './versions';
@@ -24,6 +26,8 @@ export interface Editor {
   adminId?: string;
   /** The address at which the admin reached this server. */
   origin?: string;
+  /** In place of an admin, the member who proposes it with a photo of their own. */
+  proposerId?: string;
   demo?: boolean;
 }
 
@@ -60,7 +64,7 @@ async function checkTarget(ctx: Context, id: string): Promise<void> {
   }
 }
 
-async function lockAd(ctx: Context, id: string): Promise<AdCampaignRow> {
+export async function lockAd(ctx: Context, id: string): Promise<AdCampaignRow> {
   const [ad] = await ctx.db.select().from(adCampaigns).where(withId(id)).for('no key update');
   return orNotFound(ad);
 }
@@ -82,13 +86,14 @@ export function createAd(outer: Context, input: NewAd, editor: Editor = {}) {
           ...placeColumns(terms.cityId),
           state,
           demo: editor.demo,
+          proposerId: editor.proposerId,
           publishedAt: state === 'live' ? now : null,
           createdAt: now,
           updatedAt: now,
         })
         .returning(),
     );
-    await saveVersions(ctx, ad, versions, editor.adminId);
+    await saveVersions(ctx, ad, versions, editor.adminId ?? editor.proposerId);
     await checkTarget(ctx, ad.id);
     await adsChanged(ctx);
     return readAd(ctx, ad.id);
@@ -133,6 +138,7 @@ export function updateAd(
         throw invalidField('timeZone', fieldFaults.timeZoneFixed);
       if (words.advertiserKey !== before.advertiserKey) await moveViewsTo(ctx, before, words.advertiserKey);
     }
+    if (words.advertiserKey !== before.advertiserKey) await leaveAdvertiser(ctx, before);
     await saveVersions(ctx, { ...after, ...link }, versions, editor.adminId);
 
     await ctx.db
@@ -147,6 +153,7 @@ export function updateAd(
       })
       .where(withId(id));
     if (link.link !== before.link) await checkTarget(ctx, id);
+    if (before.state === 'live') await recallBanners(ctx);
     await adsChanged(ctx);
     return readAd(ctx, id);
   });
@@ -165,6 +172,7 @@ async function moveAd(ctx: Context, ad: AdCampaignRow, state: AdState): Promise<
       updatedAt: now,
     })
     .where(withId(ad.id));
+  if (ad.state === 'live') await recallBanners(ctx);
   await adsChanged(ctx);
 }
 

@@ -7,7 +7,7 @@ import { listAdvertisers } from './advertisers';
 import { estimateAudience } from './audience';
 import { createAd, duplicateAd, setAdState, updateAd, type Editor } from './editing';
 import { forecastAd } from './forecast';
-import { listReportedAds, settleReportedAd } from './queue';
+import { listReasons, listReportedAds, settleReportedAd } from './queue';
 import { readAdReport, readAdvertiserReport } from './report';
 import { reportCsv } from './reportCsv';
 import { findTimeZones } from './timeZones';
@@ -48,5 +48,6 @@ export function manageRoutes(route: Route, tally: Tally, traffic: TrafficReader)
   );
 
   route('listReportedAds', ({ ctx, query }) => listReportedAds(ctx, query));
-  route('settleReportedAd', ({ ctx, params, body }) => settleReportedAd(ctx, params.id, body.pause));
+  route('settleReportedAd', ({ ctx, params, body }) => settleReportedAd(ctx, params.id, body));
+  route('listAdReportReasons', async ({ ctx, params }) => singlePage(await listReasons(ctx, params.id)));
 }

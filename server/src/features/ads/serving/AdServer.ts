@@ -61,6 +61,7 @@ export class AdServer {
       const version = orNotFound(versions[Math.floor(this.random() * versions.length)]);
       return {
         id: ad.id,
+        versionId: version.id,
         ...lookOf(version),
         link: ad.link,
         advertiser: ad.advertiser,

@@ -54,7 +54,7 @@ interface Snapshot {
 }
 
 /** Leaves a view made at the last moment as long again to be delivered. */
-const LONGEST_SHOWING_MS = AD_TOKEN_LIFE_MS / 2;
+export const LONGEST_SHOWING_MS = AD_TOKEN_LIFE_MS / 2;
 
 // A booking with no turn is finished, or its target is gone. Targets are also checked as an ad is chosen.
 const isRunning = ({ campaign, totalViews, viewsToday, turn }: PooledAd, now: Date) =>

@@ -1,0 +1,49 @@
+import { randomBytes } from 'node:crypto';
+import { AD_REPORT_PAGE, fold } from '@marketplace/contract';
+import { and, eq, isNotNull, ne } from 'drizzle-orm';
+import { orNotFound, type Context } from '../../../platform';
+import { adCampaigns, adReportLinks, type AdCampaignRow } from '../tables';
+
+const ofAdvertiser = (key: string) => eq(adReportLinks.advertiserKey, key);
+
+const publishedBy = (key: string) =>
+  and(eq(adCampaigns.advertiserKey, key), isNotNull(adCampaigns.publishedAt));
+
+/** An advertiser's ads that were ever published, oldest first. */
+export const publishedAds = (ctx: Context, key: string) =>
+  ctx.db.select().from(adCampaigns).where(publishedBy(key)).orderBy(adCampaigns.createdAt, adCampaigns.id);
+
+export const hasOtherAds = async (ctx: Context, key: string, adId: string) =>
+  (await ctx.db.$count(adCampaigns, and(publishedBy(key), ne(adCampaigns.id, adId)))) > 0;
+
+export async function readReportLink(ctx: Context, name: string) {
+  const [link] = await ctx.db
+    .select()
+    .from(adReportLinks)
+    .where(ofAdvertiser(fold(name)));
+  return { path: link ? `${AD_REPORT_PAGE}/${link.secret}` : null };
+}
+
+export async function createReportLink(ctx: Context, name: string) {
+  const { advertiserKey } = orNotFound((await publishedAds(ctx, fold(name)))[0]);
+  await ctx.db
+    .insert(adReportLinks)
+    .values({ advertiserKey, secret: randomBytes(18).toString('hex'), createdAt: ctx.clock.now() })
+    .onConflictDoNothing();
+  return readReportLink(ctx, name);
+}
+
+export async function revokeReportLink(ctx: Context, key: string): Promise<void> {
+  await ctx.db.delete(adReportLinks).where(ofAdvertiser(key));
+}
+
+/** When a name loses its last ad, its link ends, so that it never shows whoever takes the name next. */
+export async function leaveAdvertiser(ctx: Context, ad: AdCampaignRow): Promise<void> {
+  if (!(await hasOtherAds(ctx, ad.advertiserKey, ad.id))) await revokeReportLink(ctx, ad.advertiserKey);
+}
+
+/** The ads that a link shows: none once it is revoked. */
+export async function adsOfLink(ctx: Context, secret: string) {
+  const [link] = await ctx.db.select().from(adReportLinks).where(eq(adReportLinks.secret, secret));
+  return link ? publishedAds(ctx, link.advertiserKey) : [];
+}
