@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { type App, expect, expectAccessible, openTab, screenshot } from './support';
+import { listLamp } from './support/actions';
 import {
   banners,
   card,
@@ -11,6 +12,7 @@ import {
   watchEvents,
   watchShifts,
 } from './support/banners';
+import { caughtUp } from './support/page';
 
 const AD_CALL = /\/api\/ads\?/;
 const AD_PICTURE = /\/api\/photos\//;
@@ -203,44 +205,109 @@ test('an ad reached after its end is neither shown nor counted', async ({ app, a
   expect(sent).toEqual([]);
 });
 
-for (const [what, url] of Object.entries({ call: AD_CALL, picture: AD_PICTURE })) {
-  test(`a slow ad ${what} delays and moves no card, and its slot is skipped`, async ({ app, ads }) => {
-    const id = await ads.create('Bakery');
-    let release = () => {};
-    const released = new Promise<void>((resolve) => (release = resolve));
-    const { page, scrollTo, rowHeight } = await openMarket(app, async (page) => {
-      await page.clock.install();
-      await page.route(url, (route) => released.then(() => route.continue()));
-    });
-    await scrollTo(4 * rowHeight);
-    await expect(card(page, 11)).toBeInViewport();
-    const shift = await watchShifts(page);
-    await letPass(page, 3000);
-    const picture = page.waitForResponse(AD_PICTURE);
-    release();
-    await picture;
-    await letPass(page, 2000);
-    await expectNoGap(page, rowHeight);
-    expect([await shift(), (await ads.totals(id)).views]).toEqual([0, 0]);
-    await scrollTo(9 * rowHeight);
-    await expect(banners(page)).toBeInViewport();
-  });
-
-  test(`a failed ad ${what} leaves no gap, toast or recovery screen`, async ({ app, ads }) => {
-    await ads.create('Bakery');
-    let failure;
-    const { page, scrollTo, rowHeight } = await openMarket(app, (page) => {
-      failure = page.waitForEvent('requestfailed', (request) => url.test(request.url()));
-      return page.route(url, (route) => route.abort());
-    });
-    await failure;
-    await scrollTo(4 * rowHeight);
-    await expectNoGap(page, rowHeight);
-    await expect(page.getByRole('alert').or(page.getByText('Reconnecting…'))).toHaveCount(0);
-  });
+/** Holds the page's requests to `url` until the function that it gives is called. */
+async function stall(page: Page, url: RegExp) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(url, (route) => released.then(() => route.continue()));
+  return () => release();
 }
 
-test('offline there are no banners, and a view survives the outage and a restart', async ({ app, ads }) => {
+test('a slow ad call delays and moves no card, and its slot is skipped', async ({ app, ads }) => {
+  const id = await ads.create('Bakery');
+  let release;
+  const { page, scrollTo, rowHeight } = await openMarket(app, async (page) => {
+    await page.clock.install();
+    release = await stall(page, AD_CALL);
+  });
+  await scrollTo(4 * rowHeight);
+  await expect(card(page, 11)).toBeInViewport();
+  const shift = await watchShifts(page);
+  await letPass(page, 3000);
+  const picture = page.waitForResponse(AD_PICTURE);
+  release();
+  await picture;
+  await letPass(page, 2000);
+  await expectNoGap(page, rowHeight);
+  expect([await shift(), (await ads.totals(id)).views]).toEqual([0, 0]);
+  await scrollTo(9 * rowHeight);
+  await expect(banners(page)).toBeInViewport();
+});
+
+test('a failed ad call leaves no gap, toast or recovery screen', async ({ app, ads }) => {
+  await ads.create('Bakery');
+  let failure;
+  const { page, scrollTo, rowHeight } = await openMarket(app, (page) => {
+    failure = page.waitForEvent('requestfailed', (request) => AD_CALL.test(request.url()));
+    return page.route(AD_CALL, (route) => route.abort());
+  });
+  await failure;
+  await scrollTo(4 * rowHeight);
+  await expectNoGap(page, rowHeight);
+  await expect(page.getByRole('alert').or(page.getByText('Reconnecting…'))).toHaveCount(0);
+});
+
+test('ads are asked for while the listings are still on their way', async ({ app, ads }) => {
+  await ads.create('Bakery');
+  const page = await (await app.member('Vera')).open('/me');
+  const release = await stall(page, /\/api\/listings/);
+  const answer = page.waitForResponse(AD_CALL);
+  await openTab(page, 'Market');
+  expect((await (await answer).json()).items).toHaveLength(2);
+  release();
+  await expect(card(page, 1)).toBeVisible();
+});
+
+test('a stalled picture stops no banner, and its view waits for it', async ({ app, ads }) => {
+  const id = await ads.create('Bakery');
+  let release;
+  const { page, showBanner, scrollTo, rowHeight } = await openMarket(app, async (page) => {
+    await page.clock.install();
+    release = await stall(page, AD_PICTURE);
+  });
+  const sent = watchEvents(page);
+  await showBanner();
+  await expect(banners(page)).toContainText('Warm bread');
+  await screenshot(page, 'ad-placeholder');
+  await letPass(page, 5000);
+  await scrollTo(10 * rowHeight);
+  await expect(card(page, 19)).toBeInViewport();
+  await expect(banners(page).last()).toBeInViewport();
+  await letPass(page, 5000);
+  expect(sent).toEqual([]);
+  release();
+  await expect.poll(() => ads.totals(id)).toMatchObject({ views: 1 });
+});
+
+test('a stopped ad is recalled from the screen and from the slots ahead', async ({ app, ads }) => {
+  const id = await ads.create('Bakery');
+  const { page, showBanner, scrollTo, rowHeight } = await openMarket(app);
+  await showBanner();
+  const shift = await watchShifts(page);
+  await ads.stop(id);
+  await expect(page.getByText('This ad is no longer available')).toBeVisible();
+  expect(await shift()).toBe(0);
+  await scrollTo(10 * rowHeight);
+  await expect(card(page, 21)).toBeInViewport();
+  await expect(banners(page)).toHaveCount(0);
+});
+
+test('an ad stopped while the device was offline is recalled when it returns', async ({ app, ads }) => {
+  const id = await ads.create('Bakery');
+  // No frame reaches this device, so only its own question can find out.
+  const page = await (await app.member('Vera')).open('/me');
+  await page.routeWebSocket(/./, (socket) => socket.close());
+  await page.goto('/market');
+  await (await gridOf(page)).showBanner();
+  await page.context().setOffline(true);
+  await expect(page.getByText('Reconnecting…', { exact: true })).toBeVisible();
+  await ads.stop(id);
+  await expect(banners(page)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByText('This ad is no longer available')).toBeVisible();
+});
+
+test('a view survives an outage and a restart', async ({ app, ads }) => {
   const id = await ads.create('Bakery');
   const { page, showBanner } = await openMarket(app, (page) =>
     page.route('**/ads/events', (route) => route.abort()),
@@ -248,16 +315,66 @@ test('offline there are no banners, and a view survives the outage and a restart
   const sent = watchEvents(page);
   await showBanner();
   await expect.poll(() => sent).toContain('view');
-  await page.context().setOffline(true);
-  await expect(page.getByText('Reconnecting…', { exact: true })).toBeVisible();
-  await expect(banners(page)).toHaveCount(0);
-
   const device = page.context();
   await page.close();
-  await device.setOffline(false);
   expect((await ads.totals(id)).views).toBe(0);
   await (await device.newPage()).goto('/me');
   await expect.poll(() => ads.totals(id)).toMatchObject({ views: 1 });
+});
+
+for (const link of ['tel:+431234567', 'mailto:shop@example.org']) {
+  test(`a banner hands ${link} to the system, and Market stays`, async ({ app, ads }) => {
+    const id = await ads.create('Bakery', { link, colour: '#F5C542', button: 'Ask us' });
+    const { page, showBanner } = await openMarket(app);
+    await showBanner();
+    await screenshot(page, 'ad-logo');
+    const asked = page.waitForRequest(link);
+    await banners(page).click();
+    await asked;
+    await expect.poll(() => ads.totals(id)).toMatchObject({ clicks: 1 });
+    expect([page.context().pages().length, new URL(page.url()).pathname]).toEqual([1, '/market']);
+  });
+}
+
+test("a banner's menu lies clear of the create button's path, and leads to Advertise here", async ({
+  app,
+  ads,
+}) => {
+  await ads.create('Bakery');
+  const { page, showBanner } = await openMarket(app);
+  await showBanner();
+  const menu = await page.getByRole('button', { name: 'Options for this ad' }).boundingBox();
+  const create = await page.getByRole('button', { name: 'Create a listing' }).boundingBox();
+  expect(menu.x + menu.width).toBeLessThan(create.x);
+  await choose(page, 'Advertise here');
+  await expect(page.getByRole('button', { name: 'Send request' })).toBeVisible();
+});
+
+test("a refresh that brings new listings holds the reader's row and keeps its banner", async ({
+  app,
+  ads,
+}) => {
+  await ads.create('Bakery');
+  const { page, showBanner, scrollTo, rowHeight } = await openMarket(app, (page) => page.clock.install());
+  await showBanner();
+  await scrollTo(5 * rowHeight + 400);
+  await caughtUp(page);
+  const before = await card(page, 13).boundingBox();
+  const seller = await app.member('Newcomer');
+  const added = [await listLamp(seller), await listLamp(seller)];
+  try {
+    const refreshed = page.waitForResponse(/\/api\/listings/);
+    await page.clock.fastForward(31_000);
+    await refreshed;
+    await letPass(page, 1000);
+    expect((await card(page, 13).boundingBox()).y).toBeCloseTo(before.y, 0);
+    await scrollTo(4 * rowHeight);
+    await expect(banners(page).first()).toBeInViewport();
+    await scrollTo(0);
+    await expect(page.getByRole('link', { name: /^Lamp/ })).toHaveCount(2);
+  } finally {
+    for (const { id } of added) await seller.api('deleteListing', { params: { id } });
+  }
 });
 
 test('Hide keeps the height, can be undone and is remembered', async ({ app, ads }) => {

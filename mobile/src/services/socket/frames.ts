@@ -1,4 +1,5 @@
 import type {
+  AdsChangedFrame,
   ChatFrame,
   EscrowStateFrame,
   NoticeFrame,
@@ -9,7 +10,7 @@ import type {
 import { useEffect, useEffectEvent } from 'react';
 
 export type ServerFrame =
-  SocketFrame | ChatFrame | EscrowStateFrame | StatementFrame | NoticeFrame | PushFrame;
+  SocketFrame | ChatFrame | EscrowStateFrame | StatementFrame | NoticeFrame | PushFrame | AdsChangedFrame;
 type FrameType = ServerFrame['type'];
 type FrameOf<Type extends FrameType> = Extract<ServerFrame, { type: Type }>;
 

@@ -9,7 +9,8 @@ import { inkOn } from './ink';
 interface AdBannerProps {
   ad: Omit<AdLook, 'imageUrl'> & { advertiser: string; imageUrl: string | null };
   onLoad?: () => void;
-  onError?: () => void;
+  /** Leaves the top left corner free. */
+  hasMenu?: boolean;
 }
 
 /** Longer words are set smaller, so that the longest allowed fit the narrowest phone. */
@@ -32,7 +33,7 @@ export function useCaptionHeight(): number {
   return Math.ceil(lines * scale) + space.xs + 2 * space.sm;
 }
 
-function Artwork({ ad, onLoad, onError }: AdBannerProps) {
+function Artwork({ ad, onLoad }: AdBannerProps) {
   if (!ad.imageUrl) {
     return (
       <View style={[styles.fill, styles.centred]}>
@@ -48,7 +49,6 @@ function Artwork({ ad, onLoad, onError }: AdBannerProps) {
       label={ad.altText}
       contentFit={ad.colour ? 'contain' : 'cover'}
       onLoad={onLoad}
-      onError={onError}
       style={[styles.fill, ad.colour !== null && styles.clear]}
     />
   );
@@ -116,7 +116,9 @@ function LogoBanner({ colour, ...props }: AdBannerProps & { colour: string }) {
       {/* As tall as a banner with a photo, so that one can take the other's place. */}
       <View style={[styles.pictureArea, { marginBottom: useCaptionHeight() }]} />
       <View style={[StyleSheet.absoluteFill, styles.logoLayout]}>
-        <Byline advertiser={ad.advertiser} ink={ink} />
+        <View style={props.hasMenu && styles.besideMenu}>
+          <Byline advertiser={ad.advertiser} ink={ink} />
+        </View>
         <View style={styles.logoRow}>
           <View style={[styles.logo, { width: logoWidth }]}>
             <Artwork {...props} />
@@ -153,7 +155,7 @@ const styles = StyleSheet.create({
   clear: { backgroundColor: colors.transparent },
   centred: { alignItems: 'center', justifyContent: 'center' },
   shrinks: { flexShrink: 1 },
-  caption: { justifyContent: 'center', gap: space.xs, paddingLeft: space.lg, paddingRight: sizes.touch },
+  caption: { justifyContent: 'center', gap: space.xs, paddingHorizontal: space.lg },
   byline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   tag: { paddingHorizontal: space.sm, borderRadius: radii.xs, backgroundColor: colors.card },
   button: {
@@ -169,7 +171,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     ...shadows.raised,
   },
-  logoLayout: { paddingVertical: space.md, paddingLeft: space.lg, paddingRight: sizes.touch - space.sm },
+  logoLayout: { paddingVertical: space.md, paddingHorizontal: space.lg },
+  besideMenu: { paddingLeft: sizes.touch - space.lg },
   logoRow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   logo: {
     aspectRatio: 1,

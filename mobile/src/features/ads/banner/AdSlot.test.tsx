@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { router, useIsFocused } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { ApiError, call } from '@/services/api';
 import { useConnection } from '@/store/connection';
 import { AdEventSender } from '../counting/AdEventSender';
@@ -16,6 +16,7 @@ jest.mock('@/services/api', () => ({ ...jest.requireActual('@/services/api'), ca
 
 const BAKERY = {
   id: 'bakery',
+  versionId: 'first',
   token: 'one',
   advertiser: 'Corner Bakery',
   text: 'Warm bread',
@@ -97,7 +98,34 @@ describe('a view', () => {
   });
 });
 
+describe('a recall', () => {
+  it('is asked about until the server answers', async () => {
+    const feed = await showBanner();
+    call.mockRejectedValueOnce(new ApiError(503, 'unavailable', '')).mockResolvedValueOnce({ items: [] });
+    feed.check();
+    await wait(3000);
+    expect(screen.getByText('This ad is no longer available')).toBeTruthy();
+  });
+
+  it('reaches an ad that was on its way to the device', async () => {
+    call.mockResolvedValueOnce({ items: [BAKERY] }).mockResolvedValue({ items: [] });
+    const feed = new AdFeed();
+    feed.want({ near: null, lastSlot: 1 });
+    feed.check();
+    await wait(0);
+    expect(call.mock.calls[1].slice(0, 2)).toEqual(['checkBanners', { body: { versionIds: ['first'] } }]);
+    expect(feed.board.getState().placements.size).toBe(0);
+  });
+});
+
 describe('a tap', () => {
+  it.each(['tel:+431234567', 'mailto:shop@example.org'])('hands %s to the system', async (link) => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await showBanner({ ...BAKERY, link });
+    fireEvent.press(screen.getByRole('link'));
+    expect([openURL.mock.calls, waiting()]).toEqual([[[link]], ['click']]);
+  });
+
   it('opens an https link unchanged in the in-app browser, once for a double tap', async () => {
     await showBanner();
     loadPicture();
@@ -128,6 +156,13 @@ describe('waiting events', () => {
     expect(waiting()).toEqual([]);
   });
 
+  it('are all sent, however many waited', async () => {
+    for (let n = 0; n < 1200; n++) queueAdEvent(`token${n}`, 'view');
+    render(<AdEventSender />);
+    await wait(30_000);
+    expect(new Set(batches().flatMap((batch) => batch.map(({ token }) => token))).size).toBe(1200);
+  });
+
   it('outlast an outage and say how old they are', async () => {
     call.mockRejectedValueOnce(new ApiError(0, 'unreachable', ''));
     queueAdEvent('one', 'view');
@@ -141,7 +176,7 @@ describe('waiting events', () => {
     expect(waiting()).toEqual([]);
   });
 
-  it('are dropped when refused, so that they block nothing', async () => {
+  it('are dropped only when malformed, so that they block nothing', async () => {
     call.mockRejectedValueOnce(new ApiError(400, 'invalid', ''));
     queueAdEvent('one', 'click');
     render(<AdEventSender />);

@@ -1,20 +1,19 @@
 import { isolate } from '@marketplace/contract';
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { radii, sizes, space } from '@/shared/tokens';
+import { colors, radii, sizes, space } from '@/shared/tokens';
 import { Icon, showToast, Tappable } from '@/shared/ui';
-import { useOnline } from '@/store/connection';
+import { useConnection } from '@/store/connection';
 import { useViewRule } from '../counting/useViewRule';
 import type { AdFeed } from '../feed/AdFeed';
 import type { ReadyAd } from '../feed/board';
-import { AdBanner, useCaptionHeight } from './AdBanner';
+import { AdBanner } from './AdBanner';
 import { showAdMenu, undoHide } from './adMenu';
 import { AdNotice } from './AdNotice';
 import { openInBrowser } from './browser';
-import { inkOn } from './ink';
 
 export const SLOT_PADDING = space.md / 2;
 const DOUBLE_TAP_MS = 1000;
@@ -24,11 +23,20 @@ interface AdSlotProps {
   slot: number;
 }
 
+/** Changes when the network returns to a picture that has not loaded, which then gets another try. */
+function usePictureAttempt(loaded: boolean): number {
+  const [attempt, setAttempt] = useState(0);
+  useEffect(() => {
+    if (!loaded) return useConnection.subscribe(({ online }) => online && setAttempt((last) => last + 1));
+  }, [loaded]);
+  return attempt;
+}
+
 function LiveBanner({ feed, slot, ad }: AdSlotProps & { ad: ReadyAd }) {
   const { t } = useTranslation('ads');
   const [loaded, setLoaded] = useState(false);
   const openedAt = useRef(0);
-  const height = useCaptionHeight();
+  const attempt = usePictureAttempt(loaded);
   useViewRule(feed, slot, ad.token, loaded);
 
   function open() {
@@ -43,14 +51,12 @@ function LiveBanner({ feed, slot, ad }: AdSlotProps & { ad: ReadyAd }) {
   return (
     <View>
       <Tappable role="link" aria-label={t('spoken', spoken)} onPress={open} style={styles.link}>
-        <AdBanner ad={ad} onLoad={() => setLoaded(true)} onError={() => feed.withdraw(ad.token)} />
+        <AdBanner key={attempt} ad={ad} hasMenu onLoad={() => setLoaded(true)} />
       </Tappable>
-      <Tappable
-        aria-label={t('options')}
-        onPress={() => showAdMenu(feed, ad)}
-        style={[styles.menu, { height }]}
-      >
-        <Icon name="ellipsis-vertical" color={inkOn(ad.colour)} />
+      <Tappable aria-label={t('options')} onPress={() => showAdMenu(feed, ad)} style={styles.menu}>
+        <View style={styles.disc}>
+          <Icon name="ellipsis-horizontal" size="sm" tone="onFill" />
+        </View>
       </Tappable>
     </View>
   );
@@ -60,10 +66,10 @@ function LiveBanner({ feed, slot, ad }: AdSlotProps & { ad: ReadyAd }) {
 export function AdSlot({ feed, slot }: AdSlotProps) {
   const placement = useStore(feed.board, ({ placements }) => placements.get(slot));
   const dismissal = useStore(feed.dismissals, (all) => placement && all[placement.ad.id]);
-  if (!useOnline() || !placement) return null;
+  if (!placement) return null;
 
-  const { ad, state } = placement;
-  const notice = dismissal ?? (state === 'gone' && state);
+  const { ad, gone } = placement;
+  const notice = dismissal ?? (gone && 'gone');
   return (
     // The key keeps a recycled row from passing one ad's state to the next.
     <View key={ad.token} style={styles.slot}>
@@ -79,12 +85,13 @@ export function AdSlot({ feed, slot }: AdSlotProps) {
 const styles = StyleSheet.create({
   slot: { padding: SLOT_PADDING },
   link: { borderRadius: radii.xl },
-  menu: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    width: sizes.touch,
+  // On the left, since the list's floating button passes over the right side of every banner.
+  menu: { position: 'absolute', top: 0, left: 0, width: sizes.touch, height: sizes.touch, padding: space.sm },
+  disc: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.scrim,
   },
 });

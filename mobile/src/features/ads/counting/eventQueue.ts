@@ -6,9 +6,8 @@ interface WaitingEvent extends Pick<AdEvent, 'token' | 'kind'> {
   at: number;
 }
 
-const MAX_WAITING = 500;
-/** Refusals after which the same batch can still succeed. */
-const TRY_AGAIN = [401, 408, 429];
+/** The one refusal that the same batch would meet again. */
+const MALFORMED = 400;
 
 export const useAdEvents = createAccountStore<{ waiting: WaitingEvent[] }>('adEvents', () => ({
   waiting: [],
@@ -16,7 +15,7 @@ export const useAdEvents = createAccountStore<{ waiting: WaitingEvent[] }>('adEv
 
 export function queueAdEvent(token: string, kind: AdEvent['kind']): void {
   useAdEvents.setState(({ waiting }) => ({
-    waiting: [...waiting, { token, kind, at: Date.now() }].slice(-MAX_WAITING),
+    waiting: [...waiting, { token, kind, at: Date.now() }],
   }));
 }
 
@@ -32,8 +31,7 @@ export async function sendAdEvents(): Promise<boolean> {
   try {
     if (events.length > 0) await call('sendAdEvents', { body: { events } }, { quiet: true });
   } catch (cause) {
-    const { refused, status } = toApiError(cause);
-    if (!refused || TRY_AGAIN.includes(status)) return false;
+    if (toApiError(cause).status !== MALFORMED) return false;
   }
   useAdEvents.setState(({ waiting }) => ({ waiting: waiting.filter((event) => !batch.includes(event)) }));
   return true;

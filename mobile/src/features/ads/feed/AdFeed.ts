@@ -1,36 +1,48 @@
 import { type AdSlotQuery, type Geo, MAX_ADS_PER_CALL } from '@marketplace/contract';
+import { Image } from 'expo-image';
 import { createStore } from 'zustand';
+import { serverUrl } from '@/shared/serverUrl';
 import { isWaiting, queueAdEvent } from '../counting/eventQueue';
 import * as board from './board';
-import { fetchAds } from './fetchAds';
+import { fetchAds, fetchEnds } from './fetchAds';
 import type { Position } from './slots';
 
 export interface Demand extends Pick<AdSlotQuery, 'category' | 'type'> {
   near: Geo | null;
-  /** 0 while no ads are to be fetched. */
+  /** 0 while no ads can be fetched. */
   lastSlot: number;
+  /** The listings are still on their way, so their slots may not exist. */
+  guessed?: boolean;
 }
 
 export type Dismissal = 'hidden' | 'reported';
 
-/** Keeps the slots just below the screen filled, for one list. */
+/** Pictures further on would compete with the listings' own on a slow network. */
+const PICTURES_AHEAD = 2;
+const CHECK_AGAIN_MS = 3000;
+
+/** Keeps the slots below the screen filled, for one list. */
 export class AdFeed {
   readonly board = createStore(() => board.EMPTY_BOARD);
   /** By ad id. */
   readonly dismissals = createStore<Partial<Record<string, Dismissal>>>(() => ({}));
 
-  private demand: Demand = { near: null, lastSlot: 0 };
+  private demand?: Demand;
   private readonly counted = { view: new Set<string>(), click: new Set<string>() };
-  private request?: symbol;
+  private readonly pictures = new Set<string>();
+  /** `doubted` if a recall came while it was under way. */
+  private request?: { doubted: boolean };
   /** After a call that fell short, the next one waits until the member has scrolled on. */
   private restsAt?: number;
   private askedUpTo = -1;
   private nextEnd?: ReturnType<typeof setTimeout>;
+  private nextCheck?: ReturnType<typeof setTimeout>;
 
-  want(demand: Demand): void {
+  /** With no demand, the list is out of sight. */
+  want(demand?: Demand): void {
     this.demand = demand;
     this.restsAt = undefined;
-    this.update((current) => current);
+    this.update();
   }
 
   moveTo(position: Position): void {
@@ -49,15 +61,24 @@ export class AdFeed {
     this.update((current) => board.dropAhead(current, () => true));
   }
 
-  withdraw(token: string): void {
-    this.restsAt = this.board.getState().frontier;
-    this.update((current) => board.withdraw(current, (ad) => ad.token === token));
+  /** Asks the server which of the ads held may stay, and asks again until it answers. */
+  check(): void {
+    clearTimeout(this.nextCheck);
+    if (this.request) this.request.doubted = true;
+    const ads = board.liveAds(this.board.getState());
+    if (ads.length === 0) return;
+    fetchEnds(ads).then(
+      (ends) => this.update((current) => board.shorten(current, ends)),
+      () => {
+        if (this.demand?.lastSlot) this.nextCheck = setTimeout(() => this.check(), CHECK_AGAIN_MS);
+      },
+    );
   }
 
   dismiss(adId: string, how: Dismissal | undefined): void {
     this.dismissals.setState({ [adId]: how });
     this.restsAt = this.board.getState().frontier;
-    this.update((current) => current);
+    this.update();
   }
 
   count(token: string, kind: 'view' | 'click'): void {
@@ -72,33 +93,43 @@ export class AdFeed {
     this.restsAt = undefined;
   }
 
-  private update(change: (current: board.Board) => board.Board): void {
+  private update(change = (current: board.Board) => current): void {
     const dismissed = this.dismissals.getState();
     const changed = board.expire(change(this.board.getState()), Date.now());
     const next = board.dropAhead(changed, (ad) => dismissed[ad.id] !== undefined);
     this.board.setState(next, true);
     this.watchEnds(next);
-    void this.fill(next);
+    if (!this.demand?.lastSlot) return;
+    if (!this.demand.guessed) this.loadPictures(next);
+    void this.fill(next, this.demand);
   }
 
-  private watchEnds({ placements }: board.Board): void {
+  private watchEnds(current: board.Board): void {
     clearTimeout(this.nextEnd);
-    const ends = [...placements.values()]
-      .filter(({ state }) => state !== 'gone')
-      .map(({ ad }) => board.endOf(ad));
-    if (ends.length === 0 || this.demand.lastSlot === 0) return;
-    this.nextEnd = setTimeout(() => this.update((current) => current), Math.min(...ends) - Date.now());
+    const ends = board.liveAds(current).map(({ endsAt }) => endsAt);
+    if (ends.length === 0 || !this.demand) return;
+    this.nextEnd = setTimeout(() => this.update(), Math.min(...ends) - Date.now());
   }
 
-  private async fill(current: board.Board): Promise<void> {
-    const { category, type, near, lastSlot } = this.demand;
+  /** Nothing waits for these: a banner whose picture is late shows its placeholder. */
+  private loadPictures({ placements, frontier }: board.Board): void {
+    for (let slot = frontier; slot < frontier + PICTURES_AHEAD; slot++) {
+      const url = placements.get(slot)?.ad.imageUrl;
+      if (!url || this.pictures.has(url)) continue;
+      this.pictures.add(url);
+      Image.prefetch(serverUrl(url)).catch(() => false);
+    }
+  }
+
+  private async fill(current: board.Board, { category, type, near, lastSlot, guessed }: Demand) {
     const slots = board.openSlots(current, lastSlot);
     if (slots[0] === undefined || this.request || this.restsAt === current.frontier) return;
 
-    const request = (this.request = Symbol());
+    const request = (this.request = { doubted: false });
     const after = board.adBefore(current, slots[0]);
-    const again = slots.filter((slot) => slot <= this.askedUpTo).length || undefined;
-    this.askedUpTo = Math.max(this.askedUpTo, ...slots);
+    // The forecast counts each slot once, and only one that is likely to exist.
+    const again = slots.filter((slot) => guessed || slot <= this.askedUpTo).length || undefined;
+    if (!guessed) this.askedUpTo = Math.max(this.askedUpTo, ...slots);
     const ads = await fetchAds(
       { count: slots.length, again, category, type, after, held: this.held(current) },
       near,
@@ -106,14 +137,18 @@ export class AdFeed {
     if (this.request !== request) return;
     this.request = undefined;
 
-    const usable = ads.filter((ad) => !this.dismissals.getState()[ad.id] && Date.now() < board.endOf(ad));
-    if (usable.length < slots.length && this.demand.lastSlot > 0) this.restsAt = current.frontier;
-    this.update((latest) => board.place(latest, usable, this.demand.lastSlot));
+    const usable = ads.filter((ad) => !this.dismissals.getState()[ad.id] && Date.now() < ad.endsAt);
+    const sameDemand = this.demand?.lastSlot === lastSlot && this.demand.guessed === guessed;
+    if (usable.length < slots.length && sameDemand) this.restsAt = current.frontier;
+    this.update((latest) => board.place(latest, usable, this.demand?.lastSlot || lastSlot));
+    if (request.doubted) this.check();
   }
 
   /** Ads whose views the server does not know of yet, which it sets against the member's daily cap. */
   private held({ placements }: board.Board): string | undefined {
-    const ads = [...placements.values()].filter(({ state }) => state === 'current').map(({ ad }) => ad);
+    const ads = [...placements.values()]
+      .filter(({ gone, outdated }) => !gone && !outdated)
+      .map(({ ad }) => ad);
     const unsent = ads.filter(({ token }) => !this.counted.view.has(token) || isWaiting(token));
     return (
       unsent

@@ -1,22 +1,19 @@
-import type { Geo } from '@marketplace/contract';
-import { Image } from 'expo-image';
+import { type Geo, MAX_BANNERS_CHECKED } from '@marketplace/contract';
 import { type ApiRequest, call } from '@/services/api';
-import { serverUrl } from '@/shared/serverUrl';
 import type { ReadyAd } from './board';
 
-/** The ads whose pictures are on the device. Any failure just gives fewer. */
+/** Any failure just gives none. */
 export async function fetchAds(query: ApiRequest<'listAds'>['query'], near: Geo | null): Promise<ReadyAd[]> {
   const fetchedAt = Date.now();
   const { items } = await call('listAds', { query }, { quiet: true, near }).catch(() => ({ items: [] }));
-  const loaded = await Promise.all(
-    items.map(({ imageUrl }) => Image.prefetch(serverUrl(imageUrl)).catch(() => false)),
-  );
+  return items.map((ad) => ({ ...ad, fetchedAt, endsAt: fetchedAt + ad.showForMs }));
+}
 
-  const ready: ReadyAd[] = [];
-  items.forEach((ad, index) => {
-    // Leaving an ad out must not bring two of the same together.
-    const repeats = loaded[index - 1] === false && ad.id === (ready.at(-1)?.id ?? query.after);
-    if (loaded[index] && !repeats) ready.push({ ...ad, fetchedAt });
-  });
-  return ready;
+/** When each of the ads must now go, by token. For one that is recalled, that time has passed. */
+export async function fetchEnds(ads: ReadyAd[]): Promise<Map<string, number>> {
+  const versionIds = [...new Set(ads.map(({ versionId }) => versionId))].slice(-MAX_BANNERS_CHECKED);
+  const askedAt = Date.now();
+  const { items } = await call('checkBanners', { body: { versionIds } }, { quiet: true });
+  const left = new Map(items.map(({ versionId, showForMs }) => [versionId, showForMs]));
+  return new Map(ads.map(({ token, versionId }) => [token, askedAt + (left.get(versionId) ?? -Infinity)]));
 }

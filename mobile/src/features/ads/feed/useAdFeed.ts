@@ -1,7 +1,9 @@
+import { DEFAULT_PAGE_SIZE } from '@marketplace/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useSocketFrame } from '@/services/socket';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
 import { SLOT_PADDING } from '../banner/AdSlot';
@@ -10,7 +12,7 @@ import { AdFeed, type Demand } from './AdFeed';
 import { type FeedRow, locateSlots, slotCount, type Span, withSlots } from './slots';
 
 interface FeedSource<Listing> {
-  listings: { items: Listing[]; hasNextPage: boolean; isPlaceholderData: boolean };
+  listings: { items: Listing[]; hasNextPage: boolean; isPending: boolean; isPlaceholderData: boolean };
   /** A new object starts the list again from its top. */
   filters: Pick<Demand, 'category' | 'type'>;
   near: Demand['near'];
@@ -49,8 +51,16 @@ export function useAdFeed<Listing extends object>({
     if (focused && screen.current.height > 0) feed.moveTo(locate());
   }
 
-  const slots = slotCount(listings.items.length) + Number(listings.hasNextPage);
-  const lastSlot = focused && inFront && online && !listings.isPlaceholderData ? slots : 0;
+  // A page's ads are asked for before the page has come, so that its slots are filled when it is drawn.
+  const guessed = listings.isPending || listings.isPlaceholderData;
+  const listed = guessed ? 0 : listings.items.length;
+  const lastSlot = online ? slotCount(listed + (guessed || listings.hasNextPage ? DEFAULT_PAGE_SIZE : 0)) : 0;
+  const inSight = focused && inFront;
+
+  useSocketFrame('adsChanged', () => feed.check());
+  useSocketFrame('resync', () => feed.check());
+  // A recall may have been missed, and the socket can take a while to return.
+  useEffect(() => void (inSight && online && feed.check()), [feed, inSight, online]);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -62,14 +72,14 @@ export function useAdFeed<Listing extends object>({
 
   // The clean-up runs before the effects above, so that they never fetch for the filters before.
   useEffect(() => {
-    feed.want({ category: filters.category, type: filters.type, near, lastSlot });
-    return () => feed.want({ near: null, lastSlot: 0 });
-  }, [feed, filters, near, lastSlot]);
+    if (inSight) feed.want({ category: filters.category, type: filters.type, near, lastSlot, guessed });
+    return () => feed.want();
+  }, [feed, filters, near, lastSlot, guessed, inSight]);
 
   return {
     feed,
     /** Call when the member pulls to refresh. */
-    restart: () => feed.restart(locate()),
+    restart: () => online && feed.restart(locate()),
     /** For the view that the list fills. */
     onLayout: ({ nativeEvent }: LayoutChangeEvent) => follow({ height: nativeEvent.layout.height }),
     listProps: {
