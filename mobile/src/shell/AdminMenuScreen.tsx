@@ -11,6 +11,7 @@ const MENU = [
       ['disputes', 'alert-circle-outline'],
       ['reports', 'flag-outline'],
       ['reportedAds', 'eye-off-outline'],
+      ['adRequests', 'megaphone-outline'],
       ['deletions', 'trash-outline'],
     ],
   },
@@ -29,7 +30,11 @@ const MENU = [
   },
 ] as const;
 
-const hrefOf = (page: string) => `/admin/${page === 'reportedAds' ? 'ads?show=reported' : page}`;
+const PATHS: Partial<Record<string, string>> = {
+  reportedAds: 'ads?show=reported',
+  adRequests: 'ad-requests',
+};
+const hrefOf = (page: string) => `/admin/${PATHS[page] ?? page}`;
 
 export function AdminMenuScreen() {
   const { t } = useTranslation('me', { keyPrefix: 'admin' });

@@ -36,7 +36,12 @@ export async function setScene(server, admin) {
   });
   await buyer.api('joinProgramme', { params: { id: programme } });
 
+  const { id: advertise } = await admin.api('requestAd', {
+    body: { advertiser: 'Oak works', text: 'Tables to order', photoId: (await admin.upload(PICTURE)).id },
+  });
+
   return {
+    advertise,
     listing: listingId,
     people: memberId,
     chat: conversationId,

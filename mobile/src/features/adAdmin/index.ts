@@ -1,4 +1,8 @@
 export { AdScreen } from './detail/AdScreen';
 export { AdvertiserScreen } from './detail/AdvertiserScreen';
 export { EditAdScreen, NewAdScreen } from './editor/AdEditor';
+export { ColourSwatches, LookChoice, PicturePicker } from './editor/artwork';
 export { AdsScreen } from './list/AdsScreen';
+export { DailyChart } from './report/DailyChart';
+export { AdRequestsScreen, useWaitingAdRequests } from './shops/AdRequestsScreen';
+export { figureText } from './words';

@@ -10,10 +10,11 @@ import { useDraftForm, type DraftFormOptions } from './useDraftForm';
 
 interface EditorOptions<Saved, Values, Body> extends DraftFormOptions<Saved, Values, Body> {
   create?: (body: Body) => Promise<Saved>;
-  update: (changes: Partial<Body> & { ifUnchanged: Partial<Saved> }, record: Saved) => Promise<Saved>;
-  reread: (record: Saved) => Promise<Saved>;
+  /** These three are left out for something that is sent once and never edited. */
+  update?: (changes: Partial<Body> & { ifUnchanged: Partial<Saved> }, record: Saved) => Promise<Saved>;
+  reread?: (record: Saved) => Promise<Saved>;
   /** Words for each field, should someone else have changed it too. */
-  clashes: (theirs: Values) => Record<string, Clash>;
+  clashes?: (theirs: Values) => Record<string, Clash>;
   /** Save goes ahead without a picture that fails or takes longer than this, and `onSaved` must say so. */
   pictureWaitMs?: number;
   /** After every save. */
@@ -55,7 +56,7 @@ export function useEditor<Saved extends object, Values extends FieldValues, Body
     draft.rebase(sent, fields);
     draft.takeIn(saved);
     draft.rebase(valuesOf(saved), fields);
-    draft.keepDraft();
+    draft.keepDraft(update ? undefined : []);
     onSaved?.(saved, wasNew);
     if (!draft.hasDraft()) return open.current && leave?.(saved);
     if (wasNew) setCreated(saved);
@@ -66,6 +67,7 @@ export function useEditor<Saved extends object, Values extends FieldValues, Body
     const { record, from } = known.current;
     const typed = JSON.parse(JSON.stringify(form.getValues())) as Values;
     if (!record) return create && finish(await create(body), typed, Object.keys(typed));
+    if (!update || !reread || !clashes) return;
 
     const theirs = valuesOf(record);
     // Requests are compared, since 25 and 25.00 are one price. A record may fail its form, as a nameless profile does.

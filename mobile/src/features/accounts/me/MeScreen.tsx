@@ -56,6 +56,7 @@ export function MeScreen() {
         <RowGroup>
           {rowTo('/my-listings', 'pricetags-outline', t('myListings'))}
           {rowTo('/transactions', 'receipt-outline', t('myTransactions'))}
+          {rowTo('/advertise', 'megaphone-outline', t('advertise'))}
           {rowTo('/creators', 'sparkles-outline', t('creatorHub'))}
         </RowGroup>
       </Section>

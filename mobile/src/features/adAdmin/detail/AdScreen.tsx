@@ -11,6 +11,7 @@ import { AdStatus } from '../AdStatus';
 import { SIDE_WIDTH, useIsDesk } from '../desk';
 import { openAdvertiser } from '../links';
 import { Report } from '../report/Report';
+import { ReportReasons } from '../ReportReasons';
 import { useAdActions } from '../useAdActions';
 import { AdSettings } from './AdSettings';
 
@@ -50,6 +51,7 @@ function LoadedAd({ ad }: { ad: AdminAd }) {
             {edit && <Button {...edit} size="small" variant="secondary" style={styles.action} />}
           </Row>
         </Card>
+        <ReportReasons id={ad.id} />
         {desk && <AdSettings ad={ad} />}
       </Column>
       <View style={desk && styles.main}>

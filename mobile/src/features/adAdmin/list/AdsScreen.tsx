@@ -1,14 +1,23 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useApiPages } from '@/services/api';
 import { space } from '@/shared/tokens';
-import { Button, Screen, SegmentedControl } from '@/shared/ui';
+import { Button, Notice, Screen, SegmentedControl } from '@/shared/ui';
 import { openNewAd } from '../links';
+import { useWaitingAdRequests } from '../shops/AdRequestsScreen';
 import { AdList } from './AdList';
 import { AdvertiserList } from './AdvertiserList';
 import { ReportedList } from './ReportedList';
+
+function RequestsNotice() {
+  const { t } = useTranslation('adShops', { keyPrefix: 'requests' });
+  const count = useWaitingAdRequests();
+  if (count === 0) return null;
+  const action = { label: t('review'), onPress: () => router.push('/admin/ad-requests') };
+  return <Notice icon="megaphone-outline" message={t('waiting', { count })} action={action} />;
+}
 
 export function AdsScreen() {
   const { t } = useTranslation('adAdmin');
@@ -26,6 +35,7 @@ export function AdsScreen() {
       }
     >
       <View style={styles.tabs}>
+        <RequestsNotice />
         <SegmentedControl
           label={t('tabs.label')}
           value={tab}
@@ -49,5 +59,5 @@ export function AdsScreen() {
 
 const styles = StyleSheet.create({
   new: { marginRight: space.sm },
-  tabs: { maxWidth: 480, paddingHorizontal: space.lg, paddingTop: space.md },
+  tabs: { maxWidth: 480, gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },
 });

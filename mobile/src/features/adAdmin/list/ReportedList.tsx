@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AdBanner } from '@/features/ads';
 import { useApiMutation, type useApiPages } from '@/services/api';
-import { formatNumber, formatRelative } from '@/shared/format';
+import { formatRelative } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import { Button, Card, Column, EmptyState, PagedList, Row, showToast, Text } from '@/shared/ui';
 import { AdStatus } from '../AdStatus';
 import { SIDE_WIDTH, useIsDesk } from '../desk';
 import { openAd } from '../links';
+import { Reasons } from '../ReportReasons';
 
-function ReportedCard({ ad, reasons, firstReportedAt }: ReportedAd) {
-  const { t } = useTranslation(['adAdmin', 'ads']);
+function ReportedCard({ ad, reasons, reportIds, firstReportedAt }: ReportedAd) {
+  const { t } = useTranslation('adAdmin');
   const desk = useIsDesk();
   const settle = useApiMutation('settleReportedAd', {
     onSuccess: (_, { body }) => showToast(t(body.pause ? 'done.paused' : 'done.dismissed')),
@@ -20,7 +21,7 @@ function ReportedCard({ ad, reasons, firstReportedAt }: ReportedAd) {
     size: 'small' as const,
     style: !desk && styles.fill,
     busy: settle.isPending && settle.variables.body.pause === pause,
-    onPress: () => settle.mutate({ params: { id: ad.id }, body: { pause } }),
+    onPress: () => settle.mutate({ params: { id: ad.id }, body: { pause, reportIds } }),
   });
 
   return (
@@ -31,11 +32,7 @@ function ReportedCard({ ad, reasons, firstReportedAt }: ReportedAd) {
       <Column style={desk && styles.grow}>
         <AdStatus ad={ad} />
         <Column gap="xs">
-          {reasons.map(({ reason, count }) => (
-            <Text key={reason} variant="bodyStrong">
-              {formatNumber(count)} × {t(`ads:report.${reason}`)}
-            </Text>
-          ))}
+          <Reasons reasons={reasons} />
           <Text variant="small" tone="secondary" selectable numberOfLines={3}>
             {t('reported.leadsTo', { link: isolate(ad.target?.title ?? ad.link) })}
           </Text>

@@ -1,4 +1,4 @@
-import type { AdReport } from '@marketplace/contract';
+import type { AdFigure } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
@@ -8,7 +8,6 @@ import { colors, space, typography } from '@/shared/tokens';
 import { Card, Row, SegmentedControl, Text } from '@/shared/ui';
 import { dayText } from '../words';
 
-const CHARTED = ['views', 'clicks', 'reach', 'served'] as const;
 const HEIGHT = 150;
 const MAX_BAR_WIDTH = 40;
 const BAR_SHARE = 0.72;
@@ -20,9 +19,14 @@ function axisTop(peak: number): number {
   return Math.max(step, Math.ceil(peak / step) * step);
 }
 
-export function DailyChart({ days }: Pick<AdReport, 'days'>) {
+interface DailyChartProps<Figure extends AdFigure> {
+  days: ({ day: string } & Record<NoInfer<Figure>, number>)[];
+  figures: readonly [Figure, ...Figure[]];
+}
+
+export function DailyChart<Figure extends AdFigure>({ days, figures }: DailyChartProps<Figure>) {
   const { t } = useTranslation('adAdmin');
-  const [figure, setFigure] = useState<(typeof CHARTED)[number]>('views');
+  const [figure, setFigure] = useState(figures[0]);
   const [touchedDay, setTouchedDay] = useState<string>();
   const [width, setWidth] = useState(0);
 
@@ -35,7 +39,7 @@ export function DailyChart({ days }: Pick<AdReport, 'days'>) {
     `M${(index + 0.5) * slot - barWidth / 2} ${HEIGHT}v${(-value / top) * HEIGHT}h${barWidth}V${HEIGHT}z`;
   const touch = ({ nativeEvent }: GestureResponderEvent) =>
     setTouchedDay(days[Math.floor(nativeEvent.locationX / slot)]?.day);
-  const name = t(`figures.${figure}`);
+  const nameOf = (each: AdFigure) => t(`figures.${each}`);
   const ends = days.filter((_, index) => index === 0 || index === days.length - 1);
 
   return (
@@ -44,7 +48,7 @@ export function DailyChart({ days }: Pick<AdReport, 'days'>) {
         label={t('chart.choose')}
         value={figure}
         onChange={setFigure}
-        options={CHARTED.map((value) => ({ value, label: t(`figures.${value}`) }))}
+        options={figures.map((value) => ({ value, label: nameOf(value) }))}
       />
       <Text variant="label" aria-live="polite">
         {best[figure] === 0
@@ -54,7 +58,12 @@ export function DailyChart({ days }: Pick<AdReport, 'days'>) {
               value: marked[figure],
             })}
       </Text>
-      <View accessible role="img" aria-label={t('chart.label', { figure: name })} style={styles.chart}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('chart.label', { figure: nameOf(figure) })}
+        style={styles.chart}
+      >
         <View style={styles.scale}>
           {GRID.map((share) => (
             <Text key={share} variant="caption" tone="secondary" align="right">

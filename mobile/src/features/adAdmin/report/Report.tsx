@@ -44,7 +44,7 @@ function Figures({ report, byAd }: { report: AdReport; byAd: boolean }) {
         ))}
       </Column>
       {totals.served + totals.views > 0 ? (
-        <DailyChart days={days} />
+        <DailyChart days={days} figures={['views', 'clicks', 'reach', 'served']} />
       ) : (
         <Notice message={t('report.notShown')} />
       )}

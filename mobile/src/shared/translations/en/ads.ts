@@ -4,6 +4,7 @@ export const ads = {
   spoken: 'Ad from {{advertiser}}. {{text}}. {{altText}}',
   options: 'Options for this ad',
   hide: 'Hide this ad',
+  advertise: 'Advertise here',
   undo: 'Undo',
   linkFailed: "The link couldn't be opened.",
   notice: {

@@ -2,6 +2,8 @@ export { adAdmin } from './adAdmin';
 export { adDelivery } from './adDelivery';
 export { admin } from './admin';
 export { ads } from './ads';
+export { adShops } from './adShops';
+export { advertise } from './advertise';
 export { chat } from './chat';
 export { common } from './common';
 export { community } from './community';

@@ -6,6 +6,7 @@ export const ads: typeof english = {
   spoken: 'Anuncio de {{advertiser}}. {{text}}. {{altText}}',
   options: 'Opciones de este anuncio',
   hide: 'Ocultar este anuncio',
+  advertise: 'Anúnciate aquí',
   undo: 'Deshacer',
   linkFailed: 'No se pudo abrir el enlace.',
   notice: {

@@ -60,6 +60,7 @@ export function StatTile({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
   shrink: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1 },
+  // In a browser, one long word would otherwise set the line's width.
+  value: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   tile: { flexGrow: 1, flexBasis: 130, alignSelf: 'stretch', gap: space.xs, padding: space.md },
 });

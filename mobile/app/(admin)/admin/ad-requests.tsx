@@ -1,0 +1,1 @@
+export { AdRequestsScreen as default } from '@/features/adAdmin';

@@ -1,0 +1,1 @@
+export { MyAdScreen as default } from '@/features/advertise';

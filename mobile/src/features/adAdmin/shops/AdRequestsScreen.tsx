@@ -1,0 +1,101 @@
+import { AD_DECLINE_REASON, isolate, type WaitingAdRequest } from '@marketplace/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AdBanner } from '@/features/ads';
+import { call, useApiPages, useApiQuery } from '@/services/api';
+import { formatRelative } from '@/shared/format';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  MemberName,
+  PagedList,
+  promptText,
+  Row,
+  Screen,
+  showToast,
+  Tappable,
+  Text,
+} from '@/shared/ui';
+import { useAdActions } from '../useAdActions';
+
+/** How many members' requests wait for an answer. */
+export const useWaitingAdRequests = () =>
+  useApiQuery('listWaitingAdRequests', { query: { limit: 1 } }, { quiet: true }).data?.total ?? 0;
+
+function RequestCard({ id, ad, member, note, createdAt }: WaitingAdRequest) {
+  const { t } = useTranslation(['adShops', 'adAdmin']);
+  const { start, edit } = useAdActions(ad);
+  const decline = () =>
+    promptText({
+      title: t('requests.declineTitle'),
+      message: t('requests.declineHint'),
+      label: t('requests.reason'),
+      limits: AD_DECLINE_REASON,
+      submitLabel: t('requests.decline'),
+      destructive: true,
+      onSubmit: (reason) => call('declineAdRequest', { params: { id }, body: { reason } }),
+    }).then((sent) => sent && showToast(t('requests.declined')));
+
+  return (
+    <Card>
+      <Tappable role="link" onPress={() => router.push(`/people/${member.id}`)}>
+        <Row gap="md">
+          <Avatar member={member} />
+          <Column gap="xxs" style={styles.words}>
+            <MemberName member={member} variant="strong" numberOfLines={1} />
+            <Text variant="small" tone="secondary">
+              {formatRelative(createdAt)}
+            </Text>
+          </Column>
+        </Row>
+      </Tappable>
+      <AdBanner ad={ad} />
+      <Text variant="small" tone="secondary" numberOfLines={2}>
+        {t('adAdmin:reported.leadsTo', { link: isolate(ad.target?.title ?? ad.link) })}
+      </Text>
+      {note ? <Text selectable>{note}</Text> : null}
+      <Row wrap>
+        {edit && (
+          <Button
+            {...edit}
+            label={t('requests.setTerms')}
+            size="small"
+            variant="outline"
+            style={styles.wide}
+          />
+        )}
+        {start && <Button {...start} size="small" style={styles.action} />}
+        <Button
+          label={t('requests.decline')}
+          size="small"
+          variant="secondary"
+          style={styles.action}
+          onPress={() => void decline()}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function AdRequestsScreen() {
+  const { t } = useTranslation('adShops', { keyPrefix: 'requests' });
+  const requests = useApiPages('listWaitingAdRequests', { query: {} });
+  return (
+    <Screen title={t('title')}>
+      <PagedList
+        query={requests}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <RequestCard {...item} />}
+        empty={
+          <EmptyState icon="megaphone-outline" tone="success" title={t('empty')} hint={t('emptyHint')} />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1 }, action: { flexGrow: 1 }, wide: { width: '100%' } });

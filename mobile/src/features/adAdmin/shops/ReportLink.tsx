@@ -1,0 +1,73 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet } from 'react-native';
+import { useApiMutation, useApiQuery } from '@/services/api';
+import { serverUrl } from '@/shared/serverUrl';
+import { Button, Card, confirm, QueryView, Row, Section, showToast, Text } from '@/shared/ui';
+
+function LiveLink({ name, url }: { name: string; url: string }) {
+  const { t } = useTranslation('adShops', { keyPrefix: 'link' });
+  const revoke = useApiMutation('revokeAdReportLink', { onSuccess: () => showToast(t('revoked')) });
+
+  async function copy() {
+    const copied = await setStringAsync(url);
+    showToast(t(copied ? 'copied' : 'copyFailed'), { tone: copied ? 'success' : 'danger' });
+  }
+  async function askToRevoke() {
+    const question = { title: t('revokeTitle'), message: t('revokeHint'), confirmLabel: t('revokeConfirm') };
+    if (await confirm({ ...question, destructive: true })) revoke.mutate({ body: { name } });
+  }
+
+  const button = { size: 'small', style: styles.action } as const;
+  return (
+    <>
+      <Text variant="small" selectable>
+        {url}
+      </Text>
+      <Row wrap>
+        <Button {...button} icon="copy-outline" label={t('copy')} onPress={() => void copy()} />
+        <Button {...button} variant="secondary" label={t('open')} onPress={() => void Linking.openURL(url)} />
+        <Button
+          {...button}
+          variant="danger"
+          label={t('revoke')}
+          busy={revoke.isPending}
+          onPress={() => void askToRevoke()}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function ReportLink({ name }: { name: string }) {
+  const { t } = useTranslation('adShops', { keyPrefix: 'link' });
+  const link = useApiQuery('getAdReportLink', { query: { name } });
+  const create = useApiMutation('createAdReportLink');
+  return (
+    <Section title={t('title')}>
+      <Card>
+        <Text variant="small" tone="secondary">
+          {t('hint')}
+        </Text>
+        <QueryView query={link}>
+          {({ path }) =>
+            path ? (
+              <LiveLink name={name} url={serverUrl(path)} />
+            ) : (
+              <Button
+                size="small"
+                variant="outline"
+                icon="link-outline"
+                label={t('create')}
+                busy={create.isPending}
+                onPress={() => create.mutate({ body: { name } })}
+              />
+            )
+          }
+        </QueryView>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,71 @@
+import type { AdRequest } from '@marketplace/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AdBanner } from '@/features/ads';
+import { useApiPages } from '@/services/api';
+import { space } from '@/shared/tokens';
+import { Button, Card, Column, IconDisc, PagedList, Row, Screen, Tappable, Text } from '@/shared/ui';
+import { Standing } from './Standing';
+
+const STEPS = [
+  ['make', 'color-palette-outline'],
+  ['agree', 'chatbubbles-outline'],
+  ['follow', 'stats-chart-outline'],
+] as const;
+
+function HowItWorks() {
+  const { t } = useTranslation('advertise');
+  return (
+    <Card style={styles.steps}>
+      <Column gap="xs">
+        <Text variant="heading">{t('intro.title')}</Text>
+        <Text tone="secondary">{t('intro.hint')}</Text>
+      </Column>
+      {STEPS.map(([step, icon]) => (
+        <Row key={step} gap="md">
+          <IconDisc icon={icon} tone="info" />
+          <Column gap="xxs" style={styles.words}>
+            <Text variant="bodyStrong">{t(`intro.${step}.title`)}</Text>
+            <Text variant="small" tone="secondary">
+              {t(`intro.${step}.hint`)}
+            </Text>
+          </Column>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const renderRequest = ({ item }: { item: AdRequest }) => (
+  <Card flush>
+    <Tappable role="link" onPress={() => router.push(`/advertise/${item.id}`)} style={styles.request}>
+      <AdBanner ad={item.banner} />
+      <Standing request={item} />
+    </Tappable>
+  </Card>
+);
+
+export function MyAdsScreen() {
+  const { t } = useTranslation('advertise');
+  const requests = useApiPages('listMyAdRequests', { query: {} });
+  return (
+    <Screen
+      title={t('title')}
+      footer={<Button icon="add" label={t('propose')} onPress={() => router.push('/advertise/new')} />}
+    >
+      <PagedList
+        query={requests}
+        keyExtractor={({ id }) => id}
+        renderItem={renderRequest}
+        empty={<HowItWorks />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { gap: space.lg },
+  words: { flex: 1 },
+  request: { gap: space.md, padding: space.md },
+});

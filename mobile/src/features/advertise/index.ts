@@ -1,0 +1,3 @@
+export { MyAdScreen } from './MyAdScreen';
+export { MyAdsScreen } from './MyAdsScreen';
+export { ProposeScreen } from './ProposeScreen';
