@@ -43,6 +43,7 @@ export const queueCounts = z.object({
   disputes: z.number(),
   reports: z.number(),
   reportedAds: z.number(),
+  adRequests: z.number(),
   deletions: z.number(),
 });
 export type QueueCounts = z.output<typeof queueCounts>;

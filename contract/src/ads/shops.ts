@@ -184,7 +184,7 @@ export const adShopEndpoints = {
     reads: ['ads'],
     access: 'admin',
     query: pageQuery,
-    response: pageOf(waitingAdRequest).extend({ total: z.number() }),
+    response: pageOf(waitingAdRequest),
   }),
   declineAdRequest: endpoint({
     method: 'POST',

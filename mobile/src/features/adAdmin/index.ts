@@ -4,5 +4,5 @@ export { EditAdScreen, NewAdScreen } from './editor/AdEditor';
 export { ColourSwatches, LookChoice, PicturePicker } from './editor/artwork';
 export { AdsScreen } from './list/AdsScreen';
 export { DailyChart } from './report/DailyChart';
-export { AdRequestsScreen, useWaitingAdRequests } from './shops/AdRequestsScreen';
+export { AdRequestsScreen } from './shops/AdRequestsScreen';
 export { figureText } from './words';

@@ -18,8 +18,9 @@ export { addPastViews, type PastViews } from './counting/pastViews';
 export { photoUsesInStoppedAds } from './hiddenPhotos';
 export { createAd } from './manage/editing';
 export { countReportedAds } from './manage/queue';
-export { adCampaigns } from './tables';
 export { requestAd } from './requests/changes';
+export { countAdRequests } from './requests/reading';
+export { adCampaigns } from './tables';
 
 export const ads: Feature = async (ctx) => {
   const tally = new Tally(ctx);

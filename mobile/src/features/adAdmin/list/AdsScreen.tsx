@@ -2,18 +2,17 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useApiPages } from '@/services/api';
+import { useApiPages, useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
 import { Button, Notice, Screen, SegmentedControl } from '@/shared/ui';
 import { openNewAd } from '../links';
-import { useWaitingAdRequests } from '../shops/AdRequestsScreen';
 import { AdList } from './AdList';
 import { AdvertiserList } from './AdvertiserList';
 import { ReportedList } from './ReportedList';
 
 function RequestsNotice() {
   const { t } = useTranslation('adShops', { keyPrefix: 'requests' });
-  const count = useWaitingAdRequests();
+  const count = useApiQuery('getQueueCounts').data?.adRequests ?? 0;
   if (count === 0) return null;
   const action = { label: t('review'), onPress: () => router.push('/admin/ad-requests') };
   return <Notice icon="megaphone-outline" message={t('waiting', { count })} action={action} />;

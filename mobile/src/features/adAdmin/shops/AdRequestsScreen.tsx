@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AdBanner } from '@/features/ads';
-import { call, useApiPages, useApiQuery } from '@/services/api';
+import { call, useApiPages } from '@/services/api';
 import { formatRelative } from '@/shared/format';
 import {
   Avatar,
@@ -21,10 +21,6 @@ import {
   Text,
 } from '@/shared/ui';
 import { useAdActions } from '../useAdActions';
-
-/** How many members' requests wait for an answer. */
-export const useWaitingAdRequests = () =>
-  useApiQuery('listWaitingAdRequests', { query: { limit: 1 } }, { quiet: true }).data?.total ?? 0;
 
 function RequestCard({ id, ad, member, note, createdAt }: WaitingAdRequest) {
   const { t } = useTranslation(['adShops', 'adAdmin']);

@@ -14,6 +14,8 @@ export const isWaiting = (ctx: Context) =>
     ctx.db.select({ id: adCampaigns.id }).from(adCampaigns).where(eq(adCampaigns.state, 'draft')),
   );
 
+export const countAdRequests = (ctx: Context) => ctx.db.$count(adRequests, isWaiting(ctx));
+
 export const ownRequest = (ownerId: string, requestId: string) =>
   and(eq(id, requestId), eq(memberId, ownerId));
 
@@ -74,7 +76,7 @@ export async function listWaitingRequests(ctx: Context, { cursor, limit }: PageQ
     ctx,
     rows.map(({ request }) => request),
   );
-  const page = toPage(
+  return toPage(
     rows,
     limit,
     ({ request }) => [request.createdAt.getTime(), request.id],
@@ -86,5 +88,4 @@ export async function listWaitingRequests(ctx: Context, { cursor, limit }: PageQ
       createdAt: request.createdAt.toISOString(),
     }),
   );
-  return { ...page, total: await ctx.db.$count(adRequests, isWaiting(ctx)) };
 }
