@@ -31,6 +31,12 @@ export const actions: Actions = {
     await press(page, 'Manage listing', 'Delete listing');
     return [inDialog(page, 'Delete listing'), shown(page, 'Listing deleted')];
   },
+  async grantPromotion(app) {
+    const { id } = await listLamp(await app.member('Seller'));
+    const page = await (await app.admin()).open(`/listing/${id}`);
+    await press(page, 'Grant a promotion');
+    return [inDialog(page, 'Grant a promotion'), shown(page, 'Promotion granted')];
+  },
   addPromotionCredit: 'No tap of its own sends it, and the server counts each receipt once',
   async promoteListing(app) {
     const page = await ownListing(app);

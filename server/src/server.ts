@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { adaptersFor } from './adapters';
 import { featuresWith, photoRules } from './features';
 import { describeAppPage, lookUpSession, whySessionEnded } from './features/accounts';
+import { previewListingLink } from './features/market';
 import { Clock, SECOND } from './platform/clock';
 import { readConfig, requireSettings, type Config } from './platform/config';
 import { Context, type Services } from './platform/context';
@@ -48,7 +49,8 @@ async function assemble(services: Services, plugIn: typeof adaptersFor): Promise
 
   const sweeper = new Sweeper(ctx);
   const adapters = plugIn(ctx);
-  const parts: FeatureParts[] = [await system(ctx, sweeper, { payments: Boolean(adapters.payment) })];
+  const offers = { payments: Boolean(adapters.payment), billing: Boolean(adapters.billing) };
+  const parts: FeatureParts[] = [await system(ctx, sweeper, offers)];
   for (const feature of [...featuresWith(adapters), photoFeature(photoRules)]) parts.push(await feature(ctx));
 
   const viewers = new Viewers(ctx, lookUpSession, whySessionEnded);
@@ -64,7 +66,7 @@ async function assemble(services: Services, plugIn: typeof adaptersFor): Promise
     services.listeners.push(on);
   }
   for (const part of parts) await part.start?.();
-  await registerWebApp(app, (request) => describeAppPage(ctx, request));
+  await registerWebApp(app, (request) => describeAppPage(ctx, request, previewListingLink));
 
   return {
     app,

@@ -11,6 +11,8 @@ const serverInfo = z.object({
   demoCommunity: z.boolean(),
   /** Whether a request can be paid. In production that takes an adapter. */
   payments: z.boolean(),
+  /** Whether a promotion can be bought. In production that takes an adapter too. */
+  billing: z.boolean(),
   /** The server's clock, which local mode can move. */
   now: instant,
   publicUrl: z.string().nullable(),

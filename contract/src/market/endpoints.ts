@@ -6,6 +6,11 @@ import { listingCard, listingDetail, listingPage, listingUpdate, newListing } fr
 const MAX_RECEIPT_LENGTH = 32_768;
 const receipt = z.string().trim().min(1).max(MAX_RECEIPT_LENGTH);
 
+const listingPreview = listingCard
+  .pick({ title: true, price: true, currency: true, thumbUrl: true })
+  .extend({ sold: z.boolean() });
+export type ListingPreview = z.output<typeof listingPreview>;
+
 export const marketEndpoints = {
   listListings: endpoint({
     method: 'GET',
@@ -30,6 +35,15 @@ export const marketEndpoints = {
     reads: ['listings', 'members'],
     params: idParams,
     response: listingDetail,
+  }),
+  previewListing: endpoint({
+    method: 'GET',
+    path: '/listings/:id/preview',
+    summary: 'What a link shows before sign-in: null unless joining is open and others can see the listing',
+    reads: ['listings'],
+    access: 'public',
+    params: idParams,
+    response: z.object({ listing: listingPreview.nullable() }),
   }),
   createListing: endpoint({
     method: 'POST',
@@ -81,5 +95,13 @@ export const marketEndpoints = {
     params: idParams,
     body: z.strictObject({ receipt: receipt.optional() }),
     response: listingDetail,
+  }),
+  grantPromotion: endpoint({
+    method: 'POST',
+    path: '/admin/listings/:id/promote',
+    summary: 'Give a listing 7 more days of promotion',
+    changes: ['listings'],
+    access: 'admin',
+    params: idParams,
   }),
 };

@@ -18,7 +18,7 @@ export const featuresWith = (adapters: Adapters): Feature[] => [
   community,
   discover,
   creators,
-  market,
+  market(adapters.billing),
   chat,
   escrow(adapters.payment),
   ads,

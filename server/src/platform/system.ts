@@ -39,7 +39,7 @@ async function advanceClock(ctx: Context, advanceMs: number) {
 export async function system(
   root: Context,
   sweeper: Sweeper,
-  offers: Pick<ServerInfo, 'payments'>,
+  offers: Pick<ServerInfo, 'payments' | 'billing'>,
 ): Promise<FeatureParts> {
   const { config } = root;
   if (config.mode === 'local') await followLocalClock(root);

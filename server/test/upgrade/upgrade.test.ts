@@ -46,6 +46,17 @@ test("stored positions are private: distances lead to a cell's centre, or to a h
   expect((await ben.call('getListing', { params: { id: things.table } })).distanceKm).toBeCloseTo(275, -1);
 });
 
+test('a running promotion stays first in Market, until a newer one is bought', async () => {
+  const promoted = async () =>
+    (await ben.call('listListings')).items.filter((card) => card.promotedUntil).map(({ id }) => id);
+  expect(await promoted()).toEqual([things.table]);
+  const [{ same }] = await server.sql(`select promoted_at = at as same
+    from listings join promotion_purchases on listing_id = listings.id where listings.id = '${things.table}'`);
+  expect(same).toBe(true);
+  await server.as(members.admin.token).call('grantPromotion', { params: { id: things.lessons } });
+  expect(await promoted()).toEqual([things.lessons, things.table]);
+});
+
 test('a receipt that was spent stays spent', async () => {
   const body = { receipt: 'spent-receipt' };
   expect(await ana.attempt('promoteListing', { params: { id: things.lamp }, body })).toBeRefused(

@@ -1,6 +1,4 @@
 import { createHash } from 'node:crypto';
-import { Refusal, type Config } from '../../platform';
-import { marketRefusals } from './refusals';
 
 /** What an adapter for the app stores' billing implements. */
 export interface ReceiptVerifier {
@@ -8,12 +6,7 @@ export interface ReceiptVerifier {
   verify(receipt: string): Promise<string>;
 }
 
-const simulated: ReceiptVerifier = {
+/** Takes any receipt. */
+export const localVerifier: ReceiptVerifier = {
   verify: (receipt) => Promise.resolve(createHash('sha256').update(receipt).digest('hex')),
 };
-
-const notSetUp: ReceiptVerifier = {
-  verify: () => Promise.reject(new Refusal(marketRefusals.billingOff)),
-};
-
-export const receiptVerifier = ({ mode }: Config) => (mode === 'local' ? simulated : notSetUp);

@@ -21,7 +21,7 @@ import {
   type Context,
 } from '../../platform';
 import { users } from '../accounts';
-import { lookUp, mayGiveUp, walk, type Shape } from './marketQuery';
+import { marketPage, type Shape } from './marketQuery';
 import { listings } from './tables';
 import { cardColumns, toCard } from './views';
 
@@ -30,8 +30,8 @@ const NEWEST = Number.MAX_SAFE_INTEGER;
 const FETCH_SIZES = [DEFAULT_PAGE_SIZE, 50];
 
 const seqKey = z.int().min(0);
-/** When the first page was read, and the last card's section and place in it. */
-const marketKey = z.tuple([cursorMoment, z.boolean(), seqKey]);
+/** When the first page was read, when the last card's promotion was bought if it has one, and that card's place. */
+const marketKey = z.tuple([cursorMoment, cursorMoment.or(z.literal(false)), seqKey]);
 
 export function areaOf(near: Geo | null, km: number) {
   if (!near) throw new Refusal(refusals.noPlace, 'km');
@@ -45,13 +45,15 @@ export async function browseListings(
   near: Geo | null,
 ): Promise<Page<ListingCard>> {
   const now = ctx.clock.now();
-  const [asOf, amongPromoted, seq] = readCursor(cursor, marketKey) ?? [now, true, NEWEST];
+  const [asOf, boughtAt, seq] = readCursor(cursor, marketKey) ?? [now, false, NEWEST];
   const shape: Shape = {
     ownerId: Boolean(filters.ownerId),
     category: Boolean(filters.category),
     type: Boolean(filters.type),
     currency: Boolean(filters.currency),
     km: Boolean(km),
+    after: !cursor ? 'nothing' : boughtAt ? 'promoted' : 'others',
+    rows: (FETCH_SIZES.find((size) => size >= limit) ?? MAX_PAGE_SIZE) + 1,
   };
   const values = {
     minPrice: 0,
@@ -60,21 +62,14 @@ export async function browseListings(
     ...(km && areaOf(near, km)),
     viewerId,
     asOf: asOf.toISOString(),
-    promotedBefore: amongPromoted ? seq : 0,
-    before: amongPromoted ? NEWEST : seq,
+    lastBoughtAt: boughtAt && boughtAt.toISOString(),
+    lastSeq: seq,
+    before: boughtAt ? NEWEST : seq,
   };
-
-  const fetchSize = FETCH_SIZES.find((size) => size >= limit) ?? MAX_PAGE_SIZE;
-  const sized = { ...shape, rows: fetchSize + 1 };
-  let { rows } = singleRow(await walk(ctx.db, sized).execute(values));
-  if (rows.length <= limit && mayGiveUp(shape)) {
-    const others = singleRow(await lookUp(ctx.db, sized).execute(values)).rows;
-    rows = [...rows.filter(({ promoted }) => promoted), ...others];
-  }
   return toPage(
-    rows,
+    singleRow(await marketPage(ctx.db, shape).execute(values)).rows,
     limit,
-    (row) => [asOf.getTime(), row.promoted, row.seq],
+    (row) => [asOf.getTime(), row.boughtAt !== null && Date.parse(row.boughtAt), row.seq],
     (row) => toCard(row, now, near),
   );
 }

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Feature } from '../../platform';
+import type { ReceiptVerifier } from './billing';
 import { exportListings } from './export';
 import { eraseListings } from './editing';
 import { moveListings } from './moving';
@@ -11,17 +12,21 @@ import { listings } from './tables';
 export { photoIsInListingPaidBy, recordBuyer } from './buyers';
 export { createListing, removeListing } from './editing';
 export { photoUsesInPausedListings } from './hiddenPhotos';
-export { extendPromotion } from './promotion';
+export { localVerifier, type ReceiptVerifier } from './billing';
+export { previewListingLink } from './preview';
+export { grantPromotion as extendPromotion } from './promotion';
 export { copyListing, holdListing, releaseListing } from './review';
 export { listings } from './tables';
 
-export const market: Feature = (root) => ({
-  routes,
-  start: () => indexMigratedListings(root),
-  sweeps: [forgetEndedPromotions],
-  on: {
-    membersMoved: moveListings,
-    memberExported: exportListings,
-    memberPurged: (ctx, { memberId }) => eraseListings(ctx, eq(listings.ownerId, memberId)),
-  },
-});
+export const market =
+  (billing?: ReceiptVerifier): Feature =>
+  (root) => ({
+    routes: (route) => routes(route, billing),
+    start: () => indexMigratedListings(root),
+    sweeps: [forgetEndedPromotions],
+    on: {
+      membersMoved: moveListings,
+      memberExported: exportListings,
+      memberPurged: (ctx, { memberId }) => eraseListings(ctx, eq(listings.ownerId, memberId)),
+    },
+  });

@@ -1,18 +1,18 @@
 /*
- * A page of Market is promoted listings, newest first, and then the others. Two ways to find the others:
+ * A page of Market is one statement of up to three parts, each of which runs only if the page is not full yet:
  *
- * - Walk back from the newest until the page is full. This is fastest unless matches are rare, so a
- *   filtered walk gives up after a fixed stretch.
- * - Look up every match in the indexes on place and price, and sort them. This is fast exactly
- *   when the walk gives up.
+ * 1. The promoted listings, newest purchase first.
+ * 2. A walk back from the newest listing. This is fastest unless matches are rare, so with a price or a
+ *    distance it gives up after a short stretch.
+ * 3. The older matches, looked up in the indexes on place and price, and sorted. This is fast exactly when
+ *    the walk gives up.
  *
- * The planner cannot choose between them: it has no idea how many listings lie near a given place.
+ * The planner cannot choose between the last two: it has no idea how many listings lie near a given place.
  */
-import { and, desc, eq, getTableColumns, sql, type SQL, type Subquery } from 'drizzle-orm';
-import { unionAll } from 'drizzle-orm/pg-core';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { areaPlaceholders, preparedQuery, rowsAsJson, withinKm, type Database } from '../../platform';
 import { notBlocked, users } from '../accounts';
-import { isActive, isFindable, listings, wasPromotedAt } from './tables';
+import { isActive, isFindable, listings, promotionPurchases, wasPromotedAt } from './tables';
 import { cardColumns } from './views';
 
 /** Which filters are in use. Their values come later, by name. */
@@ -22,15 +22,20 @@ export interface Shape {
   type: boolean;
   currency: boolean;
   km: boolean;
+  /** Where the page before ended. */
+  after: 'nothing' | 'promoted' | 'others';
+  rows: number;
 }
 
-const STRETCH = 50_000;
+/** In listings. A category has an index of its own, which passes over the others for free. */
+const STRETCH = { inCategory: 8000, inAll: 4000 };
 
 const value = sql.placeholder;
-
 const promotedThen = wasPromotedAt(value('asOf'));
 const notPromotedThen = sql`${promotedThen} is not true`;
-const isOlder = (than: string) => sql`${listings.seq} < ${value(than)}`;
+
+// PostgreSQL plans anew on every call when the limit is bound. Drizzle inlines SQL, though its types say number.
+const literal = (count: number) => sql.raw(String(count)) as SQL & number;
 
 function matches(shape: Shape) {
   const exact = ['ownerId', 'category', 'type', 'currency'] as const;
@@ -38,49 +43,76 @@ function matches(shape: Shape) {
     ...exact.filter((name) => shape[name]).map((name) => eq(listings[name], value(name))),
     shape.currency ? sql`${listings.price} between ${value('minPrice')} and ${value('maxPrice')}` : undefined,
     shape.km ? withinKm(listings, areaPlaceholders) : undefined,
-    notBlocked(value('viewerId'), listings.ownerId),
   );
 }
 
-const cards = (db: Database, source: typeof listings | Subquery, promoted: boolean) =>
+const cards = (db: Database, boughtAt: SQL = sql`null::timestamptz`) =>
   db
-    .select({ ...cardColumns, promoted: sql<boolean>`${sql.raw(String(promoted))}` })
-    .from(source)
+    .select({ ...cardColumns, boughtAt: sql<string | null>`${boughtAt}` })
+    .from(listings)
     .innerJoin(users, and(eq(users.id, listings.ownerId), users.visible));
 
-/** One member's listings are few, and with no filter every listing is a match. */
-export const mayGiveUp = ({ ownerId, ...filters }: Shape) => !ownerId && Object.values(filters).some(Boolean);
+const onOffer = and(isActive, notBlocked(value('viewerId'), listings.ownerId));
 
-const withinStretch = sql`${listings.seq} > (select max(seq) from listings where ${isActive} and seq < ${value('before')})
-    - ${sql.raw(String(STRETCH))}`;
+/** A purchase made since the first page must not move a listing past the reader. */
+const lastBoughtThen = sql`case when ${listings.promotedAt} <= ${value('asOf')} then ${listings.promotedAt} else (
+  select coalesce(max(${promotionPurchases.at}), 'epoch') from ${promotionPurchases}
+  where ${promotionPurchases.ownerId} = ${listings.ownerId} and ${promotionPurchases.listingId} = ${listings.id}
+    and ${promotionPurchases.at} <= ${value('asOf')}) end`;
 
-// PostgreSQL plans anew on every call when the limit is bound. Drizzle inlines SQL, though its types say number.
-const literal = (rows: number) => sql.raw(String(rows)) as SQL & number;
+function promoted(db: Database, shape: Shape) {
+  const resumed = shape.after === 'promoted';
+  const boughtAt = resumed ? lastBoughtThen : sql`${listings.promotedAt}`;
+  const isNext = sql`(${boughtAt}, ${listings.seq}) < (${value('lastBoughtAt')}, ${value('lastSeq')})`;
+  return cards(db, boughtAt)
+    .where(and(onOffer, matches(shape), promotedThen, resumed ? isNext : undefined))
+    .orderBy(desc(boughtAt), desc(listings.seq))
+    .limit(literal(shape.rows));
+}
 
-type Sized = Shape & { rows: number };
+const walk = (db: Database, shape: Shape, downTo?: SQL) =>
+  cards(db)
+    .where(
+      and(
+        onOffer,
+        matches(shape),
+        notPromotedThen,
+        sql`${listings.seq} < ${value('before')}`,
+        downTo && sql`${listings.seq} >= ${downTo}`,
+      ),
+    )
+    .orderBy(desc(listings.seq))
+    .limit(literal(shape.rows));
 
-export const walk = preparedQuery('market_walk', (db, { rows, ...shape }: Sized) => {
-  const newest = (promoted: boolean, ...conditions: (SQL | undefined)[]) =>
-    cards(db, listings, promoted)
-      .where(and(isActive, matches(shape), ...conditions))
-      .orderBy(desc(listings.seq))
-      .limit(literal(rows));
-  const sections = unionAll(
-    newest(true, promotedThen, isOlder('promotedBefore')),
-    newest(false, notPromotedThen, isOlder('before'), mayGiveUp(shape) ? withinStretch : undefined),
-  );
-  return rowsAsJson(db, sections.limit(literal(rows)));
-});
-
-/** Unnamed, so that it is planned for the values at hand. Matches are sorted first, and only a page's sellers read. */
-export const lookUp = preparedQuery(null, (db, { rows, ...shape }: Sized) => {
+/** The matches are sorted from the index alone, and only a page's listings and sellers are read. */
+function lookUp(db: Database, shape: Shape, below: SQL) {
   // `+ 0` keeps the planner from walking again.
   const age = sql`${listings.seq} + 0`.as('age');
-  const sorted = db
-    .select({ ...getTableColumns(listings), age })
+  const found = db
+    .select({ age })
     .from(listings)
-    .where(and(isFindable, matches(shape), notPromotedThen, isOlder('before')))
+    .where(and(isFindable, matches(shape), sql`${listings.seq} + 0 < ${below}`))
     .orderBy(desc(age))
-    .as('listings');
-  return rowsAsJson(db, cards(db, sorted, false).orderBy(desc(age)).limit(rows));
+    .as('found');
+  return cards(db)
+    .innerJoin(found, eq(found.age, listings.seq))
+    .where(and(onOffer, notPromotedThen))
+    .orderBy(desc(found.age))
+    .limit(literal(shape.rows));
+}
+
+function others(db: Database, shape: Shape) {
+  // One member's listings are few.
+  if (shape.ownerId || !(shape.currency || shape.km)) return walk(db, shape).$dynamic();
+  const endOfStretch = sql`((select max(seq) from listings where ${isActive} and seq < ${value('before')})
+    - ${literal(shape.category ? STRETCH.inCategory : STRETCH.inAll)})`;
+  return walk(db, shape, endOfStretch)
+    .$dynamic()
+    .unionAll(lookUp(db, shape, endOfStretch));
+}
+
+export const marketPage = preparedQuery('market', (db, shape: Shape) => {
+  const rest = others(db, shape);
+  const page = shape.after === 'others' ? rest : promoted(db, shape).$dynamic().unionAll(rest);
+  return rowsAsJson(db, page.limit(literal(shape.rows)));
 });

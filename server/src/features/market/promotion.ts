@@ -1,18 +1,20 @@
+import { randomUUID } from 'node:crypto';
 import { PROMOTION_DAYS, type ListingDetail } from '@marketplace/contract';
-import { and, eq, isNull, lt, sql } from 'drizzle-orm';
-import { DAY, HOUR, Refusal, type Context, type Sweep } from '../../platform';
+import { and, eq, isNull, lt, ne, sql } from 'drizzle-orm';
+import { DAY, HOUR, orNotFound, Refusal, type Context, type Sweep } from '../../platform';
 import { lockOwnListing } from './editing';
 import { marketRefusals } from './refusals';
 import { listings, promotionPurchases } from './tables';
 import { readListing } from './views';
 
 /** Adds a period of promotion, from now or from the end of the one that is running. */
-export async function extendPromotion(ctx: Context, listingId: string): Promise<void> {
-  const now = sql`${ctx.clock.now().toISOString()}::timestamptz`;
+async function extendPromotion(ctx: Context, listingId: string, at: Date): Promise<void> {
+  const now = sql`${at.toISOString()}::timestamptz`;
   const { promotedUntil, promotionGaps } = listings;
   await ctx.db
     .update(listings)
     .set({
+      promotedAt: at,
       promotedUntil: sql`greatest(${promotedUntil}, ${now}) + make_interval(hours => ${PROMOTION_DAYS * 24})`,
       promotionGaps: sql`case when ${promotedUntil} > ${now} then ${promotionGaps}
         else ${promotionGaps} + tstzmultirange(tstzrange(${promotedUntil}, ${now})) end`,
@@ -52,12 +54,29 @@ export function spendCredit(
       .for('update');
     if (!credit) throw new Refusal(purchaseId ? marketRefusals.receiptSpent : marketRefusals.noCredit);
     if (status !== 'active') throw new Refusal(marketRefusals.notActive);
+    const at = ctx.clock.now();
     await ctx.db
       .update(promotionPurchases)
-      .set({ listingId, at: ctx.clock.now() })
+      .set({ listingId, at })
       .where(eq(promotionPurchases.id, credit.id));
-    await extendPromotion(ctx, listingId);
+    await extendPromotion(ctx, listingId, at);
     return readListing(ctx, ownerId, listingId);
+  });
+}
+
+/** An admin's gift, or a sale made outside the app stores. It counts as a purchase by the seller. */
+export function grantPromotion(outer: Context, listingId: string): Promise<void> {
+  return outer.transaction(async (ctx) => {
+    const [listing] = await ctx.db
+      .select({ ownerId: listings.ownerId, status: listings.status })
+      .from(listings)
+      .where(and(eq(listings.id, listingId), ne(listings.status, 'deleted')))
+      .for('no key update');
+    const { ownerId, status } = orNotFound(listing, marketRefusals.gone);
+    if (status !== 'active') throw new Refusal(marketRefusals.notInMarket);
+    const at = ctx.clock.now();
+    await ctx.db.insert(promotionPurchases).values({ id: `granted:${randomUUID()}`, ownerId, listingId, at });
+    await extendPromotion(ctx, listingId, at);
   });
 }
 

@@ -17,6 +17,10 @@ export const marketRefusals = {
     en: 'You have no unused purchase',
     es: 'No tienes ninguna compra sin usar',
   }),
+  notInMarket: reason(409, 'listing_not_active', {
+    en: 'Only a listing that is in Market can be promoted',
+    es: 'Solo se puede promocionar una publicación que esté en el Mercado',
+  }),
   notActive: reason(409, 'listing_not_active', {
     en: 'Relist this listing before you promote it',
     es: 'Reactiva esta publicación antes de promocionarla',

@@ -40,6 +40,10 @@ export const listings = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     promotedUntil: momentColumn(),
+    /** The last purchase, which promoted listings are sorted by. */
+    promotedAt: momentColumn()
+      .notNull()
+      .default(sql`'epoch'`),
     /** The times before `promotedUntil` when it was not promoted, so that a list can be paged as it first stood. */
     promotionGaps: periods().notNull().default('{}'),
     createdAt: momentColumn().notNull(),
@@ -53,20 +57,35 @@ export const listings = pgTable(
     description: text().notNull().default(''),
     photos: jsonb().$type<PhotoFacts[]>().notNull().default([]),
   },
-  ({ seq, ownerId, category, type, currency, price, lat, lng, promotedUntil, titleWords, words }) => [
+  ({
+    seq,
+    ownerId,
+    category,
+    type,
+    currency,
+    price,
+    lat,
+    lng,
+    promotedAt,
+    promotedUntil,
+    titleWords,
+    words,
+  }) => [
     // The trailing columns let a scan pass over rows that fail a filter without reading them.
     index('listings_newest').on(seq, type, currency, price, lat, lng).where(isActive),
     index('listings_by_category').on(category, seq, type, currency, price, lat, lng).where(isActive),
     index('listings_promoted')
-      .on(seq, promotedUntil, category, type, currency, price, lat, lng)
+      .on(promotedAt, seq, promotedUntil, category, type, currency, price, lat, lng)
       .where(hasPromotion),
     index('listings_promoted_by_word').using('gin', words).with({ fastupdate: false }).where(hasPromotion),
     index('listings_by_owner').on(ownerId, seq),
     index('listings_paused')
       .on(ownerId)
       .where(sql`status in ('paused', 'held')`),
-    index('listings_by_place').on(lat, lng, category, type, currency, price).where(isFindable),
-    index('listings_by_price').on(currency, price, category, type).where(isFindable),
+    index('listings_by_place').on(lat, lng, type, currency, price, seq).where(isFindable),
+    index('listings_by_category_place').on(category, lat, lng, type, currency, price, seq).where(isFindable),
+    index('listings_by_price').on(currency, price, type, seq).where(isFindable),
+    index('listings_by_category_price').on(category, currency, price, type, seq).where(isFindable),
     index('listings_by_word').using('gin', words).with({ fastupdate: false }).where(isFindable),
     index('listings_by_title_word').using('gin', titleWords).with({ fastupdate: false }).where(isFindable),
     index('listings_unindexed')
