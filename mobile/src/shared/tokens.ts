@@ -36,6 +36,8 @@ export const colors = {
   scrim: 'rgba(0, 0, 0, 0.6)',
   shimmer: 'rgba(255, 255, 255, 0.65)',
   shimmerEdge: 'rgba(255, 255, 255, 0)',
+  /** Over content that is about to be replaced. */
+  veil: 'rgba(240, 242, 248, 0.7)',
   transparent: 'transparent',
 } as const;
 
@@ -96,6 +98,7 @@ export const sizes = {
   control: 52,
   fab: 56,
   tabBar: 56,
+  largeHeader: 68,
   border: 1,
   icon: { xs: 12, sm: 16, md: 20, lg: 24, xl: 36 },
   avatar: { xs: 32, sm: 44, md: 52, lg: 80, xl: 100 },

@@ -5,9 +5,9 @@ import { resumeSignOuts, saveQueriesPerAccount } from '@/services/api';
 import { reportCrash, startCrashReports } from '@/shared/crashReports';
 import { fontAssets } from '@/shared/fonts';
 import { communityStore } from '@/store/community';
+import { destinationStore } from '@/store/destination';
 import { usePreferences } from '@/store/preferences';
 import { restoreSession, useSession } from '@/store/session';
-import { destinationStore } from './destination';
 
 /** A chat's pictures are private, and the image cache is shared by every account. */
 const forgetPictures = () =>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, sizes, space } from '@/shared/tokens';
-import { announce, IconDisc, ReadOnly, Row, Text } from '@/shared/ui';
+import { announce, IconDisc, ReadOnly, Row, Text, setScreensTop } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useSession } from '@/store/session';
 
@@ -55,7 +55,7 @@ export function ConnectionRecovery({ children }: { children: ReactNode }) {
     >
       <StatusBar style={recovering ? 'light' : 'dark'} />
       {recovering && <Reconnecting changing={changing} />}
-      <View style={styles.fill}>
+      <View style={styles.fill} onLayout={({ nativeEvent }) => setScreensTop(nativeEvent.layout.y)}>
         <SafeAreaInsetsContext value={innerInsets}>
           <ReadOnly value={recovering}>{children}</ReadOnly>
         </SafeAreaInsetsContext>

@@ -1,4 +1,4 @@
-import { shownContact, type BusinessDetails, type Person } from '@marketplace/contract';
+import { shownContact, type BusinessDetails, type PersonCard } from '@marketplace/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +17,7 @@ import {
 } from '@/shared/ui';
 
 /** Both ends of the gradient are dark, so that white text keeps its contrast all over it. */
-export function BusinessHeader({ person, place }: { person: Person; place: string }) {
+export function BusinessHeader({ person, place }: { person: PersonCard; place: string }) {
   const { t } = useTranslation('discover', { keyPrefix: 'person' });
   return (
     <LinearGradient

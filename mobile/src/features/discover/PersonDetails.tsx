@@ -1,4 +1,4 @@
-import { isolate, type Person } from '@marketplace/contract';
+import { isolate, type Person, type PersonCard } from '@marketplace/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +22,10 @@ import { BusinessContacts, BusinessHeader } from './BusinessHeader';
 
 const COVER_HEIGHT = 88;
 
-function PersonalHeader({ person, place }: { person: Person; place: string }) {
+/** Only their card, until the whole profile has arrived. */
+export type KnownPerson = PersonCard & Partial<Person>;
+
+function PersonalHeader({ person, place }: { person: KnownPerson; place: string }) {
   return (
     <>
       <LinearGradient colors={colorsOfMember(person.id)} end={{ x: 1, y: 1 }} style={styles.cover} />
@@ -58,7 +61,7 @@ const Figure = ({ value, label }: { value: string; label: string }) => (
   </View>
 );
 
-function Introduction({ person }: { person: Person }) {
+function Introduction({ person }: { person: KnownPerson }) {
   const { t } = useTranslation(['discover', 'common']);
   const unit = usePreferences((preferences) => preferences.unit);
   const place = [
@@ -76,7 +79,7 @@ function Introduction({ person }: { person: Person }) {
         {person.createdAt && (
           <Row style={styles.figures}>
             <Figure value={formatMonth(person.createdAt)} label={t('person.since')} />
-            <Figure value={formatNumber(person.completedSales)} label={t('person.sales')} />
+            <Figure value={formatNumber(person.completedSales ?? 0)} label={t('person.sales')} />
           </Row>
         )}
         <Row wrap style={styles.badges}>
@@ -89,7 +92,7 @@ function Introduction({ person }: { person: Person }) {
 }
 
 /** Everything that a member has said about themselves. Empty parts are left out. */
-export function PersonDetails({ person }: { person: Person }) {
+export function PersonDetails({ person }: { person: KnownPerson }) {
   const { t } = useTranslation('discover', { keyPrefix: 'person' });
   return (
     <>

@@ -1,18 +1,17 @@
-import type { Person } from '@marketplace/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenChat } from '@/features/chat';
 import { MemberListings } from '@/features/market';
 import { ReportSheet, useBlock } from '@/features/reports';
-import { refreshScreen, useApiQuery } from '@/services/api';
+import { findCard, refreshScreen, useApiQuery } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
-import { Button, EmptyState, IconButton, QueryFallback, Screen, showMenu } from '@/shared/ui';
+import { Button, EmptyState, IconButton, QueryFallback, Screen, showMenu, SkeletonRows } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
-import { PersonDetails, PersonSkeleton } from './PersonDetails';
+import { PersonDetails, PersonSkeleton, type KnownPerson } from './PersonDetails';
 
-function Profile({ person }: { person: Person }) {
+function Profile({ person, rest }: { person: KnownPerson; rest?: ReactNode }) {
   const { t } = useTranslation(['discover', 'common']);
   const isMe = useMe().id === person.id;
   const online = useOnline();
@@ -59,6 +58,7 @@ function Profile({ person }: { person: Person }) {
       }
     >
       <PersonDetails person={person} />
+      {rest}
       <MemberListings memberId={person.id} />
       <ReportSheet
         target={{ type: 'member', id: person.id }}
@@ -77,6 +77,11 @@ export function PersonScreen() {
   const person = useApiQuery('getPerson', { params: { id } }, { near });
   const gone = person.error?.status === 404;
   if (person.data && !gone) return <Profile person={person.data} />;
+  const card = !gone && findCard(['listPeople'], id);
+  if (card)
+    return (
+      <Profile person={card} rest={<QueryFallback query={person} skeleton={<SkeletonRows count={1} />} />} />
+    );
 
   const findOthers = { label: t('goneAction'), onPress: () => router.dismissTo('/') };
   return (

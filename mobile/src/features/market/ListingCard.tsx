@@ -69,7 +69,7 @@ export const ListingCard = memo(function ListingCard({ listing, inert }: Listing
   );
 });
 
-/** One place in a two-column grid. The grid's own padding is the gutter less `CELL_PADDING`. */
+/** One place in a grid. The grid's own padding is the gutter less `CELL_PADDING`. */
 export const CELL_PADDING = space.md / 2;
 
 export const gridStyles = StyleSheet.create({
@@ -78,11 +78,11 @@ export const gridStyles = StyleSheet.create({
   half: { width: '50%', padding: CELL_PADDING },
 });
 
-export function ListingSkeletons({ count }: { count: number }) {
+export function ListingSkeletons({ count, columns = 2 }: { count: number; columns?: number }) {
   return (
     <View style={gridStyles.wrap}>
       {Array.from({ length: count }, (_, index) => (
-        <View key={index} style={gridStyles.half}>
+        <View key={index} style={[gridStyles.cell, { width: `${100 / columns}%` }]}>
           <Card flush>
             <Skeleton height="auto" style={[styles.square, styles.sharp]} />
             <View style={[styles.words, styles.lines, wordsSize()]}>

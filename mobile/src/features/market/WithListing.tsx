@@ -1,11 +1,11 @@
-import type { ListingDetail } from '@marketplace/contract';
+import type { ListingCard, ListingDetail } from '@marketplace/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '@/services/api';
+import { findCard, useApiQuery } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
 import { space } from '@/shared/tokens';
-import { Column, EmptyState, QueryFallback, Screen, Skeleton } from '@/shared/ui';
+import { Column, EmptyState, QueryFallback, Screen, Skeleton, SkeletonRows } from '@/shared/ui';
 
 const PHOTO_HEIGHT = 280;
 
@@ -13,16 +13,20 @@ interface WithListingProps {
   /** Of the screen that stands in while there is no listing to show. */
   title: string;
   children: (listing: ListingDetail) => ReactNode;
+  /** Shows the listing's card until the whole arrives. `rest` says that it is loading, or why it is not. */
+  meanwhile?: (card: ListingCard, rest: ReactNode) => ReactNode;
 }
 
 /** Loads the listing that the address names. One that has gone says so, even if a copy is cached. */
-export function WithListing({ title, children }: WithListingProps) {
+export function WithListing({ title, children, meanwhile }: WithListingProps) {
   const { t } = useTranslation('market');
   const { id } = useLocalSearchParams<{ id: string }>();
   const { near } = useDeviceLocation();
   const listing = useApiQuery('getListing', { params: { id } }, { near });
   const gone = listing.error?.status === 404;
   if (listing.data && !gone) return children(listing.data);
+  const card = meanwhile && !gone && findCard(['listListings', 'listMyListings'], id);
+  if (card) return meanwhile(card, <QueryFallback query={listing} skeleton={<SkeletonRows count={1} />} />);
 
   const skeleton = (
     <Column>

@@ -80,10 +80,10 @@ export function useApiQuery<Name extends EndpointName>(
   return query;
 }
 
-type PagedName = {
+export type PagedName = {
   [Name in EndpointName]: ApiResponse<Name> extends Page<unknown> ? Name : never;
 }[EndpointName];
-type ItemOf<Name extends PagedName> = ApiResponse<Name> extends Page<infer Item> ? Item : never;
+export type ItemOf<Name extends PagedName> = ApiResponse<Name> extends Page<infer Item> ? Item : never;
 
 /** A keyset-paged list: TanStack's infinite query, with every page's `items` and a safe `loadMore`. */
 export function useApiPages<Name extends PagedName>(

@@ -53,11 +53,11 @@ export { promptSettings } from './overlays/promptSettings';
 export { promptText } from './overlays/promptText';
 export { Sheet } from './overlays/Sheet';
 export { showMenu, type MenuAction } from './overlays/showMenu';
-export { showToast } from './overlays/Toasts';
+export { setScreensTop, showToast } from './overlays/Toasts';
 
 export { Correction } from './states/Correction';
 export { EmptyState } from './states/EmptyState';
 export { Notice } from './states/Notice';
 export { NextPage, PagedList } from './states/PagedList';
 export { QueryFallback, QueryView } from './states/QueryView';
-export { Loading, Skeleton } from './states/Skeleton';
+export { Loading, Skeleton, SkeletonRows } from './states/Skeleton';

@@ -5,10 +5,12 @@ import { useServerInfo } from '@/services/api';
 import { sizes, space } from '@/shared/tokens';
 import { Button, Column, Notice, Row, Screen, Text } from '@/shared/ui';
 import { useCommunity } from '@/store/community';
+import { useFollowedLink } from '@/store/destination';
 import { setPreferences, usePreferences } from '@/store/preferences';
 import { openLegalPage } from '../openLegalPage';
 import { clientIdFor } from './attempt';
 import { DemoEntries } from './DemoEntries';
+import { DestinationNotice } from './DestinationNotice';
 import { EndingNotice } from './EndingNotice';
 import { GoogleButton } from './GoogleButton';
 import { Promises } from './Promises';
@@ -20,6 +22,7 @@ const ROOMY_HEIGHT = 700;
 export function SignInScreen() {
   const { t } = useTranslation(['signIn', 'common']);
   const info = useServerInfo();
+  const followedLink = useFollowedLink();
   const { signIn, busyWith, failure } = useSignIn();
   const language = usePreferences((preferences) => preferences.language);
   const { height, fontScale } = useWindowDimensions();
@@ -32,7 +35,7 @@ export function SignInScreen() {
         <CommunityBrand />
       </Column>
 
-      {roomy && <Promises />}
+      {followedLink ? <DestinationNotice href={followedLink} /> : roomy && <Promises />}
       {!failure && <EndingNotice />}
       <InviteNotice />
       {failure && (

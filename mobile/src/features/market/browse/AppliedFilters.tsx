@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatDistance, formatPrice } from '@/shared/format';
-import { Chip, ChipRow } from '@/shared/ui';
+import { space } from '@/shared/tokens';
+import { Chip, ChipRow, Text } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
 import type { Refinements } from './refinements';
 
@@ -36,11 +38,20 @@ export function AppliedFilters({ applied, onChange }: AppliedFiltersProps) {
   );
 
   return (
-    <ChipRow label={t('filters.title')}>
-      {type && chip(t(`types.${type}`), { ...applied, type: undefined })}
-      {currency !== undefined && chip(priceRange(currency), { type, km })}
-      {km !== undefined &&
-        chip(t('filters.within', { distance: formatDistance(km, unit) }), { ...applied, km: undefined })}
-    </ChipRow>
+    <>
+      <ChipRow label={t('filters.title')}>
+        {type && chip(t(`types.${type}`), { ...applied, type: undefined })}
+        {currency !== undefined && chip(priceRange(currency), { type, km })}
+        {km !== undefined &&
+          chip(t('filters.within', { distance: formatDistance(km, unit) }), { ...applied, km: undefined })}
+      </ChipRow>
+      {currency !== undefined && (
+        <Text variant="small" tone="secondary" style={styles.note}>
+          {t('filters.oneCurrency', { currency })}
+        </Text>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ note: { marginHorizontal: space.lg } });

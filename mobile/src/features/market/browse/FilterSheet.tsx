@@ -9,14 +9,13 @@ import { refinementsForm, typedRefinements, type Refinements } from './refinemen
 
 interface FilterSheetProps {
   applied: Refinements;
-  usualCurrency: string;
   onApply: (refinements: Refinements) => void;
   onClose: () => void;
 }
 
-export function FilterSheet({ applied, usualCurrency, onApply, onClose }: FilterSheetProps) {
+export function FilterSheet({ applied, onApply, onClose }: FilterSheetProps) {
   const { t } = useTranslation('market');
-  const form = useContractForm(refinementsForm, { defaultValues: typedRefinements(applied, usualCurrency) });
+  const form = useContractForm(refinementsForm, { defaultValues: typedRefinements(applied) });
   const { control } = form;
   const { field: type } = useController({ control, name: 'type' });
   const { field: currency } = useController({
@@ -31,7 +30,7 @@ export function FilterSheet({ applied, usualCurrency, onApply, onClose }: Filter
     <Sheet
       title={t('filters.title')}
       onClose={onClose}
-      action={{ label: t('filters.reset'), onPress: () => form.reset(typedRefinements({}, usualCurrency)) }}
+      action={{ label: t('filters.reset'), onPress: () => form.reset(typedRefinements({})) }}
       footer={<Button label={t('filters.apply')} onPress={apply} />}
     >
       <ChoiceChips

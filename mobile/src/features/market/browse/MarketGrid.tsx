@@ -3,21 +3,21 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AdSlot, useAdFeed, type FeedRow } from '@/features/ads';
+import { useApiPages } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
-import { space } from '@/shared/tokens';
+import { sizes, space } from '@/shared/tokens';
 import { Correction, FAB_CLEARANCE, PagedList, Section } from '@/shared/ui';
 import { CELL_PADDING, gridStyles, ListingCard, ListingSkeletons } from '../ListingCard';
-import { useMarketListings } from './useMarketListings';
 
 interface MarketGridProps {
   /** A new object only when a filter changes. */
   filters: ListingFilters;
+  columns: number;
   empty: ReactElement;
 }
 
 type Row = FeedRow<Listing>;
 
-const COLUMNS = 2;
 /** A page that arrives before its rows are needed costs no frame, and shows no spinner. */
 const SCREENS_AHEAD = 2;
 const isSlot = (row: Row) => typeof row === 'number';
@@ -29,13 +29,13 @@ function CloseMatches() {
   return <Section title={t('closeMatches.title')} hint={t('closeMatches.hint')} style={styles.heading} />;
 }
 
-function spanSlots(layout: { span?: number }, row: Row) {
-  layout.span = typeof row !== 'object' ? COLUMNS : 1;
+function spanSlots(layout: { span?: number }, row: Row, _index: number, columns: number) {
+  layout.span = typeof row !== 'object' ? columns : 1;
 }
 
-export function MarketGrid({ filters, empty }: MarketGridProps) {
-  const listings = useMarketListings(filters);
+export function MarketGrid({ filters, columns, empty }: MarketGridProps) {
   const { near } = useDeviceLocation();
+  const listings = useApiPages('listListings', { query: filters }, { near, keepPrevious: true });
   const headingAt = listings.items.findIndex(({ closeMatch }) => closeMatch);
   const { feed, restart, onLayout, listProps } = useAdFeed({ listings, filters, near, headingAt });
 
@@ -47,7 +47,9 @@ export function MarketGrid({ filters, empty }: MarketGridProps) {
   const renderRow = useCallback(
     ({ item }: { item: Row }) =>
       isSlot(item) ? (
-        <AdSlot feed={feed} slot={item} />
+        <View style={styles.banner}>
+          <AdSlot feed={feed} slot={item} />
+        </View>
       ) : item === 'heading' ? (
         <CloseMatches />
       ) : (
@@ -63,7 +65,7 @@ export function MarketGrid({ filters, empty }: MarketGridProps) {
       <PagedList
         {...listProps}
         query={{ ...listings, refetch }}
-        numColumns={COLUMNS}
+        numColumns={columns}
         keyExtractor={keyOf}
         getItemType={kindOf}
         overrideItemLayout={spanSlots}
@@ -71,7 +73,7 @@ export function MarketGrid({ filters, empty }: MarketGridProps) {
         ItemSeparatorComponent={null}
         onEndReachedThreshold={SCREENS_AHEAD}
         keyboardDismissMode="on-drag"
-        skeleton={<ListingSkeletons count={6} />}
+        skeleton={<ListingSkeletons columns={columns} count={3 * columns} />}
         empty={empty}
         ListHeaderComponent={<Correction pages={listings.data?.pages} style={styles.correction} />}
         contentContainerStyle={styles.content}
@@ -84,5 +86,6 @@ const styles = StyleSheet.create({
   correction: { margin: CELL_PADDING, marginBottom: CELL_PADDING },
   heading: { padding: CELL_PADDING },
   frame: { flex: 1 },
+  banner: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   content: { paddingHorizontal: space.lg - CELL_PADDING, paddingTop: 0, paddingBottom: FAB_CLEARANCE },
 });

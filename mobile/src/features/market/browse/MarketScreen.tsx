@@ -10,7 +10,7 @@ import { CategoryChips } from './CategoryChips';
 import { FilterSheet } from './FilterSheet';
 import { MarketGrid } from './MarketGrid';
 import type { Refinements } from './refinements';
-import { usualCurrency } from './useMarketListings';
+import { FEW_COLUMNS, useColumns } from './useColumns';
 
 const openEditor = () => router.push('/listing/new');
 
@@ -24,6 +24,7 @@ export function MarketScreen() {
   const q = useDebounced(cleanLine(search)) || undefined;
   const filters = useMemo(() => ({ q, category, ...applied }), [q, category, applied]);
   const count = countApplied(applied);
+  const columns = useColumns();
 
   function clearAll() {
     setSearch('');
@@ -51,6 +52,7 @@ export function MarketScreen() {
   return (
     <Screen
       large
+      wide={columns > FEW_COLUMNS}
       title={t('title')}
       actions={
         <IconButton
@@ -66,12 +68,11 @@ export function MarketScreen() {
         <CategoryChips category={category} onChange={setCategory} />
         {count > 0 && <AppliedFilters applied={applied} onChange={setApplied} />}
       </View>
-      <MarketGrid filters={filters} empty={empty} />
+      <MarketGrid filters={filters} columns={columns} empty={empty} />
       <Fab icon="add" label={t('create')} onPress={openEditor} />
       {filtering && (
         <FilterSheet
           applied={applied}
-          usualCurrency={usualCurrency(filters)}
           onApply={(refinements) => {
             setApplied(refinements);
             setFiltering(false);

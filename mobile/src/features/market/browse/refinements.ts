@@ -1,6 +1,7 @@
 import { issue, LISTING_TYPES, listingQuery, type ListingFilters } from '@marketplace/contract';
 import { z } from 'zod';
 import { readMoney, typedMoney } from '@/shared/ui';
+import { ownCurrency } from '../habits';
 
 /** The filters that the sheet sets. */
 export type Refinements = Pick<ListingFilters, 'type' | 'currency' | 'minPrice' | 'maxPrice' | 'km'>;
@@ -32,8 +33,8 @@ export const refinementsForm = z
     km,
   }));
 
-export function typedRefinements(applied: Refinements, usualCurrency: string) {
-  const { type = null, currency = usualCurrency, minPrice, maxPrice, km = null } = applied;
+export function typedRefinements(applied: Refinements) {
+  const { type = null, currency = ownCurrency(), minPrice, maxPrice, km = null } = applied;
   const typed = (amount?: number) => (amount === undefined ? '' : typedMoney(amount, currency));
   return { type, currency, minPrice: typed(minPrice), maxPrice: typed(maxPrice), km };
 }

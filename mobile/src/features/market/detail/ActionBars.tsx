@@ -1,4 +1,4 @@
-import type { ListingDetail } from '@marketplace/contract';
+import type { ListingCard } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOpenChat } from '@/features/chat';
@@ -7,7 +7,7 @@ import { Button, goBack, Row } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { editListing, useOwnerActions } from '../owner/useOwnerActions';
 
-export function BuyerBar({ listing }: { listing: ListingDetail }) {
+export function BuyerBar({ listing }: { listing: ListingCard }) {
   const { t } = useTranslation('market');
   const online = useOnline();
   const openChat = useOpenChat();
@@ -35,7 +35,7 @@ export function BuyerBar({ listing }: { listing: ListingDetail }) {
   );
 }
 
-export function OwnerBar({ listing }: { listing: ListingDetail }) {
+export function OwnerBar({ listing }: { listing: ListingCard }) {
   const { t } = useTranslation('market');
   const { manage } = useOwnerActions(goBack);
   return (

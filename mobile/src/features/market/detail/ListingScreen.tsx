@@ -1,5 +1,5 @@
-import type { ListingDetail } from '@marketplace/contract';
-import { useState } from 'react';
+import type { ListingCard, ListingDetail } from '@marketplace/contract';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ReportSheet } from '@/features/reports';
@@ -11,14 +11,17 @@ import { usePreferences } from '@/store/preferences';
 import { useMe } from '@/store/session';
 import { CATEGORY_ICONS, placeLabel, priceLabel } from '../labels';
 import { PromotedBadge } from '../ListingCover';
-import { PromotionCard } from '../owner/PromotionCard';
+import { GrantCard, PromotionCard } from '../owner/PromotionCard';
 import { WithListing } from '../WithListing';
 import { BuyerBar, OwnerBar } from './ActionBars';
 import { PhotoPager } from './PhotoPager';
 import { SellerCard } from './SellerCard';
 import { shareListing } from './shareListing';
 
-function Headline({ listing, own }: { listing: ListingDetail; own: boolean }) {
+/** Only its card, until the whole has arrived. */
+type Known = ListingCard & Partial<ListingDetail>;
+
+function Headline({ listing, own }: { listing: Known; own: boolean }) {
   const { t } = useTranslation('market');
   const unit = usePreferences((preferences) => preferences.unit);
   const place = own ? listing.city : placeLabel(listing, unit);
@@ -40,17 +43,21 @@ function Headline({ listing, own }: { listing: ListingDetail; own: boolean }) {
         {priceLabel(listing)}
       </Text>
       <Text variant="small" tone="secondary">
-        {[place, t('detail.listed', { when: formatRelative(listing.createdAt) })].filter(Boolean).join(' · ')}
+        {[place, listing.createdAt && t('detail.listed', { when: formatRelative(listing.createdAt) })]
+          .filter(Boolean)
+          .join(' · ')}
       </Text>
     </Column>
   );
 }
 
-function Listing({ listing }: { listing: ListingDetail }) {
+function Listing({ listing, rest }: { listing: Known; rest?: ReactNode }) {
   const { t } = useTranslation('market');
-  const own = useMe().id === listing.ownerId;
+  const me = useMe();
+  const own = me.id === listing.ownerId;
   const [reporting, setReporting] = useState(false);
-  const { id, status, gallery, description } = listing;
+  const { id, status, thumbUrl, description, seller } = listing;
+  const gallery = listing.gallery ?? (thumbUrl ? [{ url: thumbUrl, thumbUrl }] : []);
 
   return (
     <Screen
@@ -71,7 +78,7 @@ function Listing({ listing }: { listing: ListingDetail }) {
     >
       {gallery.length > 0 && (
         <View style={styles.toEdges}>
-          <PhotoPager key={listing.photos.join()} photos={gallery} />
+          <PhotoPager key={gallery.map((photo) => photo.thumbUrl).join()} photos={gallery} />
         </View>
       )}
       {status !== 'active' && status !== 'deleted' && (
@@ -79,16 +86,20 @@ function Listing({ listing }: { listing: ListingDetail }) {
       )}
       <Headline listing={listing} own={own} />
       {own && <PromotionCard listing={listing} />}
-      {description !== '' && (
+      {me.role === 'admin' && <GrantCard listing={listing} />}
+      {rest}
+      {description ? (
         <Section quiet title={t('fields.description')}>
           <Card>
             <Text selectable>{description}</Text>
           </Card>
         </Section>
+      ) : null}
+      {seller && (
+        <Section quiet title={t('detail.seller')}>
+          <SellerCard seller={seller} />
+        </Section>
       )}
-      <Section quiet title={t('detail.seller')}>
-        <SellerCard seller={listing.seller} />
-      </Section>
       <ReportSheet target={{ type: 'listing', id }} visible={reporting} onClose={() => setReporting(false)} />
     </Screen>
   );
@@ -96,7 +107,11 @@ function Listing({ listing }: { listing: ListingDetail }) {
 
 export function ListingScreen() {
   const { t } = useTranslation('market');
-  return <WithListing title={t('detail.title')}>{(listing) => <Listing listing={listing} />}</WithListing>;
+  return (
+    <WithListing title={t('detail.title')} meanwhile={(card, rest) => <Listing listing={card} rest={rest} />}>
+      {(listing) => <Listing listing={listing} />}
+    </WithListing>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -11,16 +11,28 @@ const BLUR = 24;
 const MAX_HEIGHT = 420;
 /** Of the window's height, so that a small phone shows the title and the price too. */
 const MAX_SHARE = 0.47;
-const WIDEST = 4 / 3;
+
+type Shown = Pick<Photo, 'url' | 'thumbUrl'>;
+
+/** The small copy, which a card has often loaded already, stands in until the photo arrives. */
+function WholePhoto({ url, thumbUrl, label }: Shown & { label: string }) {
+  const layer = [StyleSheet.absoluteFill, styles.photo];
+  return (
+    <>
+      <Picture uri={thumbUrl} blurRadius={BLUR} style={styles.backdrop} />
+      <Picture uri={thumbUrl} contentFit="contain" style={layer} />
+      <Picture uri={url} contentFit="contain" label={label} style={layer} />
+    </>
+  );
+}
 
 /** Shows each photo whole, over its own blur where the shapes differ. */
-export function PhotoPager({ photos }: { photos: Photo[] }) {
+export function PhotoPager({ photos }: { photos: Shown[] }) {
   const { t } = useTranslation('market');
   const pager = useRef<PagerHandle>(null);
   const [page, setPage] = useState(0);
   const total = photos.length;
   const maxHeight = Math.min(MAX_HEIGHT, useWindowDimensions().height * MAX_SHARE);
-  const aspectRatio = Math.max(1, Math.min(WIDEST, ...photos.map(({ width, height }) => width / height)));
 
   const arrow = (step: 1 | -1) => (
     <IconButton
@@ -34,17 +46,11 @@ export function PhotoPager({ photos }: { photos: Photo[] }) {
   );
 
   return (
-    <View style={[styles.frame, { aspectRatio, maxHeight }]}>
+    <View style={[styles.frame, { maxHeight }]}>
       <Pager ref={pager} label={t('fields.photos')} onPage={setPage}>
-        {photos.map(({ id, url, thumbUrl }, index) => (
-          <View key={id} collapsable={false} style={styles.page}>
-            <Picture uri={thumbUrl} blurRadius={BLUR} style={styles.backdrop} />
-            <Picture
-              uri={url}
-              contentFit="contain"
-              label={t('detail.photo', { number: index + 1, total })}
-              style={[StyleSheet.absoluteFill, styles.photo]}
-            />
+        {photos.map((photo, index) => (
+          <View key={photo.thumbUrl} collapsable={false} style={styles.page}>
+            <WholePhoto {...photo} label={t('detail.photo', { number: index + 1, total })} />
           </View>
         ))}
       </Pager>
@@ -53,8 +59,8 @@ export function PhotoPager({ photos }: { photos: Photo[] }) {
           {arrow(-1)}
           {arrow(1)}
           <View aria-hidden style={styles.dots}>
-            {photos.map(({ id }, index) => (
-              <View key={id} style={[styles.dot, index === page && styles.current]} />
+            {photos.map(({ thumbUrl }, index) => (
+              <View key={thumbUrl} style={[styles.dot, index === page && styles.current]} />
             ))}
           </View>
         </>
@@ -64,7 +70,8 @@ export function PhotoPager({ photos }: { photos: Photo[] }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', justifyContent: 'flex-end', backgroundColor: colors.inset },
+  // Square whatever the photos, so that nothing moves when they arrive.
+  frame: { width: '100%', aspectRatio: 1, justifyContent: 'flex-end', backgroundColor: colors.inset },
   page: { width: '100%', height: '100%', overflow: 'hidden' },
   // Larger than the page, since a blur fades out at its edges.
   backdrop: { position: 'absolute', inset: -2 * BLUR },

@@ -1,4 +1,4 @@
-import { isolate, type ListingDetail } from '@marketplace/contract';
+import { isolate, type ListingCard } from '@marketplace/contract';
 import { File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
@@ -18,10 +18,10 @@ async function sharePhoto(url: string) {
   await Sharing.shareAsync(file.uri, { mimeType: 'image/webp', UTI: 'org.webmproject.webp' });
 }
 
-export function shareListing(listing: ListingDetail): void {
+export function shareListing(listing: ListingCard & { photos?: string[] }): void {
   const message = `${isolate(listing.title)} · ${priceLabel(listing)}\n${serverUrl(`/listing/${listing.id}`)}`;
   const shareLink = () => void Share.share({ message }).catch(sayFailed);
-  const [cover] = listing.photos;
+  const cover = listing.photos?.[0];
   if (!cover) return shareLink();
 
   showMenu({

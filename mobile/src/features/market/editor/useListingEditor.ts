@@ -1,28 +1,12 @@
 import type { ListingDetail } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { createDrafts, useEditor } from '@/features/editing';
+import { useEditor } from '@/features/editing';
 import { call } from '@/services/api';
 import { goBack, haptic, showToast } from '@/shared/ui';
-import { createAccountStore } from '@/store/accountStore';
-import { defaultCurrency } from '../CurrencyButton';
+import { drafts, habits, ownCurrency } from '../habits';
 import { promoteListing } from '../owner/purchases';
-import { blankDraft, draftOf, listingForm, type ListingDraft } from './listingForm';
-
-const drafts = createDrafts<ListingDraft>('listingDrafts');
-
-interface Habits {
-  lastCurrency?: string;
-}
-
-const habits = createAccountStore(
-  'listingDraft',
-  (): Habits => ({}),
-  ({ draft, lastCurrency }: Habits & { draft?: ListingDraft }) => {
-    if (draft) void drafts.setState({ new: { edits: draft } });
-    return { lastCurrency };
-  },
-);
+import { blankDraft, draftOf, listingForm } from './listingForm';
 
 export function useListingEditor(loaded: ListingDetail | undefined) {
   const { t } = useTranslation('market');
@@ -30,8 +14,7 @@ export function useListingEditor(loaded: ListingDetail | undefined) {
     drafts,
     record: loaded,
     idOf: ({ id }) => id,
-    valuesOf: (listing) =>
-      listing ? draftOf(listing) : blankDraft(habits.getState().lastCurrency ?? defaultCurrency()),
+    valuesOf: (listing) => (listing ? draftOf(listing) : blankDraft(ownCurrency())),
     schema: listingForm,
     together: { price: ['currency'], photoIds: ['photos'] },
     async create(body): Promise<ListingDetail> {

@@ -1,19 +1,23 @@
 import { PROMOTION_DAYS as days, type ListingCard } from '@marketplace/contract';
 import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useApiQuery, useServerInfo } from '@/services/api';
+import { useApiMutation, useApiQuery, useServerInfo } from '@/services/api';
 import { formatDate } from '@/shared/format';
-import { Button, Card, IconDisc, Row, SwitchRow, Text } from '@/shared/ui';
+import { Button, Card, confirm, IconDisc, Row, showToast, SwitchRow, Text } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
 import { promoteListing } from './purchases';
 import { useReceipts } from './receipts';
 
-function useOffer(): string {
+/** Null where there is nothing to buy and no purchase to spend. */
+function useOffer(): string | null {
   const { t } = useTranslation('market');
-  const simulated = useServerInfo()?.mode === 'local';
+  const info = useServerInfo();
+  const simulated = info?.mode === 'local';
   const hasSpare = Boolean(useApiQuery('getPromotionCredits', {}, { quiet: true }).data?.credits);
+  if (!info?.billing && !hasSpare) return null;
   return [t('promotion.pitch'), hasSpare ? t('promotion.credit') : simulated && t('promotion.simulated')]
     .filter(Boolean)
     .join(' ');
@@ -22,13 +26,40 @@ function useOffer(): string {
 /** For a listing that is not published yet. */
 export function PromotionSwitch(props: { value: boolean; onChange: (value: boolean) => void }) {
   const { t } = useTranslation('market');
+  const offer = useOffer();
+  if (!offer) return null;
   return (
     <Card tone="warning">
-      <SwitchRow icon="flash" label={t('promotion.buy', { days })} hint={useOffer()} {...props} />
+      <SwitchRow icon="flash" label={t('promotion.buy', { days })} hint={offer} {...props} />
     </Card>
   );
 }
 
+function Promotion({
+  until,
+  note,
+  children,
+}: {
+  until: string | null;
+  note: string | null;
+  children: ReactNode;
+}) {
+  const { t } = useTranslation('market');
+  return (
+    <Card tone="warning">
+      <Row gap="md">
+        <IconDisc icon="flash" tone="gold" />
+        <View style={styles.words}>
+          {until && <Text variant="strong">{t('promotion.until', { date: formatDate(until) })}</Text>}
+          {note && <Text variant="small">{note}</Text>}
+        </View>
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+/** For the seller. */
 export function PromotionCard({ listing: { id, status, promotedUntil } }: { listing: ListingCard }) {
   const { t } = useTranslation('market');
   const online = useOnline();
@@ -37,28 +68,52 @@ export function PromotionCard({ listing: { id, status, promotedUntil } }: { list
   const me = useMe();
   const unconfirmed = useReceipts((receipts) => receipts[me.id]?.some(({ listingId }) => listingId === id));
   const waiting = unconfirmed && !purchase.isPending;
-  if (status !== 'active') return null;
+  if (status !== 'active' || !(offer ?? promotedUntil)) return null;
 
   return (
-    <Card tone="warning">
-      <Row gap="md">
-        <IconDisc icon="flash" tone="gold" />
-        <View style={styles.words}>
-          {promotedUntil && (
-            <Text variant="strong">{t('promotion.until', { date: formatDate(promotedUntil) })}</Text>
-          )}
-          <Text variant="small">{waiting ? t('promotion.waiting') : offer}</Text>
-        </View>
-      </Row>
+    <Promotion until={promotedUntil} note={waiting ? t('promotion.waiting') : offer}>
+      {offer && (
+        <Button
+          label={t(promotedUntil ? 'promotion.extend' : 'promotion.buy', { days })}
+          variant="outline"
+          size="small"
+          busy={purchase.isPending}
+          disabled={!online || waiting}
+          onPress={() => purchase.mutate()}
+        />
+      )}
+    </Promotion>
+  );
+}
+
+/** For an admin. */
+export function GrantCard({ listing: { id, status, promotedUntil } }: { listing: ListingCard }) {
+  const { t } = useTranslation('market');
+  const online = useOnline();
+  const grant = useApiMutation('grantPromotion', { onSuccess: () => showToast(t('promotion.granted')) });
+  if (status !== 'active') return null;
+
+  async function ask() {
+    const agreed = await confirm({
+      icon: 'flash',
+      title: t('promotion.grantTitle', { days }),
+      message: t('promotion.grantMessage'),
+      confirmLabel: t('promotion.grant'),
+    });
+    if (agreed) grant.mutate({ params: { id } });
+  }
+
+  return (
+    <Promotion until={promotedUntil} note={t('promotion.grantHint')}>
       <Button
-        label={t(promotedUntil ? 'promotion.extend' : 'promotion.buy', { days })}
+        label={t('promotion.grant')}
         variant="outline"
         size="small"
-        busy={purchase.isPending}
-        disabled={!online || waiting}
-        onPress={() => purchase.mutate()}
+        busy={grant.isPending}
+        disabled={!online}
+        onPress={() => void ask()}
       />
-    </Card>
+    </Promotion>
   );
 }
 

@@ -12,6 +12,12 @@ export const signIn = {
   terms: 'Terms',
   privacy: 'Privacy',
   otherLanguage: 'Español',
+  destination: {
+    listing: 'Sign in to see this listing',
+    people: "Sign in to see this member's profile",
+    other: 'Sign in to open your link',
+    hint: "It's for members, and opens as soon as you're in.",
+  },
   ended: {
     expiry: 'Your session has ended. Sign in again; your drafts are kept.',
     revoked: 'This device was signed out of your account, and its chats and drafts were erased.',

@@ -14,6 +14,12 @@ export const signIn: typeof english = {
   terms: 'Términos',
   privacy: 'Privacidad',
   otherLanguage: 'English',
+  destination: {
+    listing: 'Inicia sesión para ver esta publicación',
+    people: 'Inicia sesión para ver este perfil',
+    other: 'Inicia sesión para abrir tu enlace',
+    hint: 'Es solo para miembros y se abrirá en cuanto entres.',
+  },
   ended: {
     expiry: 'Tu sesión terminó. Vuelve a entrar; tus borradores siguen guardados.',
     revoked: 'Se cerró la sesión de este dispositivo y se borraron sus chats y borradores.',

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   large: {
-    minHeight: sizes.touch + space.lg + space.sm,
+    minHeight: sizes.largeHeader,
     paddingHorizontal: space.lg,
     paddingTop: space.lg,
     paddingBottom: space.sm,

@@ -15,7 +15,7 @@ interface ScreenProps extends Partial<HeaderProps> {
   onRefresh?: () => Promise<unknown>;
   /** Pinned at the bottom, and above the keyboard. */
   footer?: ReactNode;
-  /** A wider column in a large window, for an admin's desk. */
+  /** A wider column in a large window, for a grid or an admin's desk. */
   wide?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { colors, radii, shadows, sizes, space, tints } from '../../tokens';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
@@ -15,6 +16,11 @@ interface ToastOptions {
   onPress?: () => void;
 }
 
+const useScreensTop = create(() => 0);
+
+/** For whatever pushes the screens down, headers and all. */
+export const setScreensTop = (top: number) => useScreensTop.setState(top);
+
 let latest: { message: string; options: ToastOptions; until: number } | undefined;
 
 function showLatest() {
@@ -27,7 +33,7 @@ function showLatest() {
   });
 }
 
-/** A brief message at the top of the screen, also read out. */
+/** A brief message under the screen's header, also read out. */
 export function showToast(message: string, options: ToastOptions = {}): void {
   latest = { message, options, until: Date.now() + (options.tone === 'danger' ? 6000 : 4000) };
   showLatest();
@@ -73,10 +79,12 @@ function ToastCard({ text1: message, props, isVisible, hide, overLayer }: ToastC
 /** Nothing can be drawn over a modal from outside it, so whatever is on top renders this and takes the toast over. */
 export function Toasts({ overLayer }: Pick<ToastCardProps, 'overLayer'>) {
   const insets = useSafeAreaInsets();
+  const top = Math.max(insets.top, useScreensTop());
+  const header = sizes.largeHeader * Math.max(1, useWindowDimensions().fontScale);
   useEffect(showLatest, []);
   const config: ToastConfig = { message: (params) => <ToastCard {...params} overLayer={overLayer} /> };
   // Without a type, the library's own toast waits off the screen, wider than a small phone.
-  return <Toast type="message" config={config} topOffset={insets.top + space.sm} />;
+  return <Toast type="message" config={config} topOffset={top + header} />;
 }
 
 const styles = StyleSheet.create({
@@ -87,7 +95,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tabBar,
     ...shadows.raised,
   },
-  // Taps reach the header buttons beneath.
+  // Taps reach what lies beneath.
   passive: { pointerEvents: 'none' },
   content: {
     flexDirection: 'row',

@@ -2,7 +2,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type ReactElement, type ReactNode, type RefObject, useInsertionEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, space } from '../../tokens';
+import { colors, radii, shadows, space } from '../../tokens';
+import { useDebounced } from '../forms/useDebounced';
 import { Notice } from './Notice';
 import { QueryFallback, type QueryState } from './QueryView';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -14,6 +15,8 @@ interface PagedQuery<Item> extends QueryState<unknown> {
   followReader?: (rows: { viewableItems: { item: unknown }[] }) => void;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
+  /** The items are still those of the search or filter before. */
+  isPlaceholderData?: boolean;
 }
 
 type PagedListProps<Row> = Omit<
@@ -31,6 +34,8 @@ type PagedListProps<Row> = Omit<
   );
 
 const AT_ONCE = { minimumViewTime: 0 };
+/** A quick answer needs no veil, which would only flicker. */
+const VEIL_AFTER_MS = 80;
 const Gap = () => <View style={styles.gap} />;
 
 export function NextPage({ query }: { query: PagedQuery<unknown> }) {
@@ -43,10 +48,23 @@ export function NextPage({ query }: { query: PagedQuery<unknown> }) {
   return <Notice tone="danger" message={t('moreFailed')} action={retry} style={styles.more} />;
 }
 
+function Veil() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.veil}>
+      <ActivityIndicator aria-label={t('loading')} color={colors.accent} style={styles.spinner} />
+    </View>
+  );
+}
+
 /** A list over an infinite query, with a gutter and gaps that `contentContainerStyle` and a separator replace. */
 export function PagedList<Row>(props: PagedListProps<Row>) {
   const { query, data, empty, skeleton, contentContainerStyle, ref, ...list } = props;
-  const rows = props.data === undefined ? props.query.items : data;
+  const outdated = Boolean(query.isPlaceholderData);
+  const veiled = useDebounced(outdated, VEIL_AFTER_MS) && outdated;
+  // Offline, the new rows are not on their way, so the list says that.
+  const stuck = outdated && query.fetchStatus === 'paused';
+  const rows = stuck ? undefined : props.data === undefined ? props.query.items : data;
   const ownRef = useRef<FlashListRef<Row>>(null);
   const listRef = ref ?? ownRef;
   // FlashList holds the reader's row in place when rows change. At the top, a new row would arrive out of sight,
@@ -59,26 +77,46 @@ export function PagedList<Row>(props: PagedListProps<Row>) {
   const refresh = usePullToRefresh(query.refetch);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      ItemSeparatorComponent={Gap}
-      ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
-      ListFooterComponent={<NextPage query={query} />}
-      onEndReached={query.isFetchNextPageError ? undefined : query.loadMore}
-      onEndReachedThreshold={1}
-      onViewableItemsChanged={query.followReader}
-      viewabilityConfig={AT_ONCE}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={StyleSheet.flatten([styles.content, contentContainerStyle])}
-      {...refresh}
-      {...list}
-    />
+    <View style={styles.fill}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        ItemSeparatorComponent={Gap}
+        ListEmptyComponent={
+          query.data && !outdated ? empty : <QueryFallback query={query} skeleton={skeleton} />
+        }
+        ListFooterComponent={<NextPage query={query} />}
+        onEndReached={query.isFetchNextPageError ? undefined : query.loadMore}
+        onEndReachedThreshold={1}
+        onViewableItemsChanged={query.followReader}
+        viewabilityConfig={AT_ONCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={StyleSheet.flatten([styles.content, contentContainerStyle])}
+        {...refresh}
+        {...list}
+      />
+      {veiled && Boolean(rows?.length) && <Veil />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xl },
+  fill: { flex: 1 },
+  veil: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    backgroundColor: colors.veil,
+    pointerEvents: 'none',
+  },
+  spinner: {
+    marginTop: space.xl,
+    padding: space.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    ...shadows.raised,
+  },
   gap: { height: space.md },
   more: { marginTop: space.lg },
 });

@@ -46,7 +46,7 @@ export function Skeleton({ width, height = 14, radius = 'sm', style }: SkeletonP
 }
 
 /** Cards with a disc and two lines, which suit most lists. */
-function SkeletonRows({ count = 4 }: { count?: number }) {
+export function SkeletonRows({ count = 4 }: { count?: number }) {
   return (
     <View style={styles.rows}>
       {Array.from({ length: count }, (_, index) => (

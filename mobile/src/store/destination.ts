@@ -29,3 +29,7 @@ export function takeDestination(memberId: string): string | undefined {
   const theirs = (destination.accountId ?? memberId) === memberId;
   return theirs ? destination.href : undefined;
 }
+
+/** The link that brought a visitor to the sign-in screen. */
+export const useFollowedLink = () =>
+  destinationStore(({ destination }) => (destination?.accountId ? undefined : destination?.href));

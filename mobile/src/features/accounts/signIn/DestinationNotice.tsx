@@ -1,0 +1,48 @@
+import { id as idSchema } from '@marketplace/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useApiQuery } from '@/services/api';
+import { formatPrice } from '@/shared/format';
+import { radii, sizes } from '@/shared/tokens';
+import { Card, Notice, Picture, Row, Text } from '@/shared/ui';
+
+function ListingNotice({ id }: { id: string }) {
+  const { t } = useTranslation(['signIn', 'market']);
+  const listing = useApiQuery('previewListing', { params: { id } }, { quiet: true }).data?.listing;
+  if (!listing)
+    return <Notice icon="pricetag" title={t('destination.listing')} message={t('destination.hint')} />;
+
+  const price = listing.price === 0 ? t('market:free') : formatPrice(listing.price, listing.currency);
+  return (
+    <Card>
+      <Row gap="md">
+        {listing.thumbUrl && <Picture uri={listing.thumbUrl} style={styles.cover} />}
+        <View style={styles.words}>
+          <Text variant="small" tone="secondary">
+            {t('destination.listing')}
+          </Text>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {listing.title}
+          </Text>
+          <Text variant="price" tone="primary">
+            {listing.sold ? `${t('market:statuses.sold')} · ${price}` : price}
+          </Text>
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+/** Says what the link that the visitor followed leads to. */
+export function DestinationNotice({ href }: { href: string }) {
+  const { t } = useTranslation('signIn', { keyPrefix: 'destination' });
+  const [, kind, second] = href.split(/[/?]/);
+  const id = idSchema.safeParse(second).data;
+  if (kind === 'listing' && id) return <ListingNotice id={id} />;
+  return <Notice icon="link" title={t(kind === 'people' ? 'people' : 'other')} message={t('hint')} />;
+}
+
+const styles = StyleSheet.create({
+  cover: { width: sizes.avatar.lg, height: sizes.avatar.lg, borderRadius: radii.md },
+  words: { flex: 1 },
+});

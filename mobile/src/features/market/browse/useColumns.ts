@@ -1,0 +1,11 @@
+import { useWindowDimensions } from 'react-native';
+
+/** Both divide the ten cards between two banners, so that no row is left part empty. */
+export const FEW_COLUMNS = 2;
+const MANY_COLUMNS = 5;
+const MIN_CARD_WIDTH = 150;
+
+export function useColumns(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width >= MANY_COLUMNS * MIN_CARD_WIDTH * fontScale ? MANY_COLUMNS : FEW_COLUMNS;
+}

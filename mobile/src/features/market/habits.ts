@@ -1,0 +1,22 @@
+import { createDrafts } from '@/features/editing';
+import { createAccountStore } from '@/store/accountStore';
+import { defaultCurrency } from './CurrencyButton';
+import type { ListingDraft } from './editor/listingForm';
+
+export const drafts = createDrafts<ListingDraft>('listingDrafts');
+
+interface Habits {
+  lastCurrency?: string;
+}
+
+export const habits = createAccountStore(
+  'listingDraft',
+  (): Habits => ({}),
+  ({ draft, lastCurrency }: Habits & { draft?: ListingDraft }) => {
+    if (draft) void drafts.setState({ new: { edits: draft } });
+    return { lastCurrency };
+  },
+);
+
+/** The one that the member last listed in, or else the community's or the device's. */
+export const ownCurrency = () => habits.getState().lastCurrency ?? defaultCurrency();
