@@ -6,4 +6,4 @@ const fromServer = (path: string) => fileURLToPath(new URL(`../${path}`, import.
 export const MIGRATIONS_DIR = fromServer('migrations');
 export const WEB_APP_DIR = fromServer('../mobile/dist');
 export const PACKAGE_FILE = fromServer('../package.json');
-export const CITIES_FILE = fromServer('dist/cities.bin');
+export const CITIES_FILE = fromServer('dist/cities-and-areas.bin');

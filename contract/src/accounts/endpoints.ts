@@ -12,6 +12,12 @@ export const city = z.object({
 });
 export type City = z.output<typeof city>;
 
+const citySearch = pageOf(city).extend({
+  /** What the text names as it stands. Only `town`, which is then the first item, gets a place when it is saved. */
+  names: z.enum(['town', 'several', 'area', 'nothing']),
+});
+export type CitySearch = z.output<typeof citySearch>;
+
 export const device = z.object({
   id,
   name: z.string(),
@@ -99,17 +105,27 @@ export const accountEndpoints = {
     method: 'GET',
     path: '/cities',
     access: 'account',
-    summary: 'Cities whose name starts with `q` in any script, best first',
+    summary:
+      'Towns for `q`, best first: a name in any script, with or without its region, country and postcode',
     reads: [],
     query: z.object({ q: searchText.default('') }),
-    response: pageOf(city),
+    response: citySearch,
   }),
   findNearestCity: endpoint({
     method: 'GET',
     path: '/cities/nearest',
     access: 'account',
-    summary: 'The city nearest to the X-Near header',
+    summary: 'The town at the X-Near header and its neighbours, all in the country that the position is in',
     reads: [],
+    response: city.extend({ neighbours: z.array(city) }),
+  }),
+  getCity: endpoint({
+    method: 'GET',
+    path: '/cities/:cityId',
+    access: 'account',
+    summary: 'One town, with its region and country',
+    reads: [],
+    params: z.object({ cityId: z.coerce.number<number>().int().positive() }),
     response: city,
   }),
   suggestTags: endpoint({

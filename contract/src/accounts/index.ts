@@ -5,5 +5,6 @@ export * from './contacts';
 export * from './counterpart';
 export * from './endpoints';
 export * from './joining';
+export * from './localNames';
 export * from './profile';
 export * from './starterTags';

@@ -24,8 +24,9 @@ export {
   purgeMember,
   savePointTotal,
 } from './changes';
-export { findCity, searchCities } from './cities/gazetteer';
+export { findCity } from './cities/gazetteer';
 export { counterpartColumns, toCounterpart } from './counterpart';
+export { searchCities } from './cities/search';
 export { businessOf, geoOf, readMe, summaryColumns, toSummary } from './members';
 export { photoOwnerIsVisible } from './photoOwner';
 export { describeAppPage } from './community/appPage';

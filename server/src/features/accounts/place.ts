@@ -1,6 +1,8 @@
 import { cellCentre, fold, type City, type Geo, type ProfileUpdate } from '@marketplace/contract';
 import { invalidField } from '../../platform';
-import { cityNamed, findCity, nearestCity } from './cities/gazetteer';
+import { findCity } from './cities/gazetteer';
+import { nearestCentre } from './cities/nearest';
+import { cityNamed } from './cities/search';
 import { deviceGeoOf } from './members';
 import type { User } from './tables';
 
@@ -9,7 +11,7 @@ type PlaceUpdate = Pick<ProfileUpdate, 'city' | 'cityId' | 'geo'>;
 
 const unknownCity = { en: 'Choose the city again', es: 'Vuelve a elegir la ciudad' };
 
-function knownCity(saved: Place, { city, cityId }: PlaceUpdate): City | undefined {
+function knownCity(saved: Place, { city, cityId }: PlaceUpdate, homeId?: number): City | undefined {
   if (cityId) {
     const chosen = findCity(cityId);
     if (!chosen) throw invalidField('cityId', unknownCity);
@@ -18,7 +20,7 @@ function knownCity(saved: Place, { city, cityId }: PlaceUpdate): City | undefine
   // Saving the same name again must not move a member to a larger city of that name.
   const unchanged = city === undefined ? cityId === undefined : fold(city) === fold(saved.city);
   if (unchanged && saved.cityId) return findCity(saved.cityId);
-  return city ? cityNamed(city) : undefined;
+  return city ? cityNamed(city, homeId) : undefined;
 }
 
 /**
@@ -26,7 +28,7 @@ function knownCity(saved: Place, { city, cityId }: PlaceUpdate): City | undefine
  * device's cell, and for a member hidden from Discover the centre of their town.
  */
 export function placeFor(town: Geo | undefined, device: Geo | null, discoverable: boolean) {
-  const shown = device && discoverable ? cellCentre(device) : (town ?? (device && nearestCity(device, 'en')));
+  const shown = device && discoverable ? cellCentre(device) : (town ?? (device && nearestCentre(device)));
   return {
     lat: shown?.lat ?? null,
     lng: shown?.lng ?? null,
@@ -36,8 +38,13 @@ export function placeFor(town: Geo | undefined, device: Geo | null, discoverable
 }
 
 /** A chosen city wins over a typed name. A position saved in one town does not follow the member to the next. */
-export function resolvePlace(saved: Place, update: PlaceUpdate, discoverable: boolean): Place {
-  const known = knownCity(saved, update);
+export function resolvePlace(
+  saved: Place,
+  update: PlaceUpdate,
+  discoverable: boolean,
+  homeId?: number,
+): Place {
+  const known = knownCity(saved, update, homeId);
   const [city, cityId] = [known?.name ?? update.city ?? saved.city, known?.id ?? null];
   const sameTown = cityId === saved.cityId && (cityId !== null || fold(city) === fold(saved.city));
   const device = update.geo === undefined && sameTown ? deviceGeoOf(saved) : (update.geo ?? null);

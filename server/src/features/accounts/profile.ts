@@ -18,6 +18,7 @@ import {
   type Context,
 } from '../../platform';
 import { lockMember } from './changes';
+import { readCommunity } from './community/settings';
 import { readMe } from './members';
 import { forgetInvitesOf } from './joining/invites';
 import { resolvePlace } from './place';
@@ -84,7 +85,8 @@ export function saveProfile(outer: Context, memberId: string, update: ProfileUpd
     const { isBusiness, website, phone, openingHours, applicationNote } = update;
     const renamed = displayName !== before.displayName;
     if (renamed) await refuseImitatedBadge(ctx, before, displayName);
-    const place = resolvePlace(before, update, discoverable);
+    const home = update.city && !update.cityId ? (await readCommunity(ctx)).homeTown : null;
+    const place = resolvePlace(before, update, discoverable, home?.id);
     const after = { displayName, profession, interests, bio, photoId, discoverable, ...place };
 
     const words = wordsOfProfile(after);

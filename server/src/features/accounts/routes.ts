@@ -1,6 +1,9 @@
 import { orNotFound, singlePage, type Route } from '../../platform';
 import { blockMember, listBlocked, unblockMember } from './blocks';
-import { nearestCity, searchCities } from './cities/gazetteer';
+import { findCity } from './cities/gazetteer';
+import { citiesAround } from './cities/nearest';
+import { lookUpCities } from './cities/search';
+import { readCommunity } from './community/settings';
 import { exportMember } from './export';
 import { copyGooglePhoto } from './googlePhoto';
 import { readMe } from './members';
@@ -26,13 +29,18 @@ export function profileRoutes(route: Route): void {
     { perMinute: 5 },
   );
 
-  route('searchCities', ({ query, language }) => singlePage(searchCities(query.q, language)));
-  route('findNearestCity', ({ near, language }) =>
-    orNotFound(
-      nearestCity(orNotFound(near, accountRefusals.positionMissing), language),
-      accountRefusals.noCityNearby,
-    ),
-  );
+  route('searchCities', async ({ ctx, query, language }) => {
+    const { items, names } = lookUpCities(query.q, language, (await readCommunity(ctx)).homeTown?.id);
+    return { ...singlePage(items), names };
+  });
+  route('findNearestCity', async ({ near, language }) => {
+    const [nearest, ...neighbours] = await citiesAround(
+      orNotFound(near, accountRefusals.positionMissing),
+      language,
+    );
+    return { ...orNotFound(nearest, accountRefusals.noCityNearby), neighbours };
+  });
+  route('getCity', ({ params, language }) => orNotFound(findCity(params.cityId, language)));
   route('suggestTags', async ({ ctx, params, query, language }) =>
     singlePage(await suggestTags(ctx, params.kind, query.q ?? '', language)),
   );

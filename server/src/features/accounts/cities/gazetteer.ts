@@ -1,18 +1,9 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { deserialize } from 'node:v8';
-import { haversineKm, type City, type Geo, type Language } from '@marketplace/contract';
+import { townName, type City, type Geo, type Language } from '@marketplace/contract';
 import { CITIES_FILE } from '../../../paths';
 import { SetupError } from '../../../platform';
-import { placeKey, type Gazetteer, type PackedTexts } from './format';
-
-const MAX_SUGGESTIONS = 8;
-// Cities rank by population, times these.
-const WHOLE_NAME_WEIGHT = 10;
-const OTHER_NAME_WEIGHT = 0.05;
-
-const MAX_NEAREST_KM = 500;
-const KM_PER_DEGREE_OF_LATITUDE = 111;
-const PEOPLE_PER_SQUARE_KM = 10_000;
+import { formsOf, type Gazetteer, type PackedTexts, type Spellings } from './format';
 
 const COUNTRY_NAMES: Record<Language, Intl.DisplayNames> = {
   en: new Intl.DisplayNames('en', { type: 'region' }),
@@ -30,27 +21,30 @@ export function gazetteer(): Gazetteer {
 const textAt = ({ bytes, starts }: PackedTexts, index: number) =>
   bytes.subarray(starts[index], starts[index + 1]);
 
-function placeOf(city: number): Geo {
+export function placeOf(town: number): Geo {
   const { lats, lngs } = gazetteer();
-  return { lat: (lats[city] ?? 0) / 100, lng: (lngs[city] ?? 0) / 100 };
+  return { lat: (lats[town] ?? 0) / 100, lng: (lngs[town] ?? 0) / 100 };
 }
 
-function toCity(city: number, language: Language): City {
-  const { ids, names, regions, regionOf } = gazetteer();
-  const region = regions[regionOf[city] ?? 0];
+export const populationOf = (town: number) => gazetteer().populations[town] ?? 0;
+
+export const regionOf = (town: number) => gazetteer().regions[gazetteer().regionOf[town] ?? 0];
+
+export function toCity(town: number, language: Language): City {
+  const { ids, names } = gazetteer();
+  const [id, region] = [ids[town] ?? 0, regionOf(town)];
   return {
-    id: ids[city] ?? 0,
-    name: textAt(names, city).toString(),
-    region: region?.name ?? '',
+    id,
+    name: townName({ city: textAt(names, town).toString(), cityId: id }, language),
+    region: region?.name[language] ?? '',
     country: (region && COUNTRY_NAMES[language].of(region.countryCode)) ?? '',
-    ...placeOf(city),
+    ...placeOf(town),
   };
 }
 
 /** The first spelling that does not sort before `key`. */
-function firstSpellingFrom(key: Buffer): number {
-  const { spellings, isOwnName } = gazetteer();
-  let [low, high] = [0, isOwnName.length];
+function firstFrom(spellings: Spellings, key: Buffer): number {
+  let [low, high] = [0, spellings.owners.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
     if (textAt(spellings, middle).compare(key) < 0) low = middle + 1;
@@ -59,65 +53,35 @@ function firstSpellingFrom(key: Buffer): number {
   return low;
 }
 
-/** Reads `Paris` or `Paris, Texas`, and gives the best cities first. */
-function rank(typed: string, match: 'start' | 'whole'): number[] {
-  const { cityOfSpelling, isOwnName, populations, regions, regionOf } = gazetteer();
-  const [name, ...qualifiers] = typed.split(/[,，،]/).map(placeKey);
-  if (!name) return [];
-  const regionFits = regions.map(({ keys }) =>
-    qualifiers.every((qualifier) => keys.some((key) => key.startsWith(qualifier))),
-  );
-
-  const key = Buffer.from(name);
-  // No spelling holds the bytes 0 or 255, so these close the equal spellings and the longer ones.
-  const wholeEnd = firstSpellingFrom(Buffer.from([...key, 0]));
-  const end = match === 'whole' ? wholeEnd : firstSpellingFrom(Buffer.from([...key, 255]));
-
-  let best: { city: number; score: number }[] = [];
-  for (let spelling = firstSpellingFrom(key); spelling < end; spelling++) {
-    const city = cityOfSpelling[spelling] ?? 0;
-    const weight =
-      (spelling < wholeEnd ? WHOLE_NAME_WEIGHT : 1) * (isOwnName[spelling] ? 1 : OTHER_NAME_WEIGHT);
-    const score = (populations[city] ?? 0) * weight;
-    if (score <= (best[MAX_SUGGESTIONS - 1]?.score ?? 0) || !regionFits[regionOf[city] ?? 0]) continue;
-    if (best.some((other) => other.city === city && other.score >= score)) continue;
-    best = [...best.filter((other) => other.city !== city), { city, score }]
-      .sort((a, b) => b.score - a.score)
-      .slice(0, MAX_SUGGESTIONS);
+/** Visits each place that is spelt `key`, and if `orLonger`, each whose spelling starts with it. */
+export function eachSpelt(
+  spellings: Spellings,
+  key: string,
+  orLonger: boolean,
+  visit: (owner: number, kind: number, whole: boolean) => void,
+): void {
+  for (const form of formsOf(key).map((text) => Buffer.from(text))) {
+    // No spelling holds the bytes 0 or 255, so these close the equal spellings and the longer ones.
+    const wholeEnd = firstFrom(spellings, Buffer.from([...form, 0]));
+    const end = orLonger ? firstFrom(spellings, Buffer.from([...form, 255])) : wholeEnd;
+    for (let at = firstFrom(spellings, form); at < end; at++)
+      visit(spellings.owners[at] ?? 0, spellings.kinds[at] ?? 0, at < wholeEnd);
   }
-  return best.map(({ city }) => city);
 }
 
-export const searchCities = (typed: string, language: Language = 'en'): City[] =>
-  rank(typed, 'start').map((city) => toCity(city, language));
-
-/** The largest city with exactly this name, in any spelling. */
-export const cityNamed = (typed: string): City | undefined =>
-  rank(typed, 'whole').map((city) => toCity(city, 'en'))[0];
+export function townWithId(id: number | undefined): number | undefined {
+  const town = id === undefined ? -1 : gazetteer().ids.indexOf(id);
+  return town < 0 ? undefined : town;
+}
 
 /** By its GeoNames id. */
 export function findCity(id: number, language: Language = 'en'): City | undefined {
-  const city = gazetteer().ids.indexOf(id);
-  return city < 0 ? undefined : toCity(city, language);
+  const town = townWithId(id);
+  return town === undefined ? undefined : toCity(town, language);
 }
 
 /** Like `findCity`, without the cost of its names. */
 export function findCityPlace(id: number): Geo | undefined {
-  const city = gazetteer().ids.indexOf(id);
-  return city < 0 ? undefined : placeOf(city);
-}
-
-/** Measured to a city's rough edge, so that someone in Paris gets Paris and not the nearest district. */
-export function nearestCity(place: Geo, language: Language): City | undefined {
-  const { populations, lats } = gazetteer();
-  let nearest: number | undefined;
-  let nearestKm = MAX_NEAREST_KM;
-  for (let city = 0; city < lats.length; city++) {
-    const radiusKm = Math.sqrt((populations[city] ?? 0) / PEOPLE_PER_SQUARE_KM / Math.PI);
-    const atLeastKm = Math.abs((lats[city] ?? 0) / 100 - place.lat) * KM_PER_DEGREE_OF_LATITUDE;
-    if (atLeastKm - radiusKm >= nearestKm) continue;
-    const km = haversineKm(place, placeOf(city)) - radiusKm;
-    if (km < nearestKm) [nearest, nearestKm] = [city, km];
-  }
-  return nearest === undefined ? undefined : toCity(nearest, language);
+  const town = townWithId(id);
+  return town === undefined ? undefined : placeOf(town);
 }
