@@ -15,7 +15,7 @@ import {
 } from '../src/features/accounts/cities/format';
 import { CITIES_FILE } from '../src/paths';
 import { CONTINENTS, describeCountry, describeCounty, describeRegion, regionName } from './places/areas';
-import { EVERYDAY_TOWNS } from './places/everydayNames';
+import { BOROUGHS, EVERYDAY_TOWNS } from './places/everydayNames';
 import { towns } from './places/towns';
 
 /** Airport codes and GeoNames' mechanical transliterations, which would match by accident. */
@@ -76,8 +76,8 @@ const gazetteer: Gazetteer = {
   lngs: Int16Array.from(towns, (town) => Math.round(town.lng * 100)),
   names: pack(towns.map(({ names }) => Buffer.from(names[0] ?? ''))),
   // Paris lists its numbered districts as towns.
-  isQuarter: Uint8Array.from(towns, ({ kind, names }) =>
-    Number(kind === 'PPLX' || /\d/.test(names[0] ?? '')),
+  isQuarter: Uint8Array.from(towns, ({ id, kind, names }) =>
+    Number(kind === 'PPLX' || BOROUGHS.includes(id) || /\d/.test(names[0] ?? '')),
   ),
   regionOf: Uint16Array.from(towns, (town) => areaOf(town.region)),
   countyOf: Uint32Array.from(towns, (town) => areaOf(town.county)),

@@ -14,6 +14,7 @@ export const purgeDate = (requestedAt: string) => new Date(Date.parse(requestedA
 /** A member as admins see them. */
 export const managedMember = memberSummary.extend({
   city: z.string(),
+  cityId: z.number().nullable(),
   role: z.enum(['member', 'admin']),
   points: z.number(),
   creatorEligible: z.boolean(),

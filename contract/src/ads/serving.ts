@@ -40,7 +40,7 @@ export type AdSlotQuery = z.output<typeof adSlotQuery>;
 const adReason = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('category'), category: z.enum(CATEGORIES) }),
   z.object({ kind: z.literal('listingType'), listingType: z.enum(LISTING_TYPES) }),
-  z.object({ kind: z.literal('place'), city: z.string(), km: z.number() }),
+  z.object({ kind: z.literal('place'), city: z.string(), cityId: z.number().nullable(), km: z.number() }),
   z.object({ kind: z.literal('interests'), interests: z.array(z.string()) }),
 ]);
 export type AdReason = z.output<typeof adReason>;

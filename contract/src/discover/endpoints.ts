@@ -7,6 +7,7 @@ const personCard = memberSummary.extend({
   profession: z.string(),
   interests: z.array(z.string()),
   city: z.string(),
+  cityId: z.number().nullable(),
   points: z.number(),
   distanceKm: z.number().nullable(),
 });

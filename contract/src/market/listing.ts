@@ -88,6 +88,7 @@ export const listingCard = listingSummary.extend({
   /** Null unless the listing is promoted now. */
   promotedUntil: instant.nullable(),
   city: z.string(),
+  cityId: z.number().nullable(),
   distanceKm: z.number().nullable(),
 });
 export type ListingCard = z.output<typeof listingCard>;

@@ -23,6 +23,9 @@ export const EVERYDAY_TOWNS: Record<number, string[]> = {
   993800: ['Joburg'],
 };
 
+/** New York's boroughs, which GeoNames lists as towns of their own. */
+export const BOROUGHS = [5125771, 5110302, 5133273, 5110266, 5139568];
+
 /** By country code, or by that and the region's English name. */
 export const EVERYDAY_AREAS: Record<string, string[]> = {
   US: ['America', 'EEUU', 'EUA', 'the States', 'Estados Unidos de América'],

@@ -2,8 +2,6 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
-
-
 const MIN_POPULATION = 1000;
 /** Historical, abandoned and destroyed places. */
 const GONE = new Set(['PPLH', 'PPLCH', 'PPLQ', 'PPLW']);

@@ -93,14 +93,18 @@ test.each(['Goa', 'USA', 'UK', 'Holland', 'México', 'Panama', 'Texas', 'Cornwal
   '%s is no town, and is saved as typed with no place',
   async (city) => {
     expect((await member.call('searchCities', { query: { q: city } })).names).toBe('area');
-    expect(await member.call('updateMe', { body: { city } })).toMatchObject({ city, cityId: null, geo: null });
+    expect(await member.call('updateMe', { body: { city } })).toMatchObject({
+      city,
+      cityId: null,
+      geo: null,
+    });
   },
 );
 
 test("the community's home town ranks its neighbours first, and casts doubt on a famous namesake", async () => {
   const [[castellon], [ontario]] = [searchCities('Castellón de la Plana'), searchCities('London, Ontario')];
   expect(lookUpCities('London', 'en', ontario.id).names).toBe('several');
-  const admin = await server.signInAdmin();
+  const admin = await server.admin();
   await admin.call('updateCommunity', { body: { homeTownId: castellon.id } });
   expect((await search('Valencia'))[0].country).toBe('Spain');
   expect(await save('Valencia')).toBeNull();
@@ -110,10 +114,11 @@ test("the community's home town ranks its neighbours first, and casts doubt on a
 test('no town above 100,000 people, written with its region or country, is saved as another place', () => {
   const count = gazetteer().populations.findIndex((people) => people <= 100_000);
   const written = ['en', 'es'].flatMap((language) =>
-    Array.from({ length: count }, (_, town) => toCity(town, language)).flatMap(({ id, name, region, country }) =>
-      [region && `${name}, ${region}`, region && `${name} ${region}`, `${name}, ${country}`]
-        .filter(Boolean)
-        .map((typed) => ({ typed, id, saved: cityNamed(typed)?.id })),
+    Array.from({ length: count }, (_, town) => toCity(town, language)).flatMap(
+      ({ id, name, region, country }) =>
+        [region && `${name}, ${region}`, region && `${name} ${region}`, `${name}, ${country}`]
+          .filter(Boolean)
+          .map((typed) => ({ typed, id, saved: cityNamed(typed)?.id })),
     ),
   );
   expect(written.filter(({ id, saved }) => saved && saved !== id).map(({ typed }) => typed)).toEqual([]);

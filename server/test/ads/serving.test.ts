@@ -118,7 +118,7 @@ describe('targeting', () => {
       geo: { lat: 48.3, lng: 16.4 },
     });
     expect((await slotsFor(member))[0].reasons).toEqual([
-      { kind: 'place', city: 'Vienna', km: 25 },
+      { kind: 'place', city: 'Vienna', cityId: 2761369, km: 25 },
       { kind: 'interests', interests: ['cooking'] },
     ]);
     expect(await idsFor(member, {}, { 'x-near': '47.07,15.44' })).toEqual([]);

@@ -143,6 +143,7 @@ describe('who is shown', () => {
       admin: false,
       verified: false,
       points: 20,
+      cityId: 3117735,
       distanceKm: 12,
     };
     expect((await viewer.call('listPeople', { query: { q: 'potter' } })).items).toEqual([card]);

@@ -46,6 +46,7 @@ const cardColumns = {
   profession: users.profession,
   interests: users.interests,
   city: users.city,
+  cityId: users.cityId,
   points: users.points,
   lat: users.lat,
   lng: users.lng,
@@ -56,6 +57,7 @@ const toCard = (row: Pick<User, keyof typeof cardColumns>, near: Geo | null): Pe
   profession: row.profession,
   interests: row.interests,
   city: row.city,
+  cityId: row.cityId,
   points: row.points,
   distanceKm: shownDistanceKm(near, geoOf(row)),
 });

@@ -33,10 +33,14 @@ export const cardColumns = {
   lat: listings.lat,
   lng: listings.lng,
   city: users.city,
+  cityId: users.cityId,
 };
 
 type SummaryRow = Pick<Listing, keyof typeof listingSummaryColumns>;
-type CardRow = Pick<Listing & { city: string }, Exclude<keyof typeof cardColumns, 'promotedUntil'>> & {
+type CardRow = Pick<
+  Listing & { city: string; cityId: number | null },
+  Exclude<keyof typeof cardColumns, 'promotedUntil'>
+> & {
   promotedUntil: Date | string | null;
 };
 
@@ -62,6 +66,7 @@ export const toCard = (row: CardRow, now: Date, near: Geo | null): ListingCard =
     placeholder: row.coverPlaceholder,
     promotedUntil: ifStillAhead(row.promotedUntil, now),
     city: row.city,
+    cityId: row.cityId,
     distanceKm: shownDistanceKm(near, geoOf(row)),
   });
 

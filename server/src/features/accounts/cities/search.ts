@@ -75,7 +75,8 @@ function judge(typed: string, matches: Match[], home: number | undefined) {
 
   if (!best) return { names: areas.length > 0 || /^[\d ]+$/.test(written) ? 'area' : 'nothing' } as const;
   if (areas.some(isCountry)) return { names: 'area' } as const;
-  if (areas.length > 0) return { names: best.ownName && sizeOf(best) >= LARGE_TOWN ? 'several' : 'area' } as const;
+  if (areas.length > 0)
+    return { names: best.ownName && sizeOf(best) >= LARGE_TOWN ? 'several' : 'area' } as const;
   if (rivals.some((rival) => castsDoubt(rival, best, home))) return { names: 'several' } as const;
   return { names: 'town', town: best.town } as const;
 }

@@ -38,7 +38,8 @@ export function reasonsFor(ad: AdCampaignRow, { category, listingType, interests
   const shared = ad.interests.filter((key) => interests.includes(key));
   if (category && ad.categories.length > 0) reasons.push({ kind: 'category', category });
   if (listingType && ad.listingTypes.length > 0) reasons.push({ kind: 'listingType', listingType });
-  if (ad.radiusKm !== null) reasons.push({ kind: 'place', city: ad.cityName ?? '', km: ad.radiusKm });
+  if (ad.radiusKm !== null)
+    reasons.push({ kind: 'place', city: ad.cityName ?? '', cityId: ad.cityId, km: ad.radiusKm });
   if (shared.length > 0) reasons.push({ kind: 'interests', interests: shared });
   return reasons;
 }
