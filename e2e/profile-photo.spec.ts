@@ -114,7 +114,7 @@ test('half a HEIC file is refused with the cause and the form is kept; the whole
 }) => {
   const { member, page, form } = await openSetup(app);
   const buffer = await readFile('server/test/photos/corner.heic');
-  const heic = { name: 'phone.heic', mimeType: 'image/heic', buffer };
+  const heic = { name: 'phone.heic', mimeType: 'application/octet-stream', buffer };
   await form.name.fill('Heic Owner');
   await form.pickFile({ ...heic, buffer: buffer.subarray(0, buffer.length / 2) });
   await expect(page.getByRole('alert')).toContainText('damaged or incomplete');
@@ -172,4 +172,27 @@ test('a cropper that cannot be fetched says so, and opens with the photo after a
   await page.unrouteAll();
   await page.reload();
   await expect(page.getByRole('dialog', { name: 'Position your photo' })).toBeVisible();
+});
+
+test('a dark logo on a transparent ground stays legible through the cropper, in every format', async ({
+  app,
+}) => {
+  const { page, form } = await openSetup(app);
+  const mark = { create: { width: 100, height: 100, channels: 3, background: '#111' } } as const;
+  const clear = { create: { width: 400, height: 400, channels: 4, background: '#0000' } } as const;
+  for (const format of ['png', 'webp', 'gif', 'avif'] as const) {
+    const buffer = await sharp(clear)
+      .composite([{ input: mark }])
+      .toFormat(format)
+      .toBuffer();
+    await form.pickFile({ name: `logo.${format}`, mimeType: `image/${format}`, buffer });
+    await expect(form.button('Use photo')).toBeVisible();
+    if (format === 'webp') await screenshot(page, 'crop-logo');
+    const [answer] = await Promise.all([uploaded(page), form.button('Use photo').click()]);
+    const stored = await page.request.get(app.server.url + (await answer.json()).url, {
+      headers: { authorization: (await answer.request().allHeaders()).authorization },
+    });
+    const [{ min, mean }] = (await sharp(await stored.body()).stats()).channels;
+    expect([format, min < 40, mean > 200]).toEqual([format, true, true]);
+  }
 });

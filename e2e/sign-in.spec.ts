@@ -153,3 +153,41 @@ test("after a page of Google's own, the return page can still reach the window t
     await google.stop();
   }
 });
+
+test('a wait for Google can be cancelled, and its silence is explained with Retry', async ({ freshApp }) => {
+  const google = await startGoogle();
+  try {
+    const app = await freshApp(google.env);
+    const page = await app.visit('/');
+    const context = page.context();
+    const openGoogle = async (tap) => (await Promise.all([page.waitForEvent('popup'), tap()]))[0];
+
+    await test.step('Cancel closes the window', async () => {
+      const popup = await openGoogle(() => googleButton(page).click());
+      await screenshot(page, 'sign-in-waiting');
+      await page.getByRole('button', { name: 'Cancel' }).click();
+      await expect.poll(() => popup.isClosed()).toBe(true);
+      await expect(page.getByRole('alert')).toHaveCount(0);
+    });
+
+    await test.step("Google's page hangs", async () => {
+      await context.route('**/authorize*', () => undefined);
+      await googleButton(page).click();
+      await expect(page.getByRole('alert')).toContainText("Google isn't answering", { timeout: 30_000 });
+      await context.unroute('**/authorize*');
+    });
+
+    await test.step('the network goes while the window is open', async () => {
+      await openGoogle(() => retry(page));
+      await context.setOffline(true);
+      await expect(page.getByRole('alert')).toContainText("Google isn't answering", { timeout: 30_000 });
+      await context.setOffline(false);
+    });
+
+    google.verdict = { claims: { sub: '1002', name: 'Patient Pat' } };
+    await retry(page);
+    await expect(page).toHaveURL('/setup');
+  } finally {
+    await google.stop();
+  }
+});

@@ -1,9 +1,10 @@
 import { roundGeo, type Geo } from '@marketplace/contract';
 import * as Location from 'expo-location';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { create } from 'zustand';
 import { promptSettings } from '@/shared/ui';
+import { within } from '@/shared/within';
 
 /** Why there is no position: never asked, refused, switched off, or no fix in time. */
 export type LocationFailure = 'unasked' | 'denied' | 'off' | 'noFix';
@@ -12,29 +13,22 @@ export type Located = { position: Geo; failure?: undefined } | { position: null;
 const FIX_TIMEOUT_MS = 8000;
 /** A browser's prompt answers only once it also has a fix, which may be never. */
 const PROMPT_TIMEOUT_MS = 60_000;
-const MAX_FIX_AGE_MS = 10 * 60_000;
+const MAX_FIX_AGE_MS = 2 * 60_000;
 
 const failed = (failure: LocationFailure): Located => ({ position: null, failure });
 
 /** Undefined until the first attempt has ended. */
 const useLocated = create<{ located?: Located }>(() => ({}));
 
-/** The library has no timeout of its own, and a request can hang indoors. */
-function within<Value>(timeoutMs: number, request: Promise<Value>): Promise<Value> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('Timed out')), timeoutMs);
-    void request.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
+/** Unless told otherwise, the library lets a browser answer with a position of any age. */
+const NEW_FIX = { accuracy: Location.Accuracy.Low, mayShowUserSettingsDialog: false, maximumAge: 0 };
 
 async function fix(): Promise<Located> {
   if (!(await Location.hasServicesEnabledAsync())) return failed('off');
-  const { coords } =
-    (await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS })) ??
-    (await Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.Low,
-      mayShowUserSettingsDialog: false,
-    }));
+  // A phone keeps its last known position up to date. In a browser it is only this page's last answer.
+  const known =
+    Platform.OS === 'web' ? null : await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS });
+  const { coords } = known ?? (await Location.getCurrentPositionAsync(NEW_FIX));
   return { position: roundGeo({ lat: coords.latitude, lng: coords.longitude }) };
 }
 

@@ -1,4 +1,4 @@
-import { formatMoney, KM_PER_MILE } from '@marketplace/contract';
+import { formatMoney, KM_PER_MILE, interestName, professionName, townName } from '@marketplace/contract';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
@@ -48,3 +48,7 @@ export function formatDistance(km: number, unit: 'km' | 'mi'): string {
 /** A deleted member has no name. */
 export const memberName = ({ displayName }: { displayName: string }) =>
   displayName || i18n.t('deletedMember');
+
+export const shownTown = (place: Parameters<typeof townName>[0]) => townName(place, currentLanguage());
+export const shownProfession = (profession: string) => professionName(profession, currentLanguage());
+export const shownInterest = (interest: string) => interestName(interest, currentLanguage());

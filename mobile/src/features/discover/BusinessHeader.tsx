@@ -2,6 +2,7 @@ import { shownContact, type BusinessDetails, type PersonCard } from '@marketplac
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shownProfession } from '@/shared/format';
 import { colors, radii, space } from '@/shared/tokens';
 import {
   Avatar,
@@ -36,7 +37,7 @@ export function BusinessHeader({ person, place }: { person: PersonCard; place: s
         </Text>
       </Row>
       <MemberName member={person} variant="heading" tone="onFill" align="center" />
-      {[person.profession, place].filter(Boolean).map((line) => (
+      {[shownProfession(person.profession), place].filter(Boolean).map((line) => (
         <Text key={line} tone="onFill" align="center" style={styles.line}>
           {line}
         </Text>

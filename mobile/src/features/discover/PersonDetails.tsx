@@ -2,7 +2,14 @@ import { isolate, type Person, type PersonCard } from '@marketplace/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatDistance, formatMonth, formatNumber } from '@/shared/format';
+import {
+  formatDistance,
+  formatMonth,
+  formatNumber,
+  shownInterest,
+  shownProfession,
+  shownTown,
+} from '@/shared/format';
 import { colors, radii, sizes, space } from '@/shared/tokens';
 import {
   Avatar,
@@ -36,7 +43,7 @@ function PersonalHeader({ person, place }: { person: KnownPerson; place: string 
         <MemberName member={person} variant="heading" align="center" />
         {person.profession !== '' && (
           <Text variant="bodyStrong" align="center">
-            {person.profession}
+            {shownProfession(person.profession)}
           </Text>
         )}
         {place !== '' && (
@@ -65,7 +72,7 @@ function Introduction({ person }: { person: KnownPerson }) {
   const { t } = useTranslation(['discover', 'common']);
   const unit = usePreferences((preferences) => preferences.unit);
   const place = [
-    person.city && isolate(person.city),
+    person.city && isolate(shownTown(person)),
     person.distanceKm && t('person.away', { distance: formatDistance(person.distanceKm, unit) }),
   ]
     .filter(Boolean)
@@ -109,7 +116,7 @@ export function PersonDetails({ person }: { person: KnownPerson }) {
         <Section title={t('interests')}>
           <Card>
             <Row wrap>
-              {person.interests.map((interest) => (
+              {[...new Set(person.interests.map(shownInterest))].map((interest) => (
                 <Badge key={interest} label={interest} tone="info" />
               ))}
             </Row>

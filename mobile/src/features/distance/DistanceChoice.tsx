@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { requestLocation, useDeviceLocation } from '@/services/location';
 import { usePreferences } from '@/store/preferences';
 import { useMe } from '@/store/session';
-import { formatDistance } from '@/shared/format';
+import { formatDistance, shownTown } from '@/shared/format';
 import { ChoiceChips, Column, Notice } from '@/shared/ui';
 import { LocateButton } from './LocateButton';
 
@@ -18,7 +18,8 @@ export function DistanceChoice({ value, onChange }: DistanceChoiceProps) {
   const { t } = useTranslation('common', { keyPrefix: 'distance' });
   const unit = usePreferences((preferences) => preferences.unit);
   const { near, failure } = useDeviceLocation();
-  const { geo, city } = useMe();
+  const me = useMe();
+  const [geo, city] = [me.geo, shownTown(me)];
   const locate = <LocateButton onPress={() => void requestLocation()} />;
   const trouble = failure && failure !== 'unasked' ? t(`trouble.${failure}`) : undefined;
 

@@ -17,6 +17,8 @@ interface EditorOptions<Saved, Values, Body> extends DraftFormOptions<Saved, Val
   clashes?: (theirs: Values) => Record<string, Clash>;
   /** Save goes ahead without a picture that fails or takes longer than this, and `onSaved` must say so. */
   pictureWaitMs?: number;
+  /** Asks what the form alone cannot settle, and resolves to whether Save may go ahead. */
+  beforeSave?: () => Promise<boolean>;
   /** After every save. */
   onSaved?: (saved: Saved, wasNew: boolean) => void;
   /** After a save that leaves nothing unsaved, if the editor is still open. */
@@ -99,6 +101,7 @@ export function useEditor<Saved extends object, Values extends FieldValues, Body
   async function save() {
     setSaving(true);
     try {
+      if (options.beforeSave && !(await options.beforeSave())) return;
       const pictures = allArrive(uploads);
       if (pictureWaitMs)
         await Promise.race([pictures, new Promise((done) => setTimeout(done, pictureWaitMs))]);

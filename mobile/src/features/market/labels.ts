@@ -1,5 +1,5 @@
 import { CATEGORIES, LISTING_TYPES, type Category, type ListingCard } from '@marketplace/contract';
-import { formatDistance, formatPrice } from '@/shared/format';
+import { formatDistance, formatPrice, shownTown } from '@/shared/format';
 import { i18n } from '@/shared/translations';
 import type { IconName } from '@/shared/ui';
 
@@ -29,5 +29,7 @@ export const priceLabel = ({ price, currency }: Pick<ListingCard, 'price' | 'cur
   price === 0 ? t('free') : formatPrice(price, currency);
 
 /** "3 km · Lisbon", or as much of it as is known. */
-export const placeLabel = ({ city, distanceKm }: ListingCard, unit: 'km' | 'mi') =>
-  [distanceKm !== null && formatDistance(distanceKm, unit), city].filter(Boolean).join(' · ');
+export const placeLabel = ({ city, cityId, distanceKm }: ListingCard, unit: 'km' | 'mi') =>
+  [distanceKm !== null && formatDistance(distanceKm, unit), shownTown({ city, cityId })]
+    .filter(Boolean)
+    .join(' · ');

@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatDistance } from '@/shared/format';
+import { formatDistance, shownInterest, shownProfession, shownTown } from '@/shared/format';
 import { colors, radii, space } from '@/shared/tokens';
 import { Avatar, Badge, Card, colorsOfMember, Icon, MemberName, Row, Text } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
@@ -15,6 +15,7 @@ interface MemberCardProps {
   member: MemberSummary & {
     profession: string;
     city: string;
+    cityId?: number | null;
     interests: string[];
     points: number;
     distanceKm?: number | null;
@@ -30,9 +31,9 @@ interface MemberCardProps {
 export function MemberCard({ member, onPress, portrait, blanks }: MemberCardProps) {
   const { t } = useTranslation(['profile', 'common']);
   const unit = usePreferences((preferences) => preferences.unit);
-  const profession = member.profession || blanks?.profession;
+  const profession = shownProfession(member.profession) || blanks?.profession;
   const place = [
-    member.city ? isolate(member.city) : blanks?.city,
+    member.city ? isolate(shownTown(member)) : blanks?.city,
     member.distanceKm && t('card.away', { distance: formatDistance(member.distanceKm, unit) }),
   ].filter(Boolean);
   const moreInterests = member.interests.length - SHOWN_INTERESTS;
@@ -72,7 +73,7 @@ export function MemberCard({ member, onPress, portrait, blanks }: MemberCardProp
       {member.interests.length > 0 && (
         <Row gap="xs" wrap style={styles.interests}>
           {member.interests.slice(0, SHOWN_INTERESTS).map((interest) => (
-            <Badge key={interest} label={interest} tone="info" />
+            <Badge key={interest} label={shownInterest(interest)} tone="info" />
           ))}
           {moreInterests > 0 && <Badge label={t('card.moreInterests', { count: moreInterests })} />}
         </Row>

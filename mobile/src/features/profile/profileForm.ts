@@ -66,6 +66,7 @@ export const previewOf = (values: ProfileValues) => ({
   displayName: cleanLine(values.displayName),
   profession: cleanLine(values.profession),
   city: cleanLine(values.city),
+  cityId: values.cityId,
   interests: allInterests(values),
   discoverable: values.discoverable,
 });

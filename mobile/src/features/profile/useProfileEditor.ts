@@ -1,10 +1,17 @@
-import { missingProfileSteps, type Me } from '@marketplace/contract';
+import {
+  cleanLine,
+  firstCharacters,
+  missingProfileSteps,
+  PROFILE_LIMITS,
+  type Me,
+} from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditor } from '@/features/editing';
 import { call, toApiError, type ApiRequest } from '@/services/api';
 import { showToast, WordedError } from '@/shared/ui';
 import { setMe, useMe } from '@/store/session';
+import { askWhichTown } from './askWhichTown';
 import { celebrate } from './celebrate';
 import { profileDrafts, updatePhotoDraft, usePhotoDraft } from './draft';
 import { useProfilePhoto } from './photo/useProfilePhoto';
@@ -41,6 +48,7 @@ export function useProfileEditor(leave?: () => void) {
     schema: profileForm,
     together: { photoId: ['photo'], city: ['cityId', 'geo'] },
     pictureWaitMs: before.setupDone ? undefined : SETUP_PHOTO_WAIT_MS,
+    beforeSave: settleTown,
     reread: () => call('getMe'),
     update,
     clashes,
@@ -48,6 +56,19 @@ export function useProfileEditor(leave?: () => void) {
     leave,
   });
   const photo = useProfilePhoto(me, editor.form, editor.uploads);
+
+  /** Whether Save may go ahead: a town that was typed but not picked may need a question first. */
+  async function settleTown(): Promise<boolean> {
+    const { city, cityId } = editor.form.getValues();
+    const typed = firstCharacters(cleanLine(city), PROFILE_LIMITS.city.max);
+    if (!typed || cityId !== null || (typed === me.city && me.cityId === null)) return true;
+    // The server guesses no town either, so a question that cannot be asked need not stop the save.
+    const answer = await askWhichTown(typed).catch(() => 'asTyped' as const);
+    if (answer === 'asTyped') return true;
+    if (typeof answer === 'object') editor.form.setValues({ city: answer.name, cityId: answer.id });
+    else editor.form.setError('city', { message: t(`city.${answer}`) }, { shouldFocus: true });
+    return typeof answer === 'object';
+  }
 
   async function update(body: ApiRequest<'updateMe'>['body']): Promise<Me> {
     try {

@@ -63,7 +63,7 @@ export function CropStage({ photo, aspect, round, framing }: CropStageProps) {
         <Animated.View
           style={[styles.centred, { width: cover.width * width, height: cover.height * width }, placed]}
         >
-          <Picture uri={photo.uri} style={StyleSheet.absoluteFill} />
+          <Picture uri={photo.uri} style={[StyleSheet.absoluteFill, styles.ground]} />
         </Animated.View>
         <View style={[styles.centred, styles.veil, veil]} />
         <View style={[styles.centred, styles.frame, { width, height }, round && styles.round]} />
@@ -81,6 +81,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tabBar,
   },
   centred: { position: 'absolute', pointerEvents: 'none' },
+  // Shows through a transparent picture, on which both a dark and a white logo must be seen.
+  ground: { backgroundColor: colors.borderStrong },
   veil: { borderColor: colors.scrim },
   frame: { borderWidth: 2 * sizes.border, borderColor: colors.onFill },
   round: { borderRadius: radii.pill },

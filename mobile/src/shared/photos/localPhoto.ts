@@ -11,7 +11,11 @@ export interface LocalPhoto {
 }
 export type DecodedPhoto = Required<LocalPhoto>;
 
+export type PickedFile = Pick<ImagePickerAsset, 'uri' | 'width' | 'height' | 'mimeType'>;
+
 const JPEG_QUALITY = 0.85;
+/** What cameras write. Any other file may have a transparent ground, which a JPEG would turn black. */
+const CAMERA_TYPES = /^image\/(jpe?g|hei[cf]|.*dng)$/;
 
 async function save(edits: ImageManipulatorContext, format: SaveFormat): Promise<DecodedPhoto> {
   const image = await edits.renderAsync();
@@ -27,9 +31,8 @@ function limitSide(edits: ImageManipulatorContext, size: { width: number; height
 }
 
 /** Makes a picked file as small as the server would keep it. One that cannot be decoded is left to the server. */
-export async function downscale(asset: ImagePickerAsset): Promise<LocalPhoto> {
-  // As a JPEG, a logo's transparent background would turn black.
-  const format = asset.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+export async function downscale(asset: PickedFile): Promise<LocalPhoto> {
+  const format = CAMERA_TYPES.test(asset.mimeType ?? '') ? SaveFormat.JPEG : SaveFormat.PNG;
   try {
     return await save(limitSide(ImageManipulator.manipulate(asset.uri), asset, PHOTO_SIDE), format);
   } catch {

@@ -2,21 +2,19 @@ import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { i18n } from '../translations';
 import { promptSettings, showMenu, showToast, type MenuAction } from '../ui';
-import { downscale, type LocalPhoto } from './localPhoto';
+import { downscale, type LocalPhoto, type PickedFile } from './localPhoto';
+import { openLibrary } from './openLibrary';
 
 type Source = 'library' | 'camera';
 
-/** The system's picker hands over the chosen photos alone, so the library's permission is never asked for. */
-const open = (source: Source, limit: number) =>
-  source === 'camera'
-    ? ImagePicker.launchCameraAsync()
-    : ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: limit > 1, selectionLimit: limit });
+const open = async (source: Source, limit: number) =>
+  source === 'camera' ? ((await ImagePicker.launchCameraAsync()).assets ?? []) : openLibrary(limit);
 
 /** Before Android 10, a photo also needs the permission to store it, which the picker asks for by itself. */
 const isRefusal = (error: unknown) =>
   error instanceof Error && 'code' in error && String(error.code).includes('PERMISSION');
 
-async function prepare(assets: ImagePicker.ImagePickerAsset[]): Promise<LocalPhoto[]> {
+async function prepare(assets: PickedFile[]): Promise<LocalPhoto[]> {
   const photos = [];
   // One at a time: a decoded 48-megapixel photo takes about 200 MB.
   for (const asset of assets) photos.push(await downscale(asset));
@@ -30,9 +28,7 @@ async function pickPhotos(source: Source, limit = 1): Promise<LocalPhoto[]> {
       await promptSettings('camera');
       return [];
     }
-    const { assets } = await open(source, limit);
-    // Browsers ignore the limit.
-    return await prepare(assets?.slice(0, limit) ?? []);
+    return await prepare((await open(source, limit)).slice(0, limit));
   } catch (error) {
     if (isRefusal(error)) await promptSettings('photos');
     else showToast(i18n.t('photo.pickFailed'), { tone: 'danger' });

@@ -1,7 +1,7 @@
 import { API_PREFIX } from '@marketplace/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import helmet from 'helmet';
-import { GOOGLE_ISSUER, type Config } from '../config';
+import type { Config } from '../config';
 import { Refusal, refusals } from '../refusal';
 
 const LOOPBACK_NAMES = ['127.0.0.1', 'localhost', '[::1]'];
@@ -28,7 +28,6 @@ const productionFault = ({ protocol, url }: FastifyRequest) =>
 
 export function registerSecurity(app: FastifyInstance, config: Config): void {
   const production = config.mode === 'production';
-  const otherIssuer = config.GOOGLE_ISSUER === GOOGLE_ISSUER ? [] : [new URL(config.GOOGLE_ISSUER).origin];
 
   // Fastify's helmet plugin would build this anew for every request.
   const setHeaders = helmet({
@@ -46,7 +45,7 @@ export function registerSecurity(app: FastifyInstance, config: Config): void {
           "'self'",
           'data:',
           'blob:',
-          ...otherIssuer,
+          new URL(config.GOOGLE_ISSUER).origin,
           ...(config.SENTRY_ORIGIN ? [config.SENTRY_ORIGIN] : []),
         ],
         objectSrc: ["'none'"],

@@ -2,6 +2,7 @@ import { isolate } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shownProfession, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import { Avatar, Badge, Button, Card, Column, MemberName, Row, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
@@ -9,7 +10,7 @@ import { useMe } from '@/store/session';
 export function MeHeader() {
   const { t } = useTranslation(['me', 'common']);
   const me = useMe();
-  const subline = [me.profession, me.city].filter(Boolean).map(isolate).join(' · ');
+  const subline = [shownProfession(me.profession), shownTown(me)].filter(Boolean).map(isolate).join(' · ');
 
   return (
     <Card style={styles.card}>

@@ -23,7 +23,7 @@ export function SignInScreen() {
   const { t } = useTranslation(['signIn', 'common']);
   const info = useServerInfo();
   const followedLink = useFollowedLink();
-  const { signIn, busyWith, failure } = useSignIn();
+  const { signIn, cancel, busyWith, failure } = useSignIn();
   const language = usePreferences((preferences) => preferences.language);
   const { height, fontScale } = useWindowDimensions();
   // A community's own welcome takes the place of the promises.
@@ -49,9 +49,13 @@ export function SignInScreen() {
 
       <Column gap="sm">
         <GoogleButton busy={busyWith === 'google'} onPress={() => signIn('google')} />
-        <Text variant="small" tone="secondary" align="center">
-          {t('newHere')}
-        </Text>
+        {busyWith ? (
+          <Button variant="secondary" label={t('common:cancel')} onPress={cancel} />
+        ) : (
+          <Text variant="small" tone="secondary" align="center">
+            {t('newHere')}
+          </Text>
+        )}
       </Column>
 
       {info?.mode === 'local' && (

@@ -10,13 +10,16 @@ import {
 } from 'expo-auth-session';
 import Constants from 'expo-constants';
 import { addEventListener } from 'expo-linking';
+import { dismissAuthSession, openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { call } from '@/services/api';
 import { randomId } from '@/shared/randomId';
 import { serverUrl } from '@/shared/serverUrl';
+import { within } from '@/shared/within';
 import { usePreferences } from '@/store/preferences';
 import { awaitAnswerTo, stopAwaiting } from './interrupted';
 import { ANDROID_STATE, isReturnAddress } from './returnAddress';
+import { watchGoogle } from './watchGoogle';
 
 const GOOGLE_ISSUER = 'https://accounts.google.com';
 const GOOGLE_ENDPOINTS: DiscoveryDocument = {
@@ -24,6 +27,8 @@ const GOOGLE_ENDPOINTS: DiscoveryDocument = {
   tokenEndpoint: 'https://oauth2.googleapis.com/token',
 };
 const LATE_LINK_MS = 1_000;
+/** The longest that one step may keep the member waiting. Their own time on Google's page is not limited. */
+export const STEP_MS = 14_000;
 
 /** Google's own verdict, under its OAuth error code. */
 export class GoogleRefusal extends Error {
@@ -32,29 +37,41 @@ export class GoogleRefusal extends Error {
   }
 }
 
+interface Visit {
+  /** Closes Google's window. */
+  signal: AbortSignal;
+  onSilence: () => void;
+}
+
 /** One try at signing in, with its own nonce and state. */
 export interface Attempt {
   /** Until then, enough of the nonce's life is left for a slow visit to Google. */
   freshUntil: number;
   /** Opens Google's window. Resolves with the ID token, or with null when the member closes it. */
-  askGoogle: () => Promise<string | null>;
+  askGoogle: (visit: Visit) => Promise<string | null>;
 }
 
 /** Google no longer returns to an Android app's own scheme, so Android signs in as the web does. */
 export const clientIdFor = ({ google }: ServerInfo) =>
   Platform.OS === 'ios' ? google.iosClientId : google.webClientId;
 
+/** Not the request's own `promptAsync`, whose lock is never released once a browser's window is closed from here. */
+async function openGoogle(request: AuthRequest, url: string): Promise<AuthSessionResult> {
+  const result = await openAuthSessionAsync(url, request.redirectUri);
+  return result.type === 'success' ? request.parseReturnUrl(result.url) : { type: result.type };
+}
+
 /**
  * Android says "dismissed" as soon as the app is in front again, which can be before the link that brought
  * it there arrives. The library also misses the link from the return page's button.
  */
-async function promptOnAndroid(request: AuthRequest, endpoints: DiscoveryDocument) {
+async function promptOnAndroid(request: AuthRequest, page: string) {
   let arrive: (url: string | null) => void = () => undefined;
   const link = new Promise<string | null>((resolve) => (arrive = resolve));
   const listening = addEventListener('url', ({ url }) => isReturnAddress(url) && arrive(url));
   try {
     await awaitAnswerTo(request.state);
-    let result = await request.promptAsync(endpoints);
+    let result = await openGoogle(request, page);
     if (result.type === 'dismiss') {
       setTimeout(() => arrive(null), LATE_LINK_MS);
       const url = await link;
@@ -75,7 +92,9 @@ async function idTokenFrom(result: AuthSessionResult, request: AuthRequest, endp
   const { clientId, redirectUri, codeVerifier } = request;
   const exchange = code &&
     codeVerifier && { clientId, redirectUri, code, extraParams: { code_verifier: codeVerifier } };
-  const idToken = exchange ? (await exchangeCodeAsync(exchange, endpoints)).idToken : returned;
+  const idToken = exchange
+    ? (await within(STEP_MS, exchangeCodeAsync(exchange, endpoints))).idToken
+    : returned;
   if (!idToken) throw new GoogleRefusal('no_id_token');
   return idToken;
 }
@@ -108,12 +127,27 @@ export async function prepareAttempt(info: ServerInfo, clientId: string): Promis
     prompt: Prompt.SelectAccount,
     extraParams: { nonce, hl: usePreferences.getState().language },
   });
-  await request.makeAuthUrlAsync(endpoints);
+  const page = await request.makeAuthUrlAsync(endpoints);
 
-  const prompt = () =>
-    Platform.OS === 'android' ? promptOnAndroid(request, endpoints) : request.promptAsync(endpoints);
+  async function prompt({ signal, onSilence }: Visit) {
+    // Android's tab covers the app, and cannot be closed from here.
+    if (Platform.OS === 'android') return promptOnAndroid(request, page);
+    const stopWatching = watchGoogle(issuer, endpoints.authorizationEndpoint ?? issuer, onSilence);
+    function close() {
+      stopWatching();
+      dismissAuthSession();
+    }
+    signal.addEventListener('abort', close);
+    try {
+      return await openGoogle(request, page);
+    } finally {
+      stopWatching();
+      signal.removeEventListener('abort', close);
+    }
+  }
+
   return {
     freshUntil: Date.now() + (expiresInSeconds * 1000) / 3,
-    askGoogle: async () => idTokenFrom(await prompt(), request, endpoints),
+    askGoogle: async (visit) => idTokenFrom(await prompt(visit), request, endpoints),
   };
 }

@@ -4,9 +4,10 @@ import { useLinkingURL } from 'expo-linking';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ApiError, call, useServerInfo } from '@/services/api';
 import { i18n } from '@/shared/translations';
+import { TimedOut, within } from '@/shared/within';
 import { startSession } from '@/store/session';
 import { deviceName } from './deviceName';
-import { type Attempt, clientIdFor, GoogleRefusal, idTokenIn, prepareAttempt } from './attempt';
+import { type Attempt, clientIdFor, GoogleRefusal, idTokenIn, prepareAttempt, STEP_MS } from './attempt';
 import { takeAwaitedAnswer } from './interrupted';
 import { isReturnAddress } from './returnAddress';
 
@@ -18,6 +19,7 @@ class NotSetUp extends Error {}
 function causeOf(error: unknown): string {
   const t = i18n.getFixedT(null, 'signIn', 'failure');
   if (error instanceof ApiError) return error.message;
+  if (error instanceof TimedOut) return t('tooSlow');
   if (error instanceof NotSetUp) return t('notSetUp');
   if (error instanceof GoogleRefusal) {
     return error.code === 'access_denied' ? t('denied') : t('refused', { code: error.code });
@@ -61,28 +63,52 @@ export function useSignIn() {
   const [busyWith, setBusyWith] = useState<string | null>(null);
   const [failed, setFailed] = useState<{ way: string; cause: string } | null>(null);
 
-  async function googleToken(answer?: URLSearchParams) {
-    if (answer) return idTokenIn(answer);
+  const current = useRef<AbortController>(null);
+
+  function cancel() {
+    current.current?.abort();
+    setBusyWith(null);
+  }
+
+  async function prepare() {
     const info = knownInfo ?? (await call('getServerInfo'));
     const clientId = clientIdFor(info);
-    if (clientId) return (takeAttempt() ?? (await prepareAttempt(info, clientId))).askGoogle();
-    if (info.mode === 'local') return STAND_IN_TOKEN;
-    throw new NotSetUp();
+    if (clientId) return prepareAttempt(info, clientId);
+    if (info.mode !== 'local') throw new NotSetUp();
+  }
+
+  async function googleToken(signal: AbortSignal) {
+    const attempt = takeAttempt() ?? (await within(STEP_MS, prepare()));
+    if (signal.aborted) return null;
+    // The window stays open, so an answer that comes after all still signs in.
+    function onSilence() {
+      setFailed({ way: 'google', cause: i18n.t('signIn:failure.silent') });
+      setBusyWith(null);
+    }
+    return attempt ? attempt.askGoogle({ signal, onSilence }) : STAND_IN_TOKEN;
   }
 
   async function run(way: string, answer?: URLSearchParams) {
     if (busyWith) return;
-    setBusyWith(way);
-    setFailed(null);
+    current.current?.abort();
+    const { signal } = (current.current = new AbortController());
+    const showBusy = () => {
+      setBusyWith(way);
+      setFailed(null);
+    };
+    showBusy();
     try {
-      const idToken = way === 'google' ? await googleToken(answer) : `local:${way}`;
-      if (!idToken) return;
-      const { token, user } = await call('signIn', { body: { idToken, deviceName: deviceName() } });
+      const idToken =
+        way !== 'google' ? `local:${way}` : answer ? idTokenIn(answer) : await googleToken(signal);
+      if (!idToken || signal.aborted) return;
+      showBusy();
+      const body = { idToken, deviceName: deviceName() };
+      const { token, user } = await within(STEP_MS, call('signIn', { body }, { signal }));
       await startSession(token, user);
     } catch (error) {
-      setFailed({ way, cause: causeOf(error) });
+      if (!signal.aborted) setFailed({ way, cause: causeOf(error) });
     } finally {
-      setBusyWith(null);
+      if (!signal.aborted) setBusyWith(null);
     }
   }
 
@@ -98,5 +124,5 @@ export function useSignIn() {
 
   const signIn = (way: string) => void run(way);
   const failure: Failure | null = failed && { cause: failed.cause, retry: () => signIn(failed.way) };
-  return { signIn, busyWith, failure };
+  return { signIn, cancel, busyWith, failure };
 }

@@ -2,7 +2,7 @@ import { type AdReason, isolate, type ServedAd, STARTER_INTERESTS } from '@marke
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatDistance } from '@/shared/format';
+import { formatDistance, shownTown } from '@/shared/format';
 import { currentLanguage, i18n } from '@/shared/translations';
 import { Button, IconDisc, type IconName, Row, Sheet, Text } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
@@ -18,7 +18,7 @@ function explain(reason: AdReason, unit: 'km' | 'mi'): [IconName, string] {
     case 'listingType':
       return ['pricetag-outline', t(`why.${reason.listingType}`)];
     case 'place': {
-      const place = { distance: formatDistance(reason.km, unit), city: isolate(reason.city) };
+      const place = { distance: formatDistance(reason.km, unit), city: isolate(shownTown(reason)) };
       return ['location-outline', t('why.place', place)];
     }
     case 'interests': {

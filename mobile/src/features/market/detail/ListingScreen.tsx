@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ReportSheet } from '@/features/reports';
 import { refreshScreen } from '@/services/api';
-import { formatRelative } from '@/shared/format';
+import { formatRelative, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import { Badge, Card, Column, IconButton, Notice, Row, Screen, Section, Text } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
@@ -24,7 +24,7 @@ type Known = ListingCard & Partial<ListingDetail>;
 function Headline({ listing, own }: { listing: Known; own: boolean }) {
   const { t } = useTranslation('market');
   const unit = usePreferences((preferences) => preferences.unit);
-  const place = own ? listing.city : placeLabel(listing, unit);
+  const place = own ? shownTown(listing) : placeLabel(listing, unit);
   return (
     <Column gap="xs">
       <Row wrap gap="xs" style={styles.badges}>

@@ -2,6 +2,7 @@ import type { ListingDetail } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shownProfession } from '@/shared/format';
 import { Avatar, Badge, Card, Icon, MemberName, Row, Text } from '@/shared/ui';
 
 export function SellerCard({ seller }: Pick<ListingDetail, 'seller'>) {
@@ -14,7 +15,7 @@ export function SellerCard({ seller }: Pick<ListingDetail, 'seller'>) {
           <MemberName member={seller} variant="strong" numberOfLines={2} />
           {seller.profession !== '' && (
             <Text variant="small" tone="secondary" numberOfLines={2}>
-              {seller.profession}
+              {shownProfession(seller.profession)}
             </Text>
           )}
           <Text variant="small" tone="secondary">

@@ -2,13 +2,10 @@ import { cleanLine, firstCharacters, PROFILE_LIMITS, type City } from '@marketpl
 import { useEffect, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/services/api';
-import { announce, Column, Field, IconButton, MenuRow, RowGroup, useDebounced } from '@/shared/ui';
+import { announce, Column, Field, IconButton, useDebounced } from '@/shared/ui';
+import { CityList } from './CityList';
 
-const SHOWN_CITIES = 5;
-
-/** What tells a city from its namesakes. */
-export const regionOf = ({ name, region, country }: City) =>
-  [region !== name && region, country].filter(Boolean).join(', ');
+const LONGEST_CODE = 3;
 
 interface CityPickerProps extends Omit<ComponentProps<typeof Field>, 'label' | 'onChangeText'> {
   label?: string;
@@ -20,7 +17,7 @@ interface CityPickerProps extends Omit<ComponentProps<typeof Field>, 'label' | '
   unknownHint?: string;
 }
 
-/** A type-ahead over the server's gazetteer. Enter takes the first suggestion. */
+/** A type-ahead over the server's gazetteer. Enter takes the first suggestion, unless that would be a guess. */
 export function CityPicker({ onPick, settled, unknownHint, hint, ...field }: CityPickerProps) {
   const { t } = useTranslation('profile');
   const typed = settled ? '' : firstCharacters(cleanLine(field.value), PROFILE_LIMITS.city.max);
@@ -31,9 +28,11 @@ export function CityPicker({ onPick, settled, unknownHint, hint, ...field }: Cit
     { query: { q } },
     { enabled: searching, quiet: true, keepPrevious: true },
   );
-  const cities = (searching && search.data?.items.slice(0, SHOWN_CITIES)) || [];
+  const cities = (searching && search.data?.items) || [];
   const answered = searching && q === typed && search.isSuccess && !search.isPlaceholderData;
 
+  const names = answered ? search.data.names : undefined;
+  const inDoubt = names === 'several' || names === 'area';
   const count = answered ? cities.length : undefined;
   useEffect(() => {
     if (count !== undefined) announce(t('city.found', { count }));
@@ -41,6 +40,8 @@ export function CityPicker({ onPick, settled, unknownHint, hint, ...field }: Cit
 
   function note() {
     if (searching && search.isError) return t('city.searchFailed');
+    // Two or three letters are often a country's code, and more often the start of a name.
+    if (inDoubt && (count === 0 || typed.length > LONGEST_CODE)) return t(`city.${names}`);
     return count === 0 ? (unknownHint ?? t('city.noMatch')) : hint;
   }
 
@@ -55,7 +56,7 @@ export function CityPicker({ onPick, settled, unknownHint, hint, ...field }: Cit
         autoComplete="off"
         enterKeyHint="done"
         hint={note()}
-        onSubmitEditing={() => answered && cities[0] && onPick(cities[0])}
+        onSubmitEditing={() => answered && !inDoubt && cities[0] && onPick(cities[0])}
         trailing={
           field.value !== '' && (
             <IconButton
@@ -68,21 +69,7 @@ export function CityPicker({ onPick, settled, unknownHint, hint, ...field }: Cit
         }
         {...field}
       />
-      {cities.length > 0 && (
-        <Column role="group" aria-label={t('city.suggestions')}>
-          <RowGroup>
-            {cities.map((city) => (
-              <MenuRow
-                key={city.id}
-                label={city.name}
-                hint={regionOf(city)}
-                chevron={false}
-                onPress={() => onPick(city)}
-              />
-            ))}
-          </RowGroup>
-        </Column>
-      )}
+      {cities.length > 0 && <CityList label={t('city.suggestions')} cities={cities} onPick={onPick} />}
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import { cleanTag, fold, isolate, PROFILE_LIMITS } from '@marketplace/contract';
 import { memo, useDeferredValue } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { shownInterest } from '@/shared/format';
 import { Chip, ChipWrap, Column, Counter, Field, IconButton } from '@/shared/ui';
 import type { ProfileForm } from '../profileForm';
 import { useTagSuggestions } from '../useTagSuggestions';
@@ -21,7 +22,7 @@ interface InterestChipsProps {
 /** The chips cost several times what the input does, so they are drawn after it, and only on a change. */
 const InterestChips = memo(function InterestChips({ form, tags, suggestions }: InterestChipsProps) {
   const { t } = useTranslation('profile');
-  const taken = new Set(tags.map(fold));
+  const taken = new Set(tags.map(shownInterest).map(fold));
   return (
     <>
       <Suggestions
@@ -38,9 +39,9 @@ const InterestChips = memo(function InterestChips({ form, tags, suggestions }: I
               key={tag}
               role="button"
               selected
-              label={tag}
+              label={shownInterest(tag)}
               trailingIcon="close"
-              aria-label={t('interests.removeNamed', { tag })}
+              aria-label={t('interests.removeNamed', { tag: shownInterest(tag) })}
               onPress={() => removeInterest(form, tag)}
             />
           ))}

@@ -1,17 +1,19 @@
-import { PROFILE_LIMITS, type City } from '@marketplace/contract';
+import { PROFILE_LIMITS, type City, type Geo } from '@marketplace/contract';
 import { useRef, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LocateButton } from '@/features/distance';
-import { call } from '@/services/api';
+import { call, useApiQuery } from '@/services/api';
 import { requestLocation, type LocationFailure } from '@/services/location';
-import { announce, Column, errorMessage, Notice, promptSettings } from '@/shared/ui';
+import { shownTown } from '@/shared/format';
+import { announce, Chip, ChipWrap, Column, errorMessage, Notice, promptSettings, Text } from '@/shared/ui';
 import { placeOf, type Place, type ProfileForm } from '../profileForm';
-import { CityPicker, regionOf } from './CityPicker';
+import { regionOf } from './CityList';
+import { CityPicker } from './CityPicker';
 
 type Locating =
   | { step: 'waiting' }
-  | { step: 'found'; before: Place }
+  | { step: 'found'; before: Place; position: Geo; around: City[] }
   | { step: 'failed'; message: string; failure?: LocationFailure };
 
 export function PlaceField({ form }: { form: ProfileForm }) {
@@ -19,7 +21,13 @@ export function PlaceField({ form }: { form: ProfileForm }) {
   const { field, fieldState, formState } = useController({ control: form.control, name: 'city' });
   const { ref, value, onBlur } = field;
   const [cityId, geo] = useWatch({ control: form.control, name: ['cityId', 'geo'] });
-  const [region, setRegion] = useState<string>();
+  const [picked, setPicked] = useState<City>();
+  const stored = useApiQuery(
+    'getCity',
+    { params: { cityId: cityId ?? 0 } },
+    { enabled: cityId !== null && cityId !== picked?.id, quiet: true },
+  );
+  const town = [picked, stored.data].find((city) => city?.id === cityId);
   const [locating, setLocating] = useState<Locating>();
   // Counts changes of place, so that a late fix never overwrites what was typed while waiting for it.
   const changes = useRef(0);
@@ -27,12 +35,18 @@ export function PlaceField({ form }: { form: ProfileForm }) {
   function setPlace(place: Place, city?: City) {
     changes.current += 1;
     setLocating(undefined);
-    setRegion(city && regionOf(city));
+    setPicked(city);
     form.clearErrors(['cityId', 'geo']);
     // Every value that is set writes the draft, and typing leaves these two alone.
     if (place.cityId !== form.getValues('cityId')) form.setValue('cityId', place.cityId);
     if (place.geo !== form.getValues('geo')) form.setValue('geo', place.geo);
     form.setValue('city', place.city, { shouldValidate: fieldState.isTouched || fieldState.invalid });
+  }
+
+  function standIn(city: City, found: Extract<Locating, { step: 'found' }>) {
+    setPlace({ city: city.name, cityId: city.id, geo: found.position }, city);
+    setLocating(found);
+    announce(`${city.name}. ${t('location.used')}`);
   }
 
   async function locate() {
@@ -49,10 +63,12 @@ export function PlaceField({ form }: { form: ProfileForm }) {
 
       const city = await call('findNearestCity', {}, { near: position, quiet: true });
       if (overtaken()) return;
-      const before = placeOf(form.getValues());
-      setPlace({ city: city.name, cityId: city.id, geo: position }, city);
-      setLocating({ step: 'found', before });
-      announce(`${city.name}. ${t('location.used')}`);
+      standIn(city, {
+        step: 'found',
+        before: placeOf(form.getValues()),
+        position,
+        around: [city, ...city.neighbours],
+      });
     } catch (error) {
       if (!overtaken()) setLocating({ step: 'failed', message: errorMessage(error) });
     }
@@ -67,16 +83,30 @@ export function PlaceField({ form }: { form: ProfileForm }) {
     <Column gap="xs">
       <CityPicker
         ref={ref}
-        value={value}
+        value={shownTown({ city: value, cityId })}
         max={PROFILE_LIMITS.city.max}
         settled={cityId !== null}
-        hint={region}
+        hint={town && regionOf(town)}
         unknownHint={t('city.unknown')}
         error={fieldState.error?.message ?? formState.errors.cityId?.message}
         onBlur={onBlur}
         onChangeText={(city) => setPlace({ city, cityId: null, geo: null })}
         onPick={(city) => setPlace({ city: city.name, cityId: city.id, geo: null }, city)}
       />
+      {locating?.step === 'found' && locating.around.length > 1 && (
+        <>
+          <Text variant="small" tone="secondary">
+            {t('location.neighbours')}
+          </Text>
+          <ChipWrap label={t('location.neighbours')}>
+            {locating.around
+              .filter(({ id }) => id !== cityId)
+              .map((city) => (
+                <Chip key={city.id} role="button" label={city.name} onPress={() => standIn(city, locating)} />
+              ))}
+          </ChipWrap>
+        </>
+      )}
       {locating?.step === 'failed' && (
         <Notice
           tone="warning"

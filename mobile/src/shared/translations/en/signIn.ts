@@ -31,6 +31,8 @@ export const signIn = {
     refused: 'Google refused this sign-in ({{code}}). Try again, or choose another account.',
     blocked: "Your browser blocked Google's window. Allow pop-ups for this site and try again.",
     unfinished: "Signing in with Google didn't finish. Check your connection and try again.",
+    silent: "Google isn't answering. Check your connection and try again.",
+    tooSlow: 'The connection is too slow to sign in, or is down. Check it and try again.',
     notSetUp: "Google sign-in isn't set up on this server yet. Tell the people who run it.",
   },
   demo: {

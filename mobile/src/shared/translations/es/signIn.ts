@@ -34,6 +34,8 @@ export const signIn: typeof english = {
     blocked:
       'Tu navegador bloqueó la ventana de Google. Permite las ventanas emergentes e inténtalo de nuevo.',
     unfinished: 'El inicio de sesión con Google no terminó. Revisa tu conexión e inténtalo de nuevo.',
+    silent: 'Google no responde. Revisa tu conexión e inténtalo de nuevo.',
+    tooSlow: 'La conexión es demasiado lenta para entrar, o se ha caído. Revísala e inténtalo de nuevo.',
     notSetUp: 'Este servidor aún no tiene configurado el acceso con Google. Avisa a quien lo administra.',
   },
   demo: {
