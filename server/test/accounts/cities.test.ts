@@ -39,6 +39,13 @@ test("the town, region and country are in the caller's language", async () => {
   expect((await search('London, Ontario', headers))[0].name).toBe('London');
 });
 
+test('Discover finds a town and a starter interest by their names in either language', async () => {
+  const londoner = await server.member('Lola', { city: 'London, UK', interests: ['Ciclismo'] });
+  const searcher = await server.member('Sam');
+  for (const q of ['londres cycling', 'london ciclismo'])
+    expect((await searcher.call('listPeople', { query: { q } })).items).toMatchObject([{ id: londoner.id }]);
+});
+
 const label = ({ name, region }) => `${name}, ${region}`;
 async function save(city) {
   const { cityId } = await member.call('updateMe', { body: { city } });

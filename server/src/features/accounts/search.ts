@@ -1,4 +1,12 @@
-import { fold, STARTER_PROFESSIONS, starterInterestKeys } from '@marketplace/contract';
+import {
+  fold,
+  interestName,
+  LANGUAGES,
+  professionName,
+  starterInterestKeys,
+  townName,
+  type Language,
+} from '@marketplace/contract';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import {
   allOf,
@@ -24,21 +32,19 @@ const professionMark = (word: string) => quoted(`@${word}`);
 const interestMark = (tag: string) =>
   quoted(`#${starterInterestKeys([tag])[0] ?? tagKey(tag).replaceAll(' ', '_')}`);
 
-const STARTER_NAMES = new Map(
-  STARTER_PROFESSIONS.map((wording) => Object.values(wording)).flatMap((names) =>
-    names.map((name) => [fold(name), names]),
-  ),
-);
-/** Suggestions are shown in the searcher's language, so a starter profession is found by every name. */
-const namesOf = (profession: string) => STARTER_NAMES.get(fold(profession)) ?? [profession];
+/** A profile is shown in the searcher's language, so it is found by its words in each. */
+const inEveryLanguage = <Named>(named: Named, nameIn: (named: Named, language: Language) => string) => [
+  ...new Set(LANGUAGES.map((language) => nameIn(named, language))),
+];
 
-type Profile = Pick<User, 'displayName' | 'profession' | 'interests' | 'city'>;
+type Profile = Pick<User, 'displayName' | 'profession' | 'interests' | 'city' | 'cityId'>;
 
 /** The value of `users.words` for a profile. */
-export function wordsOfProfile({ displayName, profession, interests, city }: Profile): string {
-  const professions = namesOf(profession);
+export function wordsOfProfile({ displayName, profession, interests, city, cityId }: Profile): string {
+  const professions = inEveryLanguage(profession, professionName);
+  const interestNames = interests.flatMap((interest) => inEveryLanguage(interest, interestName));
   return [
-    vectorOf(displayName, ...professions, ...interests, city),
+    vectorOf(displayName, ...professions, ...interestNames, ...inEveryLanguage({ city, cityId }, townName)),
     ...professions.flatMap(termsOf).map(({ text }) => professionMark(text)),
     ...interests.map(interestMark),
   ].join(' ');
