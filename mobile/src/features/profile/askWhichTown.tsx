@@ -15,7 +15,7 @@ export async function askWhichTown(typed: string): Promise<City | 'asTyped' | 's
   if (names !== 'several' && names !== 'area') return 'asTyped';
   return present((finish) => (
     <Dialog
-      icon="location-outline"
+      icon={names === 'area' ? 'location-outline' : undefined}
       title={t(`ask.${names}`, { typed: isolate(typed) })}
       message={t(names)}
       onClose={() => finish(names)}
