@@ -15,17 +15,22 @@ const toSquare = (degrees: number) => Math.round(degrees * SQUARES_PER_DEGREE) /
 
 export const hourOf = (moment: Date) => Math.floor(moment.getTime() / HOUR);
 
+export const interestsForAds = (viewer: Viewer) =>
+  viewer.personalisedAds ? starterInterestKeys(viewer.interests) : [];
+
 /** The row that a member's slots fall in. The device's position is never stored, so the saved place stands for it. */
 export function trafficRow(
-  { personalisedAds, interests, publicGeo: geo }: Viewer,
+  viewer: Viewer,
   view: View,
   at: Date,
+  interests = interestsForAds(viewer),
 ): TrafficChange {
+  const { personalisedAds, publicGeo: geo } = viewer;
   return {
     hour: hourOf(at),
     category: view.category ?? '',
     listingType: view.listingType ?? '',
-    interests: personalisedAds ? starterInterestKeys(interests).sort().join() : '',
+    interests: [...interests].sort().join(),
     place: personalisedAds && geo ? `${toSquare(geo.lat)},${toSquare(geo.lng)}` : '',
   };
 }

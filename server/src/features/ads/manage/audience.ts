@@ -2,11 +2,10 @@ import { starterInterestKeys, type AdFields } from '@marketplace/contract';
 import { and, between } from 'drizzle-orm';
 import type { Context } from '../../../platform';
 import { geoOf, users } from '../../accounts';
-import { fitsMember } from '../serving/targeting';
+import { fitsMember, MIN_KM_PER_DEGREE_OF_LATITUDE } from '../serving/targeting';
 import { placeColumns } from './editing';
 
 const SAMPLE_SIZE = 2000;
-const MIN_KM_PER_DEGREE_OF_LATITUDE = 110;
 
 type Audience = Partial<Pick<AdFields, 'interests' | 'cityId' | 'radiusKm'>>;
 

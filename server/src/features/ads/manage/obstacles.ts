@@ -43,12 +43,14 @@ async function filtersWithSlots(ctx: Context, filters: string[]): Promise<Set<st
 }
 
 async function readAudience(ctx: Context): Promise<Audience[] | undefined> {
-  const members = await ctx.db
-    .select({ lat: users.lat, lng: users.lng, interests: users.interests })
-    .from(users)
-    .where(and(users.visible, users.personalisedAds))
-    .limit(MOST_MEMBERS_READ + 1);
-  if (members.length > MOST_MEMBERS_READ) return undefined;
+  const reachable = () =>
+    ctx.db
+      .select({ lat: users.lat, lng: users.lng, interests: users.interests })
+      .from(users)
+      .where(and(users.visible, users.personalisedAds));
+  const beyond = await reachable().limit(1).offset(MOST_MEMBERS_READ);
+  if (beyond.length > 0) return undefined;
+  const members = await reachable();
   return members.map((member) => ({
     place: geoOf(member),
     interests: starterInterestKeys(member.interests),

@@ -1,7 +1,7 @@
-import { starterInterestKeys, type AdSlotQuery, type Geo, type ServedAd } from '@marketplace/contract';
+import { type AdSlotQuery, type Geo, type ServedAd } from '@marketplace/contract';
 import { orNotFound, type Context, type Viewer } from '../../../platform';
 import { isCounted, type Counters } from '../counting/events';
-import { hourOf, trafficRow } from '../counting/traffic';
+import { hourOf, interestsForAds, trafficRow } from '../counting/traffic';
 import { lookOf } from '../manage/versions';
 import type { TrafficReader } from '../planning/TrafficReader';
 import { readMemberHistory } from './history';
@@ -38,7 +38,7 @@ export class AdServer {
     const audience: Audience = {
       category: request.category,
       listingType: request.type,
-      interests: viewer.personalisedAds ? starterInterestKeys(viewer.interests) : [],
+      interests: interestsForAds(viewer),
       place: viewer.personalisedAds ? near : null,
     };
     const fitting = (await this.pool.running(audience)).filter((ad) => fitsMember(ad, audience));
@@ -50,7 +50,13 @@ export class AdServer {
       const hour = hourOf(servedAt);
       this.counters.tally.add({
         served: slots.map(({ id, today }) => ({ adId: id, day: today, served: 1 })),
-        traffic: [{ ...trafficRow(viewer, audience, servedAt), slots: asked, filled: slots.length }],
+        traffic: [
+          {
+            ...trafficRow(viewer, audience, servedAt, audience.interests),
+            slots: asked,
+            filled: slots.length,
+          },
+        ],
         depths: Array.from({ length: asked }, (_, index) => ({
           hour,
           depth: Math.min(depth + index, DEEPEST),
@@ -81,12 +87,11 @@ export class AdServer {
   /** A booking that needs the slot, or else a filler, or else the booking that stood back for one. */
   private pick(ads: PooledAd[], previousId: string | undefined): PooledAd | undefined {
     const bookings = ads.filter(hasTurn);
+    const booked = pickBooking(bookings, previousId);
+    if (booked) return booked;
     const fillers = bookings.length > 0 ? ads.filter((ad) => !hasTurn(ad)) : ads;
-    return (
-      pickBooking(bookings, previousId) ??
-      pickByWeight(fillers, previousId, previousId ? this.drawNext() : this.drawFirst(), this.random()) ??
-      bookings[0]
-    );
+    const draw = previousId ? this.drawNext() : this.drawFirst();
+    return pickByWeight(fillers, previousId, draw, this.random()) ?? bookings[0];
   }
 
   private async fillSlots(memberId: string, fitting: PooledAd[], { count, after, held }: AdSlotQuery) {

@@ -32,7 +32,7 @@ export async function readMemberHistory(ctx: Context, memberId: string, held: st
     bannersOn: (day: string) => rows.filter((row) => row.viewedOn === day).length + held.length,
     /** How many more slots an ad may fill for this member: none once hidden or reported. */
     roomFor({ id, today, memberDailyCap, turn, totalViews }: PooledAd): number {
-      if (turnedDown.has(id)) return 0;
+      if (turnedDown.size > 0 && turnedDown.has(id)) return 0;
       if (memberDailyCap === Infinity) return Infinity;
       const views = viewedOn.get(id)?.filter((day) => day === today).length ?? 0;
       const room = Math.min(memberDailyCap - views, turn ? turn.allowed - totalViews : Infinity);

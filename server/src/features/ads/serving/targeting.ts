@@ -18,12 +18,16 @@ export type Targeting = Pick<
   'categories' | 'listingTypes' | 'interests' | 'lat' | 'lng' | 'radiusKm'
 >;
 
+export const MIN_KM_PER_DEGREE_OF_LATITUDE = 110;
+
 const allows = (wanted: string[], value?: string) =>
   wanted.length === 0 || (value !== undefined && wanted.includes(value));
 
 function isNear({ lat, lng, radiusKm }: Targeting, place: Geo | null): boolean {
   if (lat === null || lng === null || radiusKm === null) return true;
-  return place !== null && haversineKm({ lat, lng }, place) <= radiusKm;
+  // Most places are ruled out by latitude alone, which costs far less.
+  if (place === null || Math.abs(place.lat - lat) * MIN_KM_PER_DEGREE_OF_LATITUDE > radiusKm) return false;
+  return haversineKm({ lat, lng }, place) <= radiusKm;
 }
 
 export const fitsView = (ad: Targeting, { category, listingType }: View) =>
