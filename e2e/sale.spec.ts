@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { WebSocket } from 'ws';
 import {
   type App,
   doubleTap,
