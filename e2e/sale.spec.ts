@@ -116,7 +116,7 @@ test('a sale from the first message to the payout, on two devices and a bad netw
   await buying.context().setOffline(true);
   await (await app.admin()).api('advanceClock', { body: { advanceMs: (6 * 24 + 1) * HOUR_MS } });
   await buying.context().setOffline(false);
-  const reminder = button(buying, /Selma Ortiz, 2 unread messages, Last day before/);
+  const reminder = button(buying, /Selma Ortiz, 2 unread messages, Payment releases in a day/);
   await expect(reminder).toBeVisible();
   await screenshot(buying, 'sale-reminder');
   await reminder.click();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { counterpart } from '../accounts';
-import { id, instant, photo, typedText } from '../core';
+import { id, instant, type Language, photo, typedText } from '../core';
 import { ESCROW_STATES } from '../escrow';
 
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -35,6 +35,19 @@ const escrowNews = z.object({
   afterSeq: z.number(),
 });
 export type EscrowNews = z.output<typeof escrowNews>;
+
+/** For the chat list, the conversation and the push notice alike. */
+export const ESCROW_NEWS_WORDS: Record<EscrowNews['event'], Record<Language, string>> = {
+  requested: { en: 'Payment request', es: 'Solicitud de pago' },
+  funded: { en: 'Paid and held in escrow', es: 'Pagado y en garantía' },
+  delivered: { en: 'Marked as delivered', es: 'Marcado como entregado' },
+  reminder: { en: 'Payment releases in a day', es: 'El pago se libera en un día' },
+  released: { en: 'Payment released', es: 'Pago liberado' },
+  disputed: { en: 'Dispute opened', es: 'Disputa abierta' },
+  refunded: { en: 'Payment refunded', es: 'Pago reembolsado' },
+  cancelled: { en: 'Request cancelled', es: 'Solicitud cancelada' },
+  expired: { en: 'Request expired', es: 'Solicitud caducada' },
+};
 
 export const conversation = z.object({
   id,

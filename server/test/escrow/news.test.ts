@@ -59,10 +59,7 @@ test('each step of a sale is unread for, and pushed to, exactly those who did no
   expect(await told(trade)).toEqual([[], { seller: 0, buyer: 0 }]);
   await server.advance(2 * HOUR);
   await server.advance(HOUR);
-  expect(await told(trade)).toEqual([
-    ['buyer: Your payment is released within a day'],
-    { seller: 0, buyer: 1 },
-  ]);
+  expect(await told(trade)).toEqual([['buyer: Payment releases in a day'], { seller: 0, buyer: 1 }]);
 
   await server.advance(3 * DAY);
   expect(await told(trade)).toEqual([

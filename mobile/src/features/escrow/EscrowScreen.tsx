@@ -20,8 +20,8 @@ import { useMe } from '@/store/session';
 import { Breakdown } from './Breakdown';
 import { Statements } from './dispute/Statements';
 import { EscrowActions } from './EscrowActions';
-import { DisputeWords, PartyRow, Subject } from './parts';
-import { ListingLink, SoldQuestion } from './SaleListing';
+import { DisputeWords, PartyRow } from './parts';
+import { LinkedSubject, SoldQuestion } from './SaleListing';
 import { STATE_LOOKS } from './StateBadge';
 import { Timeline } from './Timeline';
 
@@ -76,8 +76,7 @@ function Details({ escrow, party }: ViewProps) {
       ) : null}
       <Statements escrow={escrow} asParty />
       <Card>
-        <Subject escrow={escrow} />
-        <ListingLink escrow={escrow} />
+        <LinkedSubject escrow={escrow} />
         {!WITHOUT_PAYOUT.includes(escrow.state) && <Breakdown {...escrow} forSeller={party === 'seller'} />}
         <Divider />
         <PartyRow escrow={escrow} party={other}>

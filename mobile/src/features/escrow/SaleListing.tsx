@@ -1,10 +1,11 @@
 import { type Escrow, type EscrowParty, type EscrowState, isForSale } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useApiMutation, useApiQuery } from '@/services/api';
-import { Button, Card, Row, showToast, Text } from '@/shared/ui';
+import { Button, Card, IconButton, Row, showToast, Text } from '@/shared/ui';
 import { createAccountStore } from '@/store/accountStore';
+import { Subject } from './parts';
 
 const PAID_STATES: EscrowState[] = ['funded', 'delivered', 'released'];
 const MAX_REMEMBERED = 500;
@@ -17,12 +18,24 @@ function useListing({ listingId }: Escrow) {
   return error?.refused ? undefined : data;
 }
 
-export function ListingLink({ escrow }: { escrow: Escrow }) {
+/** What is being paid for, with the way to its listing while that can be opened. */
+export function LinkedSubject({ escrow }: { escrow: Escrow }) {
   const { t } = useTranslation('chat');
   const listing = useListing(escrow);
-  if (!listing) return null;
-  const open = () => router.push(`/listing/${listing.id}`);
-  return <Button variant="link" label={t('listing.view')} onPress={open} style={styles.link} />;
+  return (
+    <Row gap="md">
+      <View style={styles.fill}>
+        <Subject escrow={escrow} />
+      </View>
+      {listing && (
+        <IconButton
+          icon="pricetag-outline"
+          label={t('listing.view')}
+          onPress={() => router.push(`/listing/${listing.id}`)}
+        />
+      )}
+    </Row>
+  );
 }
 
 /** Only the seller knows whether the product that was paid for was the last one. */
@@ -68,4 +81,4 @@ export function SoldQuestion({ escrow, party }: { escrow: Escrow; party: EscrowP
   );
 }
 
-const styles = StyleSheet.create({ link: { alignSelf: 'flex-start' }, grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, grow: { flexGrow: 1 } });

@@ -1,4 +1,5 @@
 import {
+  ESCROW_NEWS_WORDS,
   formatMoney,
   type EscrowActor,
   type EscrowNews,
@@ -14,18 +15,6 @@ type Event = EscrowNews['event'];
 
 const REMINDER_AHEAD_MS = DAY;
 
-const TITLES: Record<Event, Record<Language, string>> = {
-  requested: { en: 'Payment request', es: 'Solicitud de pago' },
-  funded: { en: 'Paid and held in escrow', es: 'Pagado y en garantía' },
-  delivered: { en: 'Marked as delivered', es: 'Marcado como entregado' },
-  reminder: { en: 'Your payment is released within a day', es: 'Tu pago se libera en menos de un día' },
-  released: { en: 'Payment released', es: 'Pago liberado' },
-  disputed: { en: 'Dispute opened', es: 'Disputa abierta' },
-  refunded: { en: 'Payment refunded', es: 'Pago reembolsado' },
-  cancelled: { en: 'Request cancelled', es: 'Solicitud cancelada' },
-  expired: { en: 'Request expired', es: 'Solicitud caducada' },
-};
-
 /** The provider only confirms what the buyer did. */
 const MADE_BY: Partial<Record<EscrowActor, EscrowParty>> = {
   buyer: 'buyer',
@@ -40,7 +29,7 @@ export function pushNews(
   memberId: string,
 ) {
   const notice = (language: Language) => ({
-    title: TITLES[event][language],
+    title: ESCROW_NEWS_WORDS[event][language],
     body: [formatMoney(amount, currency, language), title].filter(Boolean).join(' · '),
     path: `/escrow/${id}`,
     conversationId,

@@ -7,7 +7,7 @@ import { space } from '@/shared/tokens';
 import { Avatar, Card, Column, CountBadge, MemberName, Row, spokenName, Text } from '@/shared/ui';
 import { useOutbox } from '@/store/outbox';
 import { useMe } from '@/store/session';
-import { previewOf, timeOrDate } from '../words';
+import { newsInWords, previewOf, timeOrDate } from '../words';
 
 export function ChatRow({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation('chat');
@@ -21,7 +21,7 @@ export function ChatRow({ conversation }: { conversation: Conversation }) {
   function preview() {
     if (failed) return t('notSent');
     if (sending) return t('onItsWay', { text: isolate(previewOf(sending)) });
-    if (escrowNews && escrowNews.afterSeq >= (lastMessage?.seq ?? 0)) return t(`news.${escrowNews.event}`);
+    if (escrowNews && escrowNews.afterSeq >= (lastMessage?.seq ?? 0)) return newsInWords(escrowNews.event);
     if (!lastMessage) return '';
     const text = previewOf(lastMessage);
     return lastMessage.senderId === me.id ? t('fromYou', { text: isolate(text) }) : text;
