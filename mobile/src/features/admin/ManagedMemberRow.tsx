@@ -103,7 +103,6 @@ export function ManagedMemberRow({ member }: { member: ManagedMember }) {
         <Row wrap gap="xs">
           <MemberName member={member} variant="bodyStrong" numberOfLines={1} />
           {member.creatorEligible && <Badge label={t('members.eligible')} tone="warning" />}
-          {member.suspended && <Badge label={t('members.suspended')} tone="danger" />}
           {member.held && <Badge label={t('reports.held')} tone="danger" />}
           {member.deletionRequestedAt && <Badge label={t('members.leaving')} tone="danger" />}
         </Row>

@@ -1,4 +1,4 @@
-import { isolate, partyOf, type Escrow } from '@marketplace/contract';
+import { escrowReference, isolate, partyOf, type Escrow } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { PhotoStrip } from '@/features/evidence';
 import { formatDateTime, memberName } from '@/shared/format';
@@ -8,7 +8,8 @@ import { StatementForm } from './StatementForm';
 /** What both sides have told the admin. A party can add to it while the dispute is open. */
 export function Statements({ escrow, asParty }: { escrow: Escrow; asParty?: boolean }) {
   const { t } = useTranslation(['moderation', 'escrow']);
-  const { statements = [], reference } = escrow;
+  const { statements = [] } = escrow;
+  const reference = escrowReference(escrow.id);
   const isOpen = escrow.state === 'disputed';
   if (!isOpen && statements.length === 0) return null;
   return (

@@ -34,9 +34,9 @@ export function useListingEditor(loaded: ListingDetail | undefined) {
       description: { label: t('fields.description'), theirs: description },
       photoIds: { label: t('fields.photos') },
     }),
-    onSaved(_, wasNew) {
+    onSaved({ status }, wasNew) {
       haptic('success');
-      showToast(t(wasNew ? 'editor.published' : 'editor.saved'));
+      showToast(t(status === 'held' ? 'statuses.held' : wasNew ? 'editor.published' : 'editor.saved'));
     },
     leave: ({ id }) => (loaded ? goBack() : router.replace(`/listing/${id}`)),
   });

@@ -73,7 +73,6 @@ export const admin = {
     joined: 'Joined {{date}}',
     verify: 'Give the Verified badge',
     unverify: 'Remove the Verified badge',
-    suspended: 'Suspended',
     leaving: 'Being deleted',
     eligible: 'Creator',
     makeEligible: 'Make an eligible creator',
@@ -113,8 +112,8 @@ export const admin = {
       ad: 'Open ad',
       programme: 'Open programme',
       member: 'View profile',
-      report: 'Open report',
-      dispute: 'Open dispute',
+      report: 'View report',
+      dispute: 'View dispute',
     },
     actions: {
       resolveReport: 'Decided a report',

@@ -83,7 +83,6 @@ export const admin: typeof english = {
     joined: 'Se unió el {{date}}',
     verify: 'Dar la insignia de Verificado',
     unverify: 'Quitar la insignia de Verificado',
-    suspended: 'Suspendido',
     leaving: 'En eliminación',
     eligible: 'Creador',
     makeEligible: 'Marcar como creador apto',
@@ -123,8 +122,8 @@ export const admin: typeof english = {
       ad: 'Abrir anuncio',
       programme: 'Abrir programa',
       member: 'Ver perfil',
-      report: 'Abrir denuncia',
-      dispute: 'Abrir disputa',
+      report: 'Ver denuncia',
+      dispute: 'Ver disputa',
     },
     actions: {
       resolveReport: 'Resolvió una denuncia',
