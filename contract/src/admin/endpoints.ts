@@ -22,7 +22,6 @@ export const adminEndpoints = {
     path: '/me/notices',
     summary: "What admins and the word filter did to the caller's content and why, newest first",
     reads: ['notices'],
-    access: 'account',
     query: pageQuery,
     response: pageOf(memberNotice),
   }),
@@ -31,7 +30,6 @@ export const adminEndpoints = {
     path: '/me/notices/read',
     summary: "Mark the caller's notices up to a moment as read",
     changes: ['notices'],
-    access: 'account',
     body: z.object({ upTo: instantInput }),
   }),
   requestDeletion: endpoint({

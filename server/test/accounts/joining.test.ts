@@ -20,10 +20,11 @@ describe('joining by approval', () => {
     await setJoining(admin, 'approval');
   });
 
-  const OPEN_TO_APPLICANTS = `signOut getMe updateMe uploadPhoto copyGooglePhoto searchCities findNearestCity
+  const OPEN_TO_APPLICANTS =
+    `signOut getMe updateMe uploadPhoto copyGooglePhoto searchCities findNearestCity getCity
     settleAttempt suggestTags getProfileReward applyAgain acceptInvite exportMyData requestDeletion withdrawDeletion`.split(
-    /\s+/,
-  );
+      /\s+/,
+    );
 
   test.each(['waiting', 'refused'])(
     'a %s applicant reaches nothing but their own account',
