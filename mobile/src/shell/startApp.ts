@@ -1,9 +1,8 @@
-import { loadAsync } from 'expo-font';
 import { Image } from 'expo-image';
 import { watchConnection } from '@/features/connection';
 import { resumeSignOuts, saveQueriesPerAccount } from '@/services/api';
 import { reportCrash, startCrashReports } from '@/shared/crashReports';
-import { fontAssets } from '@/shared/fonts';
+import { loadFonts } from '@/shared/fonts';
 import { communityStore } from '@/store/community';
 import { destinationStore } from '@/store/destination';
 import { usePreferences } from '@/store/preferences';
@@ -20,7 +19,7 @@ export async function startApp() {
   watchConnection();
   useSession.subscribe(({ me }, before) => before.me && !me && forgetPictures());
   const steps = [
-    loadAsync(fontAssets),
+    loadFonts(),
     restoreSession(),
     resumeSignOuts(),
     usePreferences.persist.rehydrate(),
