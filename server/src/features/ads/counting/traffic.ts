@@ -23,7 +23,7 @@ export function trafficRow(
   viewer: Viewer,
   view: View,
   at: Date,
-  interests = interestsForAds(viewer),
+  interests: string[] = interestsForAds(viewer),
 ): TrafficChange {
   const { personalisedAds, publicGeo: geo } = viewer;
   return {
