@@ -8,6 +8,7 @@ import { businessDetails, me, memberSummary } from './profile';
 const application = memberSummary.extend({
   profession: z.string(),
   city: z.string(),
+  cityId: z.number().nullable(),
   bio: z.string(),
   interests: z.array(z.string()),
   business: businessDetails.nullable(),

@@ -9,7 +9,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { call, useApiMutation } from '@/services/api';
-import { formatDate } from '@/shared/format';
+import { formatDate, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import { Avatar, Badge, Column, confirm, IconButton, MemberName, Row, showMenu, Text } from '@/shared/ui';
 import { adjustPointsOf } from './adjustPoints';
@@ -95,7 +95,11 @@ export function ManagedMemberRow({ member }: { member: ManagedMember }) {
       ],
     });
 
-  const facts = [t('common:points', { count: member.points }), member.city && isolate(member.city), joined];
+  const facts = [
+    t('common:points', { count: member.points }),
+    member.city && isolate(shownTown(member)),
+    joined,
+  ];
   return (
     <Row role="group" aria-label={member.displayName} gap="md" style={styles.row}>
       <Avatar member={member} />

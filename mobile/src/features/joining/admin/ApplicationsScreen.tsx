@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MemberHeading } from '@/features/admin';
 import { call, useApiMutation, useApiPages } from '@/services/api';
-import { formatRelative } from '@/shared/format';
+import { formatRelative, shownInterest, shownProfession, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import {
   Button,
@@ -38,7 +38,7 @@ const Detail = ({ label, text }: { label: string; text: string }) =>
 
 function ApplicationCard({ application }: { application: Application }) {
   const { t } = useTranslation('joining', { keyPrefix: 'applications' });
-  const { id, profession, city, business, refusalReason } = application;
+  const { id, profession, business, refusalReason } = application;
   const name = isolate(application.displayName);
   const approve = useApiMutation('approveApplication', {
     onSuccess: () => showToast(t('approved', { name })),
@@ -62,12 +62,16 @@ function ApplicationCard({ application }: { application: Application }) {
     <Card role="group" aria-label={application.displayName}>
       <MemberHeading
         member={application}
-        detail={listed([profession, city, formatRelative(application.createdAt)])}
+        detail={listed([
+          shownProfession(profession),
+          shownTown(application),
+          formatRelative(application.createdAt),
+        ])}
       />
       <Detail label={t('note')} text={application.note} />
       <Detail
         label={t('about')}
-        text={[application.bio, listed(application.interests)].filter(Boolean).join('\n')}
+        text={[application.bio, listed(application.interests.map(shownInterest))].filter(Boolean).join('\n')}
       />
       {business && (
         <Detail

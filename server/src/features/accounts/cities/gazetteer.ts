@@ -53,19 +53,21 @@ function firstFrom(spellings: Spellings, key: Buffer): number {
   return low;
 }
 
-/** Visits each place that is spelt `key`, and if `orLonger`, each whose spelling starts with it. */
+/** Visits each place that is spelt `key`, and among the first `longerAmong` places, each that starts with it. */
 export function eachSpelt(
   spellings: Spellings,
   key: string,
-  orLonger: boolean,
+  longerAmong: number,
   visit: (owner: number, kind: number, whole: boolean) => void,
 ): void {
   for (const form of formsOf(key).map((text) => Buffer.from(text))) {
     // No spelling holds the bytes 0 or 255, so these close the equal spellings and the longer ones.
     const wholeEnd = firstFrom(spellings, Buffer.from([...form, 0]));
-    const end = orLonger ? firstFrom(spellings, Buffer.from([...form, 255])) : wholeEnd;
-    for (let at = firstFrom(spellings, form); at < end; at++)
-      visit(spellings.owners[at] ?? 0, spellings.kinds[at] ?? 0, at < wholeEnd);
+    const end = longerAmong > 0 ? firstFrom(spellings, Buffer.from([...form, 255])) : wholeEnd;
+    for (let at = firstFrom(spellings, form); at < end; at++) {
+      const owner = spellings.owners[at] ?? 0;
+      if (at < wholeEnd || owner < longerAmong) visit(owner, spellings.kinds[at] ?? 0, at < wholeEnd);
+    }
   }
 }
 

@@ -4,6 +4,8 @@ import { eachSpelt, gazetteer, regionOf } from './gazetteer';
 /** More than any town with its county, region, country and postcode. */
 const MAX_WORDS = 16;
 const MAX_AREAS = 3;
+/** One letter starts tens of thousands of names, so it suggests only from this many of the largest towns. */
+const TOWNS_FOR_ONE_LETTER = 5000;
 
 /** One way in which typed text can mean a town. */
 export interface Match {
@@ -26,7 +28,7 @@ export const isCountry = (area: number) =>
 
 export function areasSpelt(key: string, orLonger = false) {
   const areas = new Map<number, { kind: number; whole: boolean }>();
-  eachSpelt(gazetteer().areaSpellings, key, orLonger, (area, kind, whole) => {
+  eachSpelt(gazetteer().areaSpellings, key, orLonger ? Infinity : 0, (area, kind, whole) => {
     if (!areas.has(area)) areas.set(area, { kind, whole });
   });
   return areas;
@@ -90,8 +92,9 @@ export function eachMatch(typed: string, visit: (match: Match) => void): void {
     const readAreas = areaReader(words);
     for (let length = words.length; length > 0; length--) {
       const name = words.slice(0, length).join(' ');
+      const among = /^[a-z]$/.test(name) ? TOWNS_FOR_ONE_LETTER : Infinity;
       const mayGoOn = length === words.length || name === beforeComma;
-      eachSpelt(gazetteer().townSpellings, name, mayGoOn, (town, kind, whole) => {
+      eachSpelt(gazetteer().townSpellings, name, mayGoOn ? among : 0, (town, kind, whole) => {
         const areas = readAreas(town, length);
         if (!areas) return;
         found ||= whole && areas.whole;

@@ -66,5 +66,7 @@ export async function citiesAround(place: Geo, language: Language): Promise<City
   const countryAt = ({ lat, lng }: Geo) => iso1A2Code([lng, lat], { level: 'territory' });
   const country = countryAt(place);
   const towns = townsAt(place, (town) => country === null || countryAt(placeOf(town)) === country);
-  return towns.map((town) => toCity(town, language));
+  const cities = towns.map((town) => toCity(town, language));
+  // The borders are simplified, and put a few villages on the wrong side.
+  return cities.filter((city) => city.country === cities[0]?.country);
 }

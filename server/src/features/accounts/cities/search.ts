@@ -94,7 +94,7 @@ export function lookUpCities(
     const { town } = match;
     const toBeat = best[MAX_SUGGESTIONS - 1]?.score ?? 0;
     if (match.whole) wholeMatches.push(match);
-    // One letter starts tens of thousands of names, and most are too small wherever they lie.
+    // Most towns are too small wherever they lie.
     else if (town !== home && sizeOf(match) * WEIGHT.nearHome <= toBeat) return;
     const score = scoreOf(match, home);
     if (score <= toBeat) return;
