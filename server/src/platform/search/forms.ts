@@ -8,7 +8,7 @@ const groupOf = (all: string[][], word: string) => all.filter((group) => group.i
 /** Singular and plural endings in English and Spanish. */
 const PLURAL_ENDINGS = [
   [/(.{3,}|^[^aeiou]{2})$/, '$1s'],
-  [/(.[sxzlrndjo]|[cs]h)$/, '$1es'],
+  [/(..[sxzlrndjo]|.[cs]h)$/, '$1es'],
   [/(..)y$/, '$1ies'],
   [/(..)fe?$/, '$1ves'],
   [/(..)z$/, '$1ces'],
@@ -21,6 +21,7 @@ const pluralsOf = (word: string) =>
   );
 
 function singularsOf(word: string): string[] {
+  if (!/(s|men)$/.test(word)) return [];
   const stems = [1, 2, 3].map((length) => word.slice(0, -length));
   const guesses = stems.flatMap((stem) => ['', 'y', 'f', 'fe', 'z', 'an'].map((ending) => stem + ending));
   return guesses.filter((guess) => pluralsOf(guess).includes(word));
@@ -60,6 +61,7 @@ const SHORTEST_CORRECTED = 3;
 const LONGEST_CORRECTED = 24;
 const TWO_MISTAKES_FROM = 8;
 const START_LENGTH = 5;
+const LIKELY_MISTAKE = 0.5;
 
 /** The first letter and the consonants, which `vynal` and `vinyl` share. */
 const soundOf = (word: string) =>
@@ -80,15 +82,18 @@ export function spellingKeys(word: string): string[] {
   return [...new Set(keys)];
 }
 
-/** How far `typed` is from `word`, or Infinity if it is too far to be a mistake. Sounding alike brings it nearer. */
+/** How far `typed` is from `word`, or Infinity if it is too far to be a mistake. Swaps and like sounds are nearest. */
 export function distanceAsMistake(typed: string, word: string): number {
   const { steps } = editDistance(typed, word);
   const soundsAlike = soundOf(typed) === soundOf(word);
-  if (typed.length < START_LENGTH && typed[0] !== word[0] && !soundsAlike) return Infinity;
-  // Nearly any three letters are one changed letter away from some word.
-  if (typed.length <= SHORTEST_CORRECTED && [...typed].some((letter) => !word.includes(letter)))
-    return Infinity;
+  const isSwap = steps === 1 && [...typed].sort().join() === [...word].sort().join();
+  if (isSwap) return LIKELY_MISTAKE;
+  const startsAlike = soundsAlike || typed[0] === word[0];
+  // Nearly any short word is one changed letter away from another.
+  if (typed.length < START_LENGTH && !startsAlike) return Infinity;
+  if (typed.length === SHORTEST_CORRECTED && word.length <= SHORTEST_CORRECTED) return Infinity;
   const allowed =
     1 + Number(typed.length >= TWO_MISTAKES_FROM) + Number(soundsAlike && typed.length >= START_LENGTH);
-  return steps > allowed ? Infinity : steps - Number(soundsAlike) / 2;
+  if (steps > allowed) return Infinity;
+  return soundsAlike ? steps - LIKELY_MISTAKE : steps + Number(!startsAlike) / 2;
 }

@@ -1,22 +1,19 @@
-/* Decides what each typed term may stand for, from the words that are in use. */
+/* Decides what each typed term stands for, from the words that the searcher can see. */
 import { sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import { distanceAsMistake, formsOf } from './forms';
+import { formsOf } from './forms';
+import { optionsFor, queriesOf, queryOf, questionAbout, toOption, total, type Option } from './options';
 import type { Scope } from './tables';
-import { allOf, anyOf, inARow, termsOf, type Term } from './terms';
-import { relativesOf, type Count, type Question, type Relative } from './vocabulary';
+import { termsOf, type Term } from './terms';
+import { relativesOf, type Count } from './vocabulary';
 import { isSpelt, quoted } from './words';
-
-/** A `tsquery`, and about how many rows it matches. */
-interface Option extends Count {
-  query: string;
-}
 
 export interface Meaning extends Term, Count {
   /** `tsquery` parts for the term itself, for another form or a correction of it, and for a word that only contains it. */
   same: string[];
   akin: string[];
   loose: string[];
+  looseUses: number;
   /** Nothing that the searcher can see has it as typed. */
   unknown: boolean;
   correction?: string;
@@ -30,61 +27,13 @@ export interface Searchable {
   visible: SQL;
 }
 
-const MOST_CORRECTIONS = 4;
 const MOST_CORRECTED_TERMS = 8;
-/** Past this many rows a word's start stands for its commonest completions, since the index would read them all. */
-const MOST_USES_OF_A_START = 20_000;
-/** A word in so many rows is taken as seen without a look. That reveals nothing, since the searcher typed it. */
+/** Words in so many rows are taken as seen without a look, unless they would be shown as a correction. */
 const SURELY_SEEN = 1000;
+/** A shorter start of a word is taken for just that, and not also for a mistake. */
+const SHORTEST_DOUBTED_START = 4;
 
-const total = (counts: Count[]): Count => ({
-  uses: counts.reduce((sum, { uses }) => sum + uses, 0),
-  titleUses: counts.reduce((sum, { titleUses }) => sum + titleUses, 0),
-});
-const toOption = ({ word, uses, titleUses }: Relative): Option => ({ query: quoted(word), uses, titleUses });
-const queriesOf = (options: Option[]) => options.map(({ query }) => query);
-const distinct = (options: Option[]) => [...new Map(options.map((one) => [one.query, one])).values()];
-
-const differInGender = (...words: string[]) => words.every((word) => /[ao]s?$/.test(word));
-/** The Spanish stemmer cuts short English words down to others: `care` to `car`. */
-const SHORTEST_SPANISH = 5;
-
-function optionsFor(term: Term, relatives: Relative[]) {
-  const related = (wanted: Relative['relation']) => relatives.filter(({ relation }) => relation === wanted);
-  const asked = new Map(related('asked').map((relative) => [relative.word, toOption(relative)]));
-  const known = (words: string[]) => words.flatMap((word) => asked.get(word) ?? []);
-  const together = (combine: typeof allOf, parts: Option[][]): Option[] => {
-    const [rarest] = parts.map(total).sort((a, b) => a.uses - b.uses);
-    return rarest?.uses ? [{ ...rarest, query: combine(parts.map((part) => anyOf(queriesOf(part)))) }] : [];
-  };
-  const pairs = term.pairs.map((pair) => known([pair]));
-  const spanish = related('spanish');
-  const starts = related('start');
-  const [{ allUses = 0 } = {}] = starts;
-  return {
-    same: [...known([...term.forms, ...term.joined.flatMap(formsOf)]), ...together(allOf, pairs)],
-    split: term.splits.flatMap(([first, second]) =>
-      together(inARow, [known([first]), known(formsOf(second))]),
-    ),
-    stems: [...related('english'), ...spanish.filter(({ word }) => differInGender(term.text, word))].map(
-      toOption,
-    ),
-    // They match, but prove no spelling right: `electrican` has the stem of `electricista`.
-    cousins: spanish
-      .filter(({ word }) => Math.min(word.length, term.text.length) >= SHORTEST_SPANISH)
-      .map(toOption),
-    starts:
-      allUses > 0 && allUses <= MOST_USES_OF_A_START
-        ? [{ ...total(starts), uses: allUses, query: `${quoted(term.text)}:*` }]
-        : starts.map(toOption),
-    ends: related('end').map(toOption),
-    mistakes: related('spelling')
-      .map((relative) => ({ ...relative, distance: distanceAsMistake(term.text, relative.word) }))
-      .filter(({ distance, word }) => distance < Infinity && word !== term.text)
-      .sort((a, b) => a.distance - b.distance)
-      .slice(0, 2 * MOST_CORRECTIONS),
-  };
-}
+const isCommon = (options: Option[]) => total(options).uses >= SURELY_SEEN;
 
 /** Those of the queries that match something the searcher can see. */
 async function seenAmong(ctx: Context, { matching, visible }: Searchable, queries: string[]) {
@@ -99,11 +48,50 @@ async function seenAmong(ctx: Context, { matching, visible }: Searchable, querie
   return new Set(rows.map(({ query }) => query));
 }
 
-const questionAbout = ({ text, forms, joined, splits, pairs }: Term): Question => ({
-  word: text,
-  others: [...forms, ...joined.flatMap(formsOf), ...splits.flatMap(([a, b]) => [a, ...formsOf(b)]), ...pairs],
-  widely: isSpelt(text),
-});
+type Draft = ReturnType<typeof optionsFor> & { term: Term };
+
+const writtenAs = ({ term, same, split }: Draft) => [quoted(term.text), ...queriesOf([...same, ...split])];
+const without = (queries: string[], taken: string[]) => queries.filter((query) => !taken.includes(query));
+
+function asTyped(draft: Draft): Meaning {
+  const { term, same, split, stems, cousins, starts, ends } = draft;
+  const akin = [...stems, ...cousins];
+  const loose = term.telling ? [...starts, ...ends] : [];
+  return {
+    ...term,
+    ...total([...same, ...akin, ...(same.length ? [] : split)]),
+    same: writtenAs(draft),
+    akin: without(queriesOf(akin), writtenAs(draft)),
+    loose: queriesOf(loose),
+    looseUses: total(loose).uses,
+    unknown: false,
+  };
+}
+
+function guessed(draft: Draft, mistakes: ReturnType<Draft['mistakes']>, seen: Set<string>): Meaning {
+  const { term, halves, cousins, starts, ends } = draft;
+  const ifSeen = (options: Option[]) => (isCommon(options) || seen.has(queryOf(options)) ? options : []);
+  const completions = ifSeen(starts);
+  const isStart = completions.length > 0;
+  const visible = mistakes.filter(
+    ({ word }) => seen.has(quoted(word)) && !(isStart && term.text.length < SHORTEST_DOUBTED_START),
+  );
+  const [best] = visible;
+  const likely = visible.filter(({ distance }) => best && Math.ceil(distance) === Math.ceil(best.distance));
+  const correction = isStart ? undefined : best?.word;
+  const akin = [...completions, ...ifSeen(cousins), ...likely.map(toOption)];
+  const loose = best ? visible.map(toOption) : [...ifSeen(ends), ...ifSeen(halves)];
+  return {
+    ...term,
+    ...total(akin.length ? akin : loose),
+    same: [...writtenAs(draft), ...(correction ? formsOf(correction).map(quoted) : [])],
+    akin: queriesOf(akin),
+    loose: without(queriesOf(loose), queriesOf(akin)),
+    looseUses: total(loose).uses,
+    unknown: true,
+    correction,
+  };
+}
 
 /**
  * A term is completed or corrected only if nothing that the searcher can see has it, and only to words that they
@@ -118,66 +106,27 @@ export async function interpret(
   const terms = termsOf(typed);
   if (terms.length === 0) return [];
   const relatives = await relativesOf(ctx, searchable.scope, terms.map(questionAbout));
-  const drafts = terms.map((term, n) => {
-    const options = optionsFor(term, relatives[n] ?? []);
-    const asTyped = anyOf(queriesOf([...options.same, ...options.split, ...options.stems]));
-    return { term, ...options, asTyped, isCommon: total(options.same).uses >= SURELY_SEEN };
-  });
+  const drafts = terms.map((term, n) => ({ term, ...optionsFor(term, relatives[n] ?? []) }));
 
-  const doubtful = unknownAtFirst ? [] : drafts.filter(({ isCommon }) => !isCommon);
-  const seenAsTyped = await seenAmong(
-    ctx,
-    searchable,
-    doubtful.map(({ asTyped }) => asTyped),
-  );
-  const unknown = drafts.filter(
-    ({ isCommon, asTyped }, n) => unknownAtFirst?.includes(n) ?? !(isCommon || seenAsTyped.has(asTyped)),
-  );
-  const seen = await seenAmong(
-    ctx,
-    searchable,
-    unknown
-      .filter(({ term }) => isSpelt(term.text))
-      .slice(0, MOST_CORRECTED_TERMS)
-      .flatMap(({ cousins, starts, ends, mistakes }) => [
-        anyOf(queriesOf(cousins)),
-        anyOf(queriesOf(starts)),
-        anyOf(queriesOf(ends)),
-        ...mistakes.map(({ word }) => quoted(word)),
-      ]),
-  );
-  const ifSeen = (options: Option[]) => (seen.has(anyOf(queriesOf(options))) ? options : []);
+  const proofOf = ({ same, split, stems }: Draft) => queryOf([...same, ...split, ...stems]);
+  const doubtful = unknownAtFirst ? [] : drafts.filter(({ same }) => !isCommon(same));
+  const proven = await seenAmong(ctx, searchable, doubtful.map(proofOf));
+  const unknown = unknownAtFirst
+    ? drafts.filter((_, n) => unknownAtFirst.includes(n))
+    : doubtful.filter((draft) => !proven.has(proofOf(draft)));
 
-  return drafts.map((draft): Meaning => {
-    const { term, same, split, stems, cousins, starts, ends, mistakes } = draft;
-    const written = [quoted(term.text), ...queriesOf([...same, ...split])];
-    if (!unknown.includes(draft)) {
-      const loose = term.telling ? queriesOf([...starts, ...ends]) : [];
-      const counts = total(distinct([...same, ...stems]).concat(same.length ? [] : split));
-      return {
-        ...term,
-        ...counts,
-        same: written,
-        akin: queriesOf([...stems, ...cousins]),
-        loose,
-        unknown: false,
-      };
-    }
-    const visible = mistakes.filter(({ word }) => seen.has(quoted(word))).slice(0, MOST_CORRECTIONS);
-    const [best] = visible;
-    const likely = visible.filter(({ distance }) => best && Math.ceil(distance) === Math.ceil(best.distance));
-    const completions = ifSeen(starts);
-    const formsOfAll = (words: Relative[]) => words.flatMap(({ word }) => formsOf(word).map(quoted));
-    return {
-      ...term,
-      ...total([...completions, ...ifSeen(cousins), ...ifSeen(ends), ...likely.map(toOption)]),
-      same: [...written, ...formsOfAll(completions.length ? [] : likely.slice(0, 1))],
-      akin: [...queriesOf([...completions, ...ifSeen(cousins)]), ...formsOfAll(likely)],
-      loose: [...queriesOf(ifSeen(ends)), ...formsOfAll(visible)],
-      unknown: true,
-      correction: completions.length ? undefined : best?.word,
-    };
-  });
+  const guessable = unknown.filter(({ term }) => isSpelt(term.text)).slice(0, MOST_CORRECTED_TERMS);
+  const mistakes = new Map(guessable.map((draft) => [draft, draft.mistakes()]));
+  const seen = await seenAmong(ctx, searchable, [
+    ...guessable
+      .flatMap(({ cousins, starts, ends, halves }) => [cousins, starts, ends, halves])
+      .filter((options) => !isCommon(options))
+      .map(queryOf),
+    ...[...mistakes.values()].flat().map(({ word }) => quoted(word)),
+  ]);
+  return drafts.map((draft) =>
+    unknown.includes(draft) ? guessed(draft, mistakes.get(draft) ?? [], seen) : asTyped(draft),
+  );
 }
 
 /** The search as it was understood, if a spelling was corrected. */

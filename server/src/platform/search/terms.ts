@@ -17,6 +17,8 @@ export interface Term extends Piece {
   pairs: string[];
   /** Whether it says enough for a listing that has nothing else to be a close match. */
   telling: boolean;
+  /** It names the thing: `chair` in `teal chair`, `doors` in `doors for baths`, `mesa` in `mesa de roble`. */
+  isHead: boolean;
 }
 
 const segmenter = new Intl.Segmenter('und', { granularity: 'word' });
@@ -58,7 +60,7 @@ const isNumber = (piece?: Piece) => /^\d/.test(piece?.text ?? '');
 
 export function termsOf(typed: string): Term[] {
   const pieces = closeApostrophes(piecesOf(typed)).flatMap(segment);
-  return pieces.map((piece, n) => {
+  const terms = pieces.map((piece, n) => {
     const { text, gap } = piece;
     const [before, after] = [pieces[n - 1], pieces[n + 1]];
     const units = isNumber(before) ? unitNamesOf(text) : [];
@@ -75,9 +77,13 @@ export function termsOf(typed: string): Term[] {
         : text.length >= shortest && !FILLERS.has(text) && units.length === 0,
     };
   });
+  const head =
+    terms.find(({ telling }, n) => telling && FILLERS.has(terms[n + 1]?.text ?? '')) ??
+    terms.findLast(({ telling, text }) => telling && isSpelt(text));
+  return terms.map((term) => ({ ...term, isHead: term === head }));
 }
 
-/** What a close match must hold one of: a telling term, or a code such as `ps5`, whose pieces say nothing alone. */
+/** Codes such as `ps5`, which make a close match although their pieces say nothing alone. */
 export function codesIn(terms: Piece[]): string[] {
   const codes: string[][] = [];
   for (const { text, gap } of terms) {

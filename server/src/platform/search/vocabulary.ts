@@ -65,7 +65,8 @@ export interface Relative extends Count {
   allUses: number;
 }
 
-const MOST_RELATIVES = 20;
+const MOST_RELATIVES = 10;
+const MOST_ENDINGS = 5;
 const MOST_SPELLINGS = 200;
 const SHORTEST_ENDING = 4;
 
@@ -82,7 +83,7 @@ const RELATIONS = [
   [
     'end',
     sql`widely and length(typed) >= ${SHORTEST_ENDING} and ${startsWith('reverse(word)', 'reverse(typed)')}`,
-    MOST_RELATIVES,
+    MOST_ENDINGS,
   ],
   ['spelling', sql`cardinality(keys) > 0 and spelling_keys && keys`, MOST_SPELLINGS],
 ] as const;

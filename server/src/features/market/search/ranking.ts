@@ -7,10 +7,10 @@ import { singleRow, type Context } from '../../../platform';
 import { listings } from '../tables';
 
 /** The most matches that are ranked against each other, and how many a stretch is cut to hold. */
-export const MOST_RANKED = 3000;
-const AIMED_AT = 500;
+const MOST_RANKED = 1000;
+const AIMED_AT = 150;
 /** A stretch with too many matches is cut to this share. */
-const SHRINK = 1 / 16;
+const SHRINK = 1 / 8;
 
 /** A listing's place in the results. Its stretch is the listings after `from`, up to `to`. */
 export interface Place {
@@ -44,11 +44,15 @@ async function rankStretch(
     sql`${seq} <= ${stretch.to}`,
     stretch.from > 0 ? sql`${seq} > ${stretch.from}` : undefined,
   );
+  // A stretch that has been begun may have gained matches since.
+  const most = (after ? 2 : 1) * MOST_RANKED;
   // `matches` is planned apart from the limit, which would tempt the planner to read the table in hope of early luck.
   const { rows } = await ctx.db.execute<{ found: number; hits: Hit[] }>(sql`
-    with matches as materialized (select id, seq, owner_id, ${ranking.score} as score from ${listings} where ${matches}),
-    ranked as materialized (select * from matches limit ${(after ? 2 : 1) * MOST_RANKED + 1})
-    select (select count(*)::int from ranked) as found, coalesce(json_agg(page), '[]') as hits
+    with matches as materialized (select id, seq, owner_id, title_words, words from ${listings} where ${matches}),
+    taken as materialized (select * from matches limit ${most + 1}),
+    counted as (select count(*)::int as found from taken),
+    ranked as (select id, seq, owner_id, ${ranking.score} as score from taken listings where (select found from counted) <= ${most})
+    select (select found from counted), coalesce(json_agg(page), '[]') as hits
     from (
       select id, score, seq from (select * from ranked order by score desc, seq desc offset 0) sorted
       where ${and(after && sql`(score, seq) < (${after.score}, ${after.seq})`, sellerIsVisible)} limit ${count}) page`);

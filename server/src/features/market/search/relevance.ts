@@ -1,6 +1,6 @@
 /* Which listings a search matches, in which sections, and how well. */
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { allOf, anyOf, codesIn, inARow, type Meaning } from '../../../platform';
+import { allOf, anyOf, inARow, type Meaning } from '../../../platform';
 import { listings } from '../tables';
 
 const holds = (words: SQLWrapper, query: string) => (query ? sql`${words} @@ ${query}::tsquery` : sql`false`);
@@ -9,6 +9,7 @@ const anywhere = (query: string) => holds(listings.words, query);
 
 const fully = ({ same, akin }: Meaning) => anyOf([...same, ...akin]);
 const atAll = ({ same, akin, loose }: Meaning) => anyOf([...same, ...akin, ...loose]);
+const closely = (term: Meaning) => (term.unknown ? atAll(term) : fully(term));
 
 /** Ten times the logarithm of one in how many listings have it. */
 const rarity = (uses: number, listed: number) => Math.round(10 * Math.log(1 + listed / uses));
@@ -29,13 +30,15 @@ const WORTH = {
   inARow: 20,
 };
 /** A title of this many words scores half of what a bare match would. */
-const HALVING_LENGTH = 40;
+const HALVING_LENGTH = 30;
+const HEAD_FACTOR = 1.4;
 
 const number = (value: number) => sql.raw(String(value));
 
 export function scoreOf(terms: Weighed[]): SQL<number> {
   const parts = terms.flatMap((term, n) => {
-    const worth = (kind: keyof typeof WORTH) => number(WORTH[kind] * term.weight);
+    const worth = (kind: keyof typeof WORTH) =>
+      number(Math.round(WORTH[kind] * term.weight * (term.isHead ? HEAD_FACTOR : 1)));
     const next = terms[n + 1];
     const alone = sql`case
       when ${inTitle(anyOf(term.same))} then ${worth('title')}
@@ -52,6 +55,9 @@ export function scoreOf(terms: Weighed[]): SQL<number> {
 }
 
 const MOST_TERMS_COMBINED = 6;
+const MOST_TERMS_APART = 3;
+/** Terms are rare if about this many titles have them, or fewer. */
+const FEW_TITLES = 300;
 
 /** The smallest sets of terms that together weigh enough. `terms` are the heaviest first. */
 const combinations = (terms: Weighed[], weight: number): Weighed[][] =>
@@ -70,36 +76,63 @@ export interface Section {
   share: number;
 }
 
-/** Promoted full matches, full matches in the title, other full matches, and close ones by rare and by common terms. */
-export function sectionsOf(terms: Weighed[], listed: number, rankable: number): Section[] {
-  const shares = (count: 'uses' | 'titleUses') => terms.map((term) => Math.min(1, term[count] / listed));
-  const product = (values: number[]) => values.reduce((all, value) => all * value, 1);
-  const but = (condition: SQL) => sql`(${condition}) is not true`;
+const but = (condition: SQL) => sql`(${condition}) is not true`;
+const sum = (values: number[]) => values.reduce((all, value) => all + value, 0);
+const shareWith = (terms: Weighed[], count: 'uses' | 'titleUses', listed: number) =>
+  terms.reduce((share, term) => share * Math.min(1, term[count] / listed), 1);
 
+/** Promoted listings, those with every term in the title, and the others. */
+function fullSections(terms: Weighed[], listed: number): Section[] {
   const full = allOf(terms.map(fully));
-  const found = terms.filter(({ weight }) => weight > 0).sort((a, b) => b.weight - a.weight);
-  const close = anyOf([...found.filter(({ telling }) => telling).map(atAll), ...codesIn(terms)]);
-  const rareSets = combinations(found.slice(0, MOST_TERMS_COMBINED), rarity(rankable, listed));
-  const rare = anyOf(rareSets.map((set) => allOf(set.map(atAll))));
-  const mayBeClose = close !== '' && (terms.length > 1 || terms.some(({ loose }) => loose.length > 0));
-  const isClose = sql`${anywhere(close)} and ${but(anywhere(full))}`;
-  return [
+  const sections = [
     { matches: anywhere(full), promoted: true, share: 0 },
-    { matches: inTitle(full), promoted: false, share: product(shares('titleUses')) },
+    { matches: inTitle(full), promoted: false, share: shareWith(terms, 'titleUses', listed) },
     {
       matches: sql`${anywhere(full)} and ${but(inTitle(full))}`,
       promoted: false,
-      share: product(shares('uses')),
-    },
-    {
-      matches: mayBeClose && rare ? sql`${anywhere(rare)} and (${isClose}) is true` : undefined,
-      close: true,
-      share: 0,
-    },
-    {
-      matches: mayBeClose ? sql`${isClose} and ${but(anywhere(rare))}` : undefined,
-      close: true,
-      share: Math.max(...shares('uses')),
+      share: shareWith(terms, 'uses', listed),
     },
   ];
+  return terms.every(({ uses }) => uses > 0) ? sections : sections.map(() => ({ share: 0 }));
 }
+
+/** Titles with rare terms or with several, then titles with one common term after another, and then all others. */
+function closeSections(terms: Weighed[], codes: string[], listed: number): Section[] {
+  if (terms.length === 1 && terms[0]?.loose.length === 0) return [];
+  const found = terms.filter(({ weight }) => weight > 0).sort((a, b) => b.weight - a.weight);
+  const telling = found.filter((term) => term.telling);
+  const close = anyOf([...telling.map(atAll), ...codes]);
+  const notFull = but(anywhere(allOf(terms.map(fully))));
+  const weighty = Math.min((found[0]?.weight ?? 0) + 1, rarity(FEW_TITLES, listed));
+  const byTitle = [
+    combinations(found.slice(0, MOST_TERMS_COMBINED), weighty),
+    ...telling
+      .filter(({ weight }) => weight < weighty)
+      .slice(0, MOST_TERMS_APART)
+      .map((term) => [[term]]),
+  ];
+  const queries = byTitle.map((sets) => anyOf(sets.map((set) => allOf(set.map(closely)))));
+  const notBefore = (n: number) => but(inTitle(anyOf(queries.slice(0, n).filter(Boolean))));
+  return [
+    ...byTitle.map((sets, n) => ({
+      matches: sets.length
+        ? sql`${inTitle(queries[n] ?? '')} and ${notBefore(n)} and (${anywhere(close)}) is true`
+        : undefined,
+      share: sum(sets.map((set) => shareWith(set, 'titleUses', listed))),
+    })),
+    {
+      matches: sql`${anywhere(close)} and ${notBefore(queries.length)}`,
+      share: sum(telling.map(({ uses, looseUses }) => uses + looseUses)) / listed,
+    },
+  ].map(({ matches, share }) => ({
+    matches: close && matches ? sql`${matches} and ${notFull}` : undefined,
+    share,
+    close: true,
+  }));
+}
+
+/** Each listing is in one section at most. The same weights always give the same sections. */
+export const sectionsOf = (terms: Weighed[], codes: string[], listed: number): Section[] => [
+  ...fullSections(terms, listed),
+  ...closeSections(terms, codes, listed),
+];

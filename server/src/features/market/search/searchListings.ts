@@ -8,6 +8,7 @@ import {
 import { and, between, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import {
+  codesIn,
   correctedText,
   cursorMoment,
   interpret,
@@ -22,7 +23,7 @@ import { notBlocked, users } from '../../accounts';
 import { areaOf } from '../browsing';
 import { isActive, isFindable, listings, wasPromotedAt } from '../tables';
 import { cardColumns, toCard } from '../views';
-import { MOST_RANKED, rank, sellerIsVisible } from './ranking';
+import { rank, sellerIsVisible } from './ranking';
 import { scoreOf, sectionsOf, weightOf } from './relevance';
 
 const whole = z.int().min(0);
@@ -85,7 +86,7 @@ export async function searchListings(
   const distinct = [...new Map(meanings.map((term) => [term.text, term])).values()];
   const terms = distinct.map((term, n) => ({ ...term, weight: first?.weights[n] ?? weightOf(term, newest) }));
   const wasPromoted = wasPromotedAt(asOf.toISOString());
-  const sections = sectionsOf(terms, newest, MOST_RANKED).map(({ matches, promoted, ...section }) => ({
+  const sections = sectionsOf(terms, codesIn(meanings), newest).map(({ matches, promoted, ...section }) => ({
     ...section,
     matches:
       matches &&
