@@ -30,7 +30,6 @@ test('a misspelt search says so, and close matches follow under a heading, with 
   await expect(card('Kayak 11')).toBeVisible();
   expect(await topOf(card('Red sea kayak'))).toBeLessThan(await topOf(heading));
   expect(await topOf(heading)).toBeLessThan(await topOf(card('Kayak 11')));
-  await page.setViewportSize({ width: 320, height: 568 });
   await screenshot(page, 'search-close-matches');
 
   await card('Kayak 11').hover();

@@ -56,8 +56,8 @@ export function scoreOf(terms: Weighed[]): SQL<number> {
 
 const MOST_TERMS_COMBINED = 6;
 const MOST_TERMS_APART = 3;
-/** Terms are rare if about this many titles have them, or fewer. */
-const FEW_TITLES = 300;
+/** About how many titles the rare terms of a search may match between them. */
+const FEW_TITLES = 600;
 
 /** The smallest sets of terms that together weigh enough. `terms` are the heaviest first. */
 const combinations = (terms: Weighed[], weight: number): Weighed[][] =>
@@ -103,7 +103,7 @@ function closeSections(terms: Weighed[], codes: string[], listed: number): Secti
   const telling = found.filter((term) => term.telling);
   const close = anyOf([...telling.map(atAll), ...codes]);
   const notFull = but(anywhere(allOf(terms.map(fully))));
-  const weighty = Math.min((found[0]?.weight ?? 0) + 1, rarity(FEW_TITLES, listed));
+  const weighty = Math.min((found[0]?.weight ?? 0) + 1, rarity(FEW_TITLES / terms.length, listed));
   const byTitle = [
     combinations(found.slice(0, MOST_TERMS_COMBINED), weighty),
     ...telling
