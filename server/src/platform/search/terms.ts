@@ -77,9 +77,9 @@ export function termsOf(typed: string): Term[] {
         : text.length >= shortest && !FILLERS.has(text) && units.length === 0,
     };
   });
+  const isNoun = ({ telling, text }: Piece & { telling: boolean }) => telling && isSpelt(text);
   const head =
-    terms.find(({ telling }, n) => telling && FILLERS.has(terms[n + 1]?.text ?? '')) ??
-    terms.findLast(({ telling, text }) => telling && isSpelt(text));
+    terms.find((term, n) => isNoun(term) && FILLERS.has(terms[n + 1]?.text ?? '')) ?? terms.findLast(isNoun);
   return terms.map((term) => ({ ...term, isHead: term === head }));
 }
 
