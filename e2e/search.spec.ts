@@ -44,7 +44,7 @@ test('a misspelt search says so, and close matches follow under a heading, with 
 
 test('Discover says when it corrected a spelling', async ({ app }) => {
   await app.member('Pat O’Brien', { profession: 'Electrician' });
-  const page = await (await app.member('Ben')).open('/discover');
+  const page = await (await app.member('Ben')).open('/');
   await page.getByRole('searchbox').fill('obrien electrican');
   await expect(page.getByText(/Showing results for “.obrien electrician.”/)).toBeVisible();
   await expect(page.getByText('Pat O’Brien')).toBeVisible();

@@ -173,6 +173,7 @@ describe('ranking', () => {
   });
 
   it('gives the same close matches in pages as at once, when every word is common', async () => {
+    await server.sql('alter table listings alter seq restart with 100000');
     await listAll('Red', 'Oak', 'Desk', 'Red oak', 'Oak desk', 'Red oak desk', {
       title: 'Lamp',
       description: 'Oak',

@@ -12,7 +12,7 @@ const atAll = ({ same, akin, loose }: Meaning) => anyOf([...same, ...akin, ...lo
 const closely = (term: Meaning) => (term.unknown ? atAll(term) : fully(term));
 
 /** Ten times the logarithm of one in how many listings have it. */
-const rarity = (uses: number, listed: number) => Math.round(10 * Math.log(1 + listed / uses));
+const rarity = (uses: number, listed: number) => Math.ceil(10 * Math.log(1 + listed / uses));
 
 /** A mention in a description counts for a quarter. A term that nothing matches weighs nothing. */
 export const weightOf = ({ uses, titleUses, loose }: Meaning, listed: number) =>
