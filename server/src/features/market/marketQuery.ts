@@ -3,7 +3,7 @@
  *
  * 1. The promoted listings, newest purchase first.
  * 2. A walk back from the newest listing. This is fastest unless matches are rare, so with a price or a
- *    distance it gives up after a short stretch.
+ *    distance it gives up after a fixed stretch.
  * 3. The older matches, looked up in the indexes on place and price, and sorted. This is fast exactly when
  *    the walk gives up.
  *
@@ -27,8 +27,8 @@ export interface Shape {
   rows: number;
 }
 
-/** In listings. A category has an index of its own, which passes over the others for free. */
-const STRETCH = { inCategory: 8000, inAll: 4000 };
+/** In listings. Walking this far costs about as much as looking up one town among fifty. */
+const STRETCH = 20_000;
 
 const value = sql.placeholder;
 const promotedThen = wasPromotedAt(value('asOf'));
@@ -105,7 +105,7 @@ function others(db: Database, shape: Shape) {
   // One member's listings are few.
   if (shape.ownerId || !(shape.currency || shape.km)) return walk(db, shape).$dynamic();
   const endOfStretch = sql`((select max(seq) from listings where ${isActive} and seq < ${value('before')})
-    - ${literal(shape.category ? STRETCH.inCategory : STRETCH.inAll)})`;
+    - ${literal(STRETCH)})`;
   return walk(db, shape, endOfStretch)
     .$dynamic()
     .unionAll(lookUp(db, shape, endOfStretch));
