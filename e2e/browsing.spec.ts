@@ -54,7 +54,7 @@ test("the price filter starts from the member's currency, and a changed filter s
   await expectAccessible(page);
 
   await page.context().setOffline(true);
-  await page.getByRole('radio', { name: 'Fashion' }).or(button(page, 'Fashion')).click();
+  await page.getByRole('checkbox', { name: 'Fashion' }).click();
   await expect(card(page, 'Dollar lamp')).toHaveCount(0);
 });
 
@@ -84,6 +84,14 @@ test('a listing and a profile open from their cards before the network answers',
   answerListing();
   await expect(shown(page, 'Three legs.')).toBeVisible();
   expect(await title.boundingBox()).toEqual(before);
+});
+
+test("a profile opens from a listing's seller before the network answers", async ({ app }) => {
+  const { id } = await list(await app.member('Rosa', { profession: 'Potter' }), 'Clay pot');
+  const page = await (await app.member('Buyer')).open(`/listing/${id}`);
+  await delay(page, 'getPerson');
+  await card(page, 'Rosa').click();
+  await expect(page.getByRole('heading', { name: 'Rosa' })).toBeVisible();
 });
 
 test('a toast leaves Back clear, also under the offline panel', async ({ app }) => {
@@ -154,7 +162,7 @@ test('in a desktop window Market has full rows of five, with a banner after ten 
   freshApp,
 }) => {
   const app = await freshApp({ DEMO_DATA: 'on' });
-  const page = await (await app.member('Buyer')).open('/market', { viewport: { width: 1280, height: 1400 } });
+  const page = await (await app.member('Buyer')).open('/market', { viewport: { width: 1280, height: 1080 } });
   const banner = banners(page).first();
   await expect(banner).toBeVisible();
   const { y } = await banner.boundingBox();

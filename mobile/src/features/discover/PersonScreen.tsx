@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useOpenChat } from '@/features/chat';
 import { MemberListings } from '@/features/market';
 import { ReportSheet, useBlock } from '@/features/reports';
-import { findCard, refreshScreen, useApiQuery } from '@/services/api';
+import { refreshScreen, useApiQuery } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
 import { Button, EmptyState, IconButton, QueryFallback, Screen, showMenu, SkeletonRows } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
+import { findPersonCard } from './findPersonCard';
 import { PersonDetails, PersonSkeleton, type KnownPerson } from './PersonDetails';
 
 function Profile({ person, rest }: { person: KnownPerson; rest?: ReactNode }) {
@@ -77,7 +78,7 @@ export function PersonScreen() {
   const person = useApiQuery('getPerson', { params: { id } }, { near });
   const gone = person.error?.status === 404;
   if (person.data && !gone) return <Profile person={person.data} />;
-  const card = !gone && findCard(['listPeople'], id);
+  const card = !gone && findPersonCard(id);
   if (card)
     return (
       <Profile person={card} rest={<QueryFallback query={person} skeleton={<SkeletonRows count={1} />} />} />

@@ -14,7 +14,7 @@ export { createListing, removeListing } from './editing';
 export { photoUsesInPausedListings } from './hiddenPhotos';
 export { localVerifier, type ReceiptVerifier } from './billing';
 export { previewListingLink } from './preview';
-export { grantPromotion as extendPromotion } from './promotion';
+export { grantPromotion } from './promotion';
 export { copyListing, holdListing, releaseListing } from './review';
 export { listings } from './tables';
 

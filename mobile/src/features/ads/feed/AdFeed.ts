@@ -35,6 +35,7 @@ export class AdFeed {
   /** After a call that fell short, the next one waits until the member has scrolled on. */
   private restsAt?: number;
   private askedUpTo = -1;
+  private onAnswer?: () => void;
   private nextEnd?: ReturnType<typeof setTimeout>;
   private nextCheck?: ReturnType<typeof setTimeout>;
 
@@ -49,7 +50,9 @@ export class AdFeed {
     this.update((current) => board.moveTo(current, position));
   }
 
-  restart(position: Position): void {
+  /** `onAnswer` hears whenever the server has answered, with ads or without. */
+  restart(position: Position, onAnswer = this.onAnswer): void {
+    this.onAnswer = onAnswer;
     this.askedUpTo = -1;
     this.abandonRequest();
     this.update((current) => board.restart(current, position));
@@ -141,6 +144,7 @@ export class AdFeed {
     const sameDemand = this.demand?.lastSlot === lastSlot && this.demand.guessed === guessed;
     if (usable.length < slots.length && sameDemand) this.restsAt = current.frontier;
     this.update((latest) => board.place(latest, usable, this.demand?.lastSlot || lastSlot));
+    this.onAnswer?.();
     if (request.doubted) this.check();
   }
 

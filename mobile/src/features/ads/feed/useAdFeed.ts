@@ -1,4 +1,4 @@
-import { DEFAULT_PAGE_SIZE } from '@marketplace/contract';
+import { DEFAULT_PAGE_SIZE, LISTINGS_PER_AD } from '@marketplace/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
@@ -18,7 +18,11 @@ interface FeedSource<Listing> {
   near: Demand['near'];
   /** The index of the listing that a heading stands before. */
   headingAt?: number;
+  /** The first slot may be in sight from the start, as in a wide window. */
+  opensOnSlot?: boolean;
 }
+
+const FIRST_AD_WAIT_MS = 1500;
 
 /** Puts slots among a FlashList's listings and follows where they lie. FlashList's own viewability is too coarse. */
 export function useAdFeed<Listing extends object>({
@@ -26,14 +30,22 @@ export function useAdFeed<Listing extends object>({
   filters,
   near,
   headingAt,
+  opensOnSlot,
 }: FeedSource<Listing>) {
   const [feed] = useState(() => new AdFeed());
   const list = useRef<FlashListRef<FeedRow<Listing>>>(null);
   const screen = useRef({ offset: 0, height: 0 });
-  const rows = useMemo(() => withSlots(listings.items, headingAt), [listings.items, headingAt]);
   const focused = useIsFocused();
   const [inFront, online] = [useInFront(), useOnline()];
   const { personalisedAds } = useMe();
+
+  // A slot in sight is never filled, since cards would move. So the rows from it on wait a moment for its ad.
+  const [answeredFor, setAnsweredFor] = useState<object>();
+  const waiting = Boolean(opensOnSlot) && online && answeredFor !== filters;
+  const rows = useMemo(
+    () => withSlots(listings.items, headingAt).slice(0, waiting ? LISTINGS_PER_AD : undefined),
+    [listings.items, headingAt, waiting],
+  );
 
   const locate = useCallback(() => {
     const banners: Span[] = [];
@@ -65,8 +77,14 @@ export function useAdFeed<Listing extends object>({
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
     screen.current.offset = 0;
-    feed.restart(locate());
+    feed.restart(locate(), () => setAnsweredFor(filters));
   }, [feed, filters, locate]);
+
+  useEffect(() => {
+    if (guessed) return;
+    const timer = setTimeout(() => setAnsweredFor(filters), FIRST_AD_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [filters, guessed]);
 
   useEffect(() => feed.chooseAgain(), [feed, personalisedAds]);
 
@@ -85,6 +103,7 @@ export function useAdFeed<Listing extends object>({
     listProps: {
       ref: list,
       data: rows,
+      ...(waiting && { onEndReached: undefined }),
       onCommitLayoutEffect: () => follow(),
       onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
         follow({ offset: nativeEvent.contentOffset.y }),

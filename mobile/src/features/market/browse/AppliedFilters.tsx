@@ -47,7 +47,7 @@ export function AppliedFilters({ applied, onChange }: AppliedFiltersProps) {
       </ChipRow>
       {currency !== undefined && (
         <Text variant="small" tone="secondary" style={styles.note}>
-          {t('filters.oneCurrency', { currency })}
+          {t('filters.oneCurrency')}
         </Text>
       )}
     </>

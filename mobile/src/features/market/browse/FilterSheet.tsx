@@ -63,7 +63,7 @@ export function FilterSheet({ applied, onApply, onClose }: FilterSheetProps) {
         </Row>
         <Row>
           <Text variant="small" tone="secondary" style={styles.note}>
-            {t('filters.oneCurrency', { currency: currency.value })}
+            {t('filters.oneCurrency')}
           </Text>
           <CurrencyButton value={currency.value} onChange={currency.onChange} />
         </Row>

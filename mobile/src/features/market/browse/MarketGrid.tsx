@@ -8,6 +8,7 @@ import { useDeviceLocation } from '@/services/location';
 import { sizes, space } from '@/shared/tokens';
 import { Correction, FAB_CLEARANCE, PagedList, Section } from '@/shared/ui';
 import { CELL_PADDING, gridStyles, ListingCard, ListingSkeletons } from '../ListingCard';
+import { FEW_COLUMNS } from './useColumns';
 
 interface MarketGridProps {
   /** A new object only when a filter changes. */
@@ -37,7 +38,13 @@ export function MarketGrid({ filters, columns, empty }: MarketGridProps) {
   const { near } = useDeviceLocation();
   const listings = useApiPages('listListings', { query: filters }, { near, keepPrevious: true });
   const headingAt = listings.items.findIndex(({ closeMatch }) => closeMatch);
-  const { feed, restart, onLayout, listProps } = useAdFeed({ listings, filters, near, headingAt });
+  const { feed, restart, onLayout, listProps } = useAdFeed({
+    listings,
+    filters,
+    near,
+    headingAt,
+    opensOnSlot: columns > FEW_COLUMNS,
+  });
 
   function refetch() {
     restart();

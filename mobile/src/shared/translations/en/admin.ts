@@ -47,6 +47,7 @@ export const admin = {
       approve: 'Approved',
       removePhoto: 'Photo removed',
       removeBio: 'Bio removed',
+      grantPromotion: 'Granted a promotion',
       removeListing: 'Listing removed',
       suspendMember: 'Member suspended',
     },

@@ -36,7 +36,7 @@ export const market = {
     apply: 'Show listings',
     minPrice: 'Lowest price',
     maxPrice: 'Highest price',
-    oneCurrency: 'Prices are in {{currency}}. Listings in other currencies are left out.',
+    oneCurrency: 'Listings in other currencies are left out.',
     from: 'From {{price}}',
     upTo: 'Up to {{price}}',
     within: 'Within {{distance}}',

@@ -53,6 +53,7 @@ export const admin: typeof english = {
       approve: 'Aprobado',
       removePhoto: 'Foto retirada',
       removeBio: 'Biografía retirada',
+      grantPromotion: 'Concedió una promoción',
       removeListing: 'Publicación retirada',
       suspendMember: 'Miembro suspendido',
     },

@@ -43,7 +43,7 @@ export const market: typeof english = {
     apply: 'Ver publicaciones',
     minPrice: 'Precio mínimo',
     maxPrice: 'Precio máximo',
-    oneCurrency: 'Los precios son en {{currency}}. Las publicaciones en otras monedas quedan fuera.',
+    oneCurrency: 'Se omiten las publicaciones en otras monedas.',
     from: 'Desde {{price}}',
     upTo: 'Hasta {{price}}',
     within: 'A menos de {{distance}}',
