@@ -17,11 +17,13 @@ const OPEN_TO_STRANGERS = [
   'getCommunity',
   'checkInvite',
   'getInviteQr',
+  'previewListing',
 ];
 /** Addresses of things that every member may see or act on. Any other `:id` is private to its owners. */
 const OPEN_TO_MEMBERS = [
   'getPerson',
   'getListing',
+  'previewListing',
   'getProgramme',
   'joinProgramme',
   'hideAd',
@@ -33,6 +35,7 @@ const BODIES = {
   promoteListing: { receipt: 'receipt' },
   disputeEscrow: { reason: 'Not mine' },
   reportAd: { reason: 'other' },
+  : { text: 'Not mine' },
 };
 
 const attemptAs = (client, { name, path, body }) =>
