@@ -62,11 +62,9 @@ export function ConnectionRecovery({ children }: { children: ReactNode }) {
       </View>
       {/* An action from a menu has no button left to show that it is under way. */}
       {changing && !recovering && (
-        <ActivityIndicator
-          aria-label={t('working')}
-          color={colors.accent}
-          style={[styles.working, { top: insets.top + space.sm }]}
-        />
+        <View role="status" style={[styles.working, { top: insets.top + space.sm }]}>
+          <ActivityIndicator aria-label={t('working')} color={colors.accent} />
+        </View>
       )}
     </View>
   );
