@@ -19,6 +19,8 @@ const periods = customType<{ data: string }>({ dataType: () => 'tstzmultirange' 
 export const isActive = sql`status = 'active'`;
 /** True of every listing on offer. Only a query that says so can use the indexes that ignore order (see marketQuery.ts). */
 export const isFindable = sql`status = 'active' and title <> ''`;
+/** Search needs an index on the order that is not partial, to combine with those on words. Negated, so that no other query takes it. */
+export const age = sql`(-seq)`;
 const hasPromotion = sql`status = 'active' and promoted_until is not null`;
 
 /** A deleted listing keeps an emptied row, which chats and escrows still point to. */
@@ -88,6 +90,7 @@ export const listings = pgTable(
     index('listings_by_category_price').on(category, currency, price, type, seq).where(isFindable),
     index('listings_by_word').using('gin', words).with({ fastupdate: false }).where(isFindable),
     index('listings_by_title_word').using('gin', titleWords).with({ fastupdate: false }).where(isFindable),
+    index('listings_by_age').on(age),
     index('listings_unindexed')
       .on(seq)
       .where(sql`${words} is null`),

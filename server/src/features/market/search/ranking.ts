@@ -2,9 +2,9 @@
  * Reads the sections of a search in order of relevance, with bounded work. A section with few matches is ranked
  * whole. One with thousands is ranked a stretch of listings at a time, the newest stretch first.
  */
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, lte, sql, type SQL } from 'drizzle-orm';
 import { singleRow, type Context } from '../../../platform';
-import { listings } from '../tables';
+import { age, listings } from '../tables';
 
 /** The most matches that are ranked against each other, and how many a stretch is cut to hold. */
 const MOST_RANKED = 1000;
@@ -38,11 +38,11 @@ async function rankStretch(
   count: number,
   after?: Place,
 ) {
-  const { seq } = listings;
   const matches = and(
     ranking.sections[stretch.section]?.matches,
-    sql`${seq} <= ${stretch.to}`,
-    stretch.from > 0 ? sql`${seq} > ${stretch.from}` : undefined,
+    stretch.from > 0
+      ? sql`${age} >= ${-stretch.to} and ${age} < ${-stretch.from}`
+      : lte(listings.seq, stretch.to),
   );
   // A stretch that has been begun may have gained matches since.
   const most = (after ? 2 : 1) * MOST_RANKED;

@@ -9,7 +9,7 @@ const anywhere = (query: string) => holds(listings.words, query);
 
 const fully = ({ same, akin }: Meaning) => anyOf([...same, ...akin]);
 const atAll = ({ same, akin, loose }: Meaning) => anyOf([...same, ...akin, ...loose]);
-const closely = (term: Meaning) => (term.unknown ? atAll(term) : fully(term));
+const closely = (term: Meaning) => (term.unknown && term.akin.length === 0 ? atAll(term) : fully(term));
 
 /** Ten times the logarithm of one in how many listings have it. */
 const rarity = (uses: number, listed: number) => Math.ceil(10 * Math.log(1 + listed / uses));
