@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { issue, typedText, type Wording } from '../core';
+import { issue, normalise, typedText, type Wording } from '../core';
 
 const MAX_ADDRESS_LENGTH = 200;
 const MAX_PHONE_LENGTH = 30;
@@ -9,7 +9,7 @@ const PHONE_DIGITS = { min: 3, max: 15 };
 /** The zeros of the Arabic, Persian, Devanagari and Bengali digits. */
 const OTHER_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6];
 
-const plain = (typed: string) => typed.replace(/\p{Cf}/gu, '').normalize('NFKC');
+const plain = (typed: string) => normalise(typed.replace(/\p{Cf}/gu, ''), 'NFKC');
 
 /** Gives a whole http or https address, or nothing if the text is not one. */
 export function readWebsite(typed: string): string | undefined {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, instantInput, typedText, type Wording } from '../core';
+import { normalise, id, instant, instantInput, typedText, type Wording } from '../core';
 
 export const JOINING_MODES = ['open', 'approval'] as const;
 export type JoiningMode = (typeof JOINING_MODES)[number];
@@ -26,8 +26,7 @@ export const invitePath = (code: string) => `/invite/${code}`;
 
 /** Reads a code however it was typed, or takes it from a pasted link or message. */
 export const readInviteCode = (typed: string) =>
-  (/\/invite\/([a-z\d-]+)/i.exec(typed)?.[1] ?? typed)
-    .normalize('NFKC')
+  normalise(/\/invite\/([a-z\d-]+)/i.exec(typed)?.[1] ?? typed, 'NFKC')
     .toUpperCase()
     .replace(/[^A-Z\d]/g, '')
     .replace(/O/g, '0')
