@@ -85,6 +85,27 @@ test("an ad's picture is public only while the ad is live", async () => {
   expect(await whoSees(photo, other)).toBe('admin');
 });
 
+test("a member's banner is not public while its listing or its owner is hidden", async () => {
+  const owner = await server.signIn('advertiser');
+  await owner.call('updateMe', { body: { displayName: 'Advertiser' } });
+  const photo = await owner.upload();
+  const listing = await list(owner, photo);
+  const body = { advertiser: 'Lamps', text: 'Bright', photoId: photo.id, listingId: listing.id };
+  await owner.call('requestAd', { body });
+  const [{ ad }] = (await admin.call('listWaitingAdRequests')).items;
+  await admin.call('setAdState', { params: { id: ad.id }, body: { state: 'live' } });
+  const copy = { url: ad.imageUrl, thumbUrl: ad.imageUrl.replace('full', 'thumb') };
+  const suspend = (suspended) =>
+    admin.call('updateMemberStanding', { params: { id: owner.id }, body: { suspended } });
+  expect(await whoSees(copy, other)).toBe(ALL);
+  await suspend(true);
+  expect(await whoSees(copy, other)).toBe('admin');
+  await suspend(false);
+  expect(await whoSees(copy, other)).toBe(ALL);
+  await (await server.signIn('advertiser')).call('deleteListing', { params: { id: listing.id } });
+  expect(await whoSees(copy, other)).toBe('admin');
+});
+
 test('a copy is cached briefly, renewed without its bytes, and not renewed once removed', async () => {
   const { owner, photo, listing } = await seller();
   const { headers } = await other.request(photo.url);
