@@ -20,9 +20,9 @@ export const rewindClock = () =>
   `update public.installation set value = '${Date.parse(recorded.now) - Date.now()}' where key = 'clock offset';`;
 
 /** Fills empty storage with what format 1 stored, on the engine that the storage names. */
-export async function storeFormat1({ DATA_DIR, DATABASE_URL }) {
+export async function storeFormat1({ DATA_DIR, DATABASE_URL }, moreSql = '') {
   cpSync(join(BACKUP, 'photos'), join(DATA_DIR, 'photos'), { recursive: true });
-  const input = read('database.sql') + rewindClock();
+  const input = read('database.sql') + rewindClock() + moreSql;
   if (DATABASE_URL) return void execFileSync('psql', ['-Xq', '-vON_ERROR_STOP=1', DATABASE_URL], { input });
   mkdirSync(join(DATA_DIR, 'database'));
   const database = await PGlite.create(join(DATA_DIR, 'database'), { extensions: { pg_trgm, btree_gin } });
