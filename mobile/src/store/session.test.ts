@@ -1,5 +1,7 @@
+import { me } from '@marketplace/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
+import firstRelease from '../../../server/test/upgrade/format1/device.json';
 import { member } from '../../test/server';
 import { createAccountStore } from './accountStore';
 import { endSession, restoreSession, setMe, startSession, useSession } from './session';
@@ -28,6 +30,12 @@ test('a record saved by an older version of the app keeps the member signed in',
   await startSession('secret', member(1, { personalisedAds: undefined }));
   await relaunch();
   expect(useSession.getState().token).toBe('secret');
+});
+
+test("the first release's record opens with every field of today's, so that its profile can be saved", async () => {
+  await startSession('secret', JSON.parse(firstRelease['session.me']));
+  await relaunch();
+  expect(me.parse(useSession.getState().me)).toMatchObject(JSON.parse(firstRelease['session.me']));
 });
 
 test('a token that outlived an uninstall is erased', async () => {

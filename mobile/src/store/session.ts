@@ -40,11 +40,25 @@ async function enter(token: string, me: Me) {
   useSession.setState({ token, me, ended: null });
 }
 
+/** What the first release's record lacks. A form cannot be sent with a field missing. */
+const ADDED_SINCE: Partial<Me> = {
+  admin: false,
+  verified: false,
+  isBusiness: false,
+  website: '',
+  phone: '',
+  openingHours: '',
+  admission: 'admitted',
+  applicationNote: '',
+  refusalReason: '',
+  held: false,
+};
+
 export async function restoreSession() {
   const [token, record] = await Promise.all([tokenVault.read(), AsyncStorage.getItem(RECORD_KEY)]);
   if (!token) return;
   // Not checked against today's schema: an update that adds a field must sign nobody out.
-  await (record ? enter(token, JSON.parse(record) as Me) : tokenVault.erase());
+  await (record ? enter(token, { ...ADDED_SINCE, ...(JSON.parse(record) as Me) }) : tokenVault.erase());
 }
 
 export async function startSession(token: string, me: Me) {
