@@ -48,6 +48,7 @@ function Artwork({ ad, onLoad }: AdBannerProps) {
       placeholder={ad.colour ? null : ad.placeholder}
       label={ad.altText}
       contentFit={ad.colour ? 'contain' : 'cover'}
+      priority="normal"
       onLoad={onLoad}
       style={[styles.fill, ad.colour !== null && styles.clear]}
     />

@@ -53,6 +53,8 @@ export function Picture({
       accessible={label !== ''}
       accessibilityLabel={label}
       recyclingKey={uri}
+      // A browser has six connections, and on a slow network calls would queue behind every picture.
+      priority="low"
       {...props}
       style={[styles.picture, loading.style, style]}
     />

@@ -129,25 +129,29 @@ function statementTable({ lines, totals, month }: AdStatement, words: Words) {
     charge ? formatMoney(charge[part], charge.currency, words.language) : '–';
   return html`<h2>${words.statement}: ${words.month(month)}</h2>
     <table>
-      ${headings([words.ad, words.booked, words.delivered, words.owed])}
-      <tbody>
-        ${lines.map(
-          ({ text, booked, delivered, charge }) =>
-            html`<tr>
-              <th scope="row" dir="auto">${text}</th>
-              <td>${words.count(booked)}${charge ? html`<small>${money(charge, 'price')}</small>` : ''}</td>
+      ${headings([words.booked, words.delivered, words.owed])}
+      ${lines.map(
+        ({ text, booked, delivered, charge }) =>
+          html`<tbody>
+            <tr>
+              <th scope="rowgroup" colspan="3" dir="auto">${text}</th>
+            </tr>
+            <tr>
+              <td>${words.count(booked)}${charge ? ` · ${money(charge, 'price')}` : ''}</td>
               <td>${words.count(delivered)}</td>
               <td>${money(charge, 'owed')}</td>
-            </tr>`,
-        )}
+            </tr>
+          </tbody>`,
+      )}
+      <tfoot>
         ${totals.map(
           (total) =>
             html`<tr class="total">
-              <th scope="row" colspan="3">${words.total} (${total.currency})</th>
+              <th scope="row" colspan="2">${words.total} (${total.currency})</th>
               <td>${money(total, 'owed')}</td>
             </tr>`,
         )}
-      </tbody>
+      </tfoot>
     </table>
     <p class="aside">${words.owedNote}</p>`;
 }
@@ -156,7 +160,7 @@ function dayTable({ days, totals }: AdReport, words: Words) {
   const cells = (figures: AdFigures) => FIGURES.map((name) => html`<td>${words.figure(figures, name)}</td>`);
   return html`<h2>${words.byDay}</h2>
     <table>
-      ${headings([words.day, ...FIGURES.map((name) => words[name])])}
+      ${headings([words.day, words.views, words.clicks, words.clickRate, words.people])}
       <tbody>
         ${days
           .filter(({ views }) => views > 0)

@@ -64,6 +64,7 @@ export const REPORT_STYLE = html`<style>
     display: block;
     width: 100%;
     height: 9rem;
+    margin-top: 0.5rem;
     border-bottom: 1px solid ${secondary};
     fill: ${link};
   }
@@ -119,9 +120,14 @@ export const REPORT_STYLE = html`<style>
     text-align: right;
     overflow-wrap: normal;
   }
-  th:first-child {
+  tr > :first-child {
     padding-left: 0;
     text-align: left;
+  }
+  th[scope='rowgroup'] {
+    padding-bottom: 0;
+    border: 0;
+    font-weight: 600;
     overflow-wrap: anywhere;
   }
   thead th {
@@ -130,16 +136,19 @@ export const REPORT_STYLE = html`<style>
   tbody th {
     font-weight: 400;
   }
-  td small {
-    display: block;
-    color: ${secondary};
-    font-size: inherit;
-  }
   .total > * {
     font-weight: 700;
   }
   main ul {
     padding-left: 1.25rem;
+  }
+  @media (max-width: 24rem) {
+    main {
+      padding: 1rem 0.75rem;
+    }
+    table {
+      font-size: 0.75rem;
+    }
   }
   @media print, (min-width: 36rem) {
     .tiles {
