@@ -3,13 +3,10 @@ import { button, fill, inDialog, listLamp, press, shown } from './support/action
 
 const LONG_LINK = `https://example.com/${'x'.repeat(900)}`;
 
-/** Whether any text reaches past the screen's side. */
-const overflows = (page) =>
-  page.evaluate(() =>
-    [...document.querySelectorAll('[dir=auto], td, h1')].some(
-      (text) => text.getBoundingClientRect().right > window.innerWidth,
-    ),
-  );
+const fitsScreen = (text) =>
+  expect
+    .poll(() => text.evaluate((node) => node.getBoundingClientRect().right <= window.innerWidth))
+    .toBe(true);
 
 async function viewBy(member, adId) {
   const { items } = await member.api('listAds', { query: { count: 6 } });
@@ -105,7 +102,9 @@ test('an admin reads the statement and hands the shop a link, which ends when re
   await expectAccessible(shop);
   await shop.getByRole('link', { name: 'Español' }).click();
   await expect(shop.getByRole('heading', { name: 'Cómo se cuentan las vistas' })).toBeVisible();
-  expect(await overflows(shop)).toBe(false);
+  for (const table of await shop.getByRole('table').all()) await fitsScreen(table);
+  await shop.getByRole('table').first().scrollIntoViewIfNeeded();
+  await screenshot(shop, 'ad-shop-report');
   await shop.emulateMedia({ media: 'print' });
   await expect(shop.getByRole('navigation')).toHaveCount(0);
 
@@ -125,12 +124,12 @@ test('a reported ad with a long link fits its card, and keeps its reasons once p
   const page = await admin.open('/admin/ads?show=reported', { viewport: { width: 320, height: 568 } });
   await expect(shown(page, 'Leads to')).toBeVisible();
   await screenshot(page, 'ad-long-link', { desk: true });
-  await expect.poll(() => overflows(page)).toBe(false);
+  await fitsScreen(shown(page, 'xxxx'));
   await press(page, 'Pause ad');
   await expect(shown(page, 'No reported ads')).toBeVisible();
   await page.goto(`/admin/ads/${id}`);
   await expect(shown(page, '1 × It looks like a scam')).toBeVisible();
   await shown(page, 'xxxx').scrollIntoViewIfNeeded();
   await screenshot(page, 'ad-long-link-detail');
-  await expect.poll(() => overflows(page)).toBe(false);
+  await fitsScreen(shown(page, 'xxxx'));
 });

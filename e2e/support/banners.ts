@@ -7,6 +7,8 @@ import { caughtUp, scrollerOf } from './page';
 type NewAd = Partial<RequestOf<Endpoints['createAd']>['body']>;
 type Desk = Awaited<ReturnType<typeof openDesk>>;
 
+type LayoutShift = PerformanceEntry & { value: number; sources: { previousRect: DOMRect }[] };
+
 export const LISTINGS = 200;
 
 async function openDesk(admin: Awaited<ReturnType<ReturnType<typeof membersOf>['admin']>>) {
@@ -94,12 +96,17 @@ export async function gridOf(page: Page) {
   return { scroller, scrollTo, rowHeight, approachBanner, showBanner };
 }
 
-/** Adds up the browser's layout shifts from now on, those after a tap included. */
+/**
+ * Adds up the browser's layout shifts from now on, those after a tap included. The browser also reports a
+ * recycled row that is drawn in an empty place, so only what was in sight before is counted.
+ */
 export async function watchShifts(page: Page) {
   const shifts = await page.evaluateHandle(() => {
     const values: number[] = [];
     new PerformanceObserver((entries) =>
-      entries.getEntries().forEach((entry) => values.push(entry.toJSON().value)),
+      (entries.getEntries() as LayoutShift[])
+        .filter(({ sources }) => sources.some((moved) => moved.previousRect.height > 0))
+        .forEach(({ value }) => values.push(value)),
     ).observe({ type: 'layout-shift' });
     return values;
   });
