@@ -16,7 +16,7 @@ export function Correction({ pages, style }: CorrectionProps) {
   const words = pages?.[0]?.correctedTo;
   if (!words) return null;
   const message = t('correctedTo', { words: isolate(words) });
-  return <Notice tone="neutral" icon="search-outline" message={message} style={[styles.notice, style]} />;
+  return <Notice message={message} style={[styles.notice, style]} />;
 }
 
 const styles = StyleSheet.create({ notice: { marginBottom: space.md } });
