@@ -78,7 +78,7 @@ test('search, categories and the filter sheet narrow Market', async ({ app }) =>
   await list(near, 'Quokka guitar lessons', { type: 'service', category: 'lessons', price: 4000 });
   await list(far, 'Quokka sofa', { price: 30_000 });
   await list(far, 'Quokka rug', { price: 0, currency: 'GBP' });
-  const page = await (await app.member('Ben', { geo: LISBON })).open('/market');
+  const page = await (await app.member('Ben', { geo: LISBON })).open('/market', { locale: 'en-IE' });
   const found = cards(page, 'Quokka');
 
   await search(page, ' QUOKKA ');

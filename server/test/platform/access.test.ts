@@ -35,7 +35,7 @@ const BODIES = {
   promoteListing: { receipt: 'receipt' },
   disputeEscrow: { reason: 'Not mine' },
   reportAd: { reason: 'other' },
-  : { text: 'Not mine' },
+  addStatement: { text: 'Not mine' },
 };
 
 const attemptAs = (client, { name, path, body }) =>
