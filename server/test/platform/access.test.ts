@@ -31,6 +31,7 @@ const OPEN_TO_MEMBERS = [
   'reportAd',
 ];
 const BODIES = {
+  addStatement: { text: 'Not my dispute' },
   updateListing: { title: 'Taken over' },
   promoteListing: { receipt: 'receipt' },
   disputeEscrow: { reason: 'Not mine' },
