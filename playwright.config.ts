@@ -4,7 +4,7 @@ import { findChromium } from './scripts/programs';
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/emptyData.ts',
-  timeout: 120_000,
+  timeout: 240_000,
   expect: { timeout: 20_000 },
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

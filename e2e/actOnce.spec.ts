@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { endpoints, IDEMPOTENCY_HEADER } from '@marketplace/contract';
-import { doubleTap, expect, loseAnswer, screenshot, test as base } from './support';
+import { doubleTap, expect, loseAnswer, screenshot, test } from './support';
 import { button, inDialog, listLamp, press, shown } from './support/actions';
 import { isCallTo } from './support/conditions';
 import { caughtUp } from './support/page';
@@ -13,9 +13,6 @@ const rows = tables.flatMap(({ actions }) =>
 const changes = Object.keys(endpoints).filter((name) => !endpoints[name].reads);
 const actionNames = rows.filter(({ arrange }) => typeof arrange === 'function').map(({ name }) => name);
 const FAILURE = /reach the server|went wrong|went through|go through|already/i;
-
-// A worker fixture gives these tests a server of their own, so that what they leave behind meets no other test.
-const test = base.extend({ actingOnce: [true, { scope: 'worker', auto: true }] });
 
 test('every endpoint that changes something has a row in e2e/actions, or a reason there', () => {
   expect(changes.filter((change) => !rows.some(({ name }) => name === change))).toEqual([]);

@@ -1,7 +1,6 @@
 import type { Endpoints, RequestOf } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
-import { expect, picture, test as base } from '.';
-import { membersOf } from './members';
+import { type App, expect, type Member, picture, test as base } from '.';
 import { caughtUp, scrollerOf } from './page';
 
 type NewAd = Partial<RequestOf<Endpoints['createAd']>['body']>;
@@ -11,7 +10,7 @@ type LayoutShift = PerformanceEntry & { value: number; sources: { previousRect: 
 
 export const LISTINGS = 200;
 
-async function openDesk(admin: Awaited<ReturnType<ReturnType<typeof membersOf>['admin']>>) {
+async function openDesk(admin: Member) {
   const running = new Set<string>();
   async function stop(id: string) {
     if (running.delete(id)) await admin.api('setAdState', { params: { id }, body: { state: 'archived' } });
@@ -31,25 +30,29 @@ async function openDesk(admin: Awaited<ReturnType<ReturnType<typeof membersOf>['
   };
 }
 
-/** A worker of its own, whose market holds `Item 1` to `Item 200` in that order and only each test's ads. */
-export const test = base.extend<{ ads: Desk }, { firstListingId: string }>({
+/** Gives the id of `Item 1`. */
+async function stock(app: App) {
+  const seller = await app.member('Seller');
+  let id = '';
+  for (let n = LISTINGS; n > 0; n--) {
+    ({ id } = await seller.api('createListing', {
+      body: { type: 'product', category: 'home', title: `Item ${n}`, price: 100 * n, currency: 'USD' },
+    }));
+  }
+  return id;
+}
+
+const stocked = new WeakMap<App['server'], string>();
+
+/** The market holds `Item 1` to `Item 200` in that order, and only each test's ads. */
+export const test = base.extend<{ ads: Desk; firstListingId: string }>({
   firstListingId: [
-    async ({ sharedServer }, provide) => {
-      const seller = await membersOf(sharedServer, () => Promise.reject()).member('Seller');
-      let id = '';
-      for (let n = LISTINGS; n > 0; n--) {
-        const body = {
-          type: 'product',
-          category: 'home',
-          title: `Item ${n}`,
-          price: 100 * n,
-          currency: 'USD',
-        } as const;
-        ({ id } = await seller.api('createListing', { body }));
-      }
+    async ({ app }, provide) => {
+      const id = stocked.get(app.server) ?? (await stock(app));
+      stocked.set(app.server, id);
       await provide(id);
     },
-    { scope: 'worker', auto: true, timeout: 180_000 },
+    { auto: true, timeout: 180_000 },
   ],
   ads: async ({ app }, provide) => {
     const desk = await openDesk(await app.admin());

@@ -13,7 +13,8 @@ export type App = ReturnType<typeof membersOf> & { server: TestServer };
 
 interface TestFixtures {
   openPage: OpenPage;
-  /** The app on a server that this worker's tests share. */
+  sharedServer: TestServer;
+  /** The app on a server that the tests of one file share. */
   app: App;
   /** The app on a server of the test's own: for an empty market, a moved clock or other settings. */
   freshApp: (env?: ServerEnv) => Promise<App>;
@@ -21,15 +22,28 @@ interface TestFixtures {
 
 const START_TIMEOUT_MS = 180_000;
 
-export const test = base.extend<TestFixtures, { sharedServer: TestServer }>({
-  sharedServer: [
+export const test = base.extend<TestFixtures, { running: { file?: string; server?: TestServer } }>({
+  running: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
-      const server = await TestServer.create(NO_LIMITS);
-      await provide(server);
-      await server.remove();
+      const running: { server?: TestServer } = {};
+      await provide(running);
+      await running.server?.remove();
     },
-    { scope: 'worker', timeout: START_TIMEOUT_MS },
+    { scope: 'worker' },
+  ],
+
+  // Which files a worker gets differs from run to run, so none may see what another left behind.
+  sharedServer: [
+    async ({ running }, provide, { file }) => {
+      if (!running.server || running.file !== file) {
+        await running.server?.remove();
+        running.server = await TestServer.create(NO_LIMITS);
+        running.file = file;
+      }
+      await provide(running.server);
+    },
+    { timeout: START_TIMEOUT_MS },
   ],
 
   openPage: async ({ browser }, provide) => {
