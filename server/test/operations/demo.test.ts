@@ -7,7 +7,10 @@ const server = useServer();
 test("the demo's ads are marked as demo, and their reports open on a week of figures that agree", async () => {
   await seedDemoCommunity(server.ctx, () => undefined);
   const admin = await server.admin();
-  const { items } = await admin.call('listAdminAds');
+  const { items: ads } = await admin.call('listAdminAds');
+  const [request] = (await admin.call('listWaitingAdRequests')).items;
+  expect(ads.filter(({ state }) => state === 'draft')).toMatchObject([{ id: request.ad.id, demo: true }]);
+  const items = ads.filter(({ state }) => state !== 'draft');
   expect(items).toHaveLength(5);
   const verdicts = items.map(({ outlook }) => outlook?.verdict ?? 'filler').sort();
   expect(verdicts).toEqual(['behind', 'filler', 'filler', 'filler', 'onTrack']);
