@@ -91,3 +91,18 @@ test('a backup that cannot be whole fails, says why, and keeps what it could sav
   expect(await cli(server.storage, 'backup', folder)).toEqual(failure('Check DATA_DIR'));
   expect(existsSync(folder)).toBe(false);
 });
+
+test('a backup that lacks a photo which only a report keeps is not whole', async () => {
+  const server = await ownServer();
+  const [owner, reporter] = [await server.member(), await server.member()];
+  const photo = await owner.upload();
+  await owner.call('updateMe', { body: { photoId: photo.id } });
+  await reporter.call('createReport', { body: { targetType: 'member', targetId: owner.id, reason: 'Rude' } });
+  await owner.call('updateMe', { body: { photoId: null } });
+
+  rmSync(photoFile(server.storage.DATA_DIR, photo.id, 'full'));
+  expect(await cli(server.storage, 'backup', join(scratchFolder(), 'backup'))).toEqual({
+    code: 1,
+    output: expect.stringContaining(photo.id),
+  });
+});

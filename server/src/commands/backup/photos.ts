@@ -13,8 +13,12 @@ export interface StoredPhoto {
 
 const FILES_AT_ONCE = 16;
 
-export const listPhotos = async (client: pg.Client) =>
-  (await client.query<StoredPhoto>('select id, uses > 0 as used from photos')).rows;
+/** One that a report or a dispute keeps counts as used. A database of format 1 keeps none. */
+export async function listPhotos(client: pg.Client): Promise<StoredPhoto[]> {
+  const { rowCount: keepsAny } = await client.query(`select where to_regclass('kept_photos') is not null`);
+  const isKept = keepsAny ? 'id in (select photo_id from kept_photos)' : 'false';
+  return (await client.query<StoredPhoto>(`select id, uses > 0 or ${isKept} as used from photos`)).rows;
+}
 
 const sizeOf = async (file: string) => (await stat(file).catch(() => undefined))?.size;
 
