@@ -74,7 +74,7 @@ test('two members go from sign-in to a released escrow, and it is all there afte
     await expect(paymentCard(buyer)).toContainText('Requested');
     await paymentCard(buyer).click();
     await button(buyer, 'Pay').click();
-    await button(buyer, 'Pay $50.00').click();
+    await button(buyer, 'Pay €50.00').click();
     await expectState(buyer, 'Funded');
 
     await paymentCard(seller).click();
@@ -95,7 +95,7 @@ test('two members go from sign-in to a released escrow, and it is all there afte
       await page.reload();
       await expectState(page, 'Released');
     }
-    await expect(seller.getByText('You receive').locator('..')).toContainText('$48.50');
+    await expect(seller.getByText('You receive').locator('..')).toContainText('€48.50');
 
     // The seller's 55 includes 5 for the listing.
     for (const [page, points] of [

@@ -130,7 +130,7 @@ test('bad input is named beside its field, and the draft outlives a restart', as
   await button(page, 'Publish').click();
   for (const message of [
     'Fill in this field',
-    'Type an amount',
+    'Leave out “k”',
     'Choose a category',
     "a picture didn't upload",
   ]) {
