@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint, id, idParams, pageOf, pageQuery } from '../core';
 import {
   programmeUpdate,
-  creatorRecordInput,
+  creatorRecordEdit,
   memberProgramme,
   programme,
   programmeInput,
@@ -107,6 +107,6 @@ export const creatorEndpoints = {
     changes: ['programmes'],
     access: 'admin',
     params: idParams.extend({ memberId: id }),
-    body: creatorRecordInput,
+    body: creatorRecordEdit,
   }),
 };

@@ -83,3 +83,8 @@ export const programmeParticipant = z.object({
   record: creatorRecord.nullable(),
 });
 export type ProgrammeParticipant = z.output<typeof programmeParticipant>;
+
+export const creatorRecordEdit = creatorRecordInput.extend({
+  ifUnchanged: ifUnchanged(programmeParticipant.pick({ record: true })),
+});
+export type CreatorRecordEdit = z.output<typeof creatorRecordEdit>;

@@ -7,7 +7,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { Platform, ScrollView } from 'react-native';
 import { closeApp, openApp, press, settle, type } from './device';
 import { startServer } from './realServer';
-import { listForSale, PICTURE, runAd } from './scene';
+import { listForSale, openProgramme, PICTURE, runAd } from './scene';
 
 const mockPhoto = { uri: `file://${PICTURE}`, width: 1024, height: 1024 };
 
@@ -28,7 +28,7 @@ beforeAll(async () => {
   admin = await server.signIn('admin');
   Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'undetermined', canAskAgain: true });
   jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
-}, 300_000);
+});
 
 afterAll(() => server.stop());
 afterEach(closeApp);
@@ -82,7 +82,7 @@ test('a newcomer signs in, and sets up with a picked photo and location denied',
     geoFromDevice: false,
     points: 20,
   });
-}, 300_000);
+});
 
 test('a banner in Market is counted once it is seen, and again when it is tapped', async () => {
   const ad = await runAd(admin);
@@ -105,7 +105,7 @@ test('a banner in Market is counted once it is seen, and again when it is tapped
   await press(name, 'link');
   expect(openBrowserAsync).toHaveBeenCalledWith(ad.link);
   expect(await totals()).toMatchObject({ views: 1, clicks: 1 });
-}, 300_000);
+});
 
 test('a pull on Market brings in what was listed meanwhile', async () => {
   await openApp('/market', await server.signIn('buyer', { displayName: 'Buyer' }));
@@ -119,7 +119,7 @@ test('a pull on Market brings in what was listed meanwhile', async () => {
   await settle();
   expect(pull().refreshing).toBe(false);
   expect(screen.getByText(/Walnut stool/)).toBeOnTheScreen();
-}, 300_000);
+});
 
 test("the system's date picker sets when a programme ends", async () => {
   await openApp('/admin/programmes/new', admin);
@@ -141,4 +141,22 @@ test("the system's date picker sets when a programme ends", async () => {
 
   const { items } = await admin.api('listAdminProgrammes');
   expect(items.find(({ title }) => title === 'Winter makers').endsAt).toBe(end.toISOString());
-}, 300_000);
+});
+
+test("a creator's figures merge with another admin's, and ask before they replace one", async () => {
+  const params = { id: (await openProgramme(admin)).id };
+  const maker = await server.signIn('maker', { displayName: 'Maker' });
+  await maker.api('joinProgramme', { params });
+  const memberId = (await maker.api('getMe')).id;
+  await openApp(`/admin/programmes/${params.id}`, admin);
+  await press(/^Enter figures/);
+  await type('Views', '1200');
+
+  const theirs = { metrics: { views: 900, sales: 7, referrals: 0 }, earnings: 4200, currency: 'EUR' };
+  await admin.api('setCreatorRecord', { params: { ...params, memberId }, body: theirs });
+  const saved = async () => (await admin.api('listProgrammeParticipants', { params })).items[0].record;
+  await press('Save');
+  expect(await saved()).toEqual(theirs);
+  await press('Replace it with mine');
+  expect(await saved()).toEqual({ ...theirs, metrics: { ...theirs.metrics, views: 1200 } });
+});

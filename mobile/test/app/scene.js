@@ -1,3 +1,5 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 export const PICTURE = require.resolve('../../assets/icon.png');
 
 export const listForSale = (seller, title, more) =>
@@ -9,6 +11,26 @@ export async function runAd(admin) {
   const words = { advertiser: 'Corner Bakery', text: 'Warm bread from seven', altText: 'A loaf' };
   const { id: photoId } = await admin.upload(PICTURE);
   return admin.api('createAd', { body: { ...words, photoId, link: 'https://bakery.example/' } });
+}
+
+export function openProgramme(admin) {
+  const words = { title: 'Local makers', description: 'Show how you work.', rules: 'Anyone may join.' };
+  const dates = { startsAt: new Date(), endsAt: new Date(Date.now() + 30 * 86_400_000) };
+  return admin.api('createProgramme', { body: { ...words, ...dates, status: 'open' } });
+}
+
+/** A sale between two members that waits for an admin's verdict. */
+async function disputeSale(seller, buyer) {
+  const { id: listingId } = await listForSale(seller, 'Torn lampshade');
+  const memberId = (await buyer.api('getMe')).id;
+  const { id: conversationId } = await seller.api('openConversation', { body: { memberId, listingId } });
+  const { id } = await seller.api('requestPayment', { body: { conversationId, listingId, amount: 5000 } });
+  const params = { id };
+  await buyer.api('payEscrow', { params, body: {} });
+  while ((await buyer.api('getEscrow', { params })).state === 'requested') await pause(100);
+  await buyer.api('disputeEscrow', { params, body: { reason: 'The shade is torn' } });
+  await seller.api('addStatement', { params, body: { text: 'It was whole when I packed it' } });
+  return id;
 }
 
 /** Gives every screen something to show the admin. The ids are named after the folders of their routes. */
@@ -29,11 +51,7 @@ export async function setScene(server, admin) {
     body: { conversationId, listingId, amount: 5000, description: 'The table' },
   });
 
-  const words = { title: 'Local makers', description: 'Show how you work.', rules: 'Anyone may join.' };
-  const dates = { startsAt: new Date(), endsAt: new Date(Date.now() + 30 * 86_400_000) };
-  const { id: programme } = await admin.api('createProgramme', {
-    body: { ...words, ...dates, status: 'open' },
-  });
+  const { id: programme } = await openProgramme(admin);
   await buyer.api('joinProgramme', { params: { id: programme } });
 
   const { id: advertise } = await admin.api('requestAd', {
@@ -46,6 +64,7 @@ export async function setScene(server, admin) {
     people: memberId,
     chat: conversationId,
     escrow: escrow.id,
+    disputes: await disputeSale(await server.signIn('seller', { displayName: 'Sam' }), buyer),
     reports: report.id,
     programme,
     programmes: programme,

@@ -97,6 +97,23 @@ describe('metrics and earnings', () => {
     expect((await read()).record).toEqual({ metrics, earnings: 4200, currency: 'EUR' });
   });
 
+  it('are entered by only one of two admins who saw the same figures', async () => {
+    const [admin, member, programme] = [await server.admin(), await server.member(), await create()];
+    await join(member, programme);
+    const params = { id: programme.id, memberId: member.id };
+    const replace = (record, earnings) =>
+      admin.attempt('setCreatorRecord', {
+        params,
+        body: { metrics, earnings, currency: 'EUR', ifUnchanged: { record } },
+      });
+
+    const answers = await Promise.all([replace(null, 100), replace(null, 100)]);
+    const [saved, refused] = answers.sort((a, b) => a.status - b.status);
+    expect(saved.status).toBe(204);
+    expect(refused).toBeRefused(409, 'edit_clash');
+    expect((await replace({ metrics, earnings: 100, currency: 'EUR' }, 200)).status).toBe(204);
+  });
+
   it('are summed for each currency apart', async () => {
     const member = await server.member();
     await makeEligible(member);

@@ -1,6 +1,11 @@
-import { programmePhase, type CreatorRecord, type PageQuery } from '@marketplace/contract';
+import {
+  programmePhase,
+  type CreatorRecord,
+  type CreatorRecordEdit,
+  type PageQuery,
+} from '@marketplace/contract';
 import { and, eq, isNotNull, ne, sql, sum } from 'drizzle-orm';
-import { orNotFound, pastCursor, Refusal, toPage, type Context } from '../../platform';
+import { orNotFound, pastCursor, Refusal, refuseClash, toPage, type Context } from '../../platform';
 import { summaryColumns, toSummary, users } from '../accounts';
 import { awardPoints } from '../community';
 import { notEligible, notOpen } from './refusals';
@@ -32,18 +37,19 @@ export function joinProgramme(outer: Context, memberId: string, programmeId: str
   });
 }
 
-export async function setCreatorRecord(
-  ctx: Context,
+export function setCreatorRecord(
+  outer: Context,
   memberId: string,
   programmeId: string,
-  record: CreatorRecord,
-) {
-  const [row] = await ctx.db
-    .update(participations)
-    .set(record)
-    .where(and(eq(participations.memberId, memberId), eq(participations.programmeId, programmeId)))
-    .returning();
-  orNotFound(row);
+  { ifUnchanged, ...record }: CreatorRecordEdit,
+): Promise<void> {
+  const theirs = and(eq(participations.memberId, memberId), eq(participations.programmeId, programmeId));
+  return outer.transaction(async (ctx) => {
+    const [row] = await ctx.db.select().from(participations).where(theirs).for('update');
+    const before = { record: recordOf(orNotFound(row)) };
+    await refuseClash(ifUnchanged, () => Promise.resolve(before));
+    await ctx.db.update(participations).set(record).where(theirs);
+  });
 }
 
 export async function readEarnings(ctx: Context, memberId: string) {

@@ -59,6 +59,13 @@ export function ParticipantsScreen() {
   const programme = useApiQuery('getAdminProgramme', { params: { id } });
   const participants = useApiPages('listProgrammeParticipants', { params: { id }, query: {} });
 
+  async function reread(seen: ProgrammeParticipant) {
+    const { data } = await participants.refetch({ throwOnError: true });
+    return (
+      data?.pages.flatMap(({ items }) => items).find(({ member }) => member.id === seen.member.id) ?? seen
+    );
+  }
+
   return (
     <Screen title={t('programme')}>
       <PagedList
@@ -84,7 +91,12 @@ export function ParticipantsScreen() {
         empty={<EmptyState icon="people-outline" title={t('admin.nobody')} hint={t('admin.nobodyHint')} />}
       />
       {entering && (
-        <RecordSheet programmeId={id} participant={entering} onClose={() => setEntering(undefined)} />
+        <RecordSheet
+          programmeId={id}
+          participant={entering}
+          reread={reread}
+          onClose={() => setEntering(undefined)}
+        />
       )}
     </Screen>
   );

@@ -1,68 +1,73 @@
 import { CREATOR_METRICS, type ProgrammeParticipant } from '@marketplace/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { createDrafts, DraftNotice, useEditor } from '@/features/editing';
 import { CurrencyButton } from '@/features/market';
-import { useApiMutation } from '@/services/api';
-import {
-  Button,
-  confirmDiscard,
-  FormError,
-  FormField,
-  MoneyField,
-  Sheet,
-  showRefusal,
-  showToast,
-  useContractForm,
-} from '@/shared/ui';
+import { call } from '@/services/api';
+import { Button, FormError, FormField, MoneyField, Sheet, showToast } from '@/shared/ui';
 import { recordForm, valuesOf } from './recordForm';
+
+const drafts = createDrafts<ReturnType<typeof valuesOf>>('creatorRecordDrafts');
 
 interface RecordSheetProps {
   programmeId: string;
   participant: ProgrammeParticipant;
+  reread: (participant: ProgrammeParticipant) => Promise<ProgrammeParticipant>;
   onClose: () => void;
 }
 
-export function RecordSheet({ programmeId, participant: { member, record }, onClose }: RecordSheetProps) {
+export function RecordSheet({ programmeId, participant, reread, onClose }: RecordSheetProps) {
   const { t } = useTranslation(['creators', 'common']);
-  const form = useContractForm(recordForm, { defaultValues: valuesOf(record) });
-  const { isDirty } = form.formState;
+  const params = { id: programmeId, memberId: participant.member.id };
+  const editor = useEditor({
+    drafts,
+    record: participant,
+    idOf: ({ member }) => `${programmeId}/${member.id}`,
+    valuesOf: (saved = participant) => valuesOf(saved.record),
+    schema: recordForm,
+    together: { earnings: ['currency'] },
+    // The server takes the figures only as a whole.
+    async update({ ifUnchanged: _, ...changes }, seen) {
+      const { earnings, currency, ...metrics } = { ...recordForm.parse(valuesOf(seen.record)), ...changes };
+      const record = { metrics, earnings, currency };
+      await call('setCreatorRecord', { params, body: { ...record, ifUnchanged: { record: seen.record } } });
+      return { ...seen, record };
+    },
+    reread,
+    clashes: (theirs) => ({
+      ...Object.fromEntries(
+        CREATOR_METRICS.map((metric) => [metric, { label: t(`metrics.${metric}`), theirs: theirs[metric] }]),
+      ),
+      earnings: { label: t('earned'), theirs: `${theirs.earnings} ${theirs.currency}` },
+    }),
+    onSaved: () => showToast(t('admin.recordSaved')),
+    leave: onClose,
+  });
+  const { form } = editor;
   const earnings = useController({ control: form.control, name: 'earnings' });
   const currency = useController({
     control: form.control,
     name: 'currency',
     rules: { deps: 'earnings' },
   }).field;
-  const enter = useApiMutation('setCreatorRecord', {
-    onError: (error) => showRefusal(form, error),
-    onSuccess() {
-      showToast(t('admin.recordSaved'));
-      onClose();
-    },
-  });
-  const save = form.handleSubmit((body) =>
-    enter.mutate({ params: { id: programmeId, memberId: member.id }, body }),
-  );
-
-  async function close() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
 
   return (
     <Sheet
-      title={member.displayName}
-      onClose={() => void close()}
+      title={participant.member.displayName}
+      onClose={onClose}
       footer={
         <>
           <FormError form={form} />
-          <Button label={t('common:save')} busy={enter.isPending} onPress={() => void save()} />
+          <Button label={t('common:save')} busy={editor.saving} onPress={() => void editor.save()} />
         </>
       }
     >
+      <DraftNotice editor={editor} />
       {CREATOR_METRICS.map((metric) => (
         <FormField
           key={metric}
           form={form}
-          name={`metrics.${metric}`}
+          name={metric}
           label={t(`metrics.${metric}`)}
           placeholder="0"
           inputMode="numeric"

@@ -1,5 +1,4 @@
 import {
-  CREATOR_METRICS,
   creatorRecordInput,
   issue,
   parseCount,
@@ -16,9 +15,14 @@ const count = z.string().transform((typed, context) => {
   return value ?? z.NEVER;
 });
 
+const { metrics, ...money } = creatorRecordInput.shape;
+
+/** Flat, so that two admins' changes to different figures merge. */
 export const recordForm = z
   .object({
-    metrics: z.object({ views: count, sales: count, referrals: count }),
+    views: count,
+    sales: count,
+    referrals: count,
     earnings: z.string(),
     currency: z.string(),
   })
@@ -27,12 +31,12 @@ export const recordForm = z
     if (problem) context.addIssue(issue(problem, ['earnings']));
     return { ...values, earnings: amount ?? 0 };
   })
-  .pipe(creatorRecordInput);
+  .pipe(metrics.extend(money));
 
 export const valuesOf = (record: ProgrammeParticipant['record']) => ({
-  metrics: Object.fromEntries(
-    CREATOR_METRICS.map((metric) => [metric, String(record?.metrics[metric] ?? '')]),
-  ),
+  views: String(record?.metrics.views ?? ''),
+  sales: String(record?.metrics.sales ?? ''),
+  referrals: String(record?.metrics.referrals ?? ''),
   earnings: record ? typedMoney(record.earnings, record.currency) : '',
   currency: record?.currency ?? defaultCurrency(),
 });
