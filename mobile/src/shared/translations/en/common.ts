@@ -61,10 +61,8 @@ export const common = {
     inBrowser: "Your browser is blocking this. Allow it in the site's settings, beside the address bar.",
   },
   location: {
-    title: 'Use your location?',
     message:
       'Your position is rounded to about 1 km. If you save it in your profile, others can work out your area, about 2 km across, from the distances they see, or only your town if you hide from Discover.',
-    continue: 'Continue',
   },
   distance: {
     label: 'Distance',

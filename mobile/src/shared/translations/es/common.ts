@@ -65,10 +65,8 @@ export const common: typeof english = {
       'Tu navegador lo está bloqueando. Permítelo en los ajustes del sitio, junto a la barra de direcciones.',
   },
   location: {
-    title: '¿Usar tu ubicación?',
     message:
       'Tu ubicación se redondea a cerca de 1 km. Si la guardas en tu perfil, los demás pueden deducir tu zona, de unos 2 km, por las distancias que ven, o solo tu ciudad si te ocultas en Descubrir.',
-    continue: 'Continuar',
   },
   distance: {
     label: 'Distancia',
