@@ -15,5 +15,6 @@ const release = { displayName: 'release', roots: ['<rootDir>/test/release'], tra
 
 module.exports = {
   projects: [phone(getIOSPreset()), phone(getAndroidPreset()), release],
-  testTimeout: 60_000,
+  // With a cold cache, a test also waits while the screens that it opens are compiled.
+  testTimeout: 600_000,
 };

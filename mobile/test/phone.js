@@ -39,3 +39,6 @@ jest.mock('expo-crypto', () => {
     digestStringAsync: async (_, text, { encoding }) => createHash('sha256').update(text).digest(encoding),
   };
 });
+
+// The default of one second is too little for a small, busy machine.
+require('@testing-library/react-native/pure').configure({ asyncUtilTimeout: 20_000 });

@@ -13,7 +13,7 @@ beforeAll(async () => {
   admin = await server.signIn('admin');
   await admin.api('updateCommunity', { body: { name: 'Riverside', joining: 'approval' } });
   await setLanguage('en');
-}, 300_000);
+});
 
 afterAll(() => server.stop());
 afterEach(closeApp);
@@ -27,7 +27,7 @@ test('an invite link opens sign-in, and admits whoever signs in next', async () 
   await press('Save');
   expect(screen.getByText('Next steps')).toBeOnTheScreen();
   expect((await admin.api('getInvite', { params: { id } })).uses).toBe(1);
-}, 300_000);
+});
 
 test('an applicant can take their archive, and gets in by themselves once approved', async () => {
   const applicant = await server.signIn('applicant', { displayName: 'Ana' });
@@ -43,4 +43,4 @@ test('an applicant can take their archive, and gets in by themselves once approv
   await settle(2900);
   await settle();
   expect(screen).toHavePathname('/market');
-}, 300_000);
+});

@@ -33,7 +33,7 @@ beforeAll(async () => {
   await admin.api('updateCommunity', { body: { joining: 'approval' } });
   const applicant = await server.signIn('applicant', { displayName: 'Applicant' });
   visitors = [admin, undefined, newcomer, leaver, applicant];
-}, 300_000);
+});
 
 afterAll(() => server.stop());
 afterEach(closeApp);
@@ -60,19 +60,15 @@ async function open(route) {
 const wordsShown = () =>
   screen.getAllByText(/\S/).flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
 
-test.each(routes)(
-  '%s renders in English and in Spanish',
-  async (route) => {
-    await setLanguage('en');
-    await open(route);
-    const english = wordsShown();
-    await setLanguage('es');
-    await settle();
-    expect(wordsShown()).not.toEqual(english);
+test.each(routes)('%s renders in English and in Spanish', async (route) => {
+  await setLanguage('en');
+  await open(route);
+  const english = wordsShown();
+  await setLanguage('es');
+  await settle();
+  expect(wordsShown()).not.toEqual(english);
 
-    const folder = /([\w-]+)\/\[/.exec(route)?.[1];
-    const firstFault = folder && !samples[folder] ? 500 : 400;
-    expect(answers.filter(({ status }) => status >= firstFault)).toEqual([]);
-  },
-  300_000,
-);
+  const folder = /([\w-]+)\/\[/.exec(route)?.[1];
+  const firstFault = folder && !samples[folder] ? 500 : 400;
+  expect(answers.filter(({ status }) => status >= firstFault)).toEqual([]);
+});

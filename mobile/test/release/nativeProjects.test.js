@@ -35,7 +35,7 @@ beforeAll(async () => {
   }
   fs.symlinkSync(MODULES, path.join(project, 'node_modules'));
   await expo(['prebuild', '--no-install'], `https://${HOST}`);
-}, 300_000);
+});
 
 afterAll(() => fs.rmSync(project, { recursive: true }));
 
