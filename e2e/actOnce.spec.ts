@@ -20,8 +20,8 @@ test('every endpoint that changes something has a row in e2e/actions, or a reaso
 });
 
 for (const { title, name, arrange } of rows.filter((row) => typeof row.arrange === 'function')) {
-  test(`${title} acts once on a double tap, and says so after a lost answer`, async ({ app }) => {
-    const [tap, done] = await arrange(app);
+  test(`${title} acts once on a double tap, and says so after a lost answer`, async ({ app, freshApp }) => {
+    const [tap, done] = await arrange(app, freshApp);
     const page = tap.page();
     const keys = new Set();
     page.on('request', (request) => {

@@ -29,7 +29,17 @@ export const actions: Actions = {
       shown(page, /Second Chance.* is in/),
     ];
   },
-  refuseApplication: 'Nobody waits in an open community, so joining.spec.ts tries it on a server of its own',
+  // Nobody waits in an open community, which the shared server has to stay.
+  async refuseApplication(_shared, freshApp) {
+    const app = await freshApp();
+    const admin = await app.admin();
+    await admin.api('updateCommunity', { body: { joining: 'approval' } });
+    await app.member('Stranger');
+    const page = await admin.open('/admin/applications');
+    await press(page, 'Refuse');
+    await fill(page, { Reason: 'Which street?' });
+    return [inDialog(page, 'Refuse'), shown(page, /Stranger.* was refused/)];
+  },
   async createInvite(app) {
     const page = await (await app.admin()).open('/admin/invites');
     await press(page, 'New invite');

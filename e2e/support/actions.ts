@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { App, Member } from '.';
 
 /** Brings the app to the last tap of an action. Gives that control, and what shows once the action has worked. */
-type Arrange = (app: App) => Promise<[tap: Locator, done: Locator]>;
+type Arrange = (app: App, freshApp: () => Promise<App>) => Promise<[tap: Locator, done: Locator]>;
 
 /** A row for each endpoint, or the reason why it has none. `endpoint: note` tells apart two rows for one endpoint. */
 export type Actions = Partial<Record<EndpointName | `${EndpointName}: ${string}`, Arrange | string>>;
