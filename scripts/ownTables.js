@@ -12,7 +12,9 @@ function selectedFrom(node) {
  * and the import rules leave everyone else only an entry file to take it from.
  */
 export const ownTables = {
-  meta: { messages: { foreign: 'Only the owner of `{{name}}` writes or locks it. Call a function of theirs.' } },
+  meta: {
+    messages: { foreign: 'Only the owner of `{{name}}` writes or locks it. Call a function of theirs.' },
+  },
   create(context) {
     const foreign = new Set();
     const check = (table) => {

@@ -10,7 +10,8 @@ function find(names: string[], alsoIn: string[] = []): string | undefined {
 
 /** The headless shell draws no browser window around each page, which makes it the lightest. */
 export const findChromium = () =>
-  process.env.CHROMIUM_PATH ?? find(['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']);
+  process.env.CHROMIUM_PATH ??
+  find(['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']);
 
 /** The folder of PostgreSQL's server programs, which Debian keeps off the PATH. */
 export function findPostgresPrograms(): string | undefined {

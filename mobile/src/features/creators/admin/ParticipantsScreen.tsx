@@ -16,7 +16,6 @@ import {
   Row,
   Screen,
   Section,
-  Text,
 } from '@/shared/ui';
 import { ProgrammeHeading } from '../ProgrammeHeading';
 import { RecordRows } from '../RecordRows';
