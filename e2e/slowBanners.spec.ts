@@ -1,9 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { type App, expect, openTab, slowNetwork, test as base } from './support';
+import { type App, expect, filledBy, openTab, slowNetwork, test as base } from './support';
 import { banners, card, gridOf, watchShifts } from './support/banners';
-import { membersOf } from './support/members';
 import { caughtUp } from './support/page';
 
 const LISTINGS = 70;
@@ -19,34 +18,29 @@ const photo = (width: number, height: number) =>
     .jpeg()
     .toBuffer();
 
-const test = base.extend<object, { marketWithPhotos: void }>({
-  marketWithPhotos: [
-    async ({ sharedServer }, provide) => {
-      const members = membersOf(sharedServer, () => Promise.reject());
-      const [seller, admin] = [await members.member('Seller'), await members.admin()];
-      const upload = async (owner: typeof seller, width: number, height: number) =>
-        (
-          await owner.upload({
-            name: 'photo.jpg',
-            mimeType: 'image/jpeg',
-            buffer: await photo(width, height),
-          })
-        ).id;
-      for (let n = LISTINGS; n > 0; n--) {
-        const terms = { type: 'product', category: 'home', price: 500, currency: 'USD' } as const;
-        const photoIds = [await upload(seller, 240, 240)];
-        await seller.api('createListing', { body: { ...terms, title: `Item ${n}`, photoIds } });
-      }
-      for (const advertiser of ['Bakery', 'Cycles', 'Florist']) {
-        const photoId = await upload(admin, 1200, 400);
-        await admin.api('createAd', {
-          body: { advertiser, text: 'Open today', link: 'example.com', photoId },
-        });
-      }
-      await provide();
-    },
-    { scope: 'worker', auto: true, timeout: 180_000 },
-  ],
+const test = base.extend<{ marketWithPhotos: void }>({
+  marketWithPhotos: filledBy(async (app) => {
+    const [seller, admin] = [await app.member('Seller'), await app.admin()];
+    const upload = async (owner: typeof seller, width: number, height: number) =>
+      (
+        await owner.upload({
+          name: 'photo.jpg',
+          mimeType: 'image/jpeg',
+          buffer: await photo(width, height),
+        })
+      ).id;
+    for (let n = LISTINGS; n > 0; n--) {
+      const terms = { type: 'product', category: 'home', price: 500, currency: 'USD' } as const;
+      const photoIds = [await upload(seller, 240, 240)];
+      await seller.api('createListing', { body: { ...terms, title: `Item ${n}`, photoIds } });
+    }
+    for (const advertiser of ['Bakery', 'Cycles', 'Florist']) {
+      const photoId = await upload(admin, 1200, 400);
+      await admin.api('createAd', {
+        body: { advertiser, text: 'Open today', link: 'example.com', photoId },
+      });
+    }
+  }),
 });
 
 async function openMarket(app: App, speed: 'slow' | 'crawling') {

@@ -1,6 +1,6 @@
 import type { Endpoints, RequestOf } from '@marketplace/contract';
 import type { Page } from '@playwright/test';
-import { type App, expect, type Member, picture, test as base } from '.';
+import { type App, expect, filledBy, type Member, picture, test as base } from '.';
 import { caughtUp, scrollerOf } from './page';
 
 type NewAd = Partial<RequestOf<Endpoints['createAd']>['body']>;
@@ -42,18 +42,9 @@ async function stock(app: App) {
   return id;
 }
 
-const stocked = new WeakMap<App['server'], string>();
-
 /** The market holds `Item 1` to `Item 200` in that order, and only each test's ads. */
 export const test = base.extend<{ ads: Desk; firstListingId: string }>({
-  firstListingId: [
-    async ({ app }, provide) => {
-      const id = stocked.get(app.server) ?? (await stock(app));
-      stocked.set(app.server, id);
-      await provide(id);
-    },
-    { auto: true, timeout: 180_000 },
-  ],
+  firstListingId: filledBy(stock),
   ads: async ({ app }, provide) => {
     const desk = await openDesk(await app.admin());
     await provide(desk);

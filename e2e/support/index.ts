@@ -1,4 +1,4 @@
-import { test as base, type BrowserContext, expect } from '@playwright/test';
+import { test as base, type BrowserContext, expect, type TestFixture } from '@playwright/test';
 import { NO_LIMITS } from '../../scripts/noLimits';
 import { membersOf, type OpenPage } from './members';
 import { type ServerEnv, TestServer } from './server';
@@ -74,3 +74,15 @@ export const test = base.extend<TestFixtures, { running: { file?: string; server
     await Promise.all(servers.map((server) => server.remove()));
   },
 });
+
+/** A fixture that fills a file's server before its first test, and gives each test the same result. */
+export function filledBy<Result>(fill: (app: App) => Promise<Result>) {
+  const results = new WeakMap<TestServer, Promise<Result>>();
+  const fixture: TestFixture<Result, { app: App }> = async ({ app }, provide) => {
+    const result = results.get(app.server) ?? fill(app);
+    results.set(app.server, result);
+    await provide(await result);
+  };
+  const options = { auto: true, timeout: START_TIMEOUT_MS };
+  return [fixture, options] satisfies [unknown, unknown];
+}
