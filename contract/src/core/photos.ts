@@ -34,10 +34,11 @@ export const photoEndpoints = {
   getPhoto: endpoint({
     method: 'GET',
     path: '/photos/:id/:size',
-    summary: 'A picture or its thumbnail. One that is not public needs the session of someone who may see it',
+    summary:
+      "A picture, its thumbnail or an ad's strip of it. One that is not public needs the session of someone who may see it",
     reads: [],
     access: 'public',
-    params: idParams.extend({ size: z.enum(['full', 'thumb']) }),
+    params: idParams.extend({ size: z.enum(['full', 'thumb', 'banner']) }),
     produces: 'image/webp',
   }),
 };

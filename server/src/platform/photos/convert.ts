@@ -1,4 +1,10 @@
-import { MAX_PHOTO_PIXELS, MAX_PHOTO_SIDE, PHOTO_SIDE, THUMB_SIDE } from '@marketplace/contract';
+import {
+  AD_IMAGE_ASPECT,
+  MAX_PHOTO_PIXELS,
+  MAX_PHOTO_SIDE,
+  PHOTO_SIDE,
+  THUMB_SIDE,
+} from '@marketplace/contract';
 import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
@@ -28,9 +34,31 @@ const within = (side: number) => ({
   withoutEnlargement: true,
 });
 
+/** With a banner after every ten cards, these keep Market under 32 KB a card. */
+const MOST_BYTES = { thumb: 24_000, banner: 60_000 };
+const BANNER_WIDTH = 960;
+const FINEST_QUALITY = 80;
+const COARSER_QUALITIES = [60, 45, 30];
+
+/** Only a picture full of detail loses quality, and that is where the eye misses it least. */
+async function encodeWithin(picture: Sharp, mostBytes: number): Promise<Buffer> {
+  const { data, info } = await picture.raw().toBuffer({ resolveWithObject: true });
+  const encode = (quality: number) => sharp(data, { raw: info }).webp({ quality }).toBuffer();
+  let encoded = await encode(FINEST_QUALITY);
+  for (const quality of COARSER_QUALITIES) if (encoded.length > mostBytes) encoded = await encode(quality);
+  return encoded;
+}
+
+/** The middle strip of a stored photo, which is all that a banner shows. */
+export const cutBanner = (full: Buffer) =>
+  lightLane(async () => {
+    const width = Math.min((await sharp(full).metadata()).width, BANNER_WIDTH);
+    return encodeWithin(sharp(full).resize(width, Math.ceil(width / AD_IMAGE_ASPECT)), MOST_BYTES.banner);
+  });
+
 async function makeCopies(picture: Sharp) {
   const full = await picture.webp().toBuffer({ resolveWithObject: true });
-  const thumb = await sharp(full.data).resize(within(THUMB_SIDE)).webp().toBuffer();
+  const thumb = await encodeWithin(sharp(full.data).resize(within(THUMB_SIDE)), MOST_BYTES.thumb);
   const tiny = await sharp(thumb)
     .resize(within(PLACEHOLDER_SIDE))
     .ensureAlpha()

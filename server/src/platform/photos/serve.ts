@@ -1,9 +1,12 @@
 import type { Endpoints } from '@marketplace/contract';
 import { eq, sql, type SQL } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import { MINUTE } from '../clock';
+import type { Context } from '../context';
 import { preparedQuery } from '../database/queries';
 import type { Call } from '../http/route';
 import { orNotFound } from '../refusal';
+import { cutBanner } from './convert';
 import { readPhoto } from './store';
 import { keptPhotos, photos } from './tables';
 
@@ -26,6 +29,8 @@ const PREVIEW_MS = 15 * MINUTE;
  */
 const CACHE_BRIEFLY = 'private, max-age=300, stale-while-revalidate=86400';
 
+const BANNERS_REMEMBERED = 500;
+
 const audienceQuery = ({ ownerIsVisible, hiddenUses, isShownTo }: PhotoRules) =>
   preparedQuery('photo_audience', (db) => {
     const { id, ownerId, uses, fresh, createdAt } = photos;
@@ -43,6 +48,7 @@ const audienceQuery = ({ ownerIsVisible, hiddenUses, isShownTo }: PhotoRules) =>
           when ${sql`exists (select from ${keptPhotos} where ${keptPhotos.photoId} = ${id}
             and (${isAdmin} or ${viewerId} = any (${keptPhotos.readerIds})))`} then 'viewer'
           end`,
+        ownerId,
       })
       .from(photos)
       .where(eq(id, sql.placeholder('id')));
@@ -51,6 +57,11 @@ const audienceQuery = ({ ownerIsVisible, hiddenUses, isShownTo }: PhotoRules) =>
 /** A photo is public while something that others may see uses it. To anyone who may not see it, it is a 404. */
 export function servePhoto(rules: PhotoRules) {
   const findAudience = audienceQuery(rules);
+  const banners = new LRUCache<string, Buffer, Context>({
+    max: BANNERS_REMEMBERED,
+    ignoreFetchAbort: true,
+    fetchMethod: async (id, _stale, { context }) => cutBanner(await readPhoto(context, id, 'full')),
+  });
   return async ({ ctx, viewer, params: { id, size }, request, reply }: Call<Endpoints['getPhoto']>) => {
     const [photo] = await findAudience(ctx.db, {}).execute({
       id,
@@ -59,12 +70,17 @@ export function servePhoto(rules: PhotoRules) {
       previewSince: ctx.clock.after(-PREVIEW_MS).toISOString(),
     });
     const audience = orNotFound(photo?.audience);
-    if (audience === 'viewer') return readPhoto(ctx, id, size);
+    function read() {
+      if (size !== 'banner') return readPhoto(ctx, id, size);
+      // Only the operator's own pictures are cut, so that nobody can keep the server busy cutting.
+      return photo?.ownerId ? readPhoto(ctx, id, 'full') : banners.forceFetch(id, { context: ctx });
+    }
+    if (audience === 'viewer') return read();
 
     // The bytes at an address never change.
     const etag = `"${id}-${size}"`;
     const unchanged = request.headers['if-none-match']?.includes(etag);
-    const bytes = unchanged ? '' : await readPhoto(ctx, id, size);
+    const bytes = unchanged ? '' : await read();
     void reply.code(unchanged ? 304 : 200).headers({ etag, 'cache-control': CACHE_BRIEFLY });
     return bytes;
   };

@@ -17,7 +17,7 @@ export type PhotoFacts = Pick<Photo, 'id' | 'width' | 'height' | 'placeholder'>;
 
 const notYours = { en: 'Upload this photo again', es: 'Vuelve a subir esta foto' };
 
-export const photoUrl = (id: string, size: PhotoSize) => `${API_PREFIX}/photos/${id}/${size}`;
+export const photoUrl = (id: string, size: PhotoSize | 'banner') => `${API_PREFIX}/photos/${id}/${size}`;
 
 export const toPhoto = ({ id, width, height, placeholder }: PhotoFacts): Photo => ({
   id,

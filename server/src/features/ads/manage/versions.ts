@@ -28,7 +28,10 @@ export const currentVersions = (ctx: Context, adId: string) =>
     .orderBy(adVersions.position);
 
 /** A logo is drawn small, so the thumbnail serves and loads sooner. */
-export function lookOf(version: AdCreative & { placeholder: string }): AdLook {
+export function lookOf(
+  version: AdCreative & { placeholder: string },
+  size: 'full' | 'banner' = 'full',
+): AdLook {
   const { text, altText, photoId, placeholder, colour, button } = version;
   return {
     text,
@@ -36,7 +39,7 @@ export function lookOf(version: AdCreative & { placeholder: string }): AdLook {
     placeholder,
     colour,
     button,
-    imageUrl: photoUrl(photoId, colour ? 'thumb' : 'full'),
+    imageUrl: photoUrl(photoId, colour ? 'thumb' : size),
   };
 }
 

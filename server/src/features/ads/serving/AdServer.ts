@@ -68,7 +68,7 @@ export class AdServer {
       return {
         id: ad.id,
         versionId: version.id,
-        ...lookOf(version),
+        ...lookOf(version, 'banner'),
         link: ad.link,
         advertiser: ad.advertiser,
         token: this.counters.tokens.issue(viewer.id, {
