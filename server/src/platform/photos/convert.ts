@@ -35,7 +35,7 @@ const within = (side: number) => ({
 });
 
 /** With a banner after every ten cards, these keep Market under 32 KB a card. */
-const MOST_BYTES = { thumb: 24_000, banner: 60_000 };
+const MOST_BYTES = { thumb: 24_000, banner: 55_000 };
 const BANNER_WIDTH = 960;
 const FINEST_QUALITY = 80;
 const COARSER_QUALITIES = [60, 45, 30];
