@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { sendTransfers } from '../../src/features/escrow/payments/transfers';
 import { HOUR, MINUTE, startServer, useServer } from '../support';
@@ -24,6 +25,17 @@ describe('the webhook', () => {
     expect(await sendWebhook(server, null)).toBeRefused(400);
     expect((await sendWebhook(server, { ...event, type: 'payment.failed' })).body.outcome).toBe('ignored');
     expect([await state(), await ledger()]).toEqual(['requested', []]);
+  });
+
+  it('logs a payment for another amount or an unknown escrow, so that the operator can return it', async () => {
+    const { escrow } = await tradeIn(server, 'requested');
+    const events = [paymentOf(escrow, { amount: 5001 }), paymentOf(escrow, { escrowId: randomUUID() })];
+    for (const event of events) {
+      await sendWebhook(server, event);
+      expect(server.logLines.map((line) => JSON.parse(line))).toContainEqual(
+        expect.objectContaining({ msg: 'payment not recorded', payment: event.data }),
+      );
+    }
   });
 
   it('funds once when it is repeated', async () => {

@@ -31,6 +31,13 @@ export function registerWebhook(app: FastifyInstance, ctx: Context): void {
   app.post(`${API_PREFIX}/webhooks/payment`, { bodyLimit: MAX_BODY_BYTES }, async (request) => {
     const event = verifiedEvent(webhook, request);
     if (parseInput(anyEvent, event, 'en').type !== 'payment.succeeded') return { outcome: 'ignored' };
-    return { outcome: await confirmPayment(ctx, parseInput(paymentSucceeded, event, 'en').data) };
+    const payment = parseInput(paymentSucceeded, event, 'en').data;
+    try {
+      return { outcome: await confirmPayment(ctx, payment) };
+    } catch (err) {
+      // The provider holds money that the ledger does not show, and only the operator can return it.
+      ctx.log.error({ err, payment }, 'payment not recorded');
+      throw err;
+    }
   });
 }
