@@ -98,6 +98,10 @@ describe('prices as people type them', () => {
     expect(parseMoney(typed, 'USD', 'en-US').problem.en).toContain(`“${word}”`);
   });
 
+  test.each(['12⁹⁹', '$12⁹⁹', '5²', '1½'])('%s is refused, not read as more digits', (typed) => {
+    expect(parseMoney(typed, 'USD', 'en-US').problem.en).toBe('Type an amount, such as 12.50');
+  });
+
   test("another currency's code is never read as the chosen one", () => {
     const currency = fc.constantFrom(...CURRENCIES.map(({ code }) => code));
     fc.assert(

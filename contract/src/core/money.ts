@@ -76,6 +76,8 @@ const WORD = String.raw`[\p{L}\p{Sc}][\p{L}\p{M}\p{Sc}/]*(?:\.\p{L}+)?`;
 // A dot ends a word such as "Rs." or "S/.", but after a sign it starts the number, as in "$.50".
 const WORDS = String.raw`((?:${WORD}(?:(?<=[\p{L}/])\.)?(?: |(?![\p{L}\p{M}\p{Sc}/])))*)`;
 const TYPED_AMOUNT = new RegExp(String.raw`^${WORDS}([\d.,][\d.,' ]*?)(?:[.,/]-)? ?${WORDS}\.?$`, 'u');
+/** As in a pasted `12⁹⁹`, which would otherwise be folded into 1299. */
+const RAISED_DIGIT = /\p{No}/u;
 const GROUPED = /^(?:\d*|[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3})$/;
 
 function withPlainDigits(typed: string): string {
@@ -107,8 +109,8 @@ function signProblem(signs: string[], currency: string): ParsedMoney | undefined
 
 /** Reads a price as people type it. In `1.234` the locale says which mark is the decimal one. */
 export function parseMoney(typed: string, currency: string, locale: string): ParsedMoney {
-  const [, before, number, after] =
-    (typed.length <= MAX_TYPED_LENGTH && TYPED_AMOUNT.exec(withPlainDigits(typed))) || [];
+  const isPlain = typed.length <= MAX_TYPED_LENGTH && !RAISED_DIGIT.test(typed);
+  const [, before, number, after] = (isPlain && TYPED_AMOUNT.exec(withPlainDigits(typed))) || [];
   if (!number || !/\d/.test(number)) return { problem: moneyProblems.unreadable };
   const signs = `${before} ${after}`.split(' ').filter(Boolean);
   return signProblem(signs, currency) ?? parseNumber(number, currency, locale);
