@@ -20,6 +20,14 @@ const change = (edit: (messages: Outgoing[]) => Outgoing[]) =>
 export const queueMessage = (message: Omit<Outgoing, 'clientId' | 'refusal'>) =>
   change((messages) => [...messages, { ...message, clientId: randomId() }]);
 
+/** A browser stores about 5 MB for a site, and past that the whole outbox would no longer be saved. */
+const MAX_SAVED_PICTURE_LENGTH = 2_500_000;
+
+/** Whether a picture whose address holds its bytes can be saved beside those that are waiting. */
+export const outboxHasRoomFor = ({ uri }: LocalPhoto) =>
+  useOutbox.getState().messages.reduce((sum, { file }) => sum + (file?.uri.length ?? 0), uri.length) <=
+  MAX_SAVED_PICTURE_LENGTH;
+
 export const dropMessage = (clientId: string) =>
   change((messages) => messages.filter((message) => message.clientId !== clientId));
 

@@ -7,7 +7,7 @@ import { colors, radii, sizes, space } from '@/shared/tokens';
 import { currentLanguage } from '@/shared/translations';
 import { IconButton, inputStyles, Notice, Row } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
-import { queueMessage } from '@/store/outbox';
+import { outboxHasRoomFor, queueMessage } from '@/store/outbox';
 import { changeDraft, useDraft } from '../drafts';
 import { AttachedListing } from './AttachedListing';
 import { inputBehaviour } from './inputBehaviour';
@@ -36,7 +36,8 @@ export function Composer({ conversationId }: { conversationId: string }) {
   }
 
   async function sendPhoto(picked: LocalPhoto) {
-    const file = await keepAcrossReload(picked).catch(() => picked);
+    const kept = await keepAcrossReload(picked).catch(() => picked);
+    const file = outboxHasRoomFor(kept) ? kept : picked;
     queueMessage({ conversationId, kind: 'image', body: '', file, listingId });
     changeDraft(conversationId, () => ({ listingId: undefined }));
   }
