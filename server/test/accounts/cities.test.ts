@@ -161,6 +161,12 @@ test.each([
   ['-4.27,15.28', 'Brazzaville'],
   ['31.74,-106.48', 'Ciudad Juárez'],
   ['48.57,7.81', 'Kehl'],
+  // The simplified borders put the centres of these abroad.
+  ['65.85,24.16', 'Tornio'],
+  ['50.78,3.13', 'Halluin'],
+  ['37.08,41.21', 'Nusaybin'],
+  ['49.75,18.62', 'Český Těšín'],
+  ['35.17,33.36', 'Nicosia'],
 ])('the city at %s is %s', async (place, name) => {
   expect((await nearest(place)).body.name).toBe(name);
 });

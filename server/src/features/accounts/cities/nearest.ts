@@ -1,5 +1,5 @@
 import { haversineKm, type City, type Geo, type Language } from '@marketplace/contract';
-import { gazetteer, placeOf, populationOf, toCity } from './gazetteer';
+import { gazetteer, placeOf, populationOf, regionOf, toCity } from './gazetteer';
 
 /** Looked through in turn, so that a crowded country costs no more than an empty one. */
 const RANGES_KM = [30, 120, 500];
@@ -38,11 +38,11 @@ const remoteness = ({ town, km }: Nearby) => Math.max(km, MIN_KM) / Math.sqrt(po
 
 /** The town that someone standing here would name, and then its close rivals. */
 function townsAt(place: Geo, allowed: (town: number) => boolean): number[] {
-  const { isQuarter, regionOf } = gazetteer();
+  const { isQuarter } = gazetteer();
   for (const rangeKm of RANGES_KM) {
     const towns = townsWithin(place, rangeKm).filter(({ town }) => allowed(town));
     // The closest of all tells the region, which keeps New York out of New Jersey.
-    const local = towns.filter(({ town }) => regionOf[town] === regionOf[towns[0]?.town ?? 0]);
+    const local = towns.filter(({ town }) => regionOf(town) === regionOf(towns[0]?.town ?? 0));
     const rank = ({ town, edgeKm }: Nearby) => edgeKm + (isQuarter[town] ? MIN_KM : 0);
     const [chosen] = local.sort((a, b) => rank(a) - rank(b) || remoteness(a) - remoteness(b));
     if (!chosen) continue;
@@ -65,8 +65,10 @@ export async function citiesAround(place: Geo, language: Language): Promise<City
   const { iso1A2Code } = await import('@rapideditor/country-coder');
   const countryAt = ({ lat, lng }: Geo) => iso1A2Code([lng, lat], { level: 'territory' });
   const country = countryAt(place);
-  const towns = townsAt(place, (town) => country === null || countryAt(placeOf(town)) === country);
+  // The borders are simplified, and put the centres of a few towns on the wrong side.
+  const isOnThisSide = (town: number) =>
+    regionOf(town)?.countryCode === country || countryAt(placeOf(town)) === country;
+  const towns = townsAt(place, (town) => country === null || isOnThisSide(town));
   const cities = towns.map((town) => toCity(town, language));
-  // The borders are simplified, and put a few villages on the wrong side.
   return cities.filter((city) => city.country === cities[0]?.country);
 }
