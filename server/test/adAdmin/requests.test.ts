@@ -1,11 +1,12 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { MAX_OPEN_AD_REQUESTS } from '@marketplace/contract';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { useServer } from '../support';
 import { archiveAll, createAd, meet, servedIds, setState } from './support';
 
-const server = useServer();
+const send = vi.fn(async () => undefined);
+const server = useServer({ adapters: () => ({ push: { send } }) });
 let admin;
 
 beforeEach(async () => {
@@ -68,6 +69,18 @@ it('lets three wait, even when sent at once, and a decline or a withdrawal makes
   await ana.call('withdrawAdRequest', { params: { id: two.id } });
   expect((await admin.call('getQueueCounts')).adRequests).toBe(1);
   expect([(await propose(ana)).status, (await propose(ana)).status]).toEqual([201, 201]);
+});
+
+it('tells the member of each answer once', async () => {
+  const ana = await server.member();
+  await ana.call('setPushToken', { body: { token: 'ana' } });
+  const [yes, no] = [(await propose(ana)).body, (await propose(ana)).body];
+  const ad = await adOf(yes);
+  for (const state of ['live', 'paused', 'live']) await setState(admin, ad, state);
+  await admin.call('declineAdRequest', { params: { id: no.id }, body: { reason: 'Too blurry' } });
+  await expect
+    .poll(() => send.mock.calls.map(([{ token }, { path }]) => [token, path]))
+    .toEqual([yes, no].map(({ id }) => ['ana', `/advertise/${id}`]));
 });
 
 it('is erased by the purge, from published ads and their copies too, and the figures stay', async () => {

@@ -99,6 +99,20 @@ describe('the monthly statement', () => {
     for (const amount of ['€40.33', '¥2,000']) expect(text).toContain(amount);
   });
 
+  it('keeps what a past month owed through any edit of the price or the views', async () => {
+    const sold = { advertiser: 'Kites', totalCap: 1000, price: 10_000, currency: 'EUR' };
+    const { id } = await createAd(admin, sold);
+    const edit = (changes) => editAd(admin, { id }, changes);
+    await meet(await server.member(), { id });
+    expect((await edit({ price: 5000 })).status).toBe(200);
+
+    await delivered({ id }, { '2020-01-31': 300, '2020-02-01': 100 });
+    for (const change of [{ price: 9000 }, { price: null }, { totalCap: 2000 }, { currency: 'USD' }])
+      expect(await edit(change)).toBeRefused(400, Object.keys(change)[0]);
+    expect((await edit({ price: 10_000, totalCap: 2000 })).status).toBe(200);
+    expect((await statement('Kites', '2020-01')).totals).toMatchObject([{ currency: 'EUR', owed: 1500 }]);
+  });
+
   it('is exact at the largest price and cap', () => {
     expect(adPriceEarned(999_999_999, 1e9, 999_999_999)).toBe(999_999_998);
   });

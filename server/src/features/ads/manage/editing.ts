@@ -12,10 +12,12 @@ import { and, eq, inArray, ne } from 'drizzle-orm';
 import { orNotFound, invalidField, singleRow, Refusal, refuseClash, type Context } from '../../../platform';
 import { findCity } from '../../accounts';
 import { renameAdvertiserReach } from '../counting/reach';
+import { tellProposer } from '../requests/news';
 import { adsChanged } from '../serving/changes';
 import { recallBanners } from '../serving/recall';
 import { targetGone } from '../serving/targets';
 import { leaveAdvertiser } from '../shops/links';
+import { changesPastCharges } from '../shops/statement';
 import { adCampaigns, type AdCampaignRow } from '../tables';
 import { archivedAd, endedAd, fieldFaults, staleAd, wrongState } from './refusals';
 import { currentVersions, saveVersions, type WantedVersion } from './versions';
@@ -30,6 +32,8 @@ export interface Editor {
   proposerId?: string;
   demo?: boolean;
 }
+
+const PRICING = ['price', 'totalCap', 'currency'] as const;
 
 const withId = (id: string) => eq(adCampaigns.id, id);
 
@@ -136,6 +140,9 @@ export function updateAd(
     if (before.totalViews > 0) {
       if (currentZoneName(after.timeZone) !== currentZoneName(before.timeZone))
         throw invalidField('timeZone', fieldFaults.timeZoneFixed);
+      const repriced = PRICING.find((field) => after[field] !== before[field]);
+      if (repriced && (await changesPastCharges(ctx, before, after)))
+        throw invalidField(repriced, fieldFaults.rateFixed);
       if (words.advertiserKey !== before.advertiserKey) await moveViewsTo(ctx, before, words.advertiserKey);
     }
     if (words.advertiserKey !== before.advertiserKey) await leaveAdvertiser(ctx, before);
@@ -173,6 +180,7 @@ async function moveAd(ctx: Context, ad: AdCampaignRow, state: AdState): Promise<
     })
     .where(withId(ad.id));
   if (ad.state === 'live') await recallBanners(ctx);
+  if (ad.state === 'draft') await tellProposer(ctx, ad.id);
   await adsChanged(ctx);
 }
 

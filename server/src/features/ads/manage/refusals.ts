@@ -39,5 +39,9 @@ export const fieldFaults = {
     en: 'Its views are counted in days of the present time zone. Duplicate the ad to use another',
     es: 'Sus vistas se cuentan en días de la zona horaria actual. Duplica el anuncio para usar otra',
   },
+  rateFixed: {
+    en: "This would change what an earlier month's statement charged. Keep the price per view, or duplicate the ad",
+    es: 'Esto cambiaría lo cobrado en un mes anterior. Mantén el precio por vista o duplica el anuncio',
+  },
   rangeTooLong: { en: 'Choose at most ten years', es: 'Elige diez años como máximo' },
 };

@@ -1,8 +1,10 @@
 import { adDay, addMonths, adPriceEarned, fold, type AdStatement } from '@marketplace/contract';
-import { and, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { orNotFound, type Context } from '../../../platform';
 import { adDays, adVersions, type AdCampaignRow } from '../tables';
 import { publishedAds } from './links';
+
+type Terms = Pick<AdCampaignRow, 'price' | 'currency' | 'totalCap'>;
 
 const monthOf = (moment: Date, { timeZone }: AdCampaignRow) => adDay(moment, timeZone).slice(0, 7);
 
@@ -18,10 +20,25 @@ function wasDue(ad: AdCampaignRow, month: string, viewsBefore: number): boolean 
 }
 
 /** The difference of two running totals, so that an ad's months add up to its price to the last cent. */
-function chargeFor({ price, currency, totalCap }: AdCampaignRow, before: number, after: number) {
+function chargeFor({ price, currency, totalCap }: Terms, before: number, after: number) {
   if (price === null || currency === null) return null;
   const owed = adPriceEarned(price, totalCap, after) - adPriceEarned(price, totalCap, before);
   return { currency, price, owed };
+}
+
+/** Whether other terms would change what the statement of a month that has ended says is owed. */
+export async function changesPastCharges(ctx: Context, ad: AdCampaignRow, terms: Terms): Promise<boolean> {
+  if (ad.price === null) return false;
+  const month = sql`substr(${adDays.day}::text, 1, 7)`;
+  const months = await ctx.db
+    .select({ views: sql`sum(sum(${adDays.views})) over (order by ${month})`.mapWith(Number) })
+    .from(adDays)
+    .where(and(eq(adDays.adId, ad.id), lt(adDays.day, `${monthOf(ctx.clock.now(), ad)}-01`)))
+    .groupBy(month);
+  return months.some(({ views }) => {
+    const [was, would] = [chargeFor(ad, 0, views), chargeFor(terms, 0, views)];
+    return views > 0 && (was?.owed !== would?.owed || was?.currency !== would?.currency);
+  });
 }
 
 function totalsOf(lines: AdStatement['lines']): AdStatement['totals'] {
