@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useApiPages } from '@/services/api';
 import { formatDate, formatPrice, memberName } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Avatar, Card, Column, EmptyState, PagedList, Row, Screen, Text } from '@/shared/ui';
+import { Avatar, Card, Column, EmptyState, MemberBadges, PagedList, Row, Screen, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { StateBadge } from './StateBadge';
 
@@ -26,9 +26,12 @@ function TransactionRow({ escrow }: { escrow: Escrow }) {
             {escrow.title || t('untitled')}
           </Text>
           <View style={[styles.facts, styles.spread]}>
-            <Text variant="small" tone="secondary" style={styles.shrink}>
-              {who}
-            </Text>
+            <Row wrap gap="xs" style={styles.shrink}>
+              <Text variant="small" tone="secondary" style={styles.shrink}>
+                {who}
+              </Text>
+              <MemberBadges member={other} />
+            </Row>
             <Text variant="small" tone="secondary">
               {formatDate(escrow.createdAt)}
             </Text>
