@@ -155,6 +155,7 @@ test('a profile counts completed sales, and the archive holds what is the member
   expect(json('transactions')).toMatchObject([{ description: 'Qwxyz terms', state: 'released' }]);
   expect(json('points').map(({ reason }) => reason)).toContain('sale_completed');
   expect(json('reports')).toMatchObject([{ reason: 'Qwxyz complaint' }]);
+  expect(json('ads').proposed).toMatchObject([{ text: 'Qwxyz offer', note: 'Qwxyz wish' }]);
   for (const { id } of photos) expect((await sharp(files[`photos/${id}.webp`]).metadata()).width).toBe(64);
   expect(Object.values(files).join('')).not.toMatch(/Their secret|tokenHash/);
 });
