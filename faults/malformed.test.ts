@@ -33,6 +33,8 @@ const make = generator(random, {
 });
 
 async function renewScene(round) {
+  // A request that was fair after all may have closed the community to new members.
+  await scene?.admin.call('updateCommunity', { body: { joining: 'open' } });
   scene = await createScene(site, `Round${round}`);
   [slot] = (await scene.partner.call('listAds', { query: { count: 1 } })).items;
 }
