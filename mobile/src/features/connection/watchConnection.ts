@@ -1,8 +1,8 @@
-import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { checkConnection } from '@/services/api';
 import { useConnection } from '@/store/connection';
+import { onNetworkChange } from './onNetworkChange';
 
 const FIRST_DELAY_MS = 1_000;
 const LONGEST_DELAY_MS = 8_000;
@@ -28,9 +28,7 @@ export function watchConnection() {
     }),
   );
 
-  // NetInfo would ping a Google address. Here it only says when to ask our own server.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  NetInfo.addEventListener(() => void checkConnection());
+  onNetworkChange(() => void checkConnection());
 
   // iOS reports no network change that happens while the app is in the background.
   AppState.addEventListener('change', (state) => {
