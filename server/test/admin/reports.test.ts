@@ -24,8 +24,10 @@ test('the admin sees a listing as it was reported, pictures included, whatever i
   const params = { id: listing.id };
   const made = await report(reporter, 'listing', listing);
   await seller.call('updateListing', { params, body: { title: 'Bike', description: '', photoIds: [] } });
-  expect((await report(reporter, 'listing', listing, 'Now edited')).id).toBe(made.id);
+  const again = await report(reporter, 'listing', listing, 'Now edited');
   await server.advance(3 * DAY);
+  expect((await report(reporter, 'listing', listing, 'Still there')).id).toBe(again.id);
+  expect(await read(again)).toMatchObject({ reason: 'Still there', copy: { listing: { title: 'Bike' } } });
 
   const copy = { listing: { title: 'Stolen bike', description: 'No papers', photos: [{ id: photo.id }] } };
   expect(await read(made)).toMatchObject({

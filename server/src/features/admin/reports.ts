@@ -1,5 +1,5 @@
 import { MESSAGES_AROUND, type NewReport } from '@marketplace/contract';
-import { eq, or, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import { orNotFound, Refusal, refusals, singleRow, stopKeepingPhotos, type Context } from '../../platform';
 import { lockMembers } from '../accounts';
 import { excerptAround } from '../chat';
@@ -13,27 +13,41 @@ async function copyReported(ctx: Context, reporterId: string, { targetType, targ
   return { subjectId: senderId, copy: { chat: excerpt } satisfies KeptCopy };
 }
 
-/** Reporting the same thing again replaces the reason and keeps the first copy, so one member cannot fill the queue. */
+/** Whenever each copy was made. A message cannot be edited, so its copies all count as the same. */
+function showsTheSameAs(copy: KeptCopy): SQL {
+  const contentOf = (json: SQL) => sql`(${json} #- '{listing,at}' #- '{profile,at}' #- '{chat}')`;
+  return eq(contentOf(sql`${reports.copy}`), contentOf(sql`${JSON.stringify(copy)}::text::jsonb`));
+}
+
+/**
+ * Reporting the same thing again only replaces the reason, so one member cannot fill the queue.
+ * If it has changed since, it is new evidence and gets a report of its own.
+ */
 export function createReport(outer: Context, reporterId: string, report: NewReport): Promise<{ id: string }> {
   return outer.transaction(async (ctx) => {
     const { subjectId, copy } = await copyReported(ctx, reporterId, report);
     if (subjectId === reporterId) throw new Refusal(adminRefusals.ownReport);
-    // Locked, so that a purge at the same moment cannot leave a copy behind.
+    // Locked, so that a purge at the same moment cannot leave a copy behind, and two taps make one report.
     const [subject] = await lockMembers(ctx, [subjectId]);
     if (subject?.purgedAt || subject?.admission !== 'admitted') throw new Refusal(refusals.notFound);
-    const kept = singleRow(
+    const { targetId, reason } = report;
+    const [repeated] = await ctx.db
+      .update(reports)
+      .set({ reason })
+      .where(
+        and(isOpen, eq(reports.reporterId, reporterId), eq(reports.targetId, targetId), showsTheSameAs(copy)),
+      )
+      .returning({ id: reports.id });
+    if (repeated) return repeated;
+
+    const made = singleRow(
       await ctx.db
         .insert(reports)
         .values({ ...report, reporterId, subjectId, copy, at: ctx.clock.now() })
-        .onConflictDoUpdate({
-          target: [reports.reporterId, reports.targetId],
-          targetWhere: isOpen,
-          set: { reason: report.reason },
-        })
-        .returning({ id: reports.id, copy: reports.copy }),
+        .returning({ id: reports.id }),
     );
-    await keepPhotosOf(ctx, kept.id, kept.copy);
-    return { id: kept.id };
+    await keepPhotosOf(ctx, made.id, copy);
+    return made;
   });
 }
 

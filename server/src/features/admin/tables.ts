@@ -6,7 +6,7 @@ import type {
   ReportTargetType,
 } from '@marketplace/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, momentColumn } from '../../platform';
 import { memberColumn, users } from '../accounts';
 import type { Excerpt } from '../chat';
@@ -39,7 +39,7 @@ export const reports = pgTable(
     decidedAt: momentColumn(),
   },
   (table) => [
-    uniqueIndex('reports_open_once').on(table.reporterId, table.targetId).where(isOpen),
+    index().on(table.reporterId),
     index('reports_open').on(table.at, table.id).where(isOpen),
     index('reports_decided').on(table.decidedAt, table.id).where(isDecided),
     index().on(table.subjectId),
