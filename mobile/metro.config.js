@@ -7,6 +7,13 @@ const { resolveRequest } = config.resolver;
 const LEFT_OUT = [
   // The contract words every validation message.
   [/[\\/]zod[\\/]/, /\/locales\/index/],
+  // Zod's compiler and its reader of JSON Schema.
+  [/[\\/]zod[\\/]/, /^\.\/(compile|from-json-schema)\.js$/],
+  // Sentry's tracing of AI and database clients, whose code is for servers.
+  [
+    /[\\/]@sentry[\\/]core[\\/]/,
+    /^\.\/(tracing\/(\w+-ai|openai|google-genai|lang\w+)\/|integrations\/(mcp-server|supabase))/,
+  ],
   // Sentry's feedback form for web pages.
   [/[\\/]@sentry[\\/]browser[\\/]/, /^@sentry-internal\/feedback$|^\.\/feedback(Async|Sync)\.js$/],
   // Android views for the router's toolbars, and a second icon font for its native tabs.
