@@ -93,6 +93,9 @@ test(`beside one abusive member, ${MEMBERS} others' p99 stays within ${MAX_SLOWD
   onTestFinished(() => abuser.kill('SIGKILL'));
   await once(abuser, 'message');
   const memory = capMemory(server);
+  const crashed = once(abuser, 'exit').then(() => [
+    { 'the abuser lost the server': server.output.slice(-500) },
+  ]);
   await useFor(5000, members);
 
   const [calm, abused] = [[], []];
@@ -102,7 +105,7 @@ test(`beside one abusive member, ${MEMBERS} others' p99 stays within ${MAX_SLOWD
     abuser.send('start');
     abused.push(...(await useFor(ROUND_MS, members)));
     abuser.send('stop');
-    [answers] = await once(abuser, 'message');
+    [answers] = await Promise.race([once(abuser, 'message'), crashed]);
   }
 
   console.log(

@@ -68,7 +68,8 @@ export async function makeMany(count, make) {
   return made;
 }
 
+/** With the processes that it has started. */
 export async function residentMegabytes(pid) {
-  const { stdout } = await promisify(execFile)('ps', ['-o', 'rss=', '-p', String(pid)]);
-  return Math.round(Number(stdout) / 1024);
+  const { stdout } = await promisify(execFile)('ps', ['-o', 'rss=', '-p', `${pid}`, '--ppid', `${pid}`]);
+  return Math.round(stdout.split('\n').reduce((sum, kilobytes) => sum + Number(kilobytes), 0) / 1024);
 }

@@ -5,7 +5,7 @@ import { build } from 'esbuild';
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as { dependencies: object };
 
 await build({
-  entryPoints: { cli: 'server/src/cli.ts', heicWorker: 'server/src/platform/photos/heicWorker.js' },
+  entryPoints: { cli: 'server/src/cli.ts', heavyProcess: 'server/src/platform/photos/heavyProcess.js' },
   outdir: 'server/dist',
   bundle: true,
   splitting: true,

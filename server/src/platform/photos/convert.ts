@@ -10,7 +10,7 @@ import sharp, { type Metadata, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { Refusal } from '../refusal';
 import { fromProfile, onSolidGround, unappliedProfile } from './colour';
-import { decodeHeic } from './heic';
+import { resizeApart } from './heavy';
 import { decodingCost } from './memory';
 import { refusePhoto } from './refusals';
 
@@ -85,11 +85,10 @@ async function readHeader(file: Buffer): Promise<Metadata> {
 
 async function convert(file: Buffer, header: Metadata) {
   const size = within(PHOTO_SIDE);
-  const resized =
-    header.compression === 'hevc'
-      ? await decodeHeic(file, decodingCost(header).maxTilePixels, size)
-      : // Some phones write JPEGs that draw a harmless warning, which sharp would refuse by default.
-        sharp(file, { failOn: 'error' }).autoOrient().resize(size).timeout(TIME_LIMIT);
+  const resized = decodingCost(header).heavy
+    ? await resizeApart(file, header, size)
+    : // Some phones write JPEGs that draw a harmless warning, which sharp would refuse by default.
+      sharp(file, { failOn: 'error' }).autoOrient().resize(size).timeout(TIME_LIMIT);
   const profile = await unappliedProfile(file, header);
   const picture = profile ? await fromProfile(resized, profile) : resized;
   return makeCopies(header.hasAlpha ? await onSolidGround(picture) : picture);

@@ -1,8 +1,6 @@
-// JavaScript, since a worker thread loads it as it stands, from the source as from the bundle.
-// It calls libheif's C interface, because the JavaScript one can only decode a whole picture at once,
+// Part of heavyProcess.js. It calls libheif's C interface, because the JavaScript one can only decode a whole picture at once,
 // which takes 14 bytes a pixel. Phones store a photo as a grid of small tiles.
 import heif from 'libheif-js/wasm-bundle.js';
-import { move, transferableSymbol, valueSymbol } from 'piscina';
 
 const [RGB_SPACE, INTERLEAVED] = [1, 10];
 const CHROMA_BY_CHANNELS = { 3: 10, 4: 11 };
@@ -97,12 +95,11 @@ function decode(context, handle, { maxPixels, maxTilePixels }) {
   const picture = { ...framing, channels, data: new Uint8Array(framing.width * framing.height * channels) };
   for (let row = 0; row < rows; row++)
     for (let column = 0; column < columns; column++) paintTile(picture, handle, tiling, column, row);
-  // The pixels are handed over and not copied, since a copy would hold up the main thread.
-  return move({ [transferableSymbol]: [picture.data.buffer], [valueSymbol]: picture });
+  return picture;
 }
 
 /** Gives null if the picture's tiles are too large or too many. */
-export default function decodeToPixels({ file, ...limits }) {
+export function decodeToPixels(file, limits) {
   const [context, bytes] = [heif._heif_context_alloc(), heif._malloc(file.length)];
   let handle = 0;
   try {
