@@ -14,7 +14,7 @@ const MAX_WAIT_MS = 15 * SECOND;
 
 /**
  * Keeps one member's requests from filling the pool. Their share grows with each quick request, up to half the
- * connections, and a slow one cuts it to one. The rest wait in the member's own line.
+ * connections, and a slow one or a long line cuts it to one. The rest wait in the member's own line.
  */
 export class FairShare {
   private readonly lines: Lines;
@@ -38,10 +38,11 @@ export class FairShare {
     } finally {
       const tookMs = performance.now() - startedAt;
       const slow = tookMs > SLOW_MS;
-      const share = slow ? 1 : Math.min(inTurn.concurrency + 1, this.largestShare);
+      const crowding = inTurn.pendingCount >= LONG_LINE;
+      const share = slow || crowding ? 1 : Math.min(inTurn.concurrency + 1, this.largestShare);
       if (share !== inTurn.concurrency) inTurn.concurrency = share;
       // Even one slow request after another would fill a processor, or the whole of the embedded database.
-      if (slow && inTurn.pendingCount >= LONG_LINE) await sleep(Math.min(tookMs, MAX_REST_MS));
+      if (slow && crowding) await sleep(Math.min(tookMs, MAX_REST_MS));
     }
   }
 }

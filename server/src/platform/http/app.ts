@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { API_PREFIX, MAX_PHOTO_BYTES } from '@marketplace/contract';
@@ -17,6 +18,8 @@ const MAX_BODY_BYTES = 256 * 1024;
 /** Long enough for the largest photo on a slow phone connection. */
 const REQUEST_TIMEOUT_MS = 5 * MINUTE;
 const RATE_LIMIT_KEYS = 100_000;
+/** A program that asks again as soon as it is refused would otherwise fill the processor with refusals. */
+const PAUSE_BEFORE_TOO_FAST_MS = 100;
 
 function createFastify({ config, log }: Context): FastifyInstance {
   const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = config;
@@ -69,6 +72,9 @@ export async function createApp(ctx: Context, viewers: Viewers): Promise<Fastify
     keyGenerator: callerOf,
     allowList: (request) => request.routeOptions.url === '/*' || request.url === `${API_PREFIX}/health`,
     errorResponseBuilder: () => new Refusal(refusals.tooFast),
+  });
+  app.addHook('onError', async (_request, _reply, error) => {
+    if (error instanceof Refusal && error.reason === refusals.tooFast) await sleep(PAUSE_BEFORE_TOO_FAST_MS);
   });
   if (ctx.log.isLevelEnabled('info')) {
     app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
