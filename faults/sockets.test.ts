@@ -25,7 +25,7 @@ test(`one process holds ${SOCKETS} sockets in under ${MAX_MEGABYTES} MB, and all
   const before = await residentMegabytes(server.pid);
 
   const stoppedAt = performance.now();
-  expect(await server.stop()).toBe(0);
+  expect(await server.stop(), server.output.slice(-2000)).toBe(0);
   await untilConnected(0, 5000);
   await server.start();
   await untilConnected(SOCKETS, BACK_WITHIN_MS);
