@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { dirname } from 'node:path';
 import { API_PREFIX, MEGABYTE, type Photo } from '@marketplace/contract';
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
@@ -8,11 +8,10 @@ import { singleRow } from '../database/queries';
 import { spendQuota } from '../quotas/spend';
 import { invalidField, Refusal, refusals } from '../refusal';
 import { convertPhoto } from './convert';
-import { photoFolder } from './folder';
+import { photoFile, type PhotoSize } from './files';
 import { storageFull } from './refusals';
 import { keptPhotos, photos } from './tables';
 
-type PhotoSize = 'full' | 'thumb';
 export type PhotoFacts = Pick<Photo, 'id' | 'width' | 'height' | 'placeholder'>;
 
 const notYours = { en: 'Upload this photo again', es: 'Vuelve a subir esta foto' };
@@ -28,8 +27,7 @@ export const toPhoto = ({ id, width, height, placeholder }: PhotoFacts): Photo =
   placeholder,
 });
 
-const photoPath = (ctx: Context, id: string, size: PhotoSize) =>
-  join(photoFolder(ctx.config), id.slice(0, 2), `${id}.${size}.webp`);
+const photoPath = (ctx: Context, id: string, size: PhotoSize) => photoFile(ctx.config.DATA_DIR, id, size);
 
 /** The caller has decided that the reader may see it. */
 export const readPhoto = (ctx: Context, id: string, size: PhotoSize) =>
