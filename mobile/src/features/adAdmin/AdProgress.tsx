@@ -1,6 +1,6 @@
 import type { AdminAd } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { Column, ProgressBar, Text } from '@/shared/ui';
+import { Column, Hint, ProgressBar, Text } from '@/shared/ui';
 
 export function AdProgress({ ad }: { ad: AdminAd }) {
   const { t } = useTranslation('adAdmin');
@@ -14,9 +14,7 @@ export function AdProgress({ ad }: { ad: AdminAd }) {
         {total} · {t('clicks', { count: ad.totalClicks })}
       </Text>
       {totalCap !== null && <ProgressBar value={totalViews / totalCap} label={total} />}
-      <Text variant="small" tone="secondary">
-        {t('progress.today', { views: viewsText(viewsToday, dailyCap) })}
-      </Text>
+      <Hint>{t('progress.today', { views: viewsText(viewsToday, dailyCap) })}</Hint>
     </Column>
   );
 }

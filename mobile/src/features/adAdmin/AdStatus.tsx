@@ -8,7 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { formatDateTime } from '@/shared/format';
 import type { Tint } from '@/shared/tokens';
-import { Badge, Column, Row, Text } from '@/shared/ui';
+import { Badge, Column, Hint, Row, Text } from '@/shared/ui';
 import { hoursText, weekdayText, zoneText } from './words';
 
 const TONES = {
@@ -94,9 +94,7 @@ export function AdStatus({ ad }: { ad: AdminAd }) {
         )}
         {ad.demo && <Badge label={t('common:demo')} />}
       </Row>
-      <Text variant="small" tone="secondary">
-        {short > 0 ? `${reason} ${t('adDelivery:endedShort', { count: short })}` : reason}
-      </Text>
+      <Hint>{short > 0 ? `${reason} ${t('adDelivery:endedShort', { count: short })}` : reason}</Hint>
       {ad.outlook && <Outlook ad={ad} outlook={ad.outlook} />}
     </Column>
   );

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useApiPages } from '@/services/api';
 import { formatDateTime } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Button, Card, Column, EmptyState, PagedList, Screen, Text } from '@/shared/ui';
+import { Button, Card, Column, EmptyState, Hint, PagedList, Screen, Text } from '@/shared/ui';
 import { logFacts } from './logFacts';
 import { logTarget } from './logTarget';
 
@@ -22,7 +22,7 @@ function EntryCard({ entry }: { entry: AdminLogEntry }) {
         <Text variant="bodyStrong">{actions[action] ?? action}</Text>
         {targetName ? <Text>{targetName}</Text> : null}
         {facts ? <Text>{facts}</Text> : null}
-        <Text variant="small" tone="secondary">{`${isolate(who)} · ${formatDateTime(at)}`}</Text>
+        <Hint>{`${isolate(who)} · ${formatDateTime(at)}`}</Hint>
       </Column>
       {target && (
         <Button
@@ -43,7 +43,6 @@ export function AdminLogScreen() {
     <Screen title={t('title')}>
       <PagedList
         query={log}
-        keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => <EntryCard entry={item} />}
         empty={<EmptyState icon="document-text-outline" title={t('empty')} hint={t('emptyHint')} />}
       />

@@ -49,7 +49,6 @@ export function DeletionsScreen() {
     <Screen title={t('title')}>
       <PagedList
         query={requests}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DeletionCard member={item} />}
         empty={<EmptyState icon="trash-outline" tone="success" title={t('empty')} hint={t('emptyHint')} />}
       />

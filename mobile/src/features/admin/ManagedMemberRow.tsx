@@ -11,7 +11,18 @@ import { StyleSheet } from 'react-native';
 import { call, useApiMutation } from '@/services/api';
 import { formatDate, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Avatar, Badge, Column, confirm, IconButton, MemberName, Row, showMenu, Text } from '@/shared/ui';
+import {
+  Avatar,
+  Badge,
+  Column,
+  confirm,
+  flex,
+  IconButton,
+  MemberName,
+  Row,
+  showMenu,
+  Text,
+} from '@/shared/ui';
 import { adjustPointsOf } from './adjustPoints';
 import { askSanction } from './askSanction';
 
@@ -103,7 +114,7 @@ export function ManagedMemberRow({ member }: { member: ManagedMember }) {
   return (
     <Row role="group" aria-label={member.displayName} gap="md" style={styles.row}>
       <Avatar member={member} />
-      <Column gap="xxs" style={styles.words}>
+      <Column gap="xxs" style={flex.fill}>
         <Row wrap gap="xs">
           <MemberName member={member} variant="bodyStrong" numberOfLines={1} />
           {member.creatorEligible && <Badge label={t('members.eligible')} tone="warning" />}
@@ -119,4 +130,4 @@ export function ManagedMemberRow({ member }: { member: ManagedMember }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: space.sm }, words: { flex: 1 } });
+const styles = StyleSheet.create({ row: { paddingVertical: space.sm } });

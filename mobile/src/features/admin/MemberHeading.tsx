@@ -1,7 +1,6 @@
 import type { MemberSummary } from '@marketplace/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Avatar, Column, MemberName, Row, Text } from '@/shared/ui';
+import { Avatar, Column, flex, Hint, MemberName, Row, Text } from '@/shared/ui';
 
 interface MemberHeadingProps {
   member: MemberSummary;
@@ -14,21 +13,15 @@ export function MemberHeading({ member, name = member.displayName, detail, trail
   return (
     <Row gap="md">
       <Avatar member={member} />
-      <Column gap="xxs" style={styles.words}>
+      <Column gap="xxs" style={flex.fill}>
         {name === member.displayName ? (
           <MemberName member={member} variant="bodyStrong" />
         ) : (
           <Text variant="bodyStrong">{name}</Text>
         )}
-        {detail && (
-          <Text variant="small" tone="secondary">
-            {detail}
-          </Text>
-        )}
+        <Hint>{detail}</Hint>
       </Column>
       {trailing}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ words: { flex: 1 } });

@@ -38,7 +38,6 @@ export function MembersScreen() {
       <PagedList
         key={JSON.stringify(query)}
         query={members}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ManagedMemberRow member={item} />}
         ItemSeparatorComponent={Divider}
         contentContainerStyle={styles.list}

@@ -9,6 +9,7 @@ import {
   Button,
   Card,
   confirm,
+  Hint,
   KeyValueRow,
   QueryView,
   Row,
@@ -40,9 +41,7 @@ function Report({ id }: { id: string }) {
               ))}
             </Row>
             {totals.views > 0 && <DailyChart days={days} figures={['views', 'clicks', 'reach']} />}
-            <Text variant="small" tone="secondary">
-              {t('counting')}
-            </Text>
+            <Hint>{t('counting')}</Hint>
           </>
         )}
       </QueryView>

@@ -5,7 +5,19 @@ import { StyleSheet } from 'react-native';
 import { AdBanner } from '@/features/ads';
 import { useApiPages } from '@/services/api';
 import { space } from '@/shared/tokens';
-import { Button, Card, Column, IconDisc, PagedList, Row, Screen, Tappable, Text } from '@/shared/ui';
+import {
+  Button,
+  Card,
+  Column,
+  flex,
+  Hint,
+  IconDisc,
+  PagedList,
+  Row,
+  Screen,
+  Tappable,
+  Text,
+} from '@/shared/ui';
 import { Standing } from './Standing';
 
 const STEPS = [
@@ -25,11 +37,9 @@ function HowItWorks() {
       {STEPS.map(([step, icon]) => (
         <Row key={step} gap="md">
           <IconDisc icon={icon} tone="info" />
-          <Column gap="xxs" style={styles.words}>
+          <Column gap="xxs" style={flex.fill}>
             <Text variant="bodyStrong">{t(`intro.${step}.title`)}</Text>
-            <Text variant="small" tone="secondary">
-              {t(`intro.${step}.hint`)}
-            </Text>
+            <Hint>{t(`intro.${step}.hint`)}</Hint>
           </Column>
         </Row>
       ))}
@@ -54,18 +64,12 @@ export function MyAdsScreen() {
       title={t('title')}
       footer={<Button icon="add" label={t('propose')} onPress={() => router.push('/advertise/new')} />}
     >
-      <PagedList
-        query={requests}
-        keyExtractor={({ id }) => id}
-        renderItem={renderRequest}
-        empty={<HowItWorks />}
-      />
+      <PagedList query={requests} renderItem={renderRequest} empty={<HowItWorks />} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   steps: { gap: space.lg },
-  words: { flex: 1 },
   request: { gap: space.md, padding: space.md },
 });

@@ -8,7 +8,7 @@ import { AdBanner } from '@/features/ads';
 import { createDrafts, EditorScreen, useEditor } from '@/features/editing';
 import { call, useApiPages, type Uploads } from '@/services/api';
 import { space } from '@/shared/tokens';
-import { Card, FormField, haptic, Notice, showToast, Text } from '@/shared/ui';
+import { Card, FormField, haptic, Hint, Notice, showToast } from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { blankProposal, proposalSchema, type ProposalForm, type ProposalValues } from './proposalForm';
 import { TargetField } from './TargetField';
@@ -115,9 +115,7 @@ export function ProposeScreen() {
           multiline
         />
       </Card>
-      <Text variant="small" tone="secondary">
-        {t('noCharge')}
-      </Text>
+      <Hint>{t('noCharge')}</Hint>
     </EditorScreen>
   );
 }

@@ -1,6 +1,6 @@
 import type { AdRequest, AdStatus } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { Badge, Column, ProgressBar, Text } from '@/shared/ui';
+import { Badge, Column, Hint, ProgressBar, Text } from '@/shared/ui';
 
 const TONES = {
   waiting: 'warning',
@@ -36,9 +36,7 @@ export function Standing({ request: { answer, declineReason, run } }: { request:
   return (
     <Column gap="sm">
       <Badge label={t(`standing.${standing}.label`)} tone={TONES[standing]} />
-      <Text variant="small" tone="secondary">
-        {t(declineReason ? 'reason' : `standing.${standing}.hint`)}
-      </Text>
+      <Hint>{t(declineReason ? 'reason' : `standing.${standing}.hint`)}</Hint>
       {declineReason ? <Text>{declineReason}</Text> : null}
       {views && <Text variant="label">{views}</Text>}
       {views && run.totalCap !== null && <ProgressBar value={run.totalViews / run.totalCap} label={views} />}

@@ -8,12 +8,12 @@ import { space } from '@/shared/tokens';
 import {
   Column,
   EmptyState,
+  Hint,
   MenuRow,
   PagedList,
   RowGroup,
   Screen,
   SegmentedControl,
-  Text,
 } from '@/shared/ui';
 import { HistoryRow } from './HistoryRow';
 import { LeaderRow } from './LeaderRow';
@@ -45,11 +45,7 @@ export function CommunityScreen() {
         value={view}
         onChange={setView}
       />
-      {view !== 'history' && (
-        <Text variant="small" tone="secondary">
-          {t(`scope.${view}`)}
-        </Text>
-      )}
+      {view !== 'history' && <Hint>{t(`scope.${view}`)}</Hint>}
     </Column>
   );
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDateTime, formatNumber } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Card, IconDisc, Text, type IconName } from '@/shared/ui';
+import { Card, flex, Hint, IconDisc, Text, type IconName } from '@/shared/ui';
 
 const REASON_ICONS: Record<PointReason, IconName> = {
   profile_complete: 'person',
@@ -18,11 +18,9 @@ export function HistoryRow({ event: { reason, points, at } }: { event: PointEven
   return (
     <Card accessible style={styles.row}>
       <IconDisc icon={REASON_ICONS[reason]} />
-      <View style={styles.fill}>
+      <View style={flex.fill}>
         <Text variant="bodyStrong">{t(`reasons.${reason}`)}</Text>
-        <Text variant="small" tone="secondary">
-          {formatDateTime(at)}
-        </Text>
+        <Hint>{formatDateTime(at)}</Hint>
       </View>
       <Text variant="price" tone={points > 0 ? 'success' : 'danger'}>
         {points > 0 ? '+' : ''}
@@ -34,5 +32,4 @@ export function HistoryRow({ event: { reason, points, at } }: { event: PointEven
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: space.md },
-  fill: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/shared/format';
 import { radii, sizes, space, tints } from '@/shared/tokens';
-import { Avatar, Badge, Card, MemberName, Row, spokenName, Text } from '@/shared/ui';
+import { Avatar, Badge, Card, flex, MemberName, Row, spokenName, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
 
 const PODIUM = [tints.gold, { ...tints.neutral, fill: tints.neutral.border }, tints.warning];
@@ -28,8 +28,8 @@ export function LeaderRow({ entry: { rank, points, member } }: { entry: Leaderbo
         </Text>
       </View>
       <Avatar member={member} size="xs" />
-      <Row wrap gap="xs" style={styles.fill}>
-        <MemberName member={member} variant="bodyStrong" numberOfLines={1} style={styles.shrink} />
+      <Row wrap gap="xs" style={flex.fill}>
+        <MemberName member={member} variant="bodyStrong" numberOfLines={1} style={flex.shrink} />
         {isOwn && <Badge label={t('you')} tone="gold" />}
         {member.demo && <Badge label={t('common:demo')} />}
       </Row>
@@ -49,6 +49,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.md,
   },
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/shared/format';
 import { colors, radii, space } from '@/shared/tokens';
-import { Column, Icon, ProgressBar, Row, Text } from '@/shared/ui';
+import { Column, flex, Icon, ProgressBar, Row, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
 
 function Rank({ period, board }: { period: LeaderboardPeriod; board?: Leaderboard }) {
@@ -59,7 +59,7 @@ export function PointsCard({ boards, period }: PointsCardProps) {
   return (
     <View style={styles.card}>
       <Row>
-        <View accessible style={styles.fill}>
+        <View accessible style={flex.fill}>
           <Text variant="label" tone="onFill">
             {t('yourPoints')}
           </Text>
@@ -80,6 +80,5 @@ export function PointsCard({ boards, period }: PointsCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: space.md, padding: space.lg, borderRadius: radii.xl, backgroundColor: colors.navy },
-  fill: { flex: 1 },
   rank: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, sizes, space } from '@/shared/tokens';
-import { announce, IconDisc, ReadOnly, Row, Text, setScreensTop } from '@/shared/ui';
+import { announce, flex, IconDisc, ReadOnly, Row, Text, setScreensTop } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useSession } from '@/store/session';
 
@@ -20,7 +20,7 @@ function Reconnecting({ changing }: { changing: boolean }) {
   return (
     <Row role="region" aria-label={t('title')} gap="md" style={styles.panel}>
       <IconDisc icon="cloud-offline-outline" tone="gold" size="md" />
-      <View style={styles.fill}>
+      <View style={flex.fill}>
         <Row>
           <Text variant="subheading" tone="onFill" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
             {t('reconnecting')}
@@ -49,13 +49,10 @@ export function ConnectionRecovery({ children }: { children: ReactNode }) {
 
   // Never collapsed: a change of style would otherwise move the native screens to a new parent.
   return (
-    <View
-      collapsable={false}
-      style={[styles.fill, recovering && [styles.screen, { paddingTop: insets.top }]]}
-    >
+    <View collapsable={false} style={[flex.fill, recovering && [styles.screen, { paddingTop: insets.top }]]}>
       <StatusBar style={recovering ? 'light' : 'dark'} />
       {recovering && <Reconnecting changing={changing} />}
-      <View style={styles.fill} onLayout={({ nativeEvent }) => setScreensTop(nativeEvent.layout.y)}>
+      <View style={flex.fill} onLayout={({ nativeEvent }) => setScreensTop(nativeEvent.layout.y)}>
         <SafeAreaInsetsContext value={innerInsets}>
           <ReadOnly value={recovering}>{children}</ReadOnly>
         </SafeAreaInsetsContext>
@@ -71,7 +68,6 @@ export function ConnectionRecovery({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   screen: { backgroundColor: colors.navy },
   working: {
     position: 'absolute',

@@ -11,6 +11,7 @@ import {
   Column,
   Divider,
   EmptyState,
+  flex,
   PagedList,
   QueryView,
   Row,
@@ -61,7 +62,7 @@ function ProgrammeCard({ programme, eligible }: { programme: MemberProgramme; el
           <RecordRows record={programme.record} />
         </>
       )}
-      <Row wrap style={styles.actions}>
+      <Row wrap style={flex.spread}>
         <Button
           variant="link"
           label={t('details')}
@@ -81,7 +82,6 @@ export function CreatorHubScreen() {
     <Screen title={t('title')}>
       <PagedList
         query={{ ...programmes, refetch: refreshScreen }}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ProgrammeCard programme={item} eligible={eligible} />}
         ListHeaderComponent={
           <Column style={styles.header}>
@@ -98,5 +98,4 @@ export function CreatorHubScreen() {
 const styles = StyleSheet.create({
   header: { paddingBottom: space.md },
   earnings: { gap: space.xs },
-  actions: { justifyContent: 'space-between' },
 });

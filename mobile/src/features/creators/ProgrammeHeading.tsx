@@ -2,7 +2,7 @@ import type { Programme, ProgrammePhase } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '@/shared/format';
 import type { Tint } from '@/shared/tokens';
-import { Badge, Column, Row, Text } from '@/shared/ui';
+import { Badge, Column, Hint, Row, Text } from '@/shared/ui';
 
 const TONES: Record<ProgrammePhase, Tint> = {
   draft: 'warning',
@@ -21,9 +21,7 @@ export function ProgrammeHeading({ programme }: { programme: Programme & { joine
         {joinedAt && <Badge tone="info" icon="checkmark" label={t('joined')} />}
       </Row>
       <Text variant="subheading">{title}</Text>
-      <Text variant="small" tone="secondary">
-        {t('dates', { start: formatDate(startsAt), end: formatDate(endsAt) })}
-      </Text>
+      <Hint>{t('dates', { start: formatDate(startsAt), end: formatDate(endsAt) })}</Hint>
     </Column>
   );
 }

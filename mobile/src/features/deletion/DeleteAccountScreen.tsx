@@ -1,9 +1,8 @@
 import { DELETION_DAYS } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useApiMutation } from '@/services/api';
-import { Button, Card, Column, confirm, IconDisc, Notice, Row, Screen, Text } from '@/shared/ui';
+import { Button, Card, Column, confirm, flex, IconDisc, Notice, Row, Screen, Text } from '@/shared/ui';
 import { setMe } from '@/store/session';
 
 const CONSEQUENCES = [
@@ -50,7 +49,7 @@ export function DeleteAccountScreen() {
           <Card key={when}>
             <Row gap="md">
               <IconDisc icon={icon} tone="neutral" size="xs" />
-              <Text variant="strong" heading={2} style={styles.title}>
+              <Text variant="strong" heading={2} style={flex.fill}>
                 {t(`${when}.title`, { days: DELETION_DAYS })}
               </Text>
             </Row>
@@ -61,5 +60,3 @@ export function DeleteAccountScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ title: { flex: 1 } });

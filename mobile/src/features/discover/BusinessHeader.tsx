@@ -8,6 +8,8 @@ import {
   Avatar,
   colorsOfMember,
   Column,
+  flex,
+  Hint,
   Icon,
   MemberName,
   MenuRow,
@@ -69,11 +71,9 @@ export function BusinessContacts({
       {openingHours !== '' && (
         <Row gap="md" style={styles.hours}>
           <Icon name="time-outline" size={22} tone="secondary" />
-          <Column gap="xxs" style={styles.words}>
+          <Column gap="xxs" style={flex.fill}>
             <Text variant="bodyStrong">{t('openingHours')}</Text>
-            <Text variant="small" tone="secondary" selectable>
-              {openingHours}
-            </Text>
+            <Hint selectable>{openingHours}</Hint>
           </Column>
         </Row>
       )}
@@ -86,5 +86,4 @@ const styles = StyleSheet.create({
   ring: { marginBottom: space.xs, padding: space.xs, borderRadius: radii.pill, backgroundColor: colors.card },
   line: { maxWidth: '100%' },
   hours: { paddingVertical: space.sm },
-  words: { flex: 1 },
 });

@@ -59,7 +59,6 @@ export function DiscoverScreen() {
         // Other filters make another list, which starts at its top.
         key={JSON.stringify(query)}
         query={people}
-        keyExtractor={(person) => person.id}
         renderItem={renderCard}
         ListHeaderComponent={
           narrowed ? <Correction pages={people.data?.pages} /> : <NextSteps style={styles.checklist} />

@@ -18,6 +18,8 @@ import {
   colorsOfMember,
   Column,
   Divider,
+  flex,
+  Hint,
   MemberName,
   Row,
   Section,
@@ -58,13 +60,11 @@ function PersonalHeader({ person, place }: { person: KnownPerson; place: string 
 }
 
 const Figure = ({ value, label }: { value: string; label: string }) => (
-  <View accessible style={styles.figure}>
+  <View accessible style={flex.fill}>
     <Text variant="strong" align="center">
       {value}
     </Text>
-    <Text variant="small" tone="secondary" align="center">
-      {label}
-    </Text>
+    <Hint align="center">{label}</Hint>
   </View>
 );
 
@@ -89,7 +89,7 @@ function Introduction({ person }: { person: KnownPerson }) {
             <Figure value={formatNumber(person.completedSales ?? 0)} label={t('person.sales')} />
           </Row>
         )}
-        <Row wrap style={styles.badges}>
+        <Row wrap style={flex.centre}>
           <Badge icon="trophy" tone="warning" label={t('common:points', { count: person.points })} />
           {person.demo && <Badge label={t('common:demo')} />}
         </Row>
@@ -147,7 +147,5 @@ const styles = StyleSheet.create({
   },
   standing: { padding: space.md },
   figures: { alignItems: 'flex-start' },
-  figure: { flex: 1 },
-  badges: { justifyContent: 'center' },
   skeleton: { alignItems: 'center', paddingVertical: space.xl },
 });

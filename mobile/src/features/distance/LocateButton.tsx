@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Text } from '@/shared/ui';
+import { Button, Hint } from '@/shared/ui';
 
 /** Leads straight to the system's prompt, so the explanation stands beside it: Apple allows no "Not now" between. */
 export function LocateButton(press: { busy?: boolean; onPress: () => void }) {
@@ -14,9 +14,7 @@ export function LocateButton(press: { busy?: boolean; onPress: () => void }) {
         style={styles.button}
         {...press}
       />
-      <Text variant="small" tone="secondary">
-        {t('location.message')}
-      </Text>
+      <Hint>{t('location.message')}</Hint>
     </View>
   );
 }

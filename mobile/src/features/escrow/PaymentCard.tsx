@@ -5,7 +5,19 @@ import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/services/api';
 import { formatPrice } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Card, Column, Divider, errorMessage, Icon, Loading, Row, Skeleton, Text } from '@/shared/ui';
+import {
+  Card,
+  Column,
+  Divider,
+  errorMessage,
+  flex,
+  Hint,
+  Icon,
+  Loading,
+  Row,
+  Skeleton,
+  Text,
+} from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { StateBadge } from './StateBadge';
 import { usePayments } from './usePayments';
@@ -22,11 +34,7 @@ function Terms({ escrow }: { escrow: Escrow }) {
       <Text variant="bodyStrong" numberOfLines={2}>
         {escrow.title || t('untitled')}
       </Text>
-      {escrow.description ? (
-        <Text variant="small" tone="secondary" numberOfLines={3}>
-          {escrow.description}
-        </Text>
-      ) : null}
+      <Hint numberOfLines={3}>{escrow.description}</Hint>
     </Column>
   );
 }
@@ -41,7 +49,7 @@ export function PaymentCard({ escrowId }: { escrowId: string }) {
 
   return (
     <Card onPress={() => router.push(`/escrow/${escrowId}`)} style={styles.card}>
-      <Row wrap style={styles.spread}>
+      <Row wrap style={flex.spread}>
         <Text variant="label" tone="secondary">
           {t('card.title')}
         </Text>
@@ -59,7 +67,7 @@ export function PaymentCard({ escrowId }: { escrowId: string }) {
         </Loading>
       )}
       <Divider />
-      <Row style={styles.spread}>
+      <Row style={flex.spread}>
         <Text variant="label" tone="accent">
           {t(payable ? 'card.pay' : 'card.open')}
         </Text>
@@ -71,5 +79,4 @@ export function PaymentCard({ escrowId }: { escrowId: string }) {
 
 const styles = StyleSheet.create({
   card: { width: CARD_WIDTH, maxWidth: '100%', gap: space.sm, padding: space.md },
-  spread: { justifyContent: 'space-between' },
 });

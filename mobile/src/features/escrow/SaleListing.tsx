@@ -1,9 +1,9 @@
 import { type Escrow, type EscrowParty, type EscrowState, isForSale } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useApiMutation, useApiQuery } from '@/services/api';
-import { Button, Card, IconButton, Row, showToast, Text } from '@/shared/ui';
+import { Button, Card, flex, IconButton, Row, showToast, Text } from '@/shared/ui';
 import { createAccountStore } from '@/store/accountStore';
 import { Subject } from './parts';
 
@@ -24,7 +24,7 @@ export function LinkedSubject({ escrow }: { escrow: Escrow }) {
   const listing = useListing(escrow);
   return (
     <Row gap="md">
-      <View style={styles.fill}>
+      <View style={flex.fill}>
         <Subject escrow={escrow} />
       </View>
       {listing && (
@@ -67,18 +67,10 @@ export function SoldQuestion({ escrow, party }: { escrow: Escrow; party: EscrowP
           label={t('market:manage.to.sold')}
           busy={update.isPending}
           onPress={() => update.mutate({ params: { id: listing.id }, body: { status: 'sold' } })}
-          style={styles.grow}
+          style={flex.grow}
         />
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('sold.keep')}
-          onPress={answer}
-          style={styles.grow}
-        />
+        <Button variant="secondary" size="small" label={t('sold.keep')} onPress={answer} style={flex.grow} />
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 }, grow: { flexGrow: 1 } });

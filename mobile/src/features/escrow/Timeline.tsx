@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDateTime } from '@/shared/format';
 import { colors, radii, sizes, space, tints } from '@/shared/tokens';
-import { Icon, Text } from '@/shared/ui';
+import { flex, Hint, Icon, Text } from '@/shared/ui';
 import { STATE_LOOKS } from './StateBadge';
 
 const USUAL_COURSE: EscrowState[] = ['requested', 'funded', 'delivered', 'released'];
@@ -39,13 +39,11 @@ export function Timeline({ state: current, events }: { state: EscrowState; event
               <Disc state={state} reached={Boolean(event)} />
               {!isLast && <View style={[styles.line, index < events.length - 1 && styles.travelled]} />}
             </View>
-            <View style={[styles.words, !isLast && styles.spaced]}>
+            <View style={[flex.fill, !isLast && styles.spaced]}>
               <Text variant={state === current ? 'strong' : 'body'} tone={event ? 'default' : 'secondary'}>
                 {t(`states.${state}`)}
               </Text>
-              <Text variant="small" tone="secondary">
-                {event ? `${t(`by.${event.by}`)} · ${formatDateTime(event.at)}` : t('upcoming')}
-              </Text>
+              <Hint>{event ? `${t(`by.${event.by}`)} · ${formatDateTime(event.at)}` : t('upcoming')}</Hint>
             </View>
           </View>
         );
@@ -67,6 +65,5 @@ const styles = StyleSheet.create({
   open: { borderWidth: sizes.border, borderColor: colors.outline, backgroundColor: colors.inset },
   line: { flex: 1, width: space.xxs, marginVertical: space.xs, backgroundColor: colors.borderStrong },
   travelled: { backgroundColor: colors.success },
-  words: { flex: 1 },
   spaced: { paddingBottom: space.lg },
 });

@@ -5,7 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { useApiPages } from '@/services/api';
 import { formatDate, formatPrice, memberName } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Avatar, Card, Column, EmptyState, MemberBadges, PagedList, Row, Screen, Text } from '@/shared/ui';
+import {
+  Avatar,
+  Card,
+  Column,
+  EmptyState,
+  flex,
+  Hint,
+  MemberBadges,
+  PagedList,
+  Row,
+  Screen,
+  Text,
+} from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { StateBadge } from './StateBadge';
 
@@ -21,22 +33,18 @@ function TransactionRow({ escrow }: { escrow: Escrow }) {
     <Card onPress={() => router.push(`/escrow/${escrow.id}`)}>
       <Row gap="md">
         <Avatar member={other} />
-        <Column gap="xxs" style={styles.fill}>
+        <Column gap="xxs" style={flex.fill}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {escrow.title || t('untitled')}
           </Text>
-          <View style={[styles.facts, styles.spread]}>
-            <Row wrap gap="xs" style={styles.shrink}>
-              <Text variant="small" tone="secondary" style={styles.shrink}>
-                {who}
-              </Text>
+          <View style={[styles.facts, flex.spread]}>
+            <Row wrap gap="xs" style={flex.shrink}>
+              <Hint style={flex.shrink}>{who}</Hint>
               <MemberBadges member={other} />
             </Row>
-            <Text variant="small" tone="secondary">
-              {formatDate(escrow.createdAt)}
-            </Text>
+            <Hint>{formatDate(escrow.createdAt)}</Hint>
           </View>
-          <Row wrap style={styles.spread}>
+          <Row wrap style={flex.spread}>
             <Text variant="price" tone="primary">
               {formatPrice(escrow.amount, escrow.currency)}
             </Text>
@@ -56,7 +64,6 @@ export function TransactionsScreen() {
     <Screen title={t('title')}>
       <PagedList
         query={escrows}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TransactionRow escrow={item} />}
         empty={<EmptyState icon="receipt-outline" title={t('empty')} hint={t('emptyHint')} action={browse} />}
       />
@@ -65,8 +72,5 @@ export function TransactionsScreen() {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  shrink: { flexShrink: 1 },
-  spread: { justifyContent: 'space-between' },
 });

@@ -1,8 +1,8 @@
 import type { Escrow, EscrowParty } from '@marketplace/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Avatar, Column, MemberName, Row, Text } from '@/shared/ui';
+import { View } from 'react-native';
+import { Avatar, Column, flex, Hint, MemberName, Row, Text } from '@/shared/ui';
 
 export function PartyRow({
   escrow,
@@ -17,11 +17,9 @@ export function PartyRow({
   return (
     <Row gap="md">
       <Avatar member={escrow[party]} />
-      <View accessible style={styles.fill}>
+      <View accessible style={flex.fill}>
         <MemberName member={escrow[party]} variant="bodyStrong" numberOfLines={2} />
-        <Text variant="small" tone="secondary">
-          {t(party)}
-        </Text>
+        <Hint>{t(party)}</Hint>
       </View>
       {children}
     </Row>
@@ -53,5 +51,3 @@ export function DisputeWords({ escrow }: { escrow: Escrow }) {
       </Column>
     ));
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatDateTime, formatPrice, memberName } from '@/shared/format';
 import { colors, radii, space, tints } from '@/shared/tokens';
-import { Badge, Card, Column, Text } from '@/shared/ui';
+import { Badge, Card, Column, Hint, Text } from '@/shared/ui';
 import { PhotoStrip } from './PhotoStrip';
 
 export function ListingCopyCard({ listing }: { listing: ListingCopy }) {
@@ -34,11 +34,7 @@ export function ProfileCopyCard({ profile }: { profile: ProfileCopy }) {
     <Card>
       <Column gap="xxs">
         <Text variant="strong">{displayName}</Text>
-        {facts.length > 0 && (
-          <Text variant="small" tone="secondary">
-            {facts.map(isolate).join(' · ')}
-          </Text>
-        )}
+        {facts.length > 0 && <Hint>{facts.map(isolate).join(' · ')}</Hint>}
       </Column>
       {bio ? <Text selectable>{bio}</Text> : null}
       <PhotoStrip photos={profile.photos} />
@@ -57,11 +53,7 @@ export function ChatCopyCard({ chat, left, right, reportedId }: ChatCopyProps) {
   const { t } = useTranslation('moderation', { keyPrefix: 'copy' });
   return (
     <Card>
-      {(chat.cut || chat.messages.length === 0) && (
-        <Text variant="small" tone="secondary">
-          {t(chat.cut ? 'cut' : 'noMessages')}
-        </Text>
-      )}
+      {(chat.cut || chat.messages.length === 0) && <Hint>{t(chat.cut ? 'cut' : 'noMessages')}</Hint>}
       {chat.messages.map(({ id, senderId, kind, text, photos, sentAt }) => (
         <Column
           key={id}

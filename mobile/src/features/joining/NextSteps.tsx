@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useApiQuery } from '@/services/api';
 import { colors, space } from '@/shared/tokens';
-import { Card, Column, IconButton, MenuRow, ProgressBar, Row, Text, type IconName } from '@/shared/ui';
+import { Card, Column, flex, IconButton, MenuRow, ProgressBar, Row, Text, type IconName } from '@/shared/ui';
 import { createAccountStore } from '@/store/accountStore';
 import { useCommunity } from '@/store/community';
 import { useMe } from '@/store/session';
@@ -35,7 +35,7 @@ function StepsCard({ of, steps, style }: Placed & { of: 'admin' | 'member'; step
   return (
     <Card role="group" aria-label={t(of)} style={[styles.card, style]}>
       <Row>
-        <Text variant="strong" heading={2} style={styles.title}>
+        <Text variant="strong" heading={2} style={flex.fill}>
           {t(of)}
         </Text>
         <IconButton
@@ -105,7 +105,6 @@ export function NextSteps({ style }: Placed) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: space.xs },
-  title: { flex: 1 },
   dismiss: { margin: -space.md, marginLeft: 0 },
   rows: { gap: 0, marginTop: -space.xs },
 });

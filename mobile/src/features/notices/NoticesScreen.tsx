@@ -60,7 +60,6 @@ export function NoticesScreen() {
     <Screen title={t('title')}>
       <PagedList
         query={notices}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <NoticeCard notice={item} />}
         empty={
           <EmptyState

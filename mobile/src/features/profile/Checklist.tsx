@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '@/services/api';
 import { colors, space } from '@/shared/tokens';
-import { Button, Card, Icon, IconButton, ProgressBar, Row, Text } from '@/shared/ui';
+import { Button, Card, flex, Icon, IconButton, ProgressBar, Row, Text } from '@/shared/ui';
 import { createAccountStore } from '@/store/accountStore';
 import { useMe } from '@/store/session';
 
@@ -32,7 +32,7 @@ export function Checklist({ missing, onDismiss, children }: ChecklistProps) {
     <Card style={styles.card}>
       <Row>
         <Icon name="trophy" tone={complete ? 'success' : 'warning'} />
-        <Text variant="bodyStrong" aria-live="polite" style={styles.title}>
+        <Text variant="bodyStrong" aria-live="polite" style={flex.fill}>
           {points > 0
             ? t(complete ? 'checklist.ready' : 'checklist.title', { points })
             : t('checklist.titleAfterReward')}
@@ -103,7 +103,6 @@ export function ProfileChecklistCard() {
 
 const styles = StyleSheet.create({
   card: { padding: space.md },
-  title: { flex: 1 },
   dismiss: { margin: -space.md, marginLeft: 0 },
   steps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDistance, shownInterest, shownProfession, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Avatar, Badge, Card, Icon, MemberName, Row, Text, type IconName } from '@/shared/ui';
+import { Avatar, Badge, Card, flex, Hint, Icon, MemberName, Row, Text, type IconName } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
 
 const SHOWN_INTERESTS = 3;
@@ -28,9 +28,9 @@ interface MemberCardProps {
 const Fact = ({ icon, text }: { icon: IconName; text: string }) => (
   <Row gap="xs">
     <Icon name={icon} size="xs" tone="secondary" />
-    <Text variant="small" tone="secondary" numberOfLines={2} style={styles.shrink}>
+    <Hint numberOfLines={2} style={flex.shrink}>
       {text}
-    </Text>
+    </Hint>
   </Row>
 );
 
@@ -81,7 +81,6 @@ export function MemberCard({ member, onPress, portrait, blanks }: MemberCardProp
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, gap: space.xxs },
-  shrink: { flexShrink: 1 },
   demo: { alignSelf: 'flex-start' },
   standing: { marginStart: 'auto', maxWidth: '100%' },
 });

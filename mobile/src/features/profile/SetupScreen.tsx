@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { signOut } from '@/services/api';
-import { Column, confirmDiscard, IconButton, Row, Text } from '@/shared/ui';
+import { Column, confirmDiscard, flex, IconButton, Row, Text } from '@/shared/ui';
 import { usePhotoDraft } from './draft';
 import { ProfileFormScreen } from './ProfileFormScreen';
 import { useProfileEditor } from './useProfileEditor';
@@ -21,7 +20,7 @@ export function SetupScreen() {
     <ProfileFormScreen editor={{ ...editor, restored: false }}>
       <Column gap="xs">
         <Row>
-          <Text variant="title" heading={1} style={styles.title}>
+          <Text variant="title" heading={1} style={flex.fill}>
             {t('setupTitle')}
           </Text>
           <IconButton
@@ -36,5 +35,3 @@ export function SetupScreen() {
     </ProfileFormScreen>
   );
 }
-
-const styles = StyleSheet.create({ title: { flex: 1 } });

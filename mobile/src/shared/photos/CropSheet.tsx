@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { Button, IconButton, Row, Sheet, showToast, Text } from '../ui';
+import { Button, flex, Hint, IconButton, Row, Sheet, showToast } from '../ui';
 import { CENTRED, reframe, regionOf } from './cropGeometry';
 import { CropStage } from './CropStage';
 import { cut, type DecodedPhoto, type LocalPhoto } from './localPhoto';
@@ -55,7 +54,7 @@ export function CropSheet({ photo, shape, maxSide, keep, finish }: CropSheetProp
       footer={<Button label={t('photo.crop.use')} busy={cutting} onPress={accept} />}
     >
       <CropStage photo={photo} aspect={aspect} round={shape === 'circle'} framing={framing} />
-      <Row gap="xs" wrap style={styles.nudges}>
+      <Row gap="xs" wrap style={flex.centre}>
         {NUDGES.map(({ name, icon, change }) => (
           <IconButton
             key={name}
@@ -67,11 +66,7 @@ export function CropSheet({ photo, shape, maxSide, keep, finish }: CropSheetProp
           />
         ))}
       </Row>
-      <Text variant="small" tone="secondary" align="center">
-        {t('photo.crop.hint')}
-      </Text>
+      <Hint align="center">{t('photo.crop.hint')}</Hint>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ nudges: { justifyContent: 'center' } });

@@ -11,7 +11,7 @@ export { IconDisc } from './basics/IconDisc';
 export { Picture, PictureSession } from './basics/Picture';
 export { MemberBadges, MemberName, spokenName } from './basics/MemberName';
 export { ProgressBar } from './basics/ProgressBar';
-export { Text } from './basics/Text';
+export { Text, Hint } from './basics/Text';
 export { Wordmark } from './basics/Wordmark';
 
 export { Button } from './controls/Button';
@@ -41,6 +41,7 @@ export { roomInBrowser } from './layout/roomUnderInput';
 export { Screen } from './layout/Screen';
 export { Section } from './layout/Section';
 export { Column, Row } from './layout/stacks';
+export { flex } from './layout/flex';
 
 export { Motion, useReducedMotion } from './motion/Motion';
 export { easeOut } from './motion/pose';

@@ -3,7 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiMutation, useApiPages } from '@/services/api';
 import { memberName } from '@/shared/format';
-import { Avatar, Button, Card, EmptyState, MemberName, PagedList, Row, Screen, showToast } from '@/shared/ui';
+import {
+  Avatar,
+  Button,
+  Card,
+  EmptyState,
+  flex,
+  MemberName,
+  PagedList,
+  Row,
+  Screen,
+  showToast,
+} from '@/shared/ui';
 
 function BlockedMember({ member }: { member: MemberSummary }) {
   const { t } = useTranslation('me');
@@ -18,7 +29,7 @@ function BlockedMember({ member }: { member: MemberSummary }) {
     <Card style={styles.row}>
       <Row gap="md" style={styles.member}>
         <Avatar member={member} />
-        <MemberName member={member} variant="bodyStrong" numberOfLines={2} style={styles.name} />
+        <MemberName member={member} variant="bodyStrong" numberOfLines={2} style={flex.shrink} />
       </Row>
       <Button
         label={t('blocked.unblock')}
@@ -39,7 +50,6 @@ export function BlockedScreen() {
     <Screen title={t('title')}>
       <PagedList
         query={blocked}
-        keyExtractor={(member) => member.id}
         renderItem={({ item }) => <BlockedMember key={item.id} member={item} />}
         empty={<EmptyState icon="ban-outline" tone="neutral" title={t('emptyTitle')} hint={t('emptyHint')} />}
       />
@@ -51,5 +61,4 @@ const styles = StyleSheet.create({
   // The button moves to a line of its own before it squeezes the name.
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   member: { flexGrow: 1, flexShrink: 1 },
-  name: { flexShrink: 1 },
 });

@@ -1,6 +1,5 @@
 import { type Device, isolate } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useApiMutation, useApiQuery } from '@/services/api';
 import { formatDate, formatRelative } from '@/shared/format';
 import {
@@ -9,6 +8,8 @@ import {
   Card,
   Column,
   confirm,
+  flex,
+  Hint,
   IconDisc,
   QueryView,
   Row,
@@ -39,17 +40,13 @@ function DeviceCard({ device }: { device: Device }) {
     <Card>
       <Row gap="md">
         <IconDisc icon="phone-portrait-outline" tone={device.current ? 'success' : 'neutral'} />
-        <Column gap="xxs" style={styles.words}>
+        <Column gap="xxs" style={flex.fill}>
           <Text variant="strong">{title}</Text>
-          <Text variant="small" tone="secondary">
-            {t('devices.signedIn', { date: formatDate(device.createdAt) })}
-          </Text>
+          <Hint>{t('devices.signedIn', { date: formatDate(device.createdAt) })}</Hint>
           {device.current ? (
             <Badge tone="success" label={t('devices.current')} />
           ) : (
-            <Text variant="small" tone="secondary">
-              {t('devices.lastUsed', { when: formatRelative(device.lastUsedAt) })}
-            </Text>
+            <Hint>{t('devices.lastUsed', { when: formatRelative(device.lastUsedAt) })}</Hint>
           )}
         </Column>
       </Row>
@@ -79,5 +76,3 @@ export function DevicesScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ words: { flex: 1 } });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shownProfession, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Avatar, Badge, Button, Card, Column, MemberName, Row, Text } from '@/shared/ui';
+import { Avatar, Badge, Button, Card, Column, flex, MemberName, Row, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
 
 export function MeHeader() {
@@ -23,7 +23,7 @@ export function MeHeader() {
           </Text>
         ) : null}
       </Column>
-      <Row wrap style={styles.centred}>
+      <Row wrap style={flex.centre}>
         <Badge tone="warning" icon="trophy" label={t('common:points', { count: me.points })} />
         {me.creatorEligible && <Badge tone="success" icon="sparkles" label={t('creatorRole')} />}
         {me.demo && <Badge label={t('common:demo')} />}
@@ -34,14 +34,14 @@ export function MeHeader() {
           variant="outline"
           size="small"
           onPress={() => router.push('/profile/edit')}
-          style={styles.action}
+          style={flex.grow}
         />
         <Button
           label={t('publicProfile')}
           variant="secondary"
           size="small"
           onPress={() => router.push(`/people/${me.id}`)}
-          style={styles.action}
+          style={flex.grow}
         />
       </Row>
     </Card>
@@ -51,7 +51,5 @@ export function MeHeader() {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingTop: space.xl },
   words: { alignSelf: 'stretch' },
-  centred: { justifyContent: 'center' },
   actions: { alignSelf: 'stretch', marginTop: space.xs },
-  action: { flexGrow: 1 },
 });

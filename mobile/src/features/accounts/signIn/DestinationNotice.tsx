@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '@/services/api';
 import { formatPrice } from '@/shared/format';
 import { radii, sizes } from '@/shared/tokens';
-import { Card, Notice, Picture, Row, Text } from '@/shared/ui';
+import { Card, flex, Hint, Notice, Picture, Row, Text } from '@/shared/ui';
 
 function ListingNotice({ id }: { id: string }) {
   const { t } = useTranslation(['signIn', 'market']);
@@ -17,10 +17,8 @@ function ListingNotice({ id }: { id: string }) {
     <Card>
       <Row gap="md">
         {listing.thumbUrl && <Picture uri={listing.thumbUrl} style={styles.cover} />}
-        <View style={styles.words}>
-          <Text variant="small" tone="secondary">
-            {t('destination.listing')}
-          </Text>
+        <View style={flex.fill}>
+          <Hint>{t('destination.listing')}</Hint>
           <Text variant="bodyStrong" numberOfLines={2}>
             {listing.title}
           </Text>
@@ -44,5 +42,4 @@ export function DestinationNotice({ href }: { href: string }) {
 
 const styles = StyleSheet.create({
   cover: { width: sizes.avatar.lg, height: sizes.avatar.lg, borderRadius: radii.md },
-  words: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors, googleColors, radii, shadows, sizes, space } from '@/shared/tokens';
-import { Tappable, Text } from '@/shared/ui';
+import { flex, Tappable, Text } from '@/shared/ui';
 
 /** Google's G, as one outline for each of its colours. */
 const MARK = {
@@ -29,7 +29,7 @@ export function GoogleButton({ busy, onPress }: { busy: boolean; onPress: () => 
           ))}
         </Svg>
       )}
-      <Text variant="strong" color={googleColors.text} align="center" style={styles.label}>
+      <Text variant="strong" color={googleColors.text} align="center" style={flex.shrink}>
         {t(busy ? 'waiting' : 'google')}
       </Text>
     </Tappable>
@@ -51,5 +51,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...shadows.card,
   },
-  label: { flexShrink: 1 },
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, IconDisc, Row, Text } from '@/shared/ui';
+import { Card, flex, IconDisc, Row, Text } from '@/shared/ui';
 
 const PROMISES = [
   { key: 'people', icon: 'people', tone: 'info' },
@@ -16,7 +15,7 @@ export function Promises() {
       {PROMISES.map(({ key, icon, tone }) => (
         <Row key={key} gap="md">
           <IconDisc icon={icon} tone={tone} size="xs" />
-          <Text variant="label" style={styles.words}>
+          <Text variant="label" style={flex.fill}>
             {t(`promises.${key}`)}
           </Text>
         </Row>
@@ -24,5 +23,3 @@ export function Promises() {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ words: { flex: 1 } });

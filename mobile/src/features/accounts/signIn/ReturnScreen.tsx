@@ -3,10 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { CommunityBrand } from '@/features/joining';
 import { useApiQuery } from '@/services/api';
-import { EmptyState, QueryView, Screen } from '@/shared/ui';
+import { EmptyState, flex, QueryView, Screen } from '@/shared/ui';
 import { ANDROID_STATE, androidReturnLink } from './returnAddress';
 
 /** Android shows this page only when it has not verified the App Link, which would open the app itself. */
@@ -46,11 +45,9 @@ export function ReturnScreen() {
   const { '#': answer = '' } = useLocalSearchParams<{ '#'?: string }>();
   const forAndroid = new URLSearchParams(answer).get('state')?.startsWith(ANDROID_STATE);
   return (
-    <Screen scroll contentStyle={styles.content}>
+    <Screen scroll contentStyle={flex.centre}>
       <CommunityBrand />
       {forAndroid ? <BackToAndroid answer={answer} /> : <BackToOpener />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { justifyContent: 'center' } });

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CommunityBrand, InviteNotice } from '@/features/joining';
 import { useServerInfo } from '@/services/api';
 import { sizes, space } from '@/shared/tokens';
-import { Button, Column, Notice, Row, Screen, Text } from '@/shared/ui';
+import { Button, Column, flex, Hint, Notice, Row, Screen, Text } from '@/shared/ui';
 import { useCommunity } from '@/store/community';
 import { useFollowedLink } from '@/store/destination';
 import { setPreferences, usePreferences } from '@/store/preferences';
@@ -52,9 +52,7 @@ export function SignInScreen() {
         {busyWith ? (
           <Button variant="secondary" label={t('common:cancel')} onPress={cancel} />
         ) : (
-          <Text variant="small" tone="secondary" align="center">
-            {t('newHere')}
-          </Text>
+          <Hint align="center">{t('newHere')}</Hint>
         )}
       </Column>
 
@@ -66,7 +64,7 @@ export function SignInScreen() {
         <Text variant="caption" tone="secondary" align="center">
           {t('legal')}
         </Text>
-        <Row wrap gap="lg" style={styles.links}>
+        <Row wrap gap="lg" style={flex.centre}>
           <Button variant="link" role="link" label={t('terms')} onPress={() => openLegalPage('terms')} />
           <Button variant="link" role="link" label={t('privacy')} onPress={() => openLegalPage('privacy')} />
           <Button
@@ -85,5 +83,4 @@ const styles = StyleSheet.create({
   content: { maxWidth: sizes.dialog + 2 * space.xl, paddingHorizontal: space.xl, paddingBottom: space.sm },
   brand: { marginTop: 'auto', paddingTop: space.lg, paddingBottom: space.sm },
   footer: { marginTop: 'auto' },
-  links: { justifyContent: 'center' },
 });

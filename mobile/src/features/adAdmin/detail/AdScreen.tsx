@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AdBanner } from '@/features/ads';
 import { refreshScreen, useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
-import { Button, Card, Column, IconButton, QueryFallback, Row, Screen, showMenu } from '@/shared/ui';
+import { Button, Card, Column, flex, IconButton, QueryFallback, Row, Screen, showMenu } from '@/shared/ui';
 import { AdProgress } from '../AdProgress';
 import { AdStatus } from '../AdStatus';
 import { SIDE_WIDTH, useIsDesk } from '../desk';
@@ -47,8 +47,8 @@ function LoadedAd({ ad }: { ad: AdminAd }) {
           <AdStatus ad={ad} />
           <AdProgress ad={ad} />
           <Row wrap>
-            <Button {...main} size="small" variant={start ? 'primary' : 'secondary'} style={styles.action} />
-            {edit && <Button {...edit} size="small" variant="secondary" style={styles.action} />}
+            <Button {...main} size="small" variant={start ? 'primary' : 'secondary'} style={flex.grow} />
+            {edit && <Button {...edit} size="small" variant="secondary" style={flex.grow} />}
           </Row>
         </Card>
         <ReportReasons id={ad.id} />
@@ -78,5 +78,4 @@ const styles = StyleSheet.create({
   desk: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl },
   side: { width: SIDE_WIDTH },
   main: { flex: 1, minWidth: 0 },
-  action: { flexGrow: 1 },
 });

@@ -8,6 +8,7 @@ import { useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
 import {
   Button,
+  flex,
   FormError,
   IconButton,
   QueryFallback,
@@ -80,7 +81,7 @@ function AdEditor({ loaded }: { loaded?: AdminAd }) {
   if (desk) {
     return (
       <Screen {...screen} contentStyle={styles.desk}>
-        <ScrollView style={[styles.grow, roomInBrowser]} contentContainerStyle={styles.pane}>
+        <ScrollView style={[flex.fill, roomInBrowser]} contentContainerStyle={styles.pane}>
           {fields}
         </ScrollView>
         <ScrollView tabIndex={0} style={styles.side} contentContainerStyle={styles.pane}>
@@ -124,7 +125,6 @@ export function EditAdScreen() {
 
 const styles = StyleSheet.create({
   desk: { flexDirection: 'row' },
-  grow: { flex: 1 },
   side: { flexGrow: 0, width: SIDE_WIDTH + 2 * space.lg },
   pane: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
   buttons: { justifyContent: 'flex-end' },

@@ -1,9 +1,8 @@
 import { AD_LIMITS } from '@marketplace/contract';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { Uploads } from '@/services/api';
-import { Button, Column, Divider, Row, Text } from '@/shared/ui';
+import { Button, Column, Divider, flex, Row, Text } from '@/shared/ui';
 import { versionIn, type AdForm, type VersionValues } from './adForm';
 import { Fold } from './controls';
 import { LiveBanner } from './Preview';
@@ -24,7 +23,7 @@ export function OtherVersions({ form, uploads }: { form: AdForm; uploads: Upload
         return (
           <Column key={index} gap="lg" role="group" aria-label={t('versions.number', { number })}>
             <Divider />
-            <Row style={styles.heading}>
+            <Row style={flex.spread}>
               <Text variant="strong" heading={3}>
                 {t('versions.number', { number })}
               </Text>
@@ -54,5 +53,3 @@ export function OtherVersions({ form, uploads }: { form: AdForm; uploads: Upload
     </Fold>
   );
 }
-
-const styles = StyleSheet.create({ heading: { justifyContent: 'space-between' } });

@@ -7,7 +7,7 @@ import { AdBanner } from '@/features/ads';
 import { ListingCard } from '@/features/market';
 import { useApiQuery } from '@/services/api';
 import { bannerColors, colors, radii } from '@/shared/tokens';
-import { Column, Row, Text } from '@/shared/ui';
+import { Column, flex, Hint, Row } from '@/shared/ui';
 import { versionIn, type AdForm } from './adForm';
 
 /** The first version as it stands in the form, or with `index` one of the others. */
@@ -46,7 +46,7 @@ export function MarketPreview({ children }: { children: ReactNode }) {
     listings?.[first] && (
       <Row gap="md">
         {[first, first + 1].map((index) => (
-          <View key={index} style={styles.half}>
+          <View key={index} style={flex.fill}>
             {listings[index] && <ListingCard inert listing={listings[index]} />}
           </View>
         ))}
@@ -57,16 +57,11 @@ export function MarketPreview({ children }: { children: ReactNode }) {
       {pair(0)}
       {children}
       {pair(2)}
-      {listings?.length === 0 && (
-        <Text variant="small" tone="secondary" align="center">
-          {t('preview.noListings')}
-        </Text>
-      )}
+      {listings?.length === 0 && <Hint align="center">{t('preview.noListings')}</Hint>}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   market: { borderRadius: radii.xl, backgroundColor: colors.canvas },
-  half: { flex: 1 },
 });

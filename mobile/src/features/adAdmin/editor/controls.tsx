@@ -3,7 +3,7 @@ import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/shared/tokens';
-import { Card, ChoiceChips, Icon, Section, Tappable, Text, type Choice } from '@/shared/ui';
+import { Card, ChoiceChips, Hint, Icon, Section, Tappable, Text, type Choice } from '@/shared/ui';
 import { FIELDS_BY_GROUP, narrowsAnything, type AdForm, type AdValues } from './adForm';
 
 type OpenGroup = 'creative' | 'booking';
@@ -43,9 +43,7 @@ export function Fold({ form, name, children }: FoldProps) {
       <Tappable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.foldHead}>
         <View style={styles.foldWords}>
           <Text variant="strong">{t(`groups.${name}.title`)}</Text>
-          <Text variant="small" tone="secondary">
-            {t(`groups.${name}.hint`)}
-          </Text>
+          <Hint>{t(`groups.${name}.hint`)}</Hint>
         </View>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="secondary" />
       </Tappable>

@@ -43,7 +43,6 @@ export function AdList() {
       <PagedList
         key={JSON.stringify([q, state])}
         query={ads}
-        keyExtractor={(ad) => ad.id}
         renderItem={({ item }) => <AdRow ad={item} />}
         empty={
           q || state ? (

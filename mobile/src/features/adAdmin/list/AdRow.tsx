@@ -2,7 +2,7 @@ import { AD_IMAGE_ASPECT, isolate, type AdminAd } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, space } from '@/shared/tokens';
-import { Card, IconButton, Picture, Row, showMenu, Tappable, Text } from '@/shared/ui';
+import { Card, flex, Hint, IconButton, Picture, Row, showMenu, Tappable, Text } from '@/shared/ui';
 import { AdProgress } from '../AdProgress';
 import { AdStatus } from '../AdStatus';
 import { useIsDesk } from '../desk';
@@ -22,19 +22,17 @@ export function AdRow({ ad }: { ad: AdminAd }) {
             contentFit={ad.colour ? 'contain' : 'cover'}
             style={[styles.picture, desk && styles.widePicture]}
           />
-          <View style={styles.part}>
+          <View style={flex.fill}>
             <Text variant="strong" numberOfLines={2}>
               {ad.advertiser}
             </Text>
-            <Text variant="small" tone="secondary" numberOfLines={2}>
-              {ad.text}
-            </Text>
+            <Hint numberOfLines={2}>{ad.text}</Hint>
           </View>
         </Row>
-        <View style={desk && styles.part}>
+        <View style={desk && flex.fill}>
           <AdStatus ad={ad} />
         </View>
-        <View style={desk && styles.part}>
+        <View style={desk && flex.fill}>
           <AdProgress ad={ad} />
         </View>
       </Tappable>
@@ -55,7 +53,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xl, paddingRight: sizes.touch + space.xl },
   clearOfMenu: { paddingRight: sizes.touch - space.md },
   subject: { flex: 2 },
-  part: { flex: 1 },
   picture: { height: sizes.avatar.md, aspectRatio: 1.5, borderRadius: radii.sm },
   widePicture: { aspectRatio: AD_IMAGE_ASPECT },
   menu: { position: 'absolute', top: space.sm, right: space.xs },

@@ -5,7 +5,7 @@ import { AdBanner } from '@/features/ads';
 import { useApiMutation, type useApiPages } from '@/services/api';
 import { formatRelative } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Button, Card, Column, EmptyState, PagedList, Row, showToast, Text } from '@/shared/ui';
+import { Button, Card, Column, EmptyState, flex, Hint, PagedList, Row, showToast } from '@/shared/ui';
 import { AdStatus } from '../AdStatus';
 import { SIDE_WIDTH, useIsDesk } from '../desk';
 import { openAd } from '../links';
@@ -19,7 +19,7 @@ function ReportedCard({ ad, reasons, reportIds, firstReportedAt }: ReportedAd) {
   });
   const decide = (pause: boolean) => ({
     size: 'small' as const,
-    style: !desk && styles.fill,
+    style: !desk && flex.grow,
     busy: settle.isPending && settle.variables.body.pause === pause,
     onPress: () => settle.mutate({ params: { id: ad.id }, body: { pause, reportIds } }),
   });
@@ -29,16 +29,14 @@ function ReportedCard({ ad, reasons, reportIds, firstReportedAt }: ReportedAd) {
       <View style={desk && styles.side}>
         <AdBanner ad={ad} />
       </View>
-      <Column style={desk && styles.grow}>
+      <Column style={desk && flex.fill}>
         <AdStatus ad={ad} />
         <Column gap="xs">
           <Reasons reasons={reasons} />
-          <Text variant="small" tone="secondary" selectable numberOfLines={3}>
+          <Hint selectable numberOfLines={3}>
             {t('reported.leadsTo', { link: isolate(ad.target?.title ?? ad.link) })}
-          </Text>
-          <Text variant="small" tone="secondary">
-            {t('reported.since', { when: formatRelative(firstReportedAt) })}
-          </Text>
+          </Hint>
+          <Hint>{t('reported.since', { when: formatRelative(firstReportedAt) })}</Hint>
         </Column>
         <Row wrap>
           {ad.state === 'live' && <Button icon="pause" label={t('reported.pause')} {...decide(true)} />}
@@ -47,7 +45,7 @@ function ReportedCard({ ad, reasons, reportIds, firstReportedAt }: ReportedAd) {
             variant="link"
             label={t('reported.open')}
             onPress={() => openAd(ad.id)}
-            style={!desk && styles.fill}
+            style={!desk && flex.grow}
           />
         </Row>
       </Column>
@@ -77,6 +75,4 @@ export function ReportedList({ query }: { query: ReturnType<typeof useApiPages<'
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.xl },
   side: { width: SIDE_WIDTH },
-  grow: { flex: 1 },
-  fill: { flexGrow: 1 },
 });

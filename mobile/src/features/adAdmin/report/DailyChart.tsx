@@ -5,7 +5,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { formatNumber } from '@/shared/format';
 import { colors, space, typography } from '@/shared/tokens';
-import { Card, Row, SegmentedControl, Text } from '@/shared/ui';
+import { Card, flex, Row, SegmentedControl, Text } from '@/shared/ui';
 import { dayText } from '../words';
 
 const HEIGHT = 150;
@@ -92,7 +92,7 @@ export function DailyChart<Figure extends AdFigure>({ days, figures }: DailyChar
               <Path d={bar(marked[figure], days.indexOf(marked))} fill={colors.navy} />
             </Svg>
           </View>
-          <Row style={ends.length > 1 ? styles.ends : styles.middle}>
+          <Row style={ends.length > 1 ? flex.spread : flex.centre}>
             {ends.map(({ day }) => (
               <Text key={day} variant="caption" tone="secondary">
                 {dayText(day)}
@@ -111,6 +111,4 @@ const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: space.sm },
   scale: { height: HEIGHT + 2 * HALF_LINE, justifyContent: 'space-between' },
   plot: { flex: 1, gap: space.xs, paddingTop: HALF_LINE },
-  ends: { justifyContent: 'space-between' },
-  middle: { justifyContent: 'center' },
 });

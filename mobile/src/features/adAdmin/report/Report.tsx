@@ -2,7 +2,7 @@ import { AD_FIGURES, AD_REACH_DAYS, type AdRange, type AdReport } from '@marketp
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Column, Notice, QueryView, Row, Section, StatTile, Text } from '@/shared/ui';
+import { Button, Column, Hint, Notice, QueryView, Row, Section, StatTile } from '@/shared/ui';
 import { openAd } from '../links';
 import { dayText, figureText, zoneText } from '../words';
 import { DailyChart } from './DailyChart';
@@ -18,13 +18,13 @@ function Figures({ report, byAd }: { report: AdReport; byAd: boolean }) {
   const { from, to, timeZones, totals, days, ads } = report;
   return (
     <>
-      <Text variant="small" tone="secondary">
+      <Hint>
         {t(from === to ? 'report.oneDay' : 'report.period', {
           from: dayText(from),
           to: dayText(to),
           zones: timeZones.map(zoneText).join(', '),
         })}
-      </Text>
+      </Hint>
       <Column gap="sm">
         {TILE_ROWS.map((names) => (
           <Row key={names[0]} wrap>
@@ -69,9 +69,7 @@ function Figures({ report, byAd }: { report: AdReport; byAd: boolean }) {
         describe={({ day }) => ({ key: day, label: dayText(day) })}
         totals={totals}
       />
-      <Text variant="small" tone="secondary">
-        {t('report.reachNote')}
-      </Text>
+      <Hint>{t('report.reachNote')}</Hint>
     </>
   );
 }

@@ -11,6 +11,8 @@ import {
   Card,
   Column,
   EmptyState,
+  flex,
+  Hint,
   MemberName,
   PagedList,
   promptText,
@@ -41,18 +43,16 @@ function RequestCard({ id, ad, member, note, createdAt }: WaitingAdRequest) {
       <Tappable role="link" onPress={() => router.push(`/people/${member.id}`)}>
         <Row gap="md">
           <Avatar member={member} />
-          <Column gap="xxs" style={styles.words}>
+          <Column gap="xxs" style={flex.fill}>
             <MemberName member={member} variant="strong" numberOfLines={1} />
-            <Text variant="small" tone="secondary">
-              {formatRelative(createdAt)}
-            </Text>
+            <Hint>{formatRelative(createdAt)}</Hint>
           </Column>
         </Row>
       </Tappable>
       <AdBanner ad={ad} />
-      <Text variant="small" tone="secondary" numberOfLines={2}>
+      <Hint numberOfLines={2}>
         {t('adAdmin:reported.leadsTo', { link: isolate(ad.target?.title ?? ad.link) })}
-      </Text>
+      </Hint>
       {note ? <Text selectable>{note}</Text> : null}
       <Row wrap>
         {edit && (
@@ -64,12 +64,12 @@ function RequestCard({ id, ad, member, note, createdAt }: WaitingAdRequest) {
             style={styles.wide}
           />
         )}
-        {start && <Button {...start} size="small" style={styles.action} />}
+        {start && <Button {...start} size="small" style={flex.grow} />}
         <Button
           label={t('requests.decline')}
           size="small"
           variant="secondary"
-          style={styles.action}
+          style={flex.grow}
           onPress={() => void decline()}
         />
       </Row>
@@ -84,7 +84,6 @@ export function AdRequestsScreen() {
     <Screen title={t('title')}>
       <PagedList
         query={requests}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <RequestCard {...item} />}
         empty={
           <EmptyState icon="megaphone-outline" tone="success" title={t('empty')} hint={t('emptyHint')} />
@@ -94,4 +93,4 @@ export function AdRequestsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 }, action: { flexGrow: 1 }, wide: { width: '100%' } });
+const styles = StyleSheet.create({ wide: { width: '100%' } });

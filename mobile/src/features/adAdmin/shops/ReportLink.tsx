@@ -1,9 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking } from 'react-native';
 import { useApiMutation, useApiQuery } from '@/services/api';
 import { serverUrl } from '@/shared/serverUrl';
-import { Button, Card, confirm, QueryView, Row, Section, showToast, Text } from '@/shared/ui';
+import { Button, Card, confirm, flex, Hint, QueryView, Row, Section, showToast, Text } from '@/shared/ui';
 
 function LiveLink({ name, url }: { name: string; url: string }) {
   const { t } = useTranslation('adShops', { keyPrefix: 'link' });
@@ -18,7 +18,7 @@ function LiveLink({ name, url }: { name: string; url: string }) {
     if (await confirm({ ...question, destructive: true })) revoke.mutate({ body: { name } });
   }
 
-  const button = { size: 'small', style: styles.action } as const;
+  const button = { size: 'small', style: flex.grow } as const;
   return (
     <>
       <Text variant="small" selectable>
@@ -46,9 +46,7 @@ export function ReportLink({ name }: { name: string }) {
   return (
     <Section title={t('title')}>
       <Card>
-        <Text variant="small" tone="secondary">
-          {t('hint')}
-        </Text>
+        <Hint>{t('hint')}</Hint>
         <QueryView query={link}>
           {({ path }) =>
             path ? (
@@ -69,5 +67,3 @@ export function ReportLink({ name }: { name: string }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

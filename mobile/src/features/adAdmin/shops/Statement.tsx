@@ -1,10 +1,21 @@
 import { addMonths, type AdStatement } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/services/api';
 import { formatMonth, formatPrice } from '@/shared/format';
-import { Card, Column, Divider, IconButton, KeyValueRow, QueryView, Row, Section, Text } from '@/shared/ui';
+import {
+  Card,
+  Column,
+  Divider,
+  flex,
+  Hint,
+  IconButton,
+  KeyValueRow,
+  QueryView,
+  Row,
+  Section,
+  Text,
+} from '@/shared/ui';
 
 function Line({ text, booked, delivered, deliveredByMonthEnd, charge }: AdStatement['lines'][number]) {
   const { t } = useTranslation(['adShops', 'adAdmin']);
@@ -40,7 +51,7 @@ function Month({ statement, onChange }: { statement: AdStatement; onChange: (mon
           label={t('previous')}
           onPress={() => onChange(addMonths(month, -1))}
         />
-        <Text variant="strong" align="center" aria-live="polite" style={styles.month}>
+        <Text variant="strong" align="center" aria-live="polite" style={flex.fill}>
           {formatMonth(`${month}-01`, 'UTC')}
         </Text>
         <IconButton
@@ -62,9 +73,7 @@ function Month({ statement, onChange }: { statement: AdStatement; onChange: (mon
           value={formatPrice(owed, currency)}
         />
       ))}
-      <Text variant="small" tone="secondary">
-        {t(lines.length > 0 ? 'hint' : 'empty')}
-      </Text>
+      <Hint>{t(lines.length > 0 ? 'hint' : 'empty')}</Hint>
     </Card>
   );
 }
@@ -79,5 +88,3 @@ export function Statement({ name }: { name: string }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ month: { flex: 1 } });

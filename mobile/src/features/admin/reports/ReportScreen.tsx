@@ -6,13 +6,13 @@ import {
 } from '@marketplace/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ChatCopyCard, ListingCopyCard, ProfileCopyCard } from '@/features/evidence';
 import { call, useApiMutation, useApiQuery } from '@/services/api';
 import {
   Button,
   Card,
   EmptyState,
+  flex,
   MenuRow,
   Notice,
   QueryView,
@@ -58,7 +58,7 @@ function Decisions({ report }: { report: ReportDetail }) {
             size="small"
             disabled={dismiss.isPending}
             onPress={() => decide(outcome)}
-            style={styles.decision}
+            style={flex.grow}
           />
         ))}
     </Row>
@@ -139,5 +139,3 @@ export function ReportScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ decision: { flexGrow: 1 } });

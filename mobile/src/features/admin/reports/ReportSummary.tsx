@@ -1,7 +1,7 @@
 import { isolate, type ReportSummary as Report } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { formatRelative, memberName } from '@/shared/format';
-import { Badge, Column, Row, Text } from '@/shared/ui';
+import { Badge, Column, Hint, Row, Text } from '@/shared/ui';
 import { MemberHeading } from '../MemberHeading';
 
 export function ReportSummary({ report }: { report: Report }) {
@@ -22,16 +22,16 @@ export function ReportSummary({ report }: { report: Report }) {
         detail={targetType === 'listing' ? t('listedBy', { name: isolate(subject.displayName) }) : undefined}
       />
       <Column gap="xxs">
-        <Text variant="small" tone="secondary">
+        <Hint>
           {reporter ? t('from', { name: isolate(reporter.displayName), when }) : t('fromFilter', { when })}
-        </Text>
+        </Hint>
         <Text>{report.reason}</Text>
       </Column>
       {decision && (
         <Column gap="xxs">
-          <Text variant="small" tone="secondary">
+          <Hint>
             {t('decidedBy', { name: isolate(memberName(decision.by)), when: formatRelative(decision.at) })}
-          </Text>
+          </Hint>
           {decision.reason ? <Text>{decision.reason}</Text> : null}
         </Column>
       )}

@@ -26,7 +26,6 @@ export function ReportsScreen() {
       <PagedList
         key={state}
         query={reports}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <Card role="link" onPress={() => router.push(`/admin/reports/${item.id}`)}>
             <ReportSummary report={item} />

@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, shadows, sizes, space, typography } from '@/shared/tokens';
-import { Icon, Picture, Text } from '@/shared/ui';
+import { flex, Icon, Picture, Text } from '@/shared/ui';
 import { inkOn } from './ink';
 
 interface AdBannerProps {
@@ -36,7 +36,7 @@ export function useCaptionHeight(): number {
 function Artwork({ ad, onLoad }: AdBannerProps) {
   if (!ad.imageUrl) {
     return (
-      <View style={[styles.fill, styles.centred]}>
+      <View style={[flex.fill, styles.centred]}>
         <Icon name="image-outline" size="xl" tone="secondary" />
       </View>
     );
@@ -50,7 +50,7 @@ function Artwork({ ad, onLoad }: AdBannerProps) {
       contentFit={ad.colour ? 'contain' : 'cover'}
       priority="normal"
       onLoad={onLoad}
-      style={[styles.fill, ad.colour !== null && styles.clear]}
+      style={[flex.fill, ad.colour !== null && styles.clear]}
     />
   );
 }
@@ -62,7 +62,7 @@ function Byline({ advertiser, ink }: { advertiser: string; ink: string }) {
       <View style={styles.tag}>
         <Text variant="captionStrong">{t('label')}</Text>
       </View>
-      <Text variant="label" color={ink} numberOfLines={1} style={styles.shrinks}>
+      <Text variant="label" color={ink} numberOfLines={1} style={flex.shrink}>
         {advertiser}
       </Text>
     </View>
@@ -130,7 +130,7 @@ function LogoBanner({ colour, ...props }: AdBannerProps & { colour: string }) {
               color={ink}
               numberOfLines={lines}
               adjustsFontSizeToFit
-              style={styles.shrinks}
+              style={flex.shrink}
             >
               {ad.text}
             </Text>
@@ -152,10 +152,8 @@ const styles = StyleSheet.create({
   banner: { overflow: 'hidden', borderRadius: radii.xl, backgroundColor: colors.navy },
   pictureArea: { width: '100%', aspectRatio: AD_IMAGE_ASPECT },
   photo: { backgroundColor: colors.borderStrong },
-  fill: { flex: 1 },
   clear: { backgroundColor: colors.transparent },
   centred: { alignItems: 'center', justifyContent: 'center' },
-  shrinks: { flexShrink: 1 },
   caption: { justifyContent: 'center', gap: space.xs, paddingHorizontal: space.lg },
   byline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   tag: { paddingHorizontal: space.sm, borderRadius: radii.xs, backgroundColor: colors.card },

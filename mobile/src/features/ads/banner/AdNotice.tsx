@@ -2,7 +2,7 @@ import { AD_IMAGE_ASPECT } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '@/shared/tokens';
-import { Button, Icon, Text } from '@/shared/ui';
+import { Button, Hint, Icon, Text } from '@/shared/ui';
 import { useCaptionHeight } from './AdBanner';
 
 const ICONS = { hidden: 'eye-off-outline', reported: 'flag-outline', gone: 'time-outline' } as const;
@@ -20,9 +20,9 @@ export function AdNotice({ kind, onUndo }: { kind: keyof typeof ICONS; onUndo?: 
         <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {t(`notice.${kind}.title`)}
         </Text>
-        <Text variant="small" tone="secondary" align="center" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <Hint align="center" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {t(`notice.${kind}.hint`)}
-        </Text>
+        </Hint>
         {onUndo && <Button variant="link" label={t('undo')} onPress={onUndo} />}
       </View>
     </View>

@@ -1,10 +1,9 @@
 import { type AdReason, isolate, type ServedAd, STARTER_INTERESTS } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { formatDistance, shownTown } from '@/shared/format';
 import { currentLanguage, i18n } from '@/shared/translations';
-import { Button, IconDisc, type IconName, Row, Sheet, Text } from '@/shared/ui';
+import { Button, flex, Hint, IconDisc, type IconName, Row, Sheet, Text } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
 
 const t = i18n.getFixedT(null, 'ads');
@@ -50,16 +49,12 @@ export function WhySheet({ ad, onClose }: { ad: ServedAd; onClose: () => void })
       {reasons.map(([icon, words]) => (
         <Row key={icon} gap="md">
           <IconDisc icon={icon} tone="info" />
-          <Text variant="bodyStrong" style={styles.reason}>
+          <Text variant="bodyStrong" style={flex.fill}>
             {words}
           </Text>
         </Row>
       ))}
-      <Text variant="small" tone="secondary">
-        {t('why.privacy')}
-      </Text>
+      <Hint>{t('why.privacy')}</Hint>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ reason: { flex: 1 } });

@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useApiQuery } from '@/services/api';
 import { formatPrice } from '@/shared/format';
 import { colors, radii, sizes, space } from '@/shared/tokens';
-import { Badge, Card, Icon, Picture, Row, Text } from '@/shared/ui';
+import { Badge, Card, flex, Hint, Icon, Picture, Row, Text } from '@/shared/ui';
 
 /** A listing as it stands now, not as it was when attached. */
 export function AttachedListing({ id, style }: { id: string; style?: StyleProp<ViewStyle> }) {
@@ -20,7 +20,7 @@ export function AttachedListing({ id, style }: { id: string; style?: StyleProp<V
         {listing?.thumbUrl && <Picture uri={listing.thumbUrl} style={StyleSheet.absoluteFill} />}
       </View>
       {listing ? (
-        <View style={styles.words}>
+        <View style={flex.fill}>
           <Text variant="label" numberOfLines={2}>
             {listing.title}
           </Text>
@@ -32,9 +32,7 @@ export function AttachedListing({ id, style }: { id: string; style?: StyleProp<V
           </Row>
         </View>
       ) : (
-        <Text variant="small" tone="secondary" style={styles.words}>
-          {t(gone ? 'listing.gone' : 'listing.view')}
-        </Text>
+        <Hint style={flex.fill}>{t(gone ? 'listing.gone' : 'listing.view')}</Hint>
       )}
     </Card>
   );
@@ -51,5 +49,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inset,
     overflow: 'hidden',
   },
-  words: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { choosePhotos, keepAcrossReload, type LocalPhoto } from '@/shared/photos';
 import { colors, radii, sizes, space } from '@/shared/tokens';
 import { currentLanguage } from '@/shared/translations';
-import { IconButton, inputStyles, Notice, Row } from '@/shared/ui';
+import { flex, IconButton, inputStyles, Notice, Row } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { outboxHasRoomFor, queueMessage } from '@/store/outbox';
 import { changeDraft, useDraft } from '../drafts';
@@ -47,7 +47,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
     <>
       {listingId && (
         <Row gap="xs">
-          <AttachedListing id={listingId} style={styles.grow} />
+          <AttachedListing id={listingId} style={flex.fill} />
           <IconButton
             icon="close"
             variant="muted"
@@ -94,7 +94,6 @@ export function Composer({ conversationId }: { conversationId: string }) {
 }
 
 const styles = StyleSheet.create({
-  grow: { flex: 1 },
   bar: { alignItems: 'flex-end', marginLeft: -space.sm, marginBottom: -space.xs },
   box: { flex: 1, minHeight: sizes.touch, borderRadius: radii.sheet },
   input: { maxHeight: MAX_INPUT_HEIGHT, paddingTop: 11, paddingBottom: 11 },

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PaymentCard } from '@/features/escrow';
 import { formatDate, formatTime } from '@/shared/format';
 import { colors, radii, sizes, space } from '@/shared/tokens';
-import { Button, Notice, ProgressBar, Row, Text } from '@/shared/ui';
+import { Button, flex, Notice, ProgressBar, Row, Text } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { dropMessage, type Outgoing, retryMessage } from '@/store/outbox';
 import { useUploadProgress } from '../uploadPatiently';
@@ -74,7 +74,7 @@ export function OutgoingRow({ message }: { message: Outgoing }) {
       {kind === 'image' && <UnsentPhoto file={file} photo={photo} />}
       {!body && refusal === undefined && (
         <Row gap="md" style={styles.upload}>
-          <View style={styles.grow}>
+          <View style={flex.fill}>
             <ProgressBar value={progress} label={t('common:photo.uploading')} />
           </View>
           {discard}
@@ -108,7 +108,6 @@ const styles = StyleSheet.create({
   day: { paddingVertical: space.sm },
   card: { width: 260, maxWidth: '90%' },
   upload: { width: PHOTO_WIDTH },
-  grow: { flex: 1 },
   bubble: {
     maxWidth: '80%',
     paddingHorizontal: space.md,

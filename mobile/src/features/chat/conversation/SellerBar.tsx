@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, sizes, space } from '@/shared/tokens';
-import { Button, Row, Text } from '@/shared/ui';
+import { Button, flex, Row, Text } from '@/shared/ui';
 
 /** The seller's next step, beside the listing that the two are talking about. */
 export function SellerBar({ title, onRequest }: { title: string; onRequest?: () => void }) {
   const { t } = useTranslation('chat');
   return (
     <Row style={styles.bar}>
-      <Text variant="label" numberOfLines={2} style={styles.title}>
+      <Text variant="label" numberOfLines={2} style={flex.fill}>
         {title}
       </Text>
       <Button
@@ -31,6 +31,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  title: { flex: 1 },
   action: { maxWidth: '65%' },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
-import { Avatar, Card, Column, CountBadge, MemberName, Row, spokenName, Text } from '@/shared/ui';
+import { Avatar, Card, Column, CountBadge, flex, MemberName, Row, spokenName, Text } from '@/shared/ui';
 import { useOutbox } from '@/store/outbox';
 import { useMe } from '@/store/session';
 import { newsInWords, previewOf, timeOrDate } from '../words';
@@ -36,9 +36,9 @@ export function ChatRow({ conversation }: { conversation: Conversation }) {
       style={styles.row}
     >
       <Avatar member={partner} size="md" />
-      <Column gap="xxs" style={styles.grow}>
+      <Column gap="xxs" style={flex.fill}>
         <Row>
-          <MemberName member={partner} variant="strong" numberOfLines={1} style={styles.grow} />
+          <MemberName member={partner} variant="strong" numberOfLines={1} style={flex.fill} />
           <Text variant="caption" tone="secondary">
             {when}
           </Text>
@@ -48,7 +48,7 @@ export function ChatRow({ conversation }: { conversation: Conversation }) {
             variant={unread ? 'label' : 'small'}
             tone={failed ? 'danger' : unread ? 'default' : 'secondary'}
             numberOfLines={1}
-            style={styles.grow}
+            style={flex.fill}
           >
             {preview()}
           </Text>
@@ -66,5 +66,4 @@ export function UnlistedChatRow({ id }: { id: string }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: space.md },
-  grow: { flex: 1 },
 });

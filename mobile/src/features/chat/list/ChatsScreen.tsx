@@ -25,7 +25,6 @@ export function ChatsScreen() {
       <PagedList
         query={conversations}
         data={rows}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) =>
           'partner' in item ? <ChatRow conversation={item} /> : <UnlistedChatRow id={item.id} />
         }

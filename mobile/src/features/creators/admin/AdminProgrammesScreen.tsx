@@ -16,7 +16,6 @@ export function AdminProgrammesScreen() {
     >
       <PagedList
         query={programmes}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <Card role="link" onPress={() => router.push(`/admin/programmes/${item.id}`)}>
             <ProgrammeHeading programme={item} />

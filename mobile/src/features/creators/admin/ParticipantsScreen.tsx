@@ -11,6 +11,7 @@ import {
   Card,
   Column,
   EmptyState,
+  flex,
   MemberName,
   PagedList,
   Row,
@@ -33,7 +34,7 @@ function ParticipantCard({
   return (
     <Card>
       <Row wrap>
-        <MemberName member={member} variant="strong" style={styles.name} />
+        <MemberName member={member} variant="strong" style={flex.shrink} />
         <Badge
           tone={creatorEligible ? 'success' : 'neutral'}
           label={t(creatorEligible ? 'admin.eligible' : 'admin.notEligible')}
@@ -101,4 +102,4 @@ export function ParticipantsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: space.md }, name: { flexShrink: 1 } });
+const styles = StyleSheet.create({ header: { paddingBottom: space.md } });

@@ -7,7 +7,6 @@ import {
 } from '@marketplace/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ChatCopyCard, ListingCopyCard } from '@/features/evidence';
 import { call, useApiQuery } from '@/services/api';
 import { formatDateTime, formatPrice } from '@/shared/format';
@@ -15,6 +14,7 @@ import {
   Button,
   Card,
   Divider,
+  flex,
   Notice,
   promptText,
   QueryView,
@@ -55,7 +55,7 @@ function Verdicts({ escrow }: { escrow: Escrow }) {
           variant="outline"
           size="small"
           disabled={!online}
-          style={styles.grow}
+          style={flex.grow}
           onPress={() => void decide(outcome)}
         />
       ))}
@@ -117,5 +117,3 @@ export function DisputeScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

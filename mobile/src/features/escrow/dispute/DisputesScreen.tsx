@@ -1,17 +1,16 @@
 import { escrowReference, isolate, type Escrow } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useApiPages } from '@/services/api';
 import { formatPrice, memberName } from '@/shared/format';
-import { Card, EmptyState, PagedList, Row, Screen, Text } from '@/shared/ui';
+import { Card, EmptyState, flex, Hint, PagedList, Row, Screen, Text } from '@/shared/ui';
 import { DisputeWords, Subject } from '../parts';
 import { StateBadge } from '../StateBadge';
 
 export const DisputeSummary = ({ escrow }: { escrow: Escrow }) => (
   <>
     <Row wrap>
-      <Text variant="heading" heading={false} tone="primary" style={styles.grow}>
+      <Text variant="heading" heading={false} tone="primary" style={flex.grow}>
         {formatPrice(escrow.amount, escrow.currency)}
       </Text>
       <StateBadge state={escrow.state} />
@@ -26,9 +25,7 @@ function DisputeCard({ escrow }: { escrow: Escrow }) {
   return (
     <Card role="link" onPress={() => router.push(`/admin/disputes/${escrow.id}`)}>
       <DisputeSummary escrow={escrow} />
-      <Text variant="small" tone="secondary">
-        {[escrowReference(escrow.id), ...names].join(' · ')}
-      </Text>
+      <Hint>{[escrowReference(escrow.id), ...names].join(' · ')}</Hint>
     </Card>
   );
 }
@@ -40,12 +37,9 @@ export function DisputesScreen() {
     <Screen title={t('title')}>
       <PagedList
         query={disputes}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DisputeCard escrow={item} />}
         empty={<EmptyState icon="scale-outline" tone="success" title={t('empty')} hint={t('emptyHint')} />}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

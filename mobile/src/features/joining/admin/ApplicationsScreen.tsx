@@ -12,6 +12,7 @@ import {
   Card,
   Column,
   EmptyState,
+  flex,
   PagedList,
   promptText,
   Row,
@@ -82,7 +83,7 @@ function ApplicationCard({ application }: { application: Application }) {
       <Detail label={t('reason')} text={refusalReason} />
       <Row wrap>
         {!refusalReason && (
-          <Button label={t('refuse')} variant="danger" size="small" onPress={refuse} style={styles.action} />
+          <Button label={t('refuse')} variant="danger" size="small" onPress={refuse} style={flex.grow} />
         )}
         <Button
           label={t('approve')}
@@ -90,7 +91,7 @@ function ApplicationCard({ application }: { application: Application }) {
           size="small"
           busy={approve.isPending}
           onPress={() => approve.mutate({ params: { id } })}
-          style={styles.action}
+          style={flex.grow}
         />
       </Row>
     </Card>
@@ -116,7 +117,6 @@ export function ApplicationsScreen() {
       <PagedList
         key={admission}
         query={applications}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ApplicationCard key={item.id} application={item} />}
         empty={
           <EmptyState
@@ -133,5 +133,4 @@ export function ApplicationsScreen() {
 
 const styles = StyleSheet.create({
   queues: { paddingHorizontal: space.lg, paddingTop: space.md },
-  action: { flexGrow: 1 },
 });

@@ -17,6 +17,7 @@ import {
   Card,
   confirm,
   Divider,
+  Hint,
   MemberName,
   NextPage,
   Picture,
@@ -45,9 +46,9 @@ function Handout({ invite: { code } }: { invite: Invite }) {
       <Text variant="subheading" heading={false} align="center" selectable>
         {spacedInviteCode(code)}
       </Text>
-      <Text variant="small" tone="secondary" align="center" selectable>
+      <Hint align="center" selectable>
         {serverUrl(invitePath(code))}
-      </Text>
+      </Hint>
       <Button
         icon={Platform.OS === 'web' ? 'copy-outline' : 'share-outline'}
         label={t(Platform.OS === 'web' ? 'copy' : 'share')}

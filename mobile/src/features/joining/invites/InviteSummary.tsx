@@ -1,8 +1,7 @@
 import { spacedInviteCode, type Invite } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { formatDateTime } from '@/shared/format';
-import { Badge, Column, Row, Text } from '@/shared/ui';
+import { Badge, Column, flex, Hint, Row, Text } from '@/shared/ui';
 
 export function InviteSummary({
   invite: { label, code, state, uses, maxUses, expiresAt },
@@ -13,19 +12,13 @@ export function InviteSummary({
   return (
     <Column gap="xxs">
       <Row>
-        <Text variant="strong" style={styles.label}>
+        <Text variant="strong" style={flex.fill}>
           {label || spacedInviteCode(code)}
         </Text>
         <Badge label={t(`states.${state}`)} tone={state === 'valid' ? 'success' : 'neutral'} />
       </Row>
-      <Text variant="small" tone="secondary">
-        {maxUses === null ? t('used', { count: uses }) : t('usedOf', { uses, maxUses })}
-      </Text>
-      <Text variant="small" tone="secondary">
-        {expiresAt ? t('until', { when: formatDateTime(expiresAt) }) : t('noExpiry')}
-      </Text>
+      <Hint>{maxUses === null ? t('used', { count: uses }) : t('usedOf', { uses, maxUses })}</Hint>
+      <Hint>{expiresAt ? t('until', { when: formatDateTime(expiresAt) }) : t('noExpiry')}</Hint>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ label: { flex: 1 } });

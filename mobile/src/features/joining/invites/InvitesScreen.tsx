@@ -12,7 +12,6 @@ export function InvitesScreen() {
     <Screen title={t('title')} footer={<Button icon="add" label={t('new')} onPress={askForNewInvite} />}>
       <PagedList
         query={invites}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <Card onPress={() => router.push(`/admin/invites/${item.id}`)}>
             <InviteSummary invite={item} />

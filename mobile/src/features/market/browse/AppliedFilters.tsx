@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatDistance, formatPrice } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Chip, ChipRow, Text } from '@/shared/ui';
+import { Chip, ChipRow, Hint } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
 import type { Refinements } from './refinements';
 
@@ -45,11 +45,7 @@ export function AppliedFilters({ applied, onChange }: AppliedFiltersProps) {
         {km !== undefined &&
           chip(t('filters.within', { distance: formatDistance(km, unit) }), { ...applied, km: undefined })}
       </ChipRow>
-      {currency !== undefined && (
-        <Text variant="small" tone="secondary" style={styles.note}>
-          {t('filters.oneCurrency')}
-        </Text>
-      )}
+      {currency !== undefined && <Hint style={styles.note}>{t('filters.oneCurrency')}</Hint>}
     </>
   );
 }

@@ -2,7 +2,17 @@ import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DistanceChoice } from '@/features/distance';
-import { Button, ChoiceChips, Column, MoneyField, Row, Sheet, Text, useContractForm } from '@/shared/ui';
+import {
+  Button,
+  ChoiceChips,
+  Column,
+  flex,
+  Hint,
+  MoneyField,
+  Row,
+  Sheet,
+  useContractForm,
+} from '@/shared/ui';
 import { CurrencyButton } from '../CurrencyButton';
 import { typeChoices } from '../labels';
 import { refinementsForm, typedRefinements, type Refinements } from './refinements';
@@ -62,9 +72,7 @@ export function FilterSheet({ applied, onApply, onClose }: FilterSheetProps) {
           ))}
         </Row>
         <Row>
-          <Text variant="small" tone="secondary" style={styles.note}>
-            {t('filters.oneCurrency')}
-          </Text>
+          <Hint style={flex.fill}>{t('filters.oneCurrency')}</Hint>
           <CurrencyButton value={currency.value} onChange={currency.onChange} />
         </Row>
       </Column>
@@ -76,5 +84,4 @@ export function FilterSheet({ applied, onApply, onClose }: FilterSheetProps) {
 const styles = StyleSheet.create({
   range: { alignItems: 'flex-start' },
   bound: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
-  note: { flex: 1 },
 });

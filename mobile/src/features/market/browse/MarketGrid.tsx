@@ -6,7 +6,7 @@ import { AdSlot, useAdFeed, type FeedRow } from '@/features/ads';
 import { useApiPages } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
 import { sizes, space } from '@/shared/tokens';
-import { Correction, FAB_CLEARANCE, PagedList, Section } from '@/shared/ui';
+import { Correction, FAB_CLEARANCE, flex, PagedList, Section } from '@/shared/ui';
 import { CELL_PADDING, gridStyles, ListingCard, ListingSkeletons } from '../ListingCard';
 import { FEW_COLUMNS } from './useColumns';
 
@@ -68,7 +68,7 @@ export function MarketGrid({ filters, columns, empty }: MarketGridProps) {
   );
 
   return (
-    <View onLayout={onLayout} style={styles.frame}>
+    <View onLayout={onLayout} style={flex.fill}>
       <PagedList
         {...listProps}
         query={{ ...listings, refetch }}
@@ -92,7 +92,6 @@ export function MarketGrid({ filters, columns, empty }: MarketGridProps) {
 const styles = StyleSheet.create({
   correction: { margin: CELL_PADDING, marginBottom: CELL_PADDING },
   heading: { padding: CELL_PADDING },
-  frame: { flex: 1 },
   banner: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   content: { paddingHorizontal: space.lg - CELL_PADDING, paddingTop: 0, paddingBottom: FAB_CLEARANCE },
 });

@@ -6,7 +6,7 @@ import { ReportSheet } from '@/features/reports';
 import { refreshScreen } from '@/services/api';
 import { formatRelative, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Badge, Card, Column, IconButton, Notice, Row, Screen, Section, Text } from '@/shared/ui';
+import { Badge, Card, Column, Hint, IconButton, Notice, Row, Screen, Section, Text } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
 import { useMe } from '@/store/session';
 import { CATEGORY_ICONS, placeLabel, priceLabel } from '../labels';
@@ -42,11 +42,11 @@ function Headline({ listing, own }: { listing: Known; own: boolean }) {
       <Text variant="title" tone="primary" heading={false}>
         {priceLabel(listing)}
       </Text>
-      <Text variant="small" tone="secondary">
+      <Hint>
         {[place, listing.createdAt && t('detail.listed', { when: formatRelative(listing.createdAt) })]
           .filter(Boolean)
           .join(' · ')}
-      </Text>
+      </Hint>
     </Column>
   );
 }

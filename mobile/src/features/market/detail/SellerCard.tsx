@@ -1,9 +1,9 @@
 import type { ListingDetail } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { shownProfession } from '@/shared/format';
-import { Avatar, Badge, Card, Icon, MemberName, Row, Text } from '@/shared/ui';
+import { Avatar, Badge, Card, flex, Hint, Icon, MemberName, Row } from '@/shared/ui';
 
 export function SellerCard({ seller }: Pick<ListingDetail, 'seller'>) {
   const { t } = useTranslation();
@@ -11,16 +11,10 @@ export function SellerCard({ seller }: Pick<ListingDetail, 'seller'>) {
     <Card role="link" onPress={() => router.push(`/people/${seller.id}`)}>
       <Row gap="md">
         <Avatar member={seller} size="md" />
-        <View style={styles.words}>
+        <View style={flex.fill}>
           <MemberName member={seller} variant="strong" numberOfLines={2} />
-          {seller.profession !== '' && (
-            <Text variant="small" tone="secondary" numberOfLines={2}>
-              {shownProfession(seller.profession)}
-            </Text>
-          )}
-          <Text variant="small" tone="secondary">
-            {t('points', { count: seller.points })}
-          </Text>
+          {seller.profession !== '' && <Hint numberOfLines={2}>{shownProfession(seller.profession)}</Hint>}
+          <Hint>{t('points', { count: seller.points })}</Hint>
         </View>
         {seller.demo && <Badge label={t('demo')} />}
         <Icon name="chevron-forward" size="sm" tone="secondary" />
@@ -28,5 +22,3 @@ export function SellerCard({ seller }: Pick<ListingDetail, 'seller'>) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ words: { flex: 1 } });

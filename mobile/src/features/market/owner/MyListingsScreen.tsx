@@ -12,6 +12,7 @@ import {
   EmptyState,
   Fab,
   FAB_CLEARANCE,
+  flex,
   IconButton,
   PagedList,
   Row,
@@ -38,7 +39,7 @@ function OwnListing({ listing, onManage }: { listing: ListingCard; onManage: () 
     <Card flush style={styles.card}>
       <Tappable role="link" onPress={() => router.push(`/listing/${id}`)} style={styles.link}>
         <ListingCover listing={listing} style={styles.cover} />
-        <Column gap="xs" style={styles.words}>
+        <Column gap="xs" style={flex.fill}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}
           </Text>
@@ -71,7 +72,6 @@ export function MyListingsScreen() {
       <NoticeAlerts style={styles.alert} />
       <PagedList
         query={listings}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <OwnListing listing={item} onManage={() => manage(item)} />}
         empty={<EmptyState icon="pricetags-outline" title={t('mine.empty')} hint={t('mine.hint')} />}
         contentContainerStyle={styles.list}
@@ -94,5 +94,4 @@ const styles = StyleSheet.create({
     paddingRight: 0,
   },
   cover: { width: sizes.avatar.lg, height: sizes.avatar.lg, borderRadius: radii.md },
-  words: { flex: 1 },
 });

@@ -2,10 +2,10 @@ import { PROMOTION_DAYS as days, type ListingCard } from '@marketplace/contract'
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useApiMutation, useApiQuery, useServerInfo } from '@/services/api';
 import { formatDate } from '@/shared/format';
-import { Button, Card, confirm, IconDisc, Row, showToast, SwitchRow, Text } from '@/shared/ui';
+import { Button, Card, confirm, flex, IconDisc, Row, showToast, SwitchRow, Text } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
 import { promoteListing } from './purchases';
@@ -49,7 +49,7 @@ function Promotion({
     <Card tone="warning">
       <Row gap="md">
         <IconDisc icon="flash" tone="gold" />
-        <View style={styles.words}>
+        <View style={flex.fill}>
           {until && <Text variant="strong">{t('promotion.until', { date: formatDate(until) })}</Text>}
           {note && <Text variant="small">{note}</Text>}
         </View>
@@ -116,5 +116,3 @@ export function GrantCard({ listing: { id, status, promotedUntil } }: { listing:
     </Promotion>
   );
 }
-
-const styles = StyleSheet.create({ words: { flex: 1 } });

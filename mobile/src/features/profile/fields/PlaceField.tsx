@@ -6,7 +6,7 @@ import { LocateButton } from '@/features/distance';
 import { call, useApiQuery } from '@/services/api';
 import { requestLocation, type LocationFailure } from '@/services/location';
 import { shownTown } from '@/shared/format';
-import { announce, Chip, ChipWrap, Column, errorMessage, Notice, promptSettings, Text } from '@/shared/ui';
+import { announce, Chip, ChipWrap, Column, errorMessage, Hint, Notice, promptSettings } from '@/shared/ui';
 import { placeOf, type Place, type ProfileForm } from '../profileForm';
 import { regionOf } from './CityList';
 import { CityPicker } from './CityPicker';
@@ -95,9 +95,7 @@ export function PlaceField({ form }: { form: ProfileForm }) {
       />
       {locating?.step === 'found' && locating.around.length > 1 && (
         <>
-          <Text variant="small" tone="secondary">
-            {t('location.neighbours')}
-          </Text>
+          <Hint>{t('location.neighbours')}</Hint>
           <ChipWrap label={t('location.neighbours')}>
             {locating.around
               .filter(({ id }) => id !== cityId)

@@ -2,7 +2,7 @@ import type { Me } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, space } from '@/shared/tokens';
-import { Avatar, Card, Column, Icon, Notice, ProgressBar, Text } from '@/shared/ui';
+import { Avatar, Card, Column, flex, Hint, Icon, Notice, ProgressBar, Text } from '@/shared/ui';
 import type { ProfilePhoto } from './useProfilePhoto';
 
 const TOO_MANY_REQUESTS = 429;
@@ -14,9 +14,7 @@ export function PhotoStatus({ me, photo }: { me: Me; photo: ProfilePhoto }) {
   if (photo.progress !== undefined) {
     return (
       <Column gap="xs">
-        <Text variant="small" tone="secondary">
-          {t('common:photo.uploading')}
-        </Text>
+        <Hint>{t('common:photo.uploading')}</Hint>
         <ProgressBar value={photo.progress} label={t('common:photo.uploading')} />
       </Column>
     );
@@ -43,7 +41,7 @@ export function PhotoStatus({ me, photo }: { me: Me; photo: ProfilePhoto }) {
   return (
     <Card onPress={() => !photo.copyingFromGoogle && photo.copyFromGoogle()} style={styles.offer}>
       <Avatar member={{ id: me.id, displayName: '', photoUrl: me.suggestedPhotoUrl }} size="xs" />
-      <Text variant="bodyStrong" tone="accent" style={styles.label}>
+      <Text variant="bodyStrong" tone="accent" style={flex.fill}>
         {t('photo.google')}
       </Text>
       {photo.copyingFromGoogle ? (
@@ -62,5 +60,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
   },
-  label: { flex: 1 },
 });

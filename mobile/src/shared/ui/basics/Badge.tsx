@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, space, tints, type Tint } from '../../tokens';
+import { flex } from '../layout/flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -17,7 +18,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
     <View style={[styles.hug, style]}>
       <View style={[styles.badge, { backgroundColor: fill }]}>
         {icon && <Icon name={icon} size="xs" color={text} />}
-        <Text variant="captionStrong" color={text} numberOfLines={1} style={styles.label}>
+        <Text variant="captionStrong" color={text} numberOfLines={1} style={flex.shrink}>
           {label}
         </Text>
       </View>
@@ -50,7 +51,6 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radii.pill,
   },
-  label: { flexShrink: 1 },
   count: {
     minWidth: 22,
     minHeight: 22,

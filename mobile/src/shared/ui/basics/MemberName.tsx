@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { memberName } from '../../format';
 import { space } from '../../tokens';
 import { i18n } from '../../translations';
+import { flex } from '../layout/flex';
 import { Badge } from './Badge';
 import { Text, type TextProps } from './Text';
 
@@ -41,7 +42,7 @@ interface MemberNameProps extends Omit<TextProps, 'children' | 'style'> {
 /** A name with its badges. They are drawn pills, which no typed text can look like, and a long name never hides them. */
 export function MemberName({ member, style, ...text }: MemberNameProps) {
   return (
-    <View style={[styles.row, text.align === 'center' && styles.centred, style]}>
+    <View style={[styles.row, text.align === 'center' && flex.centre, style]}>
       <Text {...text} style={styles.name}>
         {memberName(member)}
       </Text>
@@ -60,6 +61,5 @@ const styles = StyleSheet.create({
     rowGap: space.xxs,
     maxWidth: '100%',
   },
-  centred: { justifyContent: 'center' },
   name: { flexShrink: 1, maxWidth: '100%' },
 });

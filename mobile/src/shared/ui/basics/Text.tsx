@@ -47,6 +47,10 @@ export function Text({ variant = 'body', tone = 'default', color, align = 'left'
   );
 }
 
+/** Small grey words that explain what is beside them. With nothing to say, it takes no room. */
+export const Hint = (props: TextProps) =>
+  props.children ? <Text variant="small" tone="secondary" {...props} /> : null;
+
 // Declared styles become classes on the web, where an inline one is worked out again at every render.
 const variants = StyleSheet.create({ ...typography });
 const tones = StyleSheet.create(

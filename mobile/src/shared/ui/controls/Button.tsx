@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radii, sizes, space } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { flex } from '../layout/flex';
 import { ReadOnly } from '../readOnly';
 import { Tappable, type TappableProps } from './Tappable';
 
@@ -44,7 +45,7 @@ export function Button({ label, variant = 'primary', size = 'regular', icon, bus
     >
       {busy && <ActivityIndicator aria-hidden color={text} />}
       {!busy && icon && <Icon name={icon} color={text} />}
-      <Text variant={small ? 'bodyStrong' : 'strong'} color={text} align="center" style={styles.label}>
+      <Text variant={small ? 'bodyStrong' : 'strong'} color={text} align="center" style={flex.shrink}>
         {label}
       </Text>
     </Tappable>
@@ -66,5 +67,4 @@ const styles = StyleSheet.create({
   small: { minHeight: sizes.touch, minWidth: sizes.touch, borderRadius: radii.md, gap: 6 },
   link: { paddingHorizontal: space.xs },
   disabled: { opacity: 0.45 },
-  label: { flexShrink: 1 },
 });

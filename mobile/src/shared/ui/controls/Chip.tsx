@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { flex } from '../layout/flex';
 import { Tappable, type TappableProps } from './Tappable';
 
 interface ChipProps extends Omit<TappableProps, 'children'> {
@@ -25,7 +26,7 @@ export function Chip({ label, icon, trailingIcon, selected, style, ...props }: C
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size="sm" tone={tone} />}
-        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text variant="label" tone={tone} numberOfLines={1} style={flex.shrink}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size="sm" tone={tone} />}
@@ -89,7 +90,6 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
   disabled: { opacity: 0.45 },
-  label: { flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: GAP, paddingHorizontal: space.lg },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP },

@@ -2,7 +2,7 @@ import { use, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
-import { Text } from '../basics/Text';
+import { Hint, Text } from '../basics/Text';
 import { Motion } from '../motion/Motion';
 import { ReadOnly } from '../readOnly';
 import { rowStyles } from './rowStyles';
@@ -45,11 +45,7 @@ export function SwitchRow({ label, hint, icon, value, onChange, ...props }: Swit
       {icon && <Icon name={icon} tone="secondary" />}
       <View style={rowStyles.words}>
         <Text variant="bodyStrong">{label}</Text>
-        {hint && (
-          <Text id={hintId} variant="small" tone="secondary">
-            {hint}
-          </Text>
-        )}
+        <Hint id={hintId}>{hint}</Hint>
       </View>
       <View style={[styles.track, value && styles.trackOn]}>
         <Motion pose={sliding} from={Number(value)} to={Number(value)} ms={SLIDE_MS} style={styles.thumb} />

@@ -10,6 +10,7 @@ import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { Tappable } from '../controls/Tappable';
+import { flex } from '../layout/flex';
 import { Sheet } from '../overlays/Sheet';
 import { fromWallClock, toWallClock, type DateTimeFieldProps } from './dateTime';
 import { FieldFrame, inputStyles } from './FieldFrame';
@@ -53,7 +54,7 @@ export function DateTimeField({
       <View style={[inputStyles.box, !!words.error && inputStyles.invalid]}>
         <Tappable aria-label={`${words.label}, ${shown}`} onPress={open} style={styles.value}>
           <Icon name={mode === 'time' ? 'time-outline' : 'calendar-outline'} tone="secondary" />
-          <Text tone={value ? 'default' : 'secondary'} style={styles.text}>
+          <Text tone={value ? 'default' : 'secondary'} style={flex.fill}>
             {shown}
           </Text>
         </Tappable>
@@ -88,5 +89,4 @@ export function DateTimeField({
 
 const styles = StyleSheet.create({
   value: { flex: 1, minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  text: { flex: 1 },
 });

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, fonts, radii, sizes, space } from '../../tokens';
 import { Icon } from '../basics/Icon';
-import { Text } from '../basics/Text';
+import { Hint, Text } from '../basics/Text';
+import { flex } from '../layout/flex';
 import { useAlert } from '../useAlert';
 
 export interface FieldWords {
@@ -27,7 +28,7 @@ export function FieldFrame({ label, hint, error, aside, noteId, style, children 
   return (
     <View style={[styles.frame, style]}>
       <View style={styles.top}>
-        <Text variant="label" tone="secondary" style={styles.grow}>
+        <Text variant="label" tone="secondary" style={flex.fill}>
           {label}
         </Text>
         {aside}
@@ -36,16 +37,12 @@ export function FieldFrame({ label, hint, error, aside, noteId, style, children 
       {error ? (
         <View id={noteId} role="alert" style={styles.error}>
           <Icon name="alert-circle" size="sm" tone="danger" />
-          <Text variant="small" tone="danger" style={styles.grow}>
+          <Text variant="small" tone="danger" style={flex.fill}>
             {error}
           </Text>
         </View>
       ) : null}
-      {hint && !error ? (
-        <Text id={noteId} variant="small" tone="secondary">
-          {hint}
-        </Text>
-      ) : null}
+      {hint && !error ? <Hint id={noteId}>{hint}</Hint> : null}
     </View>
   );
 }
@@ -53,7 +50,6 @@ export function FieldFrame({ label, hint, error, aside, noteId, style, children 
 const styles = StyleSheet.create({
   frame: { gap: 6 },
   top: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  grow: { flex: 1 },
   error: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });
 

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../../tokens';
-import { Text } from '../basics/Text';
+import { Hint, Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
+import { flex } from './flex';
 
 /** A screen opened from a link has nothing behind it, so back leads to the tabs. */
 export function goBack(): void {
@@ -49,16 +50,12 @@ export function Header({
         />
       )}
       {leading}
-      <View style={styles.words}>
+      <View style={flex.fill}>
         <Text heading={1} variant={large ? 'title' : 'subheading'} numberOfLines={large ? 2 : 1}>
           {title}
         </Text>
         {badges && <View style={styles.badges}>{badges}</View>}
-        {subtitle ? (
-          <Text variant="small" tone="secondary" numberOfLines={large ? 2 : 1}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <Hint numberOfLines={large ? 2 : 1}>{subtitle}</Hint>
       </View>
       {actions}
     </View>
@@ -80,6 +77,5 @@ const styles = StyleSheet.create({
     paddingTop: space.lg,
     paddingBottom: space.sm,
   },
-  words: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../basics/Icon';
-import { Text } from '../basics/Text';
+import { Hint, Text } from '../basics/Text';
 import { rowStyles } from '../controls/rowStyles';
 import { Tappable } from '../controls/Tappable';
 
@@ -38,11 +38,7 @@ export function MenuRow({
         <Text variant="bodyStrong" tone={destructive ? 'danger' : 'default'}>
           {label}
         </Text>
-        {hint ? (
-          <Text variant="small" tone="secondary">
-            {hint}
-          </Text>
-        ) : null}
+        <Hint>{hint}</Hint>
       </View>
       {value ? (
         <Text tone="secondary" align="right" style={styles.value}>

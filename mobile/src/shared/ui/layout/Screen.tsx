@@ -3,6 +3,7 @@ import { RefreshControl, StyleSheet, View, type StyleProp, type ViewStyle } from
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../../tokens';
 import { usePullToRefresh } from '../states/usePullToRefresh';
+import { flex } from './flex';
 import { Header, type HeaderProps } from './Header';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './inputViews';
 import { ROOM_UNDER_INPUT, roomInBrowser } from './roomUnderInput';
@@ -60,17 +61,11 @@ export function Screen({
             bottomOffset={footerHeight + ROOM_UNDER_INPUT}
             keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...refresh} />}
-            style={[styles.fill, roomInBrowser]}
-            contentContainerStyle={[styles.grow, { paddingBottom: bottomInset }]}
+            style={[flex.fill, roomInBrowser]}
+            contentContainerStyle={[flex.grow, { paddingBottom: bottomInset }]}
           >
             <View
-              style={[
-                column,
-                styles.grow,
-                styles.padded,
-                header.large && styles.underLargeTitle,
-                contentStyle,
-              ]}
+              style={[column, flex.grow, styles.padded, header.large && styles.underLargeTitle, contentStyle]}
             >
               {children}
             </View>
@@ -82,9 +77,9 @@ export function Screen({
           behavior="padding"
           enabled={Boolean(footer)}
           keyboardVerticalOffset={-insets.bottom}
-          style={styles.fill}
+          style={flex.fill}
         >
-          <View style={[column, styles.fill, { marginBottom: bottomInset }, contentStyle]}>{children}</View>
+          <View style={[column, flex.fill, { marginBottom: bottomInset }, contentStyle]}>{children}</View>
           {pinned}
         </KeyboardAvoidingView>
       )}
@@ -97,8 +92,6 @@ const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card, borderBottomWidth: sizes.border, borderColor: colors.border },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   wide: { maxWidth: sizes.wideColumn },
-  fill: { flex: 1 },
-  grow: { flexGrow: 1 },
   padded: { gap: space.lg, padding: space.lg, paddingBottom: space.xl },
   underLargeTitle: { paddingTop: space.sm },
   footer: { backgroundColor: colors.card, borderTopWidth: sizes.border, borderColor: colors.border },

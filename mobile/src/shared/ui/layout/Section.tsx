@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../../tokens';
-import { Text } from '../basics/Text';
+import { Hint, Text } from '../basics/Text';
 import { Row } from './stacks';
 
 interface SectionProps extends ViewProps {
@@ -25,11 +25,7 @@ export function Section({ title, hint, quiet, action, style, children, ...props 
           >
             {title}
           </Text>
-          {hint ? (
-            <Text variant="small" tone="secondary">
-              {hint}
-            </Text>
-          ) : null}
+          <Hint>{hint}</Hint>
         </View>
         {action}
       </Row>

@@ -3,6 +3,7 @@ import { space } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text, type Tone } from '../basics/Text';
 import { Card } from './Card';
+import { flex } from './flex';
 import { Row } from './stacks';
 
 interface FigureProps {
@@ -15,11 +16,7 @@ interface FigureProps {
 export function KeyValueRow({ label, value, tone, strong }: FigureProps & { strong?: boolean }) {
   return (
     <View accessible style={styles.line}>
-      <Text
-        variant={strong ? 'strong' : 'body'}
-        tone={strong ? 'default' : 'secondary'}
-        style={styles.shrink}
-      >
+      <Text variant={strong ? 'strong' : 'body'} tone={strong ? 'default' : 'secondary'} style={flex.shrink}>
         {label}
       </Text>
       <Text variant={strong ? 'price' : 'bodyStrong'} tone={tone} align="right" style={styles.value}>
@@ -41,7 +38,7 @@ export function StatTile({
     <Card accessible style={styles.tile}>
       <Row gap="xs">
         {icon && <Icon name={icon} size="sm" tone="secondary" />}
-        <Text variant="label" tone="secondary" style={styles.shrink}>
+        <Text variant="label" tone="secondary" style={flex.shrink}>
           {label}
         </Text>
       </Row>
@@ -59,7 +56,6 @@ export function StatTile({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
-  shrink: { flexShrink: 1 },
   // In a browser, one long word would otherwise set the line's width.
   value: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   tile: { flexGrow: 1, flexBasis: 130, alignSelf: 'stretch', gap: space.xs, padding: space.md },

@@ -6,6 +6,7 @@ import { colors, radii, sizes, space } from '../../tokens';
 import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
+import { flex } from '../layout/flex';
 import type { Action } from '../states/Notice';
 import { Layer } from './Layer';
 
@@ -46,7 +47,7 @@ export function Sheet({
       style={floats ? styles.floating : [styles.docked, { paddingBottom: insets.bottom }]}
       header={
         <View style={styles.header}>
-          <Text variant="subheading" numberOfLines={2} style={styles.title}>
+          <Text variant="subheading" numberOfLines={2} style={flex.fill}>
             {title}
           </Text>
           {action && <Button variant="link" {...action} />}
@@ -82,7 +83,6 @@ const styles = StyleSheet.create({
     paddingTop: space.lg,
     paddingLeft: space.lg,
   },
-  title: { flex: 1 },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
   footer: {

@@ -7,6 +7,7 @@ import { colors, radii, shadows, sizes, space, tints } from '../../tokens';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Tappable } from '../controls/Tappable';
+import { flex } from '../layout/flex';
 import { TONE_ICONS } from '../states/Notice';
 import { useAlert } from '../useAlert';
 
@@ -50,7 +51,7 @@ function ToastCard({ text1: message, props, isVisible, hide, overLayer }: ToastC
   const words = (
     <View role="alert" style={styles.content}>
       <Icon name={TONE_ICONS[tone]} color={tints[tone].border} />
-      <View style={styles.words}>
+      <View style={flex.fill}>
         {title ? (
           <Text variant="bodyStrong" tone="onFill" numberOfLines={1}>
             {title}
@@ -104,5 +105,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  words: { flex: 1 },
 });

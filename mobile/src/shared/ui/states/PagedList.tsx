@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, space } from '../../tokens';
 import { useDebounced } from '../forms/useDebounced';
+import { flex } from '../layout/flex';
 import { Notice } from './Notice';
 import { QueryFallback, type QueryState } from './QueryView';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -36,6 +37,8 @@ type PagedListProps<Row> = Omit<
 const AT_ONCE = { minimumViewTime: 0 };
 /** A quick answer needs no veil, which would only flicker. */
 const VEIL_AFTER_MS = 80;
+const idOf = (row: unknown, index: number) => String(row instanceof Object && 'id' in row ? row.id : index);
+
 const Gap = () => <View style={styles.gap} />;
 
 export function NextPage({ query }: { query: PagedQuery<unknown> }) {
@@ -77,10 +80,11 @@ export function PagedList<Row>(props: PagedListProps<Row>) {
   const refresh = usePullToRefresh(query.refetch);
 
   return (
-    <View style={styles.fill}>
+    <View style={flex.fill}>
       <FlashList
         ref={listRef}
         data={rows}
+        keyExtractor={idOf}
         ItemSeparatorComponent={Gap}
         ListEmptyComponent={
           query.data && !outdated ? empty : <QueryFallback query={query} skeleton={skeleton} />
@@ -102,7 +106,6 @@ export function PagedList<Row>(props: PagedListProps<Row>) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xl },
-  fill: { flex: 1 },
   veil: {
     position: 'absolute',
     inset: 0,
