@@ -2,27 +2,23 @@ import { isolate, purgeDate, type ManagedMember } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, useApiPages } from '@/services/api';
 import { formatDate } from '@/shared/format';
-import { Button, Card, confirm, EmptyState, PagedList, Screen, showToast } from '@/shared/ui';
+import { Button, Card, EmptyState, PagedList, Screen, showToast } from '@/shared/ui';
 import { MemberHeading } from './MemberHeading';
 
 function DeletionCard({ member }: { member: ManagedMember }) {
   const { t } = useTranslation('admin', { keyPrefix: 'deletions' });
-  const purge = useApiMutation('purgeMemberNow', {
-    onSuccess: () => showToast(t('purged')),
-  });
   const name = member.displayName || t('unnamed');
-  const asked = member.deletionRequestedAt;
-  if (!asked) return null;
-
-  async function purgeNow() {
-    const agreed = await confirm({
+  const purge = useApiMutation('purgeMemberNow', {
+    question: {
       title: t('confirm.title', { name: isolate(name) }),
       message: t('confirm.message'),
       confirmLabel: t('purge'),
       destructive: true,
-    });
-    if (agreed) purge.mutate({ params: { id: member.id } });
-  }
+    },
+    onSuccess: () => showToast(t('purged')),
+  });
+  const asked = member.deletionRequestedAt;
+  if (!asked) return null;
 
   return (
     <Card>
@@ -36,7 +32,7 @@ function DeletionCard({ member }: { member: ManagedMember }) {
         variant="danger"
         size="small"
         busy={purge.isPending}
-        onPress={() => void purgeNow()}
+        onPress={() => purge.mutate({ params: { id: member.id } })}
       />
     </Card>
   );

@@ -11,18 +11,7 @@ import { StyleSheet } from 'react-native';
 import { call, useApiMutation } from '@/services/api';
 import { formatDate, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import {
-  Avatar,
-  Badge,
-  Column,
-  confirm,
-  flex,
-  IconButton,
-  MemberName,
-  Row,
-  showMenu,
-  Text,
-} from '@/shared/ui';
+import { Avatar, Badge, Column, flex, IconButton, MemberName, Row, showMenu, Text } from '@/shared/ui';
 import { adjustPointsOf } from './adjustPoints';
 import { askSanction } from './askSanction';
 
@@ -32,7 +21,14 @@ export function ManagedMemberRow({ member }: { member: ManagedMember }) {
   const name = isolate(member.displayName);
   const joined = t('members.joined', { date: formatDate(member.createdAt) });
   const standing = useApiMutation('updateMemberStanding');
-  const deletion = useApiMutation('requestDeletionFor');
+  const deletion = useApiMutation('requestDeletionFor', {
+    question: {
+      title: t('members.confirmDeletion.title', { name }),
+      message: t('members.confirmDeletion.message', { days: DELETION_DAYS }),
+      confirmLabel: t('members.requestDeletion'),
+      destructive: true,
+    },
+  });
   const change = (body: MemberStanding) => standing.mutate({ params, body });
 
   const suspend = () =>
@@ -44,20 +40,10 @@ export function ManagedMemberRow({ member }: { member: ManagedMember }) {
     icon: 'close-circle-outline' as const,
     destructive: true,
     onPress: () =>
-      void askSanction(outcome, member, (reason) =>
+      askSanction(outcome, member, (reason) =>
         call('removeFromProfile', { params, body: { outcome, reason } }),
       ),
   });
-
-  async function requestDeletion() {
-    const agreed = await confirm({
-      title: t('members.confirmDeletion.title', { name }),
-      message: t('members.confirmDeletion.message', { days: DELETION_DAYS }),
-      confirmLabel: t('members.requestDeletion'),
-      destructive: true,
-    });
-    if (agreed) deletion.mutate({ params });
-  }
 
   const openMenu = () =>
     showMenu({
@@ -95,13 +81,13 @@ export function ManagedMemberRow({ member }: { member: ManagedMember }) {
               label: t('reports.suspendMember'),
               icon: 'ban-outline',
               destructive: true,
-              onPress: () => void suspend(),
+              onPress: suspend,
             },
         !member.deletionRequestedAt && {
           label: t('members.requestDeletion'),
           icon: 'trash-outline',
           destructive: true,
-          onPress: () => void requestDeletion(),
+          onPress: () => deletion.mutate({ params }),
         },
       ],
     });

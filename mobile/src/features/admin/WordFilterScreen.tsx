@@ -2,7 +2,7 @@ import { wordFilterUpdate, type WordFilter } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { createDrafts, EditorScreen, useEditor } from '@/features/editing';
 import { call, useApiQuery } from '@/services/api';
-import { FormField, QueryFallback, Screen, showToast, Text } from '@/shared/ui';
+import { FallbackScreen, FormField, showToast, Text } from '@/shared/ui';
 
 const drafts = createDrafts<WordFilter>('wordFilterDrafts');
 const schema = wordFilterUpdate.pick({ words: true }).required();
@@ -38,10 +38,6 @@ function WordsForm({ filter }: { filter: WordFilter }) {
 export function WordFilterScreen() {
   const { t } = useTranslation('moderation', { keyPrefix: 'filter' });
   const filter = useApiQuery('getWordFilter');
-  if (filter.data) return <WordsForm filter={filter.data} />;
-  return (
-    <Screen scroll title={t('title')}>
-      <QueryFallback query={filter} />
-    </Screen>
-  );
+  if (!filter.data) return <FallbackScreen title={t('title')} query={filter} />;
+  return <WordsForm filter={filter.data} />;
 }

@@ -1,18 +1,8 @@
 import { issue, parseCount, pointAdjustment, problems, type ManagedMember } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useApiMutation } from '@/services/api';
-import {
-  Button,
-  FormError,
-  FormField,
-  present,
-  Sheet,
-  showRefusal,
-  showToast,
-  Text,
-  useContractForm,
-} from '@/shared/ui';
+import { call } from '@/services/api';
+import { FormField, FormSheet, present, showToast, Text, useContractForm } from '@/shared/ui';
 
 const signedCount = z.string().transform((typed, context) => {
   const size = parseCount(typed.replace(/^\s*[-+−–]/, ''));
@@ -27,25 +17,20 @@ const typedAdjustment = z.object({ points: signedCount.pipe(pointAdjustment.shap
 function AdjustPointsSheet({ member, onClose }: { member: ManagedMember; onClose: () => void }) {
   const { t } = useTranslation('admin', { keyPrefix: 'members' });
   const form = useContractForm(typedAdjustment, { mode: 'onSubmit', defaultValues: { points: '' } });
-  const adjust = useApiMutation('adjustPoints', {
-    onError: (error) => showRefusal(form, error),
-    onSuccess: () => {
-      onClose();
-      showToast(t('adjusted'));
-    },
-  });
-  const save = form.handleSubmit((body) => adjust.mutate({ params: { id: member.id }, body }));
+
+  async function adjust(body: { points: number }) {
+    await call('adjustPoints', { params: { id: member.id }, body });
+    onClose();
+    showToast(t('adjusted'));
+  }
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t('adjustPoints')}
+      submitLabel={t('adjustPoints')}
+      onSubmit={adjust}
       onClose={onClose}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label={t('adjustPoints')} busy={adjust.isPending} onPress={() => void save()} />
-        </>
-      }
     >
       <Text variant="bodyStrong">{member.displayName}</Text>
       <FormField
@@ -55,7 +40,7 @@ function AdjustPointsSheet({ member, onClose }: { member: ManagedMember; onClose
         hint={t('pointsHint')}
         keyboardType="numbers-and-punctuation"
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

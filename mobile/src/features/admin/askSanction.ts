@@ -5,18 +5,18 @@ import {
   type ReportOutcome,
 } from '@marketplace/contract';
 import { i18n } from '@/shared/translations';
-import { promptText, showToast } from '@/shared/ui';
+import { promptText } from '@/shared/ui';
 
 type Sanction = Exclude<ReportOutcome, 'dismiss'>;
 
 /** Says what the sanction does, asks for the reason that the member will read, and applies it. */
-export async function askSanction(
+export function askSanction(
   sanction: Sanction,
   member: MemberSummary,
   apply: (reason: string) => Promise<unknown>,
 ) {
   const t = i18n.getFixedT(null, 'admin', 'reports');
-  const applied = await promptText({
+  promptText({
     title: t(`confirm.${sanction}.title`, { name: isolate(member.displayName) }),
     message: t(`confirm.${sanction}.message`),
     label: t('reason'),
@@ -24,6 +24,6 @@ export async function askSanction(
     submitLabel: t(sanction),
     destructive: true,
     onSubmit: apply,
+    done: t(`done.${sanction}`),
   });
-  if (applied) showToast(t(`done.${sanction}`));
 }

@@ -8,7 +8,6 @@ import { formatDate, formatPrice } from '@/shared/format';
 import {
   Button,
   Card,
-  confirm,
   Hint,
   KeyValueRow,
   QueryView,
@@ -71,16 +70,14 @@ function Terms({ request: { target, run, createdAt, note } }: { request: AdReque
 function WithdrawButton({ id }: { id: string }) {
   const { t } = useTranslation('advertise', { keyPrefix: 'withdraw' });
   const withdraw = useApiMutation('withdrawAdRequest', {
+    question: { title: t('title'), message: t('message'), confirmLabel: t('confirm'), destructive: true },
     onSuccess() {
       showToast(t('done'));
       router.dismissTo('/advertise');
     },
   });
-  async function ask() {
-    const question = { title: t('title'), message: t('message'), confirmLabel: t('confirm') };
-    if (await confirm({ ...question, destructive: true })) withdraw.mutate({ params: { id } });
-  }
-  return <Button variant="danger" label={t('action')} busy={withdraw.isPending} onPress={() => void ask()} />;
+  const ask = () => withdraw.mutate({ params: { id } });
+  return <Button variant="danger" label={t('action')} busy={withdraw.isPending} onPress={ask} />;
 }
 
 export function MyAdScreen() {

@@ -1,8 +1,6 @@
 import {
   DEEDS,
   pointValue,
-  problem,
-  problems,
   REWARDED_LISTINGS_PER_DAY,
   type Deed,
   type PointValues,
@@ -11,15 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { createDrafts, EditorScreen, useEditor } from '@/features/editing';
 import { call, useApiQuery } from '@/services/api';
-import { FormField, QueryFallback, Screen, showToast, Text } from '@/shared/ui';
+import { FallbackScreen, FormField, showToast, Text, typedCount } from '@/shared/ui';
 
-const typedValue = z
-  .string()
-  .trim()
-  .refine((typed) => /^\d+$/.test(typed), problem(problems.wholeNumber))
-  .transform(Number)
-  .pipe(pointValue);
-const typedValues = z.record(z.enum(DEEDS), typedValue);
+const typedValues = z.record(z.enum(DEEDS), typedCount().pipe(pointValue));
 
 const drafts = createDrafts<z.input<typeof typedValues>>('pointValueDrafts');
 
@@ -53,10 +45,6 @@ function ValuesForm({ values }: { values: PointValues }) {
 export function PointValuesScreen() {
   const { t } = useTranslation('community');
   const values = useApiQuery('getPointValues');
-  if (values.data) return <ValuesForm values={values.data} />;
-  return (
-    <Screen scroll title={t('values.title')}>
-      <QueryFallback query={values} />
-    </Screen>
-  );
+  if (!values.data) return <FallbackScreen title={t('values.title')} query={values} />;
+  return <ValuesForm values={values.data} />;
 }

@@ -2,7 +2,7 @@ import type { MemberProgramme } from '@marketplace/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/services/api';
-import { Card, EmptyState, QueryView, Screen, Section, Text } from '@/shared/ui';
+import { Card, isGone, QueryView, Screen, Section, Text } from '@/shared/ui';
 import { EligibilityTerms, useCreatorEligible } from './eligibility';
 import { canJoin, JoinButton } from './JoinButton';
 import { ProgrammeHeading } from './ProgrammeHeading';
@@ -36,25 +36,22 @@ function Details({ programme }: { programme: MemberProgramme }) {
   );
 }
 
-/** One that has been withdrawn says so, even if a copy is cached. */
 export function ProgrammeScreen() {
   const { t } = useTranslation('creators');
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery('getProgramme', { params: { id } });
-  const gone = query.error?.status === 404;
+
   const seeAll = { label: t('seeAll'), onPress: () => router.dismissTo('/creators') };
   return (
     <Screen
       scroll
       title={t('programme')}
       onRefresh={query.refetch}
-      footer={!gone && query.data && canJoin(query.data) && <JoinButton programme={query.data} />}
+      footer={!isGone(query) && query.data && canJoin(query.data) && <JoinButton programme={query.data} />}
     >
-      {gone ? (
-        <EmptyState icon="sparkles-outline" tone="neutral" title={t('gone')} action={seeAll} />
-      ) : (
-        <QueryView query={query}>{(programme) => <Details programme={programme} />}</QueryView>
-      )}
+      <QueryView query={query} gone={{ icon: 'sparkles-outline', title: t('gone'), action: seeAll }}>
+        {(programme) => <Details programme={programme} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { DELETION_DAYS } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/services/api';
-import { Button, Card, Column, confirm, flex, IconDisc, Notice, Row, Screen, Text } from '@/shared/ui';
+import { Button, Card, Column, flex, IconDisc, Notice, Row, Screen, Text } from '@/shared/ui';
 import { setMe } from '@/store/session';
 
 const CONSEQUENCES = [
@@ -13,19 +13,18 @@ const CONSEQUENCES = [
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('deletion');
-  const request = useApiMutation('requestDeletion', { onSuccess: setMe, onError: () => undefined });
-  const seeTransactions = { label: t('seeTransactions'), onPress: () => router.push('/transactions') };
-
-  async function ask() {
-    const agreed = await confirm({
+  const request = useApiMutation('requestDeletion', {
+    question: {
       title: t('confirm.title'),
       message: t('confirm.message', { days: DELETION_DAYS }),
       confirmLabel: t('confirm.yes'),
       icon: 'trash-outline',
       destructive: true,
-    });
-    if (agreed) request.mutate({});
-  }
+    },
+    onSuccess: setMe,
+    onError: () => undefined,
+  });
+  const seeTransactions = { label: t('seeTransactions'), onPress: () => router.push('/transactions') };
 
   return (
     <Screen
@@ -40,7 +39,12 @@ export function DeleteAccountScreen() {
               action={request.error.status === 409 ? seeTransactions : undefined}
             />
           )}
-          <Button label={t('request')} variant="danger" busy={request.isPending} onPress={() => void ask()} />
+          <Button
+            label={t('request')}
+            variant="danger"
+            busy={request.isPending}
+            onPress={() => request.mutate({})}
+          />
         </>
       }
     >

@@ -6,7 +6,16 @@ import { MemberListings } from '@/features/market';
 import { ReportSheet, useBlock } from '@/features/reports';
 import { refreshScreen, useApiQuery } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
-import { Button, EmptyState, IconButton, QueryFallback, Screen, showMenu, SkeletonRows } from '@/shared/ui';
+import {
+  Button,
+  FallbackScreen,
+  IconButton,
+  isGone,
+  QueryFallback,
+  Screen,
+  showMenu,
+  SkeletonRows,
+} from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
 import { findPersonCard } from './findPersonCard';
@@ -76,22 +85,14 @@ export function PersonScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { near } = useDeviceLocation();
   const person = useApiQuery('getPerson', { params: { id } }, { near });
-  const gone = person.error?.status === 404;
-  if (person.data && !gone) return <Profile person={person.data} />;
-  const card = !gone && findPersonCard(id);
+  if (person.data && !isGone(person)) return <Profile person={person.data} />;
+  const card = !isGone(person) && findPersonCard(id);
   if (card)
     return (
       <Profile person={card} rest={<QueryFallback query={person} skeleton={<SkeletonRows count={1} />} />} />
     );
 
   const findOthers = { label: t('goneAction'), onPress: () => router.dismissTo('/') };
-  return (
-    <Screen scroll title={t('title')}>
-      {gone ? (
-        <EmptyState icon="person-outline" tone="neutral" title={t('gone')} action={findOthers} />
-      ) : (
-        <QueryFallback query={person} skeleton={<PersonSkeleton />} />
-      )}
-    </Screen>
-  );
+  const gone = { icon: 'person-outline', title: t('gone'), action: findOthers } as const;
+  return <FallbackScreen title={t('title')} query={person} skeleton={<PersonSkeleton />} gone={gone} />;
 }

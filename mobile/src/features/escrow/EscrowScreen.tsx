@@ -5,17 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/services/api';
 import { formatDateTime, formatPrice } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import {
-  Card,
-  Divider,
-  EmptyState,
-  IconButton,
-  IconDisc,
-  Notice,
-  QueryView,
-  Screen,
-  Text,
-} from '@/shared/ui';
+import { Card, Divider, IconButton, IconDisc, isGone, Notice, QueryView, Screen, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { Breakdown } from './Breakdown';
 import { Statements } from './dispute/Statements';
@@ -102,8 +92,7 @@ export function EscrowScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { id: ownId } = useMe();
   const query = useApiQuery('getEscrow', { params: { id } });
-  const gone = query.error?.status === 404;
-  const escrow = gone ? undefined : query.data;
+  const escrow = isGone(query) ? undefined : query.data;
   const party = escrow && partyOf(escrow, ownId);
   const seeAll = { label: t('transactions.title'), onPress: () => router.dismissTo('/transactions') };
 
@@ -118,11 +107,9 @@ export function EscrowScreen() {
         partyActions(escrow.state, party).length > 0 && <EscrowActions escrow={escrow} party={party} />
       }
     >
-      {gone ? (
-        <EmptyState icon="receipt-outline" tone="neutral" title={t('gone')} action={seeAll} />
-      ) : (
-        <QueryView query={query}>{(loaded) => party && <Details escrow={loaded} party={party} />}</QueryView>
-      )}
+      <QueryView query={query} gone={{ icon: 'receipt-outline', title: t('gone'), action: seeAll }}>
+        {(loaded) => party && <Details escrow={loaded} party={party} />}
+      </QueryView>
     </Screen>
   );
 }

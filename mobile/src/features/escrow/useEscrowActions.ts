@@ -59,7 +59,8 @@ export function useEscrowActions(escrow: Escrow, party: EscrowParty) {
 
   function act(action: PartyAction) {
     if (action === 'pay') mutate(action);
-    else void (action === 'dispute' ? dispute() : confirmAndSend(action));
+    else if (action === 'dispute') dispute();
+    else void confirmAndSend(action);
   }
 
   return {

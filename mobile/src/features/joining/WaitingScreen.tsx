@@ -48,7 +48,7 @@ export function WaitingScreen() {
   useDecision();
 
   const enterCode = () =>
-    void promptText({
+    promptText({
       title: t('code.title'),
       label: t('code.label'),
       limits: { min: 1, max: MAX_PASTED_LENGTH },

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { findCard, useApiQuery } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
 import { space } from '@/shared/tokens';
-import { Column, EmptyState, QueryFallback, Screen, Skeleton, SkeletonRows } from '@/shared/ui';
+import { Column, FallbackScreen, isGone, QueryFallback, Skeleton, SkeletonRows } from '@/shared/ui';
 
 const PHOTO_HEIGHT = 280;
 
@@ -23,9 +23,8 @@ export function WithListing({ title, children, meanwhile }: WithListingProps) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { near } = useDeviceLocation();
   const listing = useApiQuery('getListing', { params: { id } }, { near });
-  const gone = listing.error?.status === 404;
-  if (listing.data && !gone) return children(listing.data);
-  const card = meanwhile && !gone && findCard(['listListings', 'listMyListings'], id);
+  if (listing.data && !isGone(listing)) return children(listing.data);
+  const card = meanwhile && !isGone(listing) && findCard(['listListings', 'listMyListings'], id);
   if (card) return meanwhile(card, <QueryFallback query={listing} skeleton={<SkeletonRows count={1} />} />);
 
   const skeleton = (
@@ -35,18 +34,7 @@ export function WithListing({ title, children, meanwhile }: WithListingProps) {
       <Skeleton width="80%" height={space.lg} />
     </Column>
   );
-  return (
-    <Screen scroll title={title}>
-      {gone ? (
-        <EmptyState
-          icon="pricetag-outline"
-          tone="neutral"
-          title={t('detail.gone')}
-          action={{ label: t('detail.browse'), onPress: () => router.dismissTo('/market') }}
-        />
-      ) : (
-        <QueryFallback query={listing} skeleton={skeleton} />
-      )}
-    </Screen>
-  );
+  const browse = { label: t('detail.browse'), onPress: () => router.dismissTo('/market') };
+  const gone = { icon: 'pricetag-outline', title: t('detail.gone'), action: browse } as const;
+  return <FallbackScreen title={title} query={listing} skeleton={skeleton} gone={gone} />;
 }

@@ -6,3 +6,4 @@ export { ListingCard } from './ListingCard';
 export { MemberListings } from './MemberListings';
 export { MyListingsScreen } from './owner/MyListingsScreen';
 export { PurchaseDelivery } from './owner/PurchaseDelivery';
+export { PriceField } from './PriceField';

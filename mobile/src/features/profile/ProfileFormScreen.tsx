@@ -1,9 +1,8 @@
 import { isApplicant, JOINING_LIMITS, PROFILE_LIMITS } from '@marketplace/contract';
 import type { ComponentProps } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '@/features/editing';
-import { Card, FormField, type Screen, SwitchRow } from '@/shared/ui';
+import { Card, FormField, type Screen, SwitchRow, usePicked } from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { BusinessFields } from './fields/BusinessFields';
 import { InterestsField } from './fields/InterestsField';
@@ -20,6 +19,7 @@ interface ProfileFormScreenProps extends ComponentProps<typeof Screen> {
 export function ProfileFormScreen({ editor, children, ...screen }: ProfileFormScreenProps) {
   const { t } = useTranslation('profile');
   const { form } = editor;
+  const discoverable = usePicked(form, 'discoverable');
   const me = useMe();
   const applies = isApplicant(me);
   return (
@@ -69,18 +69,7 @@ export function ProfileFormScreen({ editor, children, ...screen }: ProfileFormSc
       />
       <BusinessFields form={form} />
       <Card>
-        <Controller
-          control={form.control}
-          name="discoverable"
-          render={({ field: { value, onChange } }) => (
-            <SwitchRow
-              label={t('discoverable.label')}
-              hint={t('discoverable.hint')}
-              value={value}
-              onChange={onChange}
-            />
-          )}
-        />
+        <SwitchRow label={t('discoverable.label')} hint={t('discoverable.hint')} {...discoverable} />
       </Card>
     </EditorScreen>
   );

@@ -1,16 +1,7 @@
 import { newReport, REPORT_REASON_LIMITS, type ReportTargetType } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '@/services/api';
-import {
-  Button,
-  FormError,
-  FormField,
-  Sheet,
-  showRefusal,
-  showToast,
-  Text,
-  useContractForm,
-} from '@/shared/ui';
+import { call } from '@/services/api';
+import { FormField, FormSheet, showToast, Text, useContractForm } from '@/shared/ui';
 
 interface ReportSheetProps {
   target: { type: ReportTargetType; id: string };
@@ -24,29 +15,22 @@ const reasonForm = newReport.pick({ reason: true });
 export function ReportSheet({ target, visible, onClose }: ReportSheetProps) {
   const { t } = useTranslation('admin');
   const form = useContractForm(reasonForm, { mode: 'onSubmit', defaultValues: { reason: '' } });
-  const report = useApiMutation('createReport', {
-    onError: (error) => showRefusal(form, error),
-    onSuccess: () => {
-      form.reset();
-      onClose();
-      showToast(t('report.sent'));
-    },
-  });
-  const send = form.handleSubmit(({ reason }) =>
-    report.mutate({ body: { targetType: target.type, targetId: target.id, reason } }),
-  );
+
+  async function send({ reason }: { reason: string }) {
+    await call('createReport', { body: { targetType: target.type, targetId: target.id, reason } });
+    form.reset();
+    onClose();
+    showToast(t('report.sent'));
+  }
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       visible={visible}
       title={t(`report.title.${target.type}`)}
+      submitLabel={t('report.send')}
+      onSubmit={send}
       onClose={onClose}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label={t('report.send')} busy={report.isPending} onPress={() => void send()} />
-        </>
-      }
     >
       <Text tone="secondary">{t('report.privacy')}</Text>
       <FormField
@@ -56,6 +40,6 @@ export function ReportSheet({ target, visible, onClose }: ReportSheetProps) {
         max={REPORT_REASON_LIMITS.max}
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,23 +8,23 @@ import {
 import { call } from '@/services/api';
 import { formatDateTime } from '@/shared/format';
 import { i18n } from '@/shared/translations';
-import { promptText, showMenu, showToast } from '@/shared/ui';
+import { promptText, showMenu } from '@/shared/ui';
 
 const t = i18n.getFixedT(null, 'admin', 'report');
 
 const MAX_OFFERED = 100;
 const PREVIEW_LENGTH = 90;
 
-async function askWhy(targetType: NewReport['targetType'], targetId: string) {
-  const sent = await promptText({
+function askWhy(targetType: NewReport['targetType'], targetId: string) {
+  promptText({
     title: t(`title.${targetType}`),
     message: t(targetType === 'message' ? 'messagePrivacy' : 'privacy'),
     label: t('reason'),
     limits: REPORT_REASON_LIMITS,
     submitLabel: t('send'),
     onSubmit: (reason) => call('createReport', { body: { targetType, targetId, reason } }),
+    done: t('sent'),
   });
-  if (sent) showToast(t('sent'));
 }
 
 function previewOf({ kind, body }: ChatMessage): string {
@@ -38,16 +38,16 @@ export function reportInChat(partnerId: string, history: ChatMessage[]): void {
     .filter(({ senderId }) => senderId === partnerId)
     .sort((a, b) => b.seq - a.seq)
     .slice(0, MAX_OFFERED);
-  if (theirs.length === 0) return void askWhy('member', partnerId);
+  if (theirs.length === 0) return askWhy('member', partnerId);
   showMenu({
     title: t('which'),
     actions: [
-      { label: t('theirProfile'), icon: 'person-outline', onPress: () => void askWhy('member', partnerId) },
+      { label: t('theirProfile'), icon: 'person-outline', onPress: () => askWhy('member', partnerId) },
       ...theirs.map((message) => ({
         label: previewOf(message),
         hint: formatDateTime(message.sentAt),
         icon: message.kind === 'image' ? ('image-outline' as const) : ('chatbubble-outline' as const),
-        onPress: () => void askWhy('message', message.id),
+        onPress: () => askWhy('message', message.id),
       })),
     ],
   });

@@ -1,6 +1,6 @@
 import type { EndpointName } from '@marketplace/contract';
 import { hashKey, useMutation, useQueryClient } from '@tanstack/react-query';
-import { showToast } from '@/shared/ui';
+import { confirm, type Question, showToast } from '@/shared/ui';
 import type { ApiError } from './ApiError';
 import { type ApiRequest, type ApiResponse, callEndpoint, type RequestParts } from './call';
 
@@ -9,6 +9,8 @@ interface MutationOptions<Name extends EndpointName> {
   /** Takes the place of the toast, for a form that shows the messages beside its fields. */
   onError?: (error: ApiError, request: ApiRequest<Name>) => unknown;
   quiet?: boolean;
+  /** `mutate` goes ahead only if the member agrees to this. */
+  question?: Question;
 }
 
 /** Shows why a call failed. An ended session has its own notice on the sign-in screen. */
@@ -20,7 +22,7 @@ export function toastError(error: ApiError) {
 /** `mutate` ignores a request that repeats the one still under way. */
 export function useApiMutation<Name extends EndpointName>(
   name: Name,
-  { onSuccess, onError, quiet }: MutationOptions<Name> = {},
+  { onSuccess, onError, quiet, question }: MutationOptions<Name> = {},
 ) {
   const cache = useQueryClient().getMutationCache();
   const mutation = useMutation<ApiResponse<Name>, ApiError, ApiRequest<Name>>({
@@ -33,5 +35,7 @@ export function useApiMutation<Name extends EndpointName>(
     const running = cache.findAll({ mutationKey: [name], status: 'pending' }).at(-1);
     if (!running || hashKey([running.state.variables]) !== hashKey([args[0]])) mutation.mutate(...args);
   };
-  return { ...mutation, mutate };
+  const askThenMutate: typeof mutate = (...args) =>
+    question ? void confirm(question).then((agreed) => agreed && mutate(...args)) : mutate(...args);
+  return { ...mutation, mutate: askThenMutate };
 }

@@ -22,7 +22,7 @@ export { SwitchRow } from './controls/SwitchRow';
 export { Tappable } from './controls/Tappable';
 
 export { ChoiceChips } from './forms/ChoiceChips';
-export { FormError, FormField, showRefusal, useContractForm } from './forms/contractForm';
+export { FormError, FormField, showRefusal, useContractForm, usePicked } from './forms/contractForm';
 export { fromWallClock, toWallClock, UNFINISHED_DATE_TIME } from './forms/dateTime';
 export { DateTimeField } from './forms/DateTimeField';
 export { Counter, Field } from './forms/Field';
@@ -31,6 +31,8 @@ export { MoneyField, readMoney, typedMoney } from './forms/MoneyField';
 export { SearchField } from './forms/SearchField';
 export { useDebounced } from './forms/useDebounced';
 export { confirmDiscard } from './forms/confirmDiscard';
+export { FormSheet } from './forms/FormSheet';
+export { typedCount } from './forms/typedCount';
 
 export { Card, Divider, RowGroup } from './layout/Card';
 export { KeyValueRow, StatTile } from './layout/figures';
@@ -46,7 +48,7 @@ export { flex } from './layout/flex';
 export { Motion, useReducedMotion } from './motion/Motion';
 export { easeOut } from './motion/pose';
 
-export { confirm, Dialog } from './overlays/Dialog';
+export { confirm, Dialog, type Question } from './overlays/Dialog';
 export { useCovered } from './overlays/Layer';
 export { Overlays } from './overlays/Overlays';
 export { present } from './overlays/present';
@@ -60,5 +62,6 @@ export { Correction } from './states/Correction';
 export { EmptyState } from './states/EmptyState';
 export { Notice } from './states/Notice';
 export { NextPage, PagedList } from './states/PagedList';
-export { QueryFallback, QueryView } from './states/QueryView';
+export { QueryFallback, QueryView, FallbackScreen, isGone } from './states/QueryView';
 export { Loading, Skeleton, SkeletonRows } from './states/Skeleton';
+export { copyLink } from './copyLink';

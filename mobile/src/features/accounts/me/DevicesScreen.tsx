@@ -7,7 +7,6 @@ import {
   Button,
   Card,
   Column,
-  confirm,
   flex,
   Hint,
   IconDisc,
@@ -23,18 +22,14 @@ function DeviceCard({ device }: { device: Device }) {
   const title = device.name || t('devices.unnamed');
   const name = isolate(title);
   const signOut = useApiMutation('signOutDevice', {
-    onSuccess: () => showToast(t('devices.done')),
-  });
-
-  async function ask() {
-    const agreed = await confirm({
+    question: {
       title: t('devices.confirm', { name }),
       message: t('devices.confirmMessage'),
       confirmLabel: t('signOut.action'),
       destructive: true,
-    });
-    if (agreed) signOut.mutate({ params: { id: device.id } });
-  }
+    },
+    onSuccess: () => showToast(t('devices.done')),
+  });
 
   return (
     <Card>
@@ -57,7 +52,7 @@ function DeviceCard({ device }: { device: Device }) {
           variant="danger"
           size="small"
           busy={signOut.isPending}
-          onPress={() => void ask()}
+          onPress={() => signOut.mutate({ params: { id: device.id } })}
         />
       )}
     </Card>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AdBanner } from '@/features/ads';
 import { refreshScreen, useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
-import { Button, Card, Column, flex, IconButton, QueryFallback, Row, Screen, showMenu } from '@/shared/ui';
+import { Button, Card, Column, FallbackScreen, flex, IconButton, Row, Screen, showMenu } from '@/shared/ui';
 import { AdProgress } from '../AdProgress';
 import { AdStatus } from '../AdStatus';
 import { SIDE_WIDTH, useIsDesk } from '../desk';
@@ -66,12 +66,8 @@ export function AdScreen() {
   const { t } = useTranslation('adAdmin');
   const { id } = useLocalSearchParams<{ id: string }>();
   const ad = useApiQuery('getAdminAd', { params: { id } });
-  if (ad.data) return <LoadedAd ad={ad.data} />;
-  return (
-    <Screen wide scroll title={t('ad')}>
-      <QueryFallback query={ad} />
-    </Screen>
-  );
+  if (!ad.data) return <FallbackScreen wide title={t('ad')} query={ad} />;
+  return <LoadedAd ad={ad.data} />;
 }
 
 const styles = StyleSheet.create({

@@ -8,10 +8,10 @@ import { useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
 import {
   Button,
+  FallbackScreen,
   flex,
   FormError,
   IconButton,
-  QueryFallback,
   roomInBrowser,
   Row,
   Screen,
@@ -115,12 +115,8 @@ export function EditAdScreen() {
   const { t } = useTranslation('adAdmin');
   const { id } = useLocalSearchParams<{ id: string }>();
   const ad = useApiQuery('getAdminAd', { params: { id } });
-  if (ad.data) return <AdEditor loaded={ad.data} />;
-  return (
-    <Screen scroll closes title={t('editor.edit')}>
-      <QueryFallback query={ad} />
-    </Screen>
-  );
+  if (!ad.data) return <FallbackScreen closes title={t('editor.edit')} query={ad} />;
+  return <AdEditor loaded={ad.data} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { CityPicker } from '@/features/profile';
 import { useApiQuery } from '@/services/api';
 import { formatDistance } from '@/shared/format';
-import { ChoiceChips, Divider, Notice } from '@/shared/ui';
+import { ChoiceChips, Divider, Notice, usePicked } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
 import { interestChoices } from '../words';
 import type { AdForm } from './adForm';
-import { Fold, Several, usePicked } from './controls';
+import { Fold, Several } from './controls';
 
 const USUAL_RADIUS_KM = 25;
 const RADII_KM = [5, 10, USUAL_RADIUS_KM, 50, 100, 250];

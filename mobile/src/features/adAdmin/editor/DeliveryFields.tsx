@@ -2,11 +2,11 @@ import { BOOKING_MEMBER_DAILY_CAP } from '@marketplace/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CurrencyButton } from '@/features/market';
-import { FormField, MoneyField, SwitchRow } from '@/shared/ui';
+import { PriceField } from '@/features/market';
+import { FormField, SwitchRow, usePicked } from '@/shared/ui';
 import { zoneText } from '../words';
 import type { AdForm } from './adForm';
-import { FieldGroup, Fold, Pair, usePicked } from './controls';
+import { FieldGroup, Fold, Pair } from './controls';
 import { When } from './ScheduleFields';
 
 interface CountProps {
@@ -46,18 +46,14 @@ export function BookingFields({ form, forecast }: { form: AdForm; forecast: Reac
 
 export function PriceFields({ form }: { form: AdForm }) {
   const { t } = useTranslation('adAdmin');
-  const price = usePicked(form, 'price');
-  const currency = usePicked(form, 'currency', 'price');
   return (
     <Fold form={form} name="price">
-      <MoneyField
+      <PriceField
+        form={form}
+        name="price"
+        currencyName="currency"
         label={t('fields.price')}
         hint={t('hints.price')}
-        value={price.value}
-        error={price.error}
-        onChangeText={price.onChange}
-        currency={currency.value}
-        trailing={<CurrencyButton value={currency.value} onChange={currency.onChange} />}
       />
     </Fold>
   );

@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { serverUrl } from '@/shared/serverUrl';
-import { ChoiceChips, Column, FieldFrame, FormField, MenuRow, RowGroup } from '@/shared/ui';
+import { ChoiceChips, Column, FieldFrame, FormField, MenuRow, RowGroup, usePicked } from '@/shared/ui';
 import type { AdForm, AdValues } from './adForm';
-import { usePicked } from './controls';
 import { TargetPicker } from './TargetPicker';
 
 export function LinkField({ form }: { form: AdForm }) {

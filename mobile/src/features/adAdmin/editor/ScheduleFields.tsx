@@ -1,9 +1,9 @@
 import { EVERY_WEEKDAY } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { DateTimeField } from '@/shared/ui';
+import { DateTimeField, usePicked } from '@/shared/ui';
 import { weekdayText } from '../words';
 import type { AdForm } from './adForm';
-import { Fold, Pair, Several, usePicked } from './controls';
+import { Fold, Pair, Several } from './controls';
 import { TimeZoneField } from './TimeZoneField';
 
 const MENDS = { startsAt: 'endsAt', endsAt: undefined, fromMinute: 'toMinute', toMinute: undefined } as const;

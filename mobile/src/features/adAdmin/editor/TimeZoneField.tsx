@@ -3,10 +3,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/services/api';
 import { formatTime } from '@/shared/format';
-import { FieldFrame, MenuRow, QueryView, RowGroup, SearchField, Sheet, useDebounced } from '@/shared/ui';
+import {
+  FieldFrame,
+  MenuRow,
+  QueryView,
+  RowGroup,
+  SearchField,
+  Sheet,
+  useDebounced,
+  usePicked,
+} from '@/shared/ui';
 import { zoneText } from '../words';
 import type { AdForm } from './adForm';
-import { usePicked } from './controls';
 import { PickList } from './PickList';
 
 const SHOWN_ZONES = 20;

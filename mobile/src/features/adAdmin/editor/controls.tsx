@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/shared/tokens';
 import { Card, ChoiceChips, Hint, Icon, Section, Tappable, Text, type Choice } from '@/shared/ui';
-import { FIELDS_BY_GROUP, narrowsAnything, type AdForm, type AdValues } from './adForm';
+import { FIELDS_BY_GROUP, narrowsAnything, type AdForm } from './adForm';
 
 type OpenGroup = 'creative' | 'booking';
 
@@ -61,16 +61,6 @@ export function Pair({ children }: { children: [ReactNode, ReactNode] }) {
       <View style={styles.half}>{children[1]}</View>
     </View>
   );
-}
-
-/** A value that is picked, not typed. Picking checks again the field whose fault it may mend. */
-export function usePicked<Name extends keyof AdValues>(form: AdForm, name: Name, affects?: keyof AdValues) {
-  const { field, fieldState } = useController({ control: form.control, name });
-  function onChange(value: AdValues[Name]) {
-    field.onChange(value);
-    if (affects && form.formState.isSubmitted) void form.trigger(affects);
-  }
-  return { value: field.value, onChange, error: fieldState.error?.message };
 }
 
 interface SeveralProps {

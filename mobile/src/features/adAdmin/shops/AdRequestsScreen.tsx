@@ -18,7 +18,6 @@ import {
   promptText,
   Row,
   Screen,
-  showToast,
   Tappable,
   Text,
 } from '@/shared/ui';
@@ -36,7 +35,8 @@ function RequestCard({ id, ad, member, note, createdAt }: WaitingAdRequest) {
       submitLabel: t('requests.decline'),
       destructive: true,
       onSubmit: (reason) => call('declineAdRequest', { params: { id }, body: { reason } }),
-    }).then((sent) => sent && showToast(t('requests.declined')));
+      done: t('requests.declined'),
+    });
 
   return (
     <Card>
@@ -70,7 +70,7 @@ function RequestCard({ id, ad, member, note, createdAt }: WaitingAdRequest) {
           size="small"
           variant="secondary"
           style={flex.grow}
-          onPress={() => void decline()}
+          onPress={decline}
         />
       </Row>
     </Card>

@@ -1,22 +1,20 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useApiMutation, useApiQuery } from '@/services/api';
 import { serverUrl } from '@/shared/serverUrl';
-import { Button, Card, confirm, flex, Hint, QueryView, Row, Section, showToast, Text } from '@/shared/ui';
+import { Button, Card, copyLink, flex, Hint, QueryView, Row, Section, showToast, Text } from '@/shared/ui';
 
 function LiveLink({ name, url }: { name: string; url: string }) {
   const { t } = useTranslation('adShops', { keyPrefix: 'link' });
-  const revoke = useApiMutation('revokeAdReportLink', { onSuccess: () => showToast(t('revoked')) });
-
-  async function copy() {
-    const copied = await setStringAsync(url);
-    showToast(t(copied ? 'copied' : 'copyFailed'), { tone: copied ? 'success' : 'danger' });
-  }
-  async function askToRevoke() {
-    const question = { title: t('revokeTitle'), message: t('revokeHint'), confirmLabel: t('revokeConfirm') };
-    if (await confirm({ ...question, destructive: true })) revoke.mutate({ body: { name } });
-  }
+  const revoke = useApiMutation('revokeAdReportLink', {
+    question: {
+      title: t('revokeTitle'),
+      message: t('revokeHint'),
+      confirmLabel: t('revokeConfirm'),
+      destructive: true,
+    },
+    onSuccess: () => showToast(t('revoked')),
+  });
 
   const button = { size: 'small', style: flex.grow } as const;
   return (
@@ -25,14 +23,19 @@ function LiveLink({ name, url }: { name: string; url: string }) {
         {url}
       </Text>
       <Row wrap>
-        <Button {...button} icon="copy-outline" label={t('copy')} onPress={() => void copy()} />
+        <Button
+          {...button}
+          icon="copy-outline"
+          label={t('copy')}
+          onPress={() => copyLink(url, t('copied'), t('copyFailed'))}
+        />
         <Button {...button} variant="secondary" label={t('open')} onPress={() => void Linking.openURL(url)} />
         <Button
           {...button}
           variant="danger"
           label={t('revoke')}
           busy={revoke.isPending}
-          onPress={() => void askToRevoke()}
+          onPress={() => revoke.mutate({ body: { name } })}
         />
       </Row>
     </>

@@ -11,8 +11,8 @@ import { call, useApiMutation, useApiQuery } from '@/services/api';
 import {
   Button,
   Card,
-  EmptyState,
   flex,
+  isGone,
   MenuRow,
   Notice,
   QueryView,
@@ -41,9 +41,7 @@ function Decisions({ report }: { report: ReportDetail }) {
 
   function decide(outcome: ReportOutcome) {
     if (outcome === 'dismiss') return dismiss.mutate({ params, body: { outcome } });
-    void askSanction(outcome, subject, (reason) =>
-      call('resolveReport', { params, body: { outcome, reason } }),
-    );
+    askSanction(outcome, subject, (reason) => call('resolveReport', { params, body: { outcome, reason } }));
   }
 
   return (
@@ -116,26 +114,19 @@ export function ReportScreen() {
   const { t } = useTranslation('admin', { keyPrefix: 'reports' });
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery('getReport', { params: { id } });
-  const gone = query.error?.status === 404;
+
   const seeAll = { label: t('title'), onPress: () => router.dismissTo('/admin/reports') };
+  const gone = { icon: 'flag-outline', title: t('gone'), hint: t('goneHint'), action: seeAll } as const;
   return (
     <Screen
       scroll
       title={t('one')}
       onRefresh={query.refetch}
-      footer={!gone && query.data && !query.data.decision && <Decisions report={query.data} />}
+      footer={!isGone(query) && query.data && !query.data.decision && <Decisions report={query.data} />}
     >
-      {gone ? (
-        <EmptyState
-          icon="flag-outline"
-          tone="neutral"
-          title={t('gone')}
-          hint={t('goneHint')}
-          action={seeAll}
-        />
-      ) : (
-        <QueryView query={query}>{(report) => <Case report={report} />}</QueryView>
-      )}
+      <QueryView query={query} gone={gone}>
+        {(report) => <Case report={report} />}
+      </QueryView>
     </Screen>
   );
 }

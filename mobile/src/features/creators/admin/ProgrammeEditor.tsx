@@ -1,10 +1,17 @@
 import { PROGRAMME_LIMITS, PROGRAMME_STATUSES, type Programme } from '@marketplace/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createDrafts, EditorScreen, useEditor } from '@/features/editing';
 import { call, useApiQuery } from '@/services/api';
-import { ChoiceChips, DateTimeField, FormField, goBack, QueryFallback, Screen, showToast } from '@/shared/ui';
+import {
+  ChoiceChips,
+  DateTimeField,
+  FallbackScreen,
+  FormField,
+  goBack,
+  showToast,
+  usePicked,
+} from '@/shared/ui';
 import { programmeForm, valuesOf } from './programmeForm';
 
 const drafts = createDrafts<ReturnType<typeof valuesOf>>('programmeDrafts');
@@ -45,33 +52,13 @@ function ProgrammeEditor({ programme }: { programme?: Programme }) {
           multiline={name !== 'title'}
         />
       ))}
-      {(['startsAt', 'endsAt'] as const).map((name) => (
-        <Controller
-          key={name}
-          control={form.control}
-          name={name}
-          render={({ field, fieldState }) => (
-            <DateTimeField
-              label={t(`fields.${name}`)}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
-      ))}
-      <Controller
-        control={form.control}
-        name="status"
-        render={({ field }) => (
-          <ChoiceChips
-            label={t('fields.status')}
-            hint={t('admin.statusHint')}
-            options={PROGRAMME_STATUSES.map((value) => ({ value, label: t(`phases.${value}`) }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <DateTimeField label={t('fields.startsAt')} {...usePicked(form, 'startsAt')} />
+      <DateTimeField label={t('fields.endsAt')} {...usePicked(form, 'endsAt')} />
+      <ChoiceChips
+        label={t('fields.status')}
+        hint={t('admin.statusHint')}
+        options={PROGRAMME_STATUSES.map((value) => ({ value, label: t(`phases.${value}`) }))}
+        {...usePicked(form, 'status')}
       />
     </EditorScreen>
   );
@@ -83,10 +70,6 @@ export function EditProgrammeScreen() {
   const { t } = useTranslation('creators');
   const { id } = useLocalSearchParams<{ id: string }>();
   const programme = useApiQuery('getAdminProgramme', { params: { id } });
-  if (programme.data) return <ProgrammeEditor programme={programme.data} />;
-  return (
-    <Screen scroll closes title={t('admin.edit')}>
-      <QueryFallback query={programme} />
-    </Screen>
-  );
+  if (!programme.data) return <FallbackScreen closes title={t('admin.edit')} query={programme} />;
+  return <ProgrammeEditor programme={programme.data} />;
 }

@@ -1,10 +1,9 @@
 import { CREATOR_METRICS, type ProgrammeParticipant } from '@marketplace/contract';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createDrafts, DraftNotice, useEditor } from '@/features/editing';
-import { CurrencyButton } from '@/features/market';
+import { PriceField } from '@/features/market';
 import { call } from '@/services/api';
-import { Button, FormError, FormField, MoneyField, Sheet, showToast } from '@/shared/ui';
+import { Button, FormError, FormField, Sheet, showToast } from '@/shared/ui';
 import { recordForm, valuesOf } from './recordForm';
 
 const drafts = createDrafts<ReturnType<typeof valuesOf>>('creatorRecordDrafts');
@@ -44,12 +43,6 @@ export function RecordSheet({ programmeId, participant, reread, onClose }: Recor
     leave: onClose,
   });
   const { form } = editor;
-  const earnings = useController({ control: form.control, name: 'earnings' });
-  const currency = useController({
-    control: form.control,
-    name: 'currency',
-    rules: { deps: 'earnings' },
-  }).field;
 
   return (
     <Sheet
@@ -73,16 +66,13 @@ export function RecordSheet({ programmeId, participant, reread, onClose }: Recor
           inputMode="numeric"
         />
       ))}
-      <MoneyField
+      <PriceField
+        form={form}
+        name="earnings"
+        currencyName="currency"
         label={t('earned')}
         hint={t('admin.totalsHint')}
         placeholder="0"
-        currency={currency.value}
-        onCurrencyChange={currency.onChange}
-        value={earnings.field.value}
-        onChangeText={earnings.field.onChange}
-        error={earnings.fieldState.error?.message}
-        trailing={<CurrencyButton value={currency.value} onChange={currency.onChange} />}
       />
     </Sheet>
   );

@@ -1,28 +1,16 @@
-import {
-  creatorRecordInput,
-  issue,
-  parseCount,
-  problems,
-  type ProgrammeParticipant,
-} from '@marketplace/contract';
+import { creatorRecordInput, issue, type ProgrammeParticipant } from '@marketplace/contract';
 import { z } from 'zod';
 import { defaultCurrency } from '@/features/market';
-import { readMoney, typedMoney } from '@/shared/ui';
-
-const count = z.string().transform((typed, context) => {
-  const value = typed.trim() === '' ? 0 : parseCount(typed);
-  if (value === undefined) context.addIssue(issue(problems.wholeNumber));
-  return value ?? z.NEVER;
-});
+import { readMoney, typedCount, typedMoney } from '@/shared/ui';
 
 const { metrics, ...money } = creatorRecordInput.shape;
 
 /** Flat, so that two admins' changes to different figures merge. */
 export const recordForm = z
   .object({
-    views: count,
-    sales: count,
-    referrals: count,
+    views: typedCount(0),
+    sales: typedCount(0),
+    referrals: typedCount(0),
     earnings: z.string(),
     currency: z.string(),
   })

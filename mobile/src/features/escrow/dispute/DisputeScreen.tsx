@@ -21,7 +21,6 @@ import {
   Row,
   Screen,
   Section,
-  showToast,
 } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
@@ -34,16 +33,16 @@ function Verdicts({ escrow }: { escrow: Escrow }) {
   const { t } = useTranslation('escrow', { keyPrefix: 'disputes' });
   const online = useOnline();
 
-  async function decide(outcome: DisputeResolution['outcome']) {
+  function decide(outcome: DisputeResolution['outcome']) {
     const amount = formatPrice(outcome === 'released' ? escrow.payout : escrow.amount, escrow.currency);
-    const decided = await promptText({
+    promptText({
       title: t(`${outcome}.title`, { amount }),
       label: t('note'),
       submitLabel: t(`${outcome}.submit`),
       limits: RESOLUTION_NOTE,
       onSubmit: (note) => call('resolveDispute', { params: { id: escrow.id }, body: { outcome, note } }),
+      done: t(`${outcome}.done`),
     });
-    if (decided) showToast(t(`${outcome}.done`));
   }
 
   return (
@@ -56,7 +55,7 @@ function Verdicts({ escrow }: { escrow: Escrow }) {
           size="small"
           disabled={!online}
           style={flex.grow}
-          onPress={() => void decide(outcome)}
+          onPress={() => decide(outcome)}
         />
       ))}
     </Row>

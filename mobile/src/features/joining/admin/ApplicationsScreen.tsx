@@ -46,17 +46,15 @@ function ApplicationCard({ application }: { application: Application }) {
   });
 
   const refuse = () =>
-    void promptText({
+    promptText({
       title: t('refuseTitle', { name }),
       message: t('refuseHint'),
       label: t('reason'),
       limits: JOINING_LIMITS.reason,
       submitLabel: t('refuse'),
       destructive: true,
-      onSubmit: (reason) =>
-        call('refuseApplication', { params: { id }, body: { reason } }).then(() =>
-          showToast(t('refused', { name })),
-        ),
+      onSubmit: (reason) => call('refuseApplication', { params: { id }, body: { reason } }),
+      done: t('refused', { name }),
     });
 
   return (

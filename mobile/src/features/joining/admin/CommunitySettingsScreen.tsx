@@ -7,13 +7,13 @@ import { CityPicker } from '@/features/profile';
 import { call, useApiQuery } from '@/services/api';
 import {
   ChoiceChips,
+  FallbackScreen,
   FieldFrame,
   FormField,
   goBack,
-  QueryFallback,
   Row,
-  Screen,
   showToast,
+  usePicked,
 } from '@/shared/ui';
 import {
   communityForm,
@@ -29,7 +29,7 @@ const drafts = createDrafts<CommunityValues>('communityDraft');
 function HomeTownField({ form }: { form: CommunityForm }) {
   const { t } = useTranslation('joining', { keyPrefix: 'settings' });
   const { field, fieldState } = useController({ control: form.control, name: 'typedTown' });
-  const chosen = useController({ control: form.control, name: 'homeTownId' }).field;
+  const chosen = usePicked(form, 'homeTownId');
 
   function set(typedTown: string, homeTownId: number | null) {
     chosen.onChange(homeTownId);
@@ -52,8 +52,7 @@ function HomeTownField({ form }: { form: CommunityForm }) {
 
 function Choices({ form, waiting }: { form: CommunityForm; waiting: number }) {
   const { t } = useTranslation('joining', { keyPrefix: 'settings' });
-  const currency = useController({ control: form.control, name: 'currency' }).field;
-  const joining = useController({ control: form.control, name: 'joining' }).field;
+  const [currency, joining] = [usePicked(form, 'currency'), usePicked(form, 'joining')];
   const letsIn = joining.value === 'open' && waiting > 0;
   return (
     <>
@@ -66,8 +65,7 @@ function Choices({ form, waiting }: { form: CommunityForm; waiting: number }) {
         label={t('joining')}
         hint={letsIn ? t('letsIn', { count: waiting }) : t(`modeHints.${joining.value}`)}
         options={JOINING_MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
-        value={joining.value}
-        onChange={joining.onChange}
+        {...joining}
       />
     </>
   );
@@ -133,10 +131,6 @@ function SettingsForm({ community, waiting }: { community: Community; waiting: n
 export function CommunitySettingsScreen() {
   const { t } = useTranslation('joining', { keyPrefix: 'settings' });
   const settings = useApiQuery('getCommunitySettings');
-  if (settings.data) return <SettingsForm community={settings.data} waiting={settings.data.waiting} />;
-  return (
-    <Screen scroll title={t('title')}>
-      <QueryFallback query={settings} />
-    </Screen>
-  );
+  if (!settings.data) return <FallbackScreen title={t('title')} query={settings} />;
+  return <SettingsForm community={settings.data} waiting={settings.data.waiting} />;
 }

@@ -15,7 +15,6 @@ import {
   Avatar,
   Button,
   Card,
-  confirm,
   Divider,
   Hint,
   MemberName,
@@ -91,12 +90,15 @@ export function InviteDetailScreen() {
   const { t } = useTranslation('joining', { keyPrefix: 'invites' });
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery('getInvite', { params: { id } });
-  const revoke = useApiMutation('revokeInvite', { onSuccess: () => showToast(t('revoked')) });
-
-  async function askToRevoke() {
-    const question = { title: t('revokeTitle'), message: t('revokeMessage'), confirmLabel: t('revoke') };
-    if (await confirm({ ...question, destructive: true })) revoke.mutate({ params: { id } });
-  }
+  const revoke = useApiMutation('revokeInvite', {
+    question: {
+      title: t('revokeTitle'),
+      message: t('revokeMessage'),
+      confirmLabel: t('revoke'),
+      destructive: true,
+    },
+    onSuccess: () => showToast(t('revoked')),
+  });
 
   return (
     <Screen scroll title={t('one')}>
@@ -113,7 +115,7 @@ export function InviteDetailScreen() {
                 variant="danger"
                 label={t('revoke')}
                 busy={revoke.isPending}
-                onPress={() => void askToRevoke()}
+                onPress={() => revoke.mutate({ params: { id } })}
               />
             )}
           </>

@@ -1,32 +1,17 @@
-import { issue, JOINING_LIMITS, newInvite, parseCount, problems, typedText } from '@marketplace/contract';
+import { JOINING_LIMITS, newInvite, typedText } from '@marketplace/contract';
 import { addDays } from 'date-fns/addDays';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useApiMutation, useServerInfo } from '@/services/api';
-import {
-  Button,
-  ChoiceChips,
-  FormError,
-  FormField,
-  present,
-  Sheet,
-  showRefusal,
-  useContractForm,
-} from '@/shared/ui';
+import { call, useServerInfo } from '@/services/api';
+import { ChoiceChips, FormField, FormSheet, present, typedCount, useContractForm } from '@/shared/ui';
 
 const LIFETIMES_IN_DAYS = [1, 7, 30, null];
 
-const typedUses = z.string().transform((typed, context) => {
-  if (typed.trim() === '') return null;
-  const uses = parseCount(typed);
-  if (uses === undefined) context.addIssue(issue(problems.wholeNumber));
-  return uses;
-});
 const typedInvite = z.object({
   label: typedText(JOINING_LIMITS.label),
-  maxUses: typedUses.pipe(newInvite.shape.maxUses.nonoptional()),
+  maxUses: typedCount(null).pipe(newInvite.shape.maxUses.nonoptional()),
 });
 
 function NewInviteSheet({ onClose }: { onClose: () => void }) {
@@ -35,29 +20,16 @@ function NewInviteSheet({ onClose }: { onClose: () => void }) {
   const [days, setDays] = useState<number | null>(7);
   // The server's clock, since it judges the expiry and a device's may be wrong.
   const now = useServerInfo()?.now;
-  const create = useApiMutation('createInvite', {
-    onError: (error) => showRefusal(form, error),
-    onSuccess({ id }) {
-      onClose();
-      router.push(`/admin/invites/${id}`);
-    },
-  });
-  const save = form.handleSubmit((terms) => {
+
+  async function create(terms: z.output<typeof typedInvite>) {
     const expiresAt = days === null ? null : addDays(now ?? new Date(), days).toISOString();
-    create.mutate({ body: { ...terms, expiresAt } });
-  });
+    const { id } = await call('createInvite', { body: { ...terms, expiresAt } });
+    onClose();
+    router.push(`/admin/invites/${id}`);
+  }
 
   return (
-    <Sheet
-      title={t('new')}
-      onClose={onClose}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label={t('create')} busy={create.isPending} onPress={() => void save()} />
-        </>
-      }
-    >
+    <FormSheet form={form} title={t('new')} submitLabel={t('create')} onSubmit={create} onClose={onClose}>
       <FormField
         form={form}
         name="label"
@@ -81,7 +53,7 @@ function NewInviteSheet({ onClose }: { onClose: () => void }) {
           label: value ? t('days', { count: value }) : t('never'),
         }))}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

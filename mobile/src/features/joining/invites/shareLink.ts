@@ -1,10 +1,9 @@
 import { isolate, UNNAMED_COMMUNITY } from '@marketplace/contract';
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import { Platform, Share } from 'react-native';
 import { serverUrl } from '@/shared/serverUrl';
 import { i18n } from '@/shared/translations';
-import { showToast } from '@/shared/ui';
+import { copyLink, showToast } from '@/shared/ui';
 import { communityStore } from '@/store/community';
 import { useSession } from '@/store/session';
 
@@ -16,7 +15,7 @@ export function shareLink(path: string): void {
   const link = serverUrl(path);
   const name = isolate(communityStore.getState().community?.name ?? UNNAMED_COMMUNITY);
   if (Platform.OS !== 'web') Share.share({ message: `${t('message', { name })}\n${link}` }).catch(sayFailed);
-  else void setStringAsync(link).then((copied) => (copied ? showToast(t('copied')) : sayFailed()));
+  else copyLink(link, t('copied'), t('failed'));
 }
 
 /** Invites are an admin's to make. Any member can pass on the community's address. */

@@ -1,4 +1,4 @@
-import { Controller, useController } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DistanceChoice } from '@/features/distance';
@@ -12,6 +12,7 @@ import {
   Row,
   Sheet,
   useContractForm,
+  usePicked,
 } from '@/shared/ui';
 import { CurrencyButton } from '../CurrencyButton';
 import { typeChoices } from '../labels';
@@ -26,14 +27,8 @@ interface FilterSheetProps {
 export function FilterSheet({ applied, onApply, onClose }: FilterSheetProps) {
   const { t } = useTranslation('market');
   const form = useContractForm(refinementsForm, { defaultValues: typedRefinements(applied) });
-  const { control } = form;
-  const { field: type } = useController({ control, name: 'type' });
-  const { field: currency } = useController({
-    control,
-    name: 'currency',
-    rules: { deps: ['minPrice', 'maxPrice'] },
-  });
-  const { field: km } = useController({ control, name: 'km' });
+  const [type, km] = [usePicked(form, 'type'), usePicked(form, 'km')];
+  const currency = usePicked(form, 'currency', ['minPrice', 'maxPrice']);
   const apply = () => void form.handleSubmit(onApply)();
 
   return (
@@ -46,15 +41,14 @@ export function FilterSheet({ applied, onApply, onClose }: FilterSheetProps) {
       <ChoiceChips
         label={t('fields.type')}
         options={[{ value: null, label: t('all') }, ...typeChoices()]}
-        value={type.value}
-        onChange={type.onChange}
+        {...type}
       />
       <Column gap="xs">
         <Row wrap gap="md" style={styles.range}>
           {(['minPrice', 'maxPrice'] as const).map((name) => (
             <Controller
               key={name}
-              control={control}
+              control={form.control}
               name={name}
               render={({ field, fieldState }) => (
                 <MoneyField
@@ -73,10 +67,10 @@ export function FilterSheet({ applied, onApply, onClose }: FilterSheetProps) {
         </Row>
         <Row>
           <Hint style={flex.fill}>{t('filters.oneCurrency')}</Hint>
-          <CurrencyButton value={currency.value} onChange={currency.onChange} />
+          <CurrencyButton {...currency} />
         </Row>
       </Column>
-      <DistanceChoice value={km.value} onChange={km.onChange} />
+      <DistanceChoice {...km} />
     </Sheet>
   );
 }

@@ -1,9 +1,8 @@
 import type { ListingDetail } from '@marketplace/contract';
 import { Redirect, router } from 'expo-router';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '@/features/editing';
-import { Button, Notice } from '@/shared/ui';
+import { Button, Notice, usePicked } from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { PromotionCard, PromotionSwitch } from '../owner/PromotionCard';
 import { useOwnerActions } from '../owner/useOwnerActions';
@@ -20,6 +19,7 @@ function ListingEditor({ loaded }: { loaded?: ListingDetail }) {
     if (router.canDismiss()) router.dismissAll();
     router.navigate('/my-listings');
   });
+  const promote = usePicked(form, 'promote');
   const { errors } = form.formState;
   // These two take no focus, so their own message may be out of sight.
   const unseen = errors.title || errors.price ? undefined : (errors.photoIds ?? errors.category)?.message;
@@ -40,15 +40,11 @@ function ListingEditor({ loaded }: { loaded?: ListingDetail }) {
             label={t('manage.delete')}
             variant="danger"
             icon="trash-outline"
-            onPress={() => void askToDelete(listing.id)}
+            onPress={() => askToDelete(listing.id)}
           />
         </>
       ) : (
-        <Controller
-          control={form.control}
-          name="promote"
-          render={({ field }) => <PromotionSwitch value={field.value} onChange={field.onChange} />}
-        />
+        <PromotionSwitch {...promote} />
       )}
     </EditorScreen>
   );

@@ -1,21 +1,18 @@
 import { amountProblem, LISTING_LIMITS, MAX_AMOUNT, MIN_AMOUNT } from '@marketplace/contract';
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Uploads } from '@/services/api';
 import { formatPrice } from '@/shared/format';
-import { ChoiceChips, FormField, MoneyField, readMoney, SegmentedControl } from '@/shared/ui';
-import { CurrencyButton } from '../CurrencyButton';
+import { ChoiceChips, FormField, readMoney, SegmentedControl, usePicked } from '@/shared/ui';
 import { categoryChoices, typeChoices } from '../labels';
+import { PriceField } from '../PriceField';
 import type { ListingForm } from './listingForm';
 import { PhotosField } from './PhotosField';
 
-function PriceField({ form: { control } }: { form: ListingForm }) {
+function ListingPrice({ form }: { form: ListingForm }) {
   const { t } = useTranslation('market');
-  const { field: price, fieldState } = useController({ control, name: 'price' });
-  const { field: picker } = useController({ control, name: 'currency', rules: { deps: 'price' } });
-  const { ref, value, onChange, onBlur } = price;
-  const currency = picker.value;
-  const { amount } = readMoney(value, currency);
+  const [price, currency] = useWatch({ control: form.control, name: ['price', 'currency'] });
+  const { amount } = readMoney(price, currency);
   const hint =
     amount && amountProblem(amount, currency)
       ? t('editor.outsideEscrow', {
@@ -25,33 +22,16 @@ function PriceField({ form: { control } }: { form: ListingForm }) {
       : t('editor.priceHint');
 
   return (
-    <MoneyField
-      ref={ref}
-      label={t('fields.price')}
-      currency={currency}
-      onCurrencyChange={picker.onChange}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      hint={hint}
-      error={fieldState.error?.message}
-      trailing={<CurrencyButton value={currency} onChange={picker.onChange} />}
-    />
+    <PriceField form={form} name="price" currencyName="currency" label={t('fields.price')} hint={hint} />
   );
 }
 
 export function ListingFields({ form, uploads }: { form: ListingForm; uploads: Uploads }) {
   const { t } = useTranslation('market');
-  const { field: type } = useController({ control: form.control, name: 'type' });
-  const category = useController({ control: form.control, name: 'category' });
+  const [type, category] = [usePicked(form, 'type'), usePicked(form, 'category')];
   return (
     <>
-      <SegmentedControl
-        label={t('fields.type')}
-        options={typeChoices()}
-        value={type.value}
-        onChange={type.onChange}
-      />
+      <SegmentedControl label={t('fields.type')} options={typeChoices()} {...type} />
       <PhotosField form={form} uploads={uploads} />
       <FormField
         form={form}
@@ -62,14 +42,8 @@ export function ListingFields({ form, uploads }: { form: ListingForm; uploads: U
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('price')}
       />
-      <PriceField form={form} />
-      <ChoiceChips
-        label={t('fields.category')}
-        options={categoryChoices()}
-        value={category.field.value}
-        onChange={category.field.onChange}
-        error={category.fieldState.error?.message}
-      />
+      <ListingPrice form={form} />
+      <ChoiceChips label={t('fields.category')} options={categoryChoices()} {...category} />
       <FormField
         form={form}
         name="description"

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiMutation, useApiQuery, useServerInfo } from '@/services/api';
 import { formatDate } from '@/shared/format';
-import { Button, Card, confirm, flex, IconDisc, Row, showToast, SwitchRow, Text } from '@/shared/ui';
+import { Button, Card, flex, IconDisc, Row, showToast, SwitchRow, Text } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
 import { promoteListing } from './purchases';
@@ -90,18 +90,16 @@ export function PromotionCard({ listing: { id, status, promotedUntil } }: { list
 export function GrantCard({ listing: { id, status, promotedUntil } }: { listing: ListingCard }) {
   const { t } = useTranslation('market');
   const online = useOnline();
-  const grant = useApiMutation('grantPromotion', { onSuccess: () => showToast(t('promotion.granted')) });
-  if (status !== 'active') return null;
-
-  async function ask() {
-    const agreed = await confirm({
+  const grant = useApiMutation('grantPromotion', {
+    question: {
       icon: 'flash',
       title: t('promotion.grantTitle', { days }),
       message: t('promotion.grantMessage'),
       confirmLabel: t('promotion.grant'),
-    });
-    if (agreed) grant.mutate({ params: { id } });
-  }
+    },
+    onSuccess: () => showToast(t('promotion.granted')),
+  });
+  if (status !== 'active') return null;
 
   return (
     <Promotion until={promotedUntil} note={t('promotion.grantHint')}>
@@ -111,7 +109,7 @@ export function GrantCard({ listing: { id, status, promotedUntil } }: { listing:
         size="small"
         busy={grant.isPending}
         disabled={!online}
-        onPress={() => void ask()}
+        onPress={() => grant.mutate({ params: { id } })}
       />
     </Promotion>
   );

@@ -2,7 +2,7 @@ import type { ListingCard } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/services/api';
-import { confirm, haptic, showMenu, showToast } from '@/shared/ui';
+import { haptic, showMenu, showToast } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 
 const STATUS_ICONS = {
@@ -23,23 +23,20 @@ export function useOwnerActions(onDeleted?: () => void) {
     },
   });
   const deletion = useApiMutation('deleteListing', {
+    question: {
+      icon: 'trash-outline',
+      title: t('manage.deleteTitle'),
+      message: t('manage.deleteMessage'),
+      confirmLabel: t('manage.delete'),
+      destructive: true,
+    },
     onSuccess() {
       haptic('success');
       showToast(t('manage.deleted'));
       onDeleted?.();
     },
   });
-
-  async function askToDelete(id: string) {
-    const agreed = await confirm({
-      icon: 'trash-outline',
-      title: t('manage.deleteTitle'),
-      message: t('manage.deleteMessage'),
-      confirmLabel: t('manage.delete'),
-      destructive: true,
-    });
-    if (agreed) deletion.mutate({ params: { id } });
-  }
+  const askToDelete = (id: string) => deletion.mutate({ params: { id } });
 
   const manage = ({ id, title, status: current }: ListingCard) =>
     showMenu({
@@ -57,7 +54,7 @@ export function useOwnerActions(onDeleted?: () => void) {
           icon: 'trash-outline',
           destructive: true,
           disabled,
-          onPress: () => void askToDelete(id),
+          onPress: () => askToDelete(id),
         },
       ],
     });

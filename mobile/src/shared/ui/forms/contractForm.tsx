@@ -48,6 +48,17 @@ export function FormField<Input extends FieldValues, Output>({
   );
 }
 
+/** The props of a control whose value is picked and not typed. A pick checks again the fields that it `affects`. */
+export function usePicked<Input extends FieldValues, Output, Name extends Path<Input>>(
+  form: UseFormReturn<Input, unknown, Output>,
+  name: Name,
+  affects?: Path<Input> | Path<Input>[],
+) {
+  const { field, fieldState } = useController({ control: form.control, name, rules: { deps: affects } });
+  const onChange: (value: typeof field.value) => void = field.onChange;
+  return { value: field.value, onChange, error: fieldState.error?.message };
+}
+
 const refusalOfFields = z.object({ fields: z.record(z.string(), z.string()) });
 
 /** Puts the server's messages beside the inputs that they name. Any other message goes to `FormError`. */

@@ -44,7 +44,7 @@ export function Dialog({ title, message, icon, destructive, onClose, children }:
   );
 }
 
-interface Question extends DialogWords {
+export interface Question extends DialogWords {
   /** Names the action, such as "Delete listing". */
   confirmLabel: string;
   /** `null` leaves only the confirming button. */

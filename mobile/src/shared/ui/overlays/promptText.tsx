@@ -1,12 +1,11 @@
 import { typedText } from '@marketplace/contract';
 import { z } from 'zod';
 import { Text } from '../basics/Text';
-import { Button } from '../controls/Button';
-import { errorMessage } from '../errorMessage';
-import { FormError, FormField, useContractForm } from '../forms/contractForm';
+import { FormField, useContractForm } from '../forms/contractForm';
 import { confirmDiscard } from '../forms/confirmDiscard';
+import { FormSheet } from '../forms/FormSheet';
 import { present } from './present';
-import { Sheet } from './Sheet';
+import { showToast } from './Toasts';
 
 interface TextPrompt {
   title: string;
@@ -19,41 +18,35 @@ interface TextPrompt {
   destructive?: boolean;
   /** If this rejects, the sheet stays open with the refusal and what was typed. */
   onSubmit: (text: string) => Promise<unknown>;
+  /** A toast for when it has been sent. */
+  done?: string;
 }
 
-function PromptSheet({ finish, limits, ...prompt }: TextPrompt & { finish: (sent: boolean) => void }) {
+function PromptSheet({ finish, limits, ...prompt }: TextPrompt & { finish: () => void }) {
   const form = useContractForm(z.object({ text: typedText(limits) }), {
     mode: 'onSubmit',
     defaultValues: { text: '' },
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
 
-  const submit = form.handleSubmit(({ text }) =>
-    prompt.onSubmit(text).then(
-      () => finish(true),
-      (error: unknown) => form.setError('root', { message: errorMessage(error) }),
-    ),
-  );
+  async function send({ text }: { text: string }) {
+    await prompt.onSubmit(text);
+    finish();
+    if (prompt.done) showToast(prompt.done);
+  }
 
   async function close() {
-    if (!isDirty || (await confirmDiscard())) finish(false);
+    if (!isDirty || (await confirmDiscard())) finish();
   }
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={prompt.title}
+      submitLabel={prompt.submitLabel}
+      destructive={prompt.destructive}
+      onSubmit={send}
       onClose={() => void close()}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button
-            label={prompt.submitLabel}
-            variant={prompt.destructive ? 'danger' : 'primary'}
-            busy={isSubmitting}
-            onPress={() => void submit()}
-          />
-        </>
-      }
     >
       {prompt.message ? <Text tone="secondary">{prompt.message}</Text> : null}
       <FormField
@@ -64,10 +57,10 @@ function PromptSheet({ finish, limits, ...prompt }: TextPrompt & { finish: (sent
         max={limits.max}
         multiline={limits.multiline}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 
-/** Asks for a reason or a note and sends it. Resolves to whether it was sent. */
+/** Asks for a reason or a note and sends it.  */
 export const promptText = (prompt: TextPrompt) =>
-  present<boolean>((finish) => <PromptSheet {...prompt} finish={finish} />);
+  void present<void>((finish) => <PromptSheet {...prompt} finish={finish} />);

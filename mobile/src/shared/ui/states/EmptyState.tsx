@@ -9,7 +9,7 @@ import { errorMessage } from '../errorMessage';
 import { useAlert } from '../useAlert';
 import type { Action } from './Notice';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   tone?: Tint;
   title: string;
