@@ -10,7 +10,7 @@ export interface Adapters {
   push?: PushSender;
 }
 
-/** Production has none until they are returned here; see docs/deploying.md. */
+/** Production has none until they are returned here; see docs/adapters.md. */
 export const adaptersFor = (ctx: Context): Adapters =>
   ctx.config.mode === 'local'
     ? { payment: localProvider(ctx), billing: localVerifier, push: localSender(ctx) }

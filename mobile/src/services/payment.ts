@@ -13,6 +13,6 @@ const payLocally: StartPayment = async (id) => {
   return chosen === 'abandoned' ? chosen : pay(id, chosen);
 };
 
-/** An adapter's own checkout takes the place of `pay` here; see docs/escrow.md. */
+/** An adapter's own checkout takes the place of `pay` here; see docs/adapters.md. */
 export const startPayment: StartPayment = async (escrowId) =>
   (await call('getServerInfo')).mode === 'local' ? payLocally(escrowId) : pay(escrowId);
