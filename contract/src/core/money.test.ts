@@ -17,6 +17,15 @@ describe('prices as people type them', () => {
     ['1,23,456', 12345600],
     ['.5', 50],
     ['12,-', 1200],
+    ['12.–', 1200],
+    ['12,--', 1200],
+    ['12:-', 1200],
+    ['12/=', 1200],
+    ['12€50', 1250],
+    ['12´50 €', 1250],
+    ['১২.৫', 1250],
+    ['๑๒', 1200],
+    ['١٢،٥', 1250],
     ['１２', 1200],
     ['١٢٫٥', 1250],
     ['1\u202f234,5', 123450],
@@ -29,6 +38,23 @@ describe('prices as people type them', () => {
     expect(parseMoney('1.234', 'EUR', 'es-ES')).toEqual({ amount: 123400 });
     expect(parseMoney('1,234', 'EUR', 'en-US')).toEqual({ amount: 123400 });
     expect(parseMoney('1.234', 'EUR', 'en-US').problem.en).toContain('1234 or 1.23');
+  });
+
+  test.each([
+    ["1'500.000", 'COP', 'Do you mean 1500000 or 1500.00?'],
+    ['1’500,000', 'MXN', 'Do you mean 1500000 or 1500,00?'],
+    ['1500.000', 'EUR', 'Do you mean 1500000 or 1500.00?'],
+    ['1,0000', 'CNY', 'CNY has at most 2 decimals'],
+    ['1000.000', 'JPY', 'JPY has no decimals'],
+    ['$10 - $20', 'USD', 'not a range'],
+    ['10 a 20', 'EUR', 'not a range'],
+  ])('%s in %s is not read as a smaller amount', (typed, currency, cause) => {
+    for (const locale of ['en-US', 'es-CO'])
+      expect(parseMoney(typed, currency, locale).problem.en).toContain(cause);
+  });
+
+  test('the Arabic decimal mark never groups thousands', () => {
+    expect(parseMoney('١٫٥٠٠ د.ك', 'KWD', 'es-ES')).toEqual({ amount: 1500 });
   });
 
   test('minor units follow ISO 4217', () => {
@@ -63,6 +89,11 @@ describe('prices as people type them', () => {
     ['20 ZŁ', 'PLN', 2000],
     ['500 руб.', 'RUB', 50000],
     ['20 BGN', 'BGN', 2000],
+    ['US $20', 'USD', 2000],
+    ['20 pesos mexicanos', 'MXN', 2000],
+    ['٥٠ ر.س.', 'SAR', 5000],
+    ['50 د.إ', 'AED', 5000],
+    ['1,000.00', 'JPY', 1000],
   ])('%s fits %s', (typed, currency, amount) => {
     expect(parseMoney(typed, currency, 'en-US')).toEqual({ amount });
   });
@@ -77,6 +108,7 @@ describe('prices as people type them', () => {
     ['US$50', 'MXN', 'USD'],
     ['50 dólares', 'MXN', 'USD'],
     ['500円', 'CNY', 'JPY'],
+    ['12€50', 'USD', 'EUR'],
   ])('%s with %s chosen names both, and points to %s', (typed, chosen, meant) => {
     const parsed = parseMoney(typed, chosen, 'en-US');
     expect(parsed).toMatchObject({ meant });

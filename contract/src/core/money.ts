@@ -1,6 +1,6 @@
 import { currencyExponent, isInUse } from './currencies';
 import { currenciesMeantBy } from './currencySigns';
-import { normalise } from './text';
+import { asciiDigits, normalise } from './text';
 import type { Wording } from './wording';
 
 export const MIN_AMOUNT = 100;
@@ -8,6 +8,7 @@ export const MAX_AMOUNT = 10_000_000;
 
 const moneyProblems = {
   unreadable: { en: 'Type an amount, such as 12.50', es: 'Escribe un importe, como 12,50' },
+  range: { en: 'Type one amount, not a range', es: 'Escribe un solo importe, no un intervalo' },
   otherCurrency: (sign: string, meant: string, chosen: string) => ({
     en: `“${sign}” looks like ${meant}, but this amount is in ${chosen}`,
     es: `«${sign}» parece ${meant}, pero este importe va en ${chosen}`,
@@ -69,28 +70,33 @@ export type ParsedMoney =
   | { amount: number; problem?: undefined; meant?: undefined }
   | { amount?: undefined; problem: Wording; meant?: string };
 
-const ZERO_OF_EACH_SCRIPT = [0x660, 0x6f0, 0x966];
 const MAX_TYPED_LENGTH = 40;
 const MAX_WHOLE_DIGITS = 12;
 const WORD = String.raw`[\p{L}\p{Sc}][\p{L}\p{M}\p{Sc}/]*(?:\.\p{L}+)?`;
 // A dot ends a word such as "Rs." or "S/.", but after a sign it starts the number, as in "$.50".
 const WORDS = String.raw`((?:${WORD}(?:(?<=[\p{L}/])\.)?(?: |(?![\p{L}\p{M}\p{Sc}/])))*)`;
-const TYPED_AMOUNT = new RegExp(String.raw`^${WORDS}([\d.,][\d.,' ]*?)(?:[.,/]-)? ?${WORDS}\.?$`, 'u');
+const TYPED_AMOUNT = new RegExp(
+  String.raw`^${WORDS}([\d.,][\d.,' ]*?)(?:[.,/:][\p{Pd}=]{1,2})? ?${WORDS}\.?$`,
+  'u',
+);
 /** As in a pasted `12⁹⁹`, which would otherwise be folded into 1299. */
 const RAISED_DIGIT = /\p{No}/u;
 const GROUPED = /^(?:\d*|[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3})$/;
+const RANGE = /\d\D{0,4}(?:\p{Pd}|~| to | a )\D{0,4}\d/u;
+const ARABIC_DECIMAL_MARK = '\u066b';
 
 function withPlainDigits(typed: string): string {
-  return normalise(typed, 'NFKC')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]/g, (digit) => {
-      const code = digit.charCodeAt(0);
-      return String(code - (ZERO_OF_EACH_SCRIPT.find((zero) => code - zero < 10) ?? 0));
-    })
-    .replace(/\u066b/g, '.')
-    .replace(/[\u066c’]/g, "'")
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+  return (
+    asciiDigits(normalise(typed.replace(/[\u066c’´]/g, "'"), 'NFKC'))
+      .replaceAll(ARABIC_DECIMAL_MARK, '.')
+      .replaceAll('،', ',')
+      .replace(/\p{Cf}/gu, '')
+      .replace(/\s+/g, ' ')
+      .trim()
+      // Cents as France and Spain write them: `12€50` and `12'50`.
+      .replace(/^(\d+)( ?)€\2(\d\d)$/, '$1.$3€')
+      .replace(/^(\D*\d+)'(\d\d?\D*)$/, '$1.$2')
+  );
 }
 
 /** Only signs and words of the chosen currency may stand beside an amount, since any other changes its meaning. */
@@ -111,30 +117,29 @@ function signProblem(signs: string[], currency: string): ParsedMoney | undefined
 export function parseMoney(typed: string, currency: string, locale: string): ParsedMoney {
   const isPlain = typed.length <= MAX_TYPED_LENGTH && !RAISED_DIGIT.test(typed);
   const [, before, number, after] = (isPlain && TYPED_AMOUNT.exec(withPlainDigits(typed))) || [];
-  if (!number || !/\d/.test(number)) return { problem: moneyProblems.unreadable };
+  if (!number || !/\d/.test(number))
+    return { problem: RANGE.test(typed) ? moneyProblems.range : moneyProblems.unreadable };
   const signs = `${before} ${after}`.split(' ').filter(Boolean);
-  return signProblem(signs, currency) ?? parseNumber(number, currency, locale);
+  const decimalMark = typed.includes(ARABIC_DECIMAL_MARK) ? '.' : decimalMarkOf(locale);
+  return signProblem(signs, currency) ?? parseNumber(number, currency, decimalMark);
 }
 
-function parseNumber(number: string, currency: string, locale: string): ParsedMoney {
+function parseNumber(number: string, currency: string, decimalMark: string): ParsedMoney {
   const digits = currencyExponent(currency);
   let [, whole = number, mark = '', fraction = ''] = /^(.*)([.,])(\d*)$/.exec(number) ?? [];
-  if (mark && GROUPED.test(number)) {
-    const couldBeDecimal = digits > 0 && mark === decimalMarkOf(locale) && !whole.includes(mark);
-    if (!couldBeDecimal) [whole, mark, fraction] = [number, '', ''];
-    else if (fraction.length > digits) {
-      return { problem: moneyProblems.ambiguous(whole + fraction, whole + mark + fraction.slice(0, digits)) };
-    }
-  }
+  const couldBeDecimal = digits > 0 && mark === decimalMark && !whole.includes(mark);
+  if (GROUPED.test(number) && !couldBeDecimal) [whole, mark, fraction] = [number, '', ''];
 
   const wholeDigits = whole.replace(/\D/g, '');
   if (!GROUPED.test(whole) || (mark && whole.includes(mark)) || wholeDigits.length > MAX_WHOLE_DIGITS) {
     return { problem: moneyProblems.unreadable };
   }
-  if (/[1-9]/.test(fraction.slice(digits))) {
-    return {
-      problem: digits ? moneyProblems.tooPrecise(currency, digits) : moneyProblems.noDecimals(currency),
-    };
-  }
-  return { amount: Number(wholeDigits + fraction.slice(0, digits).padEnd(digits, '0')) };
+  const decimals = fraction.slice(0, digits).padEnd(digits, '0');
+  // Spare zeros are harmless only in `500.00`: `1'500.000` is a million and a half, and `1,0000` ten thousand.
+  if (/^0{0,2}$/.test(fraction) || fraction.length <= digits)
+    return { amount: Number(wholeDigits + decimals) };
+  if (digits === 0) return { problem: moneyProblems.noDecimals(currency) };
+  return fraction.length === 3 && Number(wholeDigits) > 0
+    ? { problem: moneyProblems.ambiguous(wholeDigits + fraction, wholeDigits + mark + decimals) }
+    : { problem: moneyProblems.tooPrecise(currency, digits) };
 }

@@ -51,6 +51,14 @@ export function isOverStacked(text: string): boolean {
   return (tall?.join('').length ?? 0) > MAX_MARKS_IN_TALL_STACKS;
 }
 
+/** Turns the digits of Arabic, Persian, Indic and Southeast Asian scripts into 0 to 9. */
+export const asciiDigits = (text: string) =>
+  text.replace(/(?=\p{Nd})[\u0660-\u17e9]/gu, (digit) => {
+    const code = digit.charCodeAt(0);
+    // A script's zero starts a row of sixteen code points, but is the seventh in the Indic ones.
+    return String((code >= 0x966 && code <= 0xdef ? code - 6 : code) % 16);
+  });
+
 /** Use this in place of `String.normalize`. It first cuts stacks that `typedText` would refuse. */
 export function normalise(text: string, form: 'NFC' | 'NFKC' | 'NFKD'): string {
   const cut = (stack: string) => [...stack].slice(0, TALLEST_REAL_STACK).join('');

@@ -1,5 +1,5 @@
 /* Cuts text into words, in the same way for what is stored and for what is typed. */
-import { fold } from '@marketplace/contract';
+import { asciiDigits, fold } from '@marketplace/contract';
 
 /** Letters that keyboards of Arabic, Persian and Urdu write differently, and signs that stand for a letter. */
 const SPELLINGS: Record<string, string> = {
@@ -21,19 +21,15 @@ const SPELLINGS: Record<string, string> = {
   '”': '"',
 };
 const OTHER_SPELLING = new RegExp(`[${Object.keys(SPELLINGS).join('')}]`, 'g');
-/** Arabic, Persian, Devanagari, Bengali and Thai digits. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
-
-function toAsciiDigit(digit: string): string {
-  const value = ZEROS.map((zero) => digit.charCodeAt(0) - zero).find((n) => n >= 0 && n <= 9);
-  return String(value ?? digit);
-}
 
 const plainly = (text: string) =>
   // Folding would turn the accent that stands in for an apostrophe into a space, and 1½ into 11/2.
-  fold(text.replaceAll('´', "'").replace(/[¼-¾⅐-⅞™]/g, ' $&'))
+  fold(
+    asciiDigits(text)
+      .replaceAll('´', "'")
+      .replace(/[¼-¾⅐-⅞™]/g, ' $&'),
+  )
     .replace(OTHER_SPELLING, (letter) => SPELLINGS[letter] ?? letter)
-    .replace(/(?!\d)\p{Nd}/gu, toAsciiDigit)
     .replace(/(?<!\S)"([^"]*)"/g, ' $1 ')
     .replace(/(?<=\d)(?:"|'')/g, 'in ')
     .replace(/(?<=\d)'(?!s)/g, 'ft ')
