@@ -1,14 +1,15 @@
 import { roundGeo, type Geo } from '@marketplace/contract';
 import * as Location from 'expo-location';
 import { useEffect } from 'react';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
+import { onForeground } from '@/shared/foreground';
 import { promptSettings } from '@/shared/ui';
-import { within } from '@/shared/within';
+import { withTimeout } from '@/shared/withTimeout';
 
 /** Why there is no position: never asked, refused, switched off, or no fix in time. */
 export type LocationFailure = 'unasked' | 'denied' | 'off' | 'noFix';
-export type Located = { position: Geo; failure?: undefined } | { position: null; failure: LocationFailure };
+type Located = { position: Geo; failure?: undefined } | { position: null; failure: LocationFailure };
 
 const FIX_TIMEOUT_MS = 8000;
 /** A browser's prompt answers only once it also has a fix, which may be never. */
@@ -33,7 +34,7 @@ async function fix(): Promise<Located> {
 }
 
 async function fixIfAllowed({ status }: Location.PermissionResponse): Promise<Located> {
-  if (status === Location.PermissionStatus.GRANTED) return within(FIX_TIMEOUT_MS, fix());
+  if (status === Location.PermissionStatus.GRANTED) return withTimeout(FIX_TIMEOUT_MS, fix());
   return failed(status === Location.PermissionStatus.DENIED ? 'denied' : 'unasked');
 }
 
@@ -44,7 +45,7 @@ async function askThenFix(): Promise<Located> {
     await promptSettings('location');
     return failed('denied');
   }
-  return fixIfAllowed(await within(PROMPT_TIMEOUT_MS, Location.requestForegroundPermissionsAsync()));
+  return fixIfAllowed(await withTimeout(PROMPT_TIMEOUT_MS, Location.requestForegroundPermissionsAsync()));
 }
 
 async function remember(attempt: Promise<Located>): Promise<Located> {
@@ -67,8 +68,7 @@ export function useDeviceLocation(): { near: Geo | null; failure?: LocationFailu
   useEffect(() => {
     locateQuietly();
     // The member may have moved, or come back from Settings.
-    const watch = AppState.addEventListener('change', (state) => state === 'active' && locateQuietly());
-    return () => watch.remove();
+    return onForeground(locateQuietly);
   }, []);
   return { near: located?.position ?? null, failure: located?.failure };
 }

@@ -1,9 +1,7 @@
 import { AdEventSender } from '@/features/ads';
 import { ChatUpdates } from '@/features/chat';
 import { PositionConsent } from '@/features/distance';
-import { EscrowUpdates } from '@/features/escrow';
 import { PurchaseDelivery } from '@/features/market';
-import { NoticeUpdates } from '@/features/notices';
 import { Notifications } from '@/services/push';
 import { LiveUpdates } from '@/services/socket';
 
@@ -13,8 +11,7 @@ export function MemberServices() {
     <>
       <PurchaseDelivery />
       <PositionConsent />
-      <EscrowUpdates />
-      <NoticeUpdates />
+
       <AdEventSender />
       <LiveUpdates />
       <ChatUpdates />

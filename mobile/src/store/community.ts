@@ -1,7 +1,6 @@
 import type { Community } from '@marketplace/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { createDeviceStore } from './deviceStore';
 
 interface CommunityState {
   /** Null until the server has answered once. */
@@ -11,12 +10,9 @@ interface CommunityState {
 }
 
 /** Belongs to the device, since both parts are needed before sign-in and must survive the trip through Google. */
-export const communityStore = create<CommunityState>()(
-  persist((): CommunityState => ({ community: null, inviteCode: null }), {
-    name: 'community',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+export const communityStore = createDeviceStore<CommunityState>('community', () => ({
+  community: null,
+  inviteCode: null,
+}));
 
 export const useCommunity = () => communityStore((state) => state.community);

@@ -1,6 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createDeviceStore } from './deviceStore';
 
 interface Destination {
   href: string;
@@ -9,13 +7,9 @@ interface Destination {
 }
 
 /** Saved, since a phone may end the app while the member is in Google's window or the photo picker. */
-export const destinationStore = create<{ destination: Destination | null }>()(
-  persist((): { destination: Destination | null } => ({ destination: null }), {
-    name: 'destination',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+export const destinationStore = createDeviceStore<{ destination: Destination | null }>('destination', () => ({
+  destination: null,
+}));
 
 export function rememberDestination(href: string, accountId?: string) {
   void destinationStore.setState({ destination: { href, accountId } });

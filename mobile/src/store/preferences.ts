@@ -1,9 +1,8 @@
 import type { Language } from '@marketplace/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { getLocales } from 'expo-localization';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { deviceLanguage, setLanguage } from '@/shared/translations';
+import { createDeviceStore } from './deviceStore';
 
 export interface Preferences {
   notifications: boolean;
@@ -21,13 +20,7 @@ function deviceDefaults(): Preferences {
 }
 
 /** Preferences belong to the device, so they also apply before sign-in. */
-export const usePreferences = create<Preferences>()(
-  persist(deviceDefaults, {
-    name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+export const usePreferences = createDeviceStore('preferences', deviceDefaults);
 
 usePreferences.subscribe(({ language }, previous) => {
   if (language !== previous.language) setLanguage(language);

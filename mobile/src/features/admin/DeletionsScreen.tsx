@@ -2,8 +2,7 @@ import { isolate, purgeDate, type ManagedMember } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, useApiPages } from '@/services/api';
 import { formatDate } from '@/shared/format';
-import { Button, Card, EmptyState, PagedList, Screen, showToast } from '@/shared/ui';
-import { MemberHeading } from './MemberHeading';
+import { Button, Card, EmptyState, MemberHeading, PagedList, Screen, showToast } from '@/shared/ui';
 
 function DeletionCard({ member }: { member: ManagedMember }) {
   const { t } = useTranslation('admin', { keyPrefix: 'deletions' });

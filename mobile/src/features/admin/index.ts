@@ -1,6 +1,5 @@
 export { AdminLogScreen } from './AdminLogScreen';
 export { DeletionsScreen } from './DeletionsScreen';
-export { MemberHeading } from './MemberHeading';
 export { MembersScreen } from './MembersScreen';
 export { ReportScreen } from './reports/ReportScreen';
 export { ReportsScreen } from './reports/ReportsScreen';

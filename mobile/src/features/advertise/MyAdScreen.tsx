@@ -59,9 +59,9 @@ function Terms({ request: { target, run, createdAt, note } }: { request: AdReque
   ] as const;
   return (
     <Card>
-      {lines.map(([name, value]) =>
-        value ? <KeyValueRow key={name} label={t(`terms.${name}`)} value={value} /> : null,
-      )}
+      {lines.map(([name, value]) => (
+        <KeyValueRow key={name} label={t(`terms.${name}`)} value={value} />
+      ))}
       {note ? <Text tone="secondary">{note}</Text> : null}
     </Card>
   );

@@ -9,14 +9,13 @@ import {
   Button,
   Card,
   Column,
-  flex,
-  Hint,
   IconDisc,
   PagedList,
   Row,
   Screen,
   Tappable,
   Text,
+  TitleAndHint,
 } from '@/shared/ui';
 import { Standing } from './Standing';
 
@@ -37,10 +36,7 @@ function HowItWorks() {
       {STEPS.map(([step, icon]) => (
         <Row key={step} gap="md">
           <IconDisc icon={icon} tone="info" />
-          <Column gap="xxs" style={flex.fill}>
-            <Text variant="bodyStrong">{t(`intro.${step}.title`)}</Text>
-            <Hint>{t(`intro.${step}.hint`)}</Hint>
-          </Column>
+          <TitleAndHint title={t(`intro.${step}.title`)} hint={t(`intro.${step}.hint`)} />
         </Row>
       ))}
     </Card>

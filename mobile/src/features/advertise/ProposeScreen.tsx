@@ -1,14 +1,13 @@
-import { AD_LIMITS, AD_REQUEST_NOTE, cleanLine, MAX_OPEN_AD_REQUESTS } from '@marketplace/contract';
+import { AD_LIMITS, AD_REQUEST_NOTE, MAX_OPEN_AD_REQUESTS } from '@marketplace/contract';
 import { router } from 'expo-router';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ColourSwatches, LookChoice, PicturePicker } from '@/features/adAdmin';
-import { AdBanner } from '@/features/ads';
+import { ArtworkPicker, DraftBanner } from '@/features/adAdmin';
 import { createDrafts, EditorScreen, useEditor } from '@/features/editing';
 import { call, useApiPages, type Uploads } from '@/services/api';
 import { space } from '@/shared/tokens';
-import { Card, FormField, haptic, Hint, Notice, showToast } from '@/shared/ui';
+import { Card, FormField, haptic, Hint, Notice, showToast, usePicked } from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { blankProposal, proposalSchema, type ProposalForm, type ProposalValues } from './proposalForm';
 import { TargetField } from './TargetField';
@@ -16,48 +15,24 @@ import { TargetField } from './TargetField';
 const drafts = createDrafts<ProposalValues>('adRequestDrafts');
 
 function Preview({ form }: { form: ProposalForm }) {
-  const { t } = useTranslation(['advertise', 'adAdmin']);
-  const [advertiser, text, button, colour, imageUrl, picked] = useWatch({
-    control: form.control,
-    name: ['advertiser', 'text', 'button', 'colour', 'imageUrl', 'unsentPicture'],
-  });
-  return (
-    <AdBanner
-      ad={{
-        advertiser: cleanLine(advertiser) || t('fields.advertiser'),
-        text: cleanLine(text) || t('adAdmin:preview.text'),
-        button: cleanLine(button) || null,
-        imageUrl: picked?.decoded ? picked.uri : imageUrl || null,
-        colour,
-        altText: '',
-        placeholder: '',
-      }}
-    />
-  );
+  const { t } = useTranslation('advertise');
+  const draft = useWatch({ control: form.control, compute: (values) => ({ ...values }) });
+  return <DraftBanner draft={draft} unnamed={t('fields.advertiser')} />;
 }
 
-function Artwork({ form, uploads }: { form: ProposalForm; uploads: Uploads }) {
+function ArtworkField({ form, uploads }: { form: ProposalForm; uploads: Uploads }) {
   const { t } = useTranslation('advertise');
-  const { field, fieldState } = useController({ control: form.control, name: 'photoId' });
-  const [colour, picked] = useWatch({ control: form.control, name: ['colour', 'unsentPicture'] });
-  const setColour = (value: string | null) => form.setValue('colour', value);
+  const { value: photoId, error } = usePicked(form, 'photoId');
+  const [colour, unsentPicture] = useWatch({ control: form.control, name: ['colour', 'unsentPicture'] });
   return (
-    <>
-      <LookChoice isLogo={colour !== null} onChange={setColour} />
-      <PicturePicker
-        isLogo={colour !== null}
-        hasPicture={field.value !== ''}
-        error={fieldState.error && (field.value ? fieldState.error.message : t('noPicture'))}
-        picked={picked}
-        onPick={(photo) => form.setValue('unsentPicture', photo)}
-        onUploaded={({ id, url }) => {
-          form.setValue('photoId', id, { shouldValidate: true });
-          form.setValue('imageUrl', url);
-        }}
-        uploads={uploads}
-      />
-      {colour !== null && <ColourSwatches value={colour} onChange={setColour} />}
-    </>
+    <ArtworkPicker
+      colour={colour}
+      photoId={photoId}
+      unsentPicture={unsentPicture}
+      error={error && (photoId ? error : t('noPicture'))}
+      onChange={(name, value) => form.setValue(name, value, { shouldValidate: name === 'photoId' })}
+      uploads={uploads}
+    />
   );
 }
 
@@ -93,7 +68,7 @@ export function ProposeScreen() {
       <FullNotice />
       <Preview form={form} />
       <Card style={styles.card}>
-        <Artwork form={form} uploads={uploads} />
+        <ArtworkField form={form} uploads={uploads} />
         {(['advertiser', 'text', 'button'] as const).map((name) => (
           <FormField
             key={name}

@@ -3,7 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApiPages } from '@/services/api';
 import { formatPrice } from '@/shared/format';
-import { Button, FieldFrame, MenuRow, QueryView, RowGroup, Sheet, Text } from '@/shared/ui';
+import { FieldFrame, MenuRow, QueryView, RowGroup, Sheet, ShowMore, Text } from '@/shared/ui';
 import type { ProposalForm } from './proposalForm';
 
 type Target = { id: string; title: string } | null;
@@ -28,16 +28,8 @@ function TargetSheet({ onPick, onClose }: { onPick: (listing: Target) => void; o
                 onPress={() => onPick(listing)}
               />
             ))}
-            {listings.hasNextPage ? (
-              <Button
-                variant="link"
-                label={t('moreListings')}
-                busy={listings.isFetchingNextPage}
-                onPress={listings.loadMore}
-              />
-            ) : (
-              onSale.length === 0 && <Text tone="secondary">{t('noListings')}</Text>
-            )}
+            <ShowMore query={listings} />
+            {onSale.length === 0 && !listings.hasNextPage && <Text tone="secondary">{t('noListings')}</Text>}
           </>
         )}
       </QueryView>

@@ -1,17 +1,14 @@
 import { cleanLine, newAdRequest } from '@marketplace/contract';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import type { LocalPhoto } from '@/shared/photos';
+import type { Artwork } from '@/features/adAdmin';
 
-export interface ProposalValues {
+export interface ProposalValues extends Artwork {
   advertiser: string;
   text: string;
   button: string;
   note: string;
-  colour: string | null;
-  photoId: string;
-  imageUrl: string;
-  unsentPicture: LocalPhoto | null;
+
   listingId: string | null;
   listingTitle: string;
 }

@@ -1,9 +1,9 @@
 import type { PointEvent, PointReason } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatDateTime, formatNumber } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Card, flex, Hint, IconDisc, Text, type IconName } from '@/shared/ui';
+import { Card, IconDisc, Text, type IconName, TitleAndHint } from '@/shared/ui';
 
 const REASON_ICONS: Record<PointReason, IconName> = {
   profile_complete: 'person',
@@ -18,10 +18,7 @@ export function HistoryRow({ event: { reason, points, at } }: { event: PointEven
   return (
     <Card accessible style={styles.row}>
       <IconDisc icon={REASON_ICONS[reason]} />
-      <View style={flex.fill}>
-        <Text variant="bodyStrong">{t(`reasons.${reason}`)}</Text>
-        <Hint>{formatDateTime(at)}</Hint>
-      </View>
+      <TitleAndHint title={t(`reasons.${reason}`)} hint={formatDateTime(at)} />
       <Text variant="price" tone={points > 0 ? 'success' : 'danger'}>
         {points > 0 ? '+' : ''}
         {formatNumber(points)}

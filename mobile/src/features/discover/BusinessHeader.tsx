@@ -1,4 +1,4 @@
-import { shownContact, type BusinessDetails, type PersonCard } from '@marketplace/contract';
+import type { BusinessDetails, PersonCard } from '@marketplace/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import {
   Avatar,
   colorsOfMember,
   Column,
+  ContactRow,
   flex,
   Hint,
   Icon,
@@ -57,14 +58,7 @@ export function BusinessContacts({
   if (!website && !phone && !openingHours) return null;
   return (
     <RowGroup>
-      {website !== '' && (
-        <MenuRow
-          icon="globe-outline"
-          label={t('website')}
-          hint={shownContact(website)}
-          onPress={() => openContact(website)}
-        />
-      )}
+      {website !== '' && <ContactRow icon="globe-outline" label={t('website')} contact={website} />}
       {phone !== '' && (
         <MenuRow icon="call-outline" label={t('phone')} hint={phone} onPress={() => openContact(phone)} />
       )}

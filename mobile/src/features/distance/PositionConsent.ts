@@ -1,7 +1,7 @@
 import { getForegroundPermissionsAsync, PermissionStatus } from 'expo-location';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { call } from '@/services/api';
+import { onForeground } from '@/shared/foreground';
 import { createAccountStore } from '@/store/accountStore';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
@@ -25,8 +25,7 @@ export function PositionConsent() {
     // A failure leaves all as it was, for the next return to the app.
     const check = () => void followPermission().catch(() => undefined);
     check();
-    const watch = AppState.addEventListener('change', (state) => state === 'active' && check());
-    return () => watch.remove();
+    return onForeground(check);
   }, [geoFromDevice, online]);
   return null;
 }

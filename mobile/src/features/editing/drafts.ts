@@ -1,12 +1,15 @@
 import { createAccountStore } from '@/store/accountStore';
 
-export interface Draft<Values> {
+interface Draft<Values> {
   edits: Partial<Values>;
   /** What the edited fields held when the typing began. */
   from?: Partial<Values>;
 }
 
-/** By the record's id, `new` for one not yet created, or `only` for a record that is the only one of its kind. */
+/** The keys of drafts that have no record's id: one not yet created, and the one record of its kind. */
+export const NEW_RECORD = 'new';
+export const SOLE_RECORD = 'only';
+
 type ByRecord<Values> = Record<string, Draft<Values> | undefined>;
 
 /** Where one editor keeps what has been typed and not saved, for the signed-in account. */

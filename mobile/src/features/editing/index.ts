@@ -1,3 +1,3 @@
-export { createDrafts } from './drafts';
+export { createDrafts, NEW_RECORD, SOLE_RECORD } from './drafts';
 export { DraftNotice, EditorScreen } from './EditorScreen';
-export { useEditor, type Editor } from './useEditor';
+export { useEditor } from './useEditor';

@@ -3,7 +3,7 @@ import type { DefaultValues, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { showToast, useContractForm } from '@/shared/ui';
-import type { Drafts } from './drafts';
+import { type Drafts, NEW_RECORD, SOLE_RECORD } from './drafts';
 import { fieldsWith, type Together } from './fields';
 
 export interface DraftFormOptions<Saved, Values, Body> {
@@ -28,7 +28,7 @@ export function useDraftForm<Saved, Values extends FieldValues, Body>(
   const { drafts, record, idOf, valuesOf, suggested, schema } = options;
   const { t } = useTranslation();
   const { part, differing } = fieldsWith(options.together);
-  const keyOf = (saved?: Saved) => (saved ? (idOf?.(saved) ?? 'only') : 'new');
+  const keyOf = (saved?: Saved) => (saved ? (idOf?.(saved) ?? SOLE_RECORD) : NEW_RECORD);
 
   const [opened] = useState(() => ({ values: valuesOf(record), draft: drafts.getState()[keyOf(record)] }));
   const [restored, setRestored] = useState(opened.draft !== undefined);

@@ -5,12 +5,23 @@ import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/services/api';
 import { formatDateTime, formatPrice } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Card, Divider, IconButton, IconDisc, isGone, Notice, QueryView, Screen, Text } from '@/shared/ui';
+import {
+  Card,
+  Divider,
+  IconButton,
+  IconDisc,
+  isGone,
+  MemberHeading,
+  Notice,
+  QueryView,
+  Screen,
+  Text,
+} from '@/shared/ui';
 import { useMe } from '@/store/session';
 import { Breakdown } from './Breakdown';
 import { Statements } from './dispute/Statements';
 import { EscrowActions } from './EscrowActions';
-import { DisputeWords, PartyRow } from './parts';
+import { DisputeWords } from './parts';
 import { LinkedSubject, SoldQuestion } from './SaleListing';
 import { STATE_LOOKS } from './StateBadge';
 import { Timeline } from './Timeline';
@@ -69,13 +80,17 @@ function Details({ escrow, party }: ViewProps) {
         <LinkedSubject escrow={escrow} />
         {!WITHOUT_PAYOUT.includes(escrow.state) && <Breakdown {...escrow} forSeller={party === 'seller'} />}
         <Divider />
-        <PartyRow escrow={escrow} party={other}>
-          <IconButton
-            icon="chatbubble-outline"
-            label={t('openChat')}
-            onPress={() => router.push(`/chat/${escrow.conversationId}`)}
-          />
-        </PartyRow>
+        <MemberHeading
+          member={escrow[other]}
+          detail={t(other)}
+          trailing={
+            <IconButton
+              icon="chatbubble-outline"
+              label={t('openChat')}
+              onPress={() => router.push(`/chat/${escrow.conversationId}`)}
+            />
+          }
+        />
       </Card>
       <Card>
         <Text variant="strong" heading={2}>

@@ -2,7 +2,7 @@ import { isForSale, type ListingSummary } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { useApiPages } from '@/services/api';
 import { formatPrice } from '@/shared/format';
-import { Button, Column, EmptyState, MenuRow, QueryView, RowGroup, Text } from '@/shared/ui';
+import { Column, EmptyState, MenuRow, QueryView, RowGroup, ShowMore, Text } from '@/shared/ui';
 
 export function ListingChoices({ onChoose }: { onChoose: (listing: ListingSummary) => void }) {
   const { t } = useTranslation('escrow', { keyPrefix: 'request' });
@@ -27,14 +27,7 @@ export function ListingChoices({ onChoose }: { onChoose: (listing: ListingSummar
                 />
               ))}
             </RowGroup>
-            {listings.hasNextPage && (
-              <Button
-                variant="link"
-                label={t('more')}
-                busy={listings.isFetchingNextPage}
-                onPress={listings.loadMore}
-              />
-            )}
+            <ShowMore query={listings} />
           </Column>
         )
       }

@@ -1,7 +1,6 @@
 export { DisputeScreen } from './dispute/DisputeScreen';
 export { DisputesScreen } from './dispute/DisputesScreen';
 export { EscrowScreen } from './EscrowScreen';
-export { EscrowUpdates } from './EscrowUpdates';
 export { PaymentCard } from './PaymentCard';
 export { PaymentRequestSheet } from './PaymentRequestSheet';
 export { TransactionsScreen } from './TransactionsScreen';

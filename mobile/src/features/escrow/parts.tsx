@@ -1,30 +1,6 @@
-import type { Escrow, EscrowParty } from '@marketplace/contract';
-import type { ReactNode } from 'react';
+import type { Escrow } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Avatar, Column, flex, Hint, MemberName, Row, Text } from '@/shared/ui';
-
-export function PartyRow({
-  escrow,
-  party,
-  children,
-}: {
-  escrow: Escrow;
-  party: EscrowParty;
-  children?: ReactNode;
-}) {
-  const { t } = useTranslation('escrow');
-  return (
-    <Row gap="md">
-      <Avatar member={escrow[party]} />
-      <View accessible style={flex.fill}>
-        <MemberName member={escrow[party]} variant="bodyStrong" numberOfLines={2} />
-        <Hint>{t(party)}</Hint>
-      </View>
-      {children}
-    </Row>
-  );
-}
+import { Column, LabelledText, Text } from '@/shared/ui';
 
 /** What is being paid for. */
 export function Subject({ escrow }: { escrow: Escrow }) {
@@ -40,14 +16,7 @@ export function Subject({ escrow }: { escrow: Escrow }) {
 /** The buyer's reason and the admin's note, where there are any. */
 export function DisputeWords({ escrow }: { escrow: Escrow }) {
   const { t } = useTranslation('escrow');
-  return (['disputeReason', 'resolutionNote'] as const)
-    .filter((name) => escrow[name])
-    .map((name) => (
-      <Column key={name} gap="xxs">
-        <Text variant="label" tone="secondary">
-          {t(name)}
-        </Text>
-        <Text>{escrow[name]}</Text>
-      </Column>
-    ));
+  return (['disputeReason', 'resolutionNote'] as const).map((name) => (
+    <LabelledText key={name} label={t(name)} text={escrow[name]} />
+  ));
 }

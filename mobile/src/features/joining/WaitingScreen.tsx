@@ -9,6 +9,7 @@ import {
   Button,
   Card,
   Column,
+  ContactRow,
   IconDisc,
   MenuRow,
   promptText,
@@ -20,7 +21,6 @@ import {
 import { i18n } from '@/shared/translations';
 import { useCommunity } from '@/store/community';
 import { setMe, useMe, useSession } from '@/store/session';
-import { ContactRow } from './ContactRow';
 import { InviteNotice } from './invites/InviteNotice';
 
 /** An applicant has no socket, so the app asks. */
@@ -90,7 +90,7 @@ export function WaitingScreen() {
           onPress={() => router.push('/profile/edit')}
         />
         <MenuRow icon="ticket-outline" label={t('code.title')} onPress={enterCode} />
-        {community?.contact ? <ContactRow contact={community.contact} /> : null}
+        {community?.contact ? <ContactRow label={t('contact')} contact={community.contact} /> : null}
       </RowGroup>
       <RowGroup>
         <DownloadDataRow />

@@ -4,7 +4,7 @@ import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '@/shared/format';
-import { Chip, Column, Icon, MenuRow, SearchField, Sheet, Text } from '@/shared/ui';
+import { Chip, PickList, type PickOption, SearchField, Sheet } from '@/shared/ui';
 import { communityStore } from '@/store/community';
 
 const CURRENCY_OF_REGION: Record<string, string> = countryToCurrency;
@@ -52,10 +52,11 @@ export function CurrencyButton({ value, onChange }: CurrencyButtonProps) {
   /** Null while the picker is closed. */
   const [search, setSearch] = useState<string | null>(null);
   const shown = search === null ? [] : currenciesFor(search, value);
+  const options = shown.map(({ code }) => ({ id: code, label: code, hint: currencyName(code) }));
 
-  function choose(code: string) {
+  function choose({ id }: PickOption) {
     setSearch(null);
-    onChange(code);
+    onChange(id);
   }
 
   return (
@@ -68,19 +69,7 @@ export function CurrencyButton({ value, onChange }: CurrencyButtonProps) {
       />
       <Sheet visible={search !== null} title={t('currency.title')} onClose={() => setSearch(null)}>
         <SearchField label={t('currency.search')} value={search ?? ''} onChangeText={setSearch} />
-        <Column gap="xs">
-          {shown.map(({ code }) => (
-            <MenuRow
-              key={code}
-              label={code}
-              hint={currencyName(code)}
-              chevron={false}
-              trailing={code === value && <Icon name="checkmark" tone="accent" />}
-              onPress={() => choose(code)}
-            />
-          ))}
-          {shown.length === 0 && <Text tone="secondary">{t('currency.none')}</Text>}
-        </Column>
+        <PickList options={options} none={t('currency.none')} chosen={value} onPick={choose} />
       </Sheet>
     </>
   );

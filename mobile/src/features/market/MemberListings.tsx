@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useApiPages } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
-import { Button, QueryView, Section, Text } from '@/shared/ui';
+import { QueryView, Section, ShowMore, Text } from '@/shared/ui';
 import { CELL_PADDING, gridStyles, ListingCard, ListingSkeletons } from './ListingCard';
 
 /** A titled section of a member's active listings, for a screen that scrolls by itself. */
@@ -31,14 +31,7 @@ export function MemberListings({ memberId }: { memberId: string }) {
           )}
         </QueryView>
       </View>
-      {listings.hasNextPage && (
-        <Button
-          label={t('member.more')}
-          variant="secondary"
-          busy={listings.isFetchingNextPage}
-          onPress={listings.loadMore}
-        />
-      )}
+      <ShowMore query={listings} />
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import { createDrafts } from '@/features/editing';
+import { createDrafts, NEW_RECORD } from '@/features/editing';
 import { createAccountStore } from '@/store/accountStore';
 import { defaultCurrency } from './CurrencyButton';
 import type { ListingDraft } from './editor/listingForm';
@@ -9,14 +9,14 @@ interface Habits {
   lastCurrency?: string;
 }
 
-export const habits = createAccountStore(
+export const listingHabits = createAccountStore(
   'listingDraft',
   (): Habits => ({}),
   ({ draft, lastCurrency }: Habits & { draft?: ListingDraft }) => {
-    if (draft) void drafts.setState({ new: { edits: draft } });
+    if (draft) void drafts.setState({ [NEW_RECORD]: { edits: draft } });
     return { lastCurrency };
   },
 );
 
 /** The one that the member last listed in, or else the community's or the device's. */
-export const ownCurrency = () => habits.getState().lastCurrency ?? defaultCurrency();
+export const ownCurrency = () => listingHabits.getState().lastCurrency ?? defaultCurrency();

@@ -1,10 +1,10 @@
-import { shownContact, type MemberNotice } from '@marketplace/contract';
+import type { MemberNotice } from '@marketplace/contract';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/services/api';
 import { formatDateTime } from '@/shared/format';
-import { Card, Column, EmptyState, MenuRow, openContact, PagedList, Screen, Text } from '@/shared/ui';
+import { Card, Column, ContactRow, EmptyState, LabelledText, PagedList, Screen, Text } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { headlineOf, useNotices } from './alerts';
 
@@ -22,22 +22,10 @@ function NoticeCard({ notice }: { notice: MemberNotice }) {
           {formatDateTime(at)}
         </Text>
       </Column>
-      {reason ? (
-        <Column gap="xxs">
-          <Text variant="label" tone="secondary">
-            {t(isHold ? 'words' : 'reason')}
-          </Text>
-          <Text selectable>{reason}</Text>
-        </Column>
-      ) : null}
+      <LabelledText label={t(isHold ? 'words' : 'reason')} text={reason} />
       {isHold && <Text tone="secondary">{t(`next.${kind}`)}</Text>}
       {GOOD_NEWS.includes(kind) ? null : contact ? (
-        <MenuRow
-          icon="help-buoy-outline"
-          label={t('contact')}
-          hint={shownContact(contact)}
-          onPress={() => openContact(contact)}
-        />
+        <ContactRow label={t('contact')} contact={contact} />
       ) : (
         <Text tone="secondary">{t('noContact')}</Text>
       )}

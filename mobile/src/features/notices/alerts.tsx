@@ -2,8 +2,7 @@ import { isolate, type MemberNotice } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { refreshTopics, useApiPages } from '@/services/api';
-import { useSocketFrame } from '@/services/socket';
+import { useApiPages } from '@/services/api';
 import { i18n } from '@/shared/translations';
 import { Notice } from '@/shared/ui';
 import { useMe } from '@/store/session';
@@ -15,11 +14,6 @@ export const headlineOf = ({ kind, title }: MemberNotice) => t(`kinds.${kind}`, 
 export const useNotices = () => useApiPages('listNotices', { query: {} }, { quiet: true });
 
 export const useUnreadNotices = () => useNotices().items.filter(({ read }) => !read);
-
-export function NoticeUpdates() {
-  useSocketFrame('notice', () => void refreshTopics('notices', 'listings', 'members'));
-  return null;
-}
 
 /** Says that the profile is held, for as long as it is, or else what the newest unread notice is. */
 export function NoticeAlerts({ style }: { style?: StyleProp<ViewStyle> }) {

@@ -1,2 +1,2 @@
-export { NoticeAlerts, NoticeUpdates, useUnreadNotices } from './alerts';
+export { NoticeAlerts, useUnreadNotices } from './alerts';
 export { NoticesScreen } from './NoticesScreen';

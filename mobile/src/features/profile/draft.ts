@@ -1,12 +1,12 @@
 import type { Photo } from '@marketplace/contract';
-import { createDrafts } from '@/features/editing';
+import { createDrafts, SOLE_RECORD } from '@/features/editing';
 import type { LocalPhoto } from '@/shared/photos';
 import { createAccountStore } from '@/store/accountStore';
 import type { ProfileValues } from './profileForm';
 
 export const profileDrafts = createDrafts<ProfileValues, { edits: Partial<ProfileValues> }>(
   'profileDraft',
-  ({ edits }) => (Object.keys(edits).length > 0 ? { only: { edits } } : {}),
+  ({ edits }) => (Object.keys(edits).length > 0 ? { [SOLE_RECORD]: { edits } } : {}),
 );
 
 /** A new photo on its way, step by step, so that it resumes wherever the app was killed. */
@@ -25,8 +25,8 @@ type FirstPhotoDraft = PhotoDraft & { chosen?: { photo: Photo; source?: LocalPho
 
 function upgrade({ chosen, ...steps }: FirstPhotoDraft): PhotoDraft {
   if (chosen === undefined) return steps;
-  void profileDrafts.setState(({ only }) => ({
-    only: { edits: { ...only?.edits, photo: chosen && chosen.photo } },
+  void profileDrafts.setState(({ [SOLE_RECORD]: draft }) => ({
+    [SOLE_RECORD]: { edits: { ...draft?.edits, photo: chosen && chosen.photo } },
   }));
   return { ...steps, ...(chosen && { sent: { id: chosen.photo.id, source: chosen.source } }) };
 }

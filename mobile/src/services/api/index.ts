@@ -1,5 +1,5 @@
 export { ApiError, toApiError } from './ApiError';
-export { type ApiRequest, type ApiResponse, call, uploadPhoto } from './call';
+export { type ApiRequest, call, uploadPhoto } from './call';
 export { findCard } from './cards';
 export { toastError, useApiMutation } from './mutations';
 export {

@@ -9,15 +9,15 @@ import { http } from './http';
 
 const RETRY_MS = 15_000;
 
-const useUnended = create<{ tokens: string[] }>(() => ({ tokens: [] }));
+const usePendingSignOuts = create<{ tokens: string[] }>(() => ({ tokens: [] }));
 let retry: ReturnType<typeof setTimeout> | undefined;
 
 /** True while a session that was signed out here is still alive on the server. */
-export const useSignOutPending = () => useUnended(({ tokens }) => tokens.length > 0);
+export const useSignOutPending = () => usePendingSignOuts(({ tokens }) => tokens.length > 0);
 
 function change(edit: (tokens: string[]) => string[]) {
-  const tokens = edit(useUnended.getState().tokens);
-  useUnended.setState({ tokens });
+  const tokens = edit(usePendingSignOuts.getState().tokens);
+  usePendingSignOuts.setState({ tokens });
   return (tokens.length > 0 ? signOutVault.write(tokens.join(' ')) : signOutVault.erase()).catch(reportCrash);
 }
 
@@ -32,9 +32,10 @@ async function tellServer(token: string) {
 }
 
 async function tellServerOfAll() {
-  await Promise.all(useUnended.getState().tokens.map(tellServer));
+  await Promise.all(usePendingSignOuts.getState().tokens.map(tellServer));
   clearTimeout(retry);
-  if (useUnended.getState().tokens.length > 0) retry = setTimeout(() => void tellServerOfAll(), RETRY_MS);
+  if (usePendingSignOuts.getState().tokens.length > 0)
+    retry = setTimeout(() => void tellServerOfAll(), RETRY_MS);
 }
 
 /** Signs out on this device whatever happens, and goes on telling the server until it has heard. */
@@ -47,7 +48,7 @@ export async function signOut() {
 
 /** Takes up the sign-outs that an earlier run could not finish. */
 export async function resumeSignOuts() {
-  useUnended.setState({ tokens: (await signOutVault.read())?.split(' ') ?? [] });
+  usePendingSignOuts.setState({ tokens: (await signOutVault.read())?.split(' ') ?? [] });
   useConnection.subscribe(({ online }) => online && void tellServerOfAll());
   void tellServerOfAll();
 }

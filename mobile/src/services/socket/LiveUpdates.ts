@@ -10,6 +10,9 @@ export function LiveUpdates() {
   const token = useSession((session) => session.token);
   const language = usePreferences((preferences) => preferences.language);
   useSocketFrame('resync', () => void refreshTopics('chats', 'messages', 'escrows'));
+  useSocketFrame('escrowState', () => void refreshTopics('escrows', 'chats', 'points'));
+  useSocketFrame('statement', () => void refreshTopics('escrows'));
+  useSocketFrame('notice', () => void refreshTopics('notices', 'listings', 'members'));
   useEffect(() => (token ? keepSocketOpen(token, language) : undefined), [token, language]);
   return null;
 }

@@ -5,7 +5,7 @@ import {
   type SendFrame,
   SOCKET_PATH,
 } from '@marketplace/contract';
-import { AppState } from 'react-native';
+import { onForeground } from '@/shared/foreground';
 import { useConnection } from '@/store/connection';
 import { call, checkConnection, doubtUnlessAnswered } from '../api';
 import { serverUrl } from '@/shared/serverUrl';
@@ -99,16 +99,12 @@ export function keepSocketOpen(token: string, language: Language): () => void {
   const stopWatchingServer = useConnection.subscribe(({ online }) => {
     if (online) connect();
   });
-  const appState = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return;
-    if (socket?.readyState === WebSocket.OPEN) ping();
-    else connect();
-  });
+  const stopWatchingApp = onForeground(() => (socket?.readyState === WebSocket.OPEN ? ping() : connect()));
   connect();
 
   return () => {
     stopWatchingServer();
-    appState.remove();
+    stopWatchingApp();
     hangUp();
   };
 }

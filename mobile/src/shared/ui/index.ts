@@ -13,10 +13,12 @@ export { MemberBadges, MemberName, spokenName } from './basics/MemberName';
 export { ProgressBar } from './basics/ProgressBar';
 export { Text, Hint } from './basics/Text';
 export { Wordmark } from './basics/Wordmark';
+export { TitleAndHint, LabelledText } from './basics/words';
+export { MemberHeading } from './basics/MemberHeading';
 
 export { Button } from './controls/Button';
 export { Chip, ChipRow, ChipWrap } from './controls/Chip';
-export { Fab, FAB_CLEARANCE, IconButton } from './controls/IconButton';
+export { Fab, FAB_CLEARANCE, IconButton, ClearButton } from './controls/IconButton';
 export { SegmentedControl, type Choice } from './controls/SegmentedControl';
 export { SwitchRow } from './controls/SwitchRow';
 export { Tappable } from './controls/Tappable';
@@ -33,6 +35,7 @@ export { useDebounced } from './forms/useDebounced';
 export { confirmDiscard } from './forms/confirmDiscard';
 export { FormSheet } from './forms/FormSheet';
 export { typedCount } from './forms/typedCount';
+export { type PickOption, PickList } from './forms/PickList';
 
 export { Card, Divider, RowGroup } from './layout/Card';
 export { KeyValueRow, StatTile } from './layout/figures';
@@ -44,6 +47,7 @@ export { Screen } from './layout/Screen';
 export { Section } from './layout/Section';
 export { Column, Row } from './layout/stacks';
 export { flex } from './layout/flex';
+export { ContactRow } from './layout/ContactRow';
 
 export { Motion, useReducedMotion } from './motion/Motion';
 export { easeOut } from './motion/pose';
@@ -57,11 +61,12 @@ export { promptText } from './overlays/promptText';
 export { Sheet } from './overlays/Sheet';
 export { showMenu, type MenuAction } from './overlays/showMenu';
 export { setScreensTop, showToast } from './overlays/Toasts';
+export { enlargePhoto } from './overlays/enlargePhoto';
 
 export { Correction } from './states/Correction';
 export { EmptyState } from './states/EmptyState';
 export { Notice } from './states/Notice';
-export { NextPage, PagedList } from './states/PagedList';
+export { NextPage, PagedList, ShowMore } from './states/PagedList';
 export { QueryFallback, QueryView, FallbackScreen, isGone } from './states/QueryView';
 export { Loading, Skeleton, SkeletonRows } from './states/Skeleton';
 export { copyLink } from './copyLink';

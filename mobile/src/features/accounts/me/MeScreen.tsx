@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DownloadDataRow } from '@/features/deletion';
-import { ContactRow, inviteSomeone } from '@/features/joining';
+import { inviteSomeone } from '@/features/joining';
 import { NoticeAlerts } from '@/features/notices';
 import { ProfileChecklistCard } from '@/features/profile';
 import { refreshScreen, signOut, useFreshMe } from '@/services/api';
-import { Button, confirm, type IconName, MenuRow, RowGroup, Screen, Section } from '@/shared/ui';
+import { Button, confirm, ContactRow, type IconName, MenuRow, RowGroup, Screen, Section } from '@/shared/ui';
 import { useCommunity } from '@/store/community';
 import { useMe } from '@/store/session';
 import { openLegalPage } from '../openLegalPage';
@@ -73,7 +73,9 @@ export function MeScreen() {
       <Section quiet title={community?.name ?? t('sections.about')}>
         <RowGroup>
           <MenuRow icon="person-add-outline" label={t('joining:share.action')} onPress={inviteSomeone} />
-          {community?.contact ? <ContactRow contact={community.contact} /> : null}
+          {community?.contact ? (
+            <ContactRow label={t('joining:contact')} contact={community.contact} />
+          ) : null}
           <MenuRow icon="document-text-outline" label={t('terms')} onPress={() => openLegalPage('terms')} />
           <MenuRow icon="lock-closed-outline" label={t('privacy')} onPress={() => openLegalPage('privacy')} />
         </RowGroup>

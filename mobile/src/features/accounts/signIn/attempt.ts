@@ -15,7 +15,7 @@ import { Platform } from 'react-native';
 import { call } from '@/services/api';
 import { randomId } from '@/shared/randomId';
 import { serverUrl } from '@/shared/serverUrl';
-import { within } from '@/shared/within';
+import { withTimeout } from '@/shared/withTimeout';
 import { usePreferences } from '@/store/preferences';
 import { awaitAnswerTo, stopAwaiting } from './interrupted';
 import { ANDROID_STATE, isReturnAddress } from './returnAddress';
@@ -93,7 +93,7 @@ async function idTokenFrom(result: AuthSessionResult, request: AuthRequest, endp
   const exchange = code &&
     codeVerifier && { clientId, redirectUri, code, extraParams: { code_verifier: codeVerifier } };
   const idToken = exchange
-    ? (await within(STEP_MS, exchangeCodeAsync(exchange, endpoints))).idToken
+    ? (await withTimeout(STEP_MS, exchangeCodeAsync(exchange, endpoints))).idToken
     : returned;
   if (!idToken) throw new GoogleRefusal('no_id_token');
   return idToken;

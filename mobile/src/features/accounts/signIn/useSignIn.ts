@@ -4,7 +4,7 @@ import { useLinkingURL } from 'expo-linking';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ApiError, call, useServerInfo } from '@/services/api';
 import { i18n } from '@/shared/translations';
-import { TimedOut, within } from '@/shared/within';
+import { TimedOut, withTimeout } from '@/shared/withTimeout';
 import { startSession } from '@/store/session';
 import { deviceName } from './deviceName';
 import { type Attempt, clientIdFor, GoogleRefusal, idTokenIn, prepareAttempt, STEP_MS } from './attempt';
@@ -78,7 +78,7 @@ export function useSignIn() {
   }
 
   async function googleToken(signal: AbortSignal) {
-    const attempt = takeAttempt() ?? (await within(STEP_MS, prepare()));
+    const attempt = takeAttempt() ?? (await withTimeout(STEP_MS, prepare()));
     if (signal.aborted) return null;
     // The window stays open, so an answer that comes after all still signs in.
     function onSilence() {
@@ -103,7 +103,7 @@ export function useSignIn() {
       if (!idToken || signal.aborted) return;
       showBusy();
       const body = { idToken, deviceName: deviceName() };
-      const { token, user } = await within(STEP_MS, call('signIn', { body }, { signal }));
+      const { token, user } = await withTimeout(STEP_MS, call('signIn', { body }, { signal }));
       await startSession(token, user);
     } catch (error) {
       if (!signal.aborted) setFailed({ way, cause: causeOf(error) });

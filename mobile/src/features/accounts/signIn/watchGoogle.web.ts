@@ -1,4 +1,4 @@
-import { within } from '@/shared/within';
+import { withTimeout } from '@/shared/withTimeout';
 
 // Together they stay under 15 s.
 const PAUSE_MS = 5000;
@@ -20,7 +20,7 @@ export function watchGoogle(issuer: string, page: string, onSilence: () => void)
       // The page may refuse to be fetched from here, which is an answer too.
       fetch(page, { ...ask, method: 'HEAD' }).catch(() => undefined),
     ]);
-    const answered = await within(ANSWER_MS, answers).then(Boolean, () => false);
+    const answered = await withTimeout(ANSWER_MS, answers).then(Boolean, () => false);
     if (stopped.signal.aborted) return;
     if (answered) timer = setTimeout(() => void check(), PAUSE_MS);
     else onSilence();

@@ -43,9 +43,9 @@ export function AdSettings({ ad }: { ad: AdminAd }) {
   return (
     <Section title={t('settings.title')}>
       <Card>
-        {lines.map(([field, value]) =>
-          value ? <KeyValueRow key={field} label={t(`fields.${field}`)} value={value} /> : null,
-        )}
+        {lines.map(([field, value]) => (
+          <KeyValueRow key={field} label={t(`fields.${field}`)} value={value} />
+        ))}
       </Card>
     </Section>
   );

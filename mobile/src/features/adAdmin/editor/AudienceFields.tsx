@@ -9,7 +9,7 @@ import { ChoiceChips, Divider, Notice, usePicked } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
 import { interestChoices } from '../words';
 import type { AdForm } from './adForm';
-import { Fold, Several } from './controls';
+import { Fold, MultipleChoice } from './controls';
 
 const USUAL_RADIUS_KM = 25;
 const RADII_KM = [5, 10, USUAL_RADIUS_KM, 50, 100, 250];
@@ -92,16 +92,16 @@ export function AudienceFields({ form, forecast }: { form: AdForm; forecast: Rea
   return (
     <Fold form={form} name="audience">
       <PlaceFields form={form} />
-      <Several form={form} name="interests" hint={t('hints.interests')} options={interestChoices()} />
+      <MultipleChoice form={form} name="interests" hint={t('hints.interests')} options={interestChoices()} />
       <Estimate form={form} />
       <Divider />
-      <Several
+      <MultipleChoice
         form={form}
         name="categories"
         hint={t('hints.categories')}
         options={CATEGORIES.map((value) => ({ value, label: t(`market:categories.${value}`) }))}
       />
-      <Several
+      <MultipleChoice
         form={form}
         name="listingTypes"
         hint={t('hints.listingTypes')}

@@ -7,7 +7,7 @@ import { FormField, SwitchRow, usePicked } from '@/shared/ui';
 import { zoneText } from '../words';
 import type { AdForm } from './adForm';
 import { FieldGroup, Fold, Pair } from './controls';
-import { When } from './ScheduleFields';
+import { MomentField } from './ScheduleFields';
 
 interface CountProps {
   form: AdForm;
@@ -35,8 +35,8 @@ export function BookingFields({ form, forecast }: { form: AdForm; forecast: Reac
   return (
     <FieldGroup name="booking" zone={zone}>
       <Pair>
-        <When form={form} name="startsAt" />
-        <When form={form} name="endsAt" />
+        <MomentField form={form} name="startsAt" />
+        <MomentField form={form} name="endsAt" />
       </Pair>
       <Count form={form} name="totalCap" />
       {forecast}

@@ -1,41 +1,25 @@
-import { adCreativeFields, cleanLine } from '@marketplace/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AdBanner } from '@/features/ads';
 import { ListingCard } from '@/features/market';
 import { useApiQuery } from '@/services/api';
-import { bannerColors, colors, radii } from '@/shared/tokens';
+import { colors, radii } from '@/shared/tokens';
 import { Column, flex, Hint, Row } from '@/shared/ui';
 import { versionIn, type AdForm } from './adForm';
+import { DraftBanner } from './artwork';
 
 /** The first version as it stands in the form, or with `index` one of the others. */
 export function LiveBanner({ form, index }: { form: AdForm; index?: number }) {
   const { t } = useTranslation('adAdmin');
-  const { advertiser, text, altText, button, colour, imageUrl, unsentPicture } = useWatch({
+  const draft = useWatch({
     control: form.control,
     compute: (values) => ({
       advertiser: values.advertiser,
       ...versionIn((index !== undefined && values.otherVersions[index]) || values),
     }),
   });
-  return (
-    <AdBanner
-      ad={{
-        advertiser: cleanLine(advertiser) || t('fields.advertiser'),
-        text: cleanLine(text) || t('preview.text'),
-        altText,
-        placeholder: '',
-        colour:
-          colour === null
-            ? null
-            : (adCreativeFields.shape.colour.safeParse(colour).data ?? bannerColors.navy),
-        button: cleanLine(button) || null,
-        imageUrl: unsentPicture?.decoded ? unsentPicture.uri : imageUrl || null,
-      }}
-    />
-  );
+  return <DraftBanner draft={draft} unnamed={t('fields.advertiser')} />;
 }
 
 /** The banner between the newest real listings, as members meet it. */

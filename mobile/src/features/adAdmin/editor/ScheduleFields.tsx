@@ -3,14 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeField, usePicked } from '@/shared/ui';
 import { weekdayText } from '../words';
 import type { AdForm } from './adForm';
-import { Fold, Pair, Several } from './controls';
+import { Fold, Pair, MultipleChoice } from './controls';
 import { TimeZoneField } from './TimeZoneField';
 
-const MENDS = { startsAt: 'endsAt', endsAt: undefined, fromMinute: 'toMinute', toMinute: undefined } as const;
+const AFFECTED_FIELD = {
+  startsAt: 'endsAt',
+  endsAt: undefined,
+  fromMinute: 'toMinute',
+  toMinute: undefined,
+} as const;
 
-export function When({ form, name, mode }: { form: AdForm; name: keyof typeof MENDS; mode?: 'time' }) {
+export function MomentField({
+  form,
+  name,
+  mode,
+}: {
+  form: AdForm;
+  name: keyof typeof AFFECTED_FIELD;
+  mode?: 'time';
+}) {
   const { t } = useTranslation('adAdmin');
-  const field = usePicked(form, name, MENDS[name]);
+  const field = usePicked(form, name, AFFECTED_FIELD[name]);
   return (
     <DateTimeField optional mode={mode} label={t(`fields.${name}`)} hint={t(`hints.${name}`)} {...field} />
   );
@@ -20,14 +33,14 @@ export function ScheduleFields({ form }: { form: AdForm }) {
   return (
     <Fold form={form} name="schedule">
       <TimeZoneField form={form} />
-      <Several
+      <MultipleChoice
         form={form}
         name="weekdays"
         options={EVERY_WEEKDAY.map((value) => ({ value, label: weekdayText(value) }))}
       />
       <Pair>
-        <When form={form} name="fromMinute" mode="time" />
-        <When form={form} name="toMinute" mode="time" />
+        <MomentField form={form} name="fromMinute" mode="time" />
+        <MomentField form={form} name="toMinute" mode="time" />
       </Pair>
     </Fold>
   );

@@ -4,10 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/services/api';
 import { formatPrice } from '@/shared/format';
-import { QueryView, SearchField, Sheet, useDebounced } from '@/shared/ui';
-import { PickList, type Option } from './PickList';
+import { PickList, type PickOption, QueryView, SearchField, Sheet, useDebounced } from '@/shared/ui';
 
-const SEARCHES: Record<AdTargetKind, (q: string) => Promise<Option[]>> = {
+const SEARCHES: Record<AdTargetKind, (q: string) => Promise<PickOption[]>> = {
   async listing(q) {
     const { items } = await call('listListings', { query: { q } });
     return items.map(({ id, title, price, currency, city }) => ({
@@ -34,7 +33,7 @@ const SEARCHES: Record<AdTargetKind, (q: string) => Promise<Option[]>> = {
 
 interface TargetPickerProps {
   kind: AdTargetKind;
-  onPick: (target: Option) => void;
+  onPick: (target: PickOption) => void;
   onClose: () => void;
 }
 
@@ -42,7 +41,7 @@ export function TargetPicker({ kind, onPick, onClose }: TargetPickerProps) {
   const { t } = useTranslation('adAdmin');
   const [search, setSearch] = useState('');
   const q = useDebounced(search);
-  const found = useQuery({
+  const matches = useQuery({
     queryKey: ['adTargets', kind, q],
     queryFn: () => SEARCHES[kind](q),
     placeholderData: (previous) => previous,
@@ -50,7 +49,7 @@ export function TargetPicker({ kind, onPick, onClose }: TargetPickerProps) {
   return (
     <Sheet title={t(`link.choose.${kind}`)} onClose={onClose}>
       <SearchField label={t('link.search')} value={search} onChangeText={setSearch} />
-      <QueryView query={found}>
+      <QueryView query={matches}>
         {(options) => <PickList options={options} none={t('link.none')} onPick={onPick} />}
       </QueryView>
     </Sheet>

@@ -6,6 +6,7 @@ import { formatTime } from '@/shared/format';
 import {
   FieldFrame,
   MenuRow,
+  PickList,
   QueryView,
   RowGroup,
   SearchField,
@@ -15,7 +16,6 @@ import {
 } from '@/shared/ui';
 import { zoneText } from '../words';
 import type { AdForm } from './adForm';
-import { PickList } from './PickList';
 
 const SHOWN_ZONES = 20;
 const LONGEST_SEARCH = 100;

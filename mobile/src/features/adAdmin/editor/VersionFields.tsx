@@ -2,11 +2,11 @@ import { AD_LIMITS } from '@marketplace/contract';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Uploads } from '@/services/api';
-import { Column, FormField } from '@/shared/ui';
+import { FormField } from '@/shared/ui';
 import type { AdForm } from './adForm';
-import { ColourSwatches, LookChoice, PicturePicker } from './artwork';
+import { ArtworkPicker } from './artwork';
 
-export interface VersionProps {
+interface VersionProps {
   form: AdForm;
   /** What stands before the names of this version's fields. */
   at: '' | `otherVersions.${number}.`;
@@ -15,39 +15,29 @@ export interface VersionProps {
 export function ArtworkFields({ form, at, uploads }: VersionProps & { uploads: Uploads }) {
   const { t } = useTranslation('adAdmin');
   const { field, fieldState } = useController({ control: form.control, name: `${at}photoId` });
-  const picked = useWatch({ control: form.control, name: `${at}unsentPicture` });
+  const unsentPicture = useWatch({ control: form.control, name: `${at}unsentPicture` });
   const colour = useWatch({ control: form.control, name: `${at}colour` });
-  const isLogo = typeof colour === 'string';
-  const setColour = (value: string | null) => form.setValue(`${at}colour`, value, { shouldValidate: true });
   return (
-    <>
-      <LookChoice isLogo={isLogo} onChange={setColour} />
-      <PicturePicker
-        isLogo={isLogo}
-        hasPicture={Boolean(field.value)}
-        error={fieldState.error?.message}
-        picked={picked}
-        onPick={(photo) => form.setValue(`${at}unsentPicture`, photo)}
-        onUploaded={({ id, url }) => {
-          form.setValue(`${at}photoId`, id, { shouldValidate: true });
-          form.setValue(`${at}imageUrl`, url);
-        }}
-        uploads={uploads}
-      />
-      {isLogo && (
-        <Column gap="xs">
-          <FormField
-            form={form}
-            name={`${at}colour`}
-            label={t('fields.colour')}
-            hint={t('hints.colour')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-          <ColourSwatches value={colour} onChange={setColour} />
-        </Column>
-      )}
-    </>
+    <ArtworkPicker
+      colour={colour}
+      photoId={field.value}
+      unsentPicture={unsentPicture}
+      error={fieldState.error?.message}
+      onChange={(name, value) =>
+        form.setValue(`${at}${name}`, value, { shouldValidate: name === 'colour' || name === 'photoId' })
+      }
+      uploads={uploads}
+      colourField={
+        <FormField
+          form={form}
+          name={`${at}colour`}
+          label={t('fields.colour')}
+          hint={t('hints.colour')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      }
+    />
   );
 }
 

@@ -19,10 +19,10 @@ import { getCalendars } from 'expo-localization';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { defaultCurrency } from '@/features/market';
-import type { LocalPhoto } from '@/shared/photos';
 import { serverUrl } from '@/shared/serverUrl';
 import { currentLanguage, i18n } from '@/shared/translations';
 import { readMoney, typedMoney, UNFINISHED_DATE_TIME } from '@/shared/ui';
+import type { Artwork } from './artwork';
 import { fromZonedClock, toZonedClock } from './zonedTime';
 
 export type AdBody = z.input<typeof adFields>;
@@ -42,16 +42,10 @@ const COUNTS = ['weight', 'totalCap', 'dailyCap', 'memberDailyCap'] as const;
 const CLOCKS = ['startsAt', 'endsAt', 'fromMinute', 'toMinute'] as const;
 type Typed = (typeof COUNTS)[number] | (typeof CLOCKS)[number];
 
-export interface VersionValues {
+export interface VersionValues extends Artwork {
   text: string;
   altText: string;
   button: string;
-  /** Null for a photo. */
-  colour: string | null;
-  photoId: string;
-  imageUrl: string;
-  /** Chosen, and not yet on the server. */
-  unsentPicture: LocalPhoto | null;
 }
 
 /** The API's fields as they stand in the inputs, under the same names, and what is shown beside them. */

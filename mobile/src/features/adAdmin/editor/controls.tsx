@@ -3,7 +3,7 @@ import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/shared/tokens';
-import { Card, ChoiceChips, Hint, Icon, Section, Tappable, Text, type Choice } from '@/shared/ui';
+import { Card, ChoiceChips, Icon, Section, Tappable, type Choice, TitleAndHint } from '@/shared/ui';
 import { FIELDS_BY_GROUP, narrowsAnything, type AdForm } from './adForm';
 
 type OpenGroup = 'creative' | 'booking';
@@ -41,10 +41,7 @@ export function Fold({ form, name, children }: FoldProps) {
   return (
     <Card flush>
       <Tappable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.foldHead}>
-        <View style={styles.foldWords}>
-          <Text variant="strong">{t(`groups.${name}.title`)}</Text>
-          <Hint>{t(`groups.${name}.hint`)}</Hint>
-        </View>
+        <TitleAndHint variant="strong" title={t(`groups.${name}.title`)} hint={t(`groups.${name}.hint`)} />
         <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="secondary" />
       </Tappable>
       {/* Hidden and not removed, so that a picture goes on uploading. */}
@@ -63,14 +60,14 @@ export function Pair({ children }: { children: [ReactNode, ReactNode] }) {
   );
 }
 
-interface SeveralProps {
+interface MultipleChoiceProps {
   form: AdForm;
   name: 'weekdays' | 'interests' | 'categories' | 'listingTypes';
   options: Choice<string | number>[];
   hint?: string;
 }
 
-export function Several({ form, name, ...props }: SeveralProps) {
+export function MultipleChoice({ form, name, ...props }: MultipleChoiceProps) {
   const { t } = useTranslation('adAdmin');
   const { field, fieldState } = useController({ control: form.control, name });
   return (
@@ -88,7 +85,6 @@ export function Several({ form, name, ...props }: SeveralProps) {
 const styles = StyleSheet.create({
   card: { gap: space.lg },
   foldHead: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
-  foldWords: { flex: 1, gap: space.xxs },
   foldBody: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
   hidden: { display: 'none' },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },

@@ -6,14 +6,12 @@ import { AdBanner } from '@/features/ads';
 import { call, useApiPages } from '@/services/api';
 import { formatRelative } from '@/shared/format';
 import {
-  Avatar,
   Button,
   Card,
-  Column,
   EmptyState,
   flex,
   Hint,
-  MemberName,
+  MemberHeading,
   PagedList,
   promptText,
   Row,
@@ -41,13 +39,7 @@ function RequestCard({ id, ad, member, note, createdAt }: WaitingAdRequest) {
   return (
     <Card>
       <Tappable role="link" onPress={() => router.push(`/people/${member.id}`)}>
-        <Row gap="md">
-          <Avatar member={member} />
-          <Column gap="xxs" style={flex.fill}>
-            <MemberName member={member} variant="strong" numberOfLines={1} />
-            <Hint>{formatRelative(createdAt)}</Hint>
-          </Column>
-        </Row>
+        <MemberHeading member={member} detail={formatRelative(createdAt)} />
       </Tappable>
       <AdBanner ad={ad} />
       <Hint numberOfLines={2}>

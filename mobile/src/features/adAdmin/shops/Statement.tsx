@@ -30,9 +30,9 @@ function Line({ text, booked, delivered, deliveredByMonthEnd, charge }: AdStatem
   return (
     <Column gap="xs">
       <Text variant="bodyStrong">{text}</Text>
-      {rows.map(([name, value]) =>
-        value ? <KeyValueRow key={name} label={t(`statement.${name}`)} value={value} /> : null,
-      )}
+      {rows.map(([name, value]) => (
+        <KeyValueRow key={name} label={t(`statement.${name}`)} value={value} />
+      ))}
       <Divider />
     </Column>
   );

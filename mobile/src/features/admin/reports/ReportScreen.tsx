@@ -29,8 +29,8 @@ function Decisions({ report }: { report: ReportDetail }) {
   const { t } = useTranslation('admin', { keyPrefix: 'reports' });
   const { id, subject, reporter, current } = report;
   const params = { id };
-  const letBe = reporter ? 'dismiss' : 'approve';
-  const dismiss = useApiMutation('resolveReport', { onSuccess: () => showToast(t(`done.${letBe}`)) });
+  const mildOutcome = reporter ? 'dismiss' : 'approve';
+  const dismiss = useApiMutation('resolveReport', { onSuccess: () => showToast(t(`done.${mildOutcome}`)) });
   const possible: Record<ReportOutcome, unknown> = {
     dismiss: true,
     removeListing: current.listing,
@@ -51,7 +51,7 @@ function Decisions({ report }: { report: ReportDetail }) {
         .map((outcome) => (
           <Button
             key={outcome}
-            label={t(outcome === 'dismiss' ? letBe : outcome)}
+            label={t(outcome === 'dismiss' ? mildOutcome : outcome)}
             variant={outcome === 'dismiss' ? 'secondary' : 'danger'}
             size="small"
             disabled={dismiss.isPending}

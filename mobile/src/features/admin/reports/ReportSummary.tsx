@@ -1,8 +1,7 @@
 import { isolate, type ReportSummary as Report } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { formatRelative, memberName } from '@/shared/format';
-import { Badge, Column, Hint, Row, Text } from '@/shared/ui';
-import { MemberHeading } from '../MemberHeading';
+import { Badge, Column, Hint, MemberHeading, Row, Text } from '@/shared/ui';
 
 export function ReportSummary({ report }: { report: Report }) {
   const { t } = useTranslation('admin', { keyPrefix: 'reports' });

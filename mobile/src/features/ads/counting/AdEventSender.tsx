@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
+import { useInFront } from '@/shared/foreground';
 import { useOnline } from '@/store/connection';
 import { sendAdEvents, useAdEvents } from './eventQueue';
-import { useInFront } from './useInFront';
 
 const GATHER_MS = 2000;
 const LONGEST_WAIT_MS = 60_000;

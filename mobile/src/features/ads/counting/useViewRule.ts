@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
+import { useInFront } from '@/shared/foreground';
 import { useCovered } from '@/shared/ui';
 import type { AdFeed } from '../feed/AdFeed';
-import { useInFront } from './useInFront';
 
 const VIEW_MS = 1000;
 

@@ -4,10 +4,10 @@ import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useSocketFrame } from '@/services/socket';
+import { useInFront } from '@/shared/foreground';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
 import { SLOT_PADDING } from '../banner/AdSlot';
-import { useInFront } from '../counting/useInFront';
 import { AdFeed, type Demand } from './AdFeed';
 import { type FeedRow, locateSlots, slotCount, type Span, withSlots } from './slots';
 

@@ -33,13 +33,13 @@ function Conversation({ id }: { id: string }) {
   const history = useHistory(id);
   const { data, error } = useApiQuery('getConversation', { params: { id } });
   // After a block, what was loaded before it is not shown either.
-  const barred = error?.status === 403 || error?.status === 404 ? error : undefined;
-  const conversation = barred ? undefined : data;
+  const denial = error?.status === 403 || error?.status === 404 ? error : undefined;
+  const conversation = denial ? undefined : data;
   const listing = useOwnListing(conversation?.listingId);
   const partner = conversation?.partner;
   const name = partner ? memberName(partner) : t('conversation');
   const closed =
-    barred?.message ?? (conversation?.canMessage === false && t(partner?.suspended ? 'suspended' : 'closed'));
+    denial?.message ?? (conversation?.canMessage === false && t(partner?.suspended ? 'suspended' : 'closed'));
   const news = conversation?.escrowNews;
   useReading(id, { messages: history.items, news, partnerName: name, atEnd });
 
@@ -87,7 +87,7 @@ function Conversation({ id }: { id: string }) {
           <IconButton icon="ellipsis-horizontal" label={t('common:more')} onPress={() => openMenu(partner)} />
         )
       }
-      footer={barred?.status !== 404 && footer}
+      footer={denial?.status !== 404 && footer}
     >
       {listing && payments && !closed && (
         <SellerBar title={listing.title} onRequest={online ? requestPayment : undefined} />
@@ -96,7 +96,7 @@ function Conversation({ id }: { id: string }) {
         conversationId={id}
         history={history}
         partnerName={name}
-        hidden={Boolean(barred)}
+        hidden={Boolean(denial)}
         news={news}
         onAtEnd={setAtEnd}
       />

@@ -1,19 +1,14 @@
 import { type ChatMessage, type EscrowNews, isolate } from '@marketplace/contract';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { call } from '@/services/api';
 import { useSocketFrame } from '@/services/socket';
+import { useInFront } from '@/shared/foreground';
 import { announce } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
 import { previewOf } from '../words';
-
-function onAppState(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 interface Reading {
   messages: ChatMessage[];
@@ -27,7 +22,7 @@ export function useReading(id: string, { messages, news, partnerName, atEnd }: R
   const { t } = useTranslation('chat');
   const me = useMe();
   const online = useOnline();
-  const inFront = useSyncExternalStore(onAppState, () => AppState.currentState === 'active');
+  const inFront = useInFront();
   const looking = useIsFocused() && inFront;
   const newsAt = news?.at;
   // A seller may have an escrow's news to read, and no message from the buyer.

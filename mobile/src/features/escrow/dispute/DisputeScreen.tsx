@@ -15,6 +15,7 @@ import {
   Card,
   Divider,
   flex,
+  MemberHeading,
   Notice,
   promptText,
   QueryView,
@@ -24,7 +25,6 @@ import {
 } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
-import { PartyRow } from '../parts';
 import { Timeline } from '../Timeline';
 import { DisputeSummary } from './DisputesScreen';
 import { Statements } from './Statements';
@@ -70,8 +70,8 @@ function Case({ dispute }: { dispute: Dispute }) {
       <Card>
         <DisputeSummary escrow={dispute} />
         <Divider />
-        <PartyRow escrow={dispute} party="buyer" />
-        <PartyRow escrow={dispute} party="seller" />
+        <MemberHeading member={dispute.buyer} detail={t('escrow:buyer')} />
+        <MemberHeading member={dispute.seller} detail={t('escrow:seller')} />
       </Card>
       <Statements escrow={dispute} />
       {listing && (

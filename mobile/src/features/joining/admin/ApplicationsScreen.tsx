@@ -3,39 +3,28 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MemberHeading } from '@/features/admin';
 import { call, useApiMutation, useApiPages } from '@/services/api';
 import { formatRelative, shownInterest, shownProfession, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import {
   Button,
   Card,
-  Column,
   EmptyState,
   flex,
+  LabelledText,
+  MemberHeading,
   PagedList,
   promptText,
   Row,
   Screen,
   SegmentedControl,
   showToast,
-  Text,
 } from '@/shared/ui';
 import { useCommunity } from '@/store/community';
 
 const QUEUES = ['waiting', 'refused'] as const;
 
 const listed = (parts: string[]) => parts.filter(Boolean).map(isolate).join(' · ');
-
-const Detail = ({ label, text }: { label: string; text: string }) =>
-  text !== '' && (
-    <Column gap="xxs">
-      <Text variant="label" tone="secondary">
-        {label}
-      </Text>
-      <Text selectable>{text}</Text>
-    </Column>
-  );
 
 function ApplicationCard({ application }: { application: Application }) {
   const { t } = useTranslation('joining', { keyPrefix: 'applications' });
@@ -67,18 +56,18 @@ function ApplicationCard({ application }: { application: Application }) {
           formatRelative(application.createdAt),
         ])}
       />
-      <Detail label={t('note')} text={application.note} />
-      <Detail
+      <LabelledText label={t('note')} text={application.note} />
+      <LabelledText
         label={t('about')}
         text={[application.bio, listed(application.interests.map(shownInterest))].filter(Boolean).join('\n')}
       />
       {business && (
-        <Detail
+        <LabelledText
           label={t('business')}
           text={listed([shownContact(business.website), business.phone, business.openingHours])}
         />
       )}
-      <Detail label={t('reason')} text={refusalReason} />
+      <LabelledText label={t('reason')} text={refusalReason} />
       <Row wrap>
         {!refusalReason && (
           <Button label={t('refuse')} variant="danger" size="small" onPress={refuse} style={flex.grow} />

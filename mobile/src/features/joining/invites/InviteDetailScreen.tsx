@@ -18,12 +18,12 @@ import {
   Divider,
   Hint,
   MemberName,
-  NextPage,
   Picture,
   QueryView,
   Row,
   Screen,
   Section,
+  ShowMore,
   showToast,
   Text,
 } from '@/shared/ui';
@@ -75,10 +75,7 @@ function Arrivals({ id }: { id: string }) {
                 />
               </Row>
             ))}
-            {invited.hasNextPage && (
-              <Button variant="link" label={t('moreArrivals')} onPress={invited.loadMore} />
-            )}
-            <NextPage query={invited} />
+            <ShowMore query={invited} />
           </Card>
         )}
       </QueryView>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useEditor } from '@/features/editing';
 import { call } from '@/services/api';
 import { goBack, haptic, showToast } from '@/shared/ui';
-import { drafts, habits, ownCurrency } from '../habits';
+import { drafts, listingHabits, ownCurrency } from '../habits';
 import { promoteListing } from '../owner/purchases';
 import { blankDraft, draftOf, listingForm } from './listingForm';
 
@@ -19,7 +19,7 @@ export function useListingEditor(loaded: ListingDetail | undefined) {
     together: { price: ['currency'], photoIds: ['photos'] },
     async create(body): Promise<ListingDetail> {
       const listing = await call('createListing', { body });
-      void habits.setState({ lastCurrency: listing.currency });
+      void listingHabits.setState({ lastCurrency: listing.currency });
       if (editor.form.getValues('promote')) void promoteListing(listing.id);
       editor.form.setValue('promote', false);
       return listing;

@@ -12,7 +12,7 @@ const TRY_AGAIN = [401, 408, 429];
 /** Receipts being sent, and listings being bought for. */
 const underWay = new Set<string>();
 
-async function alone(name: string, work: () => Promise<void>) {
+async function unlessUnderWay(name: string, work: () => Promise<void>) {
   if (underWay.has(name)) return;
   underWay.add(name);
   await work().finally(() => underWay.delete(name));
@@ -48,7 +48,7 @@ async function send(accountId: string, { receipt, listingId }: Receipt) {
 
 export async function sendReceipts(accountId: string): Promise<void> {
   for (const each of await changeReceipts(accountId))
-    if (isSignedIn(accountId)) await alone(each.receipt, () => send(accountId, each));
+    if (isSignedIn(accountId)) await unlessUnderWay(each.receipt, () => send(accountId, each));
 }
 
 async function buy(accountId: string, listingId: string) {
@@ -61,7 +61,7 @@ async function buy(accountId: string, listingId: string) {
 
 /** Uses a purchase that the member has already made, and otherwise buys one. It never rejects. */
 export const promoteListing = (listingId: string): Promise<void> =>
-  alone(listingId, async () => {
+  unlessUnderWay(listingId, async () => {
     const accountId = useSession.getState().me?.id;
     if (!accountId) return;
     const paidFor = (await changeReceipts(accountId)).some((each) => each.listingId === listingId);

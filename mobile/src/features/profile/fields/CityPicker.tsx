@@ -2,7 +2,7 @@ import { cleanLine, firstCharacters, PROFILE_LIMITS, type City } from '@marketpl
 import { useEffect, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/services/api';
-import { announce, Column, Field, IconButton, useDebounced } from '@/shared/ui';
+import { announce, ClearButton, Column, Field, useDebounced } from '@/shared/ui';
 import { CityList } from './CityList';
 
 const LONGEST_CODE = 3;
@@ -58,14 +58,7 @@ export function CityPicker({ onPick, settled, unknownHint, hint, ...field }: Cit
         hint={note()}
         onSubmitEditing={() => answered && !inDoubt && cities[0] && onPick(cities[0])}
         trailing={
-          field.value !== '' && (
-            <IconButton
-              icon="close-circle"
-              variant="muted"
-              label={t('city.clear')}
-              onPress={() => field.onChangeText('')}
-            />
-          )
+          field.value !== '' && <ClearButton label={t('city.clear')} onPress={() => field.onChangeText('')} />
         }
         {...field}
       />

@@ -13,7 +13,7 @@ import { CityPicker } from './CityPicker';
 
 type Locating =
   | { step: 'waiting' }
-  | { step: 'found'; before: Place; position: Geo; around: City[] }
+  | { step: 'located'; before: Place; position: Geo; around: City[] }
   | { step: 'failed'; message: string; failure?: LocationFailure };
 
 export function PlaceField({ form }: { form: ProfileForm }) {
@@ -43,9 +43,9 @@ export function PlaceField({ form }: { form: ProfileForm }) {
     form.setValue('city', place.city, { shouldValidate: fieldState.isTouched || fieldState.invalid });
   }
 
-  function standIn(city: City, found: Extract<Locating, { step: 'found' }>) {
-    setPlace({ city: city.name, cityId: city.id, geo: found.position }, city);
-    setLocating(found);
+  function standIn(city: City, located: Extract<Locating, { step: 'located' }>) {
+    setPlace({ city: city.name, cityId: city.id, geo: located.position }, city);
+    setLocating(located);
     announce(`${city.name}. ${t('location.used')}`);
   }
 
@@ -64,7 +64,7 @@ export function PlaceField({ form }: { form: ProfileForm }) {
       const city = await call('findNearestCity', {}, { near: position, quiet: true });
       if (overtaken()) return;
       standIn(city, {
-        step: 'found',
+        step: 'located',
         before: placeOf(form.getValues()),
         position,
         around: [city, ...city.neighbours],
@@ -75,7 +75,7 @@ export function PlaceField({ form }: { form: ProfileForm }) {
   }
 
   const takeBack =
-    locating?.step === 'found'
+    locating?.step === 'located'
       ? { label: t('location.undo'), onPress: () => setPlace(locating.before) }
       : { label: t('location.forget'), onPress: () => setPlace({ city: value, cityId, geo: null }) };
 
@@ -93,7 +93,7 @@ export function PlaceField({ form }: { form: ProfileForm }) {
         onChangeText={(city) => setPlace({ city, cityId: null, geo: null })}
         onPick={(city) => setPlace({ city: city.name, cityId: city.id, geo: null }, city)}
       />
-      {locating?.step === 'found' && locating.around.length > 1 && (
+      {locating?.step === 'located' && locating.around.length > 1 && (
         <>
           <Hint>{t('location.neighbours')}</Hint>
           <ChipWrap label={t('location.neighbours')}>

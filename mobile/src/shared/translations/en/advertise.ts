@@ -20,7 +20,6 @@ export const advertise = {
   noPicture: 'Choose a photo or a logo',
   myProfile: 'My profile',
   change: 'Change',
-  moreListings: 'Show more listings',
   noListings: 'Once you have a listing in Market, you can choose it here.',
   noCharge: 'Sending a request costs nothing. Only admins see it until they approve it.',
   full: '{{most}} of your banners are waiting for an answer. Withdraw one to send another.',

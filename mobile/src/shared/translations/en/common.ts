@@ -20,6 +20,7 @@ export const common = {
   switchCurrency: 'Switch to {{currency}}',
   counter: '{{used}} of {{max}} characters',
   loadFailed: "This didn't load",
+  showMore: 'Show more',
   moreFailed: "The rest of the list didn't load",
   offline: { title: "You're offline", hint: 'This will load when the connection returns.' },
   unexpected: 'Something went wrong. Try again.',

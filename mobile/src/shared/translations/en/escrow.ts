@@ -117,7 +117,6 @@ export const escrow = {
     title: 'Request payment',
     change: 'Change',
     choose: 'Choose one of your listings',
-    more: 'Show more',
     none: 'You have nothing for sale',
     noneHint: 'A payment request is tied to one of your listings. Create one in Market first.',
     description: 'Description (optional)',

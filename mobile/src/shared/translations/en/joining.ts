@@ -117,7 +117,6 @@ export const joining = {
     share: 'Share link',
     arrivals: 'Who came by it',
     noArrivals: 'Nobody yet.',
-    moreArrivals: 'Show more',
     inSetup: 'Still setting up',
     revoke: 'Revoke invite',
     revokeTitle: 'Revoke this invite?',

@@ -122,5 +122,5 @@ export const market = {
     empty: "You haven't listed anything yet",
     hint: 'Offer a product or a service to members near you.',
   },
-  member: { title: 'Listings', empty: 'Nothing on offer right now.', more: 'Show more' },
+  member: { title: 'Listings', empty: 'Nothing on offer right now.' },
 };

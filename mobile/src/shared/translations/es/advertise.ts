@@ -25,7 +25,6 @@ export const advertise: typeof english = {
   noPicture: 'Elige una foto o un logotipo',
   myProfile: 'Mi perfil',
   change: 'Cambiar',
-  moreListings: 'Ver más publicaciones',
   noListings: 'Cuando tengas una publicación en el Mercado, podrás elegirla aquí.',
   noCharge: 'Enviar una solicitud no cuesta nada. Solo la ven los administradores hasta que la aprueben.',
   full: 'Ya tienes {{most}} anuncios esperando respuesta. Retira uno para enviar otro.',

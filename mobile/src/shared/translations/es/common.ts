@@ -22,6 +22,7 @@ export const common: typeof english = {
   switchCurrency: 'Cambiar a {{currency}}',
   counter: '{{used}} de {{max}} caracteres',
   loadFailed: 'No se pudo cargar',
+  showMore: 'Ver más',
   moreFailed: 'No se pudo cargar el resto de la lista',
   offline: { title: 'Sin conexión', hint: 'Se cargará cuando vuelva la conexión.' },
   unexpected: 'Algo salió mal. Inténtalo de nuevo.',

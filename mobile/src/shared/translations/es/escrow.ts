@@ -124,7 +124,6 @@ export const escrow: typeof english = {
     title: 'Solicitar pago',
     change: 'Cambiar',
     choose: 'Elige una de tus publicaciones',
-    more: 'Mostrar más',
     none: 'No tienes nada a la venta',
     noneHint: 'Cada solicitud de pago va ligada a una de tus publicaciones. Crea una primero en el Mercado.',
     description: 'Descripción (opcional)',

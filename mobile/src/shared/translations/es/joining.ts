@@ -120,7 +120,6 @@ export const joining: typeof english = {
     share: 'Compartir enlace',
     arrivals: 'Quién ha entrado con ella',
     noArrivals: 'Nadie todavía.',
-    moreArrivals: 'Ver más',
     inSetup: 'Aún está creando su perfil',
     revoke: 'Revocar invitación',
     revokeTitle: '¿Revocar esta invitación?',

@@ -131,5 +131,5 @@ export const market: typeof english = {
     empty: 'Aún no has publicado nada',
     hint: 'Ofrece un producto o un servicio a los miembros de tu zona.',
   },
-  member: { title: 'Publicaciones', empty: 'No ofrece nada por ahora.', more: 'Ver más' },
+  member: { title: 'Publicaciones', empty: 'No ofrece nada por ahora.' },
 };

@@ -41,6 +41,11 @@ export function IconButton({ icon, label, variant = 'plain', style, ...props }: 
   );
 }
 
+/** Empties the input that it stands in. */
+export const ClearButton = (props: Pick<IconButtonProps, 'label' | 'onPress'>) => (
+  <IconButton icon="close-circle" variant="muted" {...props} />
+);
+
 /** Floats at the bottom right of its parent. Lists beneath it leave `FAB_CLEARANCE` free at their end. */
 export function Fab({ icon, label, onPress }: Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>) {
   if (use(ReadOnly)) return null;

@@ -8,7 +8,7 @@ import { currentLocale } from '../../translations';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
-import { IconButton } from '../controls/IconButton';
+import { ClearButton } from '../controls/IconButton';
 import { Tappable } from '../controls/Tappable';
 import { flex } from '../layout/flex';
 import { Sheet } from '../overlays/Sheet';
@@ -59,12 +59,7 @@ export function DateTimeField({
           </Text>
         </Tappable>
         {optional && value !== '' && (
-          <IconButton
-            icon="close-circle"
-            variant="muted"
-            label={t('dateTime.clear', { label: words.label })}
-            onPress={() => onChange('')}
-          />
+          <ClearButton label={t('dateTime.clear', { label: words.label })} onPress={() => onChange('')} />
         )}
       </View>
       {turning && (

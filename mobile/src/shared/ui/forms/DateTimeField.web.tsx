@@ -2,7 +2,7 @@ import { useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors, sizes, space, typography } from '../../tokens';
-import { IconButton } from '../controls/IconButton';
+import { ClearButton } from '../controls/IconButton';
 import { UNFINISHED_DATE_TIME, type DateTimeFieldProps } from './dateTime';
 import { FieldFrame, inputStyles } from './FieldFrame';
 
@@ -63,12 +63,7 @@ export function DateTimeField({
           style={INPUT_STYLE}
         />
         {optional && value !== '' && (
-          <IconButton
-            icon="close-circle"
-            variant="muted"
-            label={t('dateTime.clear', { label: words.label })}
-            onPress={clear}
-          />
+          <ClearButton label={t('dateTime.clear', { label: words.label })} onPress={clear} />
         )}
       </View>
     </FieldFrame>

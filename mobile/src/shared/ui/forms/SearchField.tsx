@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, space } from '../../tokens';
 import { Icon } from '../basics/Icon';
-import { IconButton } from '../controls/IconButton';
+import { ClearButton } from '../controls/IconButton';
 import { inputStyles } from './FieldFrame';
 
 const MAX_SEARCH_LENGTH = 100;
@@ -39,14 +39,7 @@ export function SearchField({ label, style, ...input }: SearchFieldProps) {
         style={[inputStyles.input, styles.input]}
         {...input}
       />
-      {input.value !== '' && (
-        <IconButton
-          icon="close-circle"
-          variant="muted"
-          label={t('clearSearch')}
-          onPress={() => input.onChangeText('')}
-        />
-      )}
+      {input.value !== '' && <ClearButton label={t('clearSearch')} onPress={() => input.onChangeText('')} />}
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../basics/Icon';
-import { Hint, Text } from '../basics/Text';
+import { Text } from '../basics/Text';
+import { TitleAndHint } from '../basics/words';
 import { rowStyles } from '../controls/rowStyles';
 import { Tappable } from '../controls/Tappable';
 
@@ -34,12 +35,7 @@ export function MenuRow({
   return (
     <Tappable {...press} style={[rowStyles.row, press.disabled && rowStyles.disabled]}>
       {icon && <Icon name={icon} size={22} tone={destructive ? 'danger' : 'secondary'} />}
-      <View style={rowStyles.words}>
-        <Text variant="bodyStrong" tone={destructive ? 'danger' : 'default'}>
-          {label}
-        </Text>
-        <Hint>{hint}</Hint>
-      </View>
+      <TitleAndHint title={label} hint={hint} tone={destructive ? 'danger' : 'default'} />
       {value ? (
         <Text tone="secondary" align="right" style={styles.value}>
           {value}

@@ -12,8 +12,11 @@ interface FigureProps {
   tone?: Tone;
 }
 
-/** A line of a receipt. `strong` marks the total. */
-export function KeyValueRow({ label, value, tone, strong }: FigureProps & { strong?: boolean }) {
+type KeyValueRowProps = Omit<FigureProps, 'value'> & { value?: string | false | null | 0; strong?: boolean };
+
+/** A line of a receipt, left out if it has no value. `strong` marks the total. */
+export function KeyValueRow({ label, value, tone, strong }: KeyValueRowProps) {
+  if (!value) return null;
   return (
     <View accessible style={styles.line}>
       <Text variant={strong ? 'strong' : 'body'} tone={strong ? 'default' : 'secondary'} style={flex.shrink}>

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, type RefObject, useInsertionEffect, 
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, space } from '../../tokens';
+import { Button } from '../controls/Button';
 import { useDebounced } from '../forms/useDebounced';
 import { flex } from '../layout/flex';
 import { Notice } from './Notice';
@@ -49,6 +50,17 @@ export function NextPage({ query }: { query: PagedQuery<unknown> }) {
   if (!query.isFetchNextPageError) return null;
   const retry = { label: t('retry'), onPress: query.loadMore };
   return <Notice tone="danger" message={t('moreFailed')} action={retry} style={styles.more} />;
+}
+
+/** For pages that lie in a screen or a sheet which scrolls by itself. */
+export function ShowMore({ query }: { query: PagedQuery<unknown> & { hasNextPage: boolean } }) {
+  const { t } = useTranslation();
+  if (query.isFetchNextPageError) return <NextPage query={query} />;
+  return (
+    query.hasNextPage && (
+      <Button variant="link" label={t('showMore')} busy={query.isFetchingNextPage} onPress={query.loadMore} />
+    )
+  );
 }
 
 function Veil() {

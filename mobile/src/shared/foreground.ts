@@ -8,3 +8,9 @@ function subscribe(onChange: () => void) {
 
 /** False in the background, in the app switcher and on a hidden browser tab. */
 export const useInFront = () => useSyncExternalStore(subscribe, () => AppState.currentState === 'active');
+
+/** Calls back each time the app comes forward. Returns the way to stop. */
+export function onForeground(listener: () => void) {
+  const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+  return () => subscription.remove();
+}

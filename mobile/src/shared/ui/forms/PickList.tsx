@@ -1,19 +1,24 @@
-import { Column, MenuRow, Text } from '@/shared/ui';
+import { Icon } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { MenuRow } from '../layout/MenuRow';
+import { Column } from '../layout/stacks';
 
-export interface Option {
+export interface PickOption {
   id: string;
   label: string;
   hint?: string;
 }
 
 interface PickListProps {
-  options: Option[];
+  options: PickOption[];
   /** Shown when the search found nothing. */
   none: string;
-  onPick: (option: Option) => void;
+  /** The id of the option that has a tick. */
+  chosen?: string;
+  onPick: (option: PickOption) => void;
 }
 
-export function PickList({ options, none, onPick }: PickListProps) {
+export function PickList({ options, none, chosen, onPick }: PickListProps) {
   if (options.length === 0) return <Text tone="secondary">{none}</Text>;
   return (
     <Column gap="xs">
@@ -23,6 +28,7 @@ export function PickList({ options, none, onPick }: PickListProps) {
           label={option.label}
           hint={option.hint}
           chevron={false}
+          trailing={option.id === chosen && <Icon name="checkmark" tone="accent" />}
           onPress={() => onPick(option)}
         />
       ))}

@@ -1,6 +1,10 @@
 import type { MemberSummary } from '@marketplace/contract';
 import type { ReactNode } from 'react';
-import { Avatar, Column, flex, Hint, MemberName, Row, Text } from '@/shared/ui';
+import { flex } from '../layout/flex';
+import { Column, Row } from '../layout/stacks';
+import { Avatar } from './Avatar';
+import { MemberName } from './MemberName';
+import { Hint, Text } from './Text';
 
 interface MemberHeadingProps {
   member: MemberSummary;
@@ -13,7 +17,7 @@ export function MemberHeading({ member, name = member.displayName, detail, trail
   return (
     <Row gap="md">
       <Avatar member={member} />
-      <Column gap="xxs" style={flex.fill}>
+      <Column accessible gap="xxs" style={flex.fill}>
         {name === member.displayName ? (
           <MemberName member={member} variant="bodyStrong" />
         ) : (
