@@ -18,6 +18,7 @@ import { photoFeature } from './platform/photos/feature';
 import { Bus } from './platform/realtime/bus';
 import { Hub } from './platform/realtime/hub';
 import { registerSocket } from './platform/realtime/socket';
+import { stopperFor } from './platform/stopping';
 import { Sweeper } from './platform/sweeps';
 import { system } from './platform/system';
 import { Viewers } from './platform/viewers';
@@ -55,6 +56,7 @@ async function assemble(services: Services, plugIn: typeof adaptersFor): Promise
 
   const viewers = new Viewers(ctx, lookUpSession, whySessionEnded);
   const app = await createApp(ctx, viewers);
+  const stopApp = stopperFor(app);
   const frames = Object.fromEntries(parts.flatMap((part) => Object.entries(part.frames ?? {})));
   await registerSocket(app, ctx, new Hub(ctx, viewers), frames);
   const shares = new FairShare(ctx.config.DATABASE_POOL_SIZE);
@@ -73,10 +75,7 @@ async function assemble(services: Services, plugIn: typeof adaptersFor): Promise
     ctx,
     sweeper,
     async close() {
-      // A kept-alive connection whose request ends after this moment would otherwise hold the server open.
-      const reaper = setInterval(() => app.server.closeIdleConnections(), 100);
-      await Promise.all([app.close(), sweeper.stop()]);
-      clearInterval(reaper);
+      await Promise.all([stopApp(), sweeper.stop()]);
       for (const part of parts) await part.close?.();
       await engine.close();
     },

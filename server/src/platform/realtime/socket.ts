@@ -89,6 +89,12 @@ export async function registerSocket(
     },
   });
 
+  // The plugin closes a refused handshake only if it got as far as the plugin's own hook, and Node never does.
+  app.addHook('onError', (request, reply, _error, done) => {
+    if (request.headers.upgrade) reply.raw.once('finish', () => request.socket.destroy());
+    done();
+  });
+
   app.get(
     API_PREFIX + SOCKET_PATH,
     { websocket: true, schema: { hide: true }, preParsing: requireAccess('session') },
