@@ -48,6 +48,41 @@ for (const { title, name, arrange } of rows.filter((row) => typeof row.arrange =
   });
 }
 
+/** These cannot ask the server what happened, so each is settled by a second call. */
+const SESSION_CHANGES = {
+  async signIn(app) {
+    await app.signIn('buyer', { displayName: 'Buyer' });
+    const page = await app.visit('/');
+    // A token that was lost cannot be given again.
+    const settle = async (statuses) => {
+      await expect(button(page, 'Retry')).toBeVisible();
+      expect(statuses).toEqual([200]);
+      await press(page, 'Retry');
+    };
+    return { tap: button(page, 'Buyer'), settle, lands: '/', answers: [200, 200] };
+  },
+  async signOut(app) {
+    const page = await (await app.member('Leaving')).open('/me');
+    await press(page, 'Sign out');
+    return { tap: inDialog(page, 'Sign out'), lands: '/sign-in', answers: [204, 401] };
+  },
+};
+
+for (const [name, arrange] of Object.entries(SESSION_CHANGES)) {
+  test(`${name} acts once on a double tap, and gets through after a lost answer`, async ({ app }) => {
+    const { tap, settle, lands, answers } = await arrange(app);
+    const page = tap.page();
+    const { statuses } = await loseAnswer(page, name);
+
+    await doubleTap(tap);
+    await settle?.(statuses);
+    await expect(page).toHaveURL(lands);
+    // Sooner than the timer that goes on trying through an outage.
+    await expect.poll(() => statuses, { timeout: 10_000 }).toEqual(answers);
+    await expect(page.getByRole('alert').or(page.getByText(FAILURE))).toHaveCount(0);
+  });
+}
+
 for (const [acted, news, status] of [
   [true, 'Listing paused', 'paused'],
   [false, "That didn't go through", 'active'],

@@ -145,6 +145,43 @@ test("a new listing's draft holds Promote, and typing during Publish edits that 
   await ana.api('deleteListing', { params });
 });
 
+test("a creator's figures outlast a reload, merge with another admin's, and ask about a clash", async ({
+  app,
+}) => {
+  const [admin, maker] = [await app.admin(), await app.member('Maker')];
+  const dates = { startsAt: '2020-01-01T00:00:00Z', endsAt: '2099-01-01T00:00:00Z' };
+  const { id } = await admin.api('createProgramme', {
+    body: { title: 'Menders', description: '', rules: '', status: 'open', ...dates },
+  });
+  await maker.api('joinProgramme', { params: { id } });
+  const page = await admin.open(`/admin/programmes/${id}`);
+  await button(page, /^Enter figures/).click();
+  await input(page, 'Views').fill('1200');
+  await page.reload();
+  await button(page, /^Enter figures/).click();
+  await expect(input(page, 'Views')).toHaveValue('1200');
+
+  await admin.api('setCreatorRecord', {
+    params: { id, memberId: maker.id },
+    body: { metrics: { views: 7, sales: 3, referrals: 0 }, earnings: 0, currency: 'USD' },
+  });
+  await button(page, 'Save').click();
+  await button(page, 'Replace it with mine').click();
+  await expect(page.getByText('Figures saved')).toBeVisible();
+  const { items } = await admin.api('listProgrammeParticipants', { params: { id }, query: {} });
+  expect(items[0].record.metrics).toEqual({ views: 1200, sales: 3, referrals: 0 });
+});
+
+test('a proposed ad outlasts a reload and Back', async ({ app }) => {
+  const page = await (await app.member('Ana')).open('/advertise');
+  await button(page, 'Propose a banner').click();
+  await input(page, 'Text').fill('Old lamps');
+  for (const interrupt of [interruptions.back, interruptions.reload]) {
+    await interrupt(page);
+    await expect(input(page, 'Text')).toHaveValue('Old lamps');
+  }
+});
+
 test('drafts that the first release left on a device open whole', async ({ app }) => {
   const ana = await app.member('Ana');
   const [portrait, cover] = [await ana.upload(await picture()), await ana.upload(await picture())];

@@ -44,6 +44,8 @@ export async function signOut() {
   if (token) await change((tokens) => [...tokens, token]);
   await tellServerOfAll();
   await endSession('signOut');
+  // If only the answer was lost, the server now says that the session is over.
+  void tellServerOfAll();
 }
 
 /** Takes up the sign-outs that an earlier run could not finish. */
