@@ -1,6 +1,6 @@
 import { type App, expect, openTab, slowNetwork, test } from './support';
 import { isCallTo } from './support/conditions';
-import { scrollerOf } from './support/page';
+import { caughtUp, scrollerOf } from './support/page';
 
 const DAY_MS = 86_400_000;
 const inDays = (days) => new Date(Date.now() + days * DAY_MS).toISOString();
@@ -190,6 +190,26 @@ test('a reader deep in a list stays put, and only the pages in reach are fetched
     expect(fetched.length).toBeLessThanOrEqual(3);
   }
   await scrollTo("Second newcomer's friend", -600);
+});
+
+test("a reader among a member's listings stays put when new ones arrive above", async ({ app }) => {
+  const seller = await app.member('Prolific');
+  for (let n = 16; n > 0; n--) await list(seller, `Lamp ${n}.`);
+  const page = await (await app.member('Browser')).open(`/people/${seller.id}`);
+  const scroller = await scrollerOf(shown(page, 'Lamp 1.'));
+  await scroller.evaluate((element) => void (element.scrollTop = 1400));
+  const reading = shown(page, 'Lamp 11.');
+  await expect(reading).toBeInViewport();
+  await caughtUp(page);
+  const before = (await reading.boundingBox()).y;
+  const height = () => scroller.evaluate((element) => element.scrollHeight);
+  const shorter = await height();
+
+  await moments['the app comes forward'](page, async () => {
+    for (const title of ['New lamp', 'Newer lamp']) await list(seller, title);
+  });
+  await expect.poll(height).toBeGreaterThan(shorter);
+  await expect.poll(async () => (await reading.boundingBox()).y).toBeCloseTo(before, 0);
 });
 
 test('a link opened while signed out outlasts a setup that takes days', async ({ app }) => {

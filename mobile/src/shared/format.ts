@@ -12,6 +12,10 @@ const MINUTE_MS = 60_000;
 export const formatPrice = (minorUnits: number, currency: string) =>
   formatMoney(minorUnits, currency, currentLocale());
 
+/** A listing's price, which may be nothing. */
+export const priceLabel = ({ price, currency }: { price: number; currency: string }) =>
+  price === 0 ? i18n.t('free', { ns: 'market' }) : formatPrice(price, currency);
+
 // Building a formatter costs far more than using one, and every card shows a distance.
 const numberFormats = new Map<string, Intl.NumberFormat>();
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/services/api';
 import { CountBadge, MenuRow, RowGroup, Screen, Section } from '@/shared/ui';
@@ -50,7 +49,7 @@ export function AdminMenuScreen() {
                 icon={icon}
                 label={t(page)}
                 trailing={<CountBadge count={waiting[page] ?? 0} />}
-                onPress={() => router.push(hrefOf(page))}
+                href={hrefOf(page)}
               />
             ))}
           </RowGroup>

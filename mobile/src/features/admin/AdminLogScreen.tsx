@@ -1,5 +1,4 @@
 import { isolate, type AdminLogEntry } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiPages } from '@/services/api';
@@ -25,12 +24,7 @@ function EntryCard({ entry }: { entry: AdminLogEntry }) {
         <Hint>{`${isolate(who)} · ${formatDateTime(at)}`}</Hint>
       </Column>
       {target && (
-        <Button
-          variant="link"
-          label={t(`log.open.${target.kind}`)}
-          onPress={() => router.push(target.path)}
-          style={styles.link}
-        />
+        <Button variant="link" label={t(`log.open.${target.kind}`)} href={target.path} style={styles.link} />
       )}
     </Card>
   );

@@ -107,7 +107,7 @@ export function ManagedMemberRow({ member }: { member: ManagedMember }) {
           {member.held && <Badge label={t('reports.held')} tone="danger" />}
           {member.deletionRequestedAt && <Badge label={t('members.leaving')} tone="danger" />}
         </Row>
-        <Text variant="caption" tone="secondary" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={1}>
           {facts.filter(Boolean).join(' · ')}
         </Text>
       </Column>

@@ -8,8 +8,8 @@ const SWITCHES = ['suspended', 'verified', 'creatorEligible'] as const;
 export function logFacts({ details, money }: AdminLogEntry): string {
   const t = i18n.getFixedT(null, 'moderation', 'log');
   const outcomes: Record<string, string | undefined> = t('outcomes', { returnObjects: true });
-  // An entry that the device saved before these were logged has no details.
-  const { outcome, state, points, days, ...switches } = { ...details };
+
+  const { outcome, state, points, days, ...switches } = details;
   return [
     outcomes[outcome ?? state ?? ''],
     ...SWITCHES.map((name) => switches[name] !== undefined && t(`${name}.${switches[name] ? 'on' : 'off'}`)),

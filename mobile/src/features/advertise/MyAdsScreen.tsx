@@ -1,5 +1,4 @@
 import type { AdRequest } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AdBanner } from '@/features/ads';
@@ -45,7 +44,7 @@ function HowItWorks() {
 
 const renderRequest = ({ item }: { item: AdRequest }) => (
   <Card flush>
-    <Tappable role="link" onPress={() => router.push(`/advertise/${item.id}`)} style={styles.request}>
+    <Tappable role="link" href={`/advertise/${item.id}`} style={styles.request}>
       <AdBanner ad={item.banner} />
       <Standing request={item} />
     </Tappable>
@@ -56,10 +55,7 @@ export function MyAdsScreen() {
   const { t } = useTranslation('advertise');
   const requests = useApiPages('listMyAdRequests', { query: {} });
   return (
-    <Screen
-      title={t('title')}
-      footer={<Button icon="add" label={t('propose')} onPress={() => router.push('/advertise/new')} />}
-    >
+    <Screen title={t('title')} footer={<Button icon="add" label={t('propose')} href="/advertise/new" />}>
       <PagedList query={requests} renderItem={renderRequest} empty={<HowItWorks />} />
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { LEADERBOARD_PERIODS, type LeaderboardEntry, type PointEvent } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -37,7 +36,7 @@ export function CommunityScreen() {
     <Column style={styles.header}>
       <PointsCard boards={{ week: week.data, all: all.data }} period={period} />
       <RowGroup>
-        <MenuRow icon="sparkles-outline" label={t('creatorHub')} onPress={() => router.push('/creators')} />
+        <MenuRow icon="sparkles-outline" label={t('creatorHub')} href="/creators" />
       </RowGroup>
       <SegmentedControl
         label={t('view')}

@@ -1,8 +1,6 @@
 import type { PointEvent, PointReason } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { formatDateTime, formatNumber } from '@/shared/format';
-import { space } from '@/shared/tokens';
 import { Card, IconDisc, Text, type IconName, TitleAndHint } from '@/shared/ui';
 
 const REASON_ICONS: Record<PointReason, IconName> = {
@@ -16,7 +14,7 @@ const REASON_ICONS: Record<PointReason, IconName> = {
 export function HistoryRow({ event: { reason, points, at } }: { event: PointEvent }) {
   const { t } = useTranslation('community');
   return (
-    <Card accessible style={styles.row}>
+    <Card accessible row>
       <IconDisc icon={REASON_ICONS[reason]} />
       <TitleAndHint title={t(`reasons.${reason}`)} hint={formatDateTime(at)} />
       <Text variant="price" tone={points > 0 ? 'success' : 'danger'}>
@@ -26,7 +24,3 @@ export function HistoryRow({ event: { reason, points, at } }: { event: PointEven
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', padding: space.md },
-});

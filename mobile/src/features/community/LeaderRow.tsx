@@ -1,9 +1,8 @@
 import { isolate, type LeaderboardEntry } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/shared/format';
-import { radii, sizes, space, tints } from '@/shared/tokens';
+import { radii, sizes, tints } from '@/shared/tokens';
 import { Avatar, Badge, Card, flex, MemberName, Row, spokenName, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
 
@@ -19,8 +18,8 @@ export function LeaderRow({ entry: { rank, points, member } }: { entry: Leaderbo
     <Card
       tone={isOwn ? 'info' : undefined}
       aria-label={t('entry', { rank, name, points: t('common:points', { count: points }) })}
-      onPress={() => router.push(`/people/${member.id}`)}
-      style={styles.row}
+      href={`/people/${member.id}`}
+      row
     >
       <View style={[styles.tile, { backgroundColor: fill }]}>
         <Text variant="price" color={text}>
@@ -41,7 +40,6 @@ export function LeaderRow({ entry: { rank, points, member } }: { entry: Leaderbo
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', padding: space.md },
   tile: {
     minWidth: sizes.touch,
     minHeight: sizes.touch,

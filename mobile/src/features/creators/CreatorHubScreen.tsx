@@ -1,5 +1,4 @@
 import type { MemberProgramme } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { refreshScreen, useApiPages, useApiQuery } from '@/services/api';
@@ -63,11 +62,7 @@ function ProgrammeCard({ programme, eligible }: { programme: MemberProgramme; el
         </>
       )}
       <Row wrap style={flex.spread}>
-        <Button
-          variant="link"
-          label={t('details')}
-          onPress={() => router.push(`/programme/${programme.id}`)}
-        />
+        <Button variant="link" label={t('details')} href={`/programme/${programme.id}`} />
         {canJoin(programme) && <JoinButton size="small" programme={programme} />}
       </Row>
     </Card>

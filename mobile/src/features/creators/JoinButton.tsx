@@ -2,13 +2,12 @@ import { isolate, type MemberProgramme } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/services/api';
 import { Button, showToast } from '@/shared/ui';
-import { useOnline } from '@/store/connection';
 
 export const canJoin = ({ phase, joinedAt }: MemberProgramme) => phase === 'open' && joinedAt === null;
 
 export function JoinButton({ programme, size }: { programme: MemberProgramme; size?: 'small' }) {
   const { t } = useTranslation('creators');
-  const online = useOnline();
+
   const title = isolate(programme.title);
   const join = useApiMutation('joinProgramme', {
     onSuccess: () => showToast(t('joinedToast', { title })),
@@ -18,7 +17,7 @@ export function JoinButton({ programme, size }: { programme: MemberProgramme; si
       size={size}
       label={t('join')}
       aria-label={t('joinNamed', { title })}
-      disabled={!online}
+
       busy={join.isPending}
       onPress={() => join.mutate({ params: { id: programme.id } })}
     />

@@ -1,5 +1,4 @@
 import { cleanLine, type PersonCard } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +12,7 @@ import { useMe } from '@/store/session';
 import { FilterBar, type PeopleFilters } from './FilterBar';
 
 const renderCard = ({ item }: { item: PersonCard }) => (
-  <MemberCard member={item} onPress={() => router.push(`/people/${item.id}`)} />
+  <MemberCard member={item} href={`/people/${item.id}`} />
 );
 
 export function DiscoverScreen() {

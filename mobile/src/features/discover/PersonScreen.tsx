@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenChat } from '@/features/chat';
 import { MemberListings } from '@/features/market';
-import { ReportSheet, useBlock } from '@/features/reports';
-import { refreshScreen, useApiQuery } from '@/services/api';
+import { askToReport, useBlock } from '@/features/reports';
+import { useApiQuery } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
 import {
   Button,
@@ -27,7 +27,6 @@ function Profile({ person, rest }: { person: KnownPerson; rest?: ReactNode }) {
   const online = useOnline();
   const openChat = useOpenChat();
   const block = useBlock();
-  const [reporting, setReporting] = useState(false);
 
   const openMenu = () =>
     showMenu({
@@ -37,7 +36,7 @@ function Profile({ person, rest }: { person: KnownPerson; rest?: ReactNode }) {
           label: t('person.report'),
           icon: 'flag-outline',
           disabled: !online,
-          onPress: () => setReporting(true),
+          onPress: () => askToReport('member', person.id),
         },
         {
           label: t('block.action'),
@@ -51,13 +50,11 @@ function Profile({ person, rest }: { person: KnownPerson; rest?: ReactNode }) {
 
   return (
     <Screen
-      scroll
       title={t('person.title')}
-      onRefresh={refreshScreen}
       actions={!isMe && <IconButton icon="ellipsis-horizontal" label={t('common:more')} onPress={openMenu} />}
       footer={
         isMe ? (
-          <Button variant="outline" label={t('person.edit')} onPress={() => router.push('/profile/edit')} />
+          <Button variant="outline" label={t('person.edit')} href="/profile/edit" />
         ) : (
           <Button
             icon="chatbubble-outline"
@@ -67,13 +64,14 @@ function Profile({ person, rest }: { person: KnownPerson; rest?: ReactNode }) {
         )
       }
     >
-      <PersonDetails person={person} />
-      {rest}
-      <MemberListings memberId={person.id} />
-      <ReportSheet
-        target={{ type: 'member', id: person.id }}
-        visible={reporting}
-        onClose={() => setReporting(false)}
+      <MemberListings
+        memberId={person.id}
+        header={
+          <>
+            <PersonDetails person={person} />
+            {rest}
+          </>
+        }
       />
     </Screen>
   );

@@ -87,7 +87,7 @@ function Details({ escrow, party }: ViewProps) {
             <IconButton
               icon="chatbubble-outline"
               label={t('openChat')}
-              onPress={() => router.push(`/chat/${escrow.conversationId}`)}
+              href={`/chat/${escrow.conversationId}`}
             />
           }
         />

@@ -1,5 +1,4 @@
 import { partyActions, partyOf, type Escrow } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/services/api';
@@ -48,7 +47,7 @@ export function PaymentCard({ escrowId }: { escrowId: string }) {
   const payable = usePayments() && party && partyActions(escrow.state, party).includes('pay');
 
   return (
-    <Card onPress={() => router.push(`/escrow/${escrowId}`)} style={styles.card}>
+    <Card href={`/escrow/${escrowId}`} style={styles.card}>
       <Row wrap style={flex.spread}>
         <Text variant="label" tone="secondary">
           {t('card.title')}

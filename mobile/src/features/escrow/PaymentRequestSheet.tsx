@@ -28,7 +28,6 @@ import {
   typedMoney,
   useContractForm,
 } from '@/shared/ui';
-import { useOnline } from '@/store/connection';
 import { Breakdown } from './Breakdown';
 import { ListingChoices } from './ListingChoices';
 import { usePayments } from './usePayments';
@@ -49,7 +48,7 @@ interface RequestProps {
 
 export function PaymentRequestSheet({ conversationId, attached, onClose }: RequestProps) {
   const { t } = useTranslation('escrow');
-  const online = useOnline();
+
   const payments = usePayments();
   // Taken once, so that nothing the buyer writes changes the terms under the seller's hands.
   const [chosen, setChosen] = useState(attached);
@@ -107,7 +106,7 @@ export function PaymentRequestSheet({ conversationId, attached, onClose }: Reque
       <Button
         label={t('request.submit')}
         busy={isSubmitting}
-        disabled={!online || otherBuyers.isPending}
+        disabled={otherBuyers.isPending}
         onPress={() => void send(listing)}
       />
     </>

@@ -1,9 +1,8 @@
 import { type Escrow, type EscrowParty, type EscrowState, isForSale } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiMutation, useApiQuery } from '@/services/api';
-import { Button, Card, flex, IconButton, Row, showToast, Text } from '@/shared/ui';
+import { Button, ButtonRow, Card, flex, IconButton, Row, showToast, Text } from '@/shared/ui';
 import { createAccountStore } from '@/store/accountStore';
 import { Subject } from './parts';
 
@@ -28,11 +27,7 @@ export function LinkedSubject({ escrow }: { escrow: Escrow }) {
         <Subject escrow={escrow} />
       </View>
       {listing && (
-        <IconButton
-          icon="pricetag-outline"
-          label={t('listing.view')}
-          onPress={() => router.push(`/listing/${listing.id}`)}
-        />
+        <IconButton icon="pricetag-outline" label={t('listing.view')} href={`/listing/${listing.id}`} />
       )}
     </Row>
   );
@@ -60,17 +55,15 @@ export function SoldQuestion({ escrow, party }: { escrow: Escrow; party: EscrowP
         {t('sold.question')}
       </Text>
       <Text tone="secondary">{t('sold.why')}</Text>
-      <Row wrap>
+      <ButtonRow>
         <Button
           variant="outline"
-          size="small"
           label={t('market:manage.to.sold')}
           busy={update.isPending}
           onPress={() => update.mutate({ params: { id: listing.id }, body: { status: 'sold' } })}
-          style={flex.grow}
         />
-        <Button variant="secondary" size="small" label={t('sold.keep')} onPress={answer} style={flex.grow} />
-      </Row>
+        <Button variant="secondary" label={t('sold.keep')} onPress={answer} />
+      </ButtonRow>
     </Card>
   );
 }

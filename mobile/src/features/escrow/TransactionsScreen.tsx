@@ -30,7 +30,7 @@ function TransactionRow({ escrow }: { escrow: Escrow }) {
   });
 
   return (
-    <Card onPress={() => router.push(`/escrow/${escrow.id}`)}>
+    <Card href={`/escrow/${escrow.id}`}>
       <Row gap="md">
         <Avatar member={other} />
         <Column gap="xxs" style={flex.fill}>
@@ -45,9 +45,7 @@ function TransactionRow({ escrow }: { escrow: Escrow }) {
             <Hint>{formatDate(escrow.createdAt)}</Hint>
           </View>
           <Row wrap style={flex.spread}>
-            <Text variant="price" tone="primary">
-              {formatPrice(escrow.amount, escrow.currency)}
-            </Text>
+            <Text variant="price">{formatPrice(escrow.amount, escrow.currency)}</Text>
             <StateBadge state={escrow.state} />
           </Row>
         </Column>

@@ -1,8 +1,6 @@
 import type { Photo } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { radii, sizes } from '@/shared/tokens';
-import { enlargePhoto, Picture, Row, Tappable } from '@/shared/ui';
+import { enlargePhoto, Picture, Row, Tappable, thumbnail } from '@/shared/ui';
 
 /** Pictures that need the session. A tap enlarges one. */
 export function PhotoStrip({ photos }: { photos: Photo[] }) {
@@ -15,14 +13,10 @@ export function PhotoStrip({ photos }: { photos: Photo[] }) {
 
         return (
           <Tappable key={photo.id} aria-label={label} onPress={() => enlargePhoto(photo, label)}>
-            <Picture restricted uri={photo.thumbUrl} placeholder={photo.placeholder} style={styles.thumb} />
+            <Picture restricted uri={photo.thumbUrl} placeholder={photo.placeholder} style={thumbnail} />
           </Tappable>
         );
       })}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  thumb: { width: sizes.avatar.lg, height: sizes.avatar.lg, borderRadius: radii.md },
-});

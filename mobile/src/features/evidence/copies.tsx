@@ -17,9 +17,7 @@ export function ListingCopyCard({ listing }: { listing: ListingCopy }) {
     <Card>
       <Column gap="xxs">
         <Text variant="strong">{listing.title}</Text>
-        <Text variant="price" tone="primary">
-          {formatPrice(listing.price, listing.currency)}
-        </Text>
+        <Text variant="price">{formatPrice(listing.price, listing.currency)}</Text>
       </Column>
       {listing.description ? <Text selectable>{listing.description}</Text> : null}
       <PhotoStrip photos={listing.photos} />
@@ -64,7 +62,7 @@ export function ChatCopyCard({ chat, left, right, reportedId }: ChatCopyProps) {
             id === reportedId && styles.reported,
           ]}
         >
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption">
             {`${isolate(memberName(senderId === right.id ? right : left))} · ${formatDateTime(sentAt)}`}
           </Text>
           {id === reportedId && <Badge tone="danger" icon="flag" label={t('reported')} />}

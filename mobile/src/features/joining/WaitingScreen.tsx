@@ -1,5 +1,4 @@
 import { isolate, UNNAMED_COMMUNITY } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -84,21 +83,13 @@ export function WaitingScreen() {
       </Card>
       <InviteNotice />
       <RowGroup>
-        <MenuRow
-          icon="create-outline"
-          label={t('editApplication')}
-          onPress={() => router.push('/profile/edit')}
-        />
+        <MenuRow icon="create-outline" label={t('editApplication')} href="/profile/edit" />
         <MenuRow icon="ticket-outline" label={t('code.title')} onPress={enterCode} />
         {community?.contact ? <ContactRow label={t('contact')} contact={community.contact} /> : null}
       </RowGroup>
       <RowGroup>
         <DownloadDataRow />
-        <MenuRow
-          icon="trash-outline"
-          label={t('me:requestDeletion')}
-          onPress={() => router.push('/delete-account')}
-        />
+        <MenuRow icon="trash-outline" label={t('me:requestDeletion')} href="/delete-account" />
       </RowGroup>
       <Button
         label={t('me:signOut.action')}

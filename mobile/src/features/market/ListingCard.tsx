@@ -1,12 +1,12 @@
 import type { ListingCard as Listing } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
+import { priceLabel } from '@/shared/format';
 import { colors, space, typography } from '@/shared/tokens';
 import { Badge, Card, Skeleton, Text } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
-import { placeLabel, priceLabel } from './labels';
+import { placeLabel } from './labels';
 import { ListingCover, PromotedBadge } from './ListingCover';
 
 const TITLE_LINES = 2;
@@ -44,7 +44,7 @@ export const ListingCard = memo(function ListingCard({ listing, inert }: Listing
       aria-label={[listing.title, price, service, place, promoted && t('promoted')]
         .filter(Boolean)
         .join(', ')}
-      onPress={inert ? undefined : () => router.push(`/listing/${listing.id}`)}
+      href={inert ? undefined : `/listing/${listing.id}`}
       style={promoted && styles.promoted}
     >
       <View>
@@ -55,13 +55,13 @@ export const ListingCard = memo(function ListingCard({ listing, inert }: Listing
         </View>
       </View>
       <View style={[styles.words, wordsSize()]}>
-        <Text variant="price" tone="primary" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="price" numberOfLines={1} adjustsFontSizeToFit>
           {price}
         </Text>
         <Text variant="small" numberOfLines={TITLE_LINES}>
           {listing.title}
         </Text>
-        <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.place}>
+        <Text variant="caption" numberOfLines={1} style={styles.place}>
           {place}
         </Text>
       </View>
@@ -75,7 +75,6 @@ export const CELL_PADDING = space.md / 2;
 export const gridStyles = StyleSheet.create({
   cell: { padding: CELL_PADDING },
   wrap: { flexDirection: 'row', flexWrap: 'wrap' },
-  half: { width: '50%', padding: CELL_PADDING },
 });
 
 export function ListingSkeletons({ count, columns = 2 }: { count: number; columns?: number }) {

@@ -1,39 +1,48 @@
+import type { ListingCard as Listing } from '@marketplace/contract';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useApiPages } from '@/services/api';
+import { refreshScreen, useApiPages } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
-import { QueryView, Section, ShowMore, Text } from '@/shared/ui';
+import { space } from '@/shared/tokens';
+import { Column, PagedList, Section, Text } from '@/shared/ui';
 import { CELL_PADDING, gridStyles, ListingCard, ListingSkeletons } from './ListingCard';
 
-/** A titled section of a member's active listings, for a screen that scrolls by itself. */
-export function MemberListings({ memberId }: { memberId: string }) {
+const renderCard = ({ item }: { item: Listing }) => (
+  <View style={gridStyles.cell}>
+    <ListingCard listing={item} />
+  </View>
+);
+
+/** A member's active listings, which scroll with the `header` above them. */
+export function MemberListings({ memberId, header }: { memberId: string; header: ReactNode }) {
   const { t } = useTranslation('market');
   const { near } = useDeviceLocation();
   const listings = useApiPages('listListings', { query: { ownerId: memberId } }, { near });
-
   return (
-    <Section title={t('member.title')}>
-      <View style={styles.grid}>
-        <QueryView query={listings} skeleton={<ListingSkeletons count={2} />}>
-          {() => (
-            <View style={gridStyles.wrap}>
-              {listings.items.map((listing) => (
-                <View key={listing.id} style={gridStyles.half}>
-                  <ListingCard listing={listing} />
-                </View>
-              ))}
-              {listings.items.length === 0 && (
-                <Text tone="secondary" style={gridStyles.cell}>
-                  {t('member.empty')}
-                </Text>
-              )}
-            </View>
-          )}
-        </QueryView>
-      </View>
-      <ShowMore query={listings} />
-    </Section>
+    <PagedList
+      tabIndex={0}
+      query={{ ...listings, refetch: refreshScreen }}
+      numColumns={2}
+      renderItem={renderCard}
+      ItemSeparatorComponent={null}
+      ListHeaderComponent={
+        <Column gap="lg" style={gridStyles.cell}>
+          {header}
+          <Section title={t('member.title')} />
+        </Column>
+      }
+      skeleton={<ListingSkeletons count={2} />}
+      empty={
+        <Text tone="secondary" style={gridStyles.cell}>
+          {t('member.empty')}
+        </Text>
+      }
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
-const styles = StyleSheet.create({ grid: { margin: -CELL_PADDING } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg - CELL_PADDING, paddingTop: space.lg - CELL_PADDING },
+});

@@ -1,5 +1,5 @@
 import { CATEGORIES, LISTING_TYPES, type Category, type ListingCard } from '@marketplace/contract';
-import { formatDistance, formatPrice, shownTown } from '@/shared/format';
+import { formatDistance, shownTown } from '@/shared/format';
 import { i18n } from '@/shared/translations';
 import type { IconName } from '@/shared/ui';
 
@@ -24,9 +24,6 @@ export const categoryChoices = () =>
   CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`), icon: CATEGORY_ICONS[value] }));
 
 export const typeChoices = () => LISTING_TYPES.map((value) => ({ value, label: t(`types.${value}`) }));
-
-export const priceLabel = ({ price, currency }: Pick<ListingCard, 'price' | 'currency'>) =>
-  price === 0 ? t('free') : formatPrice(price, currency);
 
 /** "3 km · Lisbon", or as much of it as is known. */
 export const placeLabel = ({ city, cityId, distanceKm }: ListingCard, unit: 'km' | 'mi') =>

@@ -18,9 +18,7 @@ function NoticeCard({ notice }: { notice: MemberNotice }) {
     <Card>
       <Column gap="xxs">
         <Text variant="bodyStrong">{headlineOf(notice)}</Text>
-        <Text variant="caption" tone="secondary">
-          {formatDateTime(at)}
-        </Text>
+        <Text variant="caption">{formatDateTime(at)}</Text>
       </Column>
       <LabelledText label={t(isHold ? 'words' : 'reason')} text={reason} />
       {isHold && <Text tone="secondary">{t(`next.${kind}`)}</Text>}

@@ -4,7 +4,6 @@ import {
   PROFILE_STEPS,
   type ProfileStep,
 } from '@marketplace/contract';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -91,12 +90,7 @@ export function ProfileChecklistCard() {
   if (dismissed || missing.length === 0) return null;
   return (
     <Checklist missing={missing} onDismiss={() => void useChecklist.setState({ dismissed: true })}>
-      <Button
-        variant="outline"
-        size="small"
-        label={t('checklist.finish')}
-        onPress={() => router.push('/profile/edit')}
-      />
+      <Button variant="outline" size="small" label={t('checklist.finish')} href="/profile/edit" />
     </Checklist>
   );
 }

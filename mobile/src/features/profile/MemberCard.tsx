@@ -18,7 +18,7 @@ interface MemberCardProps {
     points: number;
     distanceKm?: number | null;
   };
-  onPress?: () => void;
+  href?: string;
   /** Takes the avatar's place, on the member's own card. */
   portrait?: ReactNode;
   /** Stands in for what the member has yet to type, on their own card. */
@@ -35,7 +35,7 @@ const Fact = ({ icon, text }: { icon: IconName; text: string }) => (
 );
 
 /** A member as Discover shows them. */
-export function MemberCard({ member, onPress, portrait, blanks }: MemberCardProps) {
+export function MemberCard({ member, href, portrait, blanks }: MemberCardProps) {
   const { t } = useTranslation(['profile', 'common']);
   const unit = usePreferences((preferences) => preferences.unit);
   const profession = shownProfession(member.profession) || blanks?.profession;
@@ -46,7 +46,7 @@ export function MemberCard({ member, onPress, portrait, blanks }: MemberCardProp
   const moreInterests = member.interests.length - SHOWN_INTERESTS;
 
   return (
-    <Card onPress={onPress}>
+    <Card href={href}>
       <View style={styles.top}>
         {portrait ?? <Avatar member={member} size="md" />}
         <View style={styles.words}>

@@ -1,3 +1,2 @@
-export { reportInChat } from './reportInChat';
-export { ReportSheet } from './ReportSheet';
+export { askToReport, reportInChat } from './report';
 export { useBlock } from './useBlock';

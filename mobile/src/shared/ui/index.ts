@@ -8,7 +8,7 @@ export { Avatar, colorsOfMember } from './basics/Avatar';
 export { Badge, CountBadge } from './basics/Badge';
 export { Icon, type IconName } from './basics/Icon';
 export { IconDisc } from './basics/IconDisc';
-export { Picture, PictureSession } from './basics/Picture';
+export { Picture, PictureSession, thumbnail } from './basics/Picture';
 export { MemberBadges, MemberName, spokenName } from './basics/MemberName';
 export { ProgressBar } from './basics/ProgressBar';
 export { Text, Hint } from './basics/Text';
@@ -16,7 +16,7 @@ export { Wordmark } from './basics/Wordmark';
 export { TitleAndHint, LabelledText } from './basics/words';
 export { MemberHeading } from './basics/MemberHeading';
 
-export { Button } from './controls/Button';
+export { Button, ButtonRow } from './controls/Button';
 export { Chip, ChipRow, ChipWrap } from './controls/Chip';
 export { Fab, FAB_CLEARANCE, IconButton, ClearButton } from './controls/IconButton';
 export { SegmentedControl, type Choice } from './controls/SegmentedControl';

@@ -1,10 +1,9 @@
 import { isolate } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shownProfession, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Avatar, Badge, Button, Card, Column, flex, MemberName, Row, Text } from '@/shared/ui';
+import { Avatar, Badge, Button, ButtonRow, Card, Column, flex, MemberName, Row, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
 
 export function MeHeader() {
@@ -28,22 +27,12 @@ export function MeHeader() {
         {me.creatorEligible && <Badge tone="success" icon="sparkles" label={t('creatorRole')} />}
         {me.demo && <Badge label={t('common:demo')} />}
       </Row>
-      <Row wrap style={styles.actions}>
-        <Button
-          label={t('editProfile')}
-          variant="outline"
-          size="small"
-          onPress={() => router.push('/profile/edit')}
-          style={flex.grow}
-        />
-        <Button
-          label={t('publicProfile')}
-          variant="secondary"
-          size="small"
-          onPress={() => router.push(`/people/${me.id}`)}
-          style={flex.grow}
-        />
-      </Row>
+      <View style={styles.actions}>
+        <ButtonRow>
+          <Button label={t('editProfile')} variant="outline" href="/profile/edit" />
+          <Button label={t('publicProfile')} variant="secondary" href={`/people/${me.id}`} />
+        </ButtonRow>
+      </View>
     </Card>
   );
 }

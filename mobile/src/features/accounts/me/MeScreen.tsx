@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DownloadDataRow } from '@/features/deletion';
@@ -6,15 +5,11 @@ import { inviteSomeone } from '@/features/joining';
 import { NoticeAlerts } from '@/features/notices';
 import { ProfileChecklistCard } from '@/features/profile';
 import { refreshScreen, signOut, useFreshMe } from '@/services/api';
-import { Button, confirm, ContactRow, type IconName, MenuRow, RowGroup, Screen, Section } from '@/shared/ui';
+import { Button, confirm, ContactRow, MenuRow, RowGroup, Screen, Section } from '@/shared/ui';
 import { useCommunity } from '@/store/community';
 import { useMe } from '@/store/session';
 import { openLegalPage } from '../openLegalPage';
 import { MeHeader } from './MeHeader';
-
-const rowTo = (href: string, icon: IconName, label: string) => (
-  <MenuRow icon={icon} label={label} onPress={() => router.push(href)} />
-);
 
 function SignOutButton() {
   const { t } = useTranslation('me', { keyPrefix: 'signOut' });
@@ -50,24 +45,26 @@ export function MeScreen() {
       <MeHeader />
       <ProfileChecklistCard />
       {me.role === 'admin' && (
-        <RowGroup>{rowTo('/admin', 'shield-checkmark-outline', t('admin.title'))}</RowGroup>
+        <RowGroup>
+          <MenuRow icon="shield-checkmark-outline" label={t('admin.title')} href="/admin" />
+        </RowGroup>
       )}
       <Section quiet title={t('sections.activity')}>
         <RowGroup>
-          {rowTo('/my-listings', 'pricetags-outline', t('myListings'))}
-          {rowTo('/transactions', 'receipt-outline', t('myTransactions'))}
-          {rowTo('/advertise', 'megaphone-outline', t('advertise'))}
-          {rowTo('/creators', 'sparkles-outline', t('creatorHub'))}
+          <MenuRow icon="pricetags-outline" label={t('myListings')} href="/my-listings" />
+          <MenuRow icon="receipt-outline" label={t('myTransactions')} href="/transactions" />
+          <MenuRow icon="megaphone-outline" label={t('advertise')} href="/advertise" />
+          <MenuRow icon="sparkles-outline" label={t('creatorHub')} href="/creators" />
         </RowGroup>
       </Section>
       <Section quiet title={t('sections.account')}>
         <RowGroup>
-          {rowTo('/preferences', 'options-outline', t('preferences.title'))}
-          {rowTo('/devices', 'phone-portrait-outline', t('devices.title'))}
-          {rowTo('/notices', 'shield-outline', t('moderation:notices.title'))}
-          {rowTo('/blocked', 'ban-outline', t('blocked.title'))}
+          <MenuRow icon="options-outline" label={t('preferences.title')} href="/preferences" />
+          <MenuRow icon="phone-portrait-outline" label={t('devices.title')} href="/devices" />
+          <MenuRow icon="shield-outline" label={t('moderation:notices.title')} href="/notices" />
+          <MenuRow icon="ban-outline" label={t('blocked.title')} href="/blocked" />
           <DownloadDataRow />
-          {rowTo('/delete-account', 'trash-outline', t('requestDeletion'))}
+          <MenuRow icon="trash-outline" label={t('requestDeletion')} href="/delete-account" />
         </RowGroup>
       </Section>
       <Section quiet title={community?.name ?? t('sections.about')}>

@@ -1,10 +1,9 @@
 import { id as idSchema } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useApiQuery } from '@/services/api';
-import { formatPrice } from '@/shared/format';
-import { radii, sizes } from '@/shared/tokens';
-import { Card, flex, Hint, Notice, Picture, Row, Text } from '@/shared/ui';
+import { priceLabel } from '@/shared/format';
+import { Card, flex, Hint, Notice, Picture, Row, Text, thumbnail } from '@/shared/ui';
 
 function ListingNotice({ id }: { id: string }) {
   const { t } = useTranslation(['signIn', 'market']);
@@ -12,19 +11,17 @@ function ListingNotice({ id }: { id: string }) {
   if (!listing)
     return <Notice icon="pricetag" title={t('destination.listing')} message={t('destination.hint')} />;
 
-  const price = listing.price === 0 ? t('market:free') : formatPrice(listing.price, listing.currency);
+  const price = priceLabel(listing);
   return (
     <Card>
       <Row gap="md">
-        {listing.thumbUrl && <Picture uri={listing.thumbUrl} style={styles.cover} />}
+        {listing.thumbUrl && <Picture uri={listing.thumbUrl} style={thumbnail} />}
         <View style={flex.fill}>
           <Hint>{t('destination.listing')}</Hint>
           <Text variant="bodyStrong" numberOfLines={2}>
             {listing.title}
           </Text>
-          <Text variant="price" tone="primary">
-            {listing.sold ? `${t('market:statuses.sold')} · ${price}` : price}
-          </Text>
+          <Text variant="price">{listing.sold ? `${t('market:statuses.sold')} · ${price}` : price}</Text>
         </View>
       </Row>
     </Card>
@@ -39,7 +36,3 @@ export function DestinationNotice({ href }: { href: string }) {
   if (kind === 'listing' && id) return <ListingNotice id={id} />;
   return <Notice icon="link" title={t(kind === 'people' ? 'people' : 'other')} message={t('hint')} />;
 }
-
-const styles = StyleSheet.create({
-  cover: { width: sizes.avatar.lg, height: sizes.avatar.lg, borderRadius: radii.md },
-});

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card, flex, IconDisc, Row, Text } from '@/shared/ui';
+import { Card, IconDisc, Row, TitleAndHint } from '@/shared/ui';
 
 const PROMISES = [
   { key: 'people', icon: 'people', tone: 'info' },
@@ -15,9 +15,7 @@ export function Promises() {
       {PROMISES.map(({ key, icon, tone }) => (
         <Row key={key} gap="md">
           <IconDisc icon={icon} tone={tone} size="xs" />
-          <Text variant="label" style={flex.fill}>
-            {t(`promises.${key}`)}
-          </Text>
+          <TitleAndHint variant="label" title={t(`promises.${key}`)} />
         </Row>
       ))}
     </Card>

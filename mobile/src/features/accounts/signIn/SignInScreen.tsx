@@ -61,7 +61,7 @@ export function SignInScreen() {
       )}
 
       <Column gap="xxs" style={styles.footer}>
-        <Text variant="caption" tone="secondary" align="center">
+        <Text variant="caption" align="center">
           {t('legal')}
         </Text>
         <Row wrap gap="lg" style={flex.centre}>

@@ -1,14 +1,13 @@
 import type { AdminAd } from '@marketplace/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AdBanner } from '@/features/ads';
 import { refreshScreen, useApiQuery } from '@/services/api';
-import { space } from '@/shared/tokens';
-import { Button, Card, Column, FallbackScreen, flex, IconButton, Row, Screen, showMenu } from '@/shared/ui';
+import { Button, ButtonRow, Card, Column, FallbackScreen, IconButton, Screen, showMenu } from '@/shared/ui';
 import { AdProgress } from '../AdProgress';
 import { AdStatus } from '../AdStatus';
-import { SIDE_WIDTH, useIsDesk } from '../desk';
+import { deskStyles, useIsDesk } from '../desk';
 import { openAdvertiser } from '../links';
 import { Report } from '../report/Report';
 import { ReportReasons } from '../ReportReasons';
@@ -32,7 +31,7 @@ function LoadedAd({ ad }: { ad: AdminAd }) {
       scroll
       title={ad.advertiser}
       onRefresh={refreshScreen}
-      contentStyle={desk && styles.desk}
+      contentStyle={desk && deskStyles.columns}
       actions={
         <IconButton
           icon="ellipsis-horizontal"
@@ -41,20 +40,20 @@ function LoadedAd({ ad }: { ad: AdminAd }) {
         />
       }
     >
-      <Column gap="lg" style={desk && styles.side}>
+      <Column gap="lg" style={desk && deskStyles.side}>
         <AdBanner ad={ad} />
         <Card>
           <AdStatus ad={ad} />
           <AdProgress ad={ad} />
-          <Row wrap>
-            <Button {...main} size="small" variant={start ? 'primary' : 'secondary'} style={flex.grow} />
-            {edit && <Button {...edit} size="small" variant="secondary" style={flex.grow} />}
-          </Row>
+          <ButtonRow>
+            <Button {...main} variant={start ? 'primary' : 'secondary'} />
+            {edit && <Button {...edit} variant="secondary" />}
+          </ButtonRow>
         </Card>
         <ReportReasons id={ad.id} />
         {desk && <AdSettings ad={ad} />}
       </Column>
-      <View style={desk && styles.main}>
+      <View style={desk && deskStyles.main}>
         <Report subject={{ id: ad.id }} />
       </View>
       {!desk && <AdSettings ad={ad} />}
@@ -69,9 +68,3 @@ export function AdScreen() {
   if (!ad.data) return <FallbackScreen wide title={t('ad')} query={ad} />;
   return <LoadedAd ad={ad.data} />;
 }
-
-const styles = StyleSheet.create({
-  desk: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl },
-  side: { width: SIDE_WIDTH },
-  main: { flex: 1, minWidth: 0 },
-});

@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { refreshScreen } from '@/services/api';
-import { space } from '@/shared/tokens';
 import { Column, Screen } from '@/shared/ui';
-import { SIDE_WIDTH, useIsDesk } from '../desk';
+import { deskStyles, useIsDesk } from '../desk';
 import { Report } from '../report/Report';
 import { ReportLink } from '../shops/ReportLink';
 import { Statement } from '../shops/Statement';
@@ -20,21 +19,15 @@ export function AdvertiserScreen() {
       title={name}
       subtitle={t('advertisers.allAds')}
       onRefresh={refreshScreen}
-      contentStyle={desk && styles.desk}
+      contentStyle={desk && deskStyles.columns}
     >
-      <Column gap="lg" style={desk && styles.side}>
+      <Column gap="lg" style={desk && deskStyles.side}>
         <Statement name={name} />
         <ReportLink name={name} />
       </Column>
-      <View style={desk && styles.main}>
+      <View style={desk && deskStyles.main}>
         <Report subject={{ name }} />
       </View>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  desk: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl },
-  side: { width: SIDE_WIDTH },
-  main: { flex: 1, minWidth: 0 },
-});

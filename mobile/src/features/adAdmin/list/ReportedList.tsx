@@ -7,7 +7,7 @@ import { formatRelative } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import { Button, Card, Column, EmptyState, flex, Hint, PagedList, Row, showToast } from '@/shared/ui';
 import { AdStatus } from '../AdStatus';
-import { SIDE_WIDTH, useIsDesk } from '../desk';
+import { deskStyles, useIsDesk } from '../desk';
 import { openAd } from '../links';
 import { Reasons } from '../ReportReasons';
 
@@ -26,7 +26,7 @@ function ReportedCard({ ad, reasons, reportIds, firstReportedAt }: ReportedAd) {
 
   return (
     <Card style={desk && styles.line}>
-      <View style={desk && styles.side}>
+      <View style={desk && deskStyles.side}>
         <AdBanner ad={ad} />
       </View>
       <Column style={desk && flex.fill}>
@@ -74,5 +74,4 @@ export function ReportedList({ query }: { query: ReturnType<typeof useApiPages<'
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.xl },
-  side: { width: SIDE_WIDTH },
 });

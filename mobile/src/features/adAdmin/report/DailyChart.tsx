@@ -66,7 +66,7 @@ export function DailyChart<Figure extends AdFigure>({ days, figures }: DailyChar
       >
         <View style={styles.scale}>
           {GRID.map((share) => (
-            <Text key={share} variant="caption" tone="secondary" align="right">
+            <Text key={share} variant="caption" align="right">
               {formatNumber(top * share)}
             </Text>
           ))}
@@ -94,7 +94,7 @@ export function DailyChart<Figure extends AdFigure>({ days, figures }: DailyChar
           </View>
           <Row style={ends.length > 1 ? flex.spread : flex.centre}>
             {ends.map(({ day }) => (
-              <Text key={day} variant="caption" tone="secondary">
+              <Text key={day} variant="caption">
                 {dayText(day)}
               </Text>
             ))}

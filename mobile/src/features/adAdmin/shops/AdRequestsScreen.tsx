@@ -1,5 +1,4 @@
 import { AD_DECLINE_REASON, isolate, type WaitingAdRequest } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AdBanner } from '@/features/ads';
@@ -7,14 +6,13 @@ import { call, useApiPages } from '@/services/api';
 import { formatRelative } from '@/shared/format';
 import {
   Button,
+  ButtonRow,
   Card,
   EmptyState,
-  flex,
   Hint,
   MemberHeading,
   PagedList,
   promptText,
-  Row,
   Screen,
   Tappable,
   Text,
@@ -38,7 +36,7 @@ function RequestCard({ id, ad, member, note, createdAt }: WaitingAdRequest) {
 
   return (
     <Card>
-      <Tappable role="link" onPress={() => router.push(`/people/${member.id}`)}>
+      <Tappable role="link" href={`/people/${member.id}`}>
         <MemberHeading member={member} detail={formatRelative(createdAt)} />
       </Tappable>
       <AdBanner ad={ad} />
@@ -46,25 +44,11 @@ function RequestCard({ id, ad, member, note, createdAt }: WaitingAdRequest) {
         {t('adAdmin:reported.leadsTo', { link: isolate(ad.target?.title ?? ad.link) })}
       </Hint>
       {note ? <Text selectable>{note}</Text> : null}
-      <Row wrap>
-        {edit && (
-          <Button
-            {...edit}
-            label={t('requests.setTerms')}
-            size="small"
-            variant="outline"
-            style={styles.wide}
-          />
-        )}
-        {start && <Button {...start} size="small" style={flex.grow} />}
-        <Button
-          label={t('requests.decline')}
-          size="small"
-          variant="secondary"
-          style={flex.grow}
-          onPress={decline}
-        />
-      </Row>
+      <ButtonRow>
+        {edit && <Button {...edit} label={t('requests.setTerms')} variant="outline" style={styles.wide} />}
+        {start && <Button {...start} />}
+        <Button label={t('requests.decline')} variant="secondary" onPress={decline} />
+      </ButtonRow>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useApiMutation, useApiQuery } from '@/services/api';
 import { serverUrl } from '@/shared/serverUrl';
-import { Button, Card, copyLink, flex, Hint, QueryView, Row, Section, showToast, Text } from '@/shared/ui';
+import { Button, ButtonRow, Card, copyLink, Hint, QueryView, Section, showToast, Text } from '@/shared/ui';
 
 function LiveLink({ name, url }: { name: string; url: string }) {
   const { t } = useTranslation('adShops', { keyPrefix: 'link' });
@@ -16,28 +16,25 @@ function LiveLink({ name, url }: { name: string; url: string }) {
     onSuccess: () => showToast(t('revoked')),
   });
 
-  const button = { size: 'small', style: flex.grow } as const;
   return (
     <>
       <Text variant="small" selectable>
         {url}
       </Text>
-      <Row wrap>
+      <ButtonRow>
         <Button
-          {...button}
           icon="copy-outline"
           label={t('copy')}
           onPress={() => copyLink(url, t('copied'), t('copyFailed'))}
         />
-        <Button {...button} variant="secondary" label={t('open')} onPress={() => void Linking.openURL(url)} />
+        <Button variant="secondary" label={t('open')} onPress={() => void Linking.openURL(url)} />
         <Button
-          {...button}
           variant="danger"
           label={t('revoke')}
           busy={revoke.isPending}
           onPress={() => revoke.mutate({ body: { name } })}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

@@ -10,13 +10,12 @@ import { ChatCopyCard, ListingCopyCard, ProfileCopyCard } from '@/features/evide
 import { call, useApiMutation, useApiQuery } from '@/services/api';
 import {
   Button,
+  ButtonRow,
   Card,
-  flex,
   isGone,
   MenuRow,
   Notice,
   QueryView,
-  Row,
   RowGroup,
   Screen,
   Section,
@@ -45,7 +44,7 @@ function Decisions({ report }: { report: ReportDetail }) {
   }
 
   return (
-    <Row wrap>
+    <ButtonRow>
       {REPORT_OUTCOMES[report.targetType]
         .filter((outcome) => possible[outcome])
         .map((outcome) => (
@@ -53,13 +52,11 @@ function Decisions({ report }: { report: ReportDetail }) {
             key={outcome}
             label={t(outcome === 'dismiss' ? mildOutcome : outcome)}
             variant={outcome === 'dismiss' ? 'secondary' : 'danger'}
-            size="small"
             disabled={dismiss.isPending}
             onPress={() => decide(outcome)}
-            style={flex.grow}
           />
         ))}
-    </Row>
+    </ButtonRow>
   );
 }
 
@@ -100,11 +97,7 @@ function Case({ report }: { report: ReportDetail }) {
       {now && now !== then && <Copy title={t('copy.asItIsNow')} copy={current} />}
       {!now && !copy.chat && <Notice tone="neutral" message={t('copy.gone')} />}
       <RowGroup>
-        <MenuRow
-          icon="person-outline"
-          label={t('admin:log.open.member')}
-          onPress={() => router.push(`/people/${subject.id}`)}
-        />
+        <MenuRow icon="person-outline" label={t('admin:log.open.member')} href={`/people/${subject.id}`} />
       </RowGroup>
     </>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,7 +26,7 @@ export function ReportsScreen() {
         key={state}
         query={reports}
         renderItem={({ item }) => (
-          <Card role="link" onPress={() => router.push(`/admin/reports/${item.id}`)}>
+          <Card role="link" href={`/admin/reports/${item.id}`}>
             <ReportSummary report={item} />
           </Card>
         )}

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { formatDistance, shownTown } from '@/shared/format';
 import { currentLanguage, i18n } from '@/shared/translations';
-import { Button, flex, Hint, IconDisc, type IconName, Row, Sheet, Text } from '@/shared/ui';
+import { Button, Hint, IconDisc, type IconName, Row, Sheet, Text, TitleAndHint } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
 
 const t = i18n.getFixedT(null, 'ads');
@@ -49,9 +49,7 @@ export function WhySheet({ ad, onClose }: { ad: ServedAd; onClose: () => void })
       {reasons.map(([icon, words]) => (
         <Row key={icon} gap="md">
           <IconDisc icon={icon} tone="info" />
-          <Text variant="bodyStrong" style={flex.fill}>
-            {words}
-          </Text>
+          <TitleAndHint title={words} />
         </Row>
       ))}
       <Hint>{t('why.privacy')}</Hint>

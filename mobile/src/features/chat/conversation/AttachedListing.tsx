@@ -1,20 +1,19 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useApiQuery } from '@/services/api';
-import { formatPrice } from '@/shared/format';
+import { priceLabel } from '@/shared/format';
 import { colors, radii, sizes, space } from '@/shared/tokens';
 import { Badge, Card, flex, Hint, Icon, Picture, Row, Text } from '@/shared/ui';
 
 /** A listing as it stands now, not as it was when attached. */
 export function AttachedListing({ id, style }: { id: string; style?: StyleProp<ViewStyle> }) {
-  const { t } = useTranslation(['chat', 'market']);
+  const { t } = useTranslation('chat');
   const { data, error } = useApiQuery('getListing', { params: { id } }, { quiet: true });
   const gone = error?.status === 404;
   const listing = gone ? undefined : data;
 
   return (
-    <Card onPress={gone ? undefined : () => router.push(`/listing/${id}`)} style={[styles.card, style]}>
+    <Card href={gone ? undefined : `/listing/${id}`} row style={[styles.card, style]}>
       <View style={styles.cover}>
         <Icon name="pricetag-outline" tone="secondary" />
         {listing?.thumbUrl && <Picture uri={listing.thumbUrl} style={StyleSheet.absoluteFill} />}
@@ -25,9 +24,7 @@ export function AttachedListing({ id, style }: { id: string; style?: StyleProp<V
             {listing.title}
           </Text>
           <Row wrap>
-            <Text variant="price" tone="primary">
-              {listing.price === 0 ? t('market:free') : formatPrice(listing.price, listing.currency)}
-            </Text>
+            <Text variant="price">{priceLabel(listing)}</Text>
             {listing.status === 'sold' && <Badge label={t('listing.sold')} />}
           </Row>
         </View>
@@ -39,7 +36,7 @@ export function AttachedListing({ id, style }: { id: string; style?: StyleProp<V
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
+  card: { padding: space.sm },
   cover: {
     width: sizes.control,
     height: sizes.control,

@@ -54,9 +54,7 @@ export const MessageRow = memo(function MessageRow({ message, mine, sender, star
         {photo && <ChatPhoto photo={photo} />}
         {escrowId && <PaymentCard escrowId={escrowId} />}
         <View accessible role="note" aria-label={`${sender}, ${formatTime(sentAt)}`}>
-          <Text variant="caption" tone="secondary">
-            {formatTime(sentAt)}
-          </Text>
+          <Text variant="caption">{formatTime(sentAt)}</Text>
         </View>
       </Bubble>
     </View>
@@ -81,9 +79,7 @@ export function OutgoingRow({ message }: { message: Outgoing }) {
         </Row>
       )}
       {refusal === undefined ? (
-        <Text variant="caption" tone="secondary">
-          {t('sending')}
-        </Text>
+        <Text variant="caption">{t('sending')}</Text>
       ) : (
         <>
           <Notice tone="danger" title={t('notSent')} message={refusal} style={styles.card} />

@@ -1,9 +1,6 @@
 import { type Conversation, isolate } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/services/api';
-import { space } from '@/shared/tokens';
 import { Avatar, Card, Column, CountBadge, flex, MemberName, Row, spokenName, Text } from '@/shared/ui';
 import { useOutbox } from '@/store/outbox';
 import { useMe } from '@/store/session';
@@ -30,18 +27,12 @@ export function ChatRow({ conversation }: { conversation: Conversation }) {
   const spoken = [spokenName(partner), unread > 0 && t('unread', { count: unread }), preview(), when];
 
   return (
-    <Card
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => router.push(`/chat/${id}`)}
-      style={styles.row}
-    >
+    <Card aria-label={spoken.filter(Boolean).join(', ')} href={`/chat/${id}`} row>
       <Avatar member={partner} size="md" />
       <Column gap="xxs" style={flex.fill}>
         <Row>
           <MemberName member={partner} variant="strong" numberOfLines={1} style={flex.fill} />
-          <Text variant="caption" tone="secondary">
-            {when}
-          </Text>
+          <Text variant="caption">{when}</Text>
         </Row>
         <Row>
           <Text
@@ -63,7 +54,3 @@ export function UnlistedChatRow({ id }: { id: string }) {
   const { data } = useApiQuery('getConversation', { params: { id } }, { quiet: true });
   return data ? <ChatRow conversation={data} /> : null;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', padding: space.md },
-});

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApiPages } from '@/services/api';
 import { Button, Card, EmptyState, PagedList, Screen } from '@/shared/ui';
@@ -10,14 +9,12 @@ export function AdminProgrammesScreen() {
   return (
     <Screen
       title={t('programmes')}
-      footer={
-        <Button icon="add" label={t('admin.new')} onPress={() => router.push('/admin/programmes/new')} />
-      }
+      footer={<Button icon="add" label={t('admin.new')} href="/admin/programmes/new" />}
     >
       <PagedList
         query={programmes}
         renderItem={({ item }) => (
-          <Card role="link" onPress={() => router.push(`/admin/programmes/${item.id}`)}>
+          <Card role="link" href={`/admin/programmes/${item.id}`}>
             <ProgrammeHeading programme={item} />
           </Card>
         )}

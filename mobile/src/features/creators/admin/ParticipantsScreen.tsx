@@ -1,5 +1,5 @@
 import { isolate, type ProgrammeParticipant } from '@marketplace/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -81,7 +81,7 @@ export function ParticipantsScreen() {
                   size="small"
                   variant="outline"
                   label={t('admin.edit')}
-                  onPress={() => router.push(`/admin/programmes/${id}/edit`)}
+                  href={`/admin/programmes/${id}/edit`}
                 />
               </Card>
             )}

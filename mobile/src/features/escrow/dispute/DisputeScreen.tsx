@@ -12,14 +12,13 @@ import { call, useApiQuery } from '@/services/api';
 import { formatDateTime, formatPrice } from '@/shared/format';
 import {
   Button,
+  ButtonRow,
   Card,
   Divider,
-  flex,
   MemberHeading,
   Notice,
   promptText,
   QueryView,
-  Row,
   Screen,
   Section,
 } from '@/shared/ui';
@@ -46,19 +45,17 @@ function Verdicts({ escrow }: { escrow: Escrow }) {
   }
 
   return (
-    <Row wrap>
+    <ButtonRow>
       {(['refunded', 'released'] as const).map((outcome) => (
         <Button
           key={outcome}
           label={t(`${outcome}.action`)}
           variant="outline"
-          size="small"
           disabled={!online}
-          style={flex.grow}
           onPress={() => decide(outcome)}
         />
       ))}
-    </Row>
+    </ButtonRow>
   );
 }
 

@@ -1,5 +1,4 @@
 import { escrowReference, isolate, type Escrow } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApiPages } from '@/services/api';
 import { formatPrice, memberName } from '@/shared/format';
@@ -23,7 +22,7 @@ export const DisputeSummary = ({ escrow }: { escrow: Escrow }) => (
 function DisputeCard({ escrow }: { escrow: Escrow }) {
   const names = [escrow.buyer, escrow.seller].map((party) => isolate(memberName(party)));
   return (
-    <Card role="link" onPress={() => router.push(`/admin/disputes/${escrow.id}`)}>
+    <Card role="link" href={`/admin/disputes/${escrow.id}`}>
       <DisputeSummary escrow={escrow} />
       <Hint>{[escrowReference(escrow.id), ...names].join(' · ')}</Hint>
     </Card>

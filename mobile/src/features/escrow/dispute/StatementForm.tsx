@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useApiMutation, usePhotoUpload } from '@/services/api';
 import { choosePhotos, type LocalPhoto } from '@/shared/photos';
 import { randomId } from '@/shared/randomId';
-import { radii, sizes } from '@/shared/tokens';
+import { currentLanguage } from '@/shared/translations';
 import {
   Button,
   Card,
@@ -17,10 +17,9 @@ import {
   ProgressBar,
   Row,
   showToast,
+  thumbnail,
 } from '@/shared/ui';
 import { createAccountStore } from '@/store/accountStore';
-import { useOnline } from '@/store/connection';
-import { usePreferences } from '@/store/preferences';
 
 interface DraftPhoto {
   key: string;
@@ -51,7 +50,7 @@ function Attachment({ photo, number, onUploaded, onRemove }: AttachmentProps) {
   return (
     <Column gap="xs" style={(error ?? busy) ? styles.wholeLine : undefined}>
       <Row gap="xxs">
-        <Picture uri={photo.uri} recyclingKey={photo.key} style={styles.thumb} />
+        <Picture uri={photo.uri} recyclingKey={photo.key} style={thumbnail} />
         <IconButton icon="close" variant="muted" label={t('photos.remove', { number })} onPress={onRemove} />
       </Row>
       {busy && <ProgressBar value={progress} label={t('common:photo.uploading')} />}
@@ -62,8 +61,7 @@ function Attachment({ photo, number, onUploaded, onRemove }: AttachmentProps) {
 
 export function StatementForm({ escrowId }: { escrowId: string }) {
   const { t } = useTranslation('moderation', { keyPrefix: 'statements' });
-  const online = useOnline();
-  const language = usePreferences((preferences) => preferences.language);
+
   const { text, photos } = useDrafts((drafts) => drafts[escrowId] ?? BLANK);
   const [fault, setFault] = useState<string>();
 
@@ -87,7 +85,7 @@ export function StatementForm({ escrowId }: { escrowId: string }) {
 
   function send() {
     const photoIds = photos.flatMap(({ id }) => id ?? []);
-    const { data: body, error } = newStatement.safeParse({ text, photoIds }, inLanguage(language));
+    const { data: body, error } = newStatement.safeParse({ text, photoIds }, inLanguage(currentLanguage()));
     if (error) return setFault(fieldMessages(error).text);
     if (photoIds.length < photos.length) return setFault(t('uploading'));
     setFault(undefined);
@@ -130,12 +128,11 @@ export function StatementForm({ escrowId }: { escrowId: string }) {
         disabled={room === 0 || statement.isPending}
         onPress={() => choosePhotos({ title: t('addPhotos'), limit: room, onPicked: attach })}
       />
-      <Button label={t('send')} disabled={!online} busy={statement.isPending} onPress={send} />
+      <Button label={t('send')} busy={statement.isPending} onPress={send} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  thumb: { width: sizes.avatar.lg, height: sizes.avatar.lg, borderRadius: radii.md },
   wholeLine: { width: '100%' },
 });

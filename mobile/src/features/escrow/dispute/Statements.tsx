@@ -22,9 +22,7 @@ export function Statements({ escrow, asParty }: { escrow: Escrow; asParty?: bool
           <Card key={id}>
             <Column gap="xxs">
               <Text variant="label">{`${isolate(memberName(escrow[party]))} · ${t(`escrow:${party}`)}`}</Text>
-              <Text variant="caption" tone="secondary">
-                {formatDateTime(at)}
-              </Text>
+              <Text variant="caption">{formatDateTime(at)}</Text>
             </Column>
             <Text selectable>{text}</Text>
             <PhotoStrip photos={photos} />

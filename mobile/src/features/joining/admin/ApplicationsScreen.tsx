@@ -8,14 +8,13 @@ import { formatRelative, shownInterest, shownProfession, shownTown } from '@/sha
 import { space } from '@/shared/tokens';
 import {
   Button,
+  ButtonRow,
   Card,
   EmptyState,
-  flex,
   LabelledText,
   MemberHeading,
   PagedList,
   promptText,
-  Row,
   Screen,
   SegmentedControl,
   showToast,
@@ -68,19 +67,15 @@ function ApplicationCard({ application }: { application: Application }) {
         />
       )}
       <LabelledText label={t('reason')} text={refusalReason} />
-      <Row wrap>
-        {!refusalReason && (
-          <Button label={t('refuse')} variant="danger" size="small" onPress={refuse} style={flex.grow} />
-        )}
+      <ButtonRow>
+        {!refusalReason && <Button label={t('refuse')} variant="danger" onPress={refuse} />}
         <Button
           label={t('approve')}
           variant="outline"
-          size="small"
           busy={approve.isPending}
           onPress={() => approve.mutate({ params: { id } })}
-          style={flex.grow}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApiPages } from '@/services/api';
 import { Button, Card, EmptyState, PagedList, Screen } from '@/shared/ui';
@@ -13,7 +12,7 @@ export function InvitesScreen() {
       <PagedList
         query={invites}
         renderItem={({ item }) => (
-          <Card onPress={() => router.push(`/admin/invites/${item.id}`)}>
+          <Card href={`/admin/invites/${item.id}`}>
             <InviteSummary invite={item} />
           </Card>
         )}

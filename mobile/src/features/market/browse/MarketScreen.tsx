@@ -12,8 +12,6 @@ import { MarketGrid } from './MarketGrid';
 import type { Refinements } from './refinements';
 import { FEW_COLUMNS, useColumns } from './useColumns';
 
-const openEditor = () => router.push('/listing/new');
-
 export function MarketScreen() {
   const { t } = useTranslation('market');
   const [search, setSearch] = useState('');
@@ -69,7 +67,7 @@ export function MarketScreen() {
         {count > 0 && <AppliedFilters applied={applied} onChange={setApplied} />}
       </View>
       <MarketGrid filters={filters} columns={columns} empty={empty} />
-      <Fab icon="add" label={t('create')} onPress={openEditor} />
+      <Fab icon="add" label={t('create')} href="/listing/new" />
       {filtering && (
         <FilterSheet
           applied={applied}

@@ -1,15 +1,15 @@
 import type { ListingCard, ListingDetail } from '@marketplace/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ReportSheet } from '@/features/reports';
+import { askToReport } from '@/features/reports';
 import { refreshScreen } from '@/services/api';
-import { formatRelative, shownTown } from '@/shared/format';
+import { formatRelative, priceLabel, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import { Badge, Card, Column, Hint, IconButton, Notice, Row, Screen, Section, Text } from '@/shared/ui';
 import { usePreferences } from '@/store/preferences';
 import { useMe } from '@/store/session';
-import { CATEGORY_ICONS, placeLabel, priceLabel } from '../labels';
+import { CATEGORY_ICONS, placeLabel } from '../labels';
 import { PromotedBadge } from '../ListingCover';
 import { GrantCard, PromotionCard } from '../owner/PromotionCard';
 import { WithListing } from '../WithListing';
@@ -55,7 +55,7 @@ function Listing({ listing, rest }: { listing: Known; rest?: ReactNode }) {
   const { t } = useTranslation('market');
   const me = useMe();
   const own = me.id === listing.ownerId;
-  const [reporting, setReporting] = useState(false);
+
   const { id, status, thumbUrl, description, seller } = listing;
   const gallery = listing.gallery ?? (thumbUrl ? [{ url: thumbUrl, thumbUrl }] : []);
 
@@ -70,7 +70,11 @@ function Listing({ listing, rest }: { listing: Known; rest?: ReactNode }) {
             <IconButton icon="share-outline" label={t('share.title')} onPress={() => shareListing(listing)} />
           )}
           {!own && (
-            <IconButton icon="flag-outline" label={t('detail.report')} onPress={() => setReporting(true)} />
+            <IconButton
+              icon="flag-outline"
+              label={t('detail.report')}
+              onPress={() => askToReport('listing', id)}
+            />
           )}
         </>
       }
@@ -100,7 +104,6 @@ function Listing({ listing, rest }: { listing: Known; rest?: ReactNode }) {
           <SellerCard seller={seller} />
         </Section>
       )}
-      <ReportSheet target={{ type: 'listing', id }} visible={reporting} onClose={() => setReporting(false)} />
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import type { ListingDetail } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shownProfession } from '@/shared/format';
@@ -8,7 +7,7 @@ import { Avatar, Badge, Card, flex, Hint, Icon, MemberName, Row } from '@/shared
 export function SellerCard({ seller }: Pick<ListingDetail, 'seller'>) {
   const { t } = useTranslation();
   return (
-    <Card role="link" onPress={() => router.push(`/people/${seller.id}`)}>
+    <Card role="link" href={`/people/${seller.id}`}>
       <Row gap="md">
         <Avatar member={seller} size="md" />
         <View style={flex.fill}>

@@ -2,10 +2,10 @@ import { isolate, type ListingCard } from '@marketplace/contract';
 import { File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
+import { priceLabel } from '@/shared/format';
 import { serverUrl } from '@/shared/serverUrl';
 import { i18n } from '@/shared/translations';
 import { showMenu, showToast } from '@/shared/ui';
-import { priceLabel } from '../labels';
 
 const t = i18n.getFixedT(null, 'market');
 const sayFailed = () => showToast(t('share.failed'), { tone: 'danger' });

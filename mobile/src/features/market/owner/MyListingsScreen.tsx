@@ -1,10 +1,10 @@
 import { isolate, type ListingCard } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NoticeAlerts } from '@/features/notices';
 import { useApiPages } from '@/services/api';
-import { radii, sizes, space } from '@/shared/tokens';
+import { priceLabel } from '@/shared/format';
+import { space } from '@/shared/tokens';
 import {
   Badge,
   Card,
@@ -19,8 +19,8 @@ import {
   Screen,
   Tappable,
   Text,
+  thumbnail,
 } from '@/shared/ui';
-import { priceLabel } from '../labels';
 import { ListingCover, PromotedBadge } from '../ListingCover';
 import { useOwnerActions } from './useOwnerActions';
 
@@ -37,15 +37,13 @@ function OwnListing({ listing, onManage }: { listing: ListingCard; onManage: () 
   const { id, title, status, promotedUntil } = listing;
   return (
     <Card flush style={styles.card}>
-      <Tappable role="link" onPress={() => router.push(`/listing/${id}`)} style={styles.link}>
-        <ListingCover listing={listing} style={styles.cover} />
+      <Tappable role="link" href={`/listing/${id}`} style={styles.link}>
+        <ListingCover listing={listing} style={thumbnail} />
         <Column gap="xs" style={flex.fill}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="price" tone="primary">
-            {priceLabel(listing)}
-          </Text>
+          <Text variant="price">{priceLabel(listing)}</Text>
           <Row wrap gap="xs">
             <Badge tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />
             {promotedUntil && status === 'active' && <PromotedBadge />}
@@ -76,7 +74,7 @@ export function MyListingsScreen() {
         empty={<EmptyState icon="pricetags-outline" title={t('mine.empty')} hint={t('mine.hint')} />}
         contentContainerStyle={styles.list}
       />
-      <Fab icon="add" label={t('create')} onPress={() => router.push('/listing/new')} />
+      <Fab icon="add" label={t('create')} href="/listing/new" />
     </Screen>
   );
 }
@@ -93,5 +91,4 @@ const styles = StyleSheet.create({
     padding: space.md,
     paddingRight: 0,
   },
-  cover: { width: sizes.avatar.lg, height: sizes.avatar.lg, borderRadius: radii.md },
 });

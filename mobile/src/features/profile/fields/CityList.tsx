@@ -29,7 +29,7 @@ export function CityList({ label, cities, onPick }: CityListProps) {
           />
         ))}
       </RowGroup>
-      <Text variant="caption" tone="secondary" align="center">
+      <Text variant="caption" align="center">
         {t('city.credit')}
       </Text>
     </Column>

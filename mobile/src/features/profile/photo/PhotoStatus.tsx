@@ -39,7 +39,7 @@ export function PhotoStatus({ me, photo }: { me: Me; photo: ProfilePhoto }) {
 
   if (photo.url || !me.suggestedPhotoUrl) return null;
   return (
-    <Card onPress={() => !photo.copyingFromGoogle && photo.copyFromGoogle()} style={styles.offer}>
+    <Card onPress={() => !photo.copyingFromGoogle && photo.copyFromGoogle()} row style={styles.offer}>
       <Avatar member={{ id: me.id, displayName: '', photoUrl: me.suggestedPhotoUrl }} size="xs" />
       <Text variant="bodyStrong" tone="accent" style={flex.fill}>
         {t('photo.google')}
@@ -54,10 +54,5 @@ export function PhotoStatus({ me, photo }: { me: Me; photo: ProfilePhoto }) {
 }
 
 const styles = StyleSheet.create({
-  offer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: space.sm,
-    paddingHorizontal: space.md,
-  },
+  offer: { paddingVertical: space.sm },
 });

@@ -3,7 +3,7 @@ import { Image, type ImageProps } from 'expo-image';
 import { createContext, use, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { serverUrl } from '../../serverUrl';
-import { colors } from '../../tokens';
+import { colors, radii, sizes } from '../../tokens';
 import { whileLoading } from './placeholder';
 
 interface PictureProps extends Omit<ImageProps, 'source' | 'placeholder'> {
@@ -60,5 +60,8 @@ export function Picture({
     />
   );
 }
+
+/** The size of a picture beside words, or in a strip. */
+export const thumbnail = { width: sizes.avatar.lg, height: sizes.avatar.lg, borderRadius: radii.md };
 
 const styles = StyleSheet.create({ picture: { backgroundColor: colors.inset } });

@@ -22,6 +22,7 @@ const MAX_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.6,
   subheading: 1.8,
 };
+const USUAL_TONES: Partial<Record<TextVariant, Tone>> = { caption: 'secondary', price: 'primary' };
 const MAX_TEXT_SCALE = 2;
 
 export interface TextProps extends NativeTextProps {
@@ -34,7 +35,13 @@ export interface TextProps extends NativeTextProps {
   heading?: 1 | 2 | 3 | false;
 }
 
-export function Text({ variant = 'body', tone = 'default', color, align = 'left', ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  tone = USUAL_TONES[variant] ?? 'default',
+  color,
+  align = 'left',
+  ...props
+}: TextProps) {
   const { heading = HEADINGS.includes(variant) && 2, style, ...rest } = props;
   return (
     <NativeText

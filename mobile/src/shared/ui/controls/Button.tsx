@@ -1,9 +1,10 @@
-import { use } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radii, sizes, space } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { flex } from '../layout/flex';
+import { Row } from '../layout/stacks';
 import { ReadOnly } from '../readOnly';
 import { Tappable, type TappableProps } from './Tappable';
 
@@ -24,9 +25,19 @@ interface ButtonProps extends Omit<TappableProps, 'children'> {
   busy?: boolean;
 }
 
+const InButtonRow = createContext(false);
+
+/** Small buttons that share the width of a card, on as many lines as they need. */
+export const ButtonRow = ({ children }: { children: ReactNode }) => (
+  <Row wrap>
+    <InButtonRow value>{children}</InButtonRow>
+  </Row>
+);
+
 export function Button({ label, variant = 'primary', size = 'regular', icon, busy, ...props }: ButtonProps) {
+  const inRow = use(InButtonRow);
   const { fill, border, text } = LOOKS[variant];
-  const small = size === 'small' || variant === 'link';
+  const small = inRow || size === 'small' || variant === 'link';
   const readOnly = use(ReadOnly) && (variant === 'primary' || variant === 'danger');
   const disabled = readOnly || props.disabled;
   return (
@@ -37,6 +48,7 @@ export function Button({ label, variant = 'primary', size = 'regular', icon, bus
       style={[
         styles.button,
         small && styles.small,
+        inRow && flex.grow,
         variant === 'link' && styles.link,
         { backgroundColor: fill, borderColor: border },
         disabled && styles.disabled,

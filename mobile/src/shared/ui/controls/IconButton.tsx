@@ -47,10 +47,10 @@ export const ClearButton = (props: Pick<IconButtonProps, 'label' | 'onPress'>) =
 );
 
 /** Floats at the bottom right of its parent. Lists beneath it leave `FAB_CLEARANCE` free at their end. */
-export function Fab({ icon, label, onPress }: Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>) {
+export function Fab({ icon, label, href }: Pick<IconButtonProps, 'icon' | 'label' | 'href'>) {
   if (use(ReadOnly)) return null;
   return (
-    <Tappable aria-label={label} feedback="create" onPress={onPress} style={[styles.button, styles.fab]}>
+    <Tappable aria-label={label} feedback="create" href={href} style={[styles.button, styles.fab]}>
       <Icon name={icon} size={sizes.fab / 2} tone="onFill" />
     </Tappable>
   );

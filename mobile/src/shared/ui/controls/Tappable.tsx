@@ -1,10 +1,13 @@
+import { type Href, router } from 'expo-router';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import type { GestureResponderEvent, PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { haptic, type Haptic } from '../haptics';
 import { acceptTap } from './doubleTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
-  onPress: () => void;
+  onPress?: () => void;
+  /** The screen that a press opens. */
+  href?: Href;
   feedback?: Haptic | false;
   /** Takes taps in quick succession, as a stepper must. A choice or a tab does by default. */
   repeatable?: boolean;
@@ -17,6 +20,7 @@ const SPACE_BAR_ROLES = [...CHOICE_ROLES, 'switch'];
 /** The base of everything that can be pressed: a button by default, with a pressed look and a haptic. A double tap counts once. */
 export function Tappable({
   onPress,
+  href,
   feedback = 'tap',
   role = 'button',
   repeatable = CHOICE_ROLES.includes(role),
@@ -26,7 +30,8 @@ export function Tappable({
   function press(event?: GestureResponderEvent) {
     if (props['aria-busy'] || !acceptTap(event, repeatable)) return;
     if (feedback) haptic(feedback);
-    onPress();
+    onPress?.();
+    if (href) router.push(href);
   }
 
   function pressOnSpaceBar(event: { key: string; preventDefault: () => void }) {

@@ -1,20 +1,22 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radii, shadows, sizes, space, tints, type Tint } from '../../tokens';
-import { Tappable } from '../controls/Tappable';
+import { Tappable, type TappableProps } from '../controls/Tappable';
 
-interface CardProps extends ViewProps {
-  /** Makes the whole card one button, so it must hold no other control. */
-  onPress?: () => void;
+/** `onPress` or `href` makes the whole card one button, so it must hold no other control. */
+interface CardProps extends ViewProps, Pick<TappableProps, 'onPress' | 'href'> {
+  /** Children side by side, with less padding. */
+  row?: boolean;
   tone?: Tint;
   /** No padding or gap, for pictures and rows that reach the edges. */
   flush?: boolean;
 }
 
-export function Card({ onPress, tone, flush, style, ...props }: CardProps) {
+export function Card({ onPress, href, tone, flush, row, style, ...props }: CardProps) {
   const tint = tone && { backgroundColor: tints[tone].fill, borderColor: tints[tone].border };
-  const look = [styles.card, flush ? styles.flush : styles.padded, tint, style];
-  return onPress ? <Tappable {...props} onPress={onPress} style={look} /> : <View {...props} style={look} />;
+  const look = [styles.card, flush ? styles.flush : styles.padded, row && styles.sideBySide, tint, style];
+  if (onPress ?? href) return <Tappable {...props} onPress={onPress} href={href} style={look} />;
+  return <View {...props} style={look} />;
 }
 
 export const Divider = () => <View style={styles.divider} />;
@@ -44,6 +46,7 @@ const styles = StyleSheet.create({
     ...shadows.card,
   },
   padded: { padding: space.lg, gap: space.md },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', padding: space.md },
   flush: { overflow: 'hidden' },
   divider: { height: sizes.border, backgroundColor: colors.border },
   row: { paddingHorizontal: space.lg, paddingVertical: 6 },

@@ -4,9 +4,9 @@ import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { TitleAndHint } from '../basics/words';
 import { rowStyles } from '../controls/rowStyles';
-import { Tappable } from '../controls/Tappable';
+import { Tappable, type TappableProps } from '../controls/Tappable';
 
-interface MenuRowProps {
+interface MenuRowProps extends Pick<TappableProps, 'onPress' | 'href' | 'disabled'> {
   label: string;
   hint?: string;
   icon?: IconName;
@@ -17,8 +17,6 @@ interface MenuRowProps {
   /** False for a row that acts at once instead of leading somewhere. */
   chevron?: boolean;
   destructive?: boolean;
-  disabled?: boolean;
-  onPress: () => void;
 }
 
 /** Has no padding at its sides: place it in a `RowGroup`, a `Card` or a `Sheet`. */

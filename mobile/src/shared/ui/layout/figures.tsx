@@ -22,7 +22,12 @@ export function KeyValueRow({ label, value, tone, strong }: KeyValueRowProps) {
       <Text variant={strong ? 'strong' : 'body'} tone={strong ? 'default' : 'secondary'} style={flex.shrink}>
         {label}
       </Text>
-      <Text variant={strong ? 'price' : 'bodyStrong'} tone={tone} align="right" style={styles.value}>
+      <Text
+        variant={strong ? 'price' : 'bodyStrong'}
+        tone={tone ?? 'default'}
+        align="right"
+        style={styles.value}
+      >
         {value}
       </Text>
     </View>
@@ -48,11 +53,7 @@ export function StatTile({
       <Text variant="heading" heading={false} tone={tone}>
         {value}
       </Text>
-      {hint ? (
-        <Text variant="caption" tone="secondary">
-          {hint}
-        </Text>
-      ) : null}
+      {hint ? <Text variant="caption">{hint}</Text> : null}
     </Card>
   );
 }

@@ -15,7 +15,8 @@ const t = i18n.getFixedT(null, 'admin', 'report');
 const MAX_OFFERED = 100;
 const PREVIEW_LENGTH = 90;
 
-function askWhy(targetType: NewReport['targetType'], targetId: string) {
+/** Asks what is wrong, and sends the report. */
+export function askToReport(targetType: NewReport['targetType'], targetId: string) {
   promptText({
     title: t(`title.${targetType}`),
     message: t(targetType === 'message' ? 'messagePrivacy' : 'privacy'),
@@ -38,16 +39,16 @@ export function reportInChat(partnerId: string, history: ChatMessage[]): void {
     .filter(({ senderId }) => senderId === partnerId)
     .sort((a, b) => b.seq - a.seq)
     .slice(0, MAX_OFFERED);
-  if (theirs.length === 0) return askWhy('member', partnerId);
+  if (theirs.length === 0) return askToReport('member', partnerId);
   showMenu({
     title: t('which'),
     actions: [
-      { label: t('theirProfile'), icon: 'person-outline', onPress: () => askWhy('member', partnerId) },
+      { label: t('theirProfile'), icon: 'person-outline', onPress: () => askToReport('member', partnerId) },
       ...theirs.map((message) => ({
         label: previewOf(message),
         hint: formatDateTime(message.sentAt),
         icon: message.kind === 'image' ? ('image-outline' as const) : ('chatbubble-outline' as const),
-        onPress: () => askWhy('message', message.id),
+        onPress: () => askToReport('message', message.id),
       })),
     ],
   });
