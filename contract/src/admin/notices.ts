@@ -18,8 +18,10 @@ export const memberNotice = z.object({
     'listingApproved',
     'profileHeld',
     'profileApproved',
+    'adApproved',
+    'adDeclined',
   ]),
-  /** The listing's title, if it is about one. */
+  /** The listing's title or the banner's text, if it is about one. */
   title: z.string(),
   /** The admin's words, or those that the word filter found. */
   reason: z.string(),

@@ -49,9 +49,9 @@ export function formatDistance(km: number, unit: 'km' | 'mi'): string {
   return `${formatNumber(length)}\u00a0${unit}`;
 }
 
-/** A deleted member has no name. */
-export const memberName = ({ displayName }: { displayName: string }) =>
-  displayName || i18n.t('deletedMember');
+/** A deleted member has no name, and the word filter hides that of a profile which it holds. */
+export const memberName = ({ displayName, held }: { displayName: string; held?: boolean }) =>
+  displayName || i18n.t(held ? 'heldMember' : 'deletedMember');
 
 export const shownTown = (place: Parameters<typeof townName>[0]) => townName(place, currentLanguage());
 export const shownProfession = (profession: string) => professionName(profession, currentLanguage());

@@ -15,7 +15,7 @@ export type { AppPage } from './http/appPage';
 export { html, PAGE_COLORS, sendPage } from './http/page';
 export type { Route } from './http/route';
 export { isFromLoopback } from './http/security';
-export type { MemberArchive } from './lifecycle';
+export type { AdminReason, MemberArchive } from './lifecycle';
 export { signingKey } from './installation';
 export { cursorMoment, pastCursor, readCursor, singlePage, toPage } from './paging';
 export { adoptPhoto } from './photos/adopt';

@@ -5,6 +5,12 @@ export interface MemberArchive {
   add(name: string, data: unknown): void;
 }
 
+/** What an admin tells a member. It is stored with its author, whose purge erases it. */
+export interface AdminReason {
+  reason: string;
+  adminId: string | null;
+}
+
 /** Events that let a feature tell those built on it, without importing them. */
 export interface Lifecycle {
   profileSaved: { memberId: string; complete: boolean };
@@ -14,6 +20,8 @@ export interface Lifecycle {
   membersMoved: { memberIds: string[] };
   /** Something that the member's devices should show even while the app is closed. */
   memberNotified: { memberId: string; notice: (language: Language) => PushNotice };
+  /** An admin has published or declined the banner with this text. */
+  adRequestAnswered: AdminReason & { memberId: string; text: string; approved: boolean };
   memberBlocked: { blockerId: string; blockedId: string };
   /** The member's row is locked. A listener refuses the request by throwing. */
   deletionRequested: { memberId: string };

@@ -81,6 +81,10 @@ it('tells the member of each answer once', async () => {
   await expect
     .poll(() => send.mock.calls.map(([{ token }, { path }]) => [token, path]))
     .toEqual([yes, no].map(({ id }) => ['ana', `/advertise/${id}`]));
+  expect((await ana.call('listNotices')).items).toMatchObject([
+    { kind: 'adDeclined', title: 'Lamps', reason: 'Too blurry' },
+    { kind: 'adApproved', title: 'Lamps', reason: '' },
+  ]);
 });
 
 it('is erased by the purge, from published ads and their copies too, and the figures stay', async () => {

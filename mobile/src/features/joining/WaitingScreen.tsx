@@ -73,10 +73,12 @@ export function WaitingScreen() {
         </Column>
         {refused && (
           <>
-            <Card tone="danger">
-              <Text variant="label">{t('refused.reason')}</Text>
-              <Text selectable>{me.refusalReason}</Text>
-            </Card>
+            {me.refusalReason ? (
+              <Card tone="danger">
+                <Text variant="label">{t('refused.reason')}</Text>
+                <Text selectable>{me.refusalReason}</Text>
+              </Card>
+            ) : null}
             <Button label={t('refused.again')} busy={apply.isPending} onPress={() => apply.mutate({})} />
           </>
         )}

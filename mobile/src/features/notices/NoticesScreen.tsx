@@ -8,7 +8,7 @@ import { Card, Column, ContactRow, EmptyState, LabelledText, PagedList, Screen, 
 import { useOnline } from '@/store/connection';
 import { headlineOf, useNotices } from './alerts';
 
-const GOOD_NEWS: MemberNotice['kind'][] = ['reinstated', 'listingApproved', 'profileApproved'];
+const GOOD_NEWS: MemberNotice['kind'][] = ['reinstated', 'listingApproved', 'profileApproved', 'adApproved'];
 
 function NoticeCard({ notice }: { notice: MemberNotice }) {
   const { t } = useTranslation('moderation', { keyPrefix: 'notices' });

@@ -23,10 +23,12 @@ type Standing = Pick<
   | 'verified'
   | 'admission'
   | 'refusalReason'
+  | 'refusedBy'
   | 'inviteId'
   | 'creatorEligible'
   | 'suspendedAt'
   | 'suspensionReason'
+  | 'suspendedBy'
   | 'held'
   | 'deletionRequestedAt'
 >;

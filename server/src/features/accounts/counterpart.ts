@@ -3,7 +3,7 @@ import type { AnyColumn } from 'drizzle-orm';
 import { summaryColumns, toSummary } from './members';
 import type { User } from './tables';
 
-type Field = keyof Parameters<typeof toSummary>[0] | 'suspendedAt' | 'deletionRequestedAt';
+type Field = keyof Parameters<typeof toSummary>[0] | 'suspendedAt' | 'held' | 'deletionRequestedAt';
 
 /** The columns that `toCounterpart` needs, of `users` or an alias of it. */
 export const counterpartColumns = <Table extends Record<Field, AnyColumn>>(
@@ -11,16 +11,16 @@ export const counterpartColumns = <Table extends Record<Field, AnyColumn>>(
 ): Pick<Table, Field> => ({
   ...summaryColumns(table),
   suspendedAt: table.suspendedAt,
+  held: table.held,
   deletionRequestedAt: table.deletionRequestedAt,
 });
 
-export function toCounterpart(member: Pick<User, Field>): Counterpart {
+/** No hold hides a name from an admin's work. */
+export function toCounterpart(member: Pick<User, Field>, forAdmin = false): Counterpart {
   const gone = member.deletionRequestedAt !== null;
   const suspended = !gone && member.suspendedAt !== null;
-  if (!gone && !suspended) return { ...toSummary(member), suspended };
-  const displayName = gone ? '' : member.displayName;
-  return {
-    ...toSummary({ ...member, displayName, photoId: null, role: 'member', verified: false }),
-    suspended,
-  };
+  const held = !gone && !forAdmin && member.held;
+  const displayName = gone || held ? '' : member.displayName;
+  const masked = { ...member, displayName, photoId: null, role: 'member', verified: false } as const;
+  return { ...toSummary(gone || suspended || held ? masked : member), suspended, held };
 }

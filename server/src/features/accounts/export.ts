@@ -43,7 +43,7 @@ export async function exportAccount(
   { memberId, archive }: { memberId: string; archive: MemberArchive },
 ): Promise<void> {
   const [member] = await ctx.db.select().from(users).where(eq(users.id, memberId));
-  const { words, visible, introduced, ...profile } = orNotFound(member);
+  const { words, visible, introduced, refusedBy, suspendedBy, ...profile } = orNotFound(member);
   const { deviceName, createdAt, lastUsedAt } = sessions;
   archive.add('profile', profile);
   archive.add(
@@ -52,6 +52,10 @@ export async function exportAccount(
       .select({ deviceName, createdAt, lastUsedAt })
       .from(sessions)
       .where(eq(sessions.memberId, memberId)),
+  );
+  archive.add(
+    'refusals-given',
+    await ctx.db.select({ reason: users.refusalReason }).from(users).where(eq(users.refusedBy, memberId)),
   );
   archive.add('blocks', await ctx.db.select().from(blocks).where(eq(blocks.blockerId, memberId)));
   archive.add(

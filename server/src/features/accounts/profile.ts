@@ -140,6 +140,8 @@ export async function purgeAccount(ctx: Context, { memberId }: { memberId: strin
     .set({ ...EMPTIED, purgedAt: before.purgedAt ?? ctx.clock.now() })
     .where(eq(users.id, memberId));
   await ctx.db.delete(blocks).where(or(eq(blocks.blockerId, memberId), eq(blocks.blockedId, memberId)));
+  await ctx.db.update(users).set({ refusalReason: '' }).where(eq(users.refusedBy, memberId));
+  await ctx.db.update(users).set({ suspensionReason: '' }).where(eq(users.suspendedBy, memberId));
   await forgetInvitesOf(ctx, memberId);
   await endSessionsOf(ctx, memberId);
   await recountTags(ctx, before, EMPTIED);

@@ -43,6 +43,8 @@ export const users = pgTable(
     admission: text({ enum: ADMISSIONS }).notNull().default('admitted'),
     applicationNote: text().notNull().default(''),
     refusalReason: text().notNull().default(''),
+    /** The admin who typed that, whose purge erases it. */
+    refusedBy: uuid(),
     /** The invite that they came by. */
     inviteId: uuid(),
     creatorEligible: boolean().notNull().default(false),
@@ -57,6 +59,8 @@ export const users = pgTable(
     deletionRequestedAt: momentColumn(),
     suspendedAt: momentColumn(),
     suspensionReason: text().notNull().default(''),
+    /** The admin who typed that, whose purge erases it. */
+    suspendedBy: uuid(),
     /** By the word filter. */
     held: boolean().notNull().default(false),
     purgedAt: momentColumn(),

@@ -1,9 +1,9 @@
 import { REPORT_OUTCOMES, type ReportDecision } from '@marketplace/contract';
 import { and, eq } from 'drizzle-orm';
-import { logAdminAction, orNotFound, Refusal, type Context } from '../../platform';
+import { logAdminAction, orNotFound, Refusal, type AdminReason, type Context } from '../../platform';
 import { lockMembers } from '../accounts';
 import { copyListing, removeListing } from '../market';
-import { removeFromProfile, setStanding } from './members';
+import { hasOtherAdmin, removeFromProfile, setStanding } from './members';
 import { notify } from './notices';
 import { adminRefusals } from './refusals';
 import { approveHeld } from './screening';
@@ -20,11 +20,11 @@ async function lockOpenReport(ctx: Context, id: string): Promise<Report> {
   return orNotFound((await find().for('update'))[0], adminRefusals.reportDecided);
 }
 
-async function removeReportedListing(ctx: Context, listingId: string, reason: string) {
+async function removeReportedListing(ctx: Context, listingId: string, why: AdminReason) {
   const listing = await copyListing(ctx, listingId);
   if (!listing) return;
   await removeListing(ctx, listingId);
-  await notify(ctx, listing.ownerId, { kind: 'listingRemoved', title: listing.copy.title, reason });
+  await notify(ctx, listing.ownerId, { kind: 'listingRemoved', title: listing.copy.title, ...why });
 }
 
 /** Call inside a transaction. */
@@ -36,6 +36,8 @@ export async function resolveReport(
 ): Promise<void> {
   const report = await lockOpenReport(ctx, reportId);
   const { targetType, targetId, subjectId, reporterId } = report;
+  // A community's only admin has nobody to hand it to, and the decision is logged under their name.
+  if (subjectId === adminId && (await hasOtherAdmin(ctx, adminId))) throw new Refusal(adminRefusals.ownCase);
   if (!REPORT_OUTCOMES[targetType].includes(outcome))
     throw new Refusal(outcome === 'removeListing' ? adminRefusals.noListing : adminRefusals.noProfile);
 
@@ -49,8 +51,9 @@ export async function resolveReport(
       .where(and(answered, isOpen));
 
   if (outcome === 'dismiss') return reporterId ? undefined : approveHeld(ctx, report);
-  if (outcome === 'removeListing') await removeReportedListing(ctx, targetId, reason);
-  else if (outcome === 'suspendMember') await setStanding(ctx, subjectId, { suspended: true, reason });
-  else await removeFromProfile(ctx, subjectId, outcome, reason);
+  if (outcome === 'removeListing') await removeReportedListing(ctx, targetId, { reason, adminId });
+  else if (outcome === 'suspendMember')
+    await setStanding(ctx, subjectId, { suspended: true, reason }, adminId);
+  else await removeFromProfile(ctx, subjectId, outcome, { reason, adminId });
   await logAdminAction(ctx, adminId, outcome, outcome === 'removeListing' ? targetId : subjectId);
 }

@@ -2,7 +2,7 @@ import { PURGE_DELAY_MS, type PageQuery } from '@marketplace/contract';
 import { and, eq, isNotNull, isNull, lte } from 'drizzle-orm';
 import { pastCursor, Refusal, toPage, type Context, type Sweep } from '../../platform';
 import { changeMember, lockMembers, lockUnpurged, purgeMember, users } from '../accounts';
-import { toManagedMember } from './members';
+import { hasOtherAdmin, toManagedMember } from './members';
 import { adminRefusals } from './refusals';
 
 export const awaitingPurge = and(isNotNull(users.deletionRequestedAt), isNull(users.purgedAt));
@@ -10,13 +10,11 @@ export const awaitingPurge = and(isNotNull(users.deletionRequestedAt), isNull(us
 /** Locks every admin, so that the last two cannot leave at the same moment. */
 async function refuseLastAdmin(ctx: Context, memberId: string) {
   const admins = await ctx.db.select({ id: users.id }).from(users).where(eq(users.role, 'admin'));
-  const locked = await lockMembers(
+  await lockMembers(
     ctx,
     admins.map(({ id }) => id),
   );
-  const others = locked.filter(({ id, role }) => id !== memberId && role === 'admin');
-  if (others.every((other) => other.deletionRequestedAt ?? other.suspendedAt))
-    throw new Refusal(adminRefusals.lastAdmin);
+  if (!(await hasOtherAdmin(ctx, memberId))) throw new Refusal(adminRefusals.lastAdmin);
 }
 
 export function requestDeletion(outer: Context, memberId: string): Promise<void> {

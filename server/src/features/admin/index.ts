@@ -2,7 +2,7 @@ import type { Feature } from '../../platform';
 import { exportReports } from './export';
 import { purgeSweep } from './deletion';
 import { serveDeletionPage } from './deletionPage';
-import { exportNotices, forgetNotices } from './notices';
+import { addNotice, exportNotices, forgetNotices } from './notices';
 import { forgetReports } from './reports';
 import { routes } from './routes';
 import { screen } from './screening';
@@ -17,6 +17,8 @@ export const admin: Feature = (ctx) => ({
   on: {
     profileSaved: (inner, { memberId }) => screen(inner, { targetType: 'member', targetId: memberId }),
     listingSaved: (inner, { listingId }) => screen(inner, { targetType: 'listing', targetId: listingId }),
+    adRequestAnswered: (inner, { memberId, text, approved, ...why }) =>
+      addNotice(inner, memberId, { kind: approved ? 'adApproved' : 'adDeclined', title: text, ...why }),
     async memberExported(inner, event) {
       await exportReports(inner, event);
       await exportNotices(inner, event);

@@ -4,8 +4,8 @@ import {
   type PageQuery,
   type ProfileRemoval,
 } from '@marketplace/contract';
-import { and, desc, eq, isNotNull, ne, sql } from 'drizzle-orm';
-import { pastCursor, Refusal, toPage, type Context } from '../../platform';
+import { and, desc, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { pastCursor, Refusal, toPage, type AdminReason, type Context } from '../../platform';
 import {
   changeMember,
   endSessionsOf,
@@ -51,10 +51,23 @@ export async function listMembers(
   return toPage(rows, query.limit, (user) => [user.createdAt.getTime(), user.id], toManagedMember);
 }
 
+/** Whether anyone else can do an admin's work. */
+export const hasOtherAdmin = async (ctx: Context, adminId: string) =>
+  (await ctx.db.$count(
+    users,
+    and(
+      eq(users.role, 'admin'),
+      ne(users.id, adminId),
+      isNull(users.deletionRequestedAt),
+      isNull(users.suspendedAt),
+    ),
+  )) > 0;
+
 export function setStanding(
   outer: Context,
   memberId: string,
   standing: MemberStanding,
+  adminId: string | null = null,
 ): Promise<ManagedMember> {
   return outer.transaction(async (ctx) => {
     const member = await lockUnpurged(ctx, memberId);
@@ -64,14 +77,18 @@ export function setStanding(
     if (standing.verified && verifiedName !== member.displayName) throw new Refusal(adminRefusals.renamed);
     if (suspended) await endSessionsOf(ctx, memberId);
     const suspendedAt = suspended ? (member.suspendedAt ?? ctx.clock.now()) : null;
-    const { reason = member.suspensionReason } = standing;
+    const why =
+      standing.reason === undefined
+        ? { reason: member.suspensionReason, adminId: member.suspendedBy }
+        : { reason: standing.reason, adminId };
     if (suspended !== (member.suspendedAt !== null))
-      await notify(ctx, memberId, suspended ? { kind: 'suspended', reason } : { kind: 'reinstated' });
+      await notify(ctx, memberId, suspended ? { kind: 'suspended', ...why } : { kind: 'reinstated' });
     return toManagedMember(
       await changeMember(ctx, member, {
         creatorEligible,
         suspendedAt,
-        suspensionReason: suspended ? reason : '',
+        suspensionReason: suspended ? why.reason : '',
+        suspendedBy: why.adminId,
         verified: verified && member.displayName !== '',
       }),
     );
@@ -83,11 +100,11 @@ export async function removeFromProfile(
   ctx: Context,
   memberId: string,
   removal: ProfileRemoval,
-  reason: string,
+  why: AdminReason,
 ) {
   const { photoId, bio } = await lockUnpurged(ctx, memberId);
   const isPhoto = removal === 'removePhoto';
   if (!(isPhoto ? photoId : bio)) throw new Refusal(adminRefusals.nothingToRemove);
   await saveProfile(ctx, memberId, isPhoto ? { photoId: null } : { bio: '' });
-  await notify(ctx, memberId, { kind: isPhoto ? 'photoRemoved' : 'bioRemoved', reason });
+  await notify(ctx, memberId, { kind: isPhoto ? 'photoRemoved' : 'bioRemoved', ...why });
 }

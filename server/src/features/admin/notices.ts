@@ -4,16 +4,21 @@ import { pastCursor, sendFrames, toPage, type Context, type ExportPart } from '.
 import { readCommunity } from '../accounts';
 import { notices } from './tables';
 
-type News = Pick<typeof notices.$inferInsert, 'kind' | 'title' | 'reason'>;
+type News = Pick<typeof notices.$inferInsert, 'kind' | 'title' | 'reason' | 'adminId'>;
 
 const PUSHED = {
   en: { title: 'A notice from the admins', body: 'Open it to read what has changed and why' },
   es: { title: 'Un aviso de los administradores', body: 'Ábrelo para leer qué ha cambiado y por qué' },
 };
 
-export async function notify(ctx: Context, memberId: string, news: News): Promise<void> {
+export async function addNotice(ctx: Context, memberId: string, news: News): Promise<void> {
   await ctx.db.insert(notices).values({ ...news, memberId, at: ctx.clock.now() });
   await sendFrames<NoticeFrame>(ctx, [{ to: [memberId], frame: { type: 'notice' } }]);
+}
+
+/** Adds a notice, and pushes it to the member's devices. */
+export async function notify(ctx: Context, memberId: string, news: News): Promise<void> {
+  await addNotice(ctx, memberId, news);
   await ctx.announce('memberNotified', {
     memberId,
     notice: (language) => ({ ...PUSHED[language], path: '/notices' }),
@@ -58,8 +63,14 @@ export const exportNotices: ExportPart = async (ctx, { memberId, archive }) => {
       .where(eq(notices.memberId, memberId))
       .orderBy(at),
   );
+  archive.add(
+    'notices-given',
+    await ctx.db.select({ kind, reason, at }).from(notices).where(eq(notices.adminId, memberId)),
+  );
 };
 
+/** A notice that they gave as an admin stays, without their words. */
 export async function forgetNotices(ctx: Context, memberId: string): Promise<void> {
   await ctx.db.delete(notices).where(eq(notices.memberId, memberId));
+  await ctx.db.update(notices).set({ reason: '' }).where(eq(notices.adminId, memberId));
 }

@@ -9,6 +9,10 @@ export const adminRefusals = {
     en: "You can't report yourself, or your own listing or message",
     es: 'No puedes denunciarte a ti ni tu propia publicación o mensaje',
   }),
+  ownCase: reason(403, 'own_case', {
+    en: 'This report is about you, so another admin must decide it',
+    es: 'Esta denuncia es sobre ti, así que debe decidirla otro administrador',
+  }),
   reportDecided: reason(404, 'not_found', {
     en: 'This report has already been decided, or what it held back has changed',
     es: 'Esta denuncia ya está resuelta, o lo que retenía ha cambiado',

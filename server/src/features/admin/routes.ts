@@ -30,11 +30,15 @@ export function routes(route: Route): void {
   route('getWordFilter', ({ ctx }) => readWordFilter(ctx));
   route('updateWordFilter', ({ ctx, body }) => saveWordFilter(ctx, body));
   route('listManagedMembers', ({ ctx, query }) => listMembers(ctx, query));
-  route('updateMemberStanding', ({ ctx, params, body }) => setStanding(ctx, params.id, body), {
-    again: async ({ ctx, params }) => toManagedMember(await lockUnpurged(ctx, params.id)),
-  });
-  route('removeFromProfile', ({ ctx, params, body }) =>
-    removeFromProfile(ctx, params.id, body.outcome, body.reason),
+  route(
+    'updateMemberStanding',
+    ({ ctx, viewer, params, body }) => setStanding(ctx, params.id, body, viewer.id),
+    {
+      again: async ({ ctx, params }) => toManagedMember(await lockUnpurged(ctx, params.id)),
+    },
+  );
+  route('removeFromProfile', ({ ctx, viewer, params, body }) =>
+    removeFromProfile(ctx, params.id, body.outcome, { reason: body.reason, adminId: viewer.id }),
   );
   route('requestDeletionFor', ({ ctx, params }) => requestDeletion(ctx, params.id));
   route('listDeletionRequests', ({ ctx, query }) => listDeletionRequests(ctx, query));

@@ -56,6 +56,8 @@ export const notices = pgTable(
     kind: text().$type<MemberNotice['kind']>().notNull(),
     title: text().notNull().default(''),
     reason: text().notNull().default(''),
+    /** The admin who typed the reason, whose purge erases it. */
+    adminId: uuid(),
     at: momentColumn().notNull(),
     read: boolean().notNull().default(false),
   },

@@ -256,6 +256,8 @@ export const adRequests = pgTable(
     button: text(),
     note: text().notNull(),
     declineReason: text().notNull().default(''),
+    /** The admin who typed that, whose purge erases it. */
+    declinedBy: uuid(),
     createdAt: momentColumn().notNull(),
   },
   (table) => [index().on(table.memberId, table.createdAt)],

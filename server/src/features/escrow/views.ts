@@ -34,11 +34,14 @@ const selectEscrows = (ctx: Context) =>
 
 type Selected = Awaited<ReturnType<typeof selectEscrows>>[number];
 
-function toEscrow({ row: { resolvedBy, changedAt, ...row }, buyer, seller, refundOwed }: Selected): Escrow {
+function toEscrow(
+  { row: { resolvedBy, changedAt, ...row }, buyer, seller, refundOwed }: Selected,
+  forAdmin = false,
+): Escrow {
   return {
     ...row,
-    buyer: toCounterpart(buyer),
-    seller: toCounterpart(seller),
+    buyer: toCounterpart(buyer, forAdmin),
+    seller: toCounterpart(seller, forAdmin),
     reference: escrowReference(row.id),
     payout: row.amount - row.fee,
     refundOwed,
@@ -48,14 +51,14 @@ function toEscrow({ row: { resolvedBy, changedAt, ...row }, buyer, seller, refun
   };
 }
 
-export async function readEscrow(ctx: Context, id: string): Promise<Escrow> {
+export async function readEscrow(ctx: Context, id: string, forAdmin = false): Promise<Escrow> {
   const [selected] = await selectEscrows(ctx).where(eq(escrows.id, id));
-  const escrow = toEscrow(orNotFound(selected));
+  const escrow = toEscrow(orNotFound(selected), forAdmin);
   return wasDisputed(escrow) ? { ...escrow, statements: await listStatements(ctx, id) } : escrow;
 }
 
 export async function readDispute(ctx: Context, id: string): Promise<Dispute> {
-  const escrow = await readEscrow(ctx, id);
+  const escrow = await readEscrow(ctx, id, true);
   return { ...orNotFound(wasDisputed(escrow) ? escrow : null), copy: await readEvidence(ctx, id) };
 }
 
@@ -85,5 +88,10 @@ export async function listDisputes(ctx: Context, { cursor, limit }: PageQuery): 
     .where(and(sql`${escrows.state} = 'disputed'`, pastCursor(cursor, [escrows.changedAt, escrows.id], '>')))
     .orderBy(escrows.changedAt, escrows.id)
     .limit(limit + 1);
-  return toPage(rows, limit, ({ row }) => [row.changedAt.getTime(), row.id], toEscrow);
+  return toPage(
+    rows,
+    limit,
+    ({ row }) => [row.changedAt.getTime(), row.id],
+    (row) => toEscrow(row, true),
+  );
 }

@@ -1,7 +1,7 @@
 import { isolate, type ReportSummary as Report } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { formatRelative, memberName } from '@/shared/format';
-import { Badge, Column, Hint, MemberHeading, Row, Text } from '@/shared/ui';
+import { Badge, Column, Hint, MemberBadges, MemberHeading, Row, Text } from '@/shared/ui';
 
 export function ReportSummary({ report }: { report: Report }) {
   const { t } = useTranslation('admin', { keyPrefix: 'reports' });
@@ -21,9 +21,12 @@ export function ReportSummary({ report }: { report: Report }) {
         detail={targetType === 'listing' ? t('listedBy', { name: isolate(subject.displayName) }) : undefined}
       />
       <Column gap="xxs">
-        <Hint>
-          {reporter ? t('from', { name: isolate(reporter.displayName), when }) : t('fromFilter', { when })}
-        </Hint>
+        <Row wrap gap="xs">
+          <Hint>
+            {reporter ? t('from', { name: isolate(reporter.displayName), when }) : t('fromFilter', { when })}
+          </Hint>
+          {reporter && <MemberBadges member={reporter} />}
+        </Row>
         <Text>{report.reason}</Text>
       </Column>
       {decision && (

@@ -39,7 +39,9 @@ function Conversation({ id }: { id: string }) {
   const partner = conversation?.partner;
   const name = partner ? memberName(partner) : t('conversation');
   const closed =
-    denial?.message ?? (conversation?.canMessage === false && t(partner?.suspended ? 'suspended' : 'closed'));
+    denial?.message ??
+    (conversation?.canMessage === false &&
+      t(partner?.suspended ? 'suspended' : partner?.held ? 'held' : 'closed'));
   const news = conversation?.escrowNews;
   useReading(id, { messages: history.items, news, partnerName: name, atEnd });
 

@@ -19,6 +19,7 @@ export const chat = {
   noMessages: { title: 'No messages yet', hint: 'Say hello to start the conversation.' },
   unavailable: { title: "This chat isn't available", action: 'Go to Chats' },
   closed: "This account is no longer active, so you can't send messages here.",
+  held: "This member's profile is under review, so you can't send messages here for now.",
   suspended: "This member is suspended, so you can't send messages here.",
   viewProfile: 'View profile',
   requestPayment: 'Request payment',

@@ -13,6 +13,7 @@ export const common = {
   loading: 'Loading…',
   demo: 'Demo',
   deletedMember: 'Deleted member',
+  heldMember: 'Member under review',
   points_one: '{{count, number}} point',
   points_other: '{{count, number}} points',
   correctedTo: 'Showing results for “{{words}}”',

@@ -46,6 +46,8 @@ export const moderation = {
       listingApproved: 'An admin approved your listing “{{title}}”',
       profileHeld: 'Your profile was held for review',
       profileApproved: 'An admin approved your profile',
+      adApproved: 'An admin approved your banner “{{title}}”',
+      adDeclined: 'An admin declined your banner “{{title}}”',
     },
     next: {
       listingHeld: "Others can't see it until an admin approves it or you edit those words out.",

@@ -21,6 +21,7 @@ export const chat: typeof english = {
   noMessages: { title: 'Aún no hay mensajes', hint: 'Saluda para empezar la conversación.' },
   unavailable: { title: 'Este chat no está disponible', action: 'Ir a Chats' },
   closed: 'Esta cuenta ya no está activa, así que no puedes enviar mensajes aquí.',
+  held: 'El perfil de este miembro está en revisión, así que por ahora no puedes enviar mensajes aquí.',
   suspended: 'Esta cuenta está suspendida, así que no puedes enviar mensajes aquí.',
   viewProfile: 'Ver perfil',
   requestPayment: 'Solicitar pago',

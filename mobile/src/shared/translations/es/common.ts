@@ -15,6 +15,7 @@ export const common: typeof english = {
   loading: 'Cargando…',
   demo: 'Demo',
   deletedMember: 'Miembro eliminado',
+  heldMember: 'Miembro en revisión',
   points_one: '{{count, number}} punto',
   points_other: '{{count, number}} puntos',
   correctedTo: 'Se muestran resultados de «{{words}}»',

@@ -48,6 +48,8 @@ export const moderation: typeof english = {
       listingApproved: 'Un administrador aprobó tu publicación «{{title}}»',
       profileHeld: 'Tu perfil quedó retenido para revisión',
       profileApproved: 'Un administrador aprobó tu perfil',
+      adApproved: 'Un administrador aprobó tu anuncio «{{title}}»',
+      adDeclined: 'Un administrador rechazó tu anuncio «{{title}}»',
     },
     next: {
       listingHeld: 'Los demás no la verán hasta que un administrador la apruebe o quites esas palabras.',

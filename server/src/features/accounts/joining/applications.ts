@@ -1,6 +1,14 @@
 import type { Admission, Application, JoiningMode, PageQuery } from '@marketplace/contract';
 import { and, eq, isNull, ne } from 'drizzle-orm';
-import { pastCursor, reason, Refusal, singleRow, toPage, type Context } from '../../../platform';
+import {
+  pastCursor,
+  reason,
+  Refusal,
+  singleRow,
+  toPage,
+  type AdminReason,
+  type Context,
+} from '../../../platform';
 import { changeMember, lockUnpurged } from '../changes';
 import { businessOf, toSummary } from '../members';
 import { communitySettings, users, type User } from '../tables';
@@ -63,10 +71,10 @@ export async function approveApplication(ctx: Context, memberId: string): Promis
   await changeMember(ctx, await lockUnpurged(ctx, memberId), ADMITTED);
 }
 
-export async function refuseApplication(ctx: Context, memberId: string, refusalReason: string) {
+export async function refuseApplication(ctx: Context, memberId: string, { reason, adminId }: AdminReason) {
   const applicant = await lockUnpurged(ctx, memberId);
   if (applicant.admission === 'admitted') throw new Refusal(alreadyAdmitted);
-  await changeMember(ctx, applicant, { admission: 'refused', refusalReason });
+  await changeMember(ctx, applicant, { admission: 'refused', refusalReason: reason, refusedBy: adminId });
 }
 
 export function applyAgain(outer: Context, memberId: string): Promise<void> {

@@ -36,7 +36,9 @@ export function joiningRoutes(route: Route): void {
   });
   route('listApplications', ({ ctx, query }) => listApplications(ctx, query));
   route('approveApplication', ({ ctx, params }) => approveApplication(ctx, params.id));
-  route('refuseApplication', ({ ctx, params, body }) => refuseApplication(ctx, params.id, body.reason));
+  route('refuseApplication', ({ ctx, viewer, params, body }) =>
+    refuseApplication(ctx, params.id, { ...body, adminId: viewer.id }),
+  );
 
   route('createInvite', ({ ctx, viewer, body }) => createInvite(ctx, viewer.id, body));
   route('listInvites', ({ ctx, query }) => listInvites(ctx, query));

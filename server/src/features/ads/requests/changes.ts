@@ -8,6 +8,7 @@ import {
   Refusal,
   releasePhotos,
   singleRow,
+  type AdminReason,
   type Context,
 } from '../../../platform';
 import { lockUnpurged } from '../../accounts';
@@ -78,9 +79,16 @@ export function withdrawRequest(outer: Context, memberId: string, id: string) {
 }
 
 /** Call inside a transaction. */
-export async function declineRequest(ctx: Context, id: string, declineReason: string): Promise<void> {
+export async function declineRequest(
+  ctx: Context,
+  id: string,
+  { reason, adminId }: AdminReason,
+): Promise<void> {
   const request = await findRequest(ctx, eq(adRequests.id, id));
   await lockUnanswered(ctx, request);
+  await ctx.db
+    .update(adRequests)
+    .set({ declineReason: reason, declinedBy: adminId })
+    .where(eq(adRequests.id, id));
   await setAdState(ctx, request.adId, 'archived');
-  await ctx.db.update(adRequests).set({ declineReason }).where(eq(adRequests.id, id));
 }

@@ -54,5 +54,6 @@ export async function eraseProposals(ctx: Context, memberId: string): Promise<vo
     .for('no key update');
   for (const { id } of await ctx.db.select().from(adRequests).where(eq(adRequests.memberId, memberId)))
     await deleteRequest(ctx, id);
+  await ctx.db.update(adRequests).set({ declineReason: '' }).where(eq(adRequests.declinedBy, memberId));
   for (const ad of ads) await (ad.state === 'draft' ? deleteDraft(ctx, ad.id) : blankAd(ctx, ad));
 }

@@ -15,5 +15,7 @@ export function requestRoutes(route: Route, tally: Tally): void {
   });
   route('withdrawAdRequest', ({ ctx, viewer, params }) => withdrawRequest(ctx, viewer.id, params.id));
   route('listWaitingAdRequests', ({ ctx, query }) => listWaitingRequests(ctx, query));
-  route('declineAdRequest', ({ ctx, params, body }) => declineRequest(ctx, params.id, body.reason));
+  route('declineAdRequest', ({ ctx, viewer, params, body }) =>
+    declineRequest(ctx, params.id, { ...body, adminId: viewer.id }),
+  );
 }
