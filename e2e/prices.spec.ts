@@ -19,3 +19,16 @@ test("a price typed with another currency's sign is published only after the swi
     .poll(async () => (await ana.api('listMyListings')).items)
     .toMatchObject([{ price: 5000, currency: 'GBP' }]);
 });
+
+test('on a new device the price filter starts in the currency that the member last listed in', async ({
+  app,
+}) => {
+  const ana = await app.member('Ana');
+  await ana.api('createListing', {
+    body: { title: 'Poncho', type: 'product', category: 'fashion', price: 9000, currency: 'PEN' },
+  });
+  const page = await ana.open('/market');
+  await expect(page.getByRole('link', { name: 'Poncho' })).toBeVisible();
+  await page.getByRole('button', { name: 'Filters', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Currency: PEN' })).toBeVisible();
+});

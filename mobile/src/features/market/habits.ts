@@ -1,4 +1,7 @@
+import { isInUse } from '@marketplace/contract';
+import { useEffect } from 'react';
 import { createDrafts, NEW_RECORD } from '@/features/editing';
+import { useApiQuery } from '@/services/api';
 import { createAccountStore } from '@/store/accountStore';
 import { defaultCurrency } from './CurrencyButton';
 import type { ListingDraft } from './editor/listingForm';
@@ -19,4 +22,21 @@ export const listingHabits = createAccountStore(
 );
 
 /** The one that the member last listed in, or else the community's or the device's. */
-export const ownCurrency = () => listingHabits.getState().lastCurrency ?? defaultCurrency();
+export function ownCurrency(): string {
+  const { lastCurrency } = listingHabits.getState();
+  return lastCurrency && isInUse(lastCurrency) ? lastCurrency : defaultCurrency();
+}
+
+/** On a device that the member has not listed from, learns the currency of their newest listing. */
+export function useCurrencyHabit() {
+  const enabled = listingHabits((known) => !known.lastCurrency);
+  const { data } = useApiQuery(
+    'listMyListings',
+    { query: { limit: 1 } },
+    { enabled, quiet: true, staleTime: Infinity, refetchInterval: false },
+  );
+  const lastCurrency = data?.items[0]?.currency;
+  useEffect(() => {
+    if (lastCurrency) void listingHabits.setState({ lastCurrency });
+  }, [lastCurrency]);
+}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/shared/tokens';
 import { EmptyState, Fab, IconButton, Screen, SearchField, useDebounced } from '@/shared/ui';
+import { useCurrencyHabit } from '../habits';
 import { AppliedFilters, countApplied } from './AppliedFilters';
 import { CategoryChips } from './CategoryChips';
 import { FilterSheet } from './FilterSheet';
@@ -23,6 +24,7 @@ export function MarketScreen() {
   const filters = useMemo(() => ({ q, category, ...applied }), [q, category, applied]);
   const count = countApplied(applied);
   const columns = useColumns();
+  useCurrencyHabit();
 
   function clearAll() {
     setSearch('');
