@@ -43,7 +43,12 @@ describe('what people type', () => {
     'Levi’s 501': ['levis', "levi's", 'levi', '"levis 501"'],
     "Women's boots": ['womens boots', 'women boot'],
     کتاب: ['كتاب', 'الكتاب'],
-    سيارة: ['سياره'],
+    سيارة: ['سياره', 'سيارات', 'والسيارة', 'للسيارات'],
+    یخچال: ['یخچال‌ها'],
+    ソニーのカメラ: ['かめら', 'ｶﾒﾗ'],
+    'Hervidor y llaves': ['erbidor', 'yaves'],
+    'Screws .75 in': ['0.75 inch'],
+    Plumber: ['plumbing'],
     كرسي: ['كرسى', 'کرسی'],
     '٢٠٢٠': ['2020', '۲۰۲۰'],
     中古自転車: ['自転', '自転車', '車'],
@@ -128,6 +133,17 @@ describe('ranking', () => {
     await listAll('Dining room', 'Side tables', 'PS5 console', '5 plates');
     expect(await found('roomtables')).toEqual(['~Side tables', '~Dining room']);
     expect(await found('ps5 games')).toEqual(['~PS5 console']);
+  });
+
+  it('puts the thing before what is made for it', async () => {
+    await listAll('For sale: Pixel 8, black, boxed', 'Case for Pixel', 'Funda para Pixel');
+    expect((await found('pixel'))[0]).toBe('For sale: Pixel 8, black, boxed');
+  });
+
+  it('finds two words that were typed as one in a script without spaces', async () => {
+    await listAll('중고 자전거', 'ソニーのカメラ');
+    expect(await found('중고자전거')).toEqual(['~중고 자전거']);
+    expect(await found('ソニーカメラ')).toEqual(['~ソニーのカメラ']);
   });
 
   it('drops no word, however many or short', async () => {

@@ -34,21 +34,33 @@ const UNITS = groups(`in inch inches pulgada pulgadas, ft foot feet, yd yard yar
   mm millimeter millimeters millimetre millimetres milimetros, km kilometers kilometres kilometros,
   cm centimeter centimeters centimetre centimetres centimetros, m meter meters metre metres metro metros,
   g gr gram grams gramos, kg kgs kilo kilos kilogram kilograms, lb lbs pound pounds, oz ounce ounces,
-  l lt liter liters litre litres litro litros, gal gallon gallons, qt quart quarts, w watt watts vatios,
+  ml milliliters millilitres mililitros, l lt liter liters litre litres litro litros, gal gallon gallons, qt quart quarts, w watt watts vatios,
   v volt volts voltios, a amp amps, hp horsepower, gb gig gigs giga gigas gigabyte gigabytes,
   tb tera teras terabyte terabytes, pc pcs piece pieces pieza piezas, pk pack, % percent`);
 
 export const unitNamesOf = (word: string) => groupOf(UNITS, word);
 
-const ARABIC_ARTICLE = 'ال';
+/** The article, alone and after "and", "with" and "for"; and the feminine and plural endings of Arabic and Persian. */
+const ARABIC_STARTS = ['', 'ال', 'وال', 'بال', 'لل'];
+const ARABIC_ENDS = ['', 'ه', 'ات', 'ها', 'هاي'];
+const ARABIC_WORD = new RegExp(
+  `^(?:${ARABIC_STARTS.toReversed().join('|')})(\\p{sc=Arabic}{3,}?)(?:${ARABIC_ENDS.join('|')})$`,
+  'u',
+);
 
-/** The word in the singular and the plural, or with and without the Arabic article. */
+/** The word in the singular and the plural, and with whatever Arabic and Persian join to it. */
 export function formsOf(word: string): string[] {
   const forms = [word, ...groupOf(SAME_WORDS, word)];
   if (/^[a-z]+$/.test(word)) forms.push(...singularsOf(word), ...pluralsOf(word));
-  if (/^\p{sc=Arabic}{3}/u.test(word))
-    forms.push(word.startsWith(ARABIC_ARTICLE) ? word.slice(ARABIC_ARTICLE.length) : ARABIC_ARTICLE + word);
+  const bare = ARABIC_WORD.exec(word)?.[1];
+  if (bare) forms.push(...ARABIC_STARTS.flatMap((start) => ARABIC_ENDS.map((end) => start + bare + end)));
   return [...new Set(forms)];
+}
+
+/** The work for the worker and the other way round, which the stemmer keeps apart: `plumbing` and `plumber`. */
+export function tradeFormsOf(word: string): string[] {
+  const root = /^([a-z]{4,})(?:ing|ers?)$/.exec(word)?.[1];
+  return root ? ['ing', 'er', 'ers'].map((end) => root + end).filter((form) => form !== word) : [];
 }
 
 /** They count towards a full match, but a listing that shares no more than these is not close. */
@@ -63,9 +75,12 @@ const TWO_MISTAKES_FROM = 8;
 const START_LENGTH = 5;
 const LIKELY_MISTAKE = 0.5;
 
-/** The first letter and the consonants, which `vynal` and `vinyl` share. */
+/** The first sound and the consonants, which `vynal` shares with `vinyl`, and `erbidor` with `hervidor`. */
 const soundOf = (word: string) =>
   word
+    .replace(/^h/, '')
+    .replace(/^ll/, 'y')
+    .replaceAll('v', 'b')
     .replaceAll('ph', 'f')
     .replace(/c(?=[eiy])|z/g, 's')
     .replace(/[cq]/g, 'k')

@@ -6,7 +6,7 @@ import { optionsFor, queriesOf, queryOf, questionAbout, toOption, total, type Op
 import type { Scope } from './tables';
 import { termsOf, type Term } from './terms';
 import { relativesOf, type Count } from './vocabulary';
-import { isSpelt, quoted } from './words';
+import { quoted } from './words';
 
 export interface Meaning extends Term, Count {
   /** `tsquery` parts for the term itself, for another form or a correction of it, and for a word that only contains it. */
@@ -115,7 +115,7 @@ export async function interpret(
     ? drafts.filter((_, n) => unknownAtFirst.includes(n))
     : doubtful.filter((draft) => !proven.has(proofOf(draft)));
 
-  const guessable = unknown.filter(({ term }) => isSpelt(term.text)).slice(0, MOST_CORRECTED_TERMS);
+  const guessable = unknown.filter(({ term }) => !/^\d/.test(term.text)).slice(0, MOST_CORRECTED_TERMS);
   const mistakes = new Map(guessable.map((draft) => [draft, draft.mistakes()]));
   const seen = await seenAmong(ctx, searchable, [
     ...guessable

@@ -1,4 +1,4 @@
-import { distanceAsMistake, formsOf } from './forms';
+import { distanceAsMistake, formsOf, tradeFormsOf } from './forms';
 import { allOf, anyOf, inARow, type Term } from './terms';
 import type { Count, Question, Relative } from './vocabulary';
 import { isSpelt, quoted } from './words';
@@ -31,6 +31,7 @@ const SHORTEST_SPANISH = 5;
 const MOST_USES_OF_A_START = 3000;
 const SHORTEST_HALF = 3;
 const MOST_MISTAKES = 5;
+const MOST_PAIRS_SPLIT = 12;
 
 function together(combine: typeof allOf, parts: Option[][]): Option[] {
   const [rarest] = parts.map(total).sort((a, b) => a.uses - b.uses);
@@ -51,12 +52,22 @@ export function optionsFor(term: Term, relatives: Relative[]) {
       areWords: Math.min(first.length, second.length) >= SHORTEST_HALF,
     }));
   const pairs = term.pairs.map((pair) => known([pair]));
+  // Two words in a script without spaces lack only the pair where they meet.
+  const unjoined =
+    pairs.length > MOST_PAIRS_SPLIT ? [] : pairs.slice(2).map((_, n) => pairs.toSpliced(n + 1, 1));
+  const completions =
+    allUses > 0 && allUses <= MOST_USES_OF_A_START
+      ? [{ ...total(starts.map(toOption)), uses: allUses, query: `${quoted(term.text)}:*` }]
+      : starts.map(toOption);
   return {
     same: [...known([...term.forms, ...term.joined.flatMap(formsOf)]), ...together(allOf, pairs)],
     split: splits.flatMap(({ halves }) => together(inARow, halves)),
-    halves: splits.flatMap(({ halves, areWords }) =>
-      areWords && halves.every(({ length }) => length > 0) ? halves.flat() : [],
-    ),
+    halves: [
+      ...splits.flatMap(({ halves, areWords }) =>
+        areWords && halves.every(({ length }) => length > 0) ? halves.flat() : [],
+      ),
+      ...unjoined.flatMap((rest) => together(allOf, rest)),
+    ],
     stems: [...related('english'), ...spanish.filter(({ word }) => differInGender(term.text, word))].map(
       toOption,
     ),
@@ -64,10 +75,7 @@ export function optionsFor(term: Term, relatives: Relative[]) {
     cousins: spanish
       .filter(({ word }) => Math.min(word.length, term.text.length) >= SHORTEST_SPANISH)
       .map(toOption),
-    starts:
-      allUses > 0 && allUses <= MOST_USES_OF_A_START
-        ? [{ ...total(starts.map(toOption)), uses: allUses, query: `${quoted(term.text)}:*` }]
-        : starts.map(toOption),
+    starts: [...completions, ...known(tradeFormsOf(term.text))],
     ends: related('end').map(toOption),
     /** The words that it may be a mistake for, the likeliest first. */
     mistakes: () =>
@@ -81,6 +89,12 @@ export function optionsFor(term: Term, relatives: Relative[]) {
 
 export const questionAbout = ({ text, forms, joined, splits, pairs }: Term): Question => ({
   word: text,
-  others: [...forms, ...joined.flatMap(formsOf), ...splits.flatMap(([a, b]) => [a, ...formsOf(b)]), ...pairs],
+  others: [
+    ...forms,
+    ...tradeFormsOf(text),
+    ...joined.flatMap(formsOf),
+    ...splits.flatMap(([a, b]) => [a, ...formsOf(b)]),
+    ...pairs,
+  ],
   widely: isSpelt(text),
 });

@@ -1,6 +1,6 @@
 /* What was typed, as the terms that a match must hold. This needs no database. */
 import { FILLERS, formsOf, unitNamesOf } from './forms';
-import { isSpelt, isUnspaced, pairsOf, piecesOf, quoted, type Piece } from './words';
+import { inKatakana, isSpelt, isUnspaced, pairsOf, piecesOf, quoted, type Piece } from './words';
 
 export const anyOf = (queries: string[]) => (queries.length ? `(${[...new Set(queries)].join('|')})` : '');
 export const allOf = (queries: string[]) => `(${queries.join('&')})`;
@@ -17,8 +17,8 @@ export interface Term extends Piece {
   pairs: string[];
   /** Whether it says enough for a listing that has nothing else to be a close match. */
   telling: boolean;
-  /** It names the thing: `chair` in `teal chair`, `doors` in `doors for baths`, `mesa` in `mesa de roble`. */
-  isHead: boolean;
+  /** How much it counts beside others that are as rare. */
+  emphasis: number;
 }
 
 const segmenter = new Intl.Segmenter('und', { granularity: 'word' });
@@ -26,7 +26,7 @@ const segmenter = new Intl.Segmenter('und', { granularity: 'word' });
 function segment(piece: Piece): Piece[] {
   if (!isUnspaced(piece.text)) return [piece];
   return [...segmenter.segment(piece.text)].map(({ segment: text, index }) => ({
-    text,
+    text: inKatakana(text),
     gap: index === 0 ? piece.gap : '',
   }));
 }
@@ -58,6 +58,8 @@ const join = (...pieces: (Piece | undefined)[]) =>
 
 const isNumber = (piece?: Piece) => /^\d/.test(piece?.text ?? '');
 
+const EMPHASIS = { head: 1.2, filler: 0.3 };
+
 export function termsOf(typed: string): Term[] {
   const pieces = closeApostrophes(piecesOf(typed)).flatMap(segment);
   const terms = pieces.map((piece, n) => {
@@ -78,9 +80,13 @@ export function termsOf(typed: string): Term[] {
     };
   });
   const isNoun = ({ telling, text }: Piece & { telling: boolean }) => telling && isSpelt(text);
+  // It names the thing: `chair` in `teal chair`, `doors` in `doors for baths`, `mesa` in `mesa de roble`.
   const head =
     terms.find((term, n) => isNoun(term) && FILLERS.has(terms[n + 1]?.text ?? '')) ?? terms.findLast(isNoun);
-  return terms.map((term) => ({ ...term, isHead: term === head }));
+  return terms.map((term) => ({
+    ...term,
+    emphasis: term === head ? EMPHASIS.head : term.telling || isNumber(term) ? 1 : EMPHASIS.filler,
+  }));
 }
 
 /** Codes such as `ps5`, which make a close match although their pieces say nothing alone. */

@@ -35,7 +35,8 @@ const plainly = (text: string) =>
     .replace(/(?<=\d)'(?!s)/g, 'ft ')
     .replace(/(?<=\d) ?(?:[*×]|by) ?(?=\d)/g, 'x')
     .replace(/(?<=[1-9]\d{0,2})[.,](?=\d{3}(?!\d))/g, '')
-    .replace(/(?<=\d),(?=\d)/g, '.');
+    .replace(/(?<=\d),(?=\d)/g, '.')
+    .replace(/(?<!\S)\.(?=\d)/g, '0.');
 
 const UNSPACED =
   /[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}ー\p{sc=Hang}\p{sc=Thai}\p{sc=Laoo}\p{sc=Khmr}\p{sc=Mymr}]/u;
@@ -70,6 +71,10 @@ export function piecesOf(typed: string): Piece[] {
   });
 }
 
+/** Japanese writes many words in either of its syllabaries. */
+export const inKatakana = (run: string) =>
+  run.replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + 0x60));
+
 /** Where no space tells words apart, text is found by its pairs of characters. */
 export function pairsOf(run: string): string[] {
   const characters = [...run];
@@ -86,7 +91,7 @@ function positionsOf(text: string): string[][] {
   for (const { text: piece, gap } of piecesOf(text)) {
     const continues = joined !== '' && JOINS.test(gap) && joined.length < MAX_JOINED_LENGTH;
     joined = isSpelt(piece) ? (continues ? joined : '') + piece : '';
-    if (isUnspaced(piece)) positions.push([...piece, ...pairsOf(piece)]);
+    if (isUnspaced(piece)) positions.push([...piece, ...pairsOf(piece)].map(inKatakana));
     else positions.push(joined.length > piece.length ? [piece, joined] : [piece]);
   }
   return positions;
@@ -96,13 +101,18 @@ function positionsOf(text: string): string[][] {
 export const quoted = (word: string) => `'${word.replace(/['\\]/g, '$&$&')}'`;
 
 const LAST_POSITION = 16_383;
+const STARTS_AN_ASIDE = /^(?:for|with|para|con)$/;
 
-/** The texts as one `tsvector`. An empty position keeps a phrase from running from one into the next. */
-export const vectorOf = (...texts: string[]): string =>
-  texts
-    .flatMap((text) => [...positionsOf(text), []])
-    .flatMap((words, n) => words.map((word) => `${quoted(word)}:${Math.min(n + 1, LAST_POSITION)}`))
-    .join(' ');
+/**
+ * The texts as one `tsvector`. An empty position keeps a phrase from running from one into the next. What comes
+ * with the thing or fits it, such as the phone in `Case for phone`, has the label C.
+ */
+export function vectorOf(...texts: string[]): string {
+  const positions = texts.flatMap((text) => [...positionsOf(text), []]);
+  const aside = positions.findIndex(([word = ''], n) => n > 0 && STARTS_AN_ASIDE.test(word));
+  const place = (n: number) => `${Math.min(n + 1, LAST_POSITION)}${aside > 0 && n > aside ? 'C' : ''}`;
+  return positions.flatMap((words, n) => words.map((word) => `${quoted(word)}:${place(n)}`)).join(' ');
+}
 
 /** The words of a `tsvector`, without the marks that filters keep among them. */
 export const wordsIn = (vector: string | null | undefined): Set<string> =>

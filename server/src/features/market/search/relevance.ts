@@ -5,6 +5,7 @@ import { listings } from '../tables';
 
 const holds = (words: SQLWrapper, query: string) => (query ? sql`${words} @@ ${query}::tsquery` : sql`false`);
 const inTitle = (query: string) => holds(listings.titleWords, query);
+const beforeAnyAside = (query: string) => holds(sql`ts_filter(${listings.titleWords}, '{d}')`, query);
 const anywhere = (query: string) => holds(listings.words, query);
 
 const fully = ({ same, akin }: Meaning) => anyOf([...same, ...akin]);
@@ -23,31 +24,31 @@ export type Weighed = Meaning & { weight: number };
 /** In hundredths of a term's weight. */
 const WORTH = {
   title: 100,
-  akinInTitle: 80,
+  akinOrAside: 70,
   looseInTitle: 40,
   elsewhere: 30,
   looseElsewhere: 10,
   inARow: 20,
 };
 /** A title of this many words scores half of what a bare match would. */
-const HALVING_LENGTH = 30;
-const HEAD_FACTOR = 1.4;
+const HALVING_LENGTH = 20;
 
 const number = (value: number) => sql.raw(String(value));
 
 export function scoreOf(terms: Weighed[]): SQL<number> {
   const parts = terms.flatMap((term, n) => {
-    const worth = (kind: keyof typeof WORTH) =>
-      number(Math.round(WORTH[kind] * term.weight * (term.isHead ? HEAD_FACTOR : 1)));
+    const worth = (kind: keyof typeof WORTH) => number(Math.round(WORTH[kind] * term.weight * term.emphasis));
     const next = terms[n + 1];
     const alone = sql`case
-      when ${inTitle(anyOf(term.same))} then ${worth('title')}
-      when ${inTitle(anyOf(term.akin))} then ${worth('akinInTitle')}
+      when ${inTitle(fully(term))} then
+        case when ${beforeAnyAside(anyOf(term.same))} then ${worth('title')} else ${worth('akinOrAside')} end
       when ${inTitle(anyOf(term.loose))} then ${worth('looseInTitle')}
       when ${anywhere(fully(term))} then ${worth('elsewhere')}
       when ${anywhere(anyOf(term.loose))} then ${worth('looseElsewhere')} else 0 end`;
     if (!next) return [alone];
-    const bonus = number((WORTH.inARow * (term.weight + next.weight)) / 2);
+    const bonus = number(
+      Math.round((WORTH.inARow * (term.weight * term.emphasis + next.weight * next.emphasis)) / 2),
+    );
     return [alone, sql`case when ${inTitle(inARow([fully(term), fully(next)]))} then ${bonus} else 0 end`];
   });
   const halving = number(HALVING_LENGTH);
