@@ -2,29 +2,30 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '@/services/api';
 import { CountBadge, MenuRow, RowGroup, Screen, Section } from '@/shared/ui';
 
+/** Each row bears the title of the screen that it opens. */
 const MENU = [
   {
     title: 'queues',
     rows: [
-      ['applications', 'person-add-outline'],
-      ['disputes', 'alert-circle-outline'],
-      ['reports', 'flag-outline'],
-      ['reportedAds', 'eye-off-outline'],
-      ['adRequests', 'megaphone-outline'],
-      ['deletions', 'trash-outline'],
+      ['applications', 'person-add-outline', 'joining:applications.title'],
+      ['disputes', 'alert-circle-outline', 'escrow:disputes.title'],
+      ['reports', 'flag-outline', 'admin:reports.title'],
+      ['reportedAds', 'eye-off-outline', 'me:admin.reportedAds'],
+      ['adRequests', 'megaphone-outline', 'adShops:requests.title'],
+      ['deletions', 'trash-outline', 'admin:deletions.title'],
     ],
   },
   {
     title: 'manage',
     rows: [
-      ['community', 'settings-outline'],
-      ['invites', 'ticket-outline'],
-      ['ads', 'megaphone-outline'],
-      ['programmes', 'sparkles-outline'],
-      ['members', 'people-outline'],
-      ['words', 'funnel-outline'],
-      ['points', 'trophy-outline'],
-      ['log', 'document-text-outline'],
+      ['community', 'settings-outline', 'joining:settings.title'],
+      ['invites', 'ticket-outline', 'joining:invites.title'],
+      ['ads', 'megaphone-outline', 'adAdmin:title'],
+      ['programmes', 'sparkles-outline', 'creators:programmes'],
+      ['members', 'people-outline', 'admin:members.title'],
+      ['words', 'funnel-outline', 'moderation:filter.title'],
+      ['points', 'trophy-outline', 'community:values.title'],
+      ['log', 'document-text-outline', 'admin:log.title'],
     ],
   },
 ] as const;
@@ -36,18 +37,28 @@ const PATHS: Partial<Record<string, string>> = {
 const hrefOf = (page: string) => `/admin/${PATHS[page] ?? page}`;
 
 export function AdminMenuScreen() {
-  const { t } = useTranslation('me', { keyPrefix: 'admin' });
+  const { t } = useTranslation([
+    'me',
+    'joining',
+    'escrow',
+    'admin',
+    'moderation',
+    'adShops',
+    'adAdmin',
+    'creators',
+    'community',
+  ]);
   const waiting: Record<string, number | undefined> = useApiQuery('getQueueCounts').data ?? {};
   return (
-    <Screen title={t('title')} scroll>
+    <Screen title={t('admin.title')} scroll>
       {MENU.map(({ title, rows }) => (
-        <Section key={title} quiet title={t(title)}>
+        <Section key={title} quiet title={t(`admin.${title}`)}>
           <RowGroup>
-            {rows.map(([page, icon]) => (
+            {rows.map(([page, icon, label]) => (
               <MenuRow
                 key={page}
                 icon={icon}
-                label={t(page)}
+                label={t(label)}
                 trailing={<CountBadge count={waiting[page] ?? 0} />}
                 href={hrefOf(page)}
               />

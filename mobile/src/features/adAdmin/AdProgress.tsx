@@ -1,12 +1,12 @@
 import type { AdminAd } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { Column, Hint, ProgressBar, Text } from '@/shared/ui';
+import { viewsText } from './words';
 
 export function AdProgress({ ad }: { ad: AdminAd }) {
   const { t } = useTranslation('adAdmin');
   const { totalViews, totalCap, viewsToday, dailyCap } = ad;
-  const viewsText = (views: number, cap: number | null) =>
-    cap ? t('progress.ofCap', { views, count: cap }) : t('views', { count: views });
+
   const total = viewsText(totalViews, totalCap);
   return (
     <Column gap="xs">

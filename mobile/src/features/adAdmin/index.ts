@@ -5,4 +5,4 @@ export { type Artwork, ArtworkPicker, DraftBanner } from './editor/artwork';
 export { AdsScreen } from './list/AdsScreen';
 export { DailyChart } from './report/DailyChart';
 export { AdRequestsScreen } from './shops/AdRequestsScreen';
-export { figureText } from './words';
+export { figureText, viewsText } from './words';

@@ -1,5 +1,4 @@
 import { AD_NEXT_STATES, isolate, type AdminAd, type AdState } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/services/api';
 import { confirm, showToast, type MenuAction } from '@/shared/ui';
@@ -39,7 +38,7 @@ export function useAdActions(ad: AdminAd) {
     edit: ad.state !== 'archived' && {
       label: t('actions.edit'),
       icon: 'create-outline',
-      onPress: () => router.push(`/admin/ads/${ad.id}/edit`),
+      href: `/admin/ads/${ad.id}/edit`,
     },
     duplicate: {
       label: t('actions.duplicate'),

@@ -6,13 +6,18 @@ import {
   type AdFigures,
 } from '@marketplace/contract';
 import { formatDate, formatNumber, formatTime } from '@/shared/format';
-import { currentLanguage, currentLocale } from '@/shared/translations';
+import { currentLanguage, currentLocale, i18n } from '@/shared/translations';
 
 const PERCENT = { style: 'percent', minimumFractionDigits: 2, maximumFractionDigits: 2 } as const;
 
 export function figureText(name: AdFigure, value: AdFigures[AdFigure]): string {
   return value === null ? '–' : formatNumber(value, name === 'clickRate' ? PERCENT : undefined);
 }
+
+export const viewsText = (views: number, cap: number | null) =>
+  cap
+    ? i18n.t('progress.ofCap', { ns: 'adAdmin', views, count: cap })
+    : i18n.t('views', { ns: 'adAdmin', count: views });
 
 /** A report's day is a date with no zone, so the device's must not shift it. */
 export const dayText = (day: string) => formatDate(day, 'UTC');

@@ -5,7 +5,6 @@ import {
   type MemberStanding,
   type ProfileRemoval,
 } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { call, useApiMutation } from '@/services/api';
@@ -52,7 +51,7 @@ export function ManagedMemberRow({ member }: { member: ManagedMember }) {
         !member.deletionRequestedAt && {
           label: t('log.open.member'),
           icon: 'person-outline',
-          onPress: () => router.push(`/people/${member.id}`),
+          href: `/people/${member.id}`,
         },
         {
           label: t(member.creatorEligible ? 'members.endEligibility' : 'members.makeEligible'),

@@ -1,5 +1,6 @@
 import type { AdRequest, AdStatus } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
+import { viewsText } from '@/features/adAdmin';
 import { Badge, Column, Hint, ProgressBar, Text } from '@/shared/ui';
 
 const TONES = {
@@ -26,13 +27,9 @@ const OF_STATUS: Partial<Record<AdStatus, keyof typeof TONES>> = {
 
 /** The admins' answer, and how far the ad has got since. */
 export function Standing({ request: { answer, declineReason, run } }: { request: AdRequest }) {
-  const { t } = useTranslation(['advertise', 'adAdmin']);
+  const { t } = useTranslation('advertise');
   const standing = (run && OF_STATUS[run.status]) ?? answer;
-  const views =
-    run &&
-    (run.totalCap
-      ? t('adAdmin:progress.ofCap', { views: run.totalViews, count: run.totalCap })
-      : t('adAdmin:views', { count: run.totalViews }));
+  const views = run && viewsText(run.totalViews, run.totalCap);
   return (
     <Column gap="sm">
       <Badge label={t(`standing.${standing}.label`)} tone={TONES[standing]} />

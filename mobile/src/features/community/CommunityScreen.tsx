@@ -22,7 +22,7 @@ const VIEWS = [...LEADERBOARD_PERIODS, 'history'] as const;
 const ONE_PAGE = { loadMore: () => undefined, isFetchingNextPage: false, isFetchNextPageError: false };
 
 export function CommunityScreen() {
-  const { t } = useTranslation('community');
+  const { t } = useTranslation(['community', 'creators']);
   const [view, setView] = useState<(typeof VIEWS)[number]>('week');
   const week = useApiQuery('getLeaderboard', { query: { period: 'week' } });
   const all = useApiQuery('getLeaderboard', { query: { period: 'all' } });
@@ -36,7 +36,7 @@ export function CommunityScreen() {
     <Column style={styles.header}>
       <PointsCard boards={{ week: week.data, all: all.data }} period={period} />
       <RowGroup>
-        <MenuRow icon="sparkles-outline" label={t('creatorHub')} href="/creators" />
+        <MenuRow icon="sparkles-outline" label={t('creators:title')} href="/creators" />
       </RowGroup>
       <SegmentedControl
         label={t('view')}

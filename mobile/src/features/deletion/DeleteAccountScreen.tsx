@@ -1,5 +1,4 @@
 import { DELETION_DAYS } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/services/api';
 import { Button, Card, Column, flex, IconDisc, Notice, Row, Screen, Text } from '@/shared/ui';
@@ -24,7 +23,7 @@ export function DeleteAccountScreen() {
     onSuccess: setMe,
     onError: () => undefined,
   });
-  const seeTransactions = { label: t('seeTransactions'), onPress: () => router.push('/transactions') };
+  const seeTransactions = { label: t('seeTransactions'), href: '/transactions' };
 
   return (
     <Screen

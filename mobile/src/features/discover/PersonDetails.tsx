@@ -1,15 +1,9 @@
-import { isolate, type Person, type PersonCard } from '@marketplace/contract';
+import type { Person, PersonCard } from '@marketplace/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  formatDistance,
-  formatMonth,
-  formatNumber,
-  shownInterest,
-  shownProfession,
-  shownTown,
-} from '@/shared/format';
+import { usePlaceLine } from '@/features/profile';
+import { formatMonth, formatNumber, shownInterest, shownProfession } from '@/shared/format';
 import { colors, radii, sizes, space } from '@/shared/tokens';
 import {
   Avatar,
@@ -26,7 +20,6 @@ import {
   Skeleton,
   Text,
 } from '@/shared/ui';
-import { usePreferences } from '@/store/preferences';
 import { BusinessContacts, BusinessHeader } from './BusinessHeader';
 
 const COVER_HEIGHT = 88;
@@ -70,13 +63,7 @@ const Figure = ({ value, label }: { value: string; label: string }) => (
 
 function Introduction({ person }: { person: KnownPerson }) {
   const { t } = useTranslation(['discover', 'common']);
-  const unit = usePreferences((preferences) => preferences.unit);
-  const place = [
-    person.city && isolate(shownTown(person)),
-    person.distanceKm && t('person.away', { distance: formatDistance(person.distanceKm, unit) }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const place = usePlaceLine(person);
   const Header = person.business ? BusinessHeader : PersonalHeader;
 
   return (

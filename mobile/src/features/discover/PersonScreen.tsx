@@ -22,7 +22,7 @@ import { findPersonCard } from './findPersonCard';
 import { PersonDetails, PersonSkeleton, type KnownPerson } from './PersonDetails';
 
 function Profile({ person, rest }: { person: KnownPerson; rest?: ReactNode }) {
-  const { t } = useTranslation(['discover', 'common']);
+  const { t } = useTranslation(['discover', 'common', 'profile']);
   const isMe = useMe().id === person.id;
   const online = useOnline();
   const openChat = useOpenChat();
@@ -54,7 +54,7 @@ function Profile({ person, rest }: { person: KnownPerson; rest?: ReactNode }) {
       actions={!isMe && <IconButton icon="ellipsis-horizontal" label={t('common:more')} onPress={openMenu} />}
       footer={
         isMe ? (
-          <Button variant="outline" label={t('person.edit')} href="/profile/edit" />
+          <Button variant="outline" label={t('profile:editTitle')} href="/profile/edit" />
         ) : (
           <Button
             icon="chatbubble-outline"

@@ -1,5 +1,4 @@
 import { isolate, type MemberNotice } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useApiPages } from '@/services/api';
@@ -23,6 +22,6 @@ export function NoticeAlerts({ style }: { style?: StyleProp<ViewStyle> }) {
   const words = held
     ? { title: t('kinds.profileHeld'), message: t('next.profileHeld') }
     : newest && { message: headlineOf(newest) };
-  const action = { label: t('open'), onPress: () => router.push('/notices') };
+  const action = { label: t('open'), href: '/notices' };
   return words ? <Notice tone="warning" {...words} action={action} style={style} /> : null;
 }

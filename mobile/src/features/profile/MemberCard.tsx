@@ -25,6 +25,14 @@ interface MemberCardProps {
   blanks?: Record<'name' | 'profession' | 'city', string>;
 }
 
+/** "Lisbon · 3 km away", or as much of it as is known. */
+export function usePlaceLine(member: MemberCardProps['member']): string {
+  const { t } = useTranslation('profile');
+  const unit = usePreferences((preferences) => preferences.unit);
+  const away = member.distanceKm && t('card.away', { distance: formatDistance(member.distanceKm, unit) });
+  return [member.city && isolate(shownTown(member)), away].filter(Boolean).join(' · ');
+}
+
 const Fact = ({ icon, text }: { icon: IconName; text: string }) => (
   <Row gap="xs">
     <Icon name={icon} size="xs" tone="secondary" />
@@ -37,12 +45,9 @@ const Fact = ({ icon, text }: { icon: IconName; text: string }) => (
 /** A member as Discover shows them. */
 export function MemberCard({ member, href, portrait, blanks }: MemberCardProps) {
   const { t } = useTranslation(['profile', 'common']);
-  const unit = usePreferences((preferences) => preferences.unit);
+
   const profession = shownProfession(member.profession) || blanks?.profession;
-  const place = [
-    member.city ? isolate(shownTown(member)) : blanks?.city,
-    member.distanceKm && t('card.away', { distance: formatDistance(member.distanceKm, unit) }),
-  ].filter(Boolean);
+  const place = usePlaceLine(member) || blanks?.city;
   const moreInterests = member.interests.length - SHOWN_INTERESTS;
 
   return (
@@ -61,7 +66,7 @@ export function MemberCard({ member, href, portrait, blanks }: MemberCardProps) 
               {profession}
             </Text>
           ) : null}
-          {place.length > 0 && <Fact icon="location-outline" text={place.join(' · ')} />}
+          {place ? <Fact icon="location-outline" text={place} /> : null}
         </View>
         {member.demo && <Badge label={t('common:demo')} style={styles.demo} />}
       </View>

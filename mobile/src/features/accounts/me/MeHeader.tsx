@@ -7,7 +7,7 @@ import { Avatar, Badge, Button, ButtonRow, Card, Column, flex, MemberName, Row, 
 import { useMe } from '@/store/session';
 
 export function MeHeader() {
-  const { t } = useTranslation(['me', 'common']);
+  const { t } = useTranslation(['me', 'common', 'profile']);
   const me = useMe();
   const subline = [shownProfession(me.profession), shownTown(me)].filter(Boolean).map(isolate).join(' · ');
 
@@ -29,7 +29,7 @@ export function MeHeader() {
       </Row>
       <View style={styles.actions}>
         <ButtonRow>
-          <Button label={t('editProfile')} variant="outline" href="/profile/edit" />
+          <Button label={t('profile:editTitle')} variant="outline" href="/profile/edit" />
           <Button label={t('publicProfile')} variant="secondary" href={`/people/${me.id}`} />
         </ButtonRow>
       </View>

@@ -34,7 +34,16 @@ function SignOutButton() {
 }
 
 export function MeScreen() {
-  const { t } = useTranslation(['me', 'joining', 'moderation']);
+  const { t } = useTranslation([
+    'me',
+    'joining',
+    'moderation',
+    'market',
+    'escrow',
+    'advertise',
+    'creators',
+    'signIn',
+  ]);
   const me = useMe();
   const community = useCommunity();
   useFreshMe();
@@ -51,10 +60,10 @@ export function MeScreen() {
       )}
       <Section quiet title={t('sections.activity')}>
         <RowGroup>
-          <MenuRow icon="pricetags-outline" label={t('myListings')} href="/my-listings" />
-          <MenuRow icon="receipt-outline" label={t('myTransactions')} href="/transactions" />
-          <MenuRow icon="megaphone-outline" label={t('advertise')} href="/advertise" />
-          <MenuRow icon="sparkles-outline" label={t('creatorHub')} href="/creators" />
+          <MenuRow icon="pricetags-outline" label={t('market:mine.title')} href="/my-listings" />
+          <MenuRow icon="receipt-outline" label={t('escrow:transactions.title')} href="/transactions" />
+          <MenuRow icon="megaphone-outline" label={t('advertise:title')} href="/advertise" />
+          <MenuRow icon="sparkles-outline" label={t('creators:title')} href="/creators" />
         </RowGroup>
       </Section>
       <Section quiet title={t('sections.account')}>
@@ -73,8 +82,16 @@ export function MeScreen() {
           {community?.contact ? (
             <ContactRow label={t('joining:contact')} contact={community.contact} />
           ) : null}
-          <MenuRow icon="document-text-outline" label={t('terms')} onPress={() => openLegalPage('terms')} />
-          <MenuRow icon="lock-closed-outline" label={t('privacy')} onPress={() => openLegalPage('privacy')} />
+          <MenuRow
+            icon="document-text-outline"
+            label={t('signIn:terms')}
+            onPress={() => openLegalPage('terms')}
+          />
+          <MenuRow
+            icon="lock-closed-outline"
+            label={t('signIn:privacy')}
+            onPress={() => openLegalPage('privacy')}
+          />
         </RowGroup>
       </Section>
       <SignOutButton />

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,7 @@ function RequestsNotice() {
   const { t } = useTranslation('adShops', { keyPrefix: 'requests' });
   const count = useApiQuery('getQueueCounts').data?.adRequests ?? 0;
   if (count === 0) return null;
-  const action = { label: t('review'), onPress: () => router.push('/admin/ad-requests') };
+  const action = { label: t('review'), href: '/admin/ad-requests' };
   return <Notice icon="megaphone-outline" message={t('waiting', { count })} action={action} />;
 }
 

@@ -1,5 +1,4 @@
 import { AD_REPORT_REASONS, isolate, type ServedAd } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { call, toApiError, toastError } from '@/services/api';
 import { i18n } from '@/shared/translations';
 import { announce, present, showMenu } from '@/shared/ui';
@@ -47,7 +46,7 @@ export function showAdMenu(feed: AdFeed, ad: ServedAd): void {
         label: t('why.title'),
         onPress: () => void present<void>((close) => <WhySheet ad={ad} onClose={close} />),
       },
-      { icon: 'megaphone-outline', label: t('advertise'), onPress: () => router.push('/advertise/new') },
+      { icon: 'megaphone-outline', label: t('advertise'), href: '/advertise/new' },
       {
         icon: 'eye-off-outline',
         label: t('hide'),

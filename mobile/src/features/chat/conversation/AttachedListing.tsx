@@ -7,7 +7,7 @@ import { Badge, Card, flex, Hint, Icon, Picture, Row, Text } from '@/shared/ui';
 
 /** A listing as it stands now, not as it was when attached. */
 export function AttachedListing({ id, style }: { id: string; style?: StyleProp<ViewStyle> }) {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'market']);
   const { data, error } = useApiQuery('getListing', { params: { id } }, { quiet: true });
   const gone = error?.status === 404;
   const listing = gone ? undefined : data;
@@ -25,11 +25,11 @@ export function AttachedListing({ id, style }: { id: string; style?: StyleProp<V
           </Text>
           <Row wrap>
             <Text variant="price">{priceLabel(listing)}</Text>
-            {listing.status === 'sold' && <Badge label={t('listing.sold')} />}
+            {listing.status === 'sold' && <Badge label={t('market:statuses.sold')} />}
           </Row>
         </View>
       ) : (
-        <Hint style={flex.fill}>{t(gone ? 'listing.gone' : 'listing.view')}</Hint>
+        <Hint style={flex.fill}>{t(gone ? 'market:detail.gone' : 'listing.view')}</Hint>
       )}
     </Card>
   );

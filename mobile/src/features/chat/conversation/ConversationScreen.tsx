@@ -1,5 +1,5 @@
 import type { MemberSummary } from '@marketplace/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PaymentRequestSheet, usePayments } from '@/features/escrow';
@@ -53,7 +53,7 @@ function Conversation({ id }: { id: string }) {
         !closed && {
           label: t('viewProfile'),
           icon: 'person-outline',
-          onPress: () => router.push(`/people/${member.id}`),
+          href: `/people/${member.id}`,
         },
         !closed && {
           label: t('requestPayment'),

@@ -1,5 +1,4 @@
 import type { EscrowNews } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatDateTime } from '@/shared/format';
@@ -16,7 +15,7 @@ export function NewsRow({ news: { escrowId, event, at } }: { news: EscrowNews })
       icon="lock-closed"
       title={newsInWords(event)}
       message={formatDateTime(at)}
-      action={{ label: t('card.open'), onPress: () => router.push(`/escrow/${escrowId}`) }}
+      action={{ label: t('card.open'), href: `/escrow/${escrowId}` }}
       style={styles.row}
     />
   );

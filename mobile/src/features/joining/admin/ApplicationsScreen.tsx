@@ -1,5 +1,4 @@
 import { isolate, JOINING_LIMITS, shownContact, type Application } from '@marketplace/contract';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -85,7 +84,7 @@ export function ApplicationsScreen() {
   const [admission, setAdmission] = useState<(typeof QUEUES)[number]>('waiting');
   const applications = useApiPages('listApplications', { query: { admission } });
   const isOpen = useCommunity()?.joining === 'open';
-  const toSettings = { label: t('toSettings'), onPress: () => router.push('/admin/community') };
+  const toSettings = { label: t('toSettings'), href: '/admin/community' };
   return (
     <Screen title={t('title')}>
       <View style={styles.queues}>

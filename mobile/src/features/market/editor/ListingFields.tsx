@@ -1,13 +1,21 @@
 import { amountProblem, LISTING_LIMITS, MAX_AMOUNT, MIN_AMOUNT } from '@marketplace/contract';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PhotoGrid } from '@/features/editing';
 import type { Uploads } from '@/services/api';
 import { formatPrice } from '@/shared/format';
-import { ChoiceChips, FormField, readMoney, SegmentedControl, usePicked } from '@/shared/ui';
+import {
+  ChoiceChips,
+  Counter,
+  FieldFrame,
+  FormField,
+  readMoney,
+  SegmentedControl,
+  usePicked,
+} from '@/shared/ui';
 import { categoryChoices, typeChoices } from '../labels';
 import { PriceField } from '../PriceField';
 import type { ListingForm } from './listingForm';
-import { PhotosField } from './PhotosField';
 
 function ListingPrice({ form }: { form: ListingForm }) {
   const { t } = useTranslation('market');
@@ -23,6 +31,29 @@ function ListingPrice({ form }: { form: ListingForm }) {
 
   return (
     <PriceField form={form} name="price" currencyName="currency" label={t('fields.price')} hint={hint} />
+  );
+}
+
+function PhotosField({ form, uploads }: { form: ListingForm; uploads: Uploads }) {
+  const { t } = useTranslation('market');
+  const { value: photos, onChange, error } = usePicked(form, 'photoIds');
+  const count = { used: photos.length, max: LISTING_LIMITS.photos };
+  return (
+    <FieldFrame
+      label={t('fields.photos')}
+      hint={count.used > 1 ? t('photos.hint') : undefined}
+      error={error}
+      aside={<Counter {...count} label={t('photos.count', count)} />}
+    >
+      <PhotoGrid
+        hasCover
+        photos={photos}
+        max={count.max}
+        addLabel={t('photos.add')}
+        change={(next) => onChange(next(form.getValues('photoIds')))}
+        uploads={uploads}
+      />
+    </FieldFrame>
   );
 }
 

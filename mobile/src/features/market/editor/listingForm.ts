@@ -1,15 +1,12 @@
 import { issue, listingPrice, newListing, problem, type ListingDetail } from '@marketplace/contract';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import type { DraftPhoto } from '@/features/editing';
 import { readMoney, typedMoney } from '@/shared/ui';
 
 const formProblems = {
   noCategory: { en: 'Choose a category', es: 'Elige una categoría' },
 };
-
-/** A file on the device until it has an `id`, and from then on a thumbnail on the server. */
-const draftPhoto = z.object({ key: z.string(), uri: z.string(), id: z.string().optional() });
-export type DraftPhoto = z.output<typeof draftPhoto>;
 
 const { title, type, category, description } = newListing.shape;
 
@@ -22,7 +19,7 @@ const details = z.object({
     .pipe(category),
   description,
   promote: z.boolean(),
-  photoIds: z.array(draftPhoto).transform((photos) => photos.flatMap(({ id }) => id ?? [])),
+  photoIds: z.array(z.custom<DraftPhoto>()).transform((photos) => photos.flatMap(({ id }) => id ?? [])),
 });
 
 // Apart from the details, so that a fault in one of them does not hide a fault in the price.

@@ -25,9 +25,7 @@ export const chat = {
   requestPayment: 'Request payment',
   toBuy: "I'd like to buy this",
   listing: {
-    gone: 'This listing is no longer available',
     view: 'View listing',
-    sold: 'Sold',
     detach: 'Remove listing',
   },
   composer: {

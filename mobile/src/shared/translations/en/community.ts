@@ -6,7 +6,6 @@ export const community = {
   leading: "You're in first place",
   toPass_one: '{{count, number}} more point to reach #{{rank}}',
   toPass_other: '{{count, number}} more points to reach #{{rank}}',
-  creatorHub: 'Creator hub',
   view: 'Show',
   views: { week: 'This week', all: 'All time', history: 'History' },
   scope: { week: 'Top 100 since Monday, 00:00 UTC', all: 'Top 100 of all time' },

@@ -27,9 +27,7 @@ export const chat: typeof english = {
   requestPayment: 'Solicitar pago',
   toBuy: 'Me gustaría comprarlo',
   listing: {
-    gone: 'Esta publicación ya no está disponible',
     view: 'Ver publicación',
-    sold: 'Vendida',
     detach: 'Quitar publicación',
   },
   composer: {

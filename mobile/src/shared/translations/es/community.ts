@@ -8,7 +8,6 @@ export const community: typeof english = {
   leading: 'Vas en primer lugar',
   toPass_one: 'Te falta {{count, number}} punto para el n.º {{rank}}',
   toPass_other: 'Te faltan {{count, number}} puntos para el n.º {{rank}}',
-  creatorHub: 'Centro de creadores',
   view: 'Mostrar',
   views: { week: 'Semana', all: 'General', history: 'Historial' },
   scope: { week: 'Top 100 desde el lunes, 00:00 UTC', all: 'Top 100 de todos los tiempos' },

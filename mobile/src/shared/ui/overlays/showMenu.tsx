@@ -26,7 +26,7 @@ export function showMenu({ title, actions }: { title: string; actions: (MenuActi
                 chevron={false}
                 onPress={() => {
                   close();
-                  action.onPress();
+                  action.onPress?.();
                 }}
               />
             ),

@@ -4,7 +4,7 @@ import { radii, sizes, space, tints } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
-import { Tappable } from '../controls/Tappable';
+import { Tappable, type TappableProps } from '../controls/Tappable';
 import { useAlert } from '../useAlert';
 
 export const TONE_ICONS = {
@@ -15,10 +15,7 @@ export const TONE_ICONS = {
   danger: 'alert-circle',
 } as const;
 
-export interface Action {
-  label: string;
-  onPress: () => void;
-}
+export type Action = Pick<TappableProps, 'onPress' | 'href'> & { label: string };
 
 interface NoticeProps {
   /** `danger` is an alert, read out when it appears. */
@@ -53,7 +50,7 @@ export function Notice({ tone = 'info', icon, title, message, action, onDismiss,
           </Text>
         </View>
         {action && (
-          <Tappable onPress={action.onPress} style={styles.action}>
+          <Tappable onPress={action.onPress} href={action.href} style={styles.action}>
             <Text variant="label" color={text} style={styles.actionLabel}>
               {action.label}
             </Text>

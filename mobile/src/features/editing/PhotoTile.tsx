@@ -5,15 +5,22 @@ import { StyleSheet, View } from 'react-native';
 import { usePhotoUpload, type Uploads } from '@/services/api';
 import { colors, radii, sizes, space } from '@/shared/tokens';
 import { Badge, Icon, Picture, ProgressBar, showToast, Tappable } from '@/shared/ui';
-import type { DraftPhoto } from './listingForm';
+
+/** A file on the device until it has an `id`, and from then on a thumbnail on the server. */
+export interface DraftPhoto {
+  key: string;
+  uri: string;
+  id?: string;
+}
 
 interface PhotoTileProps {
   photo: DraftPhoto;
-  /** From 1, which is the cover. */
+  /** From 1. */
   number: number;
-  uploads: Uploads;
+  uploads?: Uploads;
   onUploaded: (photo: Photo) => void;
-  onMakeCover: () => void;
+  /** Given where the first picture is a cover. */
+  onMakeCover?: () => void;
   onRemove: () => void;
 }
 
@@ -25,7 +32,7 @@ export function PhotoTile({ photo, number, uploads, onUploaded, onMakeCover, onR
 
   return (
     <View style={styles.tile}>
-      {error || number > 1 ? (
+      {error || (onMakeCover && number > 1) ? (
         <Tappable
           aria-label={t(error ? 'photos.retry' : 'photos.makeCover', { number })}
           onPress={error ? retry : onMakeCover}
@@ -43,7 +50,7 @@ export function PhotoTile({ photo, number, uploads, onUploaded, onMakeCover, onR
       )}
       <View style={styles.foot}>
         {busy && <ProgressBar value={progress} label={t('common:photo.uploading')} />}
-        {photo.id && number === 1 && <Badge label={t('photos.cover')} />}
+        {onMakeCover && photo.id && number === 1 && <Badge label={t('photos.cover')} />}
       </View>
       <Tappable aria-label={t('photos.remove', { number })} onPress={onRemove} style={styles.remove}>
         <View style={styles.cross}>
