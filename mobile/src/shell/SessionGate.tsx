@@ -47,7 +47,7 @@ function Detours() {
   return null;
 }
 
-/** Not `Stack.Protected`, which leaves an unlisted route open and does not tell which link it stopped. */
+/** `Stack.Protected` was tried: it ignores a move to a guarded route, which strands a visitor, and took more code. */
 export function SessionGate() {
   const stage = useStage();
   const fades = useReducedMotion() || stage !== 'member';

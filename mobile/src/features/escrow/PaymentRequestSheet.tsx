@@ -7,7 +7,7 @@ import {
   paymentRequest,
 } from '@marketplace/contract';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { call, useApiQuery } from '@/services/api';
@@ -65,9 +65,9 @@ export function PaymentRequestSheet({ conversationId, attached, onClose }: Reque
     paymentRequest.pick({ description: true }).extend({ amount: typedAmount(currency) }),
     { defaultValues: { amount: chosen ? typedMoney(chosen.price, currency) : '', description: '' } },
   );
-  const { field, fieldState } = useController({ control: form.control, name: 'amount' });
+  const typed = useWatch({ control: form.control, name: 'amount' });
   const { dirtyFields, isSubmitting } = form.formState;
-  const { data: amount } = typedAmount(currency).safeParse(field.value);
+  const { data: amount } = typedAmount(currency).safeParse(typed);
 
   function choose(next: ListingSummary) {
     const otherCurrency = chosen && chosen.currency !== next.currency;
@@ -125,15 +125,7 @@ export function PaymentRequestSheet({ conversationId, attached, onClose }: Reque
               onPress={() => setChoosing(true)}
             />
           </RowGroup>
-          <MoneyField
-            ref={field.ref}
-            label={t('amount')}
-            currency={currency}
-            value={field.value}
-            onChangeText={field.onChange}
-            onBlur={field.onBlur}
-            error={fieldState.error?.message}
-          />
+          <MoneyField form={form} name="amount" label={t('amount')} currency={currency} />
           <FormField
             form={form}
             name="description"

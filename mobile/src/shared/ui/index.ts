@@ -29,7 +29,7 @@ export { fromWallClock, toWallClock, UNFINISHED_DATE_TIME } from './forms/dateTi
 export { DateTimeField } from './forms/DateTimeField';
 export { Counter, Field } from './forms/Field';
 export { FieldFrame, inputStyles } from './forms/FieldFrame';
-export { MoneyField, readMoney, typedMoney } from './forms/MoneyField';
+export { MoneyField, readMoney, typedMoney, type MoneyFieldProps } from './forms/MoneyField';
 export { SearchField } from './forms/SearchField';
 export { useDebounced } from './forms/useDebounced';
 export { confirmDiscard } from './forms/confirmDiscard';

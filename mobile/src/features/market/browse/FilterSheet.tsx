@@ -1,4 +1,3 @@
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DistanceChoice } from '@/features/distance';
@@ -46,22 +45,15 @@ export function FilterSheet({ applied, onApply, onClose }: FilterSheetProps) {
       <Column gap="xs">
         <Row wrap gap="md" style={styles.range}>
           {(['minPrice', 'maxPrice'] as const).map((name) => (
-            <Controller
+            <MoneyField
               key={name}
-              control={form.control}
+              form={form}
               name={name}
-              render={({ field, fieldState }) => (
-                <MoneyField
-                  label={t(`filters.${name}`)}
-                  currency={currency.value}
-                  onCurrencyChange={currency.onChange}
-                  value={field.value}
-                  onChangeText={field.onChange}
-                  onSubmitEditing={apply}
-                  error={fieldState.error?.message}
-                  style={styles.bound}
-                />
-              )}
+              label={t(`filters.${name}`)}
+              currency={currency.value}
+              onCurrencyChange={currency.onChange}
+              onSubmitEditing={apply}
+              style={styles.bound}
             />
           ))}
         </Row>

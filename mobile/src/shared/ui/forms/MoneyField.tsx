@@ -1,4 +1,5 @@
 import { editableMoney, parseMoney } from '@marketplace/contract';
+import { type FieldPathByValue, type FieldValues, useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatPrice } from '../../format';
 import { currentLanguage, currentLocale } from '../../translations';
@@ -14,14 +15,21 @@ export const readMoney = (typed: string, currency: string) => parseMoney(typed, 
 export const typedMoney = (minorUnits: number, currency: string) =>
   editableMoney(minorUnits, currency, currentLocale());
 
-interface MoneyFieldProps extends FieldProps {
+export interface MoneyFieldProps<Input extends FieldValues, Output> extends Omit<
+  FieldProps,
+  'value' | 'error'
+> {
+  form: UseFormReturn<Input, unknown, Output>;
+  name: FieldPathByValue<Input, string>;
   currency: string;
   /** Where the currency can be chosen: offers to switch to the one whose sign was typed. */
   onCurrencyChange?: (currency: string) => void;
 }
 
 /** Keeps the text as it was typed, and shows beside its label the amount that it is read as. */
-export function MoneyField({ currency, onCurrencyChange, style, error, ...field }: MoneyFieldProps) {
+export function MoneyField<Input extends FieldValues, Output>(props: MoneyFieldProps<Input, Output>) {
+  const { form, name, currency, onCurrencyChange, style, ...input } = props;
+  const { field, fieldState } = useController({ control: form.control, name });
   const { t } = useTranslation();
   const { amount, problem, meant } = readMoney(field.value, currency);
   return (
@@ -29,7 +37,7 @@ export function MoneyField({ currency, onCurrencyChange, style, error, ...field 
       <Field
         inputMode="decimal"
         autoCorrect={false}
-        prefix={field.trailing ? undefined : currency}
+        prefix={input.trailing ? undefined : currency}
         aside={
           amount !== undefined && (
             <Text variant="label" aria-live="polite">
@@ -37,8 +45,12 @@ export function MoneyField({ currency, onCurrencyChange, style, error, ...field 
             </Text>
           )
         }
-        error={meant ? problem[currentLanguage()] : error}
-        {...field}
+        error={meant ? problem[currentLanguage()] : fieldState.error?.message}
+        ref={field.ref}
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        {...input}
       />
       {meant && onCurrencyChange && (
         <Row>
