@@ -27,6 +27,6 @@ export const featuresWith = (adapters: Adapters): Feature[] => [
 
 export const photoRules: PhotoRules = {
   ownerIsVisible: photoOwnerIsVisible,
-  hiddenUses: [photoUsesInPausedListings, photoUsesInStoppedAds],
+  hiddenUses: (now) => [photoUsesInPausedListings, photoUsesInStoppedAds(now)],
   isShownTo: photoIsInListingPaidBy,
 };

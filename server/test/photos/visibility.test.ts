@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { attachPhotos, keepPhotos, stopKeepingPhotos } from '../../src/platform';
+import { createAd, meet } from '../adAdmin/support';
 import { DAY, HOUR, picture, useServer } from '../support';
 
 const server = useServer();
@@ -104,6 +105,19 @@ test("a member's banner is not public while its listing or its owner is hidden",
   expect(await whoSees(copy, other)).toBe(ALL);
   await (await server.signIn('advertiser')).call('deleteListing', { params: { id: listing.id } });
   expect(await whoSees(copy, other)).toBe('admin');
+});
+
+test("an ad's picture is public only from its start until its end or its last view", async () => {
+  const after = (days) => server.ctx.clock.after(days * DAY).toISOString();
+  const seeing = ({ imageUrl }) => whoSees({ url: imageUrl, thumbUrl: imageUrl }, other);
+  const capped = await createAd(admin, { totalCap: 1 });
+  const dated = await createAd(admin, { startsAt: after(1), endsAt: after(2) });
+  expect([await seeing(capped), await seeing(dated)]).toEqual([ALL, 'admin']);
+  await meet(other, capped);
+  await server.advance(DAY);
+  expect([await seeing(capped), await seeing(dated)]).toEqual(['admin', ALL]);
+  await server.advance(DAY);
+  expect(await seeing(dated)).toBe('admin');
 });
 
 test('a copy is cached briefly, renewed without its bytes, and not renewed once removed', async () => {

@@ -15,7 +15,7 @@ export interface PhotoRules {
   /** Whether other members may see its owner. */
   ownerIsVisible: SQL;
   /** Each counts those of its uses that others may not see, such as a paused listing. */
-  hiddenUses: SQL[];
+  hiddenUses: (now: SQL) => SQL[];
   /** Whether this member may see one of those uses all the same. */
   isShownTo: (viewerId: SQL) => SQL;
 }
@@ -36,11 +36,12 @@ const audienceQuery = ({ ownerIsVisible, hiddenUses, isShownTo }: PhotoRules) =>
     const { id, ownerId, uses, fresh, createdAt } = photos;
     const viewerId = sql`${sql.placeholder('viewerId')}::uuid`;
     const isAdmin = sql`${sql.placeholder('isAdmin')}::boolean`;
+    const now = sql`${sql.placeholder('now')}::timestamptz`;
     return db
       .select({
         audience: sql<'anyone' | 'viewer' | null>`case
           when ${uses} > 0 and not ${photos.private} and (${ownerId} is null or ${ownerIsVisible})
-            and ${uses} > ${sql.join(hiddenUses, sql` + `)} then 'anyone'
+            and ${uses} > ${sql.join(hiddenUses(now), sql` + `)} then 'anyone'
           when ${uses} > 0 and not ${photos.private} and (${isAdmin} or ${ownerId} = ${viewerId}
             or (${ownerIsVisible} and ${isShownTo(viewerId)})) then 'viewer'
           when ${uses} = 0 and ${fresh}
@@ -67,6 +68,7 @@ export function servePhoto(rules: PhotoRules) {
       id,
       viewerId: viewer?.id ?? null,
       isAdmin: viewer?.role === 'admin',
+      now: ctx.clock.now().toISOString(),
       previewSince: ctx.clock.after(-PREVIEW_MS).toISOString(),
     });
     const audience = orNotFound(photo?.audience);

@@ -19,11 +19,7 @@ function targetOpens(now: Date | SQLWrapper, viewerId?: SQLWrapper): SQL<boolean
 }
 
 /** True for an ad whose listing, profile or programme no member can open, or whose programme has ended. */
-export const targetGone = (now: Date) => sql<boolean>`not ${targetOpens(now)}`;
-
-/** Needs no clock, since only a programme ends by itself. */
-export const listingOrProfileGone = sql<boolean>`(${adCampaigns.targetKind} in ('listing', 'profile')
-  and not ${targetOpens(sql`null`)})`;
+export const targetGone = (now: Date | SQL) => sql<boolean>`not ${targetOpens(now)}`;
 
 const closedTargets = preparedQuery('closed_ad_targets', (db) =>
   db
