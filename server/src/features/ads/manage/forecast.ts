@@ -69,8 +69,8 @@ export async function forecastAd(
 
   const others = (await readBookings(ctx)).filter(({ id }) => id !== terms.adId);
   const gain =
-    mostDeliverable([...others, greedy], traffic, now.getTime()) -
-    mostDeliverable(others, traffic, now.getTime());
+    (await mostDeliverable([...others, greedy], traffic, now.getTime())) -
+    (await mostDeliverable(others, traffic, now.getTime()));
   const matching = Math.round(supply.matching);
   const unsold = Math.min(Math.max(Math.round(gain), 0), matching);
   const available = Math.min(unsold, Math.round(supply.reachable));

@@ -15,6 +15,7 @@ import { users } from '../../accounts';
 import { programmes } from '../../creators';
 import { listings } from '../../market';
 import { readBookings, recentViews } from '../planning/bookings';
+import { mapGivingWay } from '../planning/giveWay';
 import { blockedOutlook, outlookOf } from '../planning/outlook';
 import { paceOf } from '../planning/pace';
 import { planBookings } from '../planning/plan';
@@ -61,14 +62,18 @@ async function readPlans(ctx: Context, reader: TrafficReader) {
     ctx.clock.now().getTime(),
   ];
   return new Map(
-    planBookings(bookings, traffic, now).map((plan) => [
-      plan.booking.id,
-      {
-        outlook: outlookOf(plan, traffic, now),
-        ...paceOf(plan, traffic, now),
-        isSeen: traffic.known && plan.matching > 0,
-      },
-    ]),
+    await mapGivingWay(
+      await planBookings(bookings, traffic, now),
+      (plan) =>
+        [
+          plan.booking.id,
+          {
+            outlook: outlookOf(plan, traffic, now),
+            ...paceOf(plan, traffic, now),
+            isSeen: traffic.known && plan.matching > 0,
+          },
+        ] as const,
+    ),
   );
 }
 

@@ -1,3 +1,4 @@
+import { giveWay, mapGivingWay } from './giveWay';
 import type { Supply } from './supply';
 import { sharedBy, type Traffic } from './traffic';
 import { adder, at, eachHour, sumOf } from './week';
@@ -20,14 +21,15 @@ interface Part<Item, Claim> {
 /** Lots times bookings. Some dozens of bookings stay under it, and more are planned on a sample of the lots. */
 const MOST_PAIRS = 400_000;
 
-function partsOf<Item, Claim>(
+async function partsOf<Item, Claim>(
   items: Item[],
   claims: Claim[],
   wants: (claim: Claim, item: Item) => boolean,
   viewsOf: (item: Item) => number,
-): Part<Item, Claim>[] {
+): Promise<Part<Item, Claim>[]> {
   const parts = new Map<string, Part<Item, Claim>>();
   for (const item of items) {
+    await giveWay();
     const views = viewsOf(item);
     const wanted = claims.map((claim) => Number(wants(claim, item)));
     if (views === 0 || !wanted.includes(1)) continue;
@@ -57,22 +59,25 @@ function halve(parts: { views: number; scale: number }[]): void {
 }
 
 /** Cuts the future up by dates, by hours of the week and by audience. */
-export function cutIntoLots<Claim extends Supply>(claims: Claim[], traffic: Traffic): Lot<Claim>[] {
+export async function cutIntoLots<Claim extends Supply>(
+  claims: Claim[],
+  traffic: Traffic,
+): Promise<Lot<Claim>[]> {
   const moments = [...new Set(claims.flatMap(({ from, to }) => [from, to]))].sort((a, b) => a - b);
   const viewsBetween = adder(traffic.views);
-  const dates = partsOf(
+  const dates = await partsOf(
     moments.map((from, index) => ({ from, to: moments[index + 1] ?? from })),
     claims,
     (claim, { from, to }) => claim.from <= from && to <= claim.to,
     ({ from, to }) => viewsBetween(from, to),
   );
-  const hours = partsOf(
+  const hours = await partsOf(
     eachHour(Number),
     claims,
     ({ running }, hour) => at(running, hour) > 0,
     (hour) => at(traffic.views, hour),
   );
-  const audiences = partsOf(
+  const audiences = await partsOf(
     traffic.audiences,
     claims,
     (claim, audience) => claim.audiences.has(audience),
@@ -82,7 +87,7 @@ export function cutIntoLots<Claim extends Supply>(claims: Claim[], traffic: Traf
     halve([dates, hours, audiences].reduce((one, other) => (other.length > one.length ? other : one)));
   }
 
-  return audiences.flatMap((who) => {
+  const lots = await mapGivingWay(audiences, (who) => {
     const share = sharedBy(who.items);
     return hours.flatMap((when) => {
       const fitting = [...who.claims].filter((claim) => when.claims.has(claim));
@@ -102,4 +107,5 @@ export function cutIntoLots<Claim extends Supply>(claims: Claim[], traffic: Traf
         .filter((lot) => lot.views > 0 && lot.claims.length > 0);
     });
   });
+  return lots.flat();
 }

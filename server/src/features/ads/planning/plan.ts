@@ -1,3 +1,4 @@
+import { giveWay, mapGivingWay } from './giveWay';
 import { cutIntoLots, type Lot } from './lots';
 import { supplyOf, type Booking, type Supply } from './supply';
 import type { Traffic } from './traffic';
@@ -40,8 +41,9 @@ export const scarcestFirst = (one: Supply, other: Supply) =>
  * Splits each lot by weight, and raises the weight of whoever got too little, until bookings that compete are
  * served in equal proportion. This is proportional response, and it ends near the allocation that delivers most.
  */
-function balance(claims: Claim[], lots: Lot<Claim>[]): void {
+async function balance(claims: Claim[], lots: Lot<Claim>[]): Promise<void> {
   for (let round = 0; round < ROUNDS; round++) {
+    await giveWay();
     for (const claim of claims) claim.received = 0;
     for (const lot of lots) {
       let weights = 0;
@@ -62,7 +64,7 @@ function balance(claims: Claim[], lots: Lot<Claim>[]): void {
 }
 
 /** Hands out oversold lots as serving will, scarcest audience first, each from where it is least in the way. */
-function ration(claims: Claim[], lots: Lot<Claim>[]): void {
+async function ration(claims: Claim[], lots: Lot<Claim>[]): Promise<void> {
   const left = lots
     .map(({ views, claims: all }) => {
       const highest = all.reduce((most, { load }) => Math.max(most, load), 0);
@@ -70,6 +72,7 @@ function ration(claims: Claim[], lots: Lot<Claim>[]): void {
     })
     .filter(({ rivals }) => rivals.size > 0);
   for (const claim of claims.filter(({ load }) => load > 1).sort(scarcestFirst)) {
+    await giveWay();
     claim.received = 0;
     for (const lot of left
       .filter(({ rivals }) => rivals.has(claim))
@@ -82,18 +85,18 @@ function ration(claims: Claim[], lots: Lot<Claim>[]): void {
   }
 }
 
-function shareOut(bookings: Booking[], traffic: Traffic, now: number) {
-  const claims = bookings.map((booking): Claim => {
+async function shareOut(bookings: Booking[], traffic: Traffic, now: number) {
+  const claims = await mapGivingWay(bookings, (booking): Claim => {
     const owed = Math.max(booking.totalCap - booking.totalViews, 0);
     return { owed, demand: 0, weight: 1, received: 0, load: 0, ...supplyOf(booking, traffic, now) };
   });
   const wanting = claims.filter(({ owed, reachable }) => owed > 0 && reachable > 0);
-  const lots = cutIntoLots(wanting, traffic);
+  const lots = await cutIntoLots(wanting, traffic);
   // Lots hold whole hours and may be a sample, so each booking asks for its share of them and not a number.
   for (const lot of lots) {
     for (const claim of lot.claims) claim.demand += (lot.views * possible(claim)) / claim.matching;
   }
-  balance(wanting, lots);
+  await balance(wanting, lots);
   return { claims, lots };
 }
 
@@ -101,9 +104,9 @@ const possible = ({ owed, reachable }: Claim) => Math.min(owed, reachable);
 const granted = (claim: Claim) => possible(claim) * (claim.load > 1 ? claim.received / claim.demand : 1);
 
 /** Plans the bookings' remaining views against the expected traffic. */
-export function planBookings(bookings: Booking[], traffic: Traffic, now: number): Plan[] {
-  const { claims, lots } = shareOut(bookings, traffic, now);
-  ration(claims, lots);
+export async function planBookings(bookings: Booking[], traffic: Traffic, now: number): Promise<Plan[]> {
+  const { claims, lots } = await shareOut(bookings, traffic, now);
+  await ration(claims, lots);
   return claims.map((claim) => ({
     ...claim,
     load: claim.reachable > 0 ? Math.max(claim.load, possible(claim) / claim.reachable) : Infinity,
@@ -112,5 +115,5 @@ export function planBookings(bookings: Booking[], traffic: Traffic, now: number)
 }
 
 /** The most views that these bookings can have between them. */
-export const mostDeliverable = (bookings: Booking[], traffic: Traffic, now: number) =>
-  sumOf(shareOut(bookings, traffic, now).claims, granted);
+export const mostDeliverable = async (bookings: Booking[], traffic: Traffic, now: number) =>
+  sumOf((await shareOut(bookings, traffic, now)).claims, granted);

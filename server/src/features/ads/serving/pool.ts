@@ -83,7 +83,7 @@ async function readSnapshot(ctx: Context, readTraffic: () => Promise<Traffic>): 
   const versions = new Map<string, AdVersionRow[]>();
   for (const { ad_versions: row } of rows) versions.set(row.adId, [...(versions.get(row.adId) ?? []), row]);
   const turns = campaigns.some(isBooking)
-    ? planTurns(await readBookings(ctx), await readTraffic(), readAt)
+    ? await planTurns(await readBookings(ctx), await readTraffic(), readAt)
     : undefined;
   const views = new Map(days.map((row) => [row.adId + row.day, row.views]));
   const latest = new Date(readAt + LONGEST_SHOWING_MS);

@@ -1,3 +1,4 @@
+import { mapGivingWay } from '../planning/giveWay';
 import { paceOf, type Pace } from '../planning/pace';
 import { EQUAL_LOAD, planBookings, scarcestFirst } from '../planning/plan';
 import type { Booking } from '../planning/supply';
@@ -16,17 +17,21 @@ export interface Turn extends Pace {
 
 const REPLAN_AFTER = { views: 10, share: 0.05 };
 
-export function planTurns(bookings: Booking[], traffic: Traffic, now: number): Map<string, Turn> {
+export async function planTurns(
+  bookings: Booking[],
+  traffic: Traffic,
+  now: number,
+): Promise<Map<string, Turn>> {
+  const plans = await planBookings(bookings, traffic, now);
+  plans.sort((one, other) => scarcestFirst(one, other) || one.to - other.to);
   return new Map(
-    planBookings(bookings, traffic, now)
-      .sort((one, other) => scarcestFirst(one, other) || one.to - other.to)
-      .map((plan, rank) => {
-        const { id, totalViews, totalCap } = plan.booking;
-        const pace = paceOf(plan, traffic, now);
-        const repeatsBelow = traffic.known ? 0 : pace.due - 1;
-        const replanAt = totalViews + Math.max(REPLAN_AFTER.views, totalCap * REPLAN_AFTER.share);
-        return [id, { ...pace, load: plan.load, rank, repeatsBelow, replanAt }];
-      }),
+    await mapGivingWay(plans, (plan, rank) => {
+      const { id, totalViews, totalCap } = plan.booking;
+      const pace = paceOf(plan, traffic, now);
+      const repeatsBelow = traffic.known ? 0 : pace.due - 1;
+      const replanAt = totalViews + Math.max(REPLAN_AFTER.views, totalCap * REPLAN_AFTER.share);
+      return [id, { ...pace, load: plan.load, rank, repeatsBelow, replanAt }] as const;
+    }),
   );
 }
 
