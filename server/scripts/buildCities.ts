@@ -69,6 +69,8 @@ for (const { region, country, county, population } of towns)
   for (const area of [region, country, county].map(areaOf))
     areaPopulations[area] = (areaPopulations[area] ?? 0) + population;
 
+const zones = [...new Set(towns.map(({ zone }) => zone))];
+
 const gazetteer: Gazetteer = {
   ids: Int32Array.from(towns, (town) => town.id),
   populations: Uint32Array.from(towns, (town) => town.population),
@@ -81,6 +83,8 @@ const gazetteer: Gazetteer = {
   ),
   regionOf: Uint16Array.from(towns, (town) => areaOf(town.region)),
   countyOf: Uint32Array.from(towns, (town) => areaOf(town.county)),
+  zoneOf: Uint16Array.from(towns, ({ zone }) => zones.indexOf(zone)),
+  zones,
   regions: regions.map((code) => ({
     name: regionName(code),
     countryCode: code.slice(0, 2),

@@ -25,6 +25,7 @@ function readRow(line: string) {
     admin1: cell(10),
     admin2: cell(11),
     population: Number(cell(14)),
+    zone: cell(17),
   };
 }
 

@@ -232,6 +232,11 @@ it.each([
   [' são paulo', 'America/Sao_Paulo'],
   ['España', 'Europe/Madrid'],
   ['Graz', 'Europe/Vienna'],
+  ['Shenzhen', 'Asia/Shanghai'],
+  ['Pekín', 'Asia/Shanghai'],
+  ['Lviv', 'Europe/Kyiv'],
+  ['Arrecife', 'Atlantic/Canary'],
+  ['Portland, Maine', 'America/New_York'],
   ['utc', 'UTC'],
 ])('finds a time zone searched as %j', async (q, zone) => {
   expect((await admin.call('listTimeZones', { query: { q } })).items.slice(0, 3)).toContain(zone);

@@ -24,7 +24,7 @@ export {
   purgeMember,
   savePointTotal,
 } from './changes';
-export { findCity } from './cities/gazetteer';
+export { findCity, timeZoneOfCity } from './cities/gazetteer';
 export { counterpartColumns, toCounterpart } from './counterpart';
 export { searchCities } from './cities/search';
 export { businessOf, geoOf, readMe, summaryColumns, toSummary } from './members';

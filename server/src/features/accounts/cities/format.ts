@@ -39,6 +39,8 @@ export interface Gazetteer {
   isQuarter: Uint8Array;
   regionOf: Uint16Array;
   countyOf: Uint32Array;
+  zoneOf: Uint16Array;
+  zones: string[];
   regions: Region[];
   firstCounty: number;
   /** The people in each area's towns. */

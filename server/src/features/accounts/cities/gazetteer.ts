@@ -82,6 +82,11 @@ export function findCity(id: number, language: Language = 'en'): City | undefine
   return town === undefined ? undefined : toCity(town, language);
 }
 
+export function timeZoneOfCity({ id }: City): string {
+  const { ids, zones, zoneOf } = gazetteer();
+  return zones[zoneOf[ids.indexOf(id)] ?? 0] ?? '';
+}
+
 /** Like `findCity`, without the cost of its names. */
 export function findCityPlace(id: number): Geo | undefined {
   const town = townWithId(id);

@@ -1,5 +1,6 @@
 import { currentZoneName, fold, isTimeZone, LANGUAGES } from '@marketplace/contract';
 import { rawTimeZones } from '@vvo/tzdb';
+import { searchCities, timeZoneOfCity } from '../../accounts';
 
 const searchable = (text: string) => fold(text.replaceAll('_', ' '));
 
@@ -15,5 +16,9 @@ function describeZones() {
 
 let zones: ReturnType<typeof describeZones> | undefined;
 
-export const findTimeZones = (q = '') =>
-  (zones ??= describeZones()).filter(({ words }) => words.includes(searchable(q))).map(({ name }) => name);
+/** The zones with such a name, main city or country, and then that of the likeliest town. */
+export function findTimeZones(q = ''): string[] {
+  const named = (zones ??= describeZones()).filter(({ words }) => words.includes(searchable(q)));
+  const ofTown = searchCities(q).slice(0, 1).map(timeZoneOfCity).map(currentZoneName).filter(isTimeZone);
+  return [...new Set([...named.map(({ name }) => name), ...ofTown])];
+}
