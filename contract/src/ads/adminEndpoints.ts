@@ -48,7 +48,8 @@ export const adAdminEndpoints = {
   updateAd: endpoint({
     method: 'PATCH',
     path: '/admin/ads/:id',
-    summary: 'Edit an ad. With `version`, refused with 409 if it was saved since',
+    summary:
+      'Edit an ad. With `version`, refused with 409 if it was saved since. A past month is repriced only with `restate`',
     changes: ['ads'],
     access: 'admin',
     params: idParams,

@@ -1,10 +1,10 @@
-import type { AdminAd } from '@marketplace/contract';
+import { AD_PAST_STATEMENTS, type AdminAd } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createDrafts, useEditor } from '@/features/editing';
-import { call } from '@/services/api';
-import { haptic, showToast } from '@/shared/ui';
+import { call, toApiError } from '@/services/api';
+import { confirm, haptic, showToast } from '@/shared/ui';
 import { adFormSchema, blankValues, FIELDS_IN_ORDER, valuesOf, type AdValues } from './adForm';
 
 const drafts = createDrafts<AdValues>('adDrafts');
@@ -32,7 +32,17 @@ export function useAdEditor(loaded: AdminAd | undefined) {
       price: ['currency'],
     },
     create: (body) => call('createAd', { body: { ...body, state: firstState.current } }),
-    update: (body, { id }) => call('updateAd', { params: { id }, body }),
+    update: (body, { id }) =>
+      call('updateAd', { params: { id }, body }).catch(async (error: unknown) => {
+        const { code, message } = toApiError(error);
+        const question = {
+          title: t('restate.title'),
+          message: `${message}.`,
+          confirmLabel: t('restate.confirm'),
+        };
+        if (code !== AD_PAST_STATEMENTS || !(await confirm(question))) throw error;
+        return call('updateAd', { params: { id }, body: { ...body, restate: true } });
+      }),
     reread: ({ id }) => call('getAdminAd', { params: { id } }),
     clashes: (theirs) =>
       Object.fromEntries(

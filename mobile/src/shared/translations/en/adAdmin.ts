@@ -90,6 +90,7 @@ export const adAdmin = {
     message: 'This ad for {{advertiser}} stops for good. Its reports stay, and you can still duplicate it.',
     confirm: 'Archive ad',
   },
+  restate: { title: 'Correct earlier statements?', confirm: 'Correct them' },
   done: {
     live: 'Ad published',
     draft: 'Draft saved',
@@ -213,7 +214,7 @@ export const adAdmin = {
   zone: {
     search: 'Search by city or country',
     now: 'Now {{time}}',
-    none: 'Nothing found. Try the country, or its largest city.',
+    none: 'Nothing found. Try a nearby city, or the country.',
   },
   estimate: {
     exact_one: 'Audience: {{members, number}} of {{count, number}} member',

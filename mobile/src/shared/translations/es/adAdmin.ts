@@ -93,6 +93,7 @@ export const adAdmin: typeof english = {
       'Este anuncio de {{advertiser}} se detiene para siempre. Sus informes se conservan y podrás duplicarlo.',
     confirm: 'Archivar anuncio',
   },
+  restate: { title: '¿Corregir los extractos anteriores?', confirm: 'Corregirlos' },
   done: {
     live: 'Anuncio publicado',
     draft: 'Borrador guardado',
@@ -226,7 +227,7 @@ export const adAdmin: typeof english = {
   zone: {
     search: 'Buscar por ciudad o país',
     now: 'Ahora: {{time}}',
-    none: 'No hay resultados. Prueba con el país o con su ciudad más grande.',
+    none: 'No hay resultados. Prueba con una ciudad cercana o con el país.',
   },
   estimate: {
     exact_one: 'Público: {{members, number}} de {{count, number}} miembro',

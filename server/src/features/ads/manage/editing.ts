@@ -16,10 +16,10 @@ import { tellProposer } from '../requests/news';
 import { adsChanged } from '../serving/changes';
 import { recallBanners } from '../serving/recall';
 import { targetGone } from '../serving/targets';
-import { leaveAdvertiser } from '../shops/links';
+import { moveReportLink } from '../shops/links';
 import { changesPastCharges } from '../shops/statement';
 import { adCampaigns, type AdCampaignRow } from '../tables';
-import { archivedAd, endedAd, fieldFaults, staleAd, wrongState } from './refusals';
+import { archivedAd, endedAd, fieldFaults, pastStatements, staleAd, wrongState } from './refusals';
 import { currentVersions, saveVersions, type WantedVersion } from './versions';
 import { readAd } from './views';
 
@@ -32,8 +32,6 @@ export interface Editor {
   proposerId?: string;
   demo?: boolean;
 }
-
-const PRICING = ['price', 'totalCap', 'currency'] as const;
 
 const withId = (id: string) => eq(adCampaigns.id, id);
 
@@ -121,7 +119,7 @@ async function moveViewsTo(ctx: Context, ad: AdCampaignRow, advertiserKey: strin
 export function updateAd(
   outer: Context,
   id: string,
-  { version, ifUnchanged, ...changes }: AdUpdate,
+  { version, ifUnchanged, restate, ...changes }: AdUpdate,
   editor: Editor,
 ) {
   return outer.transaction(async (ctx) => {
@@ -140,12 +138,10 @@ export function updateAd(
     if (before.totalViews > 0) {
       if (currentZoneName(after.timeZone) !== currentZoneName(before.timeZone))
         throw invalidField('timeZone', fieldFaults.timeZoneFixed);
-      const repriced = PRICING.find((field) => after[field] !== before[field]);
-      if (repriced && (await changesPastCharges(ctx, before, after)))
-        throw invalidField(repriced, fieldFaults.rateFixed);
+      if (!restate && (await changesPastCharges(ctx, before, after))) throw new Refusal(pastStatements);
       if (words.advertiserKey !== before.advertiserKey) await moveViewsTo(ctx, before, words.advertiserKey);
     }
-    if (words.advertiserKey !== before.advertiserKey) await leaveAdvertiser(ctx, before);
+    if (words.advertiserKey !== before.advertiserKey) await moveReportLink(ctx, before, words.advertiserKey);
     await saveVersions(ctx, { ...after, ...link }, versions, editor.adminId);
 
     await ctx.db

@@ -1,3 +1,4 @@
+import { AD_PAST_STATEMENTS } from '@marketplace/contract';
 import { reason } from '../../../platform';
 
 export const staleAd = reason(409, 'stale_ad', {
@@ -20,6 +21,11 @@ export const endedAd = reason(409, 'ad_ended', {
   es: 'El final de este anuncio ya pasó. Ponle antes un final posterior',
 });
 
+export const pastStatements = reason(409, AD_PAST_STATEMENTS, {
+  en: "This changes what an earlier month's statement charged. To leave that as it is, keep the price per view or duplicate the ad",
+  es: 'Esto cambia lo cobrado en un mes anterior. Para dejarlo como está, mantén el precio por vista o duplica el anuncio',
+});
+
 export const fieldFaults = {
   endPassed: {
     en: 'This has passed. Choose a later end',
@@ -38,10 +44,6 @@ export const fieldFaults = {
   timeZoneFixed: {
     en: 'Its views are counted in days of the present time zone. Duplicate the ad to use another',
     es: 'Sus vistas se cuentan en días de la zona horaria actual. Duplica el anuncio para usar otra',
-  },
-  rateFixed: {
-    en: "This would change what an earlier month's statement charged. Keep the price per view, or duplicate the ad",
-    es: 'Esto cambiaría lo cobrado en un mes anterior. Mantén el precio por vista o duplica el anuncio',
   },
   rangeTooLong: { en: 'Choose at most ten years', es: 'Elige diez años como máximo' },
 };

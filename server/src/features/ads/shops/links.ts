@@ -37,9 +37,11 @@ export async function revokeReportLink(ctx: Context, key: string): Promise<void>
   await ctx.db.delete(adReportLinks).where(ofAdvertiser(key));
 }
 
-/** When a name loses its last ad, its link ends, so that it never shows whoever takes the name next. */
-export async function leaveAdvertiser(ctx: Context, ad: AdCampaignRow): Promise<void> {
-  if (!(await hasOtherAds(ctx, ad.advertiserKey, ad.id))) await revokeReportLink(ctx, ad.advertiserKey);
+/** A link follows its name's last ad to a new name. If another shop has that name, the link ends. */
+export async function moveReportLink(ctx: Context, ad: AdCampaignRow, advertiserKey: string): Promise<void> {
+  if (await hasOtherAds(ctx, ad.advertiserKey, ad.id)) return;
+  if (await hasOtherAds(ctx, advertiserKey, ad.id)) return revokeReportLink(ctx, ad.advertiserKey);
+  await ctx.db.update(adReportLinks).set({ advertiserKey }).where(ofAdvertiser(ad.advertiserKey));
 }
 
 /** The ads that a link shows: none once it is revoked. */
