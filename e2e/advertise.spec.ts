@@ -114,6 +114,27 @@ test('an admin reads the statement and hands the shop a link, which ends when re
   for (const { id } of ads) await admin.api('setAdState', { params: { id }, body: { state: 'archived' } });
 });
 
+test("a mistyped price is corrected in last month's statement, after a question", async ({ freshApp }) => {
+  const app = await freshApp();
+  const admin = await app.admin();
+  const photoId = (await admin.upload(await picture())).id;
+  const body = { advertiser: 'Kites', text: 'Fly', link: 'example.com', photoId, price: 500_000, currency: 'EUR' };
+  const { id } = await admin.api('createAd', { body });
+  await viewBy(await app.member('Vera'), id);
+  const { month } = await admin.api('getAdStatement', { query: { name: 'Kites' } });
+  const owed = async () => (await admin.api('getAdStatement', { query: { name: 'Kites', month } })).totals[0].owed;
+  await admin.api('advanceClock', { body: { advanceMs: 32 * 86_400_000 } });
+
+  const page = await admin.open(`/admin/ads/${id}/edit`);
+  await page.getByRole('textbox', { name: 'Price' }).fill('50');
+  await press(page, 'Save', 'Cancel');
+  await expect(page.getByRole('alertdialog')).toHaveCount(0);
+  expect(await owed()).toBe(500_000);
+  await press(page, 'Save', 'Correct them');
+  await expect(shown(page, 'Changes saved')).toBeVisible();
+  expect(await owed()).toBe(5000);
+});
+
 test('a reported ad with a long link fits its card, and keeps its reasons once paused', async ({ app }) => {
   const admin = await app.admin();
   const photoId = (await admin.upload(await picture())).id;
