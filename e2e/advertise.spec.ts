@@ -118,11 +118,19 @@ test("a mistyped price is corrected in last month's statement, after a question"
   const app = await freshApp();
   const admin = await app.admin();
   const photoId = (await admin.upload(await picture())).id;
-  const body = { advertiser: 'Kites', text: 'Fly', link: 'example.com', photoId, price: 500_000, currency: 'EUR' };
+  const body = {
+    advertiser: 'Kites',
+    text: 'Fly',
+    link: 'example.com',
+    photoId,
+    price: 500_000,
+    currency: 'EUR',
+  };
   const { id } = await admin.api('createAd', { body });
   await viewBy(await app.member('Vera'), id);
   const { month } = await admin.api('getAdStatement', { query: { name: 'Kites' } });
-  const owed = async () => (await admin.api('getAdStatement', { query: { name: 'Kites', month } })).totals[0].owed;
+  const owed = async () =>
+    (await admin.api('getAdStatement', { query: { name: 'Kites', month } })).totals[0].owed;
   await admin.api('advanceClock', { body: { advanceMs: 32 * 86_400_000 } });
 
   const page = await admin.open(`/admin/ads/${id}/edit`);

@@ -2,6 +2,8 @@ import { currentZoneName, fold, isTimeZone, LANGUAGES } from '@marketplace/contr
 import { rawTimeZones } from '@vvo/tzdb';
 import { searchCities, timeZoneOfCity } from '../../accounts';
 
+const LIKELY_TOWNS = 3;
+
 const searchable = (text: string) => fold(text.replaceAll('_', ' '));
 
 function describeZones() {
@@ -16,9 +18,13 @@ function describeZones() {
 
 let zones: ReturnType<typeof describeZones> | undefined;
 
-/** The zones with such a name, main city or country, and then that of the likeliest town. */
+/** The zones with such a name, main city or country, and then those of the likeliest towns. */
 export function findTimeZones(q = ''): string[] {
   const named = (zones ??= describeZones()).filter(({ words }) => words.includes(searchable(q)));
-  const ofTown = searchCities(q).slice(0, 1).map(timeZoneOfCity).map(currentZoneName).filter(isTimeZone);
-  return [...new Set([...named.map(({ name }) => name), ...ofTown])];
+  const ofTowns = searchCities(q)
+    .slice(0, LIKELY_TOWNS)
+    .map(timeZoneOfCity)
+    .map(currentZoneName)
+    .filter(isTimeZone);
+  return [...new Set([...named.map(({ name }) => name), ...ofTowns])];
 }
