@@ -17,7 +17,7 @@ export type { Route } from './http/route';
 export { isFromLoopback } from './http/security';
 export type { AdminReason, MemberArchive } from './lifecycle';
 export { signingKey } from './installation';
-export { cursorMoment, pastCursor, readCursor, singlePage, toPage } from './paging';
+export { cursorMoment, newestFirst, oldestFirst, readCursor, readPage, singlePage, toPage } from './paging';
 export { adoptPhoto } from './photos/adopt';
 export {
   attachPhotos,

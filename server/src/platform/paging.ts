@@ -1,5 +1,5 @@
-import { id, type Page } from '@marketplace/contract';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { id, type Page, type PageQuery } from '@marketplace/contract';
+import { and, asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalidField } from './refusal';
 
@@ -31,14 +31,43 @@ export function readCursor<Key extends z.ZodType>(
 
 const momentAndId = z.tuple([cursorMoment, id]);
 
-/** The rows after a cursor written as `[moment.getTime(), id]`: `<` for newest first, `>` for oldest first. */
-export function pastCursor(
-  cursor: string | undefined,
-  [moment, rowId]: [SQLWrapper, SQLWrapper],
-  comparison: '<' | '>',
-): SQL | undefined {
-  const last = readCursor(cursor, momentAndId);
-  return last && sql`(${moment}, ${rowId}) ${sql.raw(comparison)} (${last[0].toISOString()}, ${last[1]})`;
+const byTime = (direction: typeof asc, comparison: SQL) => (moment: SQLWrapper, rowId: SQLWrapper) => ({
+  terms: () => [direction(moment), direction(rowId)],
+  /** The rows after a cursor written as `[moment.getTime(), id]`. */
+  after(cursor: string | undefined): SQL | undefined {
+    const last = readCursor(cursor, momentAndId);
+    return last && sql`(${moment}, ${rowId}) ${comparison} (${last[0].toISOString()}, ${last[1]})`;
+  },
+});
+
+export const newestFirst = byTime(desc, sql`<`);
+export const oldestFirst = byTime(asc, sql`>`);
+
+interface Select<Row> {
+  where(condition?: SQL): { orderBy(...terms: SQL[]): { limit(count: number): PromiseLike<Row[]> } };
+}
+
+interface TimedList<Row, Item> {
+  where?: SQL;
+  order: ReturnType<typeof newestFirst>;
+  /** A row's values of the two columns in `order`. */
+  keyOf: (row: Row) => [Date | null, string];
+  toItems: (rows: Row[]) => Item[] | Promise<Item[]>;
+}
+
+/** Finishes a select as one page of a list in order of time. */
+export async function readPage<Row, Item>(
+  select: Select<Row>,
+  { cursor, limit }: PageQuery,
+  { where, order, keyOf, toItems }: TimedList<Row, Item>,
+): Promise<Page<Item>> {
+  const rows = await select
+    .where(and(where, order.after(cursor)))
+    .orderBy(...order.terms())
+    .limit(limit + 1);
+  const cursorOf = (row: Row) => keyOf(row).map((part) => (part instanceof Date ? part.getTime() : part));
+  const { items, nextCursor } = toPage(rows, limit, cursorOf, (row) => row);
+  return { items: await toItems(items), nextCursor };
 }
 
 /** Makes a page of rows that were fetched with `limit + 1`; the extra row shows that more follow. */

@@ -1,6 +1,6 @@
 import { PURGE_DELAY_MS, type PageQuery } from '@marketplace/contract';
 import { and, eq, isNotNull, isNull, lte } from 'drizzle-orm';
-import { pastCursor, Refusal, toPage, type Context, type Sweep } from '../../platform';
+import { oldestFirst, readPage, Refusal, type Context, type Sweep } from '../../platform';
 import { changeMember, lockMembers, lockUnpurged, purgeMember, users } from '../accounts';
 import { hasOtherAdmin, toManagedMember } from './members';
 import { adminRefusals } from './refusals';
@@ -62,12 +62,10 @@ export const purgeSweep: Sweep = {
   },
 };
 
-export async function listDeletionRequests(ctx: Context, { cursor, limit }: PageQuery) {
-  const rows = await ctx.db
-    .select()
-    .from(users)
-    .where(and(awaitingPurge, pastCursor(cursor, [users.deletionRequestedAt, users.id], '>')))
-    .orderBy(users.deletionRequestedAt, users.id)
-    .limit(limit + 1);
-  return toPage(rows, limit, (user) => [user.deletionRequestedAt?.getTime(), user.id], toManagedMember);
-}
+export const listDeletionRequests = (ctx: Context, page: PageQuery) =>
+  readPage(ctx.db.select().from(users), page, {
+    where: awaitingPurge,
+    order: oldestFirst(users.deletionRequestedAt, users.id),
+    keyOf: (user) => [user.deletionRequestedAt, user.id],
+    toItems: (rows) => rows.map(toManagedMember),
+  });

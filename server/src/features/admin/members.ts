@@ -4,8 +4,8 @@ import {
   type PageQuery,
   type ProfileRemoval,
 } from '@marketplace/contract';
-import { and, desc, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
-import { pastCursor, Refusal, toPage, type AdminReason, type Context } from '../../platform';
+import { and, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { newestFirst, readPage, Refusal, type AdminReason, type Context } from '../../platform';
 import {
   changeMember,
   endSessionsOf,
@@ -34,21 +34,13 @@ export async function listMembers(
   query: PageQuery & { q?: string; only?: keyof typeof FILTERS },
 ) {
   const { matches } = await searchMembers(ctx, { q: query.q });
-  const rows = await ctx.db
-    .select()
-    .from(users)
-    .where(
-      and(
-        ne(users.displayName, ''),
-        eq(users.admission, 'admitted'),
-        query.only && FILTERS[query.only],
-        matches,
-        pastCursor(query.cursor, [users.createdAt, users.id], '<'),
-      ),
-    )
-    .orderBy(desc(users.createdAt), desc(users.id))
-    .limit(query.limit + 1);
-  return toPage(rows, query.limit, (user) => [user.createdAt.getTime(), user.id], toManagedMember);
+  const isMember = and(ne(users.displayName, ''), eq(users.admission, 'admitted'));
+  return readPage(ctx.db.select().from(users), query, {
+    where: and(isMember, query.only && FILTERS[query.only], matches),
+    order: newestFirst(users.createdAt, users.id),
+    keyOf: (user) => [user.createdAt, user.id],
+    toItems: (rows) => rows.map(toManagedMember),
+  });
 }
 
 /** Whether anyone else can do an admin's work. */

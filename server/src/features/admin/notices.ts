@@ -1,6 +1,6 @@
-import type { MemberNotice, NoticeFrame, Page, PageQuery } from '@marketplace/contract';
-import { and, desc, eq, lte } from 'drizzle-orm';
-import { pastCursor, sendFrames, toPage, type Context, type ExportPart } from '../../platform';
+import type { NoticeFrame, PageQuery } from '@marketplace/contract';
+import { and, eq, lte } from 'drizzle-orm';
+import { newestFirst, readPage, sendFrames, type Context, type ExportPart } from '../../platform';
 import { readCommunity } from '../accounts';
 import { notices } from './tables';
 
@@ -25,25 +25,16 @@ export async function notify(ctx: Context, memberId: string, news: News): Promis
   });
 }
 
-export async function listNotices(
-  ctx: Context,
-  memberId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<MemberNotice>> {
-  const rows = await ctx.db
-    .select()
-    .from(notices)
-    .where(and(eq(notices.memberId, memberId), pastCursor(cursor, [notices.at, notices.id], '<')))
-    .orderBy(desc(notices.at), desc(notices.id))
-    .limit(limit + 1);
-  const contact = rows.length > 0 ? (await readCommunity(ctx)).contact : '';
-  return toPage(
-    rows,
-    limit,
-    ({ at, id }) => [at.getTime(), id],
-    (row) => ({ ...row, contact, at: row.at.toISOString() }),
-  );
-}
+export const listNotices = (ctx: Context, memberId: string, page: PageQuery) =>
+  readPage(ctx.db.select().from(notices), page, {
+    where: eq(notices.memberId, memberId),
+    order: newestFirst(notices.at, notices.id),
+    keyOf: ({ at, id }) => [at, id],
+    toItems: async (rows) => {
+      const contact = rows.length > 0 ? (await readCommunity(ctx)).contact : '';
+      return rows.map((row) => ({ ...row, contact, at: row.at.toISOString() }));
+    },
+  });
 
 /** One that came after the newest that the member saw stays unread. */
 export async function markNoticesRead(ctx: Context, memberId: string, upTo: Date): Promise<void> {

@@ -1,7 +1,7 @@
-import type { Page, PageQuery, ReportDetail, ReportSummary } from '@marketplace/contract';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import type { PageQuery, ReportDetail, ReportSummary } from '@marketplace/contract';
+import { eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { orNotFound, pastCursor, toPage, type Context } from '../../platform';
+import { orNotFound, newestFirst, oldestFirst, readPage, type Context } from '../../platform';
 import { summaryColumns, toSummary, users } from '../accounts';
 import { readExcerpt } from '../chat';
 import { listings } from '../market';
@@ -44,27 +44,14 @@ function toReport({ report, reporter, decider, subject, titleNow }: Selected): R
   };
 }
 
-export async function listReports(
-  ctx: Context,
-  { cursor, limit, state }: PageQuery & { state: 'open' | 'decided' },
-): Promise<Page<ReportSummary>> {
-  const { at, decidedAt, id } = reports;
-  const rows = await (
-    state === 'open'
-      ? selectReports(ctx)
-          .where(and(isOpen, pastCursor(cursor, [at, id], '>')))
-          .orderBy(at, id)
-      : selectReports(ctx)
-          .where(and(isDecided, pastCursor(cursor, [decidedAt, id], '<')))
-          .orderBy(desc(decidedAt), desc(id))
-  ).limit(limit + 1);
-  return toPage(
-    rows,
-    limit,
-    ({ report }) => [(report.decidedAt ?? report.at).getTime(), report.id],
-    toReport,
-  );
-}
+export const listReports = (ctx: Context, { state, ...page }: PageQuery & { state: 'open' | 'decided' }) =>
+  readPage(selectReports(ctx), page, {
+    where: state === 'open' ? isOpen : isDecided,
+    order:
+      state === 'open' ? oldestFirst(reports.at, reports.id) : newestFirst(reports.decidedAt, reports.id),
+    keyOf: ({ report }) => [report.decidedAt ?? report.at, report.id],
+    toItems: (rows) => rows.map(toReport),
+  });
 
 export async function readReport(ctx: Context, id: string): Promise<ReportDetail> {
   const selected = orNotFound((await selectReports(ctx).where(eq(reports.id, id)))[0]);

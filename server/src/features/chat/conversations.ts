@@ -1,20 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import type { Conversation, Page, PageQuery } from '@marketplace/contract';
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
-import { orNotFound, singleRow, pastCursor, Refusal, spendQuota, toPage, type Context } from '../../platform';
+import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import {
+  orNotFound,
+  singleRow,
+  newestFirst,
+  Refusal,
+  spendQuota,
+  toPage,
+  type Context,
+} from '../../platform';
 import { counterpartColumns, mayTalk, notBlocked, toCounterpart, users } from '../accounts';
 import { partnerIdFor, requireReader, takesPart } from './access';
 import { requireAttachable } from './attachments';
 import { cannotMessage, ownChat } from './refusals';
 import { conversations, messages } from './tables';
 
-interface Selection {
-  where: ReturnType<typeof and>;
-  limit: number;
-}
-
 /** Chooses the page first, so that the partner and the last message are read only for its rows. */
-function selectConversations(ctx: Context, memberId: string, { where, limit }: Selection) {
+function selectConversations(ctx: Context, memberId: string, where: SQL | undefined, limit: number) {
   const page = ctx.db
     .select()
     .from(conversations)
@@ -71,7 +74,7 @@ const toConversation = ({ partner, canMessage, senderId, seq, kind, body, ...row
 
 export async function readConversation(ctx: Context, id: string, memberId: string): Promise<Conversation> {
   await requireReader(ctx, id, memberId);
-  const rows = await selectConversations(ctx, memberId, { where: eq(conversations.id, id), limit: 1 });
+  const rows = await selectConversations(ctx, memberId, eq(conversations.id, id), 1);
   return toConversation(singleRow(rows));
 }
 
@@ -83,9 +86,9 @@ export async function listConversations(
   const where = and(
     isNotNull(conversations.lastMessageAt),
     notBlocked(memberId, partnerIdFor(memberId)),
-    pastCursor(cursor, [conversations.lastMessageAt, conversations.id], '<'),
+    newestFirst(conversations.lastMessageAt, conversations.id).after(cursor),
   );
-  const rows = await selectConversations(ctx, memberId, { where, limit: limit + 1 });
+  const rows = await selectConversations(ctx, memberId, where, limit + 1);
   return toPage(rows, limit, (row) => [row.lastMessageAt?.getTime(), row.id], toConversation);
 }
 

@@ -5,8 +5,8 @@ import {
   type PageQuery,
 } from '@marketplace/contract';
 import { and, eq, isNotNull, ne, sql, sum } from 'drizzle-orm';
-import { orNotFound, pastCursor, Refusal, refuseClash, toPage, type Context } from '../../platform';
-import { summaryColumns, toSummary, users } from '../accounts';
+import { orNotFound, oldestFirst, readPage, Refusal, refuseClash, type Context } from '../../platform';
+import { toSummary, users } from '../accounts';
 import { awardPoints } from '../community';
 import { notEligible, notOpen } from './refusals';
 import { participations, programmes, type ParticipationRow } from './tables';
@@ -66,35 +66,23 @@ export async function readEarnings(ctx: Context, memberId: string) {
   return { totals };
 }
 
-export async function listParticipants(ctx: Context, programmeId: string, { cursor, limit }: PageQuery) {
-  const rows = await ctx.db
-    .select({
-      participation: participations,
-      member: summaryColumns(users),
-      creatorEligible: users.creatorEligible,
-    })
-    .from(participations)
-    .innerJoin(users, eq(users.id, participations.memberId))
-    .where(
-      and(
-        eq(participations.programmeId, programmeId),
-        pastCursor(cursor, [participations.joinedAt, participations.memberId], '>'),
-      ),
-    )
-    .orderBy(participations.joinedAt, participations.memberId)
-    .limit(limit + 1);
-  return toPage(
-    rows,
-    limit,
-    ({ participation }) => [participation.joinedAt.getTime(), participation.memberId],
-    ({ participation, member, creatorEligible }) => ({
-      member: toSummary(member),
-      creatorEligible,
-      joinedAt: participation.joinedAt.toISOString(),
-      record: recordOf(participation),
-    }),
+export const listParticipants = (ctx: Context, programmeId: string, page: PageQuery) =>
+  readPage(
+    ctx.db.select().from(participations).innerJoin(users, eq(users.id, participations.memberId)),
+    page,
+    {
+      where: eq(participations.programmeId, programmeId),
+      order: oldestFirst(participations.joinedAt, participations.memberId),
+      keyOf: ({ participations: row }) => [row.joinedAt, row.memberId],
+      toItems: (rows) =>
+        rows.map(({ participations: row, users: member }) => ({
+          member: toSummary(member),
+          creatorEligible: member.creatorEligible,
+          joinedAt: row.joinedAt.toISOString(),
+          record: recordOf(row),
+        })),
+    },
   );
-}
 
 export async function forgetParticipant(ctx: Context, { memberId }: { memberId: string }) {
   await ctx.db.delete(participations).where(eq(participations.memberId, memberId));

@@ -7,15 +7,15 @@ import {
   type ProgrammeInput,
   type ProgrammeUpdate,
 } from '@marketplace/contract';
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import {
   invalidField,
   refuseClash,
   orNotFound,
   singleRow,
-  pastCursor,
+  newestFirst,
+  readPage,
   Refusal,
-  toPage,
   type Context,
   type Viewer,
 } from '../../platform';
@@ -23,12 +23,8 @@ import { isEligible, recordOf } from './participations';
 import { hasParticipants } from './refusals';
 import { participations, programmes, type ParticipationRow, type ProgrammeRow } from './tables';
 
-const latestEndFirst = [desc(programmes.endsAt), desc(programmes.id)];
-const keyOf = (row: ProgrammeRow) => [row.endsAt.getTime(), row.id];
+const latestEndFirst = newestFirst(programmes.endsAt, programmes.id);
 const published = ne(programmes.status, 'draft');
-
-const afterCursor = (cursor: string | undefined) =>
-  pastCursor(cursor, [programmes.endsAt, programmes.id], '<');
 
 const toProgramme = (ctx: Context, row: ProgrammeRow): Programme => ({
   ...row,
@@ -56,18 +52,14 @@ const toMemberProgramme = (
   record: eligible && participation ? recordOf(participation) : null,
 });
 
-export async function listPublished(ctx: Context, viewer: Viewer, { cursor, limit }: PageQuery) {
+export async function listPublished(ctx: Context, viewer: Viewer, page: PageQuery) {
   const eligible = await isEligible(ctx, viewer.id);
-  const rows = await withParticipation(ctx, viewer)
-    .where(and(published, afterCursor(cursor)))
-    .orderBy(...latestEndFirst)
-    .limit(limit + 1);
-  return toPage(
-    rows,
-    limit,
-    (row) => keyOf(row.programme),
-    (row) => toMemberProgramme(ctx, row, eligible),
-  );
+  return readPage(withParticipation(ctx, viewer), page, {
+    where: published,
+    order: latestEndFirst,
+    keyOf: ({ programme }) => [programme.endsAt, programme.id],
+    toItems: (rows) => rows.map((row) => toMemberProgramme(ctx, row, eligible)),
+  });
 }
 
 export async function readPublished(ctx: Context, viewer: Viewer, programmeId: string) {
@@ -75,15 +67,12 @@ export async function readPublished(ctx: Context, viewer: Viewer, programmeId: s
   return toMemberProgramme(ctx, orNotFound(row), await isEligible(ctx, viewer.id));
 }
 
-export async function listProgrammes(ctx: Context, { cursor, limit }: PageQuery) {
-  const rows = await ctx.db
-    .select()
-    .from(programmes)
-    .where(afterCursor(cursor))
-    .orderBy(...latestEndFirst)
-    .limit(limit + 1);
-  return toPage(rows, limit, keyOf, (row) => toProgramme(ctx, row));
-}
+export const listProgrammes = (ctx: Context, page: PageQuery) =>
+  readPage(ctx.db.select().from(programmes), page, {
+    order: latestEndFirst,
+    keyOf: (row) => [row.endsAt, row.id],
+    toItems: (rows) => rows.map((row) => toProgramme(ctx, row)),
+  });
 
 export async function readProgramme(ctx: Context, programmeId: string) {
   const [row] = await ctx.db.select().from(programmes).where(eq(programmes.id, programmeId));

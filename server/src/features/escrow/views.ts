@@ -3,12 +3,11 @@ import {
   wasDisputed,
   type Dispute,
   type Escrow,
-  type Page,
   type PageQuery,
 } from '@marketplace/contract';
-import { and, desc, eq, inArray, sql, type AnyColumn } from 'drizzle-orm';
+import { and, eq, inArray, sql, type AnyColumn } from 'drizzle-orm';
 import { alias, unionAll } from 'drizzle-orm/pg-core';
-import { orNotFound, pastCursor, toPage, type Context } from '../../platform';
+import { orNotFound, newestFirst, oldestFirst, readPage, type Context } from '../../platform';
 import { counterpartColumns, toCounterpart, users } from '../accounts';
 import { readEvidence } from './evidence';
 import { listStatements } from './statements';
@@ -62,36 +61,28 @@ export async function readDispute(ctx: Context, id: string): Promise<Dispute> {
   return { ...orNotFound(wasDisputed(escrow) ? escrow : null), copy: await readEvidence(ctx, id) };
 }
 
-export async function listEscrows(
-  ctx: Context,
-  memberId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<Escrow>> {
-  const newestFirst = () => [desc(escrows.createdAt), desc(escrows.id)];
+export function listEscrows(ctx: Context, memberId: string, page: PageQuery) {
+  const order = newestFirst(escrows.createdAt, escrows.id);
   // One page from each role's index, so that a busy trader's list costs no more than a newcomer's.
   const pageAs = (party: AnyColumn) =>
     ctx.db
       .select({ id: escrows.id })
       .from(escrows)
-      .where(and(eq(party, memberId), pastCursor(cursor, [escrows.createdAt, escrows.id], '<')))
-      .orderBy(...newestFirst())
-      .limit(limit + 1);
-  const rows = await selectEscrows(ctx)
-    .where(inArray(escrows.id, unionAll(pageAs(escrows.buyerId), pageAs(escrows.sellerId))))
-    .orderBy(...newestFirst())
-    .limit(limit + 1);
-  return toPage(rows, limit, ({ row }) => [row.createdAt.getTime(), row.id], toEscrow);
+      .where(and(eq(party, memberId), order.after(page.cursor)))
+      .orderBy(...order.terms())
+      .limit(page.limit + 1);
+  return readPage(selectEscrows(ctx), page, {
+    where: inArray(escrows.id, unionAll(pageAs(escrows.buyerId), pageAs(escrows.sellerId))),
+    order,
+    keyOf: ({ row }) => [row.createdAt, row.id],
+    toItems: (rows) => rows.map((row) => toEscrow(row)),
+  });
 }
 
-export async function listDisputes(ctx: Context, { cursor, limit }: PageQuery): Promise<Page<Escrow>> {
-  const rows = await selectEscrows(ctx)
-    .where(and(sql`${escrows.state} = 'disputed'`, pastCursor(cursor, [escrows.changedAt, escrows.id], '>')))
-    .orderBy(escrows.changedAt, escrows.id)
-    .limit(limit + 1);
-  return toPage(
-    rows,
-    limit,
-    ({ row }) => [row.changedAt.getTime(), row.id],
-    (row) => toEscrow(row, true),
-  );
-}
+export const listDisputes = (ctx: Context, page: PageQuery) =>
+  readPage(selectEscrows(ctx), page, {
+    where: sql`${escrows.state} = 'disputed'`,
+    order: oldestFirst(escrows.changedAt, escrows.id),
+    keyOf: ({ row }) => [row.changedAt, row.id],
+    toItems: (rows) => rows.map((row) => toEscrow(row, true)),
+  });

@@ -1,11 +1,11 @@
 import type { Admission, Application, JoiningMode, PageQuery } from '@marketplace/contract';
 import { and, eq, isNull, ne } from 'drizzle-orm';
 import {
-  pastCursor,
+  oldestFirst,
+  readPage,
   reason,
   Refusal,
   singleRow,
-  toPage,
   type AdminReason,
   type Context,
 } from '../../../platform';
@@ -57,15 +57,13 @@ const toApplication = (user: User): Application => ({
   createdAt: user.createdAt.toISOString(),
 });
 
-export async function listApplications(ctx: Context, query: PageQuery & { admission: Admission }) {
-  const rows = await ctx.db
-    .select()
-    .from(users)
-    .where(and(hasApplied(query.admission), pastCursor(query.cursor, [users.createdAt, users.id], '>')))
-    .orderBy(users.createdAt, users.id)
-    .limit(query.limit + 1);
-  return toPage(rows, query.limit, (user) => [user.createdAt.getTime(), user.id], toApplication);
-}
+export const listApplications = (ctx: Context, query: PageQuery & { admission: Admission }) =>
+  readPage(ctx.db.select().from(users), query, {
+    where: hasApplied(query.admission),
+    order: oldestFirst(users.createdAt, users.id),
+    keyOf: (user) => [user.createdAt, user.id],
+    toItems: (rows) => rows.map(toApplication),
+  });
 
 export async function approveApplication(ctx: Context, memberId: string): Promise<void> {
   await changeMember(ctx, await lockUnpurged(ctx, memberId), ADMITTED);

@@ -9,21 +9,21 @@ import {
   type NewInvite,
   type PageQuery,
 } from '@marketplace/contract';
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { renderSVG } from 'uqr';
 import {
   invalidField,
   orNotFound,
-  pastCursor,
+  newestFirst,
+  readPage,
   reason,
   Refusal,
   singleRow,
-  toPage,
   type Context,
 } from '../../../platform';
 import { changeMember, lockUnpurged } from '../changes';
-import { summaryColumns, toSummary } from '../members';
+import { toSummary } from '../members';
 import { invites, users } from '../tables';
 import { ADMITTED, admissionOfNewcomers } from './applications';
 
@@ -66,44 +66,23 @@ export async function createInvite(
   return toInvite(ctx, singleRow(rows));
 }
 
-export async function listInvites(ctx: Context, { cursor, limit }: PageQuery) {
-  const rows = await ctx.db
-    .select()
-    .from(invites)
-    .where(pastCursor(cursor, [invites.createdAt, invites.id], '<'))
-    .orderBy(desc(invites.createdAt), desc(invites.id))
-    .limit(limit + 1);
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.createdAt.getTime(), row.id],
-    (row) => toInvite(ctx, row),
-  );
-}
+export const listInvites = (ctx: Context, page: PageQuery) =>
+  readPage(ctx.db.select().from(invites), page, {
+    order: newestFirst(invites.createdAt, invites.id),
+    keyOf: (row) => [row.createdAt, row.id],
+    toItems: (rows) => rows.map((row) => toInvite(ctx, row)),
+  });
 
 export const readInvite = async (ctx: Context, id: string) =>
   toInvite(ctx, orNotFound((await ctx.db.select().from(invites).where(eq(invites.id, id)))[0]));
 
-export async function listInvited(ctx: Context, inviteId: string, { cursor, limit }: PageQuery) {
-  const rows = await ctx.db
-    .select({ ...summaryColumns(users), createdAt: users.createdAt })
-    .from(users)
-    .where(
-      and(
-        eq(users.inviteId, inviteId),
-        isNull(users.deletionRequestedAt),
-        pastCursor(cursor, [users.createdAt, users.id], '<'),
-      ),
-    )
-    .orderBy(desc(users.createdAt), desc(users.id))
-    .limit(limit + 1);
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.createdAt.getTime(), row.id],
-    (row) => ({ ...toSummary(row), createdAt: row.createdAt.toISOString() }),
-  );
-}
+export const listInvited = (ctx: Context, inviteId: string, page: PageQuery) =>
+  readPage(ctx.db.select().from(users), page, {
+    where: and(eq(users.inviteId, inviteId), isNull(users.deletionRequestedAt)),
+    order: newestFirst(users.createdAt, users.id),
+    keyOf: (user) => [user.createdAt, user.id],
+    toItems: (rows) => rows.map((user) => ({ ...toSummary(user), createdAt: user.createdAt.toISOString() })),
+  });
 
 export async function revokeInvite(ctx: Context, id: string): Promise<void> {
   const [revoked] = await ctx.db

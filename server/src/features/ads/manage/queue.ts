@@ -1,9 +1,9 @@
 import { MAX_REPORTS_SETTLED, type PageQuery, type ReportedAd } from '@marketplace/contract';
 import { and, count, desc, eq, inArray, isNull, min, sql, type SQL } from 'drizzle-orm';
-import { orNotFound, pastCursor, toPage, type Context } from '../../../platform';
-import { adCampaigns, adReports } from '../tables';
+import { orNotFound, oldestFirst, toPage, type Context } from '../../../platform';
+import { adReports } from '../tables';
 import { pauseIfLive } from './editing';
-import { describeAds, readAd, selectAds } from './views';
+import { readAd, readAdsOf } from './views';
 
 const isOpen = isNull(adReports.handledAt);
 
@@ -30,18 +30,18 @@ export async function listReasons(ctx: Context, adId: string) {
 
 export async function listReportedAds(ctx: Context, { cursor, limit }: PageQuery) {
   const since = min(adReports.createdAt);
+  const order = oldestFirst(since, adReports.adId);
   const waiting = await ctx.db
     .select({ adId: adReports.adId, since })
     .from(adReports)
     .where(isOpen)
     .groupBy(adReports.adId)
-    .having(pastCursor(cursor, [since, adReports.adId], '>'))
-    .orderBy(since, adReports.adId)
+    .having(order.after(cursor))
+    .orderBy(...order.terms())
     .limit(limit + 1);
 
   const ids = waiting.map(({ adId }) => adId);
-  const ads = await selectAds(ctx, inArray(adCampaigns.id, ids));
-  const describe = await describeAds(ctx, ads);
+  const adOf = await readAdsOf(ctx, waiting);
   const reasons = await countReasons(ctx, and(isOpen, inArray(adReports.adId, ids)));
 
   return toPage(
@@ -51,7 +51,7 @@ export async function listReportedAds(ctx: Context, { cursor, limit }: PageQuery
     (row): ReportedAd => {
       const own = reasons.filter(({ adId }) => adId === row.adId);
       return {
-        ad: describe(orNotFound(ads.find(({ ad }) => ad.id === row.adId))),
+        ad: adOf(row),
         firstReportedAt: orNotFound(row.since).toISOString(),
         reasons: own,
         reportIds: own.flatMap(({ ids }) => ids).slice(0, MAX_REPORTS_SETTLED),

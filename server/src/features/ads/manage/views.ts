@@ -9,8 +9,15 @@ import {
   type AdState,
   type PageQuery,
 } from '@marketplace/contract';
-import { and, desc, eq, isNull, like, ne, sql, type SQL } from 'drizzle-orm';
-import { columnsAsJson, escapeLike, orNotFound, pastCursor, toPage, type Context } from '../../../platform';
+import { and, eq, inArray, isNull, like, ne, sql } from 'drizzle-orm';
+import {
+  columnsAsJson,
+  escapeLike,
+  orNotFound,
+  newestFirst,
+  readPage,
+  type Context,
+} from '../../../platform';
 import { users } from '../../accounts';
 import { programmes } from '../../creators';
 import { listings } from '../../market';
@@ -26,7 +33,7 @@ import { needsFilter, readObstacles } from './obstacles';
 import { isCurrent, lookOf } from './versions';
 
 /** Ads with everything that their status and progress are worked out from. */
-export function selectAds(ctx: Context, where: SQL | undefined) {
+function selectAds(ctx: Context) {
   const { text, altText, photoId, placeholder, colour, button } = adVersions;
   return ctx.db
     .select({
@@ -47,8 +54,7 @@ export function selectAds(ctx: Context, where: SQL | undefined) {
     .from(adCampaigns)
     .leftJoin(listings, eq(listings.id, adCampaigns.targetId))
     .leftJoin(users, eq(users.id, adCampaigns.targetId))
-    .leftJoin(programmes, eq(programmes.id, adCampaigns.targetId))
-    .where(where);
+    .leftJoin(programmes, eq(programmes.id, adCampaigns.targetId));
 }
 
 const targeting = adminAd.pick({ categories: true, listingTypes: true, interests: true });
@@ -78,7 +84,7 @@ async function readPlans(ctx: Context, reader: TrafficReader) {
 }
 
 /** Gives the function that describes these rows. With `traffic`, bookings are planned and get their outlook. */
-export async function describeAds(ctx: Context, rows: Selected[], traffic?: TrafficReader) {
+async function describeAds(ctx: Context, rows: Selected[], traffic?: TrafficReader) {
   const now = ctx.clock.now();
   const ads = rows.map(({ ad }) => ad);
   const owing = ads.filter(
@@ -118,31 +124,34 @@ export async function describeAds(ctx: Context, rows: Selected[], traffic?: Traf
 }
 
 export async function readAd(ctx: Context, adId: string, traffic?: TrafficReader): Promise<AdminAd> {
-  const row = orNotFound((await selectAds(ctx, eq(adCampaigns.id, adId)))[0]);
+  const row = orNotFound((await selectAds(ctx).where(eq(adCampaigns.id, adId)))[0]);
   return (await describeAds(ctx, [row], traffic))(row);
+}
+
+/** Reads the ads of these rows at once, and gives the function that finds each row's. */
+export async function readAdsOf(ctx: Context, rows: { adId: string }[]) {
+  const ids = rows.map(({ adId }) => adId);
+  const ads = await selectAds(ctx).where(inArray(adCampaigns.id, ids));
+  const describe = await describeAds(ctx, ads);
+  return ({ adId }: { adId: string }) => {
+    const row = orNotFound(ads.find(({ ad }) => ad.id === adId));
+    return { ...describe(row), publishedAt: row.ad.publishedAt };
+  };
 }
 
 export const containing = (q: string) => `%${escapeLike(fold(q))}%`;
 
-export async function listAds(
+export const listAds = (
   ctx: Context,
-  { state, q, cursor, limit }: PageQuery & { state?: AdState; q?: string },
+  { state, q, ...page }: PageQuery & { state?: AdState; q?: string },
   traffic: TrafficReader,
-) {
-  const rows = await selectAds(
-    ctx,
-    and(
+) =>
+  readPage(selectAds(ctx), page, {
+    where: and(
       state ? eq(adCampaigns.state, state) : ne(adCampaigns.state, 'archived'),
       q ? like(adCampaigns.searchText, containing(q)) : undefined,
-      pastCursor(cursor, [adCampaigns.createdAt, adCampaigns.id], '<'),
     ),
-  )
-    .orderBy(desc(adCampaigns.createdAt), desc(adCampaigns.id))
-    .limit(limit + 1);
-  return toPage(
-    rows,
-    limit,
-    ({ ad }) => [ad.createdAt.getTime(), ad.id],
-    await describeAds(ctx, rows, traffic),
-  );
-}
+    order: newestFirst(adCampaigns.createdAt, adCampaigns.id),
+    keyOf: ({ ad }) => [ad.createdAt, ad.id],
+    toItems: async (rows) => rows.map(await describeAds(ctx, rows, traffic)),
+  });
