@@ -35,7 +35,7 @@ export function wordFinder(list: string): (text: string) => string[] {
 
   return (text) => {
     const pieces = piecesOf(text);
-    const found = new Set<string>();
+    const hits = new Set<string>();
     for (let first = 0; first < pieces.length; first++) {
       let joined = '';
       const gapsBetweenWords: number[] = [];
@@ -44,10 +44,10 @@ export function wordFinder(list: string): (text: string) => string[] {
           gapsBetweenWords.push(joined.length);
         joined += pieces[next];
         const match = listed.get(joined);
-        if (match && gapsBetweenWords.every((gap) => match.gaps.has(gap))) found.add(match.word);
+        if (match && gapsBetweenWords.every((gap) => match.gaps.has(gap))) hits.add(match.word);
       }
     }
-    return [...found];
+    return [...hits];
   };
 }
 

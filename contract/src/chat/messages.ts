@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { counterpart } from '../accounts';
-import { id, instant, type Language, photo, typedText } from '../core';
+import { id, instant, type Language, MESSAGE_KINDS, photo, typedText } from '../core';
 import { ESCROW_STATES } from '../escrow';
 
 export const MAX_MESSAGE_LENGTH = 4000;
-const MESSAGE_KINDS = ['text', 'image', 'paymentRequest'] as const;
 
 export const messageText = typedText({ min: 1, max: MAX_MESSAGE_LENGTH, maxBytes: 32_000, multiline: true });
 

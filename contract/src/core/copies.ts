@@ -30,7 +30,7 @@ export const profileCopy = z.object({
 });
 export type ProfileCopy = z.output<typeof profileCopy>;
 
-export const COPIED_KINDS = ['text', 'image', 'paymentRequest'] as const;
+export const MESSAGE_KINDS = ['text', 'image', 'paymentRequest'] as const;
 
 export const chatCopy = z.object({
   /** Oldest first. */
@@ -38,7 +38,7 @@ export const chatCopy = z.object({
     z.object({
       id,
       senderId: id,
-      kind: z.enum(COPIED_KINDS),
+      kind: z.enum(MESSAGE_KINDS),
       text: z.string(),
       photos: z.array(photo),
       sentAt: instant,

@@ -2,7 +2,7 @@ export { logAdminAction } from './adminLog';
 export { refuseClash } from './clashes';
 export { DAY, HOUR, MINUTE, SECOND } from './clock';
 export { GOOGLE_ISSUER, SetupError, type Config } from './config';
-export type { Context } from './context';
+export type { Context, Listeners } from './context';
 export { areaAround, areaPlaceholders, withinKm } from './database/distance';
 export { columnsAsJson, escapeLike, singleRow, preparedQuery, rowsAsJson } from './database/queries';
 export { isOutage } from './database/errors';

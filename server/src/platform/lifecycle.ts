@@ -22,6 +22,7 @@ export interface Lifecycle {
   memberNotified: { memberId: string; notice: (language: Language) => PushNotice };
   /** An admin has published or declined the banner with this text. */
   adRequestAnswered: AdminReason & { memberId: string; text: string; approved: boolean };
+  /** Both members' rows are locked. */
   memberBlocked: { blockerId: string; blockedId: string };
   /** The member's row is locked. A listener refuses the request by throwing. */
   deletionRequested: { memberId: string };

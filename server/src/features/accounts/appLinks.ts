@@ -3,14 +3,13 @@ import { orNotFound, type Config } from '../../platform';
 
 /** Not `/oauthredirect`: on iOS that belongs to a sign-in in the browser. */
 const PATHS_OPENED_ON_IOS = ['/listing/*', '/people/*', '/programme/*', '/invite/*'];
-const HIDDEN = { schema: { hide: true } };
 
 /** These let the phone app open this server's links, and on Android receive Google's redirect. */
 export function appLinkFiles(
   app: FastifyInstance,
   { APP_ID, ANDROID_CERT_SHA256, APPLE_TEAM_ID }: Config,
 ): void {
-  app.get('/.well-known/assetlinks.json', HIDDEN, () => {
+  app.get('/.well-known/assetlinks.json', () => {
     orNotFound(ANDROID_CERT_SHA256[0]);
     const fingerprints = ANDROID_CERT_SHA256.map((fingerprint) => fingerprint.toUpperCase());
     return [
@@ -20,7 +19,7 @@ export function appLinkFiles(
       },
     ];
   });
-  app.get('/.well-known/apple-app-site-association', HIDDEN, () => ({
+  app.get('/.well-known/apple-app-site-association', () => ({
     applinks: {
       details: [
         {

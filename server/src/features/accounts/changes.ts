@@ -1,3 +1,4 @@
+import type { ProfileUpdate } from '@marketplace/contract';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { accountChanged, orNotFound, singleRow, type Context } from '../../platform';
 import { users, type User } from './tables';
@@ -17,24 +18,11 @@ export async function lockUnpurged(ctx: Context, memberId: string): Promise<User
   return orNotFound(member.purgedAt ? null : member);
 }
 
-type Standing = Pick<
-  User,
-  | 'role'
-  | 'verified'
-  | 'admission'
-  | 'refusalReason'
-  | 'refusedBy'
-  | 'inviteId'
-  | 'creatorEligible'
-  | 'suspendedAt'
-  | 'suspensionReason'
-  | 'suspendedBy'
-  | 'held'
-  | 'deletionRequestedAt'
->;
+/** What `saveProfile` indexes and counts is changed only there. */
+type Changes = Partial<Omit<typeof users.$inferInsert, keyof ProfileUpdate>>;
 
 /** Changes a locked member, and tells the other features if that hides or reveals them. */
-export async function changeMember(ctx: Context, before: User, changes: Partial<Standing>): Promise<User> {
+export async function changeMember(ctx: Context, before: User, changes: Changes): Promise<User> {
   const after = singleRow(await ctx.db.update(users).set(changes).where(eq(users.id, before.id)).returning());
   if (after.visible !== before.visible)
     await ctx.announce('visibilityChanged', { memberId: after.id, visible: after.visible });
@@ -48,10 +36,8 @@ export async function savePointTotal(ctx: Context, memberId: string, points: num
 }
 
 export async function countCompletedSale(ctx: Context, sellerId: string): Promise<void> {
-  await ctx.db
-    .update(users)
-    .set({ completedSales: sql`${users.completedSales} + 1` })
-    .where(eq(users.id, sellerId));
+  const completedSales = sql`${users.completedSales} + 1`;
+  await ctx.db.update(users).set({ completedSales }).where(eq(users.id, sellerId));
 }
 
 /** Has every feature erase a locked member. */

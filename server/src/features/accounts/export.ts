@@ -1,7 +1,14 @@
 import { Readable } from 'node:stream';
 import { eq } from 'drizzle-orm';
 import { ZipFile } from 'yazl';
-import { orNotFound, photos, readPhoto, type Context, type MemberArchive } from '../../platform';
+import {
+  orNotFound,
+  photos,
+  readPhoto,
+  type Context,
+  type ExportPart,
+  type MemberArchive,
+} from '../../platform';
 import { blocks, invites, sessions, users } from './tables';
 
 const README = `This archive holds your data. Each JSON file is one part of it, and photos/ holds your pictures, named by their ids.
@@ -38,10 +45,7 @@ export async function exportMember(ctx: Context, memberId: string): Promise<Read
   return output;
 }
 
-export async function exportAccount(
-  ctx: Context,
-  { memberId, archive }: { memberId: string; archive: MemberArchive },
-): Promise<void> {
+export const exportAccount: ExportPart = async (ctx, { memberId, archive }) => {
   const [member] = await ctx.db.select().from(users).where(eq(users.id, memberId));
   const { words, visible, introduced, refusedBy, suspendedBy, ...profile } = orNotFound(member);
   const { deviceName, createdAt, lastUsedAt } = sessions;
@@ -65,4 +69,4 @@ export async function exportAccount(
       .from(invites)
       .where(eq(invites.createdBy, memberId)),
   );
-}
+};

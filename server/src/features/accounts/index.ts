@@ -27,8 +27,7 @@ export {
 export { findCity, timeZoneOfCity } from './cities/gazetteer';
 export { counterpartColumns, toCounterpart } from './counterpart';
 export { searchCities } from './cities/search';
-export { businessOf, geoOf, readMe, summaryColumns, toSummary } from './members';
-export { photoOwnerIsVisible } from './photoOwner';
+export { businessOf, geoOf, photoOwnerIsVisible, readMe, summaryColumns, toSummary } from './members';
 export { describeAppPage } from './community/appPage';
 export { readCommunity, saveCommunity } from './community/settings';
 export { countWaiting } from './joining/applications';

@@ -17,7 +17,7 @@ import {
   refuseClash,
   type Context,
 } from '../../platform';
-import { lockMember } from './changes';
+import { changeMember, lockMember } from './changes';
 import { readCommunity } from './community/settings';
 import { readMe } from './members';
 import { forgetInvitesOf } from './joining/invites';
@@ -70,47 +70,28 @@ async function refuseImitatedBadge(ctx: Context, member: User, name: string) {
 
 /** Changes the given fields and leaves the others. */
 export function saveProfile(outer: Context, memberId: string, update: ProfileUpdate): Promise<Me> {
+  const { ifUnchanged, city, cityId, geo, ...fields } = update;
   return outer.transaction(async (ctx) => {
     const before = await lockMember(ctx, memberId);
     if (before.purgedAt) throw new Refusal(refusals.signedOut);
-    await refuseClash(update.ifUnchanged, () => readMe(ctx, memberId));
-    const {
-      displayName = before.displayName,
-      profession = before.profession,
-      interests = before.interests,
-      bio = before.bio,
-      photoId = before.photoId,
-      discoverable = before.discoverable,
-    } = update;
-    const { isBusiness, website, phone, openingHours, applicationNote } = update;
-    const renamed = displayName !== before.displayName;
-    if (renamed) await refuseImitatedBadge(ctx, before, displayName);
-    const home = update.city && !update.cityId ? (await readCommunity(ctx)).homeTown : null;
-    const place = resolvePlace(before, update, discoverable, home?.id);
-    const after = { displayName, profession, interests, bio, photoId, discoverable, ...place };
+    await refuseClash(ifUnchanged, () => readMe(ctx, memberId));
 
+    const home = city && !cityId ? (await readCommunity(ctx)).homeTown : null;
+    const place = resolvePlace(before, update, fields.discoverable ?? before.discoverable, home?.id);
+    const after = { ...before, ...fields, ...place };
+    const renamed = after.displayName !== before.displayName;
+    if (renamed) await refuseImitatedBadge(ctx, before, after.displayName);
     const words = wordsOfProfile(after);
 
-    await swapPhoto(ctx, before, photoId);
+    await swapPhoto(ctx, before, after.photoId);
     await ctx.db
       .update(users)
-      .set({
-        ...after,
-        isBusiness,
-        website,
-        phone,
-        openingHours,
-        applicationNote,
-        verified: before.verified && !renamed,
-        words,
-      })
+      .set({ ...fields, ...place, verified: before.verified && !renamed, words })
       .where(eq(users.id, memberId));
+
     if (after.lat !== before.lat || after.lng !== before.lng)
       await ctx.announce('membersMoved', { memberIds: [memberId] });
-    await ctx.announce('profileSaved', {
-      memberId,
-      complete: missingProfileSteps(after).length === 0,
-    });
+    await ctx.announce('profileSaved', { memberId, complete: missingProfileSteps(after).length === 0 });
     await accountChanged(ctx, memberId);
     const me = await readMe(ctx, memberId);
     // Last, since everyone who saves a popular tag waits on its row until this commits.
@@ -120,17 +101,8 @@ export function saveProfile(outer: Context, memberId: string, update: ProfileUpd
   });
 }
 
-export function savePreferences(
-  outer: Context,
-  memberId: string,
-  preferences: Pick<User, 'personalisedAds'>,
-): Promise<Me> {
-  return outer.transaction(async (ctx) => {
-    await ctx.db.update(users).set(preferences).where(eq(users.id, memberId));
-    await accountChanged(ctx, memberId);
-    return readMe(ctx, memberId);
-  });
-}
+export const savePreferences = (outer: Context, memberId: string, changes: Pick<User, 'personalisedAds'>) =>
+  outer.transaction(async (ctx) => changeMember(ctx, await lockMember(ctx, memberId), changes));
 
 /** Leaves an empty row that nobody can sign in to. */
 export async function purgeAccount(ctx: Context, { memberId }: { memberId: string }): Promise<void> {

@@ -14,7 +14,10 @@ import { suggestTags } from './tags';
 export function profileRoutes(route: Route): void {
   route('getMe', ({ ctx, viewer }) => readMe(ctx, viewer.id));
   route('updateMe', ({ ctx, viewer, body }) => saveProfile(ctx, viewer.id, body));
-  route('updatePreferences', ({ ctx, viewer, body }) => savePreferences(ctx, viewer.id, body));
+  route('updatePreferences', async ({ ctx, viewer, body }) => {
+    await savePreferences(ctx, viewer.id, body);
+    return readMe(ctx, viewer.id);
+  });
   route('copyGooglePhoto', ({ ctx, viewer }) => copyGooglePhoto(ctx, viewer.id), {
     perMinute: 10,
     ignoresKey: true,
@@ -34,10 +37,8 @@ export function profileRoutes(route: Route): void {
     return { ...singlePage(items), names };
   });
   route('findNearestCity', async ({ near, language }) => {
-    const [nearest, ...neighbours] = await citiesAround(
-      orNotFound(near, accountRefusals.positionMissing),
-      language,
-    );
+    const position = orNotFound(near, accountRefusals.positionMissing);
+    const [nearest, ...neighbours] = await citiesAround(position, language);
     return { ...orNotFound(nearest, accountRefusals.noCityNearby), neighbours };
   });
   route('getCity', ({ params, language }) => orNotFound(findCity(params.cityId, language)));

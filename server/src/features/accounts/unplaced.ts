@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../platform';
 import { lockMembers } from './changes';
-import { findCityPlace } from './cities/gazetteer';
+import { findCity } from './cities/gazetteer';
 import { deviceGeoOf } from './members';
 import { placeFor } from './place';
 import { users } from './tables';
@@ -14,7 +14,7 @@ async function placeBatch(ctx: Context, memberIds: string[]) {
   // Another process that is starting may have placed them meanwhile.
   const members = (await lockMembers(ctx, memberIds)).filter(({ lat }) => lat === null);
   const places = members.map((member) => {
-    const town = member.cityId ? findCityPlace(member.cityId) : undefined;
+    const town = member.cityId ? findCity(member.cityId) : undefined;
     const isTownCentre = town?.lat === member.deviceLat && town.lng === member.deviceLng;
     return {
       id: member.id,

@@ -1,8 +1,7 @@
 import type { ProfileCopy } from '@marketplace/contract';
 import { and, eq, ne } from 'drizzle-orm';
-import { keepPhotos, photos, toPhoto, type Context } from '../../platform';
+import { photos, toPhoto, type Context } from '../../platform';
 import { users } from '../accounts';
-import { keepExcerptPhotos } from '../chat';
 import { copyListing } from '../market';
 import type { KeptCopy } from './tables';
 
@@ -38,10 +37,4 @@ export async function copyTarget(
   }
   const listing = await copyListing(ctx, targetId);
   return listing && { subjectId: listing.ownerId, copy: { listing: listing.copy } };
-}
-
-export async function keepPhotosOf(ctx: Context, reportId: string, { listing, profile, chat }: KeptCopy) {
-  if (chat) await keepExcerptPhotos(ctx, reportId, chat);
-  const ids = (listing ?? profile)?.photos.map(({ id }) => id) ?? [];
-  await keepPhotos(ctx, { keeperId: reportId, ids });
 }

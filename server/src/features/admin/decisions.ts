@@ -1,7 +1,7 @@
 import { REPORT_OUTCOMES, type ReportDecision } from '@marketplace/contract';
 import { and, eq } from 'drizzle-orm';
 import { logAdminAction, orNotFound, Refusal, type AdminReason, type Context } from '../../platform';
-import { lockMembers } from '../accounts';
+import { lockMember } from '../accounts';
 import { copyListing, removeListing } from '../market';
 import { hasOtherAdmin, removeFromProfile, setStanding } from './members';
 import { notify } from './notices';
@@ -10,14 +10,12 @@ import { approveHeld } from './screening';
 import { isOpen, reports, type Report } from './tables';
 
 async function lockOpenReport(ctx: Context, id: string): Promise<Report> {
-  const find = () =>
-    ctx.db
-      .select()
-      .from(reports)
-      .where(and(eq(reports.id, id), isOpen));
+  const open = and(eq(reports.id, id), isOpen);
+  const [unlocked] = await ctx.db.select().from(reports).where(open);
   // The member comes first, as it does when they edit what is held.
-  await lockMembers(ctx, [orNotFound((await find())[0], adminRefusals.reportDecided).subjectId]);
-  return orNotFound((await find().for('update'))[0], adminRefusals.reportDecided);
+  await lockMember(ctx, orNotFound(unlocked, adminRefusals.reportDecided).subjectId);
+  const [report] = await ctx.db.select().from(reports).where(open).for('update');
+  return orNotFound(report, adminRefusals.reportDecided);
 }
 
 async function removeReportedListing(ctx: Context, listingId: string, why: AdminReason) {

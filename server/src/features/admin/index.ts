@@ -5,7 +5,7 @@ import { serveDeletionPage } from './deletionPage';
 import { addNotice, exportNotices, forgetNotices } from './notices';
 import { forgetReports } from './reports';
 import { routes } from './routes';
-import { screen } from './screening';
+import { applyWordFilter } from './screening';
 
 export { setStanding } from './members';
 export { createReport } from './reports';
@@ -15,8 +15,10 @@ export const admin: Feature = (ctx) => ({
   plugin: (app) => serveDeletionPage(app, ctx),
   sweeps: [purgeSweep],
   on: {
-    profileSaved: (inner, { memberId }) => screen(inner, { targetType: 'member', targetId: memberId }),
-    listingSaved: (inner, { listingId }) => screen(inner, { targetType: 'listing', targetId: listingId }),
+    profileSaved: (inner, { memberId }) =>
+      applyWordFilter(inner, { targetType: 'member', targetId: memberId }),
+    listingSaved: (inner, { listingId }) =>
+      applyWordFilter(inner, { targetType: 'listing', targetId: listingId }),
     adRequestAnswered: (inner, { memberId, text, approved, ...why }) =>
       addNotice(inner, memberId, { kind: approved ? 'adApproved' : 'adDeclined', title: text, ...why }),
     async memberExported(inner, event) {

@@ -1,9 +1,17 @@
 import { MESSAGES_AROUND, type NewReport } from '@marketplace/contract';
 import { and, eq, or, sql, type SQL } from 'drizzle-orm';
-import { orNotFound, Refusal, refusals, singleRow, stopKeepingPhotos, type Context } from '../../platform';
+import {
+  keepPhotos,
+  orNotFound,
+  Refusal,
+  refusals,
+  singleRow,
+  stopKeepingPhotos,
+  type Context,
+} from '../../platform';
 import { lockMembers } from '../accounts';
-import { excerptAround } from '../chat';
-import { copyTarget, keepPhotosOf } from './copies';
+import { excerptAround, keepExcerptPhotos } from '../chat';
+import { copyTarget } from './copies';
 import { adminRefusals } from './refusals';
 import { isOpen, reports, type KeptCopy } from './tables';
 
@@ -17,6 +25,15 @@ async function copyReported(ctx: Context, reporterId: string, { targetType, targ
 function showsTheSameAs(copy: KeptCopy): SQL {
   const contentOf = (json: SQL) => sql`(${json} #- '{listing,at}' #- '{profile,at}' #- '{chat}')`;
   return eq(contentOf(sql`${reports.copy}`), contentOf(sql`${JSON.stringify(copy)}::text::jsonb`));
+}
+
+/** Stores a report, and keeps the pictures in its copy for admins. */
+export async function fileReport(ctx: Context, report: typeof reports.$inferInsert & { copy: KeptCopy }) {
+  const { id } = singleRow(await ctx.db.insert(reports).values(report).returning({ id: reports.id }));
+  const { listing, profile, chat } = report.copy;
+  if (chat) await keepExcerptPhotos(ctx, id, chat);
+  await keepPhotos(ctx, { keeperId: id, ids: (listing ?? profile)?.photos.map((photo) => photo.id) ?? [] });
+  return { id };
 }
 
 /**
@@ -40,14 +57,7 @@ export function createReport(outer: Context, reporterId: string, report: NewRepo
       .returning({ id: reports.id });
     if (repeated) return repeated;
 
-    const made = singleRow(
-      await ctx.db
-        .insert(reports)
-        .values({ ...report, reporterId, subjectId, copy, at: ctx.clock.now() })
-        .returning({ id: reports.id }),
-    );
-    await keepPhotosOf(ctx, made.id, copy);
-    return made;
+    return fileReport(ctx, { ...report, reporterId, subjectId, copy, at: ctx.clock.now() });
   });
 }
 

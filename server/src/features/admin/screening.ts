@@ -1,11 +1,11 @@
 import { wordFinder, type WordFilter, type WordFilterUpdate } from '@marketplace/contract';
 import { and, eq, isNull } from 'drizzle-orm';
-import { refuseClash, singleRow, type Context } from '../../platform';
+import { refuseClash, type Context } from '../../platform';
 import { changeMember, lockMember, users } from '../accounts';
 import { holdListing, releaseListing } from '../market';
-import { copyTarget, keepPhotosOf, type Target } from './copies';
+import { copyTarget, type Target } from './copies';
 import { notify } from './notices';
-import { deleteReports } from './reports';
+import { deleteReports, fileReport } from './reports';
 import { reports, wordFilter, type KeptCopy, type Report } from './tables';
 
 export async function readWordFilter(ctx: Context): Promise<WordFilter> {
@@ -39,7 +39,7 @@ async function setHeld(ctx: Context, { targetType, targetId }: Pick<Report, keyo
 }
 
 /** Holds back a listing or profile that has just been saved with a listed word, or lets one go that no longer has any. */
-export async function screen(ctx: Context, target: Target): Promise<void> {
+export async function applyWordFilter(ctx: Context, target: Target): Promise<void> {
   const { words } = await readWordFilter(ctx);
   const holds = await ctx.db
     .select()
@@ -50,9 +50,9 @@ export async function screen(ctx: Context, target: Target): Promise<void> {
   const now = await copyTarget(ctx, target);
   const approved = holds.filter(({ outcome }) => outcome === 'dismiss').flatMap(({ copy }) => textsOf(copy));
   const unjudged = textsOf(now?.copy ?? {}).filter((text) => !approved.includes(text));
-  const found = [...new Set(unjudged.flatMap(wordFinder(words)))];
+  const listedWords = [...new Set(unjudged.flatMap(wordFinder(words)))];
   const isByAdmin = (id: string) => ctx.db.$count(users, and(eq(users.id, id), eq(users.role, 'admin')));
-  const held = now !== undefined && found.length > 0 && !(await isByAdmin(now.subjectId));
+  const held = now !== undefined && listedWords.length > 0 && !(await isByAdmin(now.subjectId));
   await setHeld(ctx, target, held);
 
   const open = holds.find(({ decidedAt }) => !decidedAt);
@@ -60,14 +60,8 @@ export async function screen(ctx: Context, target: Target): Promise<void> {
   if (open) await deleteReports(ctx, eq(reports.id, open.id));
   if (!held) return;
 
-  const reason = found.join(', ');
-  const { id } = singleRow(
-    await ctx.db
-      .insert(reports)
-      .values({ ...target, ...now, reason, at: open?.at ?? ctx.clock.now() })
-      .returning({ id: reports.id }),
-  );
-  await keepPhotosOf(ctx, id, now.copy);
+  const reason = listedWords.join(', ');
+  await fileReport(ctx, { ...target, ...now, reason, at: open?.at ?? ctx.clock.now() });
   const { listing } = now.copy;
   if (reason !== open?.reason)
     await notify(ctx, now.subjectId, {

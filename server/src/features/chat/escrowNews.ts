@@ -10,8 +10,8 @@ export async function postEscrowNews(
   news: Omit<EscrowNews, 'afterSeq'>,
   unreadFor: string[],
 ): Promise<void> {
-  const isIt = eq(conversations.id, conversationId);
-  const before = singleRow(await ctx.db.select().from(conversations).where(isIt).for('no key update'));
+  const withId = eq(conversations.id, conversationId);
+  const before = singleRow(await ctx.db.select().from(conversations).where(withId).for('no key update'));
   const { lowId, highId, lastSeq } = before;
   const lowUnread = before.lowUnread + Number(unreadFor.includes(lowId));
   const highUnread = before.highUnread + Number(unreadFor.includes(highId));
@@ -23,7 +23,7 @@ export async function postEscrowNews(
       escrowNews: { ...news, afterSeq: lastSeq },
       lastMessageAt: sql`greatest(${conversations.lastMessageAt}, ${news.at}::timestamptz)`,
     })
-    .where(isIt);
+    .where(withId);
   await sendFrames<ChatFrame>(
     ctx,
     unreadFor.map((memberId) => ({

@@ -1,5 +1,5 @@
-import { COPIED_KINDS, type ChatCopy } from '@marketplace/contract';
-import { and, between, desc, eq, gt, inArray, isNotNull, lt, max } from 'drizzle-orm';
+import type { ChatCopy } from '@marketplace/contract';
+import { and, between, desc, eq, gt, isNotNull, lt } from 'drizzle-orm';
 import { keepPhotos, orNotFound, photos, singleRow, toPhoto, type Context } from '../../platform';
 import { takesPart } from './access';
 import { conversations, messages } from './tables';
@@ -13,37 +13,31 @@ export interface Excerpt {
 
 const MAX_SHOWN = 500;
 
-const saidIn = (conversationId: string) =>
-  and(eq(messages.conversationId, conversationId), inArray(messages.kind, COPIED_KINDS));
-
-const within = ({ conversationId, firstSeq, lastSeq }: Excerpt) =>
-  and(saidIn(conversationId), between(messages.seq, firstSeq, lastSeq));
+const inExcerpt = ({ conversationId, firstSeq, lastSeq }: Excerpt) =>
+  and(eq(messages.conversationId, conversationId), between(messages.seq, firstSeq, lastSeq));
 
 /** The whole chat as it stands now. */
 export async function excerptSoFar(ctx: Context, conversationId: string): Promise<Excerpt> {
   const { lastSeq } = singleRow(
-    await ctx.db
-      .select({ lastSeq: max(messages.seq) })
-      .from(messages)
-      .where(eq(messages.conversationId, conversationId)),
+    await ctx.db.select().from(conversations).where(eq(conversations.id, conversationId)),
   );
-  return { conversationId, firstSeq: 0, lastSeq: lastSeq ?? 0 };
+  return { conversationId, firstSeq: 0, lastSeq };
 }
 
 /** A message in one of the member's own chats, with up to `count` on each side. */
 export async function excerptAround(ctx: Context, memberId: string, messageId: string, count: number) {
-  const [found] = await ctx.db
+  const [message] = await ctx.db
     .select({ conversationId: messages.conversationId, seq: messages.seq, senderId: messages.senderId })
     .from(conversations)
     .innerJoin(messages, eq(messages.conversationId, conversations.id))
     .where(and(takesPart(memberId), eq(messages.id, messageId)));
-  const { conversationId, seq, senderId } = orNotFound(found);
+  const { conversationId, seq, senderId } = orNotFound(message);
 
   async function furthest(side: typeof lt) {
     const near = await ctx.db
       .select({ seq: messages.seq })
       .from(messages)
-      .where(and(saidIn(conversationId), side(messages.seq, seq)))
+      .where(and(eq(messages.conversationId, conversationId), side(messages.seq, seq)))
       .orderBy(side === lt ? desc(messages.seq) : messages.seq)
       .limit(count);
     return near.at(-1)?.seq ?? seq;
@@ -56,7 +50,7 @@ export async function keepExcerptPhotos(ctx: Context, keeperId: string, excerpt:
   const sent = await ctx.db
     .select({ id: messages.photoId })
     .from(messages)
-    .where(and(within(excerpt), isNotNull(messages.photoId)))
+    .where(and(inExcerpt(excerpt), isNotNull(messages.photoId)))
     .orderBy(desc(messages.seq))
     .limit(MAX_SHOWN);
   await keepPhotos(ctx, { keeperId, ids: sent.flatMap(({ id }) => id ?? []) });
@@ -67,7 +61,7 @@ export async function readExcerpt(ctx: Context, excerpt: Excerpt): Promise<ChatC
     .select()
     .from(messages)
     .leftJoin(photos, eq(photos.id, messages.photoId))
-    .where(within(excerpt))
+    .where(inExcerpt(excerpt))
     .orderBy(desc(messages.seq))
     .limit(MAX_SHOWN + 1);
   const shown = rows.slice(0, MAX_SHOWN).reverse();
@@ -76,7 +70,7 @@ export async function readExcerpt(ctx: Context, excerpt: Excerpt): Promise<ChatC
     messages: shown.map(({ messages: { id, senderId, kind, body, sentAt }, photos: photo }) => ({
       id,
       senderId,
-      kind: COPIED_KINDS.find((copied) => copied === kind) ?? 'text',
+      kind,
       text: kind === 'image' ? '' : body,
       photos: photo ? [toPhoto(photo)] : [],
       sentAt: sentAt.toISOString(),

@@ -32,14 +32,8 @@ const selectMessages = (ctx: Context) =>
 
 type Row = Awaited<ReturnType<typeof selectMessages>>[number];
 
-const toMessage = ({ messages: row, photos: facts }: Row): ChatMessage => ({
-  id: row.id,
-  conversationId: row.conversationId,
-  seq: row.seq,
-  senderId: row.senderId,
-  clientId: row.clientId,
-  kind: row.kind,
-  body: row.body,
+const toMessage = ({ messages: { photoId, ...row }, photos: facts }: Row): ChatMessage => ({
+  ...row,
   photo: facts ? toPrivatePhoto(row.conversationId, row.seq, facts) : undefined,
   listingId: row.listingId ?? undefined,
   escrowId: row.escrowId ?? undefined,

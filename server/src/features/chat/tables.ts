@@ -1,4 +1,4 @@
-import type { EscrowNews } from '@marketplace/contract';
+import { MESSAGE_KINDS, type EscrowNews } from '@marketplace/contract';
 import { sql } from 'drizzle-orm';
 import {
   check,
@@ -45,7 +45,7 @@ export const messages = pgTable(
     sentAt: momentColumn().notNull(),
     seq: integer().notNull(),
     clientId: text().notNull(),
-    kind: text({ enum: ['text', 'image', 'paymentRequest'] }).notNull(),
+    kind: text({ enum: MESSAGE_KINDS }).notNull(),
     body: text().notNull(),
     photoId: uuid(),
     listingId: uuid(),

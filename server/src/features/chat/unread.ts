@@ -27,25 +27,21 @@ export const markRead = (outer: Context, conversationId: string, memberId: strin
     const { lowId, lastSeq, unread } = orNotFound(locked);
     if (unread === 0) return;
 
-    const later = singleRow(
-      await ctx.db
-        .select({ count: count() })
-        .from(messages)
-        .where(
-          and(
-            eq(messages.conversationId, conversationId),
-            gt(messages.seq, upTo ?? lastSeq),
-            ne(messages.senderId, memberId),
-          ),
-        ),
+    const later = await ctx.db.$count(
+      messages,
+      and(
+        eq(messages.conversationId, conversationId),
+        gt(messages.seq, upTo ?? lastSeq),
+        ne(messages.senderId, memberId),
+      ),
     );
-    if (later.count >= unread) return;
+    if (later >= unread) return;
 
     await ctx.db
       .update(conversations)
-      .set(lowId === memberId ? { lowUnread: later.count } : { highUnread: later.count })
+      .set(lowId === memberId ? { lowUnread: later } : { highUnread: later })
       .where(eq(conversations.id, conversationId));
     await sendFrames<ChatFrame>(ctx, [
-      { to: [memberId], frame: { type: 'unread', conversationId, count: later.count } },
+      { to: [memberId], frame: { type: 'unread', conversationId, count: later } },
     ]);
   });

@@ -59,7 +59,7 @@ export async function savePointValues(
   return readPointValues(ctx);
 }
 
-async function record(
+async function addPointEvent(
   ctx: Context,
   earner: { id: string; points: number; visible: boolean },
   earned: { reason: PointReason; points: number; subjectId?: string },
@@ -89,7 +89,7 @@ export function awardPoints(outer: Context, memberId: string, deed: Deed, subjec
     const earner = await lockMember(ctx, memberId);
     if (deed === 'listingCreated' && (await reachedDailyLimit(ctx, memberId))) return;
     const points = (await readPointValues(ctx))[deed];
-    await record(ctx, earner, { reason: REASON_OF[deed], points, subjectId });
+    await addPointEvent(ctx, earner, { reason: REASON_OF[deed], points, subjectId });
   });
 }
 
@@ -101,7 +101,7 @@ export function adjustPoints(outer: Context, memberId: string, points: number): 
     if (total < 0) throw invalidField('points', belowZero(earner.points));
     if (points > 0 && total > MAX_ADJUSTED_TOTAL)
       throw invalidField('points', problems.tooBig(MAX_ADJUSTED_TOTAL - earner.points));
-    await record(ctx, earner, { reason: 'admin_adjust', points });
+    await addPointEvent(ctx, earner, { reason: 'admin_adjust', points });
     return total;
   });
 }

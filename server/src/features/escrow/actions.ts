@@ -25,7 +25,14 @@ import {
   wrongState,
 } from './refusals';
 import { escrows, type EscrowRow } from './tables';
-import { entering, findEscrow, lockEscrow, takeStep, tellParties, type Details } from './transitions';
+import {
+  columnsOnEntering,
+  findEscrow,
+  lockEscrow,
+  takeStep,
+  tellParties,
+  type Details,
+} from './transitions';
 
 async function listingForSale(ctx: Context, listingId: string, sellerId: string) {
   const [row] = await ctx.db.select().from(listings).where(eq(listings.id, listingId));
@@ -50,20 +57,12 @@ export function requestPayment(
 
     // A block or deletion that commits before this lock makes `appendMessage` refuse; a later one cancels.
     await lockMembers(ctx, [buyerId, sellerId]);
-    const start = entering(ctx.clock.now(), 'requested', 'seller');
+    const start = columnsOnEntering(ctx.clock.now(), 'requested', 'seller');
+    const terms = { ...request, buyerId, sellerId, title, currency, fee: escrowFee(amount) };
     const escrow = singleRow(
       await ctx.db
         .insert(escrows)
-        .values({
-          ...request,
-          ...start,
-          buyerId,
-          sellerId,
-          title,
-          currency,
-          fee: escrowFee(amount),
-          createdAt: start.changedAt,
-        })
+        .values({ ...terms, ...start, createdAt: start.changedAt })
         .returning(),
     );
     await keepEvidence(ctx, escrow);

@@ -1,6 +1,5 @@
 import type { Feature, Sweep } from '../../platform';
-import { exportEscrows } from './export';
-import { deletionRequested, memberBlocked, memberPurged, visibilityChanged } from './lifecycle';
+import { listeners } from './lifecycle';
 import { remindBuyers } from './news';
 import type { PaymentProvider } from './payments/provider';
 import { sendTransfers } from './payments/transfers';
@@ -27,13 +26,7 @@ export const escrow =
       routes: (route) => registerRoutes(route, provider),
       plugin: (app) => registerWebhook(app, root),
       sweeps,
-      on: {
-        memberExported: exportEscrows,
-        memberBlocked,
-        visibilityChanged,
-        deletionRequested,
-        memberPurged,
-      },
+      on: listeners,
       close: () => provider?.close?.(),
     };
   };

@@ -14,17 +14,10 @@ function sharesOn(state: EscrowState, { amount, fee }: EscrowRow): Shares {
   ];
 }
 
-const entries = (ctx: Context, { id: escrowId, currency }: EscrowRow, providerRef: string, shares: Shares) =>
-  ctx.db.insert(ledgerEntries).values(
-    shares.map(([kind, amount]) => ({
-      escrowId,
-      kind,
-      amount,
-      currency,
-      providerRef,
-      at: ctx.clock.now(),
-    })),
-  );
+function insertEntries(ctx: Context, { id, currency }: EscrowRow, providerRef: string, shares: Shares) {
+  const common = { escrowId: id, currency, providerRef, at: ctx.clock.now() };
+  return ctx.db.insert(ledgerEntries).values(shares.map(([kind, amount]) => ({ ...common, kind, amount })));
+}
 
 /** False if this payment is in the ledger already. */
 export async function recordPayment(
@@ -33,7 +26,7 @@ export async function recordPayment(
   providerRef: string,
   kind: 'funded' | 'refund_owed',
 ): Promise<boolean> {
-  const added = await entries(ctx, escrow, providerRef, [[kind, escrow.amount]])
+  const added = await insertEntries(ctx, escrow, providerRef, [[kind, escrow.amount]])
     .onConflictDoNothing()
     .returning();
   return added.length > 0;
@@ -41,5 +34,5 @@ export async function recordPayment(
 
 export async function recordSettlement(ctx: Context, escrow: EscrowRow): Promise<void> {
   const shares = sharesOn(escrow.state, escrow);
-  if (escrow.providerRef && shares.length > 0) await entries(ctx, escrow, escrow.providerRef, shares);
+  if (escrow.providerRef && shares.length > 0) await insertEntries(ctx, escrow, escrow.providerRef, shares);
 }

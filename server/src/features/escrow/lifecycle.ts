@@ -1,16 +1,12 @@
 import { HOLDING_STATES } from '@marketplace/contract';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
-import { Refusal, type Context } from '../../platform';
-import { lockMembers } from '../accounts';
+import { Refusal, type Context, type Listeners } from '../../platform';
 import { forgetListingsOf } from './evidence';
+import { exportEscrows } from './export';
 import { moneyHeld } from './refusals';
 import { forgetStatementsOf } from './statements';
-import { escrows } from './tables';
+import { escrows, type EscrowRow } from './tables';
 import { takeStep } from './transitions';
-
-interface OfMember {
-  memberId: string;
-}
 
 const involves = (memberId: string) => or(eq(escrows.buyerId, memberId), eq(escrows.sellerId, memberId));
 
@@ -25,39 +21,30 @@ async function cancelUnpaid(ctx: Context, which: SQL | undefined): Promise<void>
   for (const escrow of unpaid) await takeStep(ctx, escrow, 'cancel', 'system');
 }
 
-export async function memberBlocked(
-  ctx: Context,
-  { blockerId, blockedId }: { blockerId: string; blockedId: string },
-) {
-  await lockMembers(ctx, [blockerId, blockedId]);
-  await cancelUnpaid(ctx, and(involves(blockerId), involves(blockedId)));
-}
+export const listeners: Listeners = {
+  memberExported: exportEscrows,
 
-export async function visibilityChanged(
-  ctx: Context,
-  { memberId, visible }: OfMember & { visible: boolean },
-) {
-  if (!visible) await cancelUnpaid(ctx, involves(memberId));
-}
+  async memberBlocked(ctx, { blockerId, blockedId }) {
+    await cancelUnpaid(ctx, and(involves(blockerId), involves(blockedId)));
+  },
 
-export async function deletionRequested(ctx: Context, { memberId }: OfMember) {
-  const held = await ctx.db.$count(escrows, and(involves(memberId), inArray(escrows.state, HOLDING_STATES)));
-  if (held > 0) throw new Refusal(moneyHeld);
-  await cancelUnpaid(ctx, involves(memberId));
-}
+  async visibilityChanged(ctx, { memberId, visible }) {
+    if (!visible) await cancelUnpaid(ctx, involves(memberId));
+  },
 
-/** Amounts and timelines stay. An admin's note goes with either party too, since it may name them. */
-export async function memberPurged(ctx: Context, { memberId }: OfMember) {
-  const { db } = ctx;
-  await forgetListingsOf(ctx, memberId);
-  await forgetStatementsOf(ctx, memberId);
-  await db
-    .update(escrows)
-    .set({ title: '', description: '', resolutionNote: '' })
-    .where(eq(escrows.sellerId, memberId));
-  await db
-    .update(escrows)
-    .set({ disputeReason: '', resolutionNote: '' })
-    .where(eq(escrows.buyerId, memberId));
-  await db.update(escrows).set({ resolutionNote: '' }).where(eq(escrows.resolvedBy, memberId));
-}
+  async deletionRequested(ctx, { memberId }) {
+    const holding = and(involves(memberId), inArray(escrows.state, HOLDING_STATES));
+    if (await ctx.db.$count(escrows, holding)) throw new Refusal(moneyHeld);
+    await cancelUnpaid(ctx, involves(memberId));
+  },
+
+  /** Amounts and timelines stay. An admin's note goes with either party too, since it may name them. */
+  async memberPurged(ctx, { memberId }) {
+    const erase = (texts: Partial<EscrowRow>, which?: SQL) => ctx.db.update(escrows).set(texts).where(which);
+    await forgetListingsOf(ctx, memberId);
+    await forgetStatementsOf(ctx, memberId);
+    await erase({ title: '', description: '' }, eq(escrows.sellerId, memberId));
+    await erase({ disputeReason: '' }, eq(escrows.buyerId, memberId));
+    await erase({ resolutionNote: '' }, or(involves(memberId), eq(escrows.resolvedBy, memberId)));
+  },
+};

@@ -37,7 +37,7 @@ export function pushNews(
   return ctx.announce('memberNotified', { memberId, notice });
 }
 
-async function tell(ctx: Context, escrow: EscrowRow, event: Event, at: Date, memberIds: string[]) {
+async function postNews(ctx: Context, escrow: EscrowRow, event: Event, at: Date, memberIds: string[]) {
   const news = { escrowId: escrow.id, event, at: at.toISOString() };
   await postEscrowNews(ctx, escrow.conversationId, news, memberIds);
   for (const memberId of memberIds) await pushNews(ctx, escrow, event, memberId);
@@ -46,13 +46,8 @@ async function tell(ctx: Context, escrow: EscrowRow, event: Event, at: Date, mem
 /** A new state is unread for, and pushed to, each party who did not bring it about. */
 export function tellOfStep(ctx: Context, escrow: EscrowRow, actor: EscrowActor) {
   const others = (['buyer', 'seller'] as const).filter((party) => party !== MADE_BY[actor]);
-  return tell(
-    ctx,
-    escrow,
-    escrow.state,
-    escrow.changedAt,
-    others.map((party) => escrow[`${party}Id`]),
-  );
+  const memberIds = others.map((party) => escrow[`${party}Id`]);
+  return postNews(ctx, escrow, escrow.state, escrow.changedAt, memberIds);
 }
 
 export async function remindBuyers(outer: Context): Promise<void> {
@@ -69,7 +64,7 @@ export async function remindBuyers(outer: Context): Promise<void> {
         .set({ reminded: true })
         .where(and(eq(escrows.id, id), isDue))
         .returning();
-      if (escrow) await tell(ctx, escrow, 'reminder', ctx.clock.now(), [escrow.buyerId]);
+      if (escrow) await postNews(ctx, escrow, 'reminder', ctx.clock.now(), [escrow.buyerId]);
     });
   }
 }

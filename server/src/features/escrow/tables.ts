@@ -49,11 +49,14 @@ export const escrows = pgTable(
 );
 export type EscrowRow = typeof escrows.$inferSelect;
 
+const escrowColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => escrows.id);
+
 /** What an admin would judge a dispute by. */
 export const escrowCopies = pgTable('escrow_copies', {
-  escrowId: uuid()
-    .primaryKey()
-    .references(() => escrows.id),
+  escrowId: escrowColumn().primaryKey(),
   listing: jsonb().$type<ListingCopy>(),
   chat: jsonb().$type<Excerpt>(),
 });
@@ -62,9 +65,7 @@ export const disputeStatements = pgTable(
   'dispute_statements',
   {
     id: idColumn(),
-    escrowId: uuid()
-      .notNull()
-      .references(() => escrows.id),
+    escrowId: escrowColumn(),
     authorId: memberColumn(),
     text: text().notNull(),
     photos: jsonb().$type<PhotoFacts[]>().notNull(),
@@ -78,9 +79,7 @@ export const ledgerEntries = pgTable(
   'ledger_entries',
   {
     id: idColumn(),
-    escrowId: uuid()
-      .notNull()
-      .references(() => escrows.id),
+    escrowId: escrowColumn(),
     /** `refund_owed` is a payment that came too late or a second time, and never funded anything. */
     kind: text({ enum: ['funded', 'payout', 'fee', 'refund', 'refund_owed'] }).notNull(),
     amount: integer().notNull(),
@@ -110,9 +109,7 @@ export const charges = pgTable(
   'charges',
   {
     id: idColumn(),
-    escrowId: uuid()
-      .notNull()
-      .references(() => escrows.id),
+    escrowId: escrowColumn(),
     /** Null until the provider has answered. */
     result: text().$type<PaymentResult>(),
   },
@@ -125,8 +122,6 @@ export const charges = pgTable(
 
 /** Local mode's payments that await their confirmation. */
 export const simulatedPayments = pgTable('simulated_payments', {
-  escrowId: uuid()
-    .primaryKey()
-    .references(() => escrows.id),
+  escrowId: escrowColumn().primaryKey(),
   dueAt: momentColumn().notNull(),
 });

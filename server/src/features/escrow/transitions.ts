@@ -22,8 +22,12 @@ export type Details = Partial<
   Pick<EscrowRow, 'providerRef' | 'disputeReason' | 'resolutionNote' | 'resolvedBy' | 'changedAt'>
 >;
 
-/** The columns that follow from entering a state. */
-export function entering(changedAt: Date, state: EscrowState, by: EscrowActor, earlier: EscrowEvent[] = []) {
+export function columnsOnEntering(
+  changedAt: Date,
+  state: EscrowState,
+  by: EscrowActor,
+  earlier: EscrowEvent[] = [],
+) {
   const timed = timedEscrowStep(state);
   return {
     state,
@@ -48,10 +52,11 @@ export async function takeStep(
 ): Promise<EscrowRow> {
   const step = findEscrowStep(before.state, action, actor);
   if (!step) throw new Refusal(wrongState);
+  const entered = columnsOnEntering(details.changedAt ?? ctx.clock.now(), step.next, actor, before.events);
   const escrow = singleRow(
     await ctx.db
       .update(escrows)
-      .set({ ...details, ...entering(details.changedAt ?? ctx.clock.now(), step.next, actor, before.events) })
+      .set({ ...details, ...entered })
       .where(eq(escrows.id, before.id))
       .returning(),
   );

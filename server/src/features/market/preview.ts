@@ -16,13 +16,7 @@ export async function previewListing(ctx: Context, listingId: string): Promise<L
     .innerJoin(users, and(eq(users.id, listings.ownerId), users.visible))
     .where(and(eq(listings.id, listingId), inArray(status, ['active', 'sold'])));
   if (!row) return null;
-  return {
-    title: row.title,
-    price: row.price,
-    currency: row.currency,
-    sold: row.status === 'sold',
-    thumbUrl: row.coverId && photoUrl(row.coverId, 'thumb'),
-  };
+  return { ...row, sold: row.status === 'sold', thumbUrl: row.coverId && photoUrl(row.coverId, 'thumb') };
 }
 
 export async function previewListingLink(ctx: Context, path: string, language: Language) {

@@ -91,7 +91,7 @@ export const forgetEndedPromotions: Sweep = {
       .where(
         and(
           eq(listings.status, 'active'),
-          lt(listings.promotedUntil, new Date(ctx.clock.now().getTime() - PROMOTION_DAYS * DAY)),
+          lt(listings.promotedUntil, ctx.clock.after(-PROMOTION_DAYS * DAY)),
         ),
       ),
 };

@@ -28,7 +28,7 @@ export async function registerWebApp(
       response.setHeader('cache-control', hasHashInName(path) ? CACHE_FOREVER : 'no-cache'),
   });
 
-  app.get('/', { schema: { hide: true } }, sendAppPage);
+  app.get('/', sendAppPage);
   // Under any other policy, arriving from Google's page would cut this window off from the one that opened it.
   app.get(OAUTH_RETURN_PATH, (request, reply) =>
     sendAppPage(request, reply.header('cross-origin-opener-policy', 'unsafe-none')),

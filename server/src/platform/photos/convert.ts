@@ -27,7 +27,7 @@ const SIGNATURES =
 const SIGNATURE_LENGTH = 12;
 
 const PLACEHOLDER_SIDE = 32;
-const within = (side: number) => ({
+const fitInside = (side: number) => ({
   width: side,
   height: side,
   fit: 'inside' as const,
@@ -58,9 +58,9 @@ export const cutBanner = (full: Buffer) =>
 
 async function makeCopies(picture: Sharp) {
   const full = await picture.webp().toBuffer({ resolveWithObject: true });
-  const thumb = await encodeWithin(sharp(full.data).resize(within(THUMB_SIDE)), MOST_BYTES.thumb);
+  const thumb = await encodeWithin(sharp(full.data).resize(fitInside(THUMB_SIDE)), MOST_BYTES.thumb);
   const tiny = await sharp(thumb)
-    .resize(within(PLACEHOLDER_SIDE))
+    .resize(fitInside(PLACEHOLDER_SIDE))
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -84,7 +84,7 @@ async function readHeader(file: Buffer): Promise<Metadata> {
 }
 
 async function convert(file: Buffer, header: Metadata) {
-  const size = within(PHOTO_SIDE);
+  const size = fitInside(PHOTO_SIDE);
   const resized = decodingCost(header).heavy
     ? await resizeApart(file, header, size)
     : // Some phones write JPEGs that draw a harmless warning, which sharp would refuse by default.

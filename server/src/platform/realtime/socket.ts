@@ -97,7 +97,7 @@ export async function registerSocket(
 
   app.get(
     API_PREFIX + SOCKET_PATH,
-    { websocket: true, schema: { hide: true }, preParsing: requireAccess('session') },
+    { websocket: true, preParsing: requireAccess('session') },
     (socket, request) => {
       const language = requestLanguage(request);
       const connection = new Connection(

@@ -86,9 +86,3 @@ export function timeZoneOfCity({ id }: City): string {
   const { ids, zones, zoneOf } = gazetteer();
   return zones[zoneOf[ids.indexOf(id)] ?? 0] ?? '';
 }
-
-/** Like `findCity`, without the cost of its names. */
-export function findCityPlace(id: number): Geo | undefined {
-  const town = townWithId(id);
-  return town === undefined ? undefined : placeOf(town);
-}

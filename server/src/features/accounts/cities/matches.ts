@@ -85,10 +85,10 @@ export function readingsOf(typed: string): string[] {
 /** Visits every town that the text can mean, as a name alone or followed by its areas, with or without commas. */
 export function eachMatch(typed: string, visit: (match: Match) => void): void {
   const beforeComma = placeKey(typed.split(/[,，،]/)[0] ?? '');
-  let found = false;
+  let matchedWhole = false;
   for (const reading of readingsOf(typed)) {
     const words = reading.split(' ');
-    if (found || words.length > MAX_WORDS) continue;
+    if (matchedWhole || words.length > MAX_WORDS) continue;
     const readAreas = areaReader(words);
     for (let length = words.length; length > 0; length--) {
       const name = words.slice(0, length).join(' ');
@@ -97,7 +97,7 @@ export function eachMatch(typed: string, visit: (match: Match) => void): void {
       eachSpelt(gazetteer().townSpellings, name, mayGoOn ? among : 0, (town, kind, whole) => {
         const areas = readAreas(town, length);
         if (!areas) return;
-        found ||= whole && areas.whole;
+        matchedWhole ||= whole && areas.whole;
         visit({ town, ownName: kind === OWN_NAME, whole: whole && areas.whole, within: areas.within });
       });
     }

@@ -10,7 +10,6 @@ import { readCommunity } from './settings';
 
 /** The browser tab, Apple's home screen, and the two sizes that make a web app installable. */
 export const ICON_SIDES = { tab: 64, apple: 180, small: 192, large: 512 };
-const HIDDEN = { schema: { hide: true } };
 
 async function drawIcon(ctx: Context, logoId: string | undefined, side: number) {
   const source = await (logoId ? readPhoto(ctx, logoId, 'full') : readFile(join(WEB_APP_DIR, 'icon.svg')));
@@ -27,14 +26,14 @@ export function iconAndManifest(app: FastifyInstance, ctx: Context): void {
   });
 
   for (const side of sides) {
-    app.get(`/community-icon/${side}.png`, HIDDEN, async (_request, reply) => {
+    app.get(`/community-icon/${side}.png`, async (_request, reply) => {
       const logoId = (await readCommunity(ctx)).logo?.id;
       const icon = await drawn.forceFetch(`${logoId} ${side}`, { context: { logoId, side } });
       return reply.type('image/png').header('cache-control', 'max-age=3600').send(icon);
     });
   }
 
-  app.get('/manifest.webmanifest', HIDDEN, async (request, reply) => {
+  app.get('/manifest.webmanifest', async (request, reply) => {
     const community = await readCommunity(ctx, requestLanguage(request));
     return reply
       .type('application/manifest+json')

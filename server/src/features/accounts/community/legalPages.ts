@@ -53,7 +53,7 @@ export function legalPages(app: FastifyInstance, ctx: Context): void {
       const file = ctx.config[settings[language]] ?? ctx.config[settings.en];
       return file ? readFile(file, 'utf8') : notSupplied(settings[language])[language];
     };
-    app.get(path, { schema: { hide: true } }, async (request, reply) => {
+    app.get(path, async (request, reply) => {
       const language = requestLanguage(request);
       return sendPage(reply, {
         language,

@@ -73,7 +73,7 @@ interface DayRange {
   to?: string;
 }
 
-const within = ({ from, to }: DayRange) =>
+const inRange = ({ from, to }: DayRange) =>
   and(from ? gte(adReach.day, from) : undefined, to ? lte(adReach.day, to) : undefined);
 
 const members = sum(adReach.members).mapWith(Number);
@@ -84,7 +84,7 @@ export async function readReachOf(ctx: Context, scopes: string[], range: DayRang
   const rows = await ctx.db
     .select({ scope: adReach.scope, members })
     .from(adReach)
-    .where(and(inArray(adReach.scope, scopes), within(range), isFirst))
+    .where(and(inArray(adReach.scope, scopes), inRange(range), isFirst))
     .groupBy(adReach.scope);
   return new Map(rows.map((row) => [row.scope, row.members]));
 }
@@ -96,7 +96,7 @@ export async function readDailyReach(ctx: Context, scope: string, range: DayRang
   const rows = await ctx.db
     .select({ day: adReach.day, members })
     .from(adReach)
-    .where(and(eq(adReach.scope, scope), within(range)))
+    .where(and(eq(adReach.scope, scope), inRange(range)))
     .groupBy(adReach.day);
   return new Map(rows.map((row) => [row.day, row.members]));
 }

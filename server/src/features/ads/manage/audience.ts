@@ -1,18 +1,16 @@
-import { starterInterestKeys, type AdFields } from '@marketplace/contract';
+import type { AdFields } from '@marketplace/contract';
 import { and, between } from 'drizzle-orm';
 import type { Context } from '../../../platform';
-import { geoOf, users } from '../../accounts';
+import { users } from '../../accounts';
 import { fitsMember, MIN_KM_PER_DEGREE_OF_LATITUDE } from '../serving/targeting';
 import { placeColumns } from './editing';
+import { isTargetable, sampleMembers } from './obstacles';
 
 const SAMPLE_SIZE = 2000;
 
 type Audience = Partial<Pick<AdFields, 'interests' | 'cityId' | 'radiusKm'>>;
 
-/**
- * Members whose saved place and interests fit, among those who allow ads to use them.
- * Ids are random, so in a large community the first by id are a fair sample.
- */
+/** Members whose saved place and interests fit, among those who allow ads to use them. */
 export async function estimateAudience(ctx: Context, { interests = [], cityId, radiusKm }: Audience) {
   const allMembers = await ctx.db.$count(users, and(users.visible));
   const { lat, lng } = placeColumns(radiusKm && cityId);
@@ -21,19 +19,11 @@ export async function estimateAudience(ctx: Context, { interests = [], cityId, r
   const targeting = { categories: [], listingTypes: [], interests, lat, lng, radiusKm: radiusKm ?? null };
   const degrees = (radiusKm ?? 0) / MIN_KM_PER_DEGREE_OF_LATITUDE;
   const candidate = and(
-    users.visible,
-    users.personalisedAds,
+    isTargetable,
     lat === null ? undefined : between(users.lat, lat - degrees, lat + degrees),
   );
-  const sample = await ctx.db
-    .select({ lat: users.lat, lng: users.lng, interests: users.interests })
-    .from(users)
-    .where(candidate)
-    .orderBy(users.id)
-    .limit(SAMPLE_SIZE);
-  const fitting = sample.filter((member) =>
-    fitsMember(targeting, { place: geoOf(member), interests: starterInterestKeys(member.interests) }),
-  ).length;
+  const sample = await sampleMembers(ctx, SAMPLE_SIZE, candidate);
+  const fitting = sample.filter((member) => fitsMember(targeting, member)).length;
 
   const candidates = sample.length < SAMPLE_SIZE ? sample.length : await ctx.db.$count(users, candidate);
   const exact = candidates === sample.length;

@@ -42,19 +42,23 @@ async function filtersWithSlots(ctx: Context, filters: string[]): Promise<Set<st
   return new Set(filters.filter((_, index) => row?.reached[index]));
 }
 
+export const isTargetable = and(users.visible, users.personalisedAds);
+
+/** Ids are random, so in a large community the first by id are a fair sample. */
+export async function sampleMembers(ctx: Context, count: number, which = isTargetable): Promise<Audience[]> {
+  const { id, lat, lng, interests } = users;
+  const rows = await ctx.db.select({ lat, lng, interests }).from(users).where(which).orderBy(id).limit(count);
+  return rows.map((row) => ({ place: geoOf(row), interests: starterInterestKeys(row.interests) }));
+}
+
 async function readAudience(ctx: Context): Promise<Audience[] | undefined> {
-  const reachable = () =>
-    ctx.db
-      .select({ lat: users.lat, lng: users.lng, interests: users.interests })
-      .from(users)
-      .where(and(users.visible, users.personalisedAds));
-  const beyond = await reachable().limit(1).offset(MOST_MEMBERS_READ);
-  if (beyond.length > 0) return undefined;
-  const members = await reachable();
-  return members.map((member) => ({
-    place: geoOf(member),
-    interests: starterInterestKeys(member.interests),
-  }));
+  const beyond = await ctx.db
+    .select({ id: users.id })
+    .from(users)
+    .where(isTargetable)
+    .limit(1)
+    .offset(MOST_MEMBERS_READ);
+  return beyond.length > 0 ? undefined : sampleMembers(ctx, MOST_MEMBERS_READ);
 }
 
 /** Reads what these ads need, and gives what would keep each from ever being shown. */

@@ -29,13 +29,13 @@ export async function finishCharge(
   provider: PaymentProvider,
   { id, simulate }: { id: string; simulate?: PaymentResult },
 ): Promise<PaymentResult> {
-  const isIt = eq(charges.id, id);
+  const withId = eq(charges.id, id);
   const { known, escrow } = singleRow(
     await ctx.db
       .select({ known: charges.result, escrow: escrows })
       .from(charges)
       .innerJoin(escrows, eq(escrows.id, charges.escrowId))
-      .where(isIt),
+      .where(withId),
   );
   if (known) return known;
   if (escrow.state !== 'requested') {
@@ -51,6 +51,6 @@ export async function finishCharge(
   await ctx.db
     .update(charges)
     .set({ result })
-    .where(and(isIt, isNull(charges.result)));
+    .where(and(withId, isNull(charges.result)));
   return result;
 }

@@ -15,15 +15,9 @@ export async function sendTransfers(ctx: Context, provider: Pick<PaymentProvider
   for (const { entry, buyerId, sellerId } of unsent) {
     const { id, amount, currency, providerRef } = entry;
     const kind = entry.kind === 'payout' ? 'payout' : 'refund';
+    const memberId = kind === 'payout' ? sellerId : buyerId;
     try {
-      await provider.send({
-        id,
-        kind,
-        memberId: kind === 'payout' ? sellerId : buyerId,
-        amount,
-        currency,
-        providerRef,
-      });
+      await provider.send({ id, kind, memberId, amount, currency, providerRef });
       await ctx.db.update(ledgerEntries).set({ sentAt: ctx.clock.now() }).where(eq(ledgerEntries.id, id));
     } catch (err) {
       ctx.log.error({ err, transferId: id }, 'transfer not sent');
