@@ -1,13 +1,11 @@
 import { z } from 'zod';
-import { issue, normalise, typedText, type Wording } from '../core';
+import { asciiDigits, issue, normalise, typedText, type Wording } from '../core';
 
 const MAX_ADDRESS_LENGTH = 200;
 const MAX_PHONE_LENGTH = 30;
 const DOMAIN = /^(?:[a-z\d-]+\.)+[a-z][a-z\d-]+$/;
 const PHONE = /^\(?\+?[\d ().\-–/]+$/;
 const PHONE_DIGITS = { min: 3, max: 15 };
-/** The zeros of the Arabic, Persian, Devanagari and Bengali digits. */
-const OTHER_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6];
 
 const plain = (typed: string) => normalise(typed.replace(/\p{Cf}/gu, ''), 'NFKC');
 
@@ -24,17 +22,10 @@ export function readWebsite(typed: string): string | undefined {
   }
 }
 
-function toLatinDigit(digit: string): string {
-  const code = digit.charCodeAt(0);
-  const zero = OTHER_ZEROS.find((each) => code >= each && code < each + 10);
-  return zero ? String(code - zero) : digit;
-}
-
 /** Keeps the member's own grouping of the digits. */
 export function readPhone(typed: string): string | undefined {
-  const text = plain(typed)
+  const text = asciiDigits(plain(typed))
     .replace(/^tel[:.]\s*/i, '')
-    .replace(/\p{Nd}/gu, toLatinDigit)
     .replace(/\p{Pd}/gu, '-');
   const digits = text.replace(/\D/g, '').length;
   return PHONE.test(text) && digits >= PHONE_DIGITS.min && digits <= PHONE_DIGITS.max ? text : undefined;
@@ -42,9 +33,13 @@ export function readPhone(typed: string): string | undefined {
 
 const readEmail = (typed: string) => z.email().safeParse(plain(typed).replace(/^mailto:/i, '')).data;
 
-/** The address that a website, a phone number or an email address opens. A trunk `(0)` is not dialled from abroad. */
+/** In +43 (0)1 234567 the zero is dialled only without the country's code. */
+export const dialledDigits = (phone: string) =>
+  phone.replace(/^([(\s]*\+[\d\s)]+)\(0\)/, '$1').replace(/[^\d+]/g, '');
+
+/** The address that a website, a phone number or an email address opens. */
 export function contactLink(contact: string): string {
-  if (readPhone(contact)) return `tel:${contact.replace(/^(\+[\d ]+)\(0\)/, '$1').replace(/[^+\d]/g, '')}`;
+  if (readPhone(contact)) return `tel:${dialledDigits(contact)}`;
   return readEmail(contact) ? `mailto:${contact}` : contact;
 }
 

@@ -1,3 +1,4 @@
+import { dialledDigits } from '../accounts';
 import { cleanLine, id, type Wording } from '../core';
 
 export const MAX_AD_LINK_LENGTH = 2000;
@@ -93,8 +94,7 @@ export type AdLinkReading =
 const inApp = (target: AdTarget) => ({ link: adTargetPath(target), target });
 
 function readPhone(typed: string): AdLinkReading {
-  // In +43 (0)1 234567 the zero is dialled only without the country's code.
-  const number = typed.replace(/^([(\s]*\+[\d\s)]+)\(0\)/, '$1').replace(/[^\d+]/g, '');
+  const number = dialledDigits(typed);
   return PHONE_SIGNS.test(typed) && PHONE.test(number)
     ? { link: `tel:${number}`, target: null }
     : { problem: linkProblems.phone };

@@ -1,10 +1,10 @@
-const EARNING_REASONS = [
+export const POINT_REASONS = [
   'profile_complete',
   'listing_created',
   'sale_completed',
   'programme_joined',
+  'admin_adjust',
 ] as const;
-export const POINT_REASONS = [...EARNING_REASONS, 'admin_adjust'] as const;
 export type PointReason = (typeof POINT_REASONS)[number];
 
 /** What each deed earns until an admin changes it. A completed sale rewards its two sides differently. */

@@ -19,7 +19,7 @@ export interface Endpoint {
   reads?: readonly Topic[];
   /** What any other method can change. */
   changes?: readonly Topic[];
-  /** `session` unless stated. */
+  /** `admin` for any path under `/admin`, and otherwise `session` unless stated. */
   access?: Access;
   params?: z.ZodType;
   query?: z.ZodType;
@@ -40,7 +40,8 @@ export interface Endpoint {
 type Reading = { method: 'GET' | 'POST'; reads: readonly Topic[] };
 type Changing = { method: Exclude<Endpoint['method'], 'GET'>; changes: readonly Topic[] };
 
-export const endpoint = <const E extends Endpoint & (Reading | Changing)>(definition: E) => definition;
+export const endpoint = <const E extends Endpoint & (Reading | Changing)>(definition: E): E =>
+  definition.path.startsWith('/admin/') ? { ...definition, access: 'admin' } : definition;
 
 type Part = 'params' | 'query' | 'body';
 

@@ -162,7 +162,6 @@ export const escrowEndpoints = {
     path: '/admin/disputes',
     summary: 'Open disputes, longest waiting first',
     reads: ['escrows'],
-    access: 'admin',
     query: pageQuery,
     response: pageOf(escrow),
   }),
@@ -171,7 +170,6 @@ export const escrowEndpoints = {
     path: '/admin/disputes/:id',
     summary: 'An open or decided dispute, with its statements and its copies of the listing and the chat',
     reads: ['escrows'],
-    access: 'admin',
     params: idParams,
     response: dispute,
   }),
@@ -180,7 +178,6 @@ export const escrowEndpoints = {
     path: '/admin/escrows/:id/resolve',
     summary: 'Decide a dispute between other members',
     changes: ['escrows', 'points'],
-    access: 'admin',
     body: disputeResolution,
   }),
 };

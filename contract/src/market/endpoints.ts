@@ -101,7 +101,6 @@ export const marketEndpoints = {
     path: '/admin/listings/:id/promote',
     summary: 'Give a listing 7 more days of promotion',
     changes: ['listings'],
-    access: 'admin',
     params: idParams,
   }),
 };
