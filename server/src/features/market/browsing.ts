@@ -21,7 +21,7 @@ import {
   type Context,
 } from '../../platform';
 import { users } from '../accounts';
-import { marketPage, type Shape } from './marketQuery';
+import { lookUp, mayGiveUp, walk, type Shape } from './marketQuery';
 import { listings } from './tables';
 import { cardColumns, toCard } from './views';
 
@@ -66,8 +66,13 @@ export async function browseListings(
     lastSeq: seq,
     before: boughtAt ? NEWEST : seq,
   };
+  const { rows } = singleRow(await walk(ctx.db, shape).execute(values));
+  if (rows.length <= limit && mayGiveUp(shape)) {
+    const before = rows.findLast((row) => row.boughtAt === null)?.seq ?? values.before;
+    rows.push(...singleRow(await lookUp(ctx.db, shape).execute({ ...values, before })).rows);
+  }
   return toPage(
-    singleRow(await marketPage(ctx.db, shape).execute(values)).rows,
+    rows,
     limit,
     (row) => [asOf.getTime(), row.boughtAt !== null && Date.parse(row.boughtAt), row.seq],
     (row) => toCard(row, now, near),

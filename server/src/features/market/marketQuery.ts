@@ -1,15 +1,14 @@
 /*
- * A page of Market is one statement of up to three parts, each of which runs only if the page is not full yet:
+ * A page of Market is the promoted listings, newest purchase first, and then the others, found in two ways:
  *
- * 1. The promoted listings, newest purchase first.
- * 2. A walk back from the newest listing. This is fastest unless matches are rare, so with a price or a
- *    distance it gives up after a fixed stretch.
- * 3. The older matches, looked up in the indexes on place and price, and sorted. This is fast exactly when
- *    the walk gives up.
+ * - A walk back from the newest listing. This is fastest unless matches are rare, so with a price or a
+ *   distance it gives up after a fixed stretch.
+ * - A look-up in the indexes on place and price, and a sort. This is fast exactly when the walk gives up.
  *
- * The planner cannot choose between the last two: it has no idea how many listings lie near a given place.
+ * The planner cannot choose between them: it has no idea how many listings lie near a given place.
  */
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import { areaPlaceholders, preparedQuery, rowsAsJson, withinKm, type Database } from '../../platform';
 import { notBlocked, users } from '../accounts';
 import { isActive, isFindable, listings, promotionPurchases, wasPromotedAt } from './tables';
@@ -70,49 +69,47 @@ function promoted(db: Database, shape: Shape) {
     .limit(literal(shape.rows));
 }
 
-const walk = (db: Database, shape: Shape, downTo?: SQL) =>
-  cards(db)
+/** One member's listings are few, and the other filters leave many. */
+export const mayGiveUp = (shape: Shape) => !shape.ownerId && (shape.currency || shape.km);
+
+const withinStretch = sql`${listings.seq} >= (select max(seq) from listings where ${isActive} and seq < ${value('before')})
+  - ${literal(STRETCH)}`;
+
+export const walk = preparedQuery('market_walk', (db, shape: Shape) => {
+  const others = cards(db)
     .where(
       and(
         onOffer,
         matches(shape),
         notPromotedThen,
-        sql`${listings.seq} < ${value('before')}`,
-        downTo && sql`${listings.seq} >= ${downTo}`,
+        lt(listings.seq, value('before')),
+        mayGiveUp(shape) ? withinStretch : undefined,
       ),
     )
     .orderBy(desc(listings.seq))
     .limit(literal(shape.rows));
+  return rowsAsJson(
+    db,
+    shape.after === 'others' ? others : unionAll(promoted(db, shape), others).limit(literal(shape.rows)),
+  );
+});
 
 /** The matches are sorted from the index alone, and only a page's listings and sellers are read. */
-function lookUp(db: Database, shape: Shape, below: SQL) {
+export const lookUp = preparedQuery('market_look_up', (db, shape: Shape) => {
   // `+ 0` keeps the planner from walking again.
-  const age = sql`${listings.seq} + 0`.as('age');
-  const found = db
-    .select({ age })
+  const age = sql`${listings.seq} + 0`;
+  const sorted = db
+    .select({ age: age.as('age') })
     .from(listings)
-    .where(and(isFindable, matches(shape), sql`${listings.seq} + 0 < ${below}`))
+    .where(and(isFindable, matches(shape), lt(age, value('before'))))
     .orderBy(desc(age))
-    .as('found');
-  return cards(db)
-    .innerJoin(found, eq(found.age, listings.seq))
-    .where(and(onOffer, notPromotedThen))
-    .orderBy(desc(found.age))
-    .limit(literal(shape.rows));
-}
-
-function others(db: Database, shape: Shape) {
-  // One member's listings are few.
-  if (shape.ownerId || !(shape.currency || shape.km)) return walk(db, shape).$dynamic();
-  const endOfStretch = sql`((select max(seq) from listings where ${isActive} and seq < ${value('before')})
-    - ${literal(STRETCH)})`;
-  return walk(db, shape, endOfStretch)
-    .$dynamic()
-    .unionAll(lookUp(db, shape, endOfStretch));
-}
-
-export const marketPage = preparedQuery('market', (db, shape: Shape) => {
-  const rest = others(db, shape);
-  const page = shape.after === 'others' ? rest : promoted(db, shape).$dynamic().unionAll(rest);
-  return rowsAsJson(db, page.limit(literal(shape.rows)));
+    .as('sorted');
+  return rowsAsJson(
+    db,
+    cards(db)
+      .innerJoin(sorted, eq(sorted.age, listings.seq))
+      .where(and(onOffer, notPromotedThen))
+      .orderBy(desc(sorted.age))
+      .limit(literal(shape.rows)),
+  );
 });
