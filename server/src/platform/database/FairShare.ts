@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { LimitFunction } from 'p-limit';
 import { SECOND } from '../clock';
-import { Lines } from '../Lines';
+import { linesOf } from '../lines';
 import { Refusal, refusals } from '../refusal';
 
 const FIRST_SHARE = 2;
@@ -14,20 +14,23 @@ const MAX_WAIT_MS = 15 * SECOND;
 
 /**
  * Keeps one member's requests from filling the pool. Their share grows with each quick request, up to half the
- * connections, and a slow one or a long line cuts it to one. The rest wait in the member's own line.
+ * connections, and a slow one or a long line cuts it to one. The rest wait in the member's own line, and
+ * the share starts afresh once that is empty.
  */
 export class FairShare {
-  private readonly lines: Lines;
+  private readonly lineOf: ReturnType<typeof linesOf>;
   private readonly largestShare: number;
+  private readonly firstShare: number;
 
   constructor(poolSize: number) {
     this.largestShare = Math.floor(poolSize / 2);
-    this.lines = new Lines(Math.min(FIRST_SHARE, this.largestShare));
+    this.firstShare = Math.min(FIRST_SHARE, this.largestShare);
+    this.lineOf = linesOf(this.firstShare);
   }
 
   run<T>(memberId: string, work: () => Promise<T>): Promise<T> {
-    const queuedAt = performance.now();
-    return this.lines.run(memberId, (line) => this.takeTurn(line, queuedAt, work));
+    const [inTurn, queuedAt] = [this.lineOf(memberId), performance.now()];
+    return inTurn(() => this.takeTurn(inTurn, queuedAt, work));
   }
 
   private async takeTurn<T>(inTurn: LimitFunction, queuedAt: number, work: () => Promise<T>): Promise<T> {
@@ -39,7 +42,8 @@ export class FairShare {
       const tookMs = performance.now() - startedAt;
       const slow = tookMs > SLOW_MS;
       const crowding = inTurn.pendingCount >= LONG_LINE;
-      const share = slow || crowding ? 1 : Math.min(inTurn.concurrency + 1, this.largestShare);
+      const earned = slow || crowding ? 1 : Math.min(inTurn.concurrency + 1, this.largestShare);
+      const share = inTurn.activeCount + inTurn.pendingCount === 1 ? this.firstShare : earned;
       if (share !== inTurn.concurrency) inTurn.concurrency = share;
       // Even one slow request after another would fill a processor, or the whole of the embedded database.
       if (slow && crowding) await sleep(Math.min(tookMs, MAX_REST_MS));

@@ -2,7 +2,7 @@ import type { FileHandle } from 'node:fs/promises';
 import { MAX_PHOTO_BYTES, type Photo } from '@marketplace/contract';
 import { SECOND } from '../clock';
 import type { Context } from '../context';
-import { Lines } from '../Lines';
+import { linesOf } from '../lines';
 import { Refusal, refusals, type Reason } from '../refusal';
 import { within } from '../within';
 import { openScratchFile } from './folder';
@@ -12,9 +12,9 @@ import { savePhoto } from './store';
 const MAX_SILENCE_MS = 30 * SECOND;
 
 /** Bounds the disk that one member's uploads hold, and leaves room for all of a listing's photos. */
-const arriving = new Lines(8);
+const arrivalsOf = linesOf(8);
 /** A member has one place in the queue for conversion, so nobody waits behind all of their photos. */
-const converting = new Lines(1);
+const conversionsOf = linesOf(1);
 
 type Source = AsyncIterable<Uint8Array> & { truncated?: boolean };
 
@@ -42,7 +42,7 @@ export const receivePhoto = (
   source: Source,
   ifBroken: Reason,
 ): Promise<Photo> =>
-  arriving.run(ownerId, async () => {
+  arrivalsOf(ownerId)(async () => {
     const file = await openScratchFile(ctx.config).catch((err: unknown) => {
       ctx.log.error({ err }, 'photos cannot be stored');
       throw new Refusal(refusals.unavailable);
@@ -51,7 +51,7 @@ export const receivePhoto = (
       const size = await copy(source, file, ifBroken);
       if (size === 0) throw refusePhoto('missing');
       const read = async () => (await file.read(Buffer.alloc(size), 0, size, 0)).buffer;
-      return await converting.run(ownerId, () => savePhoto(ctx, ownerId, read));
+      return await conversionsOf(ownerId)(() => savePhoto(ctx, ownerId, read));
     } finally {
       await file.close();
     }
