@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { isOutage, type Context } from '../../platform';
 import { appendMessage } from './append';
 import { storeMessages, type Draft } from './store';
@@ -34,6 +35,8 @@ export class SendQueue {
 
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
+      // Lets in the other frames that have already arrived.
+      await setImmediate();
       const special = this.waiting.findIndex(goesAlone);
       const size = special === -1 ? MAX_BATCH : Math.min(special || 1, MAX_BATCH);
       await this.commit(this.waiting.splice(0, size));

@@ -12,15 +12,16 @@ interface RowsResult extends PgQueryResultHKT {
 export type Database = PgDatabase<RowsResult>;
 
 export interface Listener {
-  onPayload(payload: string): void;
+  onNotice(notice: string): void;
   onLost(): void;
   onRestored(): void;
 }
 
 export interface Engine {
   db: Database;
-  transaction<T>(work: (db: Database) => Promise<T>): Promise<T>;
+  /** The lines that `work` adds to `notices` reach every listener, together and in order, if it commits. */
+  transaction<T>(work: (db: Database, notices: string[]) => Promise<T>): Promise<T>;
   /** Absent on the embedded engine, which no other process can share. */
-  listen?: (channel: string, listener: Listener) => Promise<void>;
+  listen?: (listener: Listener) => Promise<void>;
   close(): Promise<void>;
 }

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { sql } from 'drizzle-orm';
-import type { Database, Engine } from '../database/types';
+import type { Engine } from '../database/types';
 import type { Logger } from '../log';
 
 export interface Topic<Payload> {
@@ -11,7 +10,6 @@ export interface Topic<Payload> {
 
 export const topic = <Payload>(name: string): Topic<Payload> => ({ name });
 
-const CHANNEL = 'marketplace';
 /** NOTIFY carries under 8,000 bytes, which leaves room for the header. */
 const CHUNK_BYTES = 7900;
 const ORIGIN_LENGTH = 12;
@@ -30,7 +28,7 @@ function splitAtCharacters(text: string): string[] {
 
 /** Where an event is published from: a transaction, or none. */
 interface Publisher {
-  db: Database;
+  notify(notices: string[]): Promise<void>;
   afterCommit(effect: () => void): void;
 }
 
@@ -50,8 +48,8 @@ export class Bus {
   async connect({ listen }: Engine): Promise<void> {
     if (!listen) return;
     this.shared = true;
-    await listen(CHANNEL, {
-      onPayload: (chunk) => this.receive(chunk),
+    await listen({
+      onNotice: (chunk) => this.receive(chunk),
       onLost: () => {
         this.connected = false;
         this.unfinished = '';
@@ -77,25 +75,15 @@ export class Bus {
 
   /** Inside a transaction, the event is delivered when it commits, and not at all if it rolls back. */
   async publish<Payload>(ctx: Publisher, event: Topic<Payload>, payload: Payload): Promise<void> {
-    if (this.shared) {
-      const chunks = this.encode(JSON.stringify([event.name, payload]));
-      await ctx.db.execute(
-        sql`select pg_notify(${CHANNEL}, chunk) from string_to_table(${chunks}, chr(10)) chunk`,
-      );
-    }
+    if (this.shared) await ctx.notify(this.encode(JSON.stringify([event.name, payload])));
     ctx.afterCommit(() => this.deliver(event.name, payload));
   }
 
-  /**
-   * One chunk a line, marked `+` if more follow. One transaction's notifications arrive together and in order,
-   * and the counter keeps equal ones from being merged.
-   */
-  private encode(json: string): string {
-    return splitAtCharacters(json)
-      .map(
-        (chunk, index, all) => `${this.origin}${index < all.length - 1 ? '+' : '.'}${this.sent++} ${chunk}`,
-      )
-      .join('\n');
+  /** A chunk is marked `+` if more follow. The counter keeps PostgreSQL from merging equal ones. */
+  private encode(json: string): string[] {
+    return splitAtCharacters(json).map(
+      (chunk, index, all) => `${this.origin}${index < all.length - 1 ? '+' : '.'}${this.sent++} ${chunk}`,
+    );
   }
 
   private receive(chunk: string): void {
