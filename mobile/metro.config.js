@@ -7,8 +7,8 @@ const { resolveRequest } = config.resolver;
 const LEFT_OUT = [
   // The contract words every validation message.
   [/[\\/]zod[\\/]/, /\/locales\/index/],
-  // Zod's compiler and its reader of JSON Schema.
-  [/[\\/]zod[\\/]/, /^\.\/(compile|from-json-schema)\.js$/],
+  // Zod's compiler, and its readers and writers of schemas.
+  [/[\\/]zod[\\/]/, /\/(compile|(de)?serialize|from-json-schema|json-schema-generator)\.js$/],
   // Sentry's tracing of AI and database clients, whose code is for servers.
   [
     /[\\/]@sentry[\\/]core[\\/]/,

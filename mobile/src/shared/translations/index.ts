@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
+import './pluralRules';
 import { languageOf, type Language } from '@marketplace/contract';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
