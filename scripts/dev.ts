@@ -1,13 +1,14 @@
 import { spawn } from 'node:child_process';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { Socket } from 'node:net';
-import { API_PREFIX } from '@marketplace/contract';
+import { AD_REPORT_PAGE, API_PREFIX } from '@marketplace/contract';
 import { createProxyServer } from 'httpxy';
 import { freePort } from './freePort';
 
 /** What the server answers itself. Every other address is one of the app's screens or files, which Metro serves. */
 const SERVER_PATHS = [
   `${API_PREFIX}/`,
+  `${AD_REPORT_PAGE}/`,
   '/terms',
   '/privacy',
   '/data-deletion',
