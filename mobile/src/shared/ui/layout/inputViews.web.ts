@@ -1,11 +1,3 @@
-import {
-  GestureHandlerRootView,
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardProvider,
-  KeyboardStickyView,
-} from './inputViews';
-
 // A browser handles its own keyboard and needs no gesture root. Plain views keep a megabyte out of its launch.
 export { Fragment as KeyboardProvider } from 'react';
 export {
