@@ -36,20 +36,28 @@ type AsText<Value> = Value extends Date ? string : Value;
 type InJson<Row> = { [Key in keyof Row]: AsText<Row[Key]> };
 
 /**
- * The rows of a flat select as one JSON value, with moments as text. `pg` and Drizzle decode each field on its
- * own, which for a page of rows costs several times what one `JSON.parse` does.
+ * The rows of a flat select, with moments as text. They travel as one JSON value that holds a list for each
+ * column, since `pg` and Drizzle decode each field on its own, which costs several times one `JSON.parse`.
  */
 export function rowsAsJson<Row>(
   db: Database,
   query: SQLWrapper & { _: { selectedFields: object; result: Row[] } },
 ) {
-  const names = Object.keys(query._.selectedFields).map((name) => sql.identifier(name));
+  const names = Object.keys(query._.selectedFields);
+  const toRows = (lists: (unknown[] | null)[]) =>
+    (lists[0] ?? []).map((_, index) => {
+      const row: Record<string, unknown> = {};
+      names.forEach((name, column) => (row[name] = lists[column]?.[index]));
+      return row as InJson<Row>;
+    });
+  const columns = names.map((name) => sql.identifier(name));
+  const lists = columns.map((column) => sql`json_agg(${column})`);
   return db
-    .select({ rows: sql<InJson<Row>[]>`coalesce(json_agg(page), '[]')` })
-    .from(sql`${query} page (${sql.join(names, sql`, `)})`);
+    .select({ rows: sql`json_build_array(${sql.join(lists, sql`, `)})`.mapWith(toRows) })
+    .from(sql`${query} page (${sql.join(columns, sql`, `)})`);
 }
 
-/** These columns as one JSON object, which saves time for the same reason. */
+/** These columns as one JSON object. */
 export function columnsAsJson<Columns extends Record<string, AnyColumn>>(columns: Columns) {
   const pairs = Object.entries(columns).map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`);
   return sql<InJson<InferColumnsDataTypes<Columns>>>`json_build_object(${sql.join(pairs, sql`, `)})`;
