@@ -231,6 +231,14 @@ describe('words that the searcher cannot see', () => {
     expect(await search('labtop')).toMatchObject({ items: [{ title: 'Laptop' }], correctedTo: 'laptop' });
   });
 
+  it('are no correction however many listings have them, unlike a common word that is on offer', async () => {
+    await listAll('Zanzibar');
+    await list(ben, { title: 'Laptop' });
+    await server.sql(`update search_words set uses = uses + 5000 where scope = 'listings'`);
+    await ben.call('blockMember', { params: { memberId: ana.id } });
+    expect(await search('zanzibor labtop')).toMatchObject({ correctedTo: 'zanzibor laptop' });
+  });
+
   it('are forgotten with the last listing that has them', async () => {
     const stored = async () =>
       (await server.sql(`select word from search_words where scope = 'listings' order by word`)).map(

@@ -23,6 +23,8 @@ export interface Searchable {
   scope: Scope;
   /** Selects the rows that match a `tsquery`. */
   matching(query: SQL): SQL;
+  /** The same among the newest few rows, where a common word is found sooner than through its index. */
+  matchingLately?(query: SQL): SQL;
   /** Whether the searcher may see a row that `matching` selected. */
   visible: SQL;
 }
@@ -35,15 +37,24 @@ const SHORTEST_DOUBTED_START = 4;
 
 const isCommon = (options: Option[]) => total(options).uses >= SURELY_SEEN;
 
-/** Those of the queries that match something the searcher can see. */
-async function seenAmong(ctx: Context, { matching, visible }: Searchable, queries: string[]) {
-  const asked = [...new Set(queries)].filter(Boolean);
-  if (asked.length === 0) return new Set<string>();
+/** The queries of those groups of options that match something the searcher can see. */
+async function seenAmong(
+  ctx: Context,
+  { matching, matchingLately, visible }: Searchable,
+  groups: Option[][],
+) {
+  const asked = new Map(groups.filter(({ length }) => length > 0).map((group) => [queryOf(group), group]));
+  if (asked.size === 0) return new Set<string>();
   // Planned apart, or the planner would expect an early match and read every row for a word that is hidden.
-  const looks = asked.map(
-    (query) => sql`select ${query}::text as query where exists (
-      with found as materialized (${matching(sql`${query}::tsquery`)}) select from found where ${visible})`,
-  );
+  const looks = [...asked].map(([query, group]) => {
+    const ways = matchingLately && isCommon(group) ? [matchingLately, matching] : [matching];
+    const found = sql.join(
+      ways.map((way) => way(sql`${query}::tsquery`)),
+      sql` union all `,
+    );
+    return sql`select ${query}::text as query where exists (
+      with found as materialized (${found}) select from found where ${visible})`;
+  });
   const { rows } = await ctx.db.execute<{ query: string }>(sql.join(looks, sql` union all `));
   return new Set(rows.map(({ query }) => query));
 }
@@ -74,7 +85,8 @@ function guessed(draft: Draft, mistakes: ReturnType<Draft['mistakes']>, seen: Se
   const completions = ifSeen(starts);
   const isStart = completions.length > 0;
   const visible = mistakes.filter(
-    ({ word }) => seen.has(quoted(word)) && !(isStart && term.text.length < SHORTEST_DOUBTED_START),
+    (mistake) =>
+      seen.has(queryOf([toOption(mistake)])) && !(isStart && term.text.length < SHORTEST_DOUBTED_START),
   );
   const [best] = visible;
   const likely = visible.filter(({ distance }) => best && Math.ceil(distance) === Math.ceil(best.distance));
@@ -108,21 +120,20 @@ export async function interpret(
   const relatives = await relativesOf(ctx, searchable.scope, terms.map(questionAbout));
   const drafts = terms.map((term, n) => ({ term, ...optionsFor(term, relatives[n] ?? []) }));
 
-  const proofOf = ({ same, split, stems }: Draft) => queryOf([...same, ...split, ...stems]);
+  const proofOf = ({ same, split, stems }: Draft) => [...same, ...split, ...stems];
   const doubtful = unknownAtFirst ? [] : drafts.filter(({ same }) => !isCommon(same));
   const proven = await seenAmong(ctx, searchable, doubtful.map(proofOf));
   const unknown = unknownAtFirst
     ? drafts.filter((_, n) => unknownAtFirst.includes(n))
-    : doubtful.filter((draft) => !proven.has(proofOf(draft)));
+    : doubtful.filter((draft) => !proven.has(queryOf(proofOf(draft))));
 
   const guessable = unknown.filter(({ term }) => !/^\d/.test(term.text)).slice(0, MOST_CORRECTED_TERMS);
   const mistakes = new Map(guessable.map((draft) => [draft, draft.mistakes()]));
   const seen = await seenAmong(ctx, searchable, [
     ...guessable
       .flatMap(({ cousins, starts, ends, halves }) => [cousins, starts, ends, halves])
-      .filter((options) => !isCommon(options))
-      .map(queryOf),
-    ...[...mistakes.values()].flat().map(({ word }) => quoted(word)),
+      .filter((options) => !isCommon(options)),
+    ...[...mistakes.values()].flat().map((mistake) => [toOption(mistake)]),
   ]);
   return drafts.map((draft) =>
     unknown.includes(draft) ? guessed(draft, mistakes.get(draft) ?? [], seen) : asTyped(draft),

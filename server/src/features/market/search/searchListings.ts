@@ -37,10 +37,17 @@ const searchKey = z.tuple([
     .refine(({ from, to }) => from < to),
 ]);
 
+const LATELY = sql.raw('500');
+/** A guess at the share of listings in a category or a radius, which spares a first stretch that finds nothing. */
+const PASSING_A_FILTER = 1 / 4;
+
 const onOfferTo = (viewerId: string): Searchable => ({
   scope: 'listings',
   matching: (query) =>
     sql`select owner_id from ${listings} where ${isFindable} and ${listings.words} @@ ${query}`,
+  matchingLately: (query) => sql`select owner_id
+    from (select owner_id, words from ${listings} where ${isActive} order by seq desc limit ${LATELY}) newest
+    where words @@ ${query}`,
   visible: sql`${notBlocked(viewerId, sql`owner_id`)} and ${sellerIsVisible}`,
 });
 
@@ -85,9 +92,11 @@ export async function searchListings(
   const { asOf, newest } = first ?? { asOf: now, newest: await newestListing(ctx) };
   const distinct = [...new Map(meanings.map((term) => [term.text, term])).values()];
   const terms = distinct.map((term, n) => ({ ...term, weight: first?.weights[n] ?? weightOf(term, newest) }));
+  const passing = PASSING_A_FILTER ** [filters.category, filters.km].filter(Boolean).length;
   const wasPromoted = wasPromotedAt(asOf.toISOString());
   const sections = sectionsOf(terms, codesIn(meanings), newest).map(({ matches, promoted, ...section }) => ({
     ...section,
+    share: section.share * passing,
     matches:
       matches &&
       and(
