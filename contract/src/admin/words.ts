@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { fold, ifUnchanged, problem, typedText } from '../core';
 
-export const FILTER_LIMITS = { list: { max: 20_000, maxBytes: 60_000, multiline: true }, word: 60 };
+const FILTER_LIMITS = { list: { max: 20_000, maxBytes: 60_000, multiline: true }, word: 60 };
 
 const longEntry = {
   en: `Put each word or phrase on its own line, with at most ${FILTER_LIMITS.word} characters`,

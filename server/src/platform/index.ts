@@ -17,7 +17,16 @@ export type { Route } from './http/route';
 export { isFromLoopback } from './http/security';
 export type { AdminReason, MemberArchive } from './lifecycle';
 export { signingKey } from './installation';
-export { cursorMoment, newestFirst, oldestFirst, readCursor, readPage, singlePage, toPage } from './paging';
+export {
+  cursorMoment,
+  highestFirst,
+  newestFirst,
+  oldestFirst,
+  readCursor,
+  readPage,
+  singlePage,
+  toPage,
+} from './paging';
 export { adoptPhoto } from './photos/adopt';
 export {
   attachPhotos,

@@ -31,41 +31,60 @@ export function readCursor<Key extends z.ZodType>(
 
 const momentAndId = z.tuple([cursorMoment, id]);
 
-const byTime = (direction: typeof asc, comparison: SQL) => (moment: SQLWrapper, rowId: SQLWrapper) => ({
-  terms: () => [direction(moment), direction(rowId)],
-  /** The rows after a cursor written as `[moment.getTime(), id]`. */
-  after(cursor: string | undefined): SQL | undefined {
-    const last = readCursor(cursor, momentAndId);
-    return last && sql`(${moment}, ${rowId}) ${comparison} (${last[0].toISOString()}, ${last[1]})`;
-  },
-});
+interface Order {
+  terms(): SQL[];
+  /** The condition for the rows that follow a cursor. */
+  after(cursor: string | undefined): SQL | undefined;
+}
+
+const byTime =
+  (direction: typeof asc, comparison: SQL) =>
+  (moment: SQLWrapper, rowId: SQLWrapper): Order => ({
+    terms: () => [direction(moment), direction(rowId)],
+    after(cursor) {
+      const last = readCursor(cursor, momentAndId);
+      return last && sql`(${moment}, ${rowId}) ${comparison} (${last[0].toISOString()}, ${last[1]})`;
+    },
+  });
 
 export const newestFirst = byTime(desc, sql`<`);
 export const oldestFirst = byTime(asc, sql`>`);
+
+/** By a number that counts the rows. */
+export const highestFirst = (serial: SQLWrapper): Order => ({
+  terms: () => [desc(serial)],
+  after(cursor) {
+    const last = readCursor(cursor, z.int());
+    return last === undefined ? undefined : sql`${serial} < ${last}::bigint`;
+  },
+});
 
 interface Select<Row> {
   where(condition?: SQL): { orderBy(...terms: SQL[]): { limit(count: number): PromiseLike<Row[]> } };
 }
 
-interface TimedList<Row, Item> {
+interface List<Row, Item> {
   where?: SQL;
-  order: ReturnType<typeof newestFirst>;
-  /** A row's values of the two columns in `order`. */
-  keyOf: (row: Row) => [Date | null, string];
+  order: Order;
+  /** A row's values of the columns in `order`. */
+  keyOf: (row: Row) => [Date | null, string] | number;
   toItems: (rows: Row[]) => Item[] | Promise<Item[]>;
 }
 
-/** Finishes a select as one page of a list in order of time. */
+/** Finishes a select as one page of a list. */
 export async function readPage<Row, Item>(
   select: Select<Row>,
   { cursor, limit }: PageQuery,
-  { where, order, keyOf, toItems }: TimedList<Row, Item>,
+  { where, order, keyOf, toItems }: List<Row, Item>,
 ): Promise<Page<Item>> {
   const rows = await select
     .where(and(where, order.after(cursor)))
     .orderBy(...order.terms())
     .limit(limit + 1);
-  const cursorOf = (row: Row) => keyOf(row).map((part) => (part instanceof Date ? part.getTime() : part));
+  const cursorOf = (row: Row) => {
+    const key = keyOf(row);
+    return typeof key === 'number' ? key : [key[0]?.getTime(), key[1]];
+  };
   const { items, nextCursor } = toPage(rows, limit, cursorOf, (row) => row);
   return { items: await toItems(items), nextCursor };
 }

@@ -55,36 +55,34 @@ export const hasOtherAdmin = async (ctx: Context, adminId: string) =>
     ),
   )) > 0;
 
-export function setStanding(
-  outer: Context,
+export async function setStanding(
+  ctx: Context,
   memberId: string,
   standing: MemberStanding,
   adminId: string | null = null,
 ): Promise<ManagedMember> {
-  return outer.transaction(async (ctx) => {
-    const member = await lockUnpurged(ctx, memberId);
-    const { creatorEligible = member.creatorEligible, suspended = member.suspendedAt !== null } = standing;
-    if (standing.suspended && member.role === 'admin') throw new Refusal(adminRefusals.adminNotSuspended);
-    const { verified = member.verified, verifiedName = member.displayName } = standing;
-    if (standing.verified && verifiedName !== member.displayName) throw new Refusal(adminRefusals.renamed);
-    if (suspended) await endSessionsOf(ctx, memberId);
-    const suspendedAt = suspended ? (member.suspendedAt ?? ctx.clock.now()) : null;
-    const why =
-      standing.reason === undefined
-        ? { reason: member.suspensionReason, adminId: member.suspendedBy }
-        : { reason: standing.reason, adminId };
-    if (suspended !== (member.suspendedAt !== null))
-      await notify(ctx, memberId, suspended ? { kind: 'suspended', ...why } : { kind: 'reinstated' });
-    return toManagedMember(
-      await changeMember(ctx, member, {
-        creatorEligible,
-        suspendedAt,
-        suspensionReason: suspended ? why.reason : '',
-        suspendedBy: why.adminId,
-        verified: verified && member.displayName !== '',
-      }),
-    );
-  });
+  const member = await lockUnpurged(ctx, memberId);
+  const { creatorEligible = member.creatorEligible, suspended = member.suspendedAt !== null } = standing;
+  if (standing.suspended && member.role === 'admin') throw new Refusal(adminRefusals.adminNotSuspended);
+  const { verified = member.verified, verifiedName = member.displayName } = standing;
+  if (standing.verified && verifiedName !== member.displayName) throw new Refusal(adminRefusals.renamed);
+  if (suspended) await endSessionsOf(ctx, memberId);
+  const suspendedAt = suspended ? (member.suspendedAt ?? ctx.clock.now()) : null;
+  const why =
+    standing.reason === undefined
+      ? { reason: member.suspensionReason, adminId: member.suspendedBy }
+      : { reason: standing.reason, adminId };
+  if (suspended !== (member.suspendedAt !== null))
+    await notify(ctx, memberId, suspended ? { kind: 'suspended', ...why } : { kind: 'reinstated' });
+  return toManagedMember(
+    await changeMember(ctx, member, {
+      creatorEligible,
+      suspendedAt,
+      suspensionReason: suspended ? why.reason : '',
+      suspendedBy: why.adminId,
+      verified: verified && member.displayName !== '',
+    }),
+  );
 }
 
 /** Call inside a transaction. */

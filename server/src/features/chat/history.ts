@@ -3,17 +3,15 @@ import {
   endpoints,
   fillPath,
   type ChatMessage,
-  type Page,
   type PageQuery,
   type Photo,
 } from '@marketplace/contract';
-import { and, desc, eq, gt, lt } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, eq, gt } from 'drizzle-orm';
 import {
   orNotFound,
   photos,
-  readCursor,
-  toPage,
+  highestFirst,
+  readPage,
   toPhoto,
   type Context,
   type PhotoFacts,
@@ -44,21 +42,15 @@ export async function listMessages(
   ctx: Context,
   conversationId: string,
   memberId: string,
-  { cursor, limit, after }: PageQuery & { after?: number },
-): Promise<Page<ChatMessage>> {
-  const before = readCursor(cursor, z.int32());
+  { after = 0, ...page }: PageQuery & { after?: number },
+) {
   await requireReader(ctx, conversationId, memberId);
-  const rows = await selectMessages(ctx)
-    .where(
-      and(
-        eq(messages.conversationId, conversationId),
-        before === undefined ? undefined : lt(messages.seq, before),
-        after === undefined ? undefined : gt(messages.seq, after),
-      ),
-    )
-    .orderBy(desc(messages.seq))
-    .limit(limit + 1);
-  return toPage(rows, limit, (row) => row.messages.seq, toMessage);
+  return readPage(selectMessages(ctx), page, {
+    where: and(eq(messages.conversationId, conversationId), gt(messages.seq, after)),
+    order: highestFirst(messages.seq),
+    keyOf: (row) => row.messages.seq,
+    toItems: (rows) => rows.map(toMessage),
+  });
 }
 
 /** What an earlier attempt with the same `clientId` stored, if anything. */

@@ -3,15 +3,12 @@ import {
   problems,
   REWARDED_LISTINGS_PER_DAY,
   type Deed,
-  type Page,
   type PageQuery,
-  type PointEvent,
   type PointReason,
   type PointValues,
 } from '@marketplace/contract';
-import { and, desc, eq, gte, lt, ne, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import { invalidField, readCursor, toPage, refuseClash, type Context } from '../../platform';
+import { and, eq, gte, ne, sql } from 'drizzle-orm';
+import { invalidField, highestFirst, readPage, refuseClash, type Context } from '../../platform';
 import { lockMember, lockUnpurged, savePointTotal } from '../accounts';
 import { startOfPointsDay } from './boards';
 import { addToStandings } from './standings';
@@ -106,31 +103,13 @@ export function adjustPoints(outer: Context, memberId: string, points: number): 
   });
 }
 
-export async function listPointHistory(
-  ctx: Context,
-  memberId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<PointEvent>> {
-  const before = readCursor(cursor, z.int());
-  const rows = await ctx.db
-    .select()
-    .from(pointEvents)
-    .where(
-      and(
-        eq(pointEvents.memberId, memberId),
-        ne(pointEvents.points, 0),
-        before === undefined ? undefined : lt(pointEvents.id, before),
-      ),
-    )
-    .orderBy(desc(pointEvents.id))
-    .limit(limit + 1);
-  return toPage(
-    rows,
-    limit,
-    ({ id }) => id,
-    ({ id, reason, points, at }) => ({ id, reason, points, at: at.toISOString() }),
-  );
-}
+export const listPointHistory = (ctx: Context, memberId: string, page: PageQuery) =>
+  readPage(ctx.db.select().from(pointEvents), page, {
+    where: and(eq(pointEvents.memberId, memberId), ne(pointEvents.points, 0)),
+    order: highestFirst(pointEvents.id),
+    keyOf: ({ id }) => id,
+    toItems: (rows) => rows.map((row) => ({ ...row, at: row.at.toISOString() })),
+  });
 
 export async function readProfileReward(ctx: Context, memberId: string) {
   const earned = await ctx.db.$count(

@@ -1,14 +1,14 @@
 import { eq } from 'drizzle-orm';
 import type { ExportPart } from '../../platform';
-import { readMe } from '../accounts';
+import { isEligible } from './participations';
 import { participations, programmes } from './tables';
 
 /** As everywhere, figures are withheld from a member who is not eligible. */
 export const exportParticipations: ExportPart = async (ctx, { memberId, archive }) => {
   const { joinedAt, metrics, earnings, currency } = participations;
-  const { creatorEligible } = await readMe(ctx, memberId);
+  const eligible = await isEligible(ctx, memberId);
   const joined = await ctx.db
-    .select({ title: programmes.title, joinedAt, ...(creatorEligible && { metrics, earnings, currency }) })
+    .select({ title: programmes.title, joinedAt, ...(eligible && { metrics, earnings, currency }) })
     .from(participations)
     .innerJoin(programmes, eq(programmes.id, participations.programmeId))
     .where(eq(participations.memberId, memberId))

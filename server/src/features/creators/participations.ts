@@ -37,19 +37,17 @@ export function joinProgramme(outer: Context, memberId: string, programmeId: str
   });
 }
 
-export function setCreatorRecord(
-  outer: Context,
+export async function setCreatorRecord(
+  ctx: Context,
   memberId: string,
   programmeId: string,
   { ifUnchanged, ...record }: CreatorRecordEdit,
 ): Promise<void> {
   const theirs = and(eq(participations.memberId, memberId), eq(participations.programmeId, programmeId));
-  return outer.transaction(async (ctx) => {
-    const [row] = await ctx.db.select().from(participations).where(theirs).for('update');
-    const before = { record: recordOf(orNotFound(row)) };
-    await refuseClash(ifUnchanged, () => Promise.resolve(before));
-    await ctx.db.update(participations).set(record).where(theirs);
-  });
+  const [row] = await ctx.db.select().from(participations).where(theirs).for('update');
+  const before = { record: recordOf(orNotFound(row)) };
+  await refuseClash(ifUnchanged, () => Promise.resolve(before));
+  await ctx.db.update(participations).set(record).where(theirs);
 }
 
 export async function readEarnings(ctx: Context, memberId: string) {

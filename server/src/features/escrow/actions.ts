@@ -105,19 +105,17 @@ export async function actOnEscrow(
   if (!taken) throw new Refusal(wrongState);
 }
 
-export function resolveDispute(
-  outer: Context,
+export async function resolveDispute(
+  ctx: Context,
   escrowId: string,
   adminId: string,
   { outcome, note }: DisputeResolution,
 ): Promise<void> {
-  return outer.transaction(async (ctx) => {
-    const escrow = await findEscrow(ctx, escrowId);
-    if (partyOf(escrow, adminId)) throw new Refusal(ownDispute);
-    const action = outcome === 'released' ? 'release' : 'refund';
-    await takeStep(ctx, await lockEscrow(ctx, escrow), action, 'admin', {
-      resolutionNote: note,
-      resolvedBy: adminId,
-    });
+  const escrow = await findEscrow(ctx, escrowId);
+  if (partyOf(escrow, adminId)) throw new Refusal(ownDispute);
+  const action = outcome === 'released' ? 'release' : 'refund';
+  await takeStep(ctx, await lockEscrow(ctx, escrow), action, 'admin', {
+    resolutionNote: note,
+    resolvedBy: adminId,
   });
 }

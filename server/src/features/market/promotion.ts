@@ -65,19 +65,17 @@ export function spendCredit(
 }
 
 /** An admin's gift, or a sale made outside the app stores. It counts as a purchase by the seller. */
-export function grantPromotion(outer: Context, listingId: string): Promise<void> {
-  return outer.transaction(async (ctx) => {
-    const [listing] = await ctx.db
-      .select({ ownerId: listings.ownerId, status: listings.status })
-      .from(listings)
-      .where(and(eq(listings.id, listingId), ne(listings.status, 'deleted')))
-      .for('no key update');
-    const { ownerId, status } = orNotFound(listing, marketRefusals.gone);
-    if (status !== 'active') throw new Refusal(marketRefusals.notInMarket);
-    const at = ctx.clock.now();
-    await ctx.db.insert(promotionPurchases).values({ id: `granted:${randomUUID()}`, ownerId, listingId, at });
-    await extendPromotion(ctx, listingId, at);
-  });
+export async function grantPromotion(ctx: Context, listingId: string): Promise<void> {
+  const [listing] = await ctx.db
+    .select({ ownerId: listings.ownerId, status: listings.status })
+    .from(listings)
+    .where(and(eq(listings.id, listingId), ne(listings.status, 'deleted')))
+    .for('no key update');
+  const { ownerId, status } = orNotFound(listing, marketRefusals.gone);
+  if (status !== 'active') throw new Refusal(marketRefusals.notInMarket);
+  const at = ctx.clock.now();
+  await ctx.db.insert(promotionPurchases).values({ id: `granted:${randomUUID()}`, ownerId, listingId, at });
+  await extendPromotion(ctx, listingId, at);
 }
 
 /** A promotion ends by the clock alone. This keeps its index small, a week later, when nobody is still paging through it. */

@@ -50,23 +50,21 @@ async function adoptLogo(ctx: Context, photoId: string, adminId: string | undefi
 }
 
 /** Changes the given settings and leaves the others. */
-export function saveCommunity(
-  outer: Context,
+export async function saveCommunity(
+  ctx: Context,
   adminId: string | undefined,
   { homeTownId, logoId, ifUnchanged, ...update }: CommunityUpdate,
   language?: Language,
 ): Promise<void> {
   if (homeTownId && !findCity(homeTownId)) throw invalidField('homeTownId', unknownTown);
-  return outer.transaction(async (ctx) => {
-    const before = singleRow(await ctx.db.select().from(communitySettings).for('update'));
-    await refuseClash(ifUnchanged, () => readCommunity(ctx, language));
-    const after = { ...before, ...update };
-    if (homeTownId !== undefined) after.homeCityId = homeTownId;
-    if (logoId !== undefined && logoId !== before.logoId) {
-      after.logoId = logoId && (await adoptLogo(ctx, logoId, adminId));
-      if (before.logoId) await releasePhotos(ctx, [before.logoId]);
-    }
-    await ctx.db.update(communitySettings).set(after);
-    if (after.joining !== before.joining) await followJoiningMode(ctx, after.joining);
-  });
+  const before = singleRow(await ctx.db.select().from(communitySettings).for('update'));
+  await refuseClash(ifUnchanged, () => readCommunity(ctx, language));
+  const after = { ...before, ...update };
+  if (homeTownId !== undefined) after.homeCityId = homeTownId;
+  if (logoId !== undefined && logoId !== before.logoId) {
+    after.logoId = logoId && (await adoptLogo(ctx, logoId, adminId));
+    if (before.logoId) await releasePhotos(ctx, [before.logoId]);
+  }
+  await ctx.db.update(communitySettings).set(after);
+  if (after.joining !== before.joining) await followJoiningMode(ctx, after.joining);
 }

@@ -79,7 +79,7 @@ const inRange = ({ from, to }: DayRange) =>
 const members = sum(adReach.members).mapWith(Number);
 
 /** Distinct members per scope: each is counted on their first day in the range. */
-export async function readReachOf(ctx: Context, scopes: string[], range: DayRange) {
+export async function readReach(ctx: Context, scopes: string[], range: DayRange) {
   const isFirst = range.from ? lt(adReach.previousDay, range.from) : eq(adReach.previousDay, NEVER);
   const rows = await ctx.db
     .select({ scope: adReach.scope, members })
@@ -88,9 +88,6 @@ export async function readReachOf(ctx: Context, scopes: string[], range: DayRang
     .groupBy(adReach.scope);
   return new Map(rows.map((row) => [row.scope, row.members]));
 }
-
-export const readReach = async (ctx: Context, scope: string, range: DayRange) =>
-  (await readReachOf(ctx, [scope], range)).get(scope) ?? 0;
 
 export async function readDailyReach(ctx: Context, scope: string, range: DayRange) {
   const rows = await ctx.db

@@ -23,6 +23,8 @@ import { archivedAd, endedAd, fieldFaults, pastStatements, staleAd, wrongState }
 import { currentVersions, saveVersions, type WantedVersion } from './versions';
 import { readAd } from './views';
 
+// Every change here runs in its caller's transaction, which the router opens for an admin.
+
 export interface Editor {
   /** Without one, only a photo that already belongs to the operator can be used. */
   adminId?: string;
@@ -71,35 +73,33 @@ export async function lockAd(ctx: Context, id: string): Promise<AdCampaignRow> {
   return orNotFound(ad);
 }
 
-export function createAd(outer: Context, input: NewAd, editor: Editor = {}) {
+export async function createAd(ctx: Context, input: NewAd, editor: Editor = {}) {
   const { text, altText, photoId, colour, button, otherVersions = [], state = 'live', ...terms } = input;
   const versions = [{ text, altText, photoId, colour, button }, ...otherVersions];
   checkTerms(terms);
-  if (state === 'live' && hasEnded(outer, terms.endsAt)) throw invalidField('endsAt', fieldFaults.endPassed);
-  return outer.transaction(async (ctx) => {
-    const now = ctx.clock.now();
-    const ad = singleRow(
-      await ctx.db
-        .insert(adCampaigns)
-        .values({
-          ...terms,
-          ...wordColumns(terms.advertiser, versions),
-          ...linkColumns(ctx, terms.link, editor),
-          ...placeColumns(terms.cityId),
-          state,
-          demo: editor.demo,
-          proposerId: editor.proposerId,
-          publishedAt: state === 'live' ? now : null,
-          createdAt: now,
-          updatedAt: now,
-        })
-        .returning(),
-    );
-    await saveVersions(ctx, ad, versions, editor.adminId ?? editor.proposerId);
-    await checkTarget(ctx, ad.id);
-    await adsChanged(ctx);
-    return readAd(ctx, ad.id);
-  });
+  if (state === 'live' && hasEnded(ctx, terms.endsAt)) throw invalidField('endsAt', fieldFaults.endPassed);
+  const now = ctx.clock.now();
+  const ad = singleRow(
+    await ctx.db
+      .insert(adCampaigns)
+      .values({
+        ...terms,
+        ...wordColumns(terms.advertiser, versions),
+        ...linkColumns(ctx, terms.link, editor),
+        ...placeColumns(terms.cityId),
+        state,
+        demo: editor.demo,
+        proposerId: editor.proposerId,
+        publishedAt: state === 'live' ? now : null,
+        createdAt: now,
+        updatedAt: now,
+      })
+      .returning(),
+  );
+  await saveVersions(ctx, ad, versions, editor.adminId ?? editor.proposerId);
+  await checkTarget(ctx, ad.id);
+  await adsChanged(ctx);
+  return readAd(ctx, ad.id);
 }
 
 /** An advertiser's reach can follow a corrected name, but cannot be split or merged. */
@@ -116,50 +116,48 @@ async function moveViewsTo(ctx: Context, ad: AdCampaignRow, advertiserKey: strin
   await renameAdvertiserReach(ctx, ad.advertiserKey, advertiserKey);
 }
 
-export function updateAd(
-  outer: Context,
+export async function updateAd(
+  ctx: Context,
   id: string,
   { version, ifUnchanged, restate, ...changes }: AdUpdate,
   editor: Editor,
 ) {
-  return outer.transaction(async (ctx) => {
-    const before = await lockAd(ctx, id);
-    if (before.state === 'archived') throw new Refusal(archivedAd);
-    if (version && version !== before.version) throw new Refusal(staleAd);
-    await refuseClash(ifUnchanged, () => readAd(ctx, id));
+  const before = await lockAd(ctx, id);
+  if (before.state === 'archived') throw new Refusal(archivedAd);
+  if (version && version !== before.version) throw new Refusal(staleAd);
+  await refuseClash(ifUnchanged, () => readAd(ctx, id));
 
-    const [first, ...others] = await currentVersions(ctx, id);
-    const { text, altText, photoId, colour, button } = { ...orNotFound(first), ...changes };
-    const versions = [{ text, altText, photoId, colour, button }, ...(changes.otherVersions ?? others)];
-    const after = { ...before, ...changes };
-    checkTerms(after);
-    const words = wordColumns(after.advertiser, versions);
-    const link = linkColumns(ctx, after.link, editor);
-    if (before.totalViews > 0) {
-      if (currentZoneName(after.timeZone) !== currentZoneName(before.timeZone))
-        throw invalidField('timeZone', fieldFaults.timeZoneFixed);
-      if (!restate && (await changesPastCharges(ctx, before, after))) throw new Refusal(pastStatements);
-      if (words.advertiserKey !== before.advertiserKey) await moveViewsTo(ctx, before, words.advertiserKey);
-    }
-    if (words.advertiserKey !== before.advertiserKey) await moveReportLink(ctx, before, words.advertiserKey);
-    await saveVersions(ctx, { ...after, ...link }, versions, editor.adminId);
+  const [first, ...others] = await currentVersions(ctx, id);
+  const { text, altText, photoId, colour, button } = { ...orNotFound(first), ...changes };
+  const versions = [{ text, altText, photoId, colour, button }, ...(changes.otherVersions ?? others)];
+  const after = { ...before, ...changes };
+  checkTerms(after);
+  const words = wordColumns(after.advertiser, versions);
+  const link = linkColumns(ctx, after.link, editor);
+  if (before.totalViews > 0) {
+    if (currentZoneName(after.timeZone) !== currentZoneName(before.timeZone))
+      throw invalidField('timeZone', fieldFaults.timeZoneFixed);
+    if (!restate && (await changesPastCharges(ctx, before, after))) throw new Refusal(pastStatements);
+    if (words.advertiserKey !== before.advertiserKey) await moveViewsTo(ctx, before, words.advertiserKey);
+  }
+  if (words.advertiserKey !== before.advertiserKey) await moveReportLink(ctx, before, words.advertiserKey);
+  await saveVersions(ctx, { ...after, ...link }, versions, editor.adminId);
 
-    await ctx.db
-      .update(adCampaigns)
-      .set({
-        ...changes,
-        ...words,
-        ...link,
-        ...(after.cityId !== before.cityId && placeColumns(after.cityId)),
-        version: before.version + 1,
-        updatedAt: ctx.clock.now(),
-      })
-      .where(withId(id));
-    if (link.link !== before.link) await checkTarget(ctx, id);
-    if (before.state === 'live') await recallBanners(ctx);
-    await adsChanged(ctx);
-    return readAd(ctx, id);
-  });
+  await ctx.db
+    .update(adCampaigns)
+    .set({
+      ...changes,
+      ...words,
+      ...link,
+      ...(after.cityId !== before.cityId && placeColumns(after.cityId)),
+      version: before.version + 1,
+      updatedAt: ctx.clock.now(),
+    })
+    .where(withId(id));
+  if (link.link !== before.link) await checkTarget(ctx, id);
+  if (before.state === 'live') await recallBanners(ctx);
+  await adsChanged(ctx);
+  return readAd(ctx, id);
 }
 
 /** Leaves `version` alone: an edit never writes the state, so neither can undo the other. */
@@ -180,32 +178,27 @@ async function moveAd(ctx: Context, ad: AdCampaignRow, state: AdState): Promise<
   await adsChanged(ctx);
 }
 
-export function setAdState(outer: Context, id: string, state: AdState) {
-  return outer.transaction(async (ctx) => {
-    const ad = await lockAd(ctx, id);
-    if (AD_NEXT_STATES[ad.state].includes(state)) await moveAd(ctx, ad, state);
-    else if (ad.state !== state) throw new Refusal(ad.state === 'archived' ? archivedAd : wrongState);
-    return readAd(ctx, id);
-  });
+export async function setAdState(ctx: Context, id: string, state: AdState) {
+  const ad = await lockAd(ctx, id);
+  if (AD_NEXT_STATES[ad.state].includes(state)) await moveAd(ctx, ad, state);
+  else if (ad.state !== state) throw new Refusal(ad.state === 'archived' ? archivedAd : wrongState);
+  return readAd(ctx, id);
 }
 
-/** Call inside a transaction. */
 export async function pauseIfLive(ctx: Context, id: string): Promise<void> {
   const ad = await lockAd(ctx, id);
   if (ad.state === 'live') await moveAd(ctx, ad, 'paused');
 }
 
-export function duplicateAd(outer: Context, originalId: string) {
-  return outer.transaction(async (ctx) => {
-    const { id, version, totalViews, publishedAt, stoppedAt, ...settings } = await lockAd(ctx, originalId);
-    const now = ctx.clock.now();
-    const copy = singleRow(
-      await ctx.db
-        .insert(adCampaigns)
-        .values({ ...settings, state: 'draft', createdAt: now, updatedAt: now })
-        .returning(),
-    );
-    await saveVersions(ctx, copy, await currentVersions(ctx, id));
-    return readAd(ctx, copy.id);
-  });
+export async function duplicateAd(ctx: Context, originalId: string) {
+  const { id, version, totalViews, publishedAt, stoppedAt, ...settings } = await lockAd(ctx, originalId);
+  const now = ctx.clock.now();
+  const copy = singleRow(
+    await ctx.db
+      .insert(adCampaigns)
+      .values({ ...settings, state: 'draft', createdAt: now, updatedAt: now })
+      .returning(),
+  );
+  await saveVersions(ctx, copy, await currentVersions(ctx, id));
+  return readAd(ctx, copy.id);
 }

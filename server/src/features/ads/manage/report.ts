@@ -9,24 +9,29 @@ import {
   type AdRange,
   type AdReport,
 } from '@marketplace/contract';
-import { and, between, eq, isNotNull, sql, sum, type AnyColumn, type SQL } from 'drizzle-orm';
+import { and, between, eq, sql, sum, type AnyColumn, type SQL } from 'drizzle-orm';
 import { DAY, orNotFound, invalidField, type Context } from '../../../platform';
-import { adScope, advertiserScope, readDailyReach, readReach, readReachOf } from '../counting/reach';
+import { adScope, advertiserScope, readDailyReach, readReach } from '../counting/reach';
 import type { Tally } from '../counting/Tally';
+import { publishedBy } from '../shops/links';
 import { adCampaigns, adDays } from '../tables';
 import { fieldFaults } from './refusals';
 import { readVersionFigures } from './versionFigures';
 
 const NO_COUNTS = { served: 0, views: 0, clicks: 0, hides: 0, reports: 0, daysViewed: 0 };
 
-const addDays = (day: string, days: number) =>
+export const addDays = (day: string, days: number) =>
   new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
 const earlier = (one: string, other: string) => (one < other ? one : other);
 const later = (one: string, other: string) => (one > other ? one : other);
 
-/** Open ends reach from the first ad's creation to today, wherever it is latest. */
+/** Today's date in whichever of the ads' time zones is furthest ahead. */
+export const latestToday = (ads: { timeZone: string }[], now: Date) =>
+  ads.map(({ timeZone }) => adDay(now, timeZone)).reduce(later);
+
+/** Open ends reach from the first ad's creation to today. */
 function resolveRange(asked: AdRange, ads: { createdAt: Date; timeZone: string }[], now: Date) {
-  const today = ads.map(({ timeZone }) => adDay(now, timeZone)).reduce(later);
+  const today = latestToday(ads, now);
   const firstDay = ads.map(({ createdAt, timeZone }) => adDay(createdAt, timeZone)).reduce(earlier);
   const to = asked.to ?? later(today, asked.from ?? today);
   const furthestBack = addDays(to, 1 - MAX_AD_REPORT_DAYS);
@@ -64,25 +69,19 @@ async function buildReport(
   scope: string,
   asked: AdRange,
 ): Promise<AdReport> {
-  const { id, advertiser, timeZone, createdAt } = adCampaigns;
   const ads = await ctx.db
-    .select({ id, advertiser, timeZone, createdAt })
+    .select()
     .from(adCampaigns)
     .where(which)
-    .orderBy(createdAt, id);
+    .orderBy(adCampaigns.createdAt, adCampaigns.id);
   const first = orNotFound(ads[0]);
   const range = resolveRange(asked, ads, ctx.clock.now());
 
   await tally.flush();
-  const [rows, versions, reach, reachByAd, dailyReach] = await Promise.all([
+  const [rows, versions, reach, dailyReach] = await Promise.all([
     readCounts(ctx, which, range),
     readVersionFigures(ctx, which, range),
-    readReach(ctx, scope, range),
-    readReachOf(
-      ctx,
-      ads.map((ad) => adScope(ad.id)),
-      range,
-    ),
+    readReach(ctx, [scope, ...ads.map((ad) => adScope(ad.id))], range),
     readDailyReach(ctx, scope, range),
   ]);
   const counts = new Map(rows.map(({ key, ...row }) => [key, row]));
@@ -103,12 +102,12 @@ async function buildReport(
     ...range,
     advertiser: first.advertiser,
     timeZones: [...new Set(ads.map((ad) => currentZoneName(ad.timeZone)))],
-    totals: figures('all', reach),
+    totals: figures('all', reach.get(scope)),
     days: days.map((day) => ({ day, ...figures(day), reach: dailyReach.get(day) ?? 0 })),
     ads: ads.map((ad) => ({
       id: ad.id,
       text: textOf(ad.id),
-      ...figures(ad.id, reachByAd.get(adScope(ad.id))),
+      ...figures(ad.id, reach.get(adScope(ad.id))),
     })),
     versions,
   };
@@ -123,6 +122,5 @@ export function readAdvertiserReport(
   tally: Tally,
   { name, ...range }: AdRange & { name: string },
 ) {
-  const published = sql`${eq(adCampaigns.advertiserKey, fold(name))} and ${isNotNull(adCampaigns.publishedAt)}`;
-  return buildReport(ctx, tally, published, advertiserScope(fold(name)), range);
+  return buildReport(ctx, tally, publishedBy(fold(name)), advertiserScope(fold(name)), range);
 }

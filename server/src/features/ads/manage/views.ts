@@ -62,11 +62,9 @@ const targeting = adminAd.pick({ categories: true, listingTypes: true, interests
 type Selected = Awaited<ReturnType<typeof selectAds>>[number];
 
 async function readPlans(ctx: Context, reader: TrafficReader) {
-  const [traffic, bookings, now] = [
-    await reader.read(ctx),
-    await readBookings(ctx),
-    ctx.clock.now().getTime(),
-  ];
+  const traffic = await reader.read(ctx);
+  const bookings = await readBookings(ctx);
+  const now = ctx.clock.now().getTime();
   return new Map(
     await mapGivingWay(
       await planBookings(bookings, traffic, now),
@@ -96,10 +94,10 @@ async function describeAds(ctx: Context, rows: Selected[], traffic?: TrafficRead
   return ({ ad, gone, versions, targetTitle, recent, ...counts }: Selected): AdminAd => {
     const viewsToday = recent?.[adDay(now, ad.timeZone)] ?? 0;
     const plan = plans?.get(ad.id);
-    const found = gone ? 'targetGone' : plan?.isSeen ? undefined : obstacleOf(ad);
+    const cause = gone ? 'targetGone' : plan?.isSeen ? undefined : obstacleOf(ad);
     // A Market that is too short holds up every ad alike, and says nothing about this one.
-    const marketTooShort = found === 'fewListings' && !needsFilter(ad);
-    const obstacle = marketTooShort ? undefined : found;
+    const marketTooShort = cause === 'fewListings' && !needsFilter(ad);
+    const obstacle = marketTooShort ? undefined : cause;
     const [first, ...otherVersions] = versions.map((version) => ({
       ...lookOf(version),
       photoId: version.photoId,

@@ -6,12 +6,12 @@ import {
   isBooking,
   memberDailyLimit,
 } from '@marketplace/contract';
-import { and, eq, gt, gte, isNull, or } from 'drizzle-orm';
-import { DAY, MINUTE, SECOND, type Context } from '../../../platform';
+import { and, eq, gt, isNull, or } from 'drizzle-orm';
+import { MINUTE, SECOND, type Context } from '../../../platform';
 import { isCurrent } from '../manage/versions';
-import { readBookings } from '../planning/bookings';
+import { readBookings, recentViews } from '../planning/bookings';
 import type { Traffic } from '../planning/traffic';
-import { adCampaigns, adDays, adVersions, type AdCampaignRow, type AdVersionRow } from '../tables';
+import { adCampaigns, adVersions, type AdCampaignRow, type AdVersionRow } from '../tables';
 import { campaignChanges, campaignProgress, type Progress } from './changes';
 import { fitsView, type View } from './targeting';
 import { planTurns, type Turn } from './turns';
@@ -67,37 +67,24 @@ async function readSnapshot(ctx: Context, readTraffic: () => Promise<Traffic>): 
     eq(adCampaigns.state, 'live'),
     or(isNull(adCampaigns.endsAt), gt(adCampaigns.endsAt, now)),
   );
-  const [rows, days] = await Promise.all([
-    ctx.db
-      .select()
-      .from(adCampaigns)
-      .innerJoin(adVersions, and(eq(adVersions.adId, adCampaigns.id), isCurrent))
-      .where(live)
-      .orderBy(adCampaigns.createdAt, adCampaigns.id),
-    ctx.db
-      .select({ adId: adDays.adId, day: adDays.day, views: adDays.views })
-      .from(adDays)
-      .where(gte(adDays.day, adDay(new Date(readAt - DAY), 'UTC'))),
-  ]);
-  const campaigns = [...new Map(rows.map(({ ad_campaigns: ad }) => [ad.id, ad])).values()];
-  const versions = new Map<string, AdVersionRow[]>();
-  for (const { ad_versions: row } of rows) versions.set(row.adId, [...(versions.get(row.adId) ?? []), row]);
+  const rows = await ctx.db
+    .select({ ad: adCampaigns, version: adVersions, recent: recentViews(ctx) })
+    .from(adCampaigns)
+    .innerJoin(adVersions, and(eq(adVersions.adId, adCampaigns.id), isCurrent))
+    .where(live)
+    .orderBy(adCampaigns.createdAt, adCampaigns.id);
+  const byId = new Map(rows.map((row) => [row.ad.id, { ...row, versions: new Array<AdVersionRow>() }]));
+  for (const { ad, version } of rows) byId.get(ad.id)?.versions.push(version);
+  const campaigns = [...byId.values()].map(({ ad }) => ad);
   const turns = campaigns.some(isBooking)
     ? await planTurns(await readBookings(ctx), await readTraffic(), readAt)
     : undefined;
-  const views = new Map(days.map((row) => [row.adId + row.day, row.views]));
   const latest = new Date(readAt + LONGEST_SHOWING_MS);
-  const running = campaigns
-    .map((ad) => {
+  const running = [...byId.values()]
+    .map(({ ad, versions, recent }) => {
       const today = adDay(now, ad.timeZone);
-      return toPooled(
-        ad,
-        versions.get(ad.id) ?? [],
-        turns?.get(ad.id),
-        today,
-        views.get(ad.id + today) ?? 0,
-        adRunsUntil(ad, now, latest),
-      );
+      const showUntil = adRunsUntil(ad, now, latest);
+      return toPooled(ad, versions, turns?.get(ad.id), today, recent?.[today] ?? 0, showUntil);
     })
     .filter((ad) => isRunning(ad, now));
 

@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { AD_REPORT_PAGE, fold } from '@marketplace/contract';
-import { and, eq, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import { orNotFound, type Context } from '../../../platform';
 import { adCampaigns, adReportLinks, type AdCampaignRow } from '../tables';
 
 const ofAdvertiser = (key: string) => eq(adReportLinks.advertiserKey, key);
 
-const publishedBy = (key: string) =>
-  and(eq(adCampaigns.advertiserKey, key), isNotNull(adCampaigns.publishedAt));
+export const publishedBy = (key: string) =>
+  sql`${eq(adCampaigns.advertiserKey, key)} and ${isNotNull(adCampaigns.publishedAt)}`;
 
 /** An advertiser's ads that were ever published, oldest first. */
 export const publishedAds = (ctx: Context, key: string) =>

@@ -2,10 +2,10 @@ import { AD_REPORT_PAGE, adDay, addMonths, adMonth, id } from '@marketplace/cont
 import { and, eq, inArray } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { DAY, html, orNotFound, readPhoto, requestLanguage, sendPage, type Context } from '../../../platform';
+import { html, orNotFound, readPhoto, requestLanguage, sendPage, type Context } from '../../../platform';
 import { readCommunity } from '../../accounts';
 import type { Tally } from '../counting/Tally';
-import { readAdvertiserReport } from '../manage/report';
+import { addDays, latestToday, readAdvertiserReport } from '../manage/report';
 import { adVersions, type AdCampaignRow } from '../tables';
 import { adsOfLink } from './links';
 import { reportBody } from './pageBody';
@@ -25,7 +25,7 @@ function monthsOf(ads: AdCampaignRow[], today: string): string[] {
 }
 
 function daysOf(month: string, today: string) {
-  const last = new Date(Date.parse(addMonths(month, 1)) - DAY).toISOString().slice(0, 10);
+  const last = addDays(`${addMonths(month, 1)}-01`, -1);
   return { from: `${month}-01`, to: today.startsWith(month) ? today : last };
 }
 
@@ -44,9 +44,7 @@ export function serveReportPages(app: FastifyInstance, ctx: Context, tally: Tall
 
     const { month } = params;
     const name = ads[0].advertiser;
-    const today = ads
-      .map(({ timeZone }) => adDay(ctx.clock.now(), timeZone))
-      .reduce((one, other) => (one > other ? one : other));
+    const today = latestToday(ads, ctx.clock.now());
     const shop = {
       ads,
       base: `${AD_REPORT_PAGE}/${params.secret}`,
