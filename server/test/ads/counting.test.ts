@@ -15,6 +15,8 @@ const server = useServer();
 const ads = useCampaigns(server);
 const members = (count) => Promise.all(Array.from({ length: count }, () => server.member()));
 
+const reachOf = async (scope, range) => (await readReach(server.ctx, [scope], range)).get(scope) ?? 0;
+
 describe('tokens', () => {
   it('counts one view and one click however often they are replayed, and a tap implies a view', async () => {
     const id = await ads.create();
@@ -161,8 +163,8 @@ describe('reach', () => {
     await view(ana, { count: 4 });
     await server.advance(DAY);
     await Promise.all([ana, ana, ben].map((member) => view(member, { count: 2 })));
-    expect(await readReach(server.ctx, adScope(id), {})).toBe(2);
-    expect(await readReach(server.ctx, advertiserScope('reach cycles'), {})).toBe(2);
+    expect(await reachOf(adScope(id), {})).toBe(2);
+    expect(await reachOf(advertiserScope('reach cycles'), {})).toBe(2);
     expect([...(await readDailyReach(server.ctx, adScope(id), {})).values()].sort()).toEqual([1, 2]);
   });
 
@@ -185,7 +187,7 @@ describe('reach', () => {
             const distinct = new Set(
               seen.filter(({ day }) => from <= day && day <= to).map(({ who }) => who),
             );
-            expect(await readReach(server.ctx, adScope(ad.id), { from, to })).toBe(distinct.size);
+            expect(await reachOf(adScope(ad.id), { from, to })).toBe(distinct.size);
           }
         },
       ),
@@ -211,7 +213,7 @@ describe("members' rows", () => {
     expect(await rowsOf(member)).toEqual([0, 2, 0, 0]);
     await server.advance(90 * DAY);
     expect(await rowsOf(member)).toEqual([0, 0, 0, 0]);
-    expect([(await ads.totals(id)).views, await readReach(server.ctx, adScope(id), {})]).toEqual([1, 1]);
+    expect([(await ads.totals(id)).views, await reachOf(adScope(id), {})]).toEqual([1, 1]);
   });
 
   it('all go with a purged member', async () => {
