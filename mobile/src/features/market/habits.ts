@@ -33,9 +33,10 @@ export function useCurrencyHabit() {
   const { data } = useApiQuery(
     'listMyListings',
     { query: { limit: 1 } },
-    { enabled, quiet: true, staleTime: Infinity, refetchInterval: false },
+    { enabled, quiet: true, refetchInterval: false },
   );
-  const lastCurrency = data?.items[0]?.currency;
+  // A saved answer may be older than what this device knows.
+  const lastCurrency = enabled ? data?.items[0]?.currency : undefined;
   useEffect(() => {
     if (lastCurrency) void listingHabits.setState({ lastCurrency });
   }, [lastCurrency]);
