@@ -44,6 +44,8 @@ export function ConnectionRecovery({ children }: { children: ReactNode }) {
   const recovering = !useOnline() && signedIn;
   const { t } = useTranslation('connection');
   const changing = useIsMutating() > 0;
+  // The others, such as a payment, have no key and keep their own button busy.
+  const calling = useIsMutating({ predicate: ({ options }) => Boolean(options.mutationKey) }) > 0;
   const insets = useSafeAreaInsets();
   const innerInsets = useMemo(() => (recovering ? { ...insets, top: 0 } : insets), [insets, recovering]);
 
@@ -58,7 +60,7 @@ export function ConnectionRecovery({ children }: { children: ReactNode }) {
         </SafeAreaInsetsContext>
       </View>
       {/* An action from a menu has no button left to show that it is under way. */}
-      {changing && !recovering && (
+      {calling && !recovering && (
         <View role="status" style={[styles.working, { top: insets.top + space.sm }]}>
           <ActivityIndicator aria-label={t('working')} color={colors.accent} />
         </View>

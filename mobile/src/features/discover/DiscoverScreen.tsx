@@ -2,7 +2,7 @@ import { cleanLine, type PersonCard } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { inviteSomeone, NextSteps } from '@/features/joining';
+import { inviteSomeone, useNextSteps } from '@/features/joining';
 import { MemberCard } from '@/features/profile';
 import { useApiPages } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
@@ -26,6 +26,7 @@ export function DiscoverScreen() {
   const filters = { ...chosen, km: (near ?? geo) ? chosen.km : undefined };
   const query = { ...filters, q: useDebounced(cleanLine(search)) || undefined };
   const people = useApiPages('listPeople', { query }, { near, keepPrevious: true });
+  const nextSteps = useNextSteps();
   const narrowed = Object.values(query).some(Boolean);
 
   function clearAll() {
@@ -57,10 +58,10 @@ export function DiscoverScreen() {
       <PagedList
         // Other filters make another list, which starts at its top.
         key={JSON.stringify(query)}
-        query={people}
+        query={nextSteps.undecided ? { ...people, data: undefined, items: [] } : people}
         renderItem={renderCard}
         ListHeaderComponent={
-          narrowed ? <Correction pages={people.data?.pages} /> : <NextSteps style={styles.checklist} />
+          narrowed ? <Correction pages={people.data?.pages} /> : nextSteps.card
         }
         empty={empty}
       />
@@ -71,5 +72,4 @@ export function DiscoverScreen() {
 const styles = StyleSheet.create({
   controls: { paddingBottom: space.xs },
   search: { marginHorizontal: space.lg, marginBottom: space.sm },
-  checklist: { marginBottom: space.md },
 });

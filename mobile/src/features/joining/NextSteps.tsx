@@ -1,8 +1,7 @@
 import { missingProfileSteps, UNNAMED_COMMUNITY } from '@marketplace/contract';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/services/api';
 import { colors, space } from '@/shared/tokens';
 import { Card, Column, flex, IconButton, MenuRow, ProgressBar, Row, Text, type IconName } from '@/shared/ui';
@@ -19,21 +18,17 @@ interface Step {
   done: boolean;
 }
 
-interface Placed {
-  style?: StyleProp<ViewStyle>;
-}
-
 const FIRST = { query: { limit: 1 } };
-const QUIET = { quiet: true };
+const hasAny = ({ data }: { data?: { items: unknown[] } }) => Boolean(data?.items.length);
 
 /** Lists what is left to do, and goes once nothing is. */
-function StepsCard({ of, steps, style }: Placed & { of: 'admin' | 'member'; steps: Step[] }) {
+function StepsCard({ of, steps }: { of: 'admin' | 'member'; steps: Step[] }) {
   const { t } = useTranslation('joining', { keyPrefix: 'steps' });
   const left = steps.filter(({ done }) => !done);
   const done = steps.length - left.length;
   if (left.length === 0) return null;
   return (
-    <Card role="group" aria-label={t(of)} style={[styles.card, style]}>
+    <Card role="group" aria-label={t(of)} style={styles.card}>
       <Row>
         <Text variant="strong" heading={2} style={flex.fill}>
           {t(of)}
@@ -60,12 +55,11 @@ function StepsCard({ of, steps, style }: Placed & { of: 'admin' | 'member'; step
   );
 }
 
-function MemberSteps({ style }: Placed) {
+function useMemberSteps(enabled: boolean) {
   const { t } = useTranslation('joining', { keyPrefix: 'steps' });
   const me = useMe();
-  const listings = useApiQuery('listMyListings', FIRST, QUIET).data;
-  const chats = useApiQuery('listConversations', FIRST, QUIET).data;
-  if (!listings || !chats) return null;
+  const listings = useApiQuery('listMyListings', FIRST, { quiet: true, enabled });
+  const chats = useApiQuery('listConversations', FIRST, { quiet: true, enabled });
   const steps: Step[] = [
     {
       label: t('profile'),
@@ -73,38 +67,46 @@ function MemberSteps({ style }: Placed) {
       href: '/profile/edit',
       done: missingProfileSteps(me).length === 0,
     },
-    { label: t('listing'), icon: 'pricetag-outline', href: '/listing/new', done: listings.items.length > 0 },
-    { label: t('market'), icon: 'storefront-outline', href: '/market', done: chats.items.length > 0 },
+    { label: t('listing'), icon: 'pricetag-outline', href: '/listing/new', done: hasAny(listings) },
+    { label: t('market'), icon: 'storefront-outline', href: '/market', done: hasAny(chats) },
   ];
-  return <StepsCard of="member" steps={steps} style={style} />;
+  return { steps: enabled && listings.data && chats.data ? steps : [], queries: [listings, chats] };
 }
 
-function AdminSteps({ style, otherwise }: Placed & { otherwise: ReactNode }) {
+function useAdminSteps(enabled: boolean) {
   const { t } = useTranslation('joining', { keyPrefix: 'steps' });
   const community = useCommunity();
-  const invites = useApiQuery('listInvites', FIRST, QUIET).data;
-  if (!community || !invites) return null;
+  const invites = useApiQuery('listInvites', FIRST, { quiet: true, enabled });
+  if (!enabled || !community || !invites.data) return { steps: [], queries: [invites] };
   const { name, logo, welcome, homeTown, currency } = community;
   const href = '/admin/community';
   const steps: Step[] = [
     { label: t('name'), icon: 'flag-outline', href, done: name !== UNNAMED_COMMUNITY },
     { label: t('welcome'), icon: 'image-outline', href, done: logo !== null && welcome !== '' },
     { label: t('town'), icon: 'location-outline', href, done: homeTown !== null && currency !== null },
-    { label: t('invite'), icon: 'ticket-outline', href: '/admin/invites', done: invites.items.length > 0 },
+    { label: t('invite'), icon: 'ticket-outline', href: '/admin/invites', done: hasAny(invites) },
   ];
-  return steps.every(({ done }) => done) ? otherwise : <StepsCard of="admin" steps={steps} style={style} />;
+  return { steps, queries: [invites] };
 }
 
-/** One card at a time: an admin first sets up the community, and then gets what any newcomer gets. */
-export function NextSteps({ style }: Placed) {
+/**
+ * One card at a time: an admin first sets up the community, and then gets what any newcomer gets.
+ * What lies under the card waits while it is `undecided`, so that its arrival moves nothing.
+ */
+export function useNextSteps() {
   const isAdmin = useMe().role === 'admin';
   const dismissed = useDismissed();
-  const forMember = !dismissed.member && <MemberSteps style={style} />;
-  return isAdmin && !dismissed.admin ? <AdminSteps style={style} otherwise={forMember} /> : forMember;
+  const admin = useAdminSteps(isAdmin && !dismissed.admin);
+  const member = useMemberSteps(!dismissed.member);
+  const of = admin.steps.some(({ done }) => !done) ? 'admin' : 'member';
+  const undecided = [...admin.queries, ...member.queries].some(
+    ({ isLoading, failureCount, errorUpdateCount }) => isLoading && failureCount + errorUpdateCount === 0,
+  );
+  return { undecided, card: !undecided && <StepsCard of={of} steps={{ admin, member }[of].steps} /> };
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: space.xs },
+  card: { paddingBottom: space.xs, marginBottom: space.md },
   dismiss: { margin: -space.md, marginLeft: 0 },
   rows: { gap: 0, marginTop: -space.xs },
 });

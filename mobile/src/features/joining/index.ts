@@ -7,6 +7,6 @@ export { InviteScreen } from './invites/InviteScreen';
 export { InvitesScreen } from './invites/InvitesScreen';
 export { inviteSomeone } from './invites/shareLink';
 export { useHeldInvite } from './invites/useHeldInvite';
-export { NextSteps } from './NextSteps';
+export { useNextSteps } from './NextSteps';
 export { useFreshCommunity } from './useFreshCommunity';
 export { WaitingScreen } from './WaitingScreen';
