@@ -165,7 +165,9 @@ test('in a desktop window Market has full rows of five, with a banner after ten 
   const page = await (await app.member('Buyer')).open('/market', { viewport: { width: 1280, height: 1080 } });
   const banner = banners(page).first();
   await expect(banner).toBeVisible();
-  const { y } = await banner.boundingBox();
+  const { y, width } = await banner.boundingBox();
+  expect(width).toBeGreaterThan(1000);
+  await expect(page.getByText('Other', { exact: true })).toBeInViewport({ ratio: 1 });
   const tops = await page
     .getByRole('link')
     .evaluateAll((links) => links.map((link) => link.getBoundingClientRect().top));

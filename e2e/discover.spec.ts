@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, openTab, picture, screenshot, test } from './support';
+import { caughtUp } from './support/page';
 
 const card = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(name) });
 const search = (page: Page, text: string) =>
@@ -131,4 +132,21 @@ test("a member's own profile offers editing, and no message or block", async ({ 
   const page = await me.open(`/people/${me.id}`);
   await expect(page.getByRole('button', { name: 'Edit profile' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^(Message|More)$/ })).toHaveCount(0);
+});
+
+test('the list waits for Next steps, so that no member moves when they arrive', async ({ app }) => {
+  await app.member('Already Here');
+  const page = await (await app.member('Just Arrived')).open('/preferences');
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route('**/api/me/listings*', (route) => held.then(() => route.continue()));
+  const listed = page.waitForResponse('**/api/people*');
+  await page.goto('/');
+  await (await listed).finished();
+  await caughtUp(page);
+  await expect(card(page, 'Already Here')).toHaveCount(0);
+
+  release();
+  await expect(page.getByRole('group', { name: 'Next steps' })).toBeVisible();
+  await expect(card(page, 'Already Here')).toBeVisible();
 });

@@ -66,6 +66,7 @@ test('acceptance check 4: a 5,000 request sent in chat is paid, and funded by th
   await card(buying).click();
   await button(buying, 'Pay').click();
   await review(buying, 'pay');
+  await expect(buying.getByLabel('Working on it')).toHaveCount(0);
   await button(buying, 'Pay \\$50.00').click();
   await expectState(buying, 'Funded');
   await expect(card(selling)).toContainText('Funded');

@@ -19,6 +19,11 @@ const browser = await chromium.launch({ executablePath: findChromium() });
 
 async function save(page: Page, name: string) {
   await page.waitForTimeout(SETTLE_MS);
+  // The server makes each size of a picture when it is first asked for.
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || image.getBoundingClientRect().top > innerHeight),
+  );
+  await page.waitForTimeout(SETTLE_MS);
   await sharp(await page.screenshot())
     .webp({ quality: 88 })
     .toFile(`docs/screenshots/${name}.webp`);

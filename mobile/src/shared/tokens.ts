@@ -141,6 +141,9 @@ export const typography = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** How far words grow with the device's text size where they are pinned, or lie over a picture. */
+export const TIGHT_TEXT_SCALE = 1.3;
+
 export const shadows = {
   card: { boxShadow: '0 2px 6px rgba(17, 24, 39, 0.06)' },
   raised: { boxShadow: '0 4px 16px rgba(17, 24, 39, 0.18)' },

@@ -1,9 +1,9 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useUnreadCount } from '@/features/chat';
 import { useUnreadNotices } from '@/features/notices';
-import { colors, sizes, space } from '@/shared/tokens';
+import { colors, sizes, space, TIGHT_TEXT_SCALE } from '@/shared/tokens';
 import { CountBadge, Icon, Tappable, Text } from '@/shared/ui';
 import { screenLayout } from './screenLayout';
 
@@ -15,11 +15,12 @@ const TABS = [
   { name: 'me', icon: 'person' },
 ] as const;
 
-/** Five labels must share the narrowest phone's width. */
-const MAX_LABEL_SCALE = 1.2;
+/** Five labels fill this width at their ordinary size. */
+const NARROWEST = 320;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation('me');
+  const labelScale = Math.min(Math.max(1, useWindowDimensions().width / NARROWEST), TIGHT_TEXT_SCALE);
   const unreadIn: Record<string, number | undefined> = {
     chats: useUnreadCount(),
     me: useUnreadNotices().length,
@@ -53,7 +54,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 variant="captionStrong"
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                maxFontSizeMultiplier={labelScale}
               >
                 {label}
               </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/shared/format';
 import { radii, sizes, tints } from '@/shared/tokens';
-import { Avatar, Badge, Card, flex, MemberName, Row, spokenName, Text } from '@/shared/ui';
+import { Avatar, Badge, Card, flex, MemberName, spokenName, Text } from '@/shared/ui';
 import { useMe } from '@/store/session';
 
 const PODIUM = [tints.gold, { ...tints.neutral, fill: tints.neutral.border }, tints.warning];
@@ -27,11 +27,10 @@ export function LeaderRow({ entry: { rank, points, member } }: { entry: Leaderbo
         </Text>
       </View>
       <Avatar member={member} size="xs" />
-      <Row wrap gap="xs" style={flex.fill}>
-        <MemberName member={member} variant="bodyStrong" numberOfLines={1} style={flex.shrink} />
+      <MemberName member={member} variant="bodyStrong" numberOfLines={2} style={flex.fill}>
         {isOwn && <Badge label={t('you')} tone="gold" />}
         {member.demo && <Badge label={t('common:demo')} />}
-      </Row>
+      </MemberName>
       <Text variant="price" tone="warning">
         {formatNumber(points)}
       </Text>

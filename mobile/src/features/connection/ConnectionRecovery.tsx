@@ -4,13 +4,10 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, shadows, sizes, space } from '@/shared/tokens';
+import { colors, radii, shadows, sizes, space, TIGHT_TEXT_SCALE } from '@/shared/tokens';
 import { announce, flex, IconDisc, ReadOnly, Row, Text, setScreensTop } from '@/shared/ui';
 import { useOnline } from '@/store/connection';
 import { useSession } from '@/store/session';
-
-/** The cached screen needs most of the height, however large the text. */
-const MAX_TEXT_SCALE = 1.3;
 
 function Reconnecting({ changing }: { changing: boolean }) {
   const { t } = useTranslation('connection');
@@ -22,12 +19,12 @@ function Reconnecting({ changing }: { changing: boolean }) {
       <IconDisc icon="cloud-offline-outline" tone="gold" size="md" />
       <View style={flex.fill}>
         <Row>
-          <Text variant="subheading" tone="onFill" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <Text variant="subheading" tone="onFill" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
             {t('reconnecting')}
           </Text>
           <ActivityIndicator aria-hidden color={colors.onFill} />
         </Row>
-        <Text variant="small" tone="onFill" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <Text variant="small" tone="onFill" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
           {t(changing ? 'inquiring' : 'readOnly')}
         </Text>
       </View>

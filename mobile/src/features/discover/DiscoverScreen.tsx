@@ -60,9 +60,7 @@ export function DiscoverScreen() {
         key={JSON.stringify(query)}
         query={nextSteps.undecided ? { ...people, data: undefined, items: [] } : people}
         renderItem={renderCard}
-        ListHeaderComponent={
-          narrowed ? <Correction pages={people.data?.pages} /> : nextSteps.card
-        }
+        ListHeaderComponent={narrowed ? <Correction pages={people.data?.pages} /> : nextSteps.card}
         empty={empty}
       />
     </Screen>

@@ -53,7 +53,7 @@ function PersonalHeader({ person, place }: { person: KnownPerson; place: string 
 }
 
 const Figure = ({ value, label }: { value: string; label: string }) => (
-  <View accessible style={flex.fill}>
+  <View accessible style={styles.figure}>
     <Text variant="strong" align="center">
       {value}
     </Text>
@@ -71,7 +71,7 @@ function Introduction({ person }: { person: KnownPerson }) {
       <Header person={person} place={place} />
       <Column style={styles.standing}>
         {person.createdAt && (
-          <Row style={styles.figures}>
+          <Row wrap>
             <Figure value={formatMonth(person.createdAt)} label={t('person.since')} />
             <Figure value={formatNumber(person.completedSales ?? 0)} label={t('person.sales')} />
           </Row>
@@ -133,6 +133,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   standing: { padding: space.md },
-  figures: { alignItems: 'flex-start' },
+  figure: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
   skeleton: { alignItems: 'center', paddingVertical: space.xl },
 });

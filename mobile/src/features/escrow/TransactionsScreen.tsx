@@ -1,10 +1,8 @@
 import { isolate, type Escrow } from '@marketplace/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useApiPages } from '@/services/api';
 import { formatDate, formatPrice, memberName } from '@/shared/format';
-import { space } from '@/shared/tokens';
 import {
   Avatar,
   Card,
@@ -37,18 +35,16 @@ function TransactionRow({ escrow }: { escrow: Escrow }) {
           <Text variant="bodyStrong" numberOfLines={2}>
             {escrow.title || t('untitled')}
           </Text>
-          <View style={[styles.facts, flex.spread]}>
-            <Row wrap gap="xs" style={flex.shrink}>
-              <Hint style={flex.shrink}>{who}</Hint>
-              <MemberBadges member={other} />
-            </Row>
-            <Hint>{formatDate(escrow.createdAt)}</Hint>
-          </View>
-          <Row wrap style={flex.spread}>
-            <Text variant="price">{formatPrice(escrow.amount, escrow.currency)}</Text>
-            <StateBadge state={escrow.state} />
+          <Row wrap gap="xs">
+            <Hint style={flex.shrink}>{who}</Hint>
+            <MemberBadges member={other} />
           </Row>
         </Column>
+      </Row>
+      <Row wrap>
+        <Text variant="price">{formatPrice(escrow.amount, escrow.currency)}</Text>
+        <Hint style={flex.grow}>{formatDate(escrow.createdAt)}</Hint>
+        <StateBadge state={escrow.state} />
       </Row>
     </Card>
   );
@@ -68,7 +64,3 @@ export function TransactionsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-});

@@ -1,4 +1,5 @@
 import { UNNAMED_COMMUNITY, type Photo } from '@marketplace/contract';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes } from '@/shared/tokens';
@@ -10,9 +11,17 @@ export const Logo = ({ logo }: { logo: Photo }) => (
   <Picture uri={logo.thumbUrl} placeholder={logo.placeholder} contentFit="contain" style={styles.logo} />
 );
 
-/** The community's logo, name and welcome. */
-export function CommunityBrand() {
+export function Welcome() {
   const { t } = useTranslation('signIn');
+  return (
+    <Text tone="secondary" align="center" style={styles.welcome}>
+      {useCommunity()?.welcome || t('tagline')}
+    </Text>
+  );
+}
+
+/** The community's logo and name, over its `children`. */
+export function CommunityBrand({ children }: { children?: ReactNode }) {
   const { isPending } = useFreshCommunity();
   const community = useCommunity();
   if (!community && isPending) return null;
@@ -20,9 +29,7 @@ export function CommunityBrand() {
     <Column gap="sm" style={styles.brand}>
       {community?.logo && <Logo logo={community.logo} />}
       <Wordmark name={community?.name ?? UNNAMED_COMMUNITY} />
-      <Text tone="secondary" align="center" style={styles.welcome}>
-        {community?.welcome || t('tagline')}
-      </Text>
+      {children}
     </Column>
   );
 }

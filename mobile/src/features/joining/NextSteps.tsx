@@ -102,7 +102,7 @@ export function useNextSteps() {
   const undecided = [...admin.queries, ...member.queries].some(
     ({ isLoading, failureCount, errorUpdateCount }) => isLoading && failureCount + errorUpdateCount === 0,
   );
-  return { undecided, card: !undecided && <StepsCard of={of} steps={{ admin, member }[of].steps} /> };
+  return { undecided, card: undecided ? null : <StepsCard of={of} steps={{ admin, member }[of].steps} /> };
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 export { ApplicationsScreen } from './admin/ApplicationsScreen';
 export { CommunitySettingsScreen } from './admin/CommunitySettingsScreen';
-export { CommunityBrand } from './CommunityBrand';
+export { CommunityBrand, Welcome } from './CommunityBrand';
 export { InviteDetailScreen } from './invites/InviteDetailScreen';
 export { InviteNotice } from './invites/InviteNotice';
 export { InviteScreen } from './invites/InviteScreen';

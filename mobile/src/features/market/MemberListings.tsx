@@ -6,6 +6,7 @@ import { refreshScreen, useApiPages } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
 import { space } from '@/shared/tokens';
 import { Column, PagedList, Section, Text } from '@/shared/ui';
+import { useFewColumns } from './browse/useColumns';
 import { CELL_PADDING, gridStyles, ListingCard, ListingSkeletons } from './ListingCard';
 
 const renderCard = ({ item }: { item: Listing }) => (
@@ -19,11 +20,12 @@ export function MemberListings({ memberId, header }: { memberId: string; header:
   const { t } = useTranslation('market');
   const { near } = useDeviceLocation();
   const listings = useApiPages('listListings', { query: { ownerId: memberId } }, { near });
+  const columns = useFewColumns();
   return (
     <PagedList
       tabIndex={0}
       query={{ ...listings, refetch: refreshScreen }}
-      numColumns={2}
+      numColumns={columns}
       renderItem={renderCard}
       ItemSeparatorComponent={null}
       ListHeaderComponent={
@@ -32,7 +34,7 @@ export function MemberListings({ memberId, header }: { memberId: string; header:
           <Section title={t('member.title')} />
         </Column>
       }
-      skeleton={<ListingSkeletons count={2} />}
+      skeleton={<ListingSkeletons count={columns} columns={columns} />}
       empty={
         <Text tone="secondary" style={gridStyles.cell}>
           {t('member.empty')}

@@ -22,7 +22,7 @@ interface MemberCardProps {
   /** Takes the avatar's place, on the member's own card. */
   portrait?: ReactNode;
   /** Stands in for what the member has yet to type, on their own card. */
-  blanks?: Record<'name' | 'profession' | 'city', string>;
+  blanks?: Record<'name' | 'profession' | 'city' | 'interests', string>;
 }
 
 /** "Lisbon · 3 km away", or as much of it as is known. */
@@ -60,7 +60,9 @@ export function MemberCard({ member, href, portrait, blanks }: MemberCardProps) 
             variant="strong"
             tone={member.displayName ? 'default' : 'secondary'}
             numberOfLines={2}
-          />
+          >
+            {member.demo && <Badge label={t('common:demo')} />}
+          </MemberName>
           {profession ? (
             <Text variant="small" tone={member.profession ? 'default' : 'secondary'} numberOfLines={1}>
               {profession}
@@ -68,12 +70,12 @@ export function MemberCard({ member, href, portrait, blanks }: MemberCardProps) 
           ) : null}
           {place ? <Fact icon="location-outline" text={place} /> : null}
         </View>
-        {member.demo && <Badge label={t('common:demo')} style={styles.demo} />}
       </View>
       <Row gap="xs" wrap>
         {member.interests.slice(0, SHOWN_INTERESTS).map((interest) => (
           <Badge key={interest} label={shownInterest(interest)} />
         ))}
+        {blanks && member.interests.length === 0 && <Badge label={blanks.interests} />}
         {moreInterests > 0 && <Badge label={t('card.moreInterests', { count: moreInterests })} />}
         <View style={styles.standing}>
           <Fact icon="trophy-outline" text={t('common:points', { count: member.points })} />
@@ -86,6 +88,5 @@ export function MemberCard({ member, href, portrait, blanks }: MemberCardProps) 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, gap: space.xxs },
-  demo: { alignSelf: 'flex-start' },
   standing: { marginStart: 'auto', maxWidth: '100%' },
 });

@@ -29,7 +29,12 @@ const OwnCard = memo(function OwnCard({ before, photo, preview }: OwnCardProps) 
       <MemberCard
         member={member}
         portrait={<Portrait member={member} onPress={photo.choose} />}
-        blanks={{ name: t('preview.name'), profession: t('preview.profession'), city: t('preview.city') }}
+        blanks={{
+          name: t('preview.name'),
+          profession: t('preview.profession'),
+          city: t('preview.city'),
+          interests: t('interests.chosen'),
+        }}
       />
       <PhotoStatus me={before} photo={photo} />
     </Section>

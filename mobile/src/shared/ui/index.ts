@@ -43,6 +43,7 @@ export { goBack } from './layout/Header';
 export { GestureHandlerRootView, KeyboardProvider } from './layout/inputViews';
 export { MenuRow } from './layout/MenuRow';
 export { roomInBrowser } from './layout/roomUnderInput';
+export { useCramped } from './layout/useCramped';
 export { Screen } from './layout/Screen';
 export { Section } from './layout/Section';
 export { Column, Row } from './layout/stacks';

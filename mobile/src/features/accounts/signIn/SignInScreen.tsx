@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { CommunityBrand, InviteNotice } from '@/features/joining';
+import { CommunityBrand, InviteNotice, Welcome } from '@/features/joining';
 import { useServerInfo } from '@/services/api';
 import { sizes, space } from '@/shared/tokens';
 import { Button, Column, flex, Hint, Notice, Row, Screen, Text } from '@/shared/ui';
@@ -18,6 +18,8 @@ import { useSignIn } from './useSignIn';
 
 /** Under this height in lines of ordinary text, the promises would push the button out of sight. */
 const ROOMY_HEIGHT = 700;
+/** A welcome that needs more height than this would do the same, so it follows the button. */
+const HEIGHT_PER_LETTER = 4;
 
 export function SignInScreen() {
   const { t } = useTranslation(['signIn', 'common']);
@@ -26,13 +28,15 @@ export function SignInScreen() {
   const { signIn, cancel, busyWith, failure } = useSignIn();
   const language = usePreferences((preferences) => preferences.language);
   const { height, fontScale } = useWindowDimensions();
+  const welcome = useCommunity()?.welcome ?? '';
   // A community's own welcome takes the place of the promises.
-  const roomy = !useCommunity()?.welcome && height / fontScale >= ROOMY_HEIGHT;
+  const roomy = !welcome && height / fontScale >= ROOMY_HEIGHT;
+  const welcomeLeads = welcome.length * fontScale ** 2 * HEIGHT_PER_LETTER <= height;
 
   return (
     <Screen scroll contentStyle={styles.content}>
       <Column gap="sm" style={styles.brand}>
-        <CommunityBrand />
+        <CommunityBrand>{welcomeLeads && <Welcome />}</CommunityBrand>
       </Column>
 
       {followedLink ? <DestinationNotice href={followedLink} /> : roomy && <Promises />}
@@ -55,6 +59,8 @@ export function SignInScreen() {
           <Hint align="center">{t('newHere')}</Hint>
         )}
       </Column>
+
+      {!welcomeLeads && <Welcome />}
 
       {info?.mode === 'local' && (
         <DemoEntries googleIsSimulated={!clientIdFor(info)} busyWith={busyWith} onEnter={signIn} />

@@ -2,7 +2,7 @@ import { AD_IMAGE_ASPECT, type AdLook } from '@marketplace/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, radii, shadows, sizes, space, typography } from '@/shared/tokens';
+import { colors, radii, shadows, sizes, space, TIGHT_TEXT_SCALE, typography } from '@/shared/tokens';
 import { flex, Icon, Picture, Text } from '@/shared/ui';
 import { inkOn } from './ink';
 
@@ -11,26 +11,37 @@ interface AdBannerProps {
   onLoad?: () => void;
   /** Leaves the top left corner free. */
   hasMenu?: boolean;
+  /** Spans a wide grid, with its words beside the picture instead of under it. */
+  wide?: boolean;
 }
 
 /** Longer words are set smaller, so that the longest allowed fit the narrowest phone. */
 const SHORT_UP_TO = 44;
 const CAPTION = { short: { variant: 'strong', lines: 2 }, long: { variant: 'label', lines: 3 } } as const;
-const BESIDE_LOGO = {
+const BESIDE_PICTURE = {
   short: { variant: 'subheading', lines: 4, logoWidth: '34%' },
   long: { variant: 'label', lines: 5, logoWidth: '22%' },
 } as const;
 const MAX_TEXT_SCALE = 2;
 const SHADE = [colors.navy, colors.tabBar] as const;
 
-const lengthOf = (text: string) => (text.length <= SHORT_UP_TO ? 'short' : 'long');
+const WIDE_PICTURE_SHARE = 0.6;
+
+const useLength = (text: string) =>
+  text.length * useWindowDimensions().fontScale <= SHORT_UP_TO ? 'short' : 'long';
 
 /** Depends on the text size and never on the words, so every banner has one shape. */
-export function useCaptionHeight(): number {
+function useCaptionHeight(): number {
   const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const lines =
     typography.label.lineHeight + CAPTION.long.lines * typography[CAPTION.long.variant].lineHeight;
   return Math.ceil(lines * scale) + space.xs + 2 * space.sm;
+}
+
+/** Takes the room of a banner with a photo, so that whatever replaces one moves nothing. */
+export function BannerSpace({ wide }: Pick<AdBannerProps, 'wide'>) {
+  const captionHeight = useCaptionHeight();
+  return <View style={[styles.pictureArea, wide ? styles.widePicture : { marginBottom: captionHeight }]} />;
 }
 
 function Artwork({ ad, onLoad }: AdBannerProps) {
@@ -73,7 +84,7 @@ function Byline({ advertiser, ink }: { advertiser: string; ink: string }) {
 function Invitation({ label, fill }: { label: string; fill: string }) {
   return (
     <View style={[styles.button, { backgroundColor: fill }]}>
-      <Text variant="label" color={inkOn(fill)} numberOfLines={1}>
+      <Text variant="label" color={inkOn(fill)} numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
         {label}
       </Text>
     </View>
@@ -81,11 +92,12 @@ function Invitation({ label, fill }: { label: string; fill: string }) {
 }
 
 function PhotoBanner(props: AdBannerProps) {
-  const { ad } = props;
-  const { variant, lines } = CAPTION[lengthOf(ad.text)];
+  const { ad, wide } = props;
+  const { variant, lines } = (wide ? BESIDE_PICTURE : CAPTION)[useLength(ad.text)];
+  const height = useCaptionHeight();
   return (
-    <View style={styles.banner}>
-      <View style={[styles.pictureArea, styles.photo]}>
+    <View style={[styles.banner, wide && styles.sideBySide]}>
+      <View style={[styles.pictureArea, styles.photo, wide && styles.widePicture]}>
         <Artwork {...props} />
         {ad.button !== null && (
           <View style={styles.overPhoto}>
@@ -97,10 +109,10 @@ function PhotoBanner(props: AdBannerProps) {
         colors={SHADE}
         start={[0, 0]}
         end={[1, 1]}
-        style={[styles.caption, { height: useCaptionHeight() }]}
+        style={[styles.caption, wide ? styles.wideCaption : { height }]}
       >
         <Byline advertiser={ad.advertiser} ink={colors.borderStrong} />
-        <Text variant={variant} tone="onFill" numberOfLines={lines}>
+        <Text variant={variant} tone="onFill" numberOfLines={lines} adjustsFontSizeToFit>
           {ad.text}
         </Text>
       </LinearGradient>
@@ -110,18 +122,17 @@ function PhotoBanner(props: AdBannerProps) {
 
 function LogoBanner({ colour, ...props }: AdBannerProps & { colour: string }) {
   const { ad } = props;
-  const { variant, lines, logoWidth } = BESIDE_LOGO[lengthOf(ad.text)];
+  const { variant, lines, logoWidth } = BESIDE_PICTURE[useLength(ad.text)];
   const ink = inkOn(colour);
   return (
     <View style={[styles.banner, { backgroundColor: colour }]}>
-      {/* As tall as a banner with a photo, so that one can take the other's place. */}
-      <View style={[styles.pictureArea, { marginBottom: useCaptionHeight() }]} />
+      <BannerSpace wide={props.wide} />
       <View style={[StyleSheet.absoluteFill, styles.logoLayout]}>
         <View style={props.hasMenu && styles.besideMenu}>
           <Byline advertiser={ad.advertiser} ink={ink} />
         </View>
         <View style={styles.logoRow}>
-          <View style={[styles.logo, { width: logoWidth }]}>
+          <View style={[styles.logo, props.wide ? styles.wideLogo : { width: logoWidth }]}>
             <Artwork {...props} />
           </View>
           <View style={styles.words}>
@@ -151,6 +162,10 @@ export function AdBanner(props: AdBannerProps) {
 const styles = StyleSheet.create({
   banner: { overflow: 'hidden', borderRadius: radii.xl, backgroundColor: colors.navy },
   pictureArea: { width: '100%', aspectRatio: AD_IMAGE_ASPECT },
+  sideBySide: { flexDirection: 'row' },
+  widePicture: { width: `${100 * WIDE_PICTURE_SHARE}%` },
+  wideCaption: { flex: 1, gap: space.sm, paddingHorizontal: space.xl },
+  wideLogo: { width: '12%' },
   photo: { backgroundColor: colors.borderStrong },
   clear: { backgroundColor: colors.transparent },
   centred: { alignItems: 'center', justifyContent: 'center' },

@@ -1,20 +1,25 @@
-import { AD_IMAGE_ASPECT } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '@/shared/tokens';
 import { Button, Hint, Icon, Text } from '@/shared/ui';
-import { useCaptionHeight } from './AdBanner';
+import { BannerSpace } from './AdBanner';
 
 const ICONS = { hidden: 'eye-off-outline', reported: 'flag-outline', gone: 'time-outline' } as const;
 /** Larger words would not fit the banner's shape. */
 const MAX_TEXT_SCALE = 1.5;
 
+interface AdNoticeProps {
+  kind: keyof typeof ICONS;
+  wide?: boolean;
+  onUndo?: () => void;
+}
+
 /** Stands where a banner stood, at exactly its height. */
-export function AdNotice({ kind, onUndo }: { kind: keyof typeof ICONS; onUndo?: () => void }) {
+export function AdNotice({ kind, wide, onUndo }: AdNoticeProps) {
   const { t } = useTranslation('ads');
   return (
-    <View style={{ paddingBottom: useCaptionHeight() }}>
-      <View style={styles.pictureSpace} />
+    <View>
+      <BannerSpace wide={wide} />
       <View style={[StyleSheet.absoluteFill, styles.notice]}>
         <Icon name={ICONS[kind]} size="lg" tone="secondary" />
         <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
@@ -30,7 +35,6 @@ export function AdNotice({ kind, onUndo }: { kind: keyof typeof ICONS; onUndo?: 
 }
 
 const styles = StyleSheet.create({
-  pictureSpace: { width: '100%', aspectRatio: AD_IMAGE_ASPECT },
   notice: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -21,6 +21,7 @@ const DOUBLE_TAP_MS = 1000;
 interface AdSlotProps {
   feed: AdFeed;
   slot: number;
+  wide?: boolean;
 }
 
 /** Changes when the network returns to a picture that has not loaded, which then gets another try. */
@@ -32,7 +33,7 @@ function usePictureAttempt(loaded: boolean): number {
   return attempt;
 }
 
-function LiveBanner({ feed, slot, ad }: AdSlotProps & { ad: ReadyAd }) {
+function LiveBanner({ feed, slot, wide, ad }: AdSlotProps & { ad: ReadyAd }) {
   const { t } = useTranslation('ads');
   const [loaded, setLoaded] = useState(false);
   const openedAt = useRef(0);
@@ -51,7 +52,7 @@ function LiveBanner({ feed, slot, ad }: AdSlotProps & { ad: ReadyAd }) {
   return (
     <View>
       <Tappable role="link" aria-label={t('spoken', spoken)} onPress={open} style={styles.link}>
-        <AdBanner key={attempt} ad={ad} hasMenu onLoad={() => setLoaded(true)} />
+        <AdBanner key={attempt} ad={ad} wide={wide} hasMenu onLoad={() => setLoaded(true)} />
       </Tappable>
       <Tappable aria-label={t('options')} onPress={() => showAdMenu(feed, ad)} style={styles.menu}>
         <View style={styles.disc}>
@@ -63,7 +64,7 @@ function LiveBanner({ feed, slot, ad }: AdSlotProps & { ad: ReadyAd }) {
 }
 
 /** One slot of the list: a banner, a notice of the same height, or nothing at all. */
-export function AdSlot({ feed, slot }: AdSlotProps) {
+export function AdSlot({ feed, slot, wide }: AdSlotProps) {
   const placement = useStore(feed.board, ({ placements }) => placements.get(slot));
   const dismissal = useStore(feed.dismissals, (all) => placement && all[placement.ad.id]);
   if (!placement) return null;
@@ -74,9 +75,13 @@ export function AdSlot({ feed, slot }: AdSlotProps) {
     // The key keeps a recycled row from passing one ad's state to the next.
     <View key={ad.token} style={styles.slot}>
       {notice ? (
-        <AdNotice kind={notice} onUndo={notice === 'hidden' ? () => undoHide(feed, ad) : undefined} />
+        <AdNotice
+          kind={notice}
+          wide={wide}
+          onUndo={notice === 'hidden' ? () => undoHide(feed, ad) : undefined}
+        />
       ) : (
-        <LiveBanner feed={feed} slot={slot} ad={ad} />
+        <LiveBanner feed={feed} slot={slot} wide={wide} ad={ad} />
       )}
     </View>
   );

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, sizes, space } from '@/shared/tokens';
-import { Button, flex, Row, Text } from '@/shared/ui';
+import { Button, Row, Text, useCramped } from '@/shared/ui';
 
 /** The seller's next step, beside the listing that the two are talking about. */
 export function SellerBar({ title, onRequest }: { title: string; onRequest?: () => void }) {
   const { t } = useTranslation('chat');
+  const lines = useCramped() ? 1 : 2;
   return (
-    <Row style={styles.bar}>
-      <Text variant="label" numberOfLines={2} style={flex.fill}>
+    <Row wrap style={styles.bar}>
+      <Text variant="label" numberOfLines={lines} style={styles.title}>
         {title}
       </Text>
       <Button
@@ -17,7 +18,6 @@ export function SellerBar({ title, onRequest }: { title: string; onRequest?: () 
         label={t('requestPayment')}
         disabled={!onRequest}
         onPress={() => onRequest?.()}
-        style={styles.action}
       />
     </Row>
   );
@@ -31,5 +31,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  action: { maxWidth: '65%' },
+  // The button takes a line of its own before it squeezes the title.
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '35%', minWidth: 0 },
 });

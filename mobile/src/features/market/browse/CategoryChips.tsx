@@ -1,6 +1,8 @@
 import type { Category } from '@marketplace/contract';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { sizes } from '@/shared/tokens';
 import { Chip, ChipRow } from '@/shared/ui';
 import { categoryChoices } from '../labels';
 
@@ -12,8 +14,10 @@ interface CategoryChipsProps {
 /** Memoised, since Market renders at every key of a search. */
 export const CategoryChips = memo(function CategoryChips({ category, onChange }: CategoryChipsProps) {
   const { t } = useTranslation('market');
+  // In a large window there may be only a mouse, which cannot scroll a line sideways.
+  const wraps = useWindowDimensions().width > sizes.column;
   return (
-    <ChipRow label={t('fields.category')}>
+    <ChipRow label={t('fields.category')} wraps={wraps}>
       <Chip label={t('all')} icon="grid" selected={!category} onPress={() => onChange(undefined)} />
       {categoryChoices().map(({ value, ...chip }) => (
         <Chip

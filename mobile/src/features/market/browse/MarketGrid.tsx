@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AdSlot, useAdFeed, type FeedRow } from '@/features/ads';
 import { useApiPages } from '@/services/api';
 import { useDeviceLocation } from '@/services/location';
-import { sizes, space } from '@/shared/tokens';
+import { space } from '@/shared/tokens';
 import { Correction, FAB_CLEARANCE, flex, PagedList, Section } from '@/shared/ui';
 import { CELL_PADDING, gridStyles, ListingCard, ListingSkeletons } from '../ListingCard';
 import { FEW_COLUMNS } from './useColumns';
@@ -37,13 +37,14 @@ function spanSlots(layout: { span?: number }, row: Row, _index: number, columns:
 export function MarketGrid({ filters, columns, empty }: MarketGridProps) {
   const { near } = useDeviceLocation();
   const listings = useApiPages('listListings', { query: filters }, { near, keepPrevious: true });
+  const wide = columns > FEW_COLUMNS;
   const headingAt = listings.items.findIndex(({ closeMatch }) => closeMatch);
   const { feed, restart, onLayout, listProps } = useAdFeed({
     listings,
     filters,
     near,
     headingAt,
-    opensOnSlot: columns > FEW_COLUMNS,
+    opensOnSlot: wide,
   });
 
   function refetch() {
@@ -54,9 +55,7 @@ export function MarketGrid({ filters, columns, empty }: MarketGridProps) {
   const renderRow = useCallback(
     ({ item }: { item: Row }) =>
       isSlot(item) ? (
-        <View style={styles.banner}>
-          <AdSlot feed={feed} slot={item} />
-        </View>
+        <AdSlot feed={feed} slot={item} wide={wide} />
       ) : item === 'heading' ? (
         <CloseMatches />
       ) : (
@@ -64,7 +63,7 @@ export function MarketGrid({ filters, columns, empty }: MarketGridProps) {
           <ListingCard listing={item} />
         </View>
       ),
-    [feed],
+    [feed, wide],
   );
 
   return (
@@ -92,6 +91,5 @@ export function MarketGrid({ filters, columns, empty }: MarketGridProps) {
 const styles = StyleSheet.create({
   correction: { margin: CELL_PADDING, marginBottom: CELL_PADDING },
   heading: { padding: CELL_PADDING },
-  banner: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   content: { paddingHorizontal: space.lg - CELL_PADDING, paddingTop: 0, paddingBottom: FAB_CLEARANCE },
 });

@@ -11,11 +11,12 @@ export function SellerCard({ seller }: Pick<ListingDetail, 'seller'>) {
       <Row gap="md">
         <Avatar member={seller} size="md" />
         <View style={flex.fill}>
-          <MemberName member={seller} variant="strong" numberOfLines={2} />
+          <MemberName member={seller} variant="strong" numberOfLines={2}>
+            {seller.demo && <Badge label={t('demo')} />}
+          </MemberName>
           {seller.profession !== '' && <Hint numberOfLines={2}>{shownProfession(seller.profession)}</Hint>}
           <Hint>{t('points', { count: seller.points })}</Hint>
         </View>
-        {seller.demo && <Badge label={t('demo')} />}
         <Icon name="chevron-forward" size="sm" tone="secondary" />
       </Row>
     </Card>

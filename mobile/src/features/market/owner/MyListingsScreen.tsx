@@ -20,6 +20,7 @@ import {
   Tappable,
   Text,
   thumbnail,
+  useCramped,
 } from '@/shared/ui';
 import { ListingCover, PromotedBadge } from '../ListingCover';
 import { useOwnerActions } from './useOwnerActions';
@@ -35,10 +36,11 @@ const STATUS_TONES = {
 function OwnListing({ listing, onManage }: { listing: ListingCard; onManage: () => void }) {
   const { t } = useTranslation('market');
   const { id, title, status, promotedUntil } = listing;
+  const roomy = !useCramped();
   return (
     <Card flush style={styles.card}>
       <Tappable role="link" href={`/listing/${id}`} style={styles.link}>
-        <ListingCover listing={listing} style={thumbnail} />
+        {roomy && <ListingCover listing={listing} style={thumbnail} />}
         <Column gap="xs" style={flex.fill}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}

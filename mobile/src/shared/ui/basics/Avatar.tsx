@@ -1,6 +1,7 @@
 import { cleanLine, firstCharacters } from '@marketplace/contract';
 import { StyleSheet, View } from 'react-native';
 import { colors, memberColors, radii, sizes } from '../../tokens';
+import { useCramped } from '../layout/useCramped';
 import { Icon } from './Icon';
 import { Picture } from './Picture';
 import { Text } from './Text';
@@ -29,6 +30,7 @@ interface AvatarProps {
 /** Decoration beside a name. The initials show until the photo loads, and if it never does. */
 export function Avatar({ member, size = 'sm' }: AvatarProps) {
   const side = sizes.avatar[size];
+  if (useCramped() && side < sizes.avatar.lg) return null;
   const initials = initialsOf(member.displayName);
   const backgroundColor = initials ? colorsOfMember(member.id)[0] : colors.outline;
   return (

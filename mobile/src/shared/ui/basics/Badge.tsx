@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, space, tints, type Tint } from '../../tokens';
+import { colors, radii, space, TIGHT_TEXT_SCALE, tints, type Tint } from '../../tokens';
 import { flex } from '../layout/flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -33,7 +33,7 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
   if (count <= 0) return null;
   return (
     <View style={[styles.count, style]}>
-      <Text variant="captionStrong" tone="onFill">
+      <Text variant="captionStrong" tone="onFill" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
         {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
       </Text>
     </View>

@@ -34,19 +34,20 @@ export function MemberBadges({ member }: { member: Named }) {
   );
 }
 
-interface MemberNameProps extends Omit<TextProps, 'children' | 'style'> {
+interface MemberNameProps extends Omit<TextProps, 'style'> {
   member: Named;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A name with its badges. They are drawn pills, which no typed text can look like, and a long name never hides them. */
-export function MemberName({ member, style, ...text }: MemberNameProps) {
+/** A name with its badges, and any more as children. They are drawn pills, which no typed text can look like, and a long name never hides them. */
+export function MemberName({ member, style, children, ...text }: MemberNameProps) {
   return (
     <View style={[styles.row, text.align === 'center' && flex.centre, style]}>
       <Text {...text} style={styles.name}>
         {memberName(member)}
       </Text>
       <MemberBadges member={member} />
+      {children}
     </View>
   );
 }

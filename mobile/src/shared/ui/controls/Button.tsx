@@ -57,7 +57,7 @@ export function Button({ label, variant = 'primary', size = 'regular', icon, bus
     >
       {busy && <ActivityIndicator aria-hidden color={text} />}
       {!busy && icon && <Icon name={icon} color={text} />}
-      <Text variant={small ? 'bodyStrong' : 'strong'} color={text} align="center" style={flex.shrink}>
+      <Text variant={small ? 'bodyStrong' : 'strong'} color={text} align="center" style={styles.label}>
         {label}
       </Text>
     </Tappable>
@@ -67,6 +67,7 @@ export function Button({ label, variant = 'primary', size = 'regular', icon, bus
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -78,5 +79,7 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: sizes.touch, minWidth: sizes.touch, borderRadius: radii.md, gap: 6 },
   link: { paddingHorizontal: space.xs },
+  // In a browser, one long word would otherwise run out of the button.
+  label: { flexShrink: 1, minWidth: 0 },
   disabled: { opacity: 0.45 },
 });

@@ -40,17 +40,17 @@ interface ChipGroupProps {
   children: ReactNode;
 }
 
-/** One line of chips that scrolls from edge to edge; it brings its own gutter. */
-export function ChipRow({ label, children }: ChipGroupProps) {
+/** One line of chips that scrolls from edge to edge, unless it `wraps`. It brings its own gutter. */
+export function ChipRow({ label, wraps, children }: ChipGroupProps & { wraps?: boolean }) {
   return (
     <ScrollView
-      horizontal
+      horizontal={!wraps}
       role="group"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={styles.row}
+      contentContainerStyle={[styles.row, wraps && styles.wrap]}
     >
       {children}
     </ScrollView>
@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
   disabled: { opacity: 0.45 },
   scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { gap: GAP, paddingHorizontal: space.lg },
+  row: { columnGap: GAP, paddingHorizontal: space.lg },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP },
 });

@@ -1,8 +1,9 @@
 import { use, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '../../tokens';
+import { colors, radii, space } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
 import { Hint, Text } from '../basics/Text';
+import { useCramped } from '../layout/useCramped';
 import { Motion } from '../motion/Motion';
 import { ReadOnly } from '../readOnly';
 import { rowStyles } from './rowStyles';
@@ -31,6 +32,7 @@ interface SwitchRowProps {
 export function SwitchRow({ label, hint, icon, value, onChange, ...props }: SwitchRowProps) {
   const disabled = use(ReadOnly) || props.disabled;
   const hintId = useId();
+  const cramped = useCramped();
   return (
     <Tappable
       role="switch"
@@ -40,10 +42,10 @@ export function SwitchRow({ label, hint, icon, value, onChange, ...props }: Swit
       accessibilityHint={hint}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[rowStyles.row, disabled && rowStyles.disabled]}
+      style={[rowStyles.row, cramped && styles.stacked, disabled && rowStyles.disabled]}
     >
-      {icon && <Icon name={icon} tone="secondary" />}
-      <View style={rowStyles.words}>
+      {!cramped && icon && <Icon name={icon} tone="secondary" />}
+      <View style={[styles.words, cramped && styles.wholeLine]}>
         <Text variant="bodyStrong">{label}</Text>
         <Hint id={hintId}>{hint}</Hint>
       </View>
@@ -55,6 +57,9 @@ export function SwitchRow({ label, hint, icon, value, onChange, ...props }: Swit
 }
 
 const styles = StyleSheet.create({
+  stacked: { flexWrap: 'wrap' },
+  words: { flex: 1, gap: space.xxs },
+  wholeLine: { minWidth: '100%' },
   track: {
     width: THUMB + TRAVEL + 2 * RIM,
     padding: RIM,

@@ -11,5 +11,4 @@ export const rowStyles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   disabled: { opacity: 0.45 },
-  words: { flex: 1, gap: space.xxs },
 });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sizes, space } from '../../tokens';
+import { sizes, space, TIGHT_TEXT_SCALE } from '../../tokens';
 import { Hint, Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
 import { flex } from './flex';
@@ -40,6 +40,7 @@ export function Header({
   actions,
 }: HeaderProps) {
   const { t } = useTranslation();
+  const fit = { numberOfLines: large ? 2 : 1, maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
   return (
     <View style={[styles.header, large && styles.large]}>
       {!large && (
@@ -51,11 +52,11 @@ export function Header({
       )}
       {leading}
       <View style={flex.fill}>
-        <Text heading={1} variant={large ? 'title' : 'subheading'} numberOfLines={large ? 2 : 1}>
+        <Text heading={1} variant={large ? 'title' : 'subheading'} {...fit}>
           {title}
         </Text>
         {badges && <View style={styles.badges}>{badges}</View>}
-        <Hint numberOfLines={large ? 2 : 1}>{subtitle}</Hint>
+        <Hint {...fit}>{subtitle}</Hint>
       </View>
       {actions}
     </View>

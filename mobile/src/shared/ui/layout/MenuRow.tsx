@@ -5,6 +5,7 @@ import { Text } from '../basics/Text';
 import { TitleAndHint } from '../basics/words';
 import { rowStyles } from '../controls/rowStyles';
 import { Tappable, type TappableProps } from '../controls/Tappable';
+import { useCramped } from './useCramped';
 
 interface MenuRowProps extends Pick<TappableProps, 'onPress' | 'href' | 'disabled'> {
   label: string;
@@ -30,17 +31,22 @@ export function MenuRow({
   chevron = !destructive,
   ...press
 }: MenuRowProps) {
+  const roomy = !useCramped();
   return (
     <Tappable {...press} style={[rowStyles.row, press.disabled && rowStyles.disabled]}>
-      {icon && <Icon name={icon} size={22} tone={destructive ? 'danger' : 'secondary'} />}
-      <TitleAndHint title={label} hint={hint} tone={destructive ? 'danger' : 'default'} />
-      {value ? (
+      {roomy && icon && <Icon name={icon} size={22} tone={destructive ? 'danger' : 'secondary'} />}
+      <TitleAndHint
+        title={label}
+        hint={roomy ? hint : [hint, value].filter(Boolean).join(' · ')}
+        tone={destructive ? 'danger' : 'default'}
+      />
+      {roomy && value ? (
         <Text tone="secondary" align="right" style={styles.value}>
           {value}
         </Text>
       ) : null}
       {trailing}
-      {chevron && <Icon name="chevron-forward" size="sm" tone="secondary" />}
+      {roomy && chevron && <Icon name="chevron-forward" size="sm" tone="secondary" />}
     </Tappable>
   );
 }
