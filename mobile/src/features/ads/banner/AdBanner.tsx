@@ -71,9 +71,17 @@ function Byline({ advertiser, ink }: { advertiser: string; ink: string }) {
   return (
     <View style={styles.byline}>
       <View style={styles.tag}>
-        <Text variant="captionStrong">{t('label')}</Text>
+        <Text variant="captionStrong" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+          {t('label')}
+        </Text>
       </View>
-      <Text variant="label" color={ink} numberOfLines={1} style={flex.shrink}>
+      <Text
+        variant="label"
+        color={ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        style={flex.shrink}
+      >
         {advertiser}
       </Text>
     </View>

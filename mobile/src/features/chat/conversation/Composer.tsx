@@ -96,5 +96,5 @@ export function Composer({ conversationId }: { conversationId: string }) {
 const styles = StyleSheet.create({
   bar: { alignItems: 'flex-end', marginLeft: -space.sm, marginBottom: -space.xs },
   box: { flex: 1, minHeight: sizes.touch, borderRadius: radii.sheet },
-  input: { maxHeight: MAX_INPUT_HEIGHT, paddingTop: 11, paddingBottom: 11 },
+  input: { maxHeight: MAX_INPUT_HEIGHT, paddingTop: space.md, paddingBottom: space.md },
 });

@@ -26,7 +26,7 @@ export function Chip({ label, icon, trailingIcon, selected, style, ...props }: C
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size="sm" tone={tone} />}
-        <Text variant="label" tone={tone} numberOfLines={1} style={flex.shrink}>
+        <Text variant="label" tone={tone} numberOfLines={2} style={flex.shrink}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size="sm" tone={tone} />}

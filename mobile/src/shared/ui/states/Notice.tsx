@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
 import { Tappable, type TappableProps } from '../controls/Tappable';
+import { useCramped } from '../layout/useCramped';
 import { useAlert } from '../useAlert';
 
 export const TONE_ICONS = {
@@ -31,13 +32,14 @@ interface NoticeProps {
 export function Notice({ tone = 'info', icon, title, message, action, onDismiss, style }: NoticeProps) {
   const { t } = useTranslation();
   const { fill, border, text } = tints[tone];
+  const roomy = !useCramped();
   useAlert(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: fill, borderColor: border }, style]}
     >
-      <Icon name={icon ?? TONE_ICONS[tone]} color={text} />
+      {roomy && <Icon name={icon ?? TONE_ICONS[tone]} color={text} />}
       <View style={styles.body}>
         <View style={styles.words}>
           {title ? (
