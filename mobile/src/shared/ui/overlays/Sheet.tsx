@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, sizes, space } from '../../tokens';
+import { colors, radii, sizes, space, TIGHT_TEXT_SCALE } from '../../tokens';
 import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
@@ -47,7 +47,12 @@ export function Sheet({
       style={floats ? styles.floating : [styles.docked, { paddingBottom: insets.bottom }]}
       header={
         <View style={styles.header}>
-          <Text variant="subheading" numberOfLines={2} style={flex.fill}>
+          <Text
+            variant="subheading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+            style={flex.fill}
+          >
             {title}
           </Text>
           {action && <Button variant="link" {...action} />}
