@@ -6,7 +6,10 @@ const DESK_WIDTH = 960;
 export const SIDE_WIDTH = 360;
 
 /** Whether the window has room for a side panel. */
-export const useIsDesk = () => useWindowDimensions().width >= DESK_WIDTH;
+export function useIsDesk(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= DESK_WIDTH;
+}
 
 /** A side panel, and beside it the report. */
 export const deskStyles = StyleSheet.create({

@@ -8,7 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { call, useApiMutation } from '@/services/api';
-import { formatDate, shownTown } from '@/shared/format';
+import { formatMonth, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import { Avatar, Badge, Column, flex, IconButton, MemberName, Row, showMenu, Text } from '@/shared/ui';
 import { adjustPointsOf } from './adjustPoints';
@@ -18,7 +18,7 @@ export function ManagedMemberRow({ member }: { member: ManagedMember }) {
   const { t } = useTranslation(['admin', 'common']);
   const params = { id: member.id };
   const name = isolate(member.displayName);
-  const joined = t('members.joined', { date: formatDate(member.createdAt) });
+  const joined = t('members.joined', { date: formatMonth(member.createdAt) });
   const standing = useApiMutation('updateMemberStanding');
   const deletion = useApiMutation('requestDeletionFor', {
     question: {
@@ -106,9 +106,7 @@ export function ManagedMemberRow({ member }: { member: ManagedMember }) {
           {member.held && <Badge label={t('reports.held')} tone="danger" />}
           {member.deletionRequestedAt && <Badge label={t('members.leaving')} tone="danger" />}
         </Row>
-        <Text variant="caption" numberOfLines={1}>
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
+        <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
       </Column>
       <IconButton icon="ellipsis-horizontal" label={t('members.actions', { name })} onPress={openMenu} />
     </Row>

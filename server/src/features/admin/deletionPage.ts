@@ -29,7 +29,7 @@ export function serveDeletionPage(app: FastifyInstance, ctx: Context): void {
     const words = WORDS[language];
     const community = await readCommunity(ctx, language);
     const body = html`<p>${words.how}</p>
-      <p><a href="/delete-account">${words.action}</a></p>
+      <p><a class="button" href="/delete-account">${words.action}</a></p>
       <p>${words.removed}</p>
       <p>${words.kept}</p>
       ${community.contact && html`<p>${words.contact}</p>`}`;

@@ -36,7 +36,7 @@ export const PAGE_COLORS = {
 };
 
 const STYLE = `
-body { max-width: 44rem; margin: 0 auto; padding: 0.5rem 1rem 2rem; background: ${PAGE_COLORS.canvas};
+body { max-width: 44rem; margin: 0 auto; padding: 8px 16px 32px; background: ${PAGE_COLORS.canvas};
   color: ${PAGE_COLORS.text}; font: 1rem/1.6 Inter, system-ui, sans-serif; overflow-wrap: anywhere }
 a { color: ${PAGE_COLORS.link}; font-weight: 600 }
 nav { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 1rem }
@@ -44,9 +44,14 @@ nav a, footer a { display: inline-flex; align-items: center; min-height: 44px }
 nav a { text-decoration: none }
 header p { display: flex; align-items: center; gap: 0.75rem; margin: 0.5rem 0 1rem; font-size: 1.125rem; font-weight: 700 }
 header img { border-radius: 12px }
-main { padding: 1.25rem; border-radius: 16px; background: ${PAGE_COLORS.card}; box-shadow: 0 2px 6px #1118270f }
-h1 { margin: 0 0 1rem; font-size: 1.75rem; font-weight: 800; line-height: 1.2; letter-spacing: -0.02em }
-h2 { margin: 1.5rem 0 0.5rem; font-size: 1.125rem }
+main { padding: clamp(12px, 4vw, 24px); border-radius: 16px; background: ${PAGE_COLORS.card}; box-shadow: 0 2px 6px #1118270f }
+h1 { margin: 0 0 1rem; font-size: min(1.75rem, 11vw); font-weight: 800; line-height: 1.2; letter-spacing: -0.02em }
+h2 { margin: 1.5rem 0 0.5rem; font-size: 1.125rem; line-height: 1.3 }
+ul { padding-left: 1.25rem }
+li + li { margin-top: 0.375rem }
+main > :last-child { margin-bottom: 0 }
+.button { display: block; max-width: max-content; padding: 12px 20px; border-radius: 16px; background: ${PAGE_COLORS.link};
+  color: ${PAGE_COLORS.card}; text-align: center; text-decoration: none }
 footer, .aside { color: ${PAGE_COLORS.secondary} }
 footer { margin-top: 1rem }
 .as-typed { white-space: pre-wrap }

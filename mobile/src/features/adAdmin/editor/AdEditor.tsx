@@ -57,7 +57,7 @@ function AdEditor({ loaded }: { loaded?: AdminAd }) {
     <>
       <FaultSummary form={form} />
       <FormError form={form} />
-      <Row style={styles.buttons}>
+      <Row wrap style={styles.buttons}>
         {!ad && (
           <Button
             variant="secondary"
@@ -124,6 +124,6 @@ const styles = StyleSheet.create({
   side: { flexGrow: 0, width: SIDE_WIDTH + 2 * space.lg },
   pane: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
   buttons: { justifyContent: 'flex-end' },
-  phoneButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md },
+  phoneButton: { flexGrow: 1, paddingHorizontal: space.md },
   deskButton: { minWidth: 176 },
 });

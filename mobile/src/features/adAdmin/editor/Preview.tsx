@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ListingCard } from '@/features/market';
 import { useApiQuery } from '@/services/api';
-import { colors, radii } from '@/shared/tokens';
 import { Column, flex, Hint, Row } from '@/shared/ui';
 import { versionIn, type AdForm } from './adForm';
 import { DraftBanner } from './artwork';
@@ -37,7 +36,7 @@ export function MarketPreview({ children }: { children: ReactNode }) {
       </Row>
     );
   return (
-    <Column role="group" aria-label={t('preview.title')} style={styles.market}>
+    <Column role="group" aria-label={t('preview.title')}>
       {pair(0)}
       {children}
       {pair(2)}
@@ -45,7 +44,3 @@ export function MarketPreview({ children }: { children: ReactNode }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  market: { borderRadius: radii.xl, backgroundColor: colors.canvas },
-});

@@ -3,24 +3,24 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/services/api';
-import { formatPrice } from '@/shared/format';
+import { formatPrice, shownProfession, shownTown } from '@/shared/format';
 import { PickList, type PickOption, QueryView, SearchField, Sheet, useDebounced } from '@/shared/ui';
 
 const SEARCHES: Record<AdTargetKind, (q: string) => Promise<PickOption[]>> = {
   async listing(q) {
     const { items } = await call('listListings', { query: { q } });
-    return items.map(({ id, title, price, currency, city }) => ({
+    return items.map(({ id, title, price, currency, ...place }) => ({
       id,
       label: title,
-      hint: [formatPrice(price, currency), city].filter(Boolean).join(' · '),
+      hint: [formatPrice(price, currency), shownTown(place)].filter(Boolean).join(' · '),
     }));
   },
   async profile(q) {
     const { items } = await call('listPeople', { query: { q } });
-    return items.map(({ id, displayName, profession, city }) => ({
+    return items.map(({ id, displayName, profession, ...place }) => ({
       id,
       label: displayName,
-      hint: [profession, city].filter(Boolean).join(' · '),
+      hint: [shownProfession(profession), shownTown(place)].filter(Boolean).join(' · '),
     }));
   },
   async programme(q) {

@@ -2,14 +2,22 @@ import type { AdState } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useApiPages } from '@/services/api';
+import { useApiPages, useApiQuery } from '@/services/api';
 import { space } from '@/shared/tokens';
-import { Chip, ChipRow, EmptyState, PagedList, SearchField, useDebounced } from '@/shared/ui';
+import { Chip, ChipRow, EmptyState, Notice, PagedList, SearchField, useDebounced } from '@/shared/ui';
 import { useIsDesk } from '../desk';
 import { openNewAd } from '../links';
 import { AdRow } from './AdRow';
 
 const FILTERS = [undefined, 'live', 'paused', 'draft', 'archived'] as const;
+
+function RequestsNotice() {
+  const { t } = useTranslation('adShops', { keyPrefix: 'requests' });
+  const count = useApiQuery('getQueueCounts').data?.adRequests ?? 0;
+  if (count === 0) return null;
+  const action = { label: t('review'), href: '/admin/ad-requests' };
+  return <Notice icon="megaphone-outline" message={t('waiting', { count })} action={action} />;
+}
 
 export function AdList() {
   const { t } = useTranslation('adAdmin');
@@ -19,9 +27,9 @@ export function AdList() {
   const q = useDebounced(search);
   const ads = useApiPages('listAdminAds', { query: { q, state } }, { keepPrevious: true });
 
-  return (
+  const header = (
     <>
-      <View style={desk && styles.toolbar}>
+      <View style={[styles.toolbar, desk && styles.line]}>
         <SearchField
           label={t('list.search')}
           value={search}
@@ -40,29 +48,37 @@ export function AdList() {
           ))}
         </ChipRow>
       </View>
-      <PagedList
-        key={JSON.stringify([q, state])}
-        query={ads}
-        renderItem={({ item }) => <AdRow ad={item} />}
-        empty={
-          q || state ? (
-            <EmptyState icon="search-outline" title={t('list.noMatch')} hint={t('list.noMatchHint')} />
-          ) : (
-            <EmptyState
-              icon="megaphone-outline"
-              title={t('list.empty')}
-              hint={t('list.emptyHint')}
-              action={{ label: t('list.first'), onPress: openNewAd }}
-            />
-          )
-        }
-      />
+      <RequestsNotice />
     </>
+  );
+
+  return (
+    <PagedList
+      query={ads}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      renderItem={({ item }) => <AdRow ad={item} />}
+      empty={
+        q || state ? (
+          <EmptyState icon="search-outline" title={t('list.noMatch')} hint={t('list.noMatchHint')} />
+        ) : (
+          <EmptyState
+            icon="megaphone-outline"
+            title={t('list.empty')}
+            hint={t('list.emptyHint')}
+            action={{ label: t('list.first'), onPress: openNewAd }}
+          />
+        )
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center' },
-  search: { marginHorizontal: space.lg, marginVertical: space.sm },
+  header: { gap: space.sm, paddingBottom: space.md },
+  // The chips bring their own gutter.
+  toolbar: { gap: space.sm, marginHorizontal: -space.lg },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  search: { marginHorizontal: space.lg },
   grow: { flex: 1, marginRight: 0 },
 });

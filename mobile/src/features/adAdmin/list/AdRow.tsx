@@ -2,7 +2,18 @@ import { AD_IMAGE_ASPECT, isolate, type AdminAd } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, space } from '@/shared/tokens';
-import { Card, flex, Hint, IconButton, Picture, Row, showMenu, Tappable, Text } from '@/shared/ui';
+import {
+  Card,
+  flex,
+  Hint,
+  IconButton,
+  Picture,
+  Row,
+  showMenu,
+  Tappable,
+  Text,
+  useCramped,
+} from '@/shared/ui';
 import { AdProgress } from '../AdProgress';
 import { AdStatus } from '../AdStatus';
 import { useIsDesk } from '../desk';
@@ -12,21 +23,24 @@ import { useAdActions } from '../useAdActions';
 export function AdRow({ ad }: { ad: AdminAd }) {
   const { t } = useTranslation('adAdmin');
   const desk = useIsDesk();
+  const cramped = useCramped();
   const actions = useAdActions(ad);
   return (
     <Card flush>
       <Tappable role="link" onPress={() => openAd(ad.id)} style={[styles.body, desk && styles.line]}>
         <Row gap="md" style={desk ? styles.subject : styles.clearOfMenu}>
-          <Picture
-            uri={ad.imageUrl}
-            contentFit={ad.colour ? 'contain' : 'cover'}
-            style={[styles.picture, desk && styles.widePicture]}
-          />
+          {!cramped && (
+            <Picture
+              uri={ad.imageUrl}
+              contentFit={ad.colour ? 'contain' : 'cover'}
+              style={[styles.picture, desk && styles.widePicture]}
+            />
+          )}
           <View style={flex.fill}>
             <Text variant="strong" numberOfLines={2}>
               {ad.advertiser}
             </Text>
-            <Hint numberOfLines={2}>{ad.text}</Hint>
+            <Hint numberOfLines={3}>{ad.text}</Hint>
           </View>
         </Row>
         <View style={desk && flex.fill}>

@@ -2,21 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useApiPages, useApiQuery } from '@/services/api';
+import { useApiPages } from '@/services/api';
 import { space } from '@/shared/tokens';
-import { Button, Notice, Screen, SegmentedControl } from '@/shared/ui';
+import { Button, IconButton, Screen, SegmentedControl, useCramped } from '@/shared/ui';
 import { openNewAd } from '../links';
 import { AdList } from './AdList';
 import { AdvertiserList } from './AdvertiserList';
 import { ReportedList } from './ReportedList';
-
-function RequestsNotice() {
-  const { t } = useTranslation('adShops', { keyPrefix: 'requests' });
-  const count = useApiQuery('getQueueCounts').data?.adRequests ?? 0;
-  if (count === 0) return null;
-  const action = { label: t('review'), href: '/admin/ad-requests' };
-  return <Notice icon="megaphone-outline" message={t('waiting', { count })} action={action} />;
-}
 
 export function AdsScreen() {
   const { t } = useTranslation('adAdmin');
@@ -24,17 +16,16 @@ export function AdsScreen() {
   const [tab, setTab] = useState<'ads' | 'advertisers' | 'reported'>(show === 'reported' ? show : 'ads');
   const reported = useApiPages('listReportedAds', { query: {} });
   const waiting = `${reported.items.length}${reported.hasNextPage ? '+' : ''}`;
+  const cramped = useCramped();
+  const add = { icon: 'add', label: t('list.new'), onPress: openNewAd, style: styles.new } as const;
 
   return (
     <Screen
       wide
       title={t('title')}
-      actions={
-        <Button size="small" icon="add" label={t('list.new')} onPress={openNewAd} style={styles.new} />
-      }
+      actions={cramped ? <IconButton variant="primary" {...add} /> : <Button size="small" {...add} />}
     >
       <View style={styles.tabs}>
-        <RequestsNotice />
         <SegmentedControl
           label={t('tabs.label')}
           value={tab}
@@ -58,5 +49,5 @@ export function AdsScreen() {
 
 const styles = StyleSheet.create({
   new: { marginRight: space.sm },
-  tabs: { maxWidth: 480, gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },
+  tabs: { maxWidth: 480, paddingHorizontal: space.lg, paddingTop: space.md },
 });

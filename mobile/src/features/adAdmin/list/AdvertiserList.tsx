@@ -13,37 +13,36 @@ export function AdvertiserList() {
   const advertisers = useApiPages('listAdvertisers', { query: { q } }, { keepPrevious: true });
 
   return (
-    <>
-      <SearchField
-        label={t('advertisers.search')}
-        value={search}
-        onChangeText={setSearch}
-        style={styles.search}
-      />
-      <PagedList
-        key={q}
-        query={advertisers}
-        keyExtractor={({ name }) => name}
-        renderItem={({ item }) => (
-          <RowGroup>
-            <MenuRow
-              icon="storefront-outline"
-              label={item.name}
-              hint={`${t('ads', { count: item.ads })} · ${t('views', { count: item.views })}`}
-              onPress={() => openAdvertiser(item.name)}
-            />
-          </RowGroup>
-        )}
-        empty={
-          <EmptyState
+    <PagedList
+      query={advertisers}
+      ListHeaderComponent={
+        <SearchField
+          label={t('advertisers.search')}
+          value={search}
+          onChangeText={setSearch}
+          style={styles.search}
+        />
+      }
+      keyExtractor={({ name }) => name}
+      renderItem={({ item }) => (
+        <RowGroup>
+          <MenuRow
             icon="storefront-outline"
-            title={t('advertisers.empty')}
-            hint={t('advertisers.emptyHint')}
+            label={item.name}
+            hint={`${t('ads', { count: item.ads })} · ${t('views', { count: item.views })}`}
+            onPress={() => openAdvertiser(item.name)}
           />
-        }
-      />
-    </>
+        </RowGroup>
+      )}
+      empty={
+        <EmptyState
+          icon="storefront-outline"
+          title={t('advertisers.empty')}
+          hint={t('advertisers.emptyHint')}
+        />
+      }
+    />
   );
 }
 
-const styles = StyleSheet.create({ search: { marginHorizontal: space.lg, marginTop: space.sm } });
+const styles = StyleSheet.create({ search: { marginBottom: space.md } });

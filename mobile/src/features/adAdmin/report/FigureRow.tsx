@@ -2,7 +2,7 @@ import type { AdFigure, AdFigures } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '@/shared/tokens';
-import { Tappable, Text } from '@/shared/ui';
+import { Tappable, Text, useCramped } from '@/shared/ui';
 import { figureText } from '../words';
 
 export interface RowName {
@@ -18,12 +18,16 @@ interface FigureRowProps extends RowName {
 
 const cellStyle = (figure: AdFigure) => [styles.cell, figure === 'clickRate' && styles.rate];
 
+/** With large text a row's name takes a line of its own, so that its figures stay apart. */
+const useNameStyle = () => (useCramped() ? styles.wholeLine : styles.name);
+
 export function HeadingRow({ label, columns }: Pick<FigureRowProps, 'label' | 'columns'>) {
   const { t } = useTranslation('adAdmin');
+  const nameStyle = useNameStyle();
   const heading = { role: 'columnheader', variant: 'captionStrong', tone: 'secondary' } as const;
   return (
     <View role="row" style={styles.row}>
-      <Text {...heading} style={styles.name}>
+      <Text {...heading} style={nameStyle}>
         {label}
       </Text>
       {columns.map((figure) => (
@@ -37,6 +41,7 @@ export function HeadingRow({ label, columns }: Pick<FigureRowProps, 'label' | 'c
 
 export function FigureRow({ label, onPress, columns, figures, strong }: FigureRowProps) {
   const { t } = useTranslation('adAdmin');
+  const nameStyle = useNameStyle();
   const variant = strong ? 'label' : 'small';
   const name = (
     <Text variant={onPress ? 'label' : variant} tone={onPress ? 'accent' : 'default'} numberOfLines={3}>
@@ -45,7 +50,7 @@ export function FigureRow({ label, onPress, columns, figures, strong }: FigureRo
   );
   return (
     <View role="row" style={[styles.row, strong && styles.shaded]}>
-      <View role="rowheader" style={styles.name}>
+      <View role="rowheader" style={nameStyle}>
         {onPress ? (
           <Tappable role="link" onPress={onPress} style={styles.link}>
             {name}
@@ -75,6 +80,7 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 36,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
@@ -82,8 +88,9 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   shaded: { backgroundColor: colors.canvas },
-  name: { flex: 1.6 },
+  name: { flex: 1.7 },
+  wholeLine: { width: '100%' },
   link: { minHeight: sizes.touch, justifyContent: 'center' },
   cell: { flex: 1, fontVariant: ['tabular-nums'] },
-  rate: { flex: 1.3 },
+  rate: { flex: 1.5 },
 });

@@ -2,9 +2,9 @@ import { adRange, fieldMessages, inLanguage, type AdRange } from '@marketplace/c
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { currentLanguage } from '@/shared/translations';
-import { Button, Chip, ChipWrap, DateTimeField, Sheet } from '@/shared/ui';
+import { Button, DateTimeField, SegmentedControl, Sheet } from '@/shared/ui';
 
-const PRESETS = [7, 30, 90, undefined];
+const PERIODS = [7, 30, 90, 'all', 'custom'] as const;
 
 interface RangePickerProps {
   value: AdRange;
@@ -17,7 +17,6 @@ export function RangePicker({ value, shown, onChange }: RangePickerProps) {
   const { t } = useTranslation('adAdmin', { keyPrefix: 'range' });
   const [dates, setDates] = useState<{ from: string; to: string }>();
   const [errors, setErrors] = useState<Record<string, string>>({});
-  const custom = value.from !== undefined;
 
   function open() {
     setErrors({});
@@ -33,18 +32,17 @@ export function RangePicker({ value, shown, onChange }: RangePickerProps) {
 
   return (
     <>
-      <ChipWrap role="radiogroup" label={t('label')}>
-        {PRESETS.map((lastDays) => (
-          <Chip
-            key={lastDays ?? 'all'}
-            role="radio"
-            label={lastDays ? t('last', { days: lastDays }) : t('all')}
-            selected={!custom && value.lastDays === lastDays}
-            onPress={() => onChange({ lastDays })}
-          />
-        ))}
-        <Chip role="radio" icon="calendar-outline" label={t('custom')} selected={custom} onPress={open} />
-      </ChipWrap>
+      <SegmentedControl<number | 'all' | 'custom'>
+        label={t('label')}
+        value={value.from ? 'custom' : (value.lastDays ?? 'all')}
+        onChange={(period) =>
+          period === 'custom' ? open() : onChange({ lastDays: period === 'all' ? undefined : period })
+        }
+        options={PERIODS.map((period) => ({
+          value: period,
+          label: typeof period === 'number' ? t('last', { days: period }) : t(period),
+        }))}
+      />
       {dates && (
         <Sheet
           title={t('label')}

@@ -1,4 +1,4 @@
-import { AD_FIGURES, AD_REACH_DAYS, type AdRange, type AdReport } from '@marketplace/contract';
+import { AD_REACH_DAYS, type AdFigure, type AdRange, type AdReport } from '@marketplace/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,11 +11,25 @@ import { RangePicker } from './RangePicker';
 import { useReport, type ReportSubject } from './useReport';
 import { Versions } from './Versions';
 
-const TILE_ROWS = [AD_FIGURES.slice(0, 4), AD_FIGURES.slice(4)];
-
 function Figures({ report, byAd }: { report: AdReport; byAd: boolean }) {
   const { t } = useTranslation('adAdmin');
   const { from, to, timeZones, totals, days, ads } = report;
+  const tiles = (...names: AdFigure[]) => (
+    <Row wrap>
+      {names.map((name) => (
+        <StatTile
+          key={name}
+          label={t(`figures.${name}`)}
+          value={figureText(name, totals[name])}
+          hint={
+            name === 'reach' && totals.reach === null
+              ? t('report.noReach', { days: AD_REACH_DAYS })
+              : t(`meanings.${name}`)
+          }
+        />
+      ))}
+    </Row>
+  );
   return (
     <>
       <Hint>
@@ -25,29 +39,13 @@ function Figures({ report, byAd }: { report: AdReport; byAd: boolean }) {
           zones: timeZones.map(zoneText).join(', '),
         })}
       </Hint>
-      <Column gap="sm">
-        {TILE_ROWS.map((names) => (
-          <Row key={names[0]} wrap>
-            {names.map((name) => (
-              <StatTile
-                key={name}
-                label={t(`figures.${name}`)}
-                value={figureText(name, totals[name])}
-                hint={
-                  name === 'reach' && totals.reach === null
-                    ? t('report.noReach', { days: AD_REACH_DAYS })
-                    : t(`meanings.${name}`)
-                }
-              />
-            ))}
-          </Row>
-        ))}
-      </Column>
+      {tiles('views', 'clicks', 'clickRate', 'reach')}
       {totals.served + totals.views > 0 ? (
         <DailyChart days={days} figures={['views', 'clicks', 'reach', 'served']} />
       ) : (
         <Notice message={t('report.notShown')} />
       )}
+      {tiles('served', 'hides', 'reports')}
       {!byAd && report.versions.length > 1 && <Versions report={report} />}
       {byAd && (
         <FigureTable

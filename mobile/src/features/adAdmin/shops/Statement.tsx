@@ -28,13 +28,15 @@ function Line({ text, booked, delivered, deliveredByMonthEnd, charge }: AdStatem
     ['owed', charge ? formatPrice(charge.owed, charge.currency) : t('statement.noPrice')],
   ] as const;
   return (
-    <Column gap="xs">
-      <Text variant="bodyStrong">{text}</Text>
-      {rows.map(([name, value]) => (
-        <KeyValueRow key={name} label={t(`statement.${name}`)} value={value} />
-      ))}
+    <>
+      <Column gap="xs">
+        <Text variant="bodyStrong">{text}</Text>
+        {rows.map(([name, value]) => (
+          <KeyValueRow key={name} label={t(`statement.${name}`)} value={value} />
+        ))}
+      </Column>
       <Divider />
-    </Column>
+    </>
   );
 }
 

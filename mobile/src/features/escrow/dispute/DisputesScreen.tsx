@@ -37,7 +37,14 @@ export function DisputesScreen() {
       <PagedList
         query={disputes}
         renderItem={({ item }) => <DisputeCard escrow={item} />}
-        empty={<EmptyState icon="scale-outline" tone="success" title={t('empty')} hint={t('emptyHint')} />}
+        empty={
+          <EmptyState
+            icon="shield-checkmark-outline"
+            tone="success"
+            title={t('empty')}
+            hint={t('emptyHint')}
+          />
+        }
       />
     </Screen>
   );

@@ -11,8 +11,8 @@ export function InviteSummary({
   const { t } = useTranslation('joining', { keyPrefix: 'invites' });
   return (
     <Column gap="xxs">
-      <Row>
-        <Text variant="strong" style={flex.fill}>
+      <Row wrap style={flex.spread}>
+        <Text variant="strong" style={flex.shrink}>
           {label || spacedInviteCode(code)}
         </Text>
         <Badge label={t(`states.${state}`)} tone={state === 'valid' ? 'success' : 'neutral'} />

@@ -36,7 +36,8 @@ export const adAdmin = {
   advertisers: {
     search: 'Search advertisers',
     empty: 'No advertisers found',
-    emptyHint: 'Each advertiser named on an ad gets a report here.',
+    unknown: 'No report yet',
+    emptyHint: 'An advertiser gets a report once an ad of theirs is published.',
     allAds: 'All ads of this advertiser',
   },
   reported: {
@@ -193,7 +194,7 @@ export const adAdmin = {
     label: 'Picture',
     choose: 'Choose picture',
     replace: 'Replace picture',
-    hint: 'You crop it to 3:1. 1200 × 400 pixels or more looks sharp.',
+    hint: 'You crop it to a strip. It looks sharp from 1200 × 400 pixels.',
     missing: 'Choose a picture',
     drop: 'Remove it',
   },

@@ -37,7 +37,7 @@ export const adDelivery = {
     available_one: '{{count, number}} view is available',
     available_other: 'About {{count, number}} views are available',
     figures:
-      'Views expected: {{matching, number}}. Already sold: {{sold, number}}. Available: {{available, number}}.',
+      'Of {{matching, number}} expected views, you have sold {{sold, number}}, and this ad can have {{available, number}}.',
     openEnded: 'With no end, this covers {{days}} days.',
     narrow: 'Its days, hours and audience reach {{share}} of the views in Market.',
   },

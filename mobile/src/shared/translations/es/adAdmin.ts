@@ -38,8 +38,9 @@ export const adAdmin: typeof english = {
   advertisers: {
     search: 'Buscar anunciantes',
     empty: 'No se han encontrado anunciantes',
-    emptyHint: 'Cada anunciante que figura en un anuncio tiene aquí su informe.',
-    allAds: 'Todos los anuncios de este anunciante',
+    unknown: 'Aún no hay informe',
+    emptyHint: 'Un anunciante tiene informe desde que se publica un anuncio suyo.',
+    allAds: 'Todos sus anuncios',
   },
   reported: {
     empty: 'No hay anuncios denunciados',
@@ -201,7 +202,7 @@ export const adAdmin: typeof english = {
     label: 'Imagen',
     choose: 'Elegir imagen',
     replace: 'Cambiar imagen',
-    hint: 'La recortas a 3:1. Con 1200 × 400 píxeles o más se ve nítida.',
+    hint: 'La recortas en una franja. Se ve nítida desde 1200 × 400 píxeles.',
     missing: 'Elige una imagen',
     drop: 'Quitarla',
   },
@@ -242,7 +243,7 @@ export const adAdmin: typeof english = {
   },
   preview: {
     title: 'Vista previa',
-    hint: 'Entre publicaciones reales. La vista previa no cuenta nada.',
+    hint: 'Entre publicaciones reales. No suma vistas.',
     text: 'Aquí aparece tu texto',
     noListings: 'Las publicaciones rodearán el banner cuando el Mercado tenga alguna.',
   },
@@ -279,7 +280,7 @@ export const adAdmin: typeof english = {
     clicks: 'Clics',
     clickRate: 'Tasa de clics',
     reach: 'Alcance',
-    hides: 'Ocultaciones',
+    hides: 'Ocultado',
     reports: 'Denuncias',
   },
   meanings: {

@@ -40,7 +40,7 @@ export const adDelivery: typeof english = {
     available_one: 'Hay {{count, number}} vista disponible',
     available_other: 'Hay unas {{count, number}} vistas disponibles',
     figures:
-      'Vistas previstas: {{matching, number}}. Ya vendidas: {{sold, number}}. Disponibles: {{available, number}}.',
+      'De {{matching, number}} vistas previstas, ya has vendido {{sold, number}} y este anuncio puede tener {{available, number}}.',
     openEnded: 'Sin final, abarca {{days}} días.',
     narrow: 'Sus días, horas y público alcanzan el {{share}} de las vistas del Mercado.',
   },

@@ -18,7 +18,7 @@ export const adShops: typeof english = {
   },
   link: {
     title: 'El informe para el comercio',
-    hint: 'Quien tenga el enlace puede leer e imprimir los anuncios, las cifras y los estados de cuenta de este anunciante. No necesita cuenta y no muestra nada más.',
+    hint: 'Quien tenga el enlace puede leer e imprimir los anuncios, las cifras y los extractos de este anunciante. No necesita cuenta y no muestra nada más.',
     create: 'Crear enlace',
     copy: 'Copiar enlace',
     copied: 'Enlace copiado',
@@ -31,7 +31,7 @@ export const adShops: typeof english = {
     revoked: 'Enlace revocado',
   },
   statement: {
-    title: 'Estado de cuenta',
+    title: 'Extracto',
     previous: 'Mes anterior',
     next: 'Mes siguiente',
     booked: 'Contratado',

@@ -81,7 +81,7 @@ export const admin: typeof english = {
     show: 'Mostrar',
     empty: 'Ningún miembro coincide',
     emptyHint: 'Prueba con otro nombre u otro filtro.',
-    joined: 'Se unió el {{date}}',
+    joined: 'Desde {{date}}',
     verify: 'Dar la insignia de Verificado',
     unverify: 'Quitar la insignia de Verificado',
     leaving: 'En eliminación',
@@ -106,7 +106,7 @@ export const admin: typeof english = {
     empty: 'No hay solicitudes de eliminación',
     emptyHint: 'Una cuenta espera aquí hasta que se borra o se restaura.',
     unnamed: 'Cuenta sin terminar',
-    dates: 'Solicitada el {{asked}}. Se borrará automáticamente el {{due}}.',
+    dates: 'Solicitada el {{asked}}. Se borrará sola el {{due}}.',
     purge: 'Borrar ahora',
     purged: 'Cuenta borrada',
     confirm: {

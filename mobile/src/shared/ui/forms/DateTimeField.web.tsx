@@ -14,7 +14,6 @@ const INPUT_STYLE = {
   border: 'none',
   outline: 'none',
   background: 'none',
-  color: colors.text,
   fontFamily: typography.body.fontFamily,
   fontSize: typography.strong.fontSize,
 };
@@ -60,7 +59,7 @@ export function DateTimeField({
           onChange={(event) => onChange(event.target.value)}
           onFocus={() => setFocused(true)}
           onBlur={leave}
-          style={INPUT_STYLE}
+          style={{ ...INPUT_STYLE, color: value || focused ? colors.text : colors.textSecondary }}
         />
         {optional && value !== '' && (
           <ClearButton label={t('dateTime.clear', { label: words.label })} onPress={clear} />

@@ -16,7 +16,7 @@ interface SectionProps extends ViewProps {
 export function Section({ title, hint, quiet, action, style, children, ...props }: SectionProps) {
   return (
     <View {...props} style={[styles.section, quiet && styles.quiet, style]}>
-      <Row>
+      <Row wrap>
         <View style={styles.words}>
           <Text
             heading={2}
@@ -37,5 +37,5 @@ export function Section({ title, hint, quiet, action, style, children, ...props 
 const styles = StyleSheet.create({
   section: { gap: space.md, marginTop: space.sm },
   quiet: { gap: space.sm },
-  words: { flex: 1, gap: space.xxs },
+  words: { flexGrow: 1, flexShrink: 1, gap: space.xxs },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../tokens';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text, type Tone } from '../basics/Text';
@@ -34,6 +34,8 @@ export function KeyValueRow({ label, value, tone, strong }: KeyValueRowProps) {
   );
 }
 
+const TILE_WIDTH = 130;
+
 /** One figure on a card. Tiles share a line inside `<Row wrap>`. */
 export function StatTile({
   label,
@@ -42,8 +44,9 @@ export function StatTile({
   icon,
   hint,
 }: FigureProps & { icon?: IconName; hint?: string }) {
+  const flexBasis = TILE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Card accessible style={styles.tile}>
+    <Card accessible style={[styles.tile, { flexBasis }]}>
       <Row gap="xs">
         {icon && <Icon name={icon} size="sm" tone="secondary" />}
         <Text variant="label" tone="secondary" style={flex.shrink}>
@@ -62,5 +65,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
   // In a browser, one long word would otherwise set the line's width.
   value: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
-  tile: { flexGrow: 1, flexBasis: 130, alignSelf: 'stretch', gap: space.xs, padding: space.md },
+  tile: { flexGrow: 1, alignSelf: 'stretch', gap: space.xs, padding: space.md },
 });

@@ -23,8 +23,9 @@ export function findTimeZones(q = ''): string[] {
   const named = (zones ??= describeZones()).filter(({ words }) => words.includes(searchable(q)));
   const ofTowns = searchCities(q)
     .slice(0, LIKELY_TOWNS)
-    .map(timeZoneOfCity)
-    .map(currentZoneName)
+    // A town that is only spelt alike must not stand beside the zone that was asked for.
+    .filter(({ name }) => named.length === 0 || fold(name) === fold(q))
+    .map((town) => currentZoneName(timeZoneOfCity(town)))
     .filter(isTimeZone);
   return [...new Set([...named.map(({ name }) => name), ...ofTowns])];
 }

@@ -19,6 +19,7 @@ function wordingIn(language: Language) {
   const numbers = new Intl.NumberFormat(language);
   const rates = new Intl.NumberFormat(language, PERCENT);
   const days = new Intl.DateTimeFormat(language, { dateStyle: 'medium', timeZone: 'UTC' });
+  const daysOfYear = new Intl.DateTimeFormat(language, { day: 'numeric', month: 'short', timeZone: 'UTC' });
   const months = new Intl.DateTimeFormat(language, { month: 'short', year: 'numeric', timeZone: 'UTC' });
   return {
     ...PAGE_WORDS[language],
@@ -29,6 +30,7 @@ function wordingIn(language: Language) {
       return value === null ? '–' : (name === 'clickRate' ? rates : numbers).format(value);
     },
     date: (day: string) => days.format(new Date(day)),
+    dayOfYear: (day: string) => daysOfYear.format(new Date(day)),
     month: (month: string) => months.format(new Date(month)),
   };
 }
@@ -117,66 +119,70 @@ function banners({ base, ads, report, statement }: ShopReport, words: Words) {
   );
 }
 
-const headings = (names: string[]) =>
-  html`<thead>
-    <tr>
-      ${names.map((name) => html`<th scope="col">${name}</th>`)}
-    </tr>
-  </thead>`;
+/** With large text a table is wider than a phone, and scrolls by itself. */
+const table = (title: string, headings: string[], rows: ReturnType<typeof html>) =>
+  html`<h2>${title}</h2>
+    <section class="scrolls" aria-label="${title}" tabindex="0">
+      <table>
+        <thead>
+          <tr>
+            ${headings.map((name) => html`<th scope="col">${name}</th>`)}
+          </tr>
+        </thead>
+        ${rows}
+      </table>
+    </section>`;
 
 function statementTable({ lines, totals, month }: AdStatement, words: Words) {
   const money = (charge: AdStatement['totals'][number] | null, part: 'price' | 'owed') =>
     charge ? formatMoney(charge[part], charge.currency, words.language) : '–';
-  return html`<h2>${words.statement}: ${words.month(month)}</h2>
-    <table>
-      ${headings([words.booked, words.delivered, words.owed])}
-      ${lines.map(
-        ({ text, booked, delivered, charge }) =>
-          html`<tbody>
-            <tr>
-              <th scope="rowgroup" colspan="3" dir="auto">${text}</th>
-            </tr>
-            <tr>
-              <td>${words.count(booked)}${charge ? ` · ${money(charge, 'price')}` : ''}</td>
-              <td>${words.count(delivered)}</td>
-              <td>${money(charge, 'owed')}</td>
-            </tr>
-          </tbody>`,
+  const rows = html`${lines.map(
+      ({ text, booked, delivered, charge }) =>
+        html`<tbody>
+          <tr>
+            <th scope="rowgroup" colspan="4" dir="auto">${text}</th>
+          </tr>
+          <tr>
+            <td>${words.count(booked)}</td>
+            <td>${money(charge, 'price')}</td>
+            <td>${words.count(delivered)}</td>
+            <td>${money(charge, 'owed')}</td>
+          </tr>
+        </tbody>`,
+    )}
+    <tfoot>
+      ${totals.map(
+        (total) =>
+          html`<tr class="total">
+            <th scope="row" colspan="3">${words.total} (${total.currency})</th>
+            <td>${money(total, 'owed')}</td>
+          </tr>`,
       )}
-      <tfoot>
-        ${totals.map(
-          (total) =>
-            html`<tr class="total">
-              <th scope="row" colspan="2">${words.total} (${total.currency})</th>
-              <td>${money(total, 'owed')}</td>
-            </tr>`,
-        )}
-      </tfoot>
-    </table>
+    </tfoot>`;
+  const headings = [words.booked, words.price, words.delivered, words.owed];
+  return html`${table(`${words.statement}: ${words.month(month)}`, headings, rows)}
     <p class="aside">${words.owedNote}</p>`;
 }
 
-function dayTable({ days, totals }: AdReport, words: Words) {
+function dayTable({ days, totals, from, to }: AdReport, words: Words) {
   const cells = (figures: AdFigures) => FIGURES.map((name) => html`<td>${words.figure(figures, name)}</td>`);
-  return html`<h2>${words.byDay}</h2>
-    <table>
-      ${headings([words.day, words.views, words.clicks, words.clickRate, words.people])}
-      <tbody>
-        ${days
-          .filter(({ views }) => views > 0)
-          .map(
-            (day) =>
-              html`<tr>
-                <th scope="row">${words.date(day.day)}</th>
-                ${cells(day)}
-              </tr>`,
-          )}
-        <tr class="total">
-          <th scope="row">${words.total}</th>
-          ${cells(totals)}
-        </tr>
-      </tbody>
-    </table>`;
+  const nameOf = from.slice(0, 4) === to.slice(0, 4) ? words.dayOfYear : words.date;
+  const rows = html`<tbody>
+    ${days
+      .filter(({ views }) => views > 0)
+      .map(
+        (day) =>
+          html`<tr>
+            <th scope="row">${nameOf(day.day)}</th>
+            ${cells(day)}
+          </tr>`,
+      )}
+    <tr class="total">
+      <th scope="row">${words.total}</th>
+      ${cells(totals)}
+    </tr>
+  </tbody>`;
+  return table(words.byDay, [words.day, words.views, words.clicks, words.clickRate, words.people], rows);
 }
 
 export function reportBody(shop: ShopReport, language: Language) {

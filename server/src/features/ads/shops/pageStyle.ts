@@ -12,7 +12,7 @@ export const REPORT_STYLE = html`<style>
     break-after: avoid;
   }
   .lead {
-    margin: -0.5rem 0 0.5rem;
+    margin: -0.5rem 0 1rem;
   }
   .aside {
     font-size: 0.875rem;
@@ -34,7 +34,7 @@ export const REPORT_STYLE = html`<style>
   }
   .tiles {
     display: grid;
-    grid-template-columns: repeat(2, 1fr);
+    grid-template-columns: repeat(auto-fit, minmax(max(7rem, 40%), 1fr));
     gap: 0.5rem;
     margin: 0;
   }
@@ -104,6 +104,9 @@ export const REPORT_STYLE = html`<style>
   figcaption span {
     display: block;
   }
+  .scrolls {
+    overflow-x: auto;
+  }
   table {
     width: 100%;
     border-collapse: collapse;
@@ -133,19 +136,16 @@ export const REPORT_STYLE = html`<style>
   thead th {
     color: ${secondary};
   }
+  th[scope='row'] {
+    white-space: nowrap;
+  }
   tbody th {
     font-weight: 400;
   }
   .total > * {
     font-weight: 700;
   }
-  main ul {
-    padding-left: 1.25rem;
-  }
   @media (max-width: 24rem) {
-    main {
-      padding: 1rem 0.75rem;
-    }
     table {
       font-size: 0.75rem;
     }
