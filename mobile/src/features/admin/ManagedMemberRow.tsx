@@ -10,7 +10,18 @@ import { StyleSheet } from 'react-native';
 import { call, useApiMutation } from '@/services/api';
 import { formatMonth, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
-import { Avatar, Badge, Column, flex, IconButton, MemberName, Row, showMenu, Text } from '@/shared/ui';
+import {
+  Avatar,
+  Badge,
+  Column,
+  flex,
+  IconButton,
+  MemberName,
+  Row,
+  showMenu,
+  Text,
+  useCramped,
+} from '@/shared/ui';
 import { adjustPointsOf } from './adjustPoints';
 import { askSanction } from './askSanction';
 
@@ -97,7 +108,7 @@ export function ManagedMemberRow({ member }: { member: ManagedMember }) {
     joined,
   ];
   return (
-    <Row role="group" aria-label={member.displayName} gap="md" style={styles.row}>
+    <Row role="group" aria-label={member.displayName} style={styles.row}>
       <Avatar member={member} />
       <Column gap="xxs" style={flex.fill}>
         <Row wrap gap="xs">
@@ -106,7 +117,9 @@ export function ManagedMemberRow({ member }: { member: ManagedMember }) {
           {member.held && <Badge label={t('reports.held')} tone="danger" />}
           {member.deletionRequestedAt && <Badge label={t('members.leaving')} tone="danger" />}
         </Row>
-        <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption" numberOfLines={useCramped() ? undefined : 1}>
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
       </Column>
       <IconButton icon="ellipsis-horizontal" label={t('members.actions', { name })} onPress={openMenu} />
     </Row>

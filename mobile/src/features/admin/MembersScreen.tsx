@@ -49,5 +49,5 @@ export function MembersScreen() {
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  list: { paddingTop: 0 },
+  list: { paddingTop: 0, paddingRight: space.xs },
 });

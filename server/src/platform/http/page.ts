@@ -42,9 +42,9 @@ a { color: ${PAGE_COLORS.link}; font-weight: 600 }
 nav { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 1rem }
 nav a, footer a { display: inline-flex; align-items: center; min-height: 44px }
 nav a { text-decoration: none }
-header p { display: flex; align-items: center; gap: 0.75rem; margin: 0.5rem 0 1rem; font-size: 1.125rem; font-weight: 700 }
+header p { display: flex; align-items: center; gap: 0.75rem; margin: 0.5rem 0 1rem; font-size: 1.125rem; font-weight: 700; line-height: 1.2 }
 header img { border-radius: 12px }
-main { padding: clamp(12px, 4vw, 24px); border-radius: 16px; background: ${PAGE_COLORS.card}; box-shadow: 0 2px 6px #1118270f }
+main { padding: 20px clamp(12px, 4vw, 24px); border-radius: 16px; background: ${PAGE_COLORS.card}; box-shadow: 0 2px 6px #1118270f }
 h1 { margin: 0 0 1rem; font-size: min(1.75rem, 11vw); font-weight: 800; line-height: 1.2; letter-spacing: -0.02em }
 h2 { margin: 1.5rem 0 0.5rem; font-size: 1.125rem; line-height: 1.3 }
 ul { padding-left: 1.25rem }

@@ -1,6 +1,6 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/shared/ui';
+import { Notice, useCramped } from '@/shared/ui';
 import { FIELDS_IN_ORDER, type AdForm } from './adForm';
 
 /** Names the refused fields in the form's order beside the Save button, since they may have scrolled out of sight. */
@@ -8,6 +8,7 @@ export function FaultSummary({ form }: { form: AdForm }) {
   const { t } = useTranslation('adAdmin');
   const { errors, submitCount } = useFormState({ control: form.control });
   const names = FIELDS_IN_ORDER.flatMap((field) => (errors[field] ? t(`fields.${field}`) : []));
-  if (submitCount === 0 || names.length === 0) return null;
+  // With large text it would cover the fields that it names.
+  if (useCramped() || submitCount === 0 || names.length === 0) return null;
   return <Notice tone="danger" message={t('editor.check', { fields: names.join(', ') })} />;
 }

@@ -49,5 +49,5 @@ export function AdsScreen() {
 
 const styles = StyleSheet.create({
   new: { marginRight: space.sm },
-  tabs: { maxWidth: 480, paddingHorizontal: space.lg, paddingTop: space.md },
+  tabs: { maxWidth: 480, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
 });

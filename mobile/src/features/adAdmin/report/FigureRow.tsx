@@ -16,6 +16,9 @@ interface FigureRowProps extends RowName {
   strong?: boolean;
 }
 
+/** Any larger, and three figures run into each other on a small phone. */
+const MAX_FIGURE_SCALE = 1.6;
+
 const cellStyle = (figure: AdFigure) => [styles.cell, figure === 'clickRate' && styles.rate];
 
 /** With large text a row's name takes a line of its own, so that its figures stay apart. */
@@ -66,6 +69,7 @@ export function FigureRow({ label, onPress, columns, figures, strong }: FigureRo
           role="cell"
           accessibilityHint={t(`figures.${figure}`)}
           variant={variant}
+          maxFontSizeMultiplier={MAX_FIGURE_SCALE}
           align="right"
           style={cellStyle(figure)}
         >
@@ -81,6 +85,8 @@ const styles = StyleSheet.create({
     minHeight: 36,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.xs,
     alignItems: 'center',
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
@@ -88,9 +94,9 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   shaded: { backgroundColor: colors.canvas },
-  name: { flex: 1.7 },
+  name: { flex: 1.8 },
   wholeLine: { width: '100%' },
   link: { minHeight: sizes.touch, justifyContent: 'center' },
   cell: { flex: 1, fontVariant: ['tabular-nums'] },
-  rate: { flex: 1.5 },
+  rate: { flex: 1.4 },
 });

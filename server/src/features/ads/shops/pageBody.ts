@@ -119,70 +119,61 @@ function banners({ base, ads, report, statement }: ShopReport, words: Words) {
   );
 }
 
-/** With large text a table is wider than a phone, and scrolls by itself. */
-const table = (title: string, headings: string[], rows: ReturnType<typeof html>) =>
-  html`<h2>${title}</h2>
-    <section class="scrolls" aria-label="${title}" tabindex="0">
-      <table>
-        <thead>
-          <tr>
-            ${headings.map((name) => html`<th scope="col">${name}</th>`)}
-          </tr>
-        </thead>
-        ${rows}
-      </table>
-    </section>`;
-
 function statementTable({ lines, totals, month }: AdStatement, words: Words) {
   const money = (charge: AdStatement['totals'][number] | null, part: 'price' | 'owed') =>
     charge ? formatMoney(charge[part], charge.currency, words.language) : '–';
-  const rows = html`${lines.map(
-      ({ text, booked, delivered, charge }) =>
-        html`<tbody>
-          <tr>
-            <th scope="rowgroup" colspan="4" dir="auto">${text}</th>
-          </tr>
-          <tr>
-            <td>${words.count(booked)}</td>
-            <td>${money(charge, 'price')}</td>
-            <td>${words.count(delivered)}</td>
-            <td>${money(charge, 'owed')}</td>
-          </tr>
-        </tbody>`,
-    )}
-    <tfoot>
-      ${totals.map(
-        (total) =>
-          html`<tr class="total">
-            <th scope="row" colspan="3">${words.total} (${total.currency})</th>
-            <td>${money(total, 'owed')}</td>
-          </tr>`,
+  const row = (name: string, value: string) =>
+    html`<tr>
+      <th scope="row">${name}</th>
+      <td>${value}</td>
+    </tr>`;
+  return html`<h2>${words.statement}: ${words.month(month)}</h2>
+    <table>
+      ${lines.map(
+        ({ text, booked, delivered, charge }) =>
+          html`<tbody>
+            <tr>
+              <th scope="rowgroup" colspan="2" dir="auto">${text}</th>
+            </tr>
+            ${[row(words.booked, words.count(booked)), row(words.price, money(charge, 'price')), row(words.delivered, words.count(delivered)), row(words.owed, money(charge, 'owed'))]}
+          </tbody>`,
       )}
-    </tfoot>`;
-  const headings = [words.booked, words.price, words.delivered, words.owed];
-  return html`${table(`${words.statement}: ${words.month(month)}`, headings, rows)}
+      <tfoot class="total">
+        ${totals.map((total) => row(`${words.total} (${total.currency})`, money(total, 'owed')))}
+      </tfoot>
+    </table>
     <p class="aside">${words.owedNote}</p>`;
 }
 
 function dayTable({ days, totals, from, to }: AdReport, words: Words) {
   const cells = (figures: AdFigures) => FIGURES.map((name) => html`<td>${words.figure(figures, name)}</td>`);
   const nameOf = from.slice(0, 4) === to.slice(0, 4) ? words.dayOfYear : words.date;
-  const rows = html`<tbody>
-    ${days
-      .filter(({ views }) => views > 0)
-      .map(
-        (day) =>
-          html`<tr>
-            <th scope="row">${nameOf(day.day)}</th>
-            ${cells(day)}
-          </tr>`,
-      )}
-    <tr class="total">
-      <th scope="row">${words.total}</th>
-      ${cells(totals)}
-    </tr>
-  </tbody>`;
-  return table(words.byDay, [words.day, words.views, words.clicks, words.clickRate, words.people], rows);
+  const headings = [words.day, words.views, words.clicks, words.clickRate, words.people];
+  return html`<h2>${words.byDay}</h2>
+    <section class="scrolls" aria-label="${words.byDay}" tabindex="0">
+      <table>
+        <thead>
+          <tr>
+            ${headings.map((name) => html`<th scope="col">${name}</th>`)}
+          </tr>
+        </thead>
+        <tbody>
+          ${days
+            .filter(({ views }) => views > 0)
+            .map(
+              (day) =>
+                html`<tr>
+                  <th scope="row">${nameOf(day.day)}</th>
+                  ${cells(day)}
+                </tr>`,
+            )}
+          <tr class="total">
+            <th scope="row">${words.total}</th>
+            ${cells(totals)}
+          </tr>
+        </tbody>
+      </table>
+    </section>`;
 }
 
 export function reportBody(shop: ShopReport, language: Language) {

@@ -136,13 +136,11 @@ export const REPORT_STYLE = html`<style>
   thead th {
     color: ${secondary};
   }
-  th[scope='row'] {
-    white-space: nowrap;
-  }
   tbody th {
     font-weight: 400;
   }
-  .total > * {
+  .total th,
+  .total td {
     font-weight: 700;
   }
   @media (max-width: 24rem) {

@@ -21,9 +21,9 @@ const en = {
   replaced: 'Earlier version',
   progress: (delivered: string, booked: string) => `${delivered} of ${booked} booked views delivered`,
   statement: 'Statement',
-  booked: 'Booked',
+  booked: 'Views booked',
   price: 'Price',
-  delivered: 'Delivered',
+  delivered: 'Views delivered',
   owed: 'Owed',
   total: 'Total',
   owedNote:
@@ -60,9 +60,9 @@ const es: typeof en = {
   replaced: 'Versión anterior',
   progress: (delivered, booked) => `${delivered} de ${booked} vistas contratadas entregadas`,
   statement: 'Extracto',
-  booked: 'Contratado',
+  booked: 'Vistas contratadas',
   price: 'Precio',
-  delivered: 'Entregado',
+  delivered: 'Vistas entregadas',
   owed: 'A pagar',
   total: 'Total',
   owedNote:
