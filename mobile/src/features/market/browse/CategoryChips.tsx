@@ -14,8 +14,9 @@ interface CategoryChipsProps {
 /** Memoised, since Market renders at every key of a search. */
 export const CategoryChips = memo(function CategoryChips({ category, onChange }: CategoryChipsProps) {
   const { t } = useTranslation('market');
+  const { width, fontScale } = useWindowDimensions();
   // In a large window there may be only a mouse, which cannot scroll a line sideways.
-  const wraps = useWindowDimensions().width > sizes.column;
+  const wraps = width >= sizes.wideColumn * fontScale;
   return (
     <ChipRow label={t('fields.category')} wraps={wraps}>
       <Chip label={t('all')} icon="grid" selected={!category} onPress={() => onChange(undefined)} />
