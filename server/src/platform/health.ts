@@ -3,7 +3,7 @@ import { SECOND } from './clock';
 import type { Context } from './context';
 import { checkPhotoFolder } from './photos/folder';
 import { Refusal, refusals } from './refusal';
-import { within } from './within';
+import { withTimeout } from './withTimeout';
 
 const ANSWER_WITHIN_MS = 3 * SECOND;
 
@@ -16,7 +16,7 @@ export function healthCheck(ctx: Context): () => Promise<void> {
   };
   return async () => {
     checking ??= checkAll().finally(() => (checking = undefined));
-    await within(ANSWER_WITHIN_MS, checking).catch((err: unknown) => {
+    await withTimeout(ANSWER_WITHIN_MS, checking).catch((err: unknown) => {
       ctx.log.warn({ err }, 'health check failed');
       throw new Refusal(refusals.unavailable);
     });

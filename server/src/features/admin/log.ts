@@ -1,8 +1,7 @@
 import { escrowReference, id, type AdminLogEntry, type PageQuery } from '@marketplace/contract';
-import { desc, eq, inArray, lt, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
 import { unionAll, type PgColumn } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
-import { adminLog, readCursor, toPage, type Context } from '../../platform';
+import { adminLog, highestFirst, readPage, type Context } from '../../platform';
 import { invites, summaryColumns, toSummary, users } from '../accounts';
 import { adCampaigns } from '../ads';
 import { programmes } from '../creators';
@@ -37,20 +36,18 @@ async function namesOf(ctx: Context, ids: string[]) {
   return new Map(rows.filter(({ name }) => name).map((row) => [row.id, row.name]));
 }
 
-export async function listAdminLog(ctx: Context, { cursor, limit }: PageQuery) {
-  const before = readCursor(cursor, z.int());
-  const rows = await ctx.db
+const selectEntries = (ctx: Context) =>
+  ctx.db
     .select({ entry: adminLog, admin: summaryColumns(users) })
     .from(adminLog)
-    .leftJoin(users, eq(users.id, adminLog.adminId))
-    .where(before === undefined ? undefined : lt(adminLog.id, before))
-    .orderBy(desc(adminLog.id))
-    .limit(limit + 1);
+    .leftJoin(users, eq(users.id, adminLog.adminId));
+
+async function describeEntries(ctx: Context, rows: Awaited<ReturnType<typeof selectEntries>>) {
   const ids = rows.flatMap(({ entry }) => idsIn(entry.targetId));
   const names = await namesOf(ctx, ids);
   const disputes = await ctx.db.select().from(escrows).where(inArray(escrows.id, ids));
 
-  function toEntry({ entry, admin }: (typeof rows)[number]): AdminLogEntry {
+  return rows.map(({ entry, admin }): AdminLogEntry => {
     const dispute = disputes.find((escrow) => escrow.id === entry.targetId);
     const targetNames = idsIn(entry.targetId).flatMap((part) => names.get(part) ?? []);
     return {
@@ -61,6 +58,12 @@ export async function listAdminLog(ctx: Context, { cursor, limit }: PageQuery) {
       details: dispute ? { outcome: dispute.state } : entry.details,
       money: dispute ? { amount: dispute.amount, currency: dispute.currency } : null,
     };
-  }
-  return toPage(rows, limit, ({ entry }) => entry.id, toEntry);
+  });
 }
+
+export const listAdminLog = (ctx: Context, page: PageQuery) =>
+  readPage(selectEntries(ctx), page, {
+    order: highestFirst(adminLog.id),
+    keyOf: ({ entry }) => entry.id,
+    toItems: (rows) => describeEntries(ctx, rows),
+  });

@@ -4,7 +4,7 @@ import { SECOND } from '../clock';
 import type { Context } from '../context';
 import { linesOf } from '../lines';
 import { Refusal, refusals, type Reason } from '../refusal';
-import { within } from '../within';
+import { withTimeout } from '../withTimeout';
 import { openScratchFile } from './folder';
 import { refusePhoto } from './refusals';
 import { savePhoto } from './store';
@@ -22,7 +22,7 @@ type Source = AsyncIterable<Uint8Array> & { truncated?: boolean };
 async function copy(source: Source, file: FileHandle, ifBroken: Reason): Promise<number> {
   const chunks = source[Symbol.asyncIterator]();
   for (let size = 0; ;) {
-    const next = await within(MAX_SILENCE_MS, chunks.next()).catch(() => {
+    const next = await withTimeout(MAX_SILENCE_MS, chunks.next()).catch(() => {
       throw new Refusal(ifBroken);
     });
     if (source.truncated || size > MAX_PHOTO_BYTES) throw refusePhoto('tooHeavy');

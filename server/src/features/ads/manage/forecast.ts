@@ -12,7 +12,7 @@ import { shortfallOf } from '../planning/outlook';
 import { mostDeliverable } from '../planning/plan';
 import { supplyOf, type Booking } from '../planning/supply';
 import type { Traffic } from '../planning/traffic';
-import { adder } from '../planning/week';
+import { sumBetween } from '../planning/week';
 import { checkTerms, placeColumns } from './editing';
 import { readObstacles } from './obstacles';
 import { readAd } from './views';
@@ -39,9 +39,7 @@ export async function forecastAd(
 ): Promise<AdForecast> {
   checkTerms(terms);
   const now = ctx.clock.now();
-  const { totalViews, viewsToday } = terms.adId
-    ? await readAd(ctx, terms.adId)
-    : { totalViews: 0, viewsToday: 0 };
+  const { totalViews = 0, viewsToday = 0 } = terms.adId ? await readAd(ctx, terms.adId) : {};
   const greedy = greedyBooking(terms, now);
   const supply = supplyOf(
     {
@@ -77,7 +75,7 @@ export async function forecastAd(
   const owed = terms.totalCap ? terms.totalCap - totalViews : 0;
   return {
     ...period,
-    market: Math.round(adder(traffic.views)(supply.from, supply.to)),
+    market: Math.round(sumBetween(traffic.views)(supply.from, supply.to)),
     matching,
     sold: matching - unsold,
     available,

@@ -1,7 +1,7 @@
 import { giveWay, mapGivingWay } from './giveWay';
 import type { Supply } from './supply';
 import { sharedBy, type Traffic } from './traffic';
-import { adder, at, eachHour, sumOf } from './week';
+import { sumBetween, at, eachHour, sumOf } from './week';
 
 /** Future views that the same bookings could have. */
 export interface Lot<Claim> {
@@ -64,7 +64,7 @@ export async function cutIntoLots<Claim extends Supply>(
   traffic: Traffic,
 ): Promise<Lot<Claim>[]> {
   const moments = [...new Set(claims.flatMap(({ from, to }) => [from, to]))].sort((a, b) => a - b);
-  const viewsBetween = adder(traffic.views);
+  const viewsBetween = sumBetween(traffic.views);
   const dates = await partsOf(
     moments.map((from, index) => ({ from, to: moments[index + 1] ?? from })),
     claims,
@@ -92,7 +92,7 @@ export async function cutIntoLots<Claim extends Supply>(
     return hours.flatMap((when) => {
       const fitting = [...who.claims].filter((claim) => when.claims.has(claim));
       const included = new Set(when.items);
-      const between = adder(
+      const between = sumBetween(
         eachHour((hour) => (included.has(hour) ? at(traffic.views, hour) * at(share, hour) : 0)),
       );
       return dates

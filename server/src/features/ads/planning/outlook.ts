@@ -3,7 +3,7 @@ import { paceOf } from './pace';
 import type { Plan } from './plan';
 import type { Supply } from './supply';
 import type { Traffic } from './traffic';
-import { adder, at, eachHour, sumOf } from './week';
+import { sumBetween, at, eachHour, sumOf } from './week';
 
 /** A shortfall within this share of the views owed is within the forecast's error. */
 const MARGIN = 0.1;
@@ -12,9 +12,9 @@ const MOST_EXTRA_DAYS = 365;
 /** The first step from all of Market down to this booking after which too few views are left. */
 export function shortfallOf(supply: Supply, owed: number, traffic: Traffic): AdShortfall {
   const { from, to, running, matching, withinMemberCap, reachable } = supply;
-  const inHours = adder(eachHour((hour) => at(traffic.views, hour) * at(running, hour)));
+  const inHours = sumBetween(eachHour((hour) => at(traffic.views, hour) * at(running, hour)));
   const steps: [AdShortfall, number][] = [
-    ['traffic', adder(traffic.views)(from, to)],
+    ['traffic', sumBetween(traffic.views)(from, to)],
     ['hours', inHours(from, to)],
     ['audience', matching],
     ['memberCap', withinMemberCap],

@@ -1,7 +1,7 @@
 import { HOUR } from '../../../platform';
 import type { Plan } from './plan';
 import type { Traffic } from './traffic';
-import { adder, at, eachHour, sumOf } from './week';
+import { sumBetween, at, eachHour, sumOf } from './week';
 
 export interface Pace {
   /** The views that an even delivery would have reached by now. */
@@ -26,7 +26,7 @@ const NIGHT_MS = 12 * HOUR;
 function progressOf({ booking, hourly, running, to }: Plan, traffic: Traffic, now: number) {
   const start = Math.max(Number(booking.startsAt), booking.publishedAt?.getTime() ?? now);
   const floor = sumOf(hourly, Number) / 10_000 || 1;
-  const between = adder(
+  const between = sumBetween(
     traffic.known ? eachHour((hour) => at(hourly, hour) + floor * at(running, hour)) : running,
   );
   const whole = between(start, to);

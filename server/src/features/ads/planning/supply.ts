@@ -2,7 +2,7 @@ import { adWeek, nextAdDay, type AdSchedule } from '@marketplace/contract';
 import { DAY } from '../../../platform';
 import type { Targeting } from '../serving/targeting';
 import type { AudienceShare, Traffic } from './traffic';
-import { adder, at, eachHour, sumOf, type Week } from './week';
+import { sumBetween, at, eachHour, sumOf, type Week } from './week';
 
 export interface Booking extends AdSchedule, Targeting {
   id: string;
@@ -60,7 +60,7 @@ export function supplyOf(booking: Booking, traffic: Traffic, now: number): Suppl
   const running = adWeek(booking, new Date(now));
   const { audiences, share } = traffic.fitting(booking);
   const hourly = eachHour((hour) => at(traffic.views, hour) * at(running, hour) * at(share, hour));
-  const between = adder(hourly);
+  const between = sumBetween(hourly);
   const memberShare = shareWithinMemberCap(booking, running, traffic);
   const matching = between(from, to);
   return {

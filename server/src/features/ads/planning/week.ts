@@ -15,7 +15,7 @@ export const sumOf = <Item>(items: Item[], figure: (item: Item) => number) =>
   items.reduce((sum, item) => sum + figure(item), 0);
 
 /** Gives a function that adds up the week's hourly figures between any two moments, in constant time. */
-export function adder(week: Week): (from: number, to: number) => number {
+export function sumBetween(week: Week): (from: number, to: number) => number {
   let whole = 0;
   const before = week.map((figure) => (whole += figure) - figure);
   function withinWeek(moment: number) {
