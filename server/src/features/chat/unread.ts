@@ -1,5 +1,5 @@
 import type { ChatFrame } from '@marketplace/contract';
-import { and, count, eq, gt, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { orNotFound, singleRow, sendFrames, type Context } from '../../platform';
 import { notBlocked } from '../accounts';
 import { partnerIdFor, takesPart } from './access';
