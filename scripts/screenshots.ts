@@ -19,7 +19,6 @@ const browser = await chromium.launch({ executablePath: findChromium() });
 
 async function save(page: Page, name: string) {
   await page.waitForTimeout(SETTLE_MS);
-  // The server makes each size of a picture when it is first asked for.
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || image.getBoundingClientRect().top > innerHeight),
   );
