@@ -12,7 +12,7 @@ export interface AppPage {
   head: Markup;
 }
 
-const WHILE_LOADING = `position: fixed; inset: 0; display: grid; place-content: center; margin: 0; padding: 2rem; text-align: center;
+const WHILE_LOADING = `position: fixed; inset: 0; display: grid; place-content: center; margin: 0; padding: 24px; text-align: center;
   overflow-wrap: anywhere; font: 800 1.75rem/1.2 system-ui, sans-serif;
   background: ${PAGE_COLORS.canvas}; color: ${PAGE_COLORS.text}`;
 
