@@ -45,6 +45,8 @@ describe('prices as people type them', () => {
     ['1’500,000', 'MXN', 'Do you mean 1500000 or 1500,00?'],
     ['1500.000', 'EUR', 'Do you mean 1500000 or 1500.00?'],
     ['1,0000', 'CNY', 'CNY has at most 2 decimals'],
+    ["1'5", 'COP', 'Type an amount'],
+    ["1'00", 'CHF', 'Type an amount'],
     ['1000.000', 'JPY', 'JPY has no decimals'],
     ['$10 - $20', 'USD', 'not a range'],
     ['10 a 20', 'EUR', 'not a range'],

@@ -85,18 +85,17 @@ const GROUPED = /^(?:\d*|[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3})$/;
 const RANGE = /\d\D{0,4}(?:\p{Pd}|~| to | a )\D{0,4}\d/u;
 const ARABIC_DECIMAL_MARK = '\u066b';
 
-function withPlainDigits(typed: string): string {
-  return (
-    asciiDigits(normalise(typed.replace(/[\u066c’´]/g, "'"), 'NFKC'))
-      .replaceAll(ARABIC_DECIMAL_MARK, '.')
-      .replaceAll('،', ',')
-      .replace(/\p{Cf}/gu, '')
-      .replace(/\s+/g, ' ')
-      .trim()
-      // Cents as France and Spain write them: `12€50` and `12'50`.
-      .replace(/^(\d+)( ?)€\2(\d\d)$/, '$1.$3€')
-      .replace(/^(\D*\d+)'(\d\d?\D*)$/, '$1.$2')
-  );
+function withPlainDigits(typed: string, currency: string): string {
+  const plain = asciiDigits(normalise(typed.replace(/[\u066c’´]/g, "'"), 'NFKC'))
+    .replaceAll(ARABIC_DECIMAL_MARK, '.')
+    .replaceAll('،', ',')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    // Cents as France writes them: `12€50`.
+    .replace(/^(\d+)( ?)€\2(\d\d)$/, '$1.$3€');
+  // Spain writes cents as `12'50`. Elsewhere the apostrophe marks thousands or millions.
+  return currency === 'EUR' ? plain.replace(/^(\D*\d+)'(\d\d?\D*)$/, '$1.$2') : plain;
 }
 
 /** Only signs and words of the chosen currency may stand beside an amount, since any other changes its meaning. */
@@ -116,7 +115,7 @@ function signProblem(signs: string[], currency: string): ParsedMoney | undefined
 /** Reads a price as people type it. In `1.234` the locale says which mark is the decimal one. */
 export function parseMoney(typed: string, currency: string, locale: string): ParsedMoney {
   const isPlain = typed.length <= MAX_TYPED_LENGTH && !RAISED_DIGIT.test(typed);
-  const [, before, number, after] = (isPlain && TYPED_AMOUNT.exec(withPlainDigits(typed))) || [];
+  const [, before, number, after] = (isPlain && TYPED_AMOUNT.exec(withPlainDigits(typed, currency))) || [];
   if (!number || !/\d/.test(number))
     return { problem: RANGE.test(typed) ? moneyProblems.range : moneyProblems.unreadable };
   const signs = `${before} ${after}`.split(' ').filter(Boolean);
