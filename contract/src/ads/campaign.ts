@@ -227,10 +227,10 @@ export const adminAd = z.object({
 });
 export type AdminAd = z.output<typeof adminAd>;
 
-/** With `version`, any edit since that version refuses this one. `ifUnchanged` lets edits of other fields pass. */
 /** Refuses an edit that changes what a month that has ended owed, unless it is sent with `restate`. */
 export const AD_PAST_STATEMENTS = 'changes_past_statements';
 
+/** With `version`, any edit since that version refuses this one. `ifUnchanged` lets edits of other fields pass. */
 export const adUpdate = adFields
   .extend({ version: z.int32().positive(), ifUnchanged: ifUnchanged(adminAd), restate: z.boolean() })
   .partial();
