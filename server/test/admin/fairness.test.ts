@@ -49,13 +49,17 @@ test("an admin's reasons are in their export and go with their purge, and member
     params: { id: ben.id },
     body: { suspended: true, reason: 'Qwzzk 4' },
   });
+  await leaver.call('updateMemberStanding', {
+    params: { id: ben.id },
+    body: { suspended: true, reason: 'Qwzzk 6' },
+  });
   await admin.call('updateMemberStanding', { params: { id: ben.id }, body: { creatorEligible: true } });
   await admin.call('updateCommunity', { body: { joining: 'approval' } });
   const applicant = await server.member('Cleo');
   await leaver.call('refuseApplication', { params: { id: applicant.id }, body: { reason: 'Qwzzk 5' } });
   await admin.call('updateCommunity', { body: { joining: 'open' } });
 
-  expect(new Set(JSON.stringify(await exportOf(server, leaver)).match(/Qwzzk \d/g)).size).toBe(5);
+  expect(new Set(JSON.stringify(await exportOf(server, leaver)).match(/Qwzzk \d/g)).size).toBe(6);
   await purge(admin, leaver);
   expect(await tablesHolding(server, 'qwzzk')).toEqual([]);
   expect(await noticesOf(ana)).toMatchObject([
@@ -78,6 +82,8 @@ test('a name that the word filter holds is hidden from the other side of a chat 
   await seller.call('updateMe', { body: { displayName: 'Sela Scam' } });
   for (const member of await seen()) expect(member).toMatchObject({ displayName: '', held: true });
   expect((await admin.call('getDispute', { params })).seller.displayName).toBe('Sela Scam');
+  const decided = await admin.call('resolveDispute', { params, body: { outcome: 'refunded', note: 'Fair' } });
+  expect(decided.seller.displayName).toBe('Sela Scam');
   await seller.call('updateMe', { body: { displayName: 'Sela' } });
   for (const member of await seen()) expect(member).toMatchObject({ displayName: 'Sela', held: false });
 });

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { ZipFile } from 'yazl';
 import {
   orNotFound,
@@ -60,6 +60,13 @@ export const exportAccount: ExportPart = async (ctx, { memberId, archive }) => {
   archive.add(
     'refusals-given',
     await ctx.db.select({ reason: users.refusalReason }).from(users).where(eq(users.refusedBy, memberId)),
+  );
+  archive.add(
+    'suspensions-given',
+    await ctx.db
+      .select({ reason: users.suspensionReason })
+      .from(users)
+      .where(and(eq(users.suspendedBy, memberId), isNotNull(users.suspendedAt))),
   );
   archive.add('blocks', await ctx.db.select().from(blocks).where(eq(blocks.blockerId, memberId)));
   archive.add(

@@ -58,8 +58,8 @@ export function registerRoutes(route: Route, provider: PaymentProvider | undefin
     'resolveDispute',
     async ({ ctx, viewer, params, body }) => {
       await resolveDispute(ctx, params.id, viewer.id, body);
-      return readEscrow(ctx, params.id);
+      return readEscrow(ctx, params.id, true);
     },
-    { again: ({ ctx, params }) => readEscrow(ctx, params.id) },
+    { again: ({ ctx, params }) => readEscrow(ctx, params.id, true) },
   );
 }
