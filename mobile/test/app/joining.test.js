@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { closeApp, openApp, press, setLanguage, settle } from './device';
 import { startServer } from './realServer';
@@ -43,4 +43,20 @@ test('an applicant can take their archive, and gets in by themselves once approv
   await settle(2900);
   await settle();
   expect(screen).toHavePathname('/market');
+});
+
+test('Discover stops waiting for Next steps once the server is out of reach, and for good', async () => {
+  const { id } = await (await server.signIn('neighbour', { displayName: 'Nadia' })).api('getMe');
+  await admin.api('approveApplication', { params: { id } });
+  const requests = require('@/services/api/http').http.interceptors.request;
+  const silence = requests.use((call) => (call.url.endsWith('/invites') ? new Promise(() => {}) : call));
+  await openApp('/', admin);
+  expect(screen.queryByText('Nadia')).toBeNull();
+
+  for (const online of [false, true]) {
+    act(() => require('@/store/connection').useConnection.setState({ online }));
+    await settle();
+    expect(screen.getByText('Nadia')).toBeOnTheScreen();
+  }
+  requests.eject(silence);
 });

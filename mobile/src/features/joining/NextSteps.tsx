@@ -1,5 +1,6 @@
 import { missingProfileSteps, UNNAMED_COMMUNITY } from '@marketplace/contract';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiQuery } from '@/services/api';
@@ -7,6 +8,7 @@ import { colors, space } from '@/shared/tokens';
 import { Card, Column, flex, IconButton, MenuRow, ProgressBar, Row, Text, type IconName } from '@/shared/ui';
 import { createAccountStore } from '@/store/accountStore';
 import { useCommunity } from '@/store/community';
+import { useOnline } from '@/store/connection';
 import { useMe } from '@/store/session';
 
 const useDismissed = createAccountStore('nextSteps', () => ({ admin: false, member: false }));
@@ -99,9 +101,15 @@ export function useNextSteps() {
   const admin = useAdminSteps(isAdmin && !dismissed.admin);
   const member = useMemberSteps(!dismissed.member);
   const of = admin.steps.some(({ done }) => !done) ? 'admin' : 'member';
-  const undecided = [...admin.queries, ...member.queries].some(
-    ({ isLoading, failureCount, errorUpdateCount }) => isLoading && failureCount + errorUpdateCount === 0,
-  );
+  // An outage ends the wait for good: the saved list shows at once, and stays when the network returns.
+  const online = useOnline();
+  const [mayWait, setMayWait] = useState(online);
+  if (mayWait && !online) setMayWait(false);
+  const undecided =
+    mayWait &&
+    [...admin.queries, ...member.queries].some(
+      ({ isLoading, failureCount, errorUpdateCount }) => isLoading && failureCount + errorUpdateCount === 0,
+    );
   return { undecided, card: undecided ? null : <StepsCard of={of} steps={{ admin, member }[of].steps} /> };
 }
 
