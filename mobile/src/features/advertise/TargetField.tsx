@@ -3,17 +3,18 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApiPages } from '@/services/api';
 import { formatPrice } from '@/shared/format';
-import { FieldFrame, MenuRow, QueryView, RowGroup, Sheet, ShowMore, Text } from '@/shared/ui';
+import { FieldFrame, Loading, MenuRow, QueryView, RowGroup, Sheet, ShowMore, Text } from '@/shared/ui';
 import type { ProposalForm } from './proposalForm';
 
 type Target = { id: string; title: string } | null;
 
-function TargetSheet({ onPick, onClose }: { onPick: (listing: Target) => void; onClose: () => void }) {
+function TargetChoices({ onPick }: { onPick: (listing: Target) => void }) {
   const { t } = useTranslation('advertise');
   const listings = useApiPages('listMyListings', { query: {} });
   const onSale = listings.items.filter(({ status }) => status === 'active');
+  if (listings.awaitsFresh) return <Loading />;
   return (
-    <Sheet title={t('fields.target')} onClose={onClose}>
+    <>
       <MenuRow icon="person-outline" label={t('myProfile')} chevron={false} onPress={() => onPick(null)} />
       <QueryView query={listings}>
         {() => (
@@ -33,7 +34,7 @@ function TargetSheet({ onPick, onClose }: { onPick: (listing: Target) => void; o
           </>
         )}
       </QueryView>
-    </Sheet>
+    </>
   );
 }
 
@@ -60,7 +61,11 @@ export function TargetField({ form }: { form: ProposalForm }) {
           onPress={() => setChoosing(true)}
         />
       </RowGroup>
-      {choosing && <TargetSheet onPick={pick} onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <Sheet title={t('fields.target')} onClose={() => setChoosing(false)}>
+          <TargetChoices onPick={pick} />
+        </Sheet>
+      )}
     </FieldFrame>
   );
 }

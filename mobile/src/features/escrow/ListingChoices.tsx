@@ -2,12 +2,13 @@ import { isForSale, type ListingSummary } from '@marketplace/contract';
 import { useTranslation } from 'react-i18next';
 import { useApiPages } from '@/services/api';
 import { formatPrice } from '@/shared/format';
-import { Column, EmptyState, MenuRow, QueryView, RowGroup, ShowMore, Text } from '@/shared/ui';
+import { Column, EmptyState, Loading, MenuRow, QueryView, RowGroup, ShowMore, Text } from '@/shared/ui';
 
 export function ListingChoices({ onChoose }: { onChoose: (listing: ListingSummary) => void }) {
   const { t } = useTranslation('escrow', { keyPrefix: 'request' });
   const listings = useApiPages('listMyListings', { query: {} });
   const forSale = listings.items.filter(({ status }) => isForSale(status));
+  if (listings.awaitsFresh) return <Loading />;
 
   return (
     <QueryView query={listings}>

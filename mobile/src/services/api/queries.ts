@@ -117,7 +117,9 @@ export function useApiPages<Name extends PagedName>(
     if (query.isRefetching) await query.refetch({ cancelRefetch: false });
     await query.fetchNextPage({ cancelRefetch: false });
   }
-  return { ...query, items, loadMore: () => void loadMore(), followReader: place.follow };
+  // A list to pick from waits this out, since a fresh answer could move another row under the finger.
+  const awaitsFresh = query.isFetching && !query.isFetchedAfterMount;
+  return { ...query, items, awaitsFresh, loadMore: () => void loadMore(), followReader: place.follow };
 }
 
 /** What the server says of itself, such as its mode. Undefined until it has answered once. */
