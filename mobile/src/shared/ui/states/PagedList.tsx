@@ -96,6 +96,8 @@ export function PagedList<Row>(props: PagedListProps<Row>) {
       <FlashList
         ref={listRef}
         data={rows}
+        // With no row to take the focus, a keyboard could not scroll the list.
+        tabIndex={rows?.length ? undefined : 0}
         keyExtractor={idOf}
         ItemSeparatorComponent={Gap}
         ListEmptyComponent={
