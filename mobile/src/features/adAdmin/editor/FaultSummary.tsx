@@ -8,7 +8,8 @@ export function FaultSummary({ form }: { form: AdForm }) {
   const { t } = useTranslation('adAdmin');
   const { errors, submitCount } = useFormState({ control: form.control });
   const names = FIELDS_IN_ORDER.flatMap((field) => (errors[field] ? t(`fields.${field}`) : []));
-  // With large text it would cover the fields that it names.
-  if (useCramped() || submitCount === 0 || names.length === 0) return null;
-  return <Notice tone="danger" message={t('editor.check', { fields: names.join(', ') })} />;
+  // With large text the whole list would cover the fields that it names.
+  const shown = useCramped() ? names.slice(0, 1) : names;
+  if (submitCount === 0 || names.length === 0) return null;
+  return <Notice tone="danger" message={t('editor.check', { fields: shown.join(', ') })} />;
 }
