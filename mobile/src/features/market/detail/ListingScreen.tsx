@@ -7,6 +7,7 @@ import { refreshScreen } from '@/services/api';
 import { formatRelative, priceLabel, shownTown } from '@/shared/format';
 import { space } from '@/shared/tokens';
 import { Badge, Card, Column, Hint, IconButton, Notice, Row, Screen, Section, Text } from '@/shared/ui';
+import { useOnline } from '@/store/connection';
 import { usePreferences } from '@/store/preferences';
 import { useMe } from '@/store/session';
 import { CATEGORY_ICONS, placeLabel } from '../labels';
@@ -54,6 +55,7 @@ function Headline({ listing, own }: { listing: Known; own: boolean }) {
 function Listing({ listing, rest }: { listing: Known; rest?: ReactNode }) {
   const { t } = useTranslation('market');
   const me = useMe();
+  const online = useOnline();
   const own = me.id === listing.ownerId;
 
   const { id, status, thumbUrl, description, seller } = listing;
@@ -73,6 +75,7 @@ function Listing({ listing, rest }: { listing: Known; rest?: ReactNode }) {
             <IconButton
               icon="flag-outline"
               label={t('detail.report')}
+              disabled={!online}
               onPress={() => askToReport('listing', id)}
             />
           )}
