@@ -17,7 +17,7 @@ export function MemberHeading({ member, name = member.displayName, detail, trail
   return (
     <Row gap="md">
       <Avatar member={member} />
-      <Column accessible gap="xxs" style={flex.fill}>
+      <Column gap="xxs" style={flex.fill}>
         {name === member.displayName ? (
           <MemberName member={member} variant="bodyStrong" />
         ) : (

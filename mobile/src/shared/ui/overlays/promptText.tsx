@@ -61,6 +61,6 @@ function PromptSheet({ finish, limits, ...prompt }: TextPrompt & { finish: () =>
   );
 }
 
-/** Asks for a reason or a note and sends it.  */
+/** Asks for a reason or a note and sends it. */
 export const promptText = (prompt: TextPrompt) =>
   void present<void>((finish) => <PromptSheet {...prompt} finish={finish} />);
