@@ -112,7 +112,7 @@ describe('the CSV in Spanish', () => {
     const headers = { 'accept-language': 'es' };
     const body = await admin.call('getAdReportCsv', { params: { id: ad.id }, headers });
     expect([lines(body)[0], lines(body).at(-1)]).toEqual([
-      'Anunciante;Anuncio;Día;Servidos;Vistas;Clics;Tasa de clics;Alcance;Ocultaciones;Denuncias;Zona horaria',
+      'Anunciante;Anuncio;Día;Servidos;Vistas;Clics;Tasa de clics;Alcance;Ocultado;Denuncias;Zona horaria',
       '"Pan, té";Más pan;Total;18;3;1;33,33%;1;0;0;Europe/Madrid',
     ]);
   });

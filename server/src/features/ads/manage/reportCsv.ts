@@ -16,7 +16,7 @@ const WORDS = {
   clicks: { en: 'Clicks', es: 'Clics' },
   clickRate: { en: 'Click rate', es: 'Tasa de clics' },
   reach: { en: 'Reach', es: 'Alcance' },
-  hides: { en: 'Hides', es: 'Ocultaciones' },
+  hides: { en: 'Hides', es: 'Ocultado' },
   reports: { en: 'Reports', es: 'Denuncias' },
   timeZone: { en: 'Time zone', es: 'Zona horaria' },
   allAds: { en: 'All ads', es: 'Todos los anuncios' },
