@@ -14,7 +14,7 @@ import { toPrivatePhoto } from './history';
 
 export type Draft = Omit<ChatMessage, 'id' | 'seq' | 'sentAt' | 'photo'> & { photo?: PhotoFacts };
 
-type ById<Value> = Partial<Record<string, Value>> | null;
+type ById<Value> = [id: string, Value][] | null;
 type Counts = [lowId: string, lowUnread: number, highId: string, highUnread: number];
 
 /**
@@ -71,10 +71,10 @@ const storeStatement = preparedQuery('store_messages', (db) => {
   return db
     .with(allowed, added, counted)
     .select({
-      seqs: sql<ById<number>>`(select json_object_agg(id, seq) from added)`,
+      seqs: sql<ById<number>>`(select json_agg(json_build_array(id, seq)) from added)`,
       counts: sql<
         ById<Counts>
-      >`json_object_agg(id, json_build_array(low_id, low_unread, high_id, high_unread))`,
+      >`json_agg(json_build_array(id, json_build_array(low_id, low_unread, high_id, high_unread)))`,
     })
     .from(sql`counted`);
 });
@@ -92,36 +92,27 @@ function framesFor(
   ];
 }
 
+function toMessage(draft: Draft & { id: string }, seq: number, sentAt: string): ChatMessage {
+  const { id, conversationId, senderId, clientId, kind, body, listingId, escrowId } = draft;
+  const photo = draft.photo && toPrivatePhoto(conversationId, seq, draft.photo);
+  return { id, conversationId, seq, senderId, clientId, kind, body, photo, listingId, escrowId, sentAt };
+}
+
 /** Stores and sends drafts in one commit. One that repeats a `clientId`, or may not be sent, gives nothing. */
 export function storeMessages(outer: Context, drafts: Draft[]): Promise<(ChatMessage | undefined)[]> {
   const named = drafts.map((draft) => ({ id: randomUUID(), ...draft }));
   const sentAt = outer.clock.now().toISOString();
   return outer.transaction(async (ctx) => {
-    const { seqs, counts } = singleRow(
+    const outcome = singleRow(
       await storeStatement(ctx.db, {}).execute({ drafts: JSON.stringify(named), now: sentAt }),
     );
-    const stored = named.map(
-      ({ id, conversationId, senderId, clientId, kind, body, listingId, escrowId, ...draft }) => {
-        const seq = seqs?.[id];
-        if (!seq) return undefined;
-        const photo = draft.photo && toPrivatePhoto(conversationId, seq, draft.photo);
-        return {
-          id,
-          conversationId,
-          seq,
-          senderId,
-          clientId,
-          kind,
-          body,
-          photo,
-          listingId,
-          escrowId,
-          sentAt,
-        };
-      },
-    );
+    const [seqs, counts] = [new Map(outcome.seqs), new Map(outcome.counts)];
+    const stored = named.map((draft) => {
+      const seq = seqs.get(draft.id);
+      return seq ? toMessage(draft, seq, sentAt) : undefined;
+    });
     const frames = stored.flatMap((message) => {
-      const unread = message && counts?.[message.conversationId];
+      const unread = message && counts.get(message.conversationId);
       return unread ? framesFor(message, unread) : [];
     });
     await sendFrames(ctx, frames);
