@@ -172,7 +172,7 @@ for (const { language, locale, words, adminSize, memberSize } of RUNS) {
 
         await bakery.getByRole('tab', { name: me.tabs.me, exact: true }).click();
         await expect(shown(bakery, joining.badges.verified)).toBeVisible();
-        await button(bakery, me.editProfile).click();
+        await button(bakery, profile.editTitle).click();
         await expect(bakery.getByText(profile.name.verifiedHint)).toBeVisible();
         const longName = 'Hornodeleñaypasteleríaartesanadelaribera';
         await input(bakery, profile.name.label).fill(longName);
