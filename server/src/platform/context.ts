@@ -19,12 +19,6 @@ export interface Services {
   listeners: Listeners[];
 }
 
-/** What a transaction does when it commits. */
-interface OnCommit {
-  notices: string[];
-  effects: (() => void)[];
-}
-
 const DEADLOCK_ATTEMPTS = 3;
 
 /** The first argument of all server logic. Inside `transaction`, use only the context that it hands you. */
@@ -37,7 +31,7 @@ export class Context {
   constructor(
     private readonly services: Services,
     readonly db: Database,
-    private readonly onCommit?: OnCommit,
+    private readonly onCommit?: (() => void)[],
   ) {
     ({ config: this.config, clock: this.clock, log: this.log, bus: this.bus } = services);
   }
@@ -46,12 +40,12 @@ export class Context {
   async transaction<T>(work: (ctx: Context) => Promise<T>): Promise<T> {
     if (this.onCommit) return work(this);
     for (let attempt = 1; ; attempt++) {
-      const effects: OnCommit['effects'] = [];
+      const onCommit: (() => void)[] = [];
       try {
-        const result = await this.services.engine.transaction((db, notices) =>
-          work(new Context(this.services, db, { notices, effects })),
+        const result = await this.services.engine.transaction((db) =>
+          work(new Context(this.services, db, onCommit)),
         );
-        for (const effect of effects) effect();
+        for (const effect of onCommit) effect();
         return result;
       } catch (error) {
         if (!isDeadlock(error) || attempt === DEADLOCK_ATTEMPTS) throw error;
@@ -61,14 +55,8 @@ export class Context {
 
   /** Runs at once outside a transaction, and never after a rollback. */
   afterCommit(effect: () => void): void {
-    if (this.onCommit) this.onCommit.effects.push(effect);
+    if (this.onCommit) this.onCommit.push(effect);
     else effect();
-  }
-
-  /** Tells every process that shares the database, on the commit of this transaction or of one of its own. */
-  async notify(notices: string[]): Promise<void> {
-    if (this.onCommit) this.onCommit.notices.push(...notices);
-    else await this.transaction((ctx) => ctx.notify(notices));
   }
 
   /** Lets features further up act on an event, within the caller's transaction. A listener may refuse it. */

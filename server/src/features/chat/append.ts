@@ -3,8 +3,9 @@ import type { ChatMessage } from '@marketplace/contract';
 import { attachPhotos, Refusal, type Context } from '../../platform';
 import { chatPartner } from './access';
 import { requireAttachable } from './attachments';
+import type { Draft } from './delivery';
 import { cannotMessage } from './refusals';
-import { storeMessages, type Draft } from './store';
+import { storeMessages } from './store';
 
 type NewMessage = Omit<Draft, 'clientId' | 'photo'> & { clientId?: string };
 

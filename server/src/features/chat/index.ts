@@ -1,4 +1,5 @@
 import { Allowance, type Feature } from '../../platform';
+import { deliver, storedElsewhere } from './delivery';
 import { exportMessages } from './export';
 import { eraseMessagesOf } from './purge';
 import { routes } from './routes';
@@ -12,6 +13,7 @@ export { postEscrowNews } from './escrowNews';
 export { excerptAround, excerptSoFar, keepExcerptPhotos, readExcerpt, type Excerpt } from './excerpts';
 
 export const chat: Feature = (root) => {
+  root.bus.subscribe(storedElsewhere, (batch) => void deliver(root, ...batch));
   // With two, the database commits for one while this process delivers for the other.
   const [even, odd] = [new SendQueue(root), new SendQueue(root)];
   const queueFor = (conversationId: string) => (conversationId.charCodeAt(0) % 2 === 0 ? even : odd);

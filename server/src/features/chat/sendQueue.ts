@@ -1,7 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
 import { isOutage, type Context } from '../../platform';
 import { appendMessage } from './append';
-import { storeMessages, type Draft } from './store';
+import type { Draft } from './delivery';
+import { storeMessages } from './store';
 
 interface Waiting {
   draft: Draft;
@@ -35,8 +35,6 @@ export class SendQueue {
 
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
-      // Lets in the other frames that have already arrived.
-      await setImmediate();
       const special = this.waiting.findIndex(goesAlone);
       const size = special === -1 ? MAX_BATCH : Math.min(special || 1, MAX_BATCH);
       await this.commit(this.waiting.splice(0, size));

@@ -1,37 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import type { ChatFrame, ChatMessage } from '@marketplace/contract';
+import type { ChatMessage } from '@marketplace/contract';
 import { sql, type SQL } from 'drizzle-orm';
-import {
-  singleRow,
-  preparedQuery,
-  sendFrames,
-  type Context,
-  type Delivery,
-  type PhotoFacts,
-} from '../../platform';
+import { preparedQuery, singleRow, tellOthers, type Context } from '../../platform';
 import { mayTalk } from '../accounts';
-import { toPrivatePhoto } from './history';
-
-export type Draft = Omit<ChatMessage, 'id' | 'seq' | 'sentAt' | 'photo'> & { photo?: PhotoFacts };
-
-type ById<Value> = [id: string, Value][] | null;
-type Counts = [lowId: string, lowUnread: number, highId: string, highUnread: number];
+import { deliver, storedElsewhere, type Draft, type Outcome } from './delivery';
 
 /**
- * Checks, numbers, stores and counts any number of messages at once. Conversations are locked in id
+ * Checks, numbers, stores, counts and announces any number of messages at once. Conversations are locked in id
  * order, so processes cannot deadlock, and a conversation's `seq` follows the order of commits. No step joins
  * another, since the planner cannot know their sizes and would compare every row with every other.
  */
 const storeStatement = preparedQuery('store_messages', (db) => {
   const step = (name: string, query: SQL) => db.$with(name, {}).as(query);
   const now = sql`${sql.placeholder('now')}::timestamptz`;
+  const sent = step('sent', sql`select ${sql.placeholder('drafts')}::text::json as drafts`);
   const allowed = step(
     'allowed',
     sql`select d.*, locked.last_seq
       from (
-        select * from rows from (jsonb_to_recordset(${sql.placeholder('drafts')}::text::jsonb) as (
+        select * from rows from (json_to_recordset((select drafts from sent)) as (
             id uuid, "conversationId" uuid, "senderId" uuid, "clientId" text, kind text, body text,
-            photo jsonb, "listingId" uuid, "escrowId" uuid))
+            photo json, "listingId" uuid, "escrowId" uuid))
           with ordinality draft (id, conversation_id, sender_id, client_id, kind, body, photo, listing_id, escrow_id, n)
         order by conversation_id, n) d,
       lateral (
@@ -68,54 +57,31 @@ const storeStatement = preparedQuery('store_messages', (db) => {
         and c.id = any (array(select conversation_id from added))
       returning c.id, low_id, low_unread, high_id, high_unread`,
   );
+  const summed = step(
+    'summed',
+    sql`select json_build_object(
+        'sentAt', ${sql.placeholder('now')}::text,
+        'seqs', (select json_agg(json_build_array(id, seq)) from added),
+        'counts', json_agg(json_build_array(id, json_build_array(low_id, low_unread, high_id, high_unread)))) as outcome
+      from counted`,
+  );
   return db
-    .with(allowed, added, counted)
+    .with(sent, allowed, added, counted, summed)
     .select({
-      seqs: sql<ById<number>>`(select json_agg(json_build_array(id, seq)) from added)`,
-      counts: sql<
-        ById<Counts>
-      >`json_agg(json_build_array(id, json_build_array(low_id, low_unread, high_id, high_unread)))`,
+      outcome: sql<Outcome>`outcome`,
+      told: tellOthers(sql.placeholder('origin'), storedElsewhere, sql`json_build_array(drafts, outcome)`),
     })
-    .from(sql`counted`);
+    .from(sql`sent, summed`);
 });
 
-/** The message for both members, and the new unread count for its recipient. */
-function framesFor(
-  message: ChatMessage,
-  [lowId, lowUnread, highId, highUnread]: Counts,
-): Delivery<ChatFrame>[] {
-  const { conversationId, senderId, clientId } = message;
-  const [recipientId, count] = senderId === lowId ? [highId, highUnread] : [lowId, lowUnread];
-  return [
-    { to: [senderId, recipientId], frame: { type: 'message', clientId, message } },
-    { to: [recipientId], frame: { type: 'unread', conversationId, count } },
-  ];
-}
-
-function toMessage(draft: Draft & { id: string }, seq: number, sentAt: string): ChatMessage {
-  const { id, conversationId, senderId, clientId, kind, body, listingId, escrowId } = draft;
-  const photo = draft.photo && toPrivatePhoto(conversationId, seq, draft.photo);
-  return { id, conversationId, seq, senderId, clientId, kind, body, photo, listingId, escrowId, sentAt };
-}
-
-/** Stores and sends drafts in one commit. One that repeats a `clientId`, or may not be sent, gives nothing. */
-export function storeMessages(outer: Context, drafts: Draft[]): Promise<(ChatMessage | undefined)[]> {
+/** Stores and sends drafts in one statement. One that repeats a `clientId`, or may not be sent, gives nothing. */
+export async function storeMessages(ctx: Context, drafts: Draft[]): Promise<(ChatMessage | undefined)[]> {
   const named = drafts.map((draft) => ({ id: randomUUID(), ...draft }));
-  const sentAt = outer.clock.now().toISOString();
-  return outer.transaction(async (ctx) => {
-    const outcome = singleRow(
-      await storeStatement(ctx.db, {}).execute({ drafts: JSON.stringify(named), now: sentAt }),
-    );
-    const [seqs, counts] = [new Map(outcome.seqs), new Map(outcome.counts)];
-    const stored = named.map((draft) => {
-      const seq = seqs.get(draft.id);
-      return seq ? toMessage(draft, seq, sentAt) : undefined;
-    });
-    const frames = stored.flatMap((message) => {
-      const unread = message && counts.get(message.conversationId);
-      return unread ? framesFor(message, unread) : [];
-    });
-    await sendFrames(ctx, frames);
-    return stored;
-  });
+  const values = {
+    drafts: JSON.stringify(named),
+    now: ctx.clock.now().toISOString(),
+    origin: ctx.bus.origin,
+  };
+  const { outcome } = singleRow(await storeStatement(ctx.db, {}).execute(values));
+  return deliver(ctx, named, outcome);
 }

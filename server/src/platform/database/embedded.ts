@@ -57,5 +57,5 @@ export async function openEmbedded(dataDir: string): Promise<Engine> {
     await close();
     throw error;
   }
-  return { db, transaction: (work) => db.transaction((inner) => work(inner, [])), close };
+  return { db, transaction: (work) => db.transaction(work), close };
 }

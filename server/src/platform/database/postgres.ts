@@ -9,8 +9,6 @@ import type { Logger } from '../log';
 import { checkFormat } from './format';
 import type { Database, Engine, Listener } from './types';
 
-const CHANNEL = 'marketplace';
-const NOTIFY = `select pg_notify('${CHANNEL}', line) from string_to_table($1, chr(10)) line`;
 const CONNECT_TIMEOUT_MS = 5 * SECOND;
 const LISTENER_CHECK_MS = 10 * SECOND;
 const LISTENER_RETRY_MS = 500;
@@ -35,7 +33,12 @@ async function migrateOnce(settings: pg.ClientConfig) {
 }
 
 /** Holds a LISTEN connection until `signal` aborts, and opens another whenever it drops. */
-async function keepListening(settings: pg.ClientConfig, listener: Listener, signal: AbortSignal) {
+async function keepListening(
+  settings: pg.ClientConfig,
+  channel: string,
+  listener: Listener,
+  signal: AbortSignal,
+) {
   while (!signal.aborted) {
     const dropped = new AbortController();
     const client = new pg.Client({
@@ -44,12 +47,12 @@ async function keepListening(settings: pg.ClientConfig, listener: Listener, sign
       query_timeout: CONNECT_TIMEOUT_MS,
     })
       .on('error', () => dropped.abort())
-      .on('notification', ({ payload }) => listener.onNotice(payload ?? ''));
+      .on('notification', ({ payload }) => listener.onPayload(payload ?? ''));
     const stop = () => dropped.abort();
     signal.addEventListener('abort', stop);
     try {
       await client.connect();
-      await client.query(`listen ${CHANNEL}`);
+      await client.query(`listen ${channel}`);
       listener.onRestored();
       // A connection that died silently is noticed only by using it.
       for (;;) {
@@ -68,22 +71,15 @@ async function keepListening(settings: pg.ClientConfig, listener: Listener, sign
 const handles = new WeakMap<pg.PoolClient, Database>();
 
 /** Drizzle's own version never returns the connection when BEGIN fails, so restarts would drain the pool. */
-async function inTransaction<T>(
-  pool: pg.Pool,
-  work: (db: Database, notices: string[]) => Promise<T>,
-): Promise<T> {
+async function inTransaction<T>(pool: pg.Pool, work: (db: Database) => Promise<T>): Promise<T> {
   const client = await pool.connect();
   const db = handles.get(client) ?? drizzle({ client, casing: 'snake_case' });
   handles.set(client, db);
   let broken = false;
   try {
-    const notices: string[] = [];
     await client.query('begin');
-    const result = await work(db, notices);
-    await Promise.all([
-      notices.length > 0 && client.query(NOTIFY, [notices.join('\n')]),
-      client.query('commit'),
-    ]);
+    const result = await work(db);
+    await client.query('commit');
     return result;
   } catch (error) {
     await client.query('rollback').catch(() => (broken = true));
@@ -119,8 +115,6 @@ export async function openPostgres(
     ...settings,
     max: size,
     idleTimeoutMillis: 0,
-    // Statements that are asked for together take one round trip.
-    pipeline: true,
     // For a database that has frozen, and so keeps no limit of its own.
     query_timeout: timeoutMs && timeoutMs + CONNECT_TIMEOUT_MS,
     // A Memoize step sizes its table for every row that a scan could give, which takes longer than reading a page.
@@ -137,13 +131,13 @@ export async function openPostgres(
   return {
     db: drizzle({ client: pool, casing: 'snake_case' }),
     transaction: (work) => inTransaction(pool, work),
-    listen: (listener) =>
+    listen: (channel, listener) =>
       new Promise((ready) => {
         const onRestored = () => {
           listener.onRestored();
           ready();
         };
-        listening = keepListening(settings, { ...listener, onRestored }, closing.signal);
+        listening = keepListening(settings, channel, { ...listener, onRestored }, closing.signal);
       }),
     async close() {
       closing.abort();

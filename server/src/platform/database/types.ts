@@ -12,16 +12,15 @@ interface RowsResult extends PgQueryResultHKT {
 export type Database = PgDatabase<RowsResult>;
 
 export interface Listener {
-  onNotice(notice: string): void;
+  onPayload(payload: string): void;
   onLost(): void;
   onRestored(): void;
 }
 
 export interface Engine {
   db: Database;
-  /** The lines that `work` adds to `notices` reach every listener, together and in order, if it commits. */
-  transaction<T>(work: (db: Database, notices: string[]) => Promise<T>): Promise<T>;
+  transaction<T>(work: (db: Database) => Promise<T>): Promise<T>;
   /** Absent on the embedded engine, which no other process can share. */
-  listen?: (listener: Listener) => Promise<void>;
+  listen?: (channel: string, listener: Listener) => Promise<void>;
   close(): Promise<void>;
 }

@@ -1,8 +1,10 @@
-import { randomBytes } from 'node:crypto';
-import type { Engine } from '../database/types';
+import { randomUUID } from 'node:crypto';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { Database, Engine } from '../database/types';
 import type { Logger } from '../log';
 
 export interface Topic<Payload> {
+  /** One word. */
   name: string;
   /** Never set; it only carries the type. */
   payload?: Payload;
@@ -10,25 +12,29 @@ export interface Topic<Payload> {
 
 export const topic = <Payload>(name: string): Topic<Payload> => ({ name });
 
-/** NOTIFY carries under 8,000 bytes, which leaves room for the header. */
-const CHUNK_BYTES = 7900;
-const ORIGIN_LENGTH = 12;
-const isContinuationByte = (byte = 0) => (byte & 0xc0) === 0x80;
+const CHANNEL = 'marketplace';
+/** NOTIFY carries under 8,000 bytes. This many fit as base64, with room for the header. */
+const CHUNK_BYTES = sql.raw('5400');
 
-function splitAtCharacters(text: string): string[] {
-  const bytes = Buffer.from(text);
-  const chunks = [];
-  for (let start = 0, end = 0; start < bytes.length; start = end) {
-    end = Math.min(start + CHUNK_BYTES, bytes.length);
-    while (isContinuationByte(bytes[end])) end--;
-    chunks.push(bytes.toString('utf8', start, end));
-  }
-  return chunks;
-}
+/**
+ * An SQL expression that sends a JSON value to the other processes when its transaction commits. `origin` is the
+ * sending bus's. A statement that includes it can announce its own outcome without a second round trip.
+ *
+ * Each chunk is `origin topic more salt content`. A transaction's chunks arrive together and in order, and the
+ * salt keeps PostgreSQL from merging equal ones.
+ */
+export const tellOthers = <Payload>(
+  origin: string | Placeholder,
+  { name }: Topic<Payload>,
+  json: SQL<Payload>,
+) =>
+  sql`(select count(pg_notify(${CHANNEL}, concat_ws(' ', ${origin}::text, ${name}::text,
+      start + ${CHUNK_BYTES} <= length(bytes), random(), encode(substr(bytes, start, ${CHUNK_BYTES}), 'base64'))))
+    from convert_to((${json})::text, 'UTF8') bytes, generate_series(1, length(bytes), ${CHUNK_BYTES}) start)`;
 
 /** Where an event is published from: a transaction, or none. */
 interface Publisher {
-  notify(notices: string[]): Promise<void>;
+  db: Database;
   afterCommit(effect: () => void): void;
 }
 
@@ -36,23 +42,23 @@ interface Publisher {
 export class Bus {
   /** False while events from other processes may be going unheard. */
   connected = true;
+  /** Tells this process's own events from the others'. */
+  readonly origin = randomUUID();
   private shared = false;
-  private readonly origin = randomBytes(ORIGIN_LENGTH / 2).toString('hex');
   private readonly subscribers = new Map<string, ((payload: unknown) => void)[]>();
   private readonly gapHandlers: (() => void)[] = [];
-  private sent = 0;
-  private unfinished = '';
+  private unfinished: Buffer[] = [];
 
   constructor(private readonly log: Logger) {}
 
   async connect({ listen }: Engine): Promise<void> {
     if (!listen) return;
     this.shared = true;
-    await listen({
-      onNotice: (chunk) => this.receive(chunk),
+    await listen(CHANNEL, {
+      onPayload: (chunk) => this.receive(chunk),
       onLost: () => {
         this.connected = false;
-        this.unfinished = '';
+        this.unfinished = [];
       },
       onRestored: () => {
         this.connected = true;
@@ -75,24 +81,23 @@ export class Bus {
 
   /** Inside a transaction, the event is delivered when it commits, and not at all if it rolls back. */
   async publish<Payload>(ctx: Publisher, event: Topic<Payload>, payload: Payload): Promise<void> {
-    if (this.shared) await ctx.notify(this.encode(JSON.stringify([event.name, payload])));
-    ctx.afterCommit(() => this.deliver(event.name, payload));
+    if (this.shared)
+      await ctx.db.execute(sql`select ${tellOthers(this.origin, event, sql`${JSON.stringify(payload)}`)}`);
+    this.publishHere(ctx, event, payload);
   }
 
-  /** A chunk is marked `+` if more follow. The counter keeps PostgreSQL from merging equal ones. */
-  private encode(json: string): string[] {
-    return splitAtCharacters(json).map(
-      (chunk, index, all) => `${this.origin}${index < all.length - 1 ? '+' : '.'}${this.sent++} ${chunk}`,
-    );
+  /** To this process alone. */
+  publishHere<Payload>(ctx: Publisher, event: Topic<Payload>, payload: Payload): void {
+    ctx.afterCommit(() => this.deliver(event.name, payload));
   }
 
   private receive(chunk: string): void {
     if (chunk.startsWith(this.origin)) return;
-    this.unfinished += chunk.slice(chunk.indexOf(' ') + 1);
-    if (chunk[ORIGIN_LENGTH] === '+') return;
-    const whole = this.unfinished;
-    this.unfinished = '';
-    this.guard(() => this.deliver(...(JSON.parse(whole) as [string, unknown])));
+    const [, name = '', more, , content = ''] = chunk.split(' ');
+    this.unfinished.push(Buffer.from(content, 'base64'));
+    if (more === 't') return;
+    const json = Buffer.concat(this.unfinished.splice(0)).toString();
+    this.guard(() => this.deliver(name, JSON.parse(json)));
   }
 
   private deliver(name: string, payload: unknown): void {

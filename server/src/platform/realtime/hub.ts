@@ -18,12 +18,19 @@ const deliveries = topic<Delivery[]>('frames');
 export const sendFrames = <Frame extends { type: string }>(ctx: Context, frames: Delivery<Frame>[]) =>
   ctx.bus.publish(ctx, deliveries, frames);
 
+/** For frames that each process works out for itself, from an event that they all hear. */
+export const sendFramesHere = <Frame extends { type: string }>(ctx: Context, frames: Delivery<Frame>[]) =>
+  ctx.bus.publishHere(ctx, deliveries, frames);
+
 const MAX_SOCKETS_PER_MEMBER = 20;
 const MAX_UNREAD_BYTES = 2 * 1024 * 1024;
 const HEARTBEAT_MS = 30 * SECOND;
 const CLOSE_TRY_AGAIN = 1013;
 const CLOSE_RESTARTING = 1012;
 const CLOSE_GRACE_MS = 2 * SECOND;
+
+/** As bytes, a frame is converted once for all its readers. */
+const encode = (frame: object) => Buffer.from(JSON.stringify(frame));
 
 export class Connection {
   alive = true;
@@ -38,10 +45,10 @@ export class Connection {
 
   /** Sends to this socket alone. */
   reply<Frame extends { type: string }>(frame: Frame): void {
-    this.sendText(JSON.stringify(frame));
+    this.sendText(encode(frame));
   }
 
-  sendText(text: string): void {
+  sendText(text: Buffer): void {
     // A reader this far behind is cut off; it catches up over REST when it reconnects.
     if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) return this.socket.terminate();
     // The frames of one tick leave in one system call, which is most of what a frame costs.
@@ -49,7 +56,7 @@ export class Connection {
       this.wire.cork();
       process.nextTick(() => this.wire.uncork());
     }
-    this.socket.send(text);
+    this.socket.send(text, { binary: false });
   }
 
   close(code: number): void {
@@ -102,11 +109,9 @@ export class Hub {
   }
 
   private deliver({ to, frame }: Delivery): void {
-    let text: string | undefined;
+    let text: Buffer | undefined;
     for (const memberId of to === 'everyone' ? this.byMember.keys() : to) {
-      this.byMember
-        .get(memberId)
-        ?.forEach((connection) => connection.sendText((text ??= JSON.stringify(frame))));
+      this.byMember.get(memberId)?.forEach((connection) => connection.sendText((text ??= encode(frame))));
     }
   }
 
