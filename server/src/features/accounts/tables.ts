@@ -87,6 +87,11 @@ export const users = pgTable(
         .on(table.introduced, table.createdAt, table.id, table.lat, table.lng)
         .where(inDiscover),
       index('users_by_place').on(table.lat, table.lng, table.createdAt, table.id).where(inDiscover),
+      // A page of listings checks its sellers and names their towns without reading their rows.
+      // An entry may hold 2,704 bytes, and a typed city at most 2,560.
+      index('users_visible')
+        .on(table.id, table.city, table.cityId)
+        .where(sql`${table.visible}`),
       index('users_joined').on(table.createdAt, table.id),
       index('users_creators')
         .on(table.createdAt, table.id)

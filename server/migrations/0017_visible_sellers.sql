@@ -1,0 +1,1 @@
+CREATE INDEX "users_visible" ON "users" USING btree ("id","city","city_id") WHERE "users"."visible";
