@@ -1,5 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
+const DAY = 86_400_000;
+
 export const PICTURE = require.resolve('../../assets/icon.png');
 
 export const listForSale = (seller, title, more) =>
@@ -15,7 +17,8 @@ export async function runAd(admin) {
 
 export function openProgramme(admin) {
   const words = { title: 'Local makers', description: 'Show how you work.', rules: 'Anyone may join.' };
-  const dates = { startsAt: new Date(), endsAt: new Date(Date.now() + 30 * 86_400_000) };
+  // The tests' fake clock can run ahead of the server's, for which "now" would be still to come.
+  const dates = { startsAt: new Date(Date.now() - DAY), endsAt: new Date(Date.now() + 30 * DAY) };
   return admin.api('createProgramme', { body: { ...words, ...dates, status: 'open' } });
 }
 
